@@ -1,0 +1,28 @@
+import type { z } from 'zod';
+import type { Role } from '../roles';
+
+/**
+ * Who may make a call. A list of roles and `user` (any role) need a session. `provider` needs the provider's key;
+ * `gateway` and `support` also accept their narrower keys. `sandbox` is `provider`, and absent outside a sandbox.
+ */
+export type Access = 'public' | 'user' | readonly Role[] | 'provider' | 'gateway' | 'support' | 'sandbox';
+
+export interface Call {
+  summary: string;
+  access: Access;
+  params?: z.ZodType;
+  query?: z.ZodType;
+  headers?: z.ZodType;
+  body?: z.ZodType;
+  /** The body is not JSON: a file as it is, or a multipart form. The handler reads it as a stream. */
+  upload?: 'file' | 'multipart';
+  /** Absent where the reply is not JSON, such as a download. */
+  reply?: z.ZodType;
+}
+
+type CallName = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
+
+/** Calls keyed by method and path under /api. They give validation, access, the app's types and OpenAPI. */
+export function defineCalls<const Calls extends Record<CallName, Call>>(calls: Calls): Calls {
+  return calls;
+}

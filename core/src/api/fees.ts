@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { isValidRate } from '../fees';
+import { MAX_PAYMENT_AMOUNT } from '../money';
+import { METHODS } from '../payments';
+import { defineCalls } from './contract';
+import { day, id, money, pageOf, paging, scope } from './fields';
+
+const newFeeRule = z.object({
+  branchId: id,
+  method: z.enum(METHODS),
+  ratePermille: z.number().refine(isValidRate, 'must be 0 to 1000, with at most two decimals'),
+  fixedFee: money.min(0).max(MAX_PAYMENT_AMOUNT),
+  validFrom: day,
+});
+
+export const feeRule = newFeeRule.extend({
+  id,
+  /** The last day before the next rule of its branch and method begins. */
+  validTo: day.nullable(),
+});
+export type FeeRule = z.infer<typeof feeRule>;
+
+export const feesCalls = defineCalls({
+  'GET /fee-rules': {
+    summary: 'Fee rules: past, in force and coming',
+    access: 'user',
+    query: z.object({ scope, ...paging }),
+    reply: pageOf(feeRule),
+  },
+  'POST /provider/fee-rules': {
+    summary: 'Add a fee rule',
+    access: 'provider',
+    body: newFeeRule,
+    reply: feeRule,
+  },
+  'GET /provider/fee-rules': {
+    summary: 'Fee rules of any unit',
+    access: 'provider',
+    query: z.object({ unitId: id.optional(), branchId: id.optional(), ...paging }),
+    reply: pageOf(feeRule),
+  },
+});

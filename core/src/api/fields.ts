@@ -1,0 +1,81 @@
+import { z } from 'zod';
+import { type Day, MAX_PERIOD_DAYS, periodProblem } from '../days';
+
+export const PAGE_SIZE = 50;
+export const MAX_PAGE_SIZE = 200;
+
+export const id = z.guid().toLowerCase();
+export const idParams = z.object({ id });
+export const money = z.int();
+export const count = z.int().min(0);
+export const done = z.object({ ok: z.literal(true) });
+
+// Years are bounded so that every day and instant fits the database and compares as text.
+const IN_RANGE = /^(?:19[7-9]\d|2\d{3})-/;
+const yearInRange = [IN_RANGE, 'must be in the years 1970 to 2999'] as const;
+export const day = z.iso.date('must be a day such as 2027-03-01').regex(...yearInRange);
+export const time = z.iso
+  .datetime({ offset: true, error: 'must be an ISO 8601 time with a zone' })
+  .regex(...yearInRange);
+
+/** One line of text, kept exactly as sent. Half a surrogate pair is refused because it cannot be stored. */
+export function exactText(min: number, max: number): z.ZodString {
+  return withinLimits(z.string(), min, max).regex(
+    /^[^\p{Cc}\p{Cs}]*$/u,
+    'must not contain control characters',
+  );
+}
+
+/** Text that a person typed: trimmed before it is counted, with line breaks allowed. */
+export function typedText(min: number, max: number): z.ZodString {
+  return withinLimits(z.string().trim(), min, max).regex(
+    /^(?:[^\p{Cc}\p{Cs}]|[\t\r\n])*$/u,
+    'must not contain control characters',
+  );
+}
+
+function withinLimits(text: z.ZodString, min: number, max: number): z.ZodString {
+  const message = `must be ${min} to ${max} characters`;
+  return text.min(min, message).max(max, message);
+}
+
+export const name = z.string().trim().pipe(exactText(1, 120));
+export const email = z.string().trim().toLowerCase().pipe(z.email().max(254));
+export const idempotencyHeader = z.looseObject({ 'idempotency-key': exactText(1, 200) });
+
+/** `all` (all that the user may see) or a branch id. */
+export const scope = z.union([z.literal('all'), id], 'must be "all" or a branch id').default('all');
+
+/** Spread into a query, together with `.check(validPeriod)`. */
+export const period = { from: day, to: day };
+export const optionalPeriod = { from: day.optional(), to: day.optional() };
+
+export const validPeriod = z.superRefine<{ from?: Day; to?: Day }>(({ from, to }, context) => {
+  const problem = from && to && periodProblem({ from, to });
+  if (!problem) return;
+  const message = problem === 'reversed' ? 'is before "from"' : `a period is at most ${MAX_PERIOD_DAYS} days`;
+  context.addIssue({ code: 'custom', path: ['to'], message });
+});
+
+/** Spread into the query of a list. */
+export const paging = {
+  cursor: z.string().max(500).optional(),
+  limit: z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE).default(PAGE_SIZE),
+};
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function pageOf<Item extends z.ZodType>(item: Item) {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+}
+
+/** A query's true or false. */
+export const flag = z.stringbool();
+
+/** A query field that may be repeated. */
+export function repeated<Item extends z.ZodType>(item: Item) {
+  return z.union([z.array(item).max(50), item.transform((value) => [value])]);
+}

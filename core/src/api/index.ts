@@ -1,0 +1,67 @@
+import { accountsCalls } from './accounts';
+import { chatCalls } from './chat';
+import { checksCalls } from './checks';
+import { feesCalls } from './fees';
+import { intakeCalls } from './intake';
+import { menusCalls } from './menus';
+import { operationsCalls } from './operations';
+import { paymentsCalls } from './payments';
+import { payoutsCalls } from './payouts';
+import { reconFilesCalls } from './recon-files';
+import { refundsCalls } from './refunds';
+import { reportsCalls } from './reports';
+import { unitsCalls } from './units';
+import { usersCalls } from './users';
+import type { z } from 'zod';
+
+export * from './accounts';
+export * from './chat';
+export * from './checks';
+export * from './contract';
+export * from './fees';
+export * from './fields';
+export * from './intake';
+export * from './menus';
+export * from './operations';
+export * from './payments';
+export * from './payouts';
+export * from './recon-files';
+export * from './refunds';
+export * from './reports';
+export * from './units';
+export * from './users';
+
+export const CALLS = {
+  ...accountsCalls,
+  ...chatCalls,
+  ...checksCalls,
+  ...feesCalls,
+  ...intakeCalls,
+  ...menusCalls,
+  ...operationsCalls,
+  ...paymentsCalls,
+  ...payoutsCalls,
+  ...reconFilesCalls,
+  ...refundsCalls,
+  ...reportsCalls,
+  ...unitsCalls,
+  ...usersCalls,
+};
+
+export type Calls = typeof CALLS;
+export type CallName = keyof Calls;
+export type RequestPart = 'params' | 'query' | 'headers' | 'body';
+
+/** What a client sends in each part that the call has. */
+export type CallInput<Name extends CallName> = {
+  [Part in RequestPart & keyof Calls[Name]]: z.input<Calls[Name][Part]>;
+};
+
+/** The same after validation, as the server's handler sees it. */
+export type ParsedInput<Name extends CallName> = {
+  [Part in RequestPart & keyof Calls[Name]]: z.output<Calls[Name][Part]>;
+};
+
+export type CallReply<Name extends CallName> = Calls[Name] extends { reply: infer Reply }
+  ? z.output<Reply>
+  : unknown;

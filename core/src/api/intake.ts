@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { MAX_PAYMENT_AMOUNT } from '../money';
+import { maskCard, METHODS, REPORTED_STATUSES } from '../payments';
+import { defineCalls } from './contract';
+import { done, exactText, id, money, time } from './fields';
+
+export const MAX_REPORTS_PER_CALL = 1000;
+
+const card = z.string().transform((text, context) => {
+  if (text.trim() === '') return null;
+  const masked = maskCard(text);
+  // The issue carries no input, so that a card number can reach no message or log.
+  if (!masked) context.issues.push({ code: 'custom', input: undefined, message: 'is not a card number' });
+  return masked;
+});
+
+/** What a gateway says of one payment. Parsing masks the card. */
+export const paymentReport = z.object({
+  gatewayRef: exactText(1, 100),
+  mid: exactText(1, 100),
+  orderId: exactText(1, 100),
+  method: z.enum(METHODS),
+  amount: money.min(1).max(MAX_PAYMENT_AMOUNT),
+  status: z.enum(REPORTED_STATUSES),
+  createdAt: time,
+  failureCode: exactText(0, 100).nullish(),
+  card: card.nullish(),
+});
+export type PaymentReport = z.infer<typeof paymentReport>;
+
+export const OUTCOMES = ['created', 'updated', 'duplicate', 'conflict', 'rejected'] as const;
+
+export const reportResult = z.object({
+  gatewayRef: z.string().nullable(),
+  outcome: z.enum(OUTCOMES),
+  id: id.optional(),
+  error: z.looseObject({ code: z.string(), message: z.string() }).optional(),
+});
+export type ReportResult = z.infer<typeof reportResult>;
+
+export const intakeCalls = defineCalls({
+  'POST /provider/payments': {
+    summary: 'Report payments, in order. The reply comes once they are stored durably',
+    access: 'gateway',
+    body: z.object({
+      // Each report is checked by itself, so that a bad one is rejected without its batch.
+      payments: z
+        .array(
+          z.unknown().meta(z.toJSONSchema(paymentReport, { io: 'input', target: 'openapi-3.0' }) as object),
+        )
+        .min(1)
+        .max(MAX_REPORTS_PER_CALL),
+    }),
+    reply: z.object({ results: z.array(reportResult) }),
+  },
+  'POST /provider/payments/:gatewayRef/reversal': {
+    summary: 'Ask the bank to reverse a failed or cancelled payment',
+    access: 'provider',
+    params: paymentReport.pick({ gatewayRef: true }),
+    reply: done,
+  },
+});

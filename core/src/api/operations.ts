@@ -1,0 +1,3 @@
+import { defineCalls } from './contract';
+
+export const operationsCalls = defineCalls({});

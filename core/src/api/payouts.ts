@@ -1,0 +1,183 @@
+import { z } from 'zod';
+import { MAX_PAYMENT_AMOUNT } from '../money';
+import { PAYOUT_STATUSES } from '../payouts';
+import { defineCalls } from './contract';
+import {
+  count,
+  day,
+  exactText,
+  id,
+  idempotencyHeader,
+  idParams,
+  money,
+  optionalPeriod,
+  pageOf,
+  paging,
+  period,
+  scope,
+  time,
+  typedText,
+  validPeriod,
+} from './fields';
+
+const figures = {
+  grossSuccess: money,
+  feeTotal: money,
+  refundTotal: money,
+  netPayable: money,
+  adjustments: money,
+  carriedIn: money,
+  amountDue: money,
+};
+
+export const settlement = z.object({
+  id,
+  unitId: id,
+  scope: z.enum(['branch', 'hq']),
+  branchId: id.nullable(),
+  periodDate: day,
+  ...figures,
+  status: z.enum(PAYOUT_STATUSES),
+  final: z.boolean(),
+  /** The figures are one branch's line of the head office's payout, whose status this is. */
+  partOfAggregate: z.boolean(),
+  paidAt: time.nullable(),
+  bankRef: z.string().nullable(),
+});
+export type Settlement = z.infer<typeof settlement>;
+
+const carry = z.object({ id, periodDate: day, branchId: id, amount: money });
+
+export const settlementDetail = settlement.extend({
+  lines: z.array(z.object({ branchId: id, ...figures })),
+  /** The account that it was paid to or, until then, will be. Null while a unit has no head office. */
+  bankAccountMasked: z.string().nullable(),
+  /** The held payouts whose balances this one took up, and the payouts that took up this one's, by branch. */
+  carriedFrom: z.array(carry),
+  carriedTo: z.array(carry),
+});
+export type SettlementDetail = z.infer<typeof settlementDetail>;
+
+const itemType = z.enum(['payment', 'refund', 'adjustment']);
+
+export const settlementItem = z.object({
+  id,
+  type: itemType,
+  branchId: id,
+  transactionId: id.nullable(),
+  gatewayRef: z.string().nullable(),
+  orderId: z.string().nullable(),
+  reason: z.string().nullable(),
+  at: time,
+  amount: money,
+  fee: money,
+  net: money,
+  late: z.boolean(),
+});
+export type SettlementItem = z.infer<typeof settlementItem>;
+
+/** opening + netPayable + adjustments − paid − expected = closing. A balance is what is held and not yet taken up. */
+export const payoutStatement = z.object({
+  openingBalance: money,
+  grossSuccess: money,
+  feeTotal: money,
+  refundTotal: money,
+  netPayable: money,
+  adjustments: money,
+  paid: money,
+  expected: money,
+  closingBalance: money,
+  heldCount: count,
+});
+export type PayoutStatement = z.infer<typeof payoutStatement>;
+
+export const payoutOutlook = z.object({
+  /** The earliest day with payouts still to be paid, and their sum. */
+  next: z.object({ periodDate: day, amountDue: money, final: z.boolean(), ids: z.array(id) }).nullable(),
+  /** Held balances that no payout has taken up yet, by branch. */
+  held: z.array(carry),
+});
+export type PayoutOutlook = z.infer<typeof payoutOutlook>;
+
+const payableSettlement = settlement.extend({
+  unitName: z.string(),
+  mid: z.string().nullable(),
+  bankAccount: z.string().nullable(),
+});
+export type PayableSettlement = z.infer<typeof payableSettlement>;
+
+const newAdjustment = z.object({
+  branchId: id,
+  amount: money
+    .min(-MAX_PAYMENT_AMOUNT)
+    .max(MAX_PAYMENT_AMOUNT)
+    .refine((amount) => amount !== 0, 'must not be zero'),
+  reason: typedText(1, 500),
+});
+
+const listFilters = { ...optionalPeriod, status: z.enum(PAYOUT_STATUSES).optional(), ...paging };
+
+export const payoutsCalls = defineCalls({
+  'GET /settlements': {
+    summary: 'Payouts. With a branch as the scope, an aggregate shows that branch’s line',
+    access: 'user',
+    query: z.object({ scope, ...listFilters }).check(validPeriod),
+    reply: pageOf(settlement),
+  },
+  'GET /settlements/statement': {
+    summary: 'Totals of the payouts in a period, with the opening and closing balance',
+    access: 'user',
+    query: z.object({ scope, ...period }).check(validPeriod),
+    reply: payoutStatement,
+  },
+  'GET /settlements/outlook': {
+    summary: 'The next expected payout, and balances that are held',
+    access: 'user',
+    query: z.object({ scope }),
+    reply: payoutOutlook,
+  },
+  'GET /settlements/:id': {
+    summary: 'A payout with its lines',
+    access: 'user',
+    params: idParams,
+    query: z.object({ scope }),
+    reply: settlementDetail,
+  },
+  'GET /settlements/:id/items': {
+    summary: 'The payments, refunds and adjustments of a payout',
+    access: 'user',
+    params: idParams,
+    query: z.object({ scope, type: itemType.optional(), ...paging }),
+    reply: pageOf(settlementItem),
+  },
+  'GET /provider/settlements': {
+    summary: 'Payouts of any unit, with the account to pay',
+    access: 'provider',
+    query: z.object({ unitId: id.optional(), ...listFilters }).check(validPeriod),
+    reply: pageOf(payableSettlement),
+  },
+  'GET /provider/settlements/due.csv': {
+    summary: 'Every final payout that is still to be paid, as CSV',
+    access: 'provider',
+    query: z.object({ unitId: id.optional() }),
+  },
+  'POST /provider/settlements/:id/paid': {
+    summary: 'Record the bank transfer that paid a payout',
+    access: 'provider',
+    params: idParams,
+    body: z.object({ bankRef: z.string().trim().pipe(exactText(1, 100)) }),
+    reply: settlement,
+  },
+  'POST /provider/adjustments': {
+    summary: 'Correct a mistake with a signed amount in today’s payout',
+    access: 'provider',
+    headers: idempotencyHeader,
+    body: newAdjustment,
+    reply: newAdjustment.extend({ id, periodDate: day, createdAt: time }),
+  },
+  'POST /provider/verify': {
+    summary: 'Recompute fees, daily totals and payouts from the raw records, and name every difference',
+    access: 'provider',
+    reply: z.object({ units: count, payments: count, payouts: count, differences: z.array(z.string()) }),
+  },
+});

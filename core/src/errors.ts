@@ -1,0 +1,133 @@
+import type { Language } from './language';
+import { formatNumber } from './money';
+
+type Wording<Details> = string | ((details: Details) => string);
+
+function refusal<Details extends object = object>(
+  status: number,
+  en: Wording<Details>,
+  vi: Wording<Details>,
+) {
+  return { status, en, vi };
+}
+
+/** Every refusal of the API with its HTTP status and words, so that the server and the app say the same. */
+export const ERRORS = {
+  invalid_request: refusal<{ field: string; problem: string }>(
+    400,
+    ({ field, problem }) => `${field}: ${problem}`,
+    ({ field }) => `Giá trị của “${field}” không hợp lệ.`,
+  ),
+  unauthorized: refusal(401, 'Sign in to continue.', 'Vui lòng đăng nhập để tiếp tục.'),
+  forbidden: refusal(403, 'Your role does not allow this.', 'Vai trò của bạn không được phép làm việc này.'),
+  not_found: refusal(404, 'This was not found.', 'Không tìm thấy nội dung này.'),
+  too_large: refusal(413, 'This is too large to accept.', 'Nội dung quá lớn.'),
+  rate_limited: refusal(
+    429,
+    'Too many requests. Try again shortly.',
+    'Quá nhiều yêu cầu. Vui lòng thử lại sau.',
+  ),
+  internal: refusal(500, 'Something went wrong on the server.', 'Máy chủ gặp lỗi.'),
+  unavailable: refusal(
+    503,
+    'The service is busy or down. Try again shortly.',
+    'Hệ thống đang bận. Vui lòng thử lại sau.',
+  ),
+  idempotency_key_reused: refusal(
+    422,
+    'This Idempotency-Key was already used with other values.',
+    'Khóa Idempotency-Key này đã được dùng với giá trị khác.',
+  ),
+
+  // Accounts
+  email_taken: refusal(
+    409,
+    'This email address already has an account.',
+    'Địa chỉ email này đã có tài khoản.',
+  ),
+
+  // Units and fees
+  mid_taken: refusal(409, 'Another branch has this merchant ID.', 'Mã MID này đã thuộc về chi nhánh khác.'),
+  head_office_taken: refusal(409, 'The unit already has a head office.', 'Đơn vị đã có trụ sở chính.'),
+  fee_rule_backdated: refusal(
+    409,
+    'This rule would have priced a payment that is already captured. Start it later, and correct past fees with an adjustment.',
+    'Biểu phí này áp dụng cho giao dịch đã thành công. Hãy chọn ngày hiệu lực muộn hơn và điều chỉnh phí đã thu.',
+  ),
+
+  // Payments
+  unknown_mid: refusal<{ mid: string }>(
+    422,
+    ({ mid }) => `No branch has the merchant ID ${mid}.`,
+    ({ mid }) => `Không có chi nhánh nào mang mã MID ${mid}.`,
+  ),
+  no_fee_rule: refusal<{ mid: string; method: string; day: string }>(
+    422,
+    ({ mid, method, day }) =>
+      `${mid} has no fee rule for ${method} on ${day}. Add one and send the payment again.`,
+    ({ mid, method, day }) =>
+      `${mid} chưa có biểu phí cho ${method} ngày ${day}. Hãy thêm biểu phí rồi gửi lại.`,
+  ),
+  conflicting_payment: refusal<{ field: string }>(
+    409,
+    ({ field }) => `This reference is already known with another ${field}.`,
+    ({ field }) => `Mã giao dịch này đã được ghi nhận với ${field} khác.`,
+  ),
+  not_reversible: refusal(
+    409,
+    'Only a failed or cancelled payment can be reversed.',
+    'Chỉ có thể đảo giao dịch thất bại hoặc đã hủy.',
+  ),
+
+  // Refunds
+  exceeds_refundable: refusal<{ refundable: number }>(
+    422,
+    ({ refundable }) => `The amount exceeds ${formatNumber(refundable, 'en')} refundable.`,
+    ({ refundable }) => `Số tiền vượt quá ${formatNumber(refundable, 'vi')} có thể hoàn.`,
+  ),
+
+  // Payouts
+  not_payable: refusal(
+    409,
+    'Only a final, expected payout can be marked paid.',
+    'Chỉ kỳ quyết toán đã chốt và đang chờ chi mới có thể ghi nhận đã chi.',
+  ),
+
+  // Files and the automatic check
+  unreadable_file: refusal<{ problem: string; row?: number; column?: string }>(
+    422,
+    ({ problem, row, column }) =>
+      `${row ? `Row ${row}${column ? `, column "${column}"` : ''}: ` : ''}${problem}`,
+    ({ row }) => `Không đọc được tệp${row ? ` ở dòng ${row}` : ''}.`,
+  ),
+
+  // Chat and menus
+};
+
+export type ErrorCode = keyof typeof ERRORS;
+export type ErrorDetails<Code extends ErrorCode> =
+  (typeof ERRORS)[Code]['en'] extends Wording<infer Details> ? Details : never;
+
+/** The `error` of a reply: a code, its English message, and the details that the message was made from. */
+export interface ErrorBody {
+  code: ErrorCode;
+  message: string;
+  [detail: string]: unknown;
+}
+
+export function errorMessage(error: { code: ErrorCode }, language: Language): string {
+  const wording = ERRORS[error.code][language] as Wording<object>;
+  return typeof wording === 'string' ? wording : wording(error);
+}
+
+/** Details are required where the wording needs them. */
+export type DetailsArgument<Code extends ErrorCode> =
+  object extends ErrorDetails<Code> ? [details?: object] : [details: ErrorDetails<Code>];
+
+export function errorBody<Code extends ErrorCode>(
+  code: Code,
+  ...[details]: DetailsArgument<Code>
+): ErrorBody {
+  const error = { code, ...(details as object) };
+  return { ...error, message: errorMessage(error, 'en') };
+}

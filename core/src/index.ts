@@ -1,0 +1,9 @@
+// The rules. Nothing here imports zod, so the app can use all of it; the schemas are in ./api.
+export * from './days';
+export * from './errors';
+export * from './fees';
+export * from './language';
+export * from './money';
+export * from './payments';
+export * from './payouts';
+export * from './roles';

@@ -1,0 +1,51 @@
+import bigInt, { type BigInteger } from 'big-integer';
+import type { Language } from './language';
+
+export const MAX_PAYMENT_AMOUNT = 99_999_999_999;
+
+/** Whole VND as JSON carries it. A figure that a number cannot hold exactly is an error, never rounded. */
+export function exactMoney(value: BigInteger): number {
+  const amount = value.toJSNumber();
+  if (!Number.isSafeInteger(amount))
+    throw new RangeError(`${value.toString()} VND is too large to state exactly`);
+  return amount;
+}
+
+export function sumMoney(amounts: readonly number[]): number {
+  return exactMoney(amounts.reduce((total, amount) => total.add(amount), bigInt.zero));
+}
+
+/** What a period earned, and equally what a payout line owes before adjustments and carried balances. */
+export function netOf(gross: number, fees: number, refunds: number): number {
+  return sumMoney([gross, -fees, -refunds]);
+}
+
+/** 1,234,567 in English and 1.234.567 in Vietnamese. */
+export function formatNumber(value: number, language: Language): string {
+  const digits = String(Math.abs(value)).replace(/\B(?=(\d{3})+$)/g, language === 'vi' ? '.' : ',');
+  return value < 0 ? `−${digits}` : digits;
+}
+
+/** The space before ₫ does not break, so an amount never wraps. */
+export function formatMoney(amount: number, language: Language): string {
+  return `${formatNumber(amount, language)}\u00a0₫`;
+}
+
+const CURRENCY_MARK = /^(?:₫|vn[dđ])\s*|\s*(?:₫|đ|vn[dđ])$/i;
+const WHOLE_AMOUNT = /^(?:(\d+)|([1-9]\d{0,2}([., ])\d{3}(?:\3\d{3})*))(?:([.,])0{1,2})?$/;
+
+/**
+ * Whole VND as people write it: 200000, 200.000, 200,000, 20.000 ₫, 2,500,000.00, -5000 or (5,000).
+ * Undefined for anything else, a fraction of a dong included.
+ */
+export function parseAmount(text: string): number | undefined {
+  const bare = text.trim().replace(/\s/g, ' ').replace(CURRENCY_MARK, '');
+  const negative = /^[-−](.+)$|^\((.+)\)$/.exec(bare);
+  const unsigned = negative ? (negative[1] ?? negative[2] ?? '').trim() : bare.replace(/^\+/, '');
+  const [, plain, grouped, groupMark, decimalMark] =
+    WHOLE_AMOUNT.exec(unsigned.replace(CURRENCY_MARK, '')) ?? [];
+  if (decimalMark !== undefined && decimalMark === groupMark) return undefined;
+  const amount = Number(plain ?? grouped?.replace(/\D/g, ''));
+  if (!Number.isSafeInteger(amount)) return undefined;
+  return negative ? 0 - amount : amount;
+}

@@ -1,0 +1,80 @@
+import { addDays, type Day, dayOf, MINUTE_MS } from './days';
+import { netOf, sumMoney } from './money';
+
+export const PAYOUT_MODES = ['per_branch', 'hq_aggregate'] as const;
+export type PayoutMode = (typeof PAYOUT_MODES)[number];
+
+export const PAYOUT_STATUSES = ['expected', 'paid', 'held'] as const;
+export type PayoutStatus = (typeof PAYOUT_STATUSES)[number];
+
+const CLOSE_DELAY_MS = 30 * MINUTE_MS;
+
+/** A day closes at 00:30 on the next. */
+export function lastClosableDay(now: Date): Day {
+  return addDays(dayOf(now.getTime() - CLOSE_DELAY_MS), -1);
+}
+
+/** Where a unit's books stand. `closedThrough` is the day of its latest final payout. */
+export interface PayoutCalendar {
+  payoutsFrom: Day;
+  closedThrough: Day | null;
+}
+
+/** The payout that refunds, adjustments and late payments join. A slow clock never reopens a closed day. */
+export function currentPayoutDay({ closedThrough }: PayoutCalendar, today: Day): Day {
+  return closedThrough !== null && today <= closedThrough ? addDays(closedThrough, 1) : today;
+}
+
+/** The payout that a captured payment joins, or null for history that another system has settled. */
+export function payoutDayOfPayment(calendar: PayoutCalendar, paymentDay: Day, today: Day): Day | null {
+  if (paymentDay < calendar.payoutsFrom) return null;
+  const isLate = calendar.closedThrough !== null && paymentDay <= calendar.closedThrough;
+  return isLate ? currentPayoutDay(calendar, today) : paymentDay;
+}
+
+export interface PayoutTerms {
+  grossSuccess: number;
+  feeTotal: number;
+  refundTotal: number;
+  adjustments: number;
+  carriedIn: number;
+}
+
+export interface PayoutFigures extends PayoutTerms {
+  netPayable: number;
+  amountDue: number;
+}
+
+/** The figures of one line, or of the payout that several lines make up. */
+export function payoutFigures(lines: readonly PayoutTerms[]): PayoutFigures {
+  const total = (term: keyof PayoutTerms): number => sumMoney(lines.map((line) => line[term]));
+  const terms = {
+    grossSuccess: total('grossSuccess'),
+    feeTotal: total('feeTotal'),
+    refundTotal: total('refundTotal'),
+    adjustments: total('adjustments'),
+    carriedIn: total('carriedIn'),
+  };
+  const netPayable = netOf(terms.grossSuccess, terms.feeTotal, terms.refundTotal);
+  return { ...terms, netPayable, amountDue: sumMoney([netPayable, terms.adjustments, terms.carriedIn]) };
+}
+
+const OWNER_PREFIX_LENGTH = 28;
+
+/**
+ * A payout's id is its owner's (a branch, or the unit for an aggregate) with the day as the last 8 digits.
+ * So it has the same id while it is a running figure with no row of its own, and after it is final.
+ */
+export function payoutId(ownerId: string, day: Day): string {
+  return ownerId.slice(0, OWNER_PREFIX_LENGTH) + day.replaceAll('-', '');
+}
+
+/** The range that holds the id of a payout's owner. */
+export function payoutOwnerRange(id: string): [low: string, high: string] {
+  const prefix = id.slice(0, OWNER_PREFIX_LENGTH);
+  return [`${prefix}00000000`, `${prefix}ffffffff`];
+}
+
+export function payoutOwner(mode: PayoutMode, branch: { unitId: string; branchId: string }): string {
+  return mode === 'hq_aggregate' ? branch.unitId : branch.branchId;
+}

@@ -1,0 +1,56 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const notApp = {
+  group: ['**/mobile/**', '@merchant-payments/mobile'],
+  message: 'Only the app imports the app.',
+};
+const notServer = {
+  group: ['**/backend/**', '@merchant-payments/backend'],
+  message: 'Only the server imports the server.',
+};
+const notDomain = { group: ['**/domain/**'], message: 'Shared code never imports a domain.' };
+const noInputOutput = { regex: '^(?!\\.|zod$|big-integer$)', message: 'core is pure: it does no I/O.' };
+const schemasAsTypes = {
+  group: ['@merchant-payments/core/api', 'zod'],
+  allowTypeImports: true,
+  message: 'The app takes only types from the schemas, which keeps zod out of its bundle.',
+};
+
+const importRules = (files, ...patterns) => ({
+  files,
+  rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
+});
+
+export default defineConfig(
+  { ignores: ['**/dist/', '**/.expo/', '.data/'] },
+  {
+    ignores: ['mobile/**'],
+    extends: [js.configs.recommended, typescript.configs.recommended],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ['backend/src/**'],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: { '@typescript-eslint/no-floating-promises': 'error' },
+  },
+  { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['mobile/**/*.{js,ts,tsx}'],
+    extends: [expo],
+    // tsc resolves imports, the alias and the .web twins included.
+    rules: { 'import/no-unresolved': 'off' },
+  },
+  {
+    files: ['mobile/*.js', 'mobile/test/**'],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+  },
+  importRules(['core/src/**'], notApp, notServer, noInputOutput),
+  importRules(['backend/src/**'], notApp),
+  importRules(['backend/src/lib/**'], notApp, notDomain),
+  importRules(['mobile/src/**/*.{ts,tsx}'], notServer, schemasAsTypes),
+  importRules(['mobile/src/{lib,components,themes}/**/*.{ts,tsx}'], notServer, schemasAsTypes, notDomain),
+);
