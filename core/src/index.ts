@@ -3,6 +3,7 @@ export * from './days';
 export * from './errors';
 export * from './fees';
 export * from './language';
+export * from './menu';
 export * from './money';
 export * from './payments';
 export * from './payouts';
