@@ -9,6 +9,7 @@ export const idParams = z.object({ id });
 export const money = z.int();
 export const count = z.int().min(0);
 export const done = z.object({ ok: z.literal(true) });
+export const DONE = { ok: true } as const;
 
 // Years are bounded so that every day and instant fits the database and compares as text.
 const IN_RANGE = /^(?:19[7-9]\d|2\d{3})-/;

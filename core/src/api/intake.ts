@@ -46,7 +46,14 @@ export const intakeCalls = defineCalls({
       // Each report is checked by itself, so that a bad one is rejected without its batch.
       payments: z
         .array(
-          z.unknown().meta(z.toJSONSchema(paymentReport, { io: 'input', target: 'openapi-3.0' }) as object),
+          z
+            .unknown()
+            .meta(
+              z.toJSONSchema(paymentReport, { io: 'input', target: 'openapi-3.0' }) as Record<
+                string,
+                unknown
+              >,
+            ),
         )
         .min(1)
         .max(MAX_REPORTS_PER_CALL),

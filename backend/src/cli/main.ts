@@ -1,0 +1,20 @@
+import { program } from 'commander';
+import { OperatorError, readConfig } from '@/lib/config';
+
+program
+  .name('merchant-payments')
+  .command('serve')
+  .description('run the API, chat, jobs and web app')
+  .action(async () => {
+    const { createServer } = await import('@/server/server');
+    const server = await createServer(readConfig(process.env));
+    await server.listen();
+    process.once('SIGTERM', () => void server.close());
+  });
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(error instanceof OperatorError ? error.message : error);
+  process.exit(1);
+}

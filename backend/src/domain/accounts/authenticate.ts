@@ -1,0 +1,4 @@
+import { refuse } from '@/lib/errors';
+import type { Authenticate } from '@/lib/http/access';
+
+export const authenticate: Authenticate = () => refuse('unauthorized');

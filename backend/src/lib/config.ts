@@ -1,0 +1,46 @@
+import { resolve } from 'node:path';
+import { z } from 'zod';
+
+const key = z.string().min(32, 'must be at least 32 characters');
+
+const environment = z.object({
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(1).max(65_535).default(4000),
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
+  DATABASE_URL: z.string().optional(),
+  DATA_DIR: z.string().default('.data'),
+  PROVIDER_KEY: key.optional(),
+  GATEWAY_KEY: key.optional(),
+  SUPPORT_KEY: key.optional(),
+  BANK_URL: z.url({ protocol: /^https?$/ }).optional(),
+  BANK_KEY: z.string().optional(),
+  BANK_TIMEOUT_MS: z.coerce.number().int().min(1).max(120_000).default(10_000),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+  MAIL_FROM: z.string().optional(),
+  SANDBOX: z.stringbool().default(false),
+  JOBS: z.enum(['scheduled', 'manual']).default('scheduled'),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+
+export type Config = z.infer<typeof environment> & { PUBLIC_URL: string };
+
+/** A problem that the operator can fix. Commands print its message alone, with no stack. */
+export class OperatorError extends Error {}
+
+export function readConfig(variables: NodeJS.ProcessEnv): Config {
+  const parsed = environment.safeParse(
+    Object.fromEntries(Object.entries(variables).filter(([, value]) => value)),
+  );
+  if (!parsed.success) {
+    throw new OperatorError(
+      parsed.error.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`).join('\n'),
+    );
+  }
+  const { HOST, PORT, PUBLIC_URL, DATA_DIR } = parsed.data;
+  const ownUrl = `http://${HOST.includes(':') ? `[${HOST}]` : HOST}:${PORT}`;
+  return {
+    ...parsed.data,
+    PUBLIC_URL: (PUBLIC_URL ?? ownUrl).replace(/\/+$/, ''),
+    DATA_DIR: resolve(DATA_DIR),
+  };
+}

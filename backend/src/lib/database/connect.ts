@@ -1,0 +1,71 @@
+import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely';
+import pg from 'pg';
+import Cursor from 'pg-cursor';
+import type { Logger } from 'pino';
+import type { Config } from '../config';
+import type { Tables } from './tables';
+import { valueParsers } from './values';
+
+/** A database or a transaction. */
+export type Db = Kysely<Tables>;
+
+export interface Database {
+  db: Db;
+  preparedDb: Db;
+  pool: pg.Pool;
+  close: () => Promise<void>;
+}
+
+const POOL_SIZE = 20;
+const CONNECT_TIMEOUT_MS = 5000;
+
+export async function openDatabase(config: Config, log: Logger): Promise<Database> {
+  const embedded = config.DATABASE_URL
+    ? undefined
+    : await (await import('./embedded')).openEmbedded(config.DATA_DIR);
+  const pool = new pg.Pool({ ...(embedded?.poolConfig ?? postgresPoolConfig(config)), types: valueParsers });
+  // A lost connection fails the query that is using it. Without listeners it would also end the process.
+  pool.on('connect', (client) => client.on('error', () => undefined));
+  pool.on('error', (error) => log.warn({ cause: error.message }, 'an idle database connection was lost'));
+  return {
+    db: queryBuilder(pool),
+    preparedDb: queryBuilder(preparing(pool)),
+    pool,
+    close: async () => {
+      await pool.end();
+      await embedded?.close();
+    },
+  };
+}
+
+function postgresPoolConfig(config: Config): pg.PoolConfig {
+  return {
+    connectionString: config.DATABASE_URL,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    // Compiling a query costs more than it saves here, and an acknowledged write must be on disk.
+    options: '-c jit=off -c synchronous_commit=on -c timezone=UTC -c datestyle=ISO',
+  };
+}
+
+function queryBuilder(pool: PostgresPool): Db {
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool, cursor: Cursor }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}
+
+/** Names each statement, which makes PostgreSQL keep its plan for the connection. */
+function preparing(pool: pg.Pool): PostgresPool {
+  const names = new Map<string, string>();
+  const nameOf = (text: string): string => names.get(text) ?? names.set(text, `s${names.size}`).get(text)!;
+  const connect = async (): Promise<unknown> => {
+    const client = await pool.connect();
+    return {
+      query: (text: string, values: unknown[]) => client.query({ name: nameOf(text), text, values }),
+      release: () => client.release(),
+    };
+  };
+  return { connect, end: () => Promise.resolve() } as PostgresPool;
+}

@@ -1,0 +1,26 @@
+import { type RawBuilder, sql } from 'kysely';
+
+type SqlType = 'uuid' | 'text' | 'bigint' | 'integer' | 'numeric' | 'boolean' | 'date' | 'timestamptz';
+type Value = string | number | boolean | null;
+
+export interface RowSource<Row> {
+  /** The column names, for an insert's list or a select. */
+  columns: RawBuilder<unknown>;
+  /** The rows as a table named `given`. */
+  table: (rows: readonly Row[]) => RawBuilder<unknown>;
+}
+
+/** Sends any number of rows as one array a column, so that the statement's text and plan never change. */
+export function rowSource<Row extends Record<keyof Row, Value>>(
+  types: Record<keyof Row, SqlType>,
+): RowSource<Row> {
+  const fields = Object.entries(types) as [keyof Row & string, SqlType][];
+  const columns = sql.raw(fields.map(([field]) => field.replace(/[A-Z]/g, '_$&').toLowerCase()).join(', '));
+  return {
+    columns,
+    table: (rows) => {
+      const arrays = fields.map(([field, type]) => sql`${rows.map((row) => row[field])}::${sql.raw(type)}[]`);
+      return sql`unnest(${sql.join(arrays)}) as given (${columns})`;
+    },
+  };
+}

@@ -1,0 +1,61 @@
+import type { Day, Method, PaymentStatus, ReportedStatus } from '@merchant-payments/core';
+import type { Generated } from 'kysely';
+import type { Instant } from './columns';
+
+export interface PaymentTables {
+  payments: {
+    id: string;
+    unitId: string;
+    branchId: string;
+    createdAt: Instant;
+    recordedAt: Instant;
+    amount: number;
+    fee: number;
+    refundedAmount: Generated<number>;
+    revision: number;
+    day: Day;
+    payoutDay: Day | null;
+    fixedFee: number | null;
+    decidedAt: Instant | null;
+    cancelAfter: Instant | null;
+    cancelledAt: Instant | null;
+    ratePermille: number | null;
+    method: Method;
+    status: PaymentStatus;
+    firstStatus: ReportedStatus;
+    gatewayRef: string;
+    orderId: string;
+    refKey: string;
+    orderKey: string;
+    failureCode: string | null;
+    cardMasked: string | null;
+  };
+  paymentConflicts: {
+    paymentId: string;
+    reportedStatus: ReportedStatus;
+    failureCode: string | null;
+    reportedAt: Instant;
+  };
+  reversals: {
+    paymentId: string;
+    orderedAt: Instant;
+    attempts: Generated<number>;
+    nextAttemptAt: Instant;
+    acceptedAt: Instant | null;
+  };
+  dailyTotals: {
+    unitId: string;
+    day: Day;
+    branchId: string;
+    method: Method;
+    gross: number;
+    fees: number;
+    refunds: number;
+    successCount: number;
+    failedCount: number;
+    cancelledCount: number;
+    pendingCount: number;
+    revision: number;
+    needsCheck: boolean;
+  };
+}

@@ -1,0 +1,22 @@
+import type { EventEmitter } from 'node:events';
+
+export type Topic = 'payments' | 'refunds' | 'payouts' | 'checks' | 'recon-files' | 'unit';
+
+/** Emitted in this process after a commit. The socket layer carries them to the apps on every server. */
+export type Events = EventEmitter<{
+  /** Open screens should read this topic again. A null `branchId` concerns the whole unit. */
+  changed: [{ topic: Topic; unitId: string; branchId: string | null }];
+  /** The user's sockets must close: all of them, or those of one session. */
+  accessEnded: [{ userId: string; sessionId?: string }];
+  refundSettled: [
+    {
+      id: string;
+      unitId: string;
+      branchId: string;
+      transactionId: string;
+      requestedBy: string;
+      amount: number;
+      status: 'succeeded' | 'failed';
+    },
+  ];
+}>;

@@ -1,0 +1,36 @@
+import { randomUUID } from 'node:crypto';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import type { z } from 'zod';
+import type { Context } from '../context';
+import { invalidInput, Refusal } from '../errors';
+import { replyWithFailure } from './failures';
+
+/** Room for a batch of 1,000 reports with every field at its longest. */
+const BODY_LIMIT_BYTES = 2 * 1024 * 1024;
+/** A reference of 100 characters, each of which may be escaped in a path. */
+const PARAMETER_LIMIT = 1200;
+
+export function createApp(context: Context): FastifyInstance {
+  const app = Fastify({
+    loggerInstance: context.log as FastifyBaseLogger,
+    disableRequestLogging: true,
+    genReqId: () => randomUUID(),
+    bodyLimit: BODY_LIMIT_BYTES,
+    routerOptions: { maxParamLength: PARAMETER_LIMIT },
+    frameworkErrors: replyWithFailure,
+  });
+  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input) => {
+    const parsed = schema.safeParse(input);
+    return parsed.success
+      ? { value: parsed.data }
+      : { error: new Refusal(invalidInput(parsed.error, httpPart ?? '')) };
+  });
+  // Parsing a reply drops any field that its schema does not name, so nothing leaks by accident.
+  app.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (reply) =>
+        JSON.stringify(schema.parse(reply)),
+  );
+  app.setErrorHandler(replyWithFailure);
+  return app;
+}

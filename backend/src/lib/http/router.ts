@@ -1,0 +1,89 @@
+import type { Role } from '@merchant-payments/core';
+import {
+  type Call,
+  type CallName,
+  type CallReply,
+  type Calls,
+  CALLS,
+  type ParsedInput,
+} from '@merchant-payments/core/api';
+import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema, HTTPMethods } from 'fastify';
+import type { Context } from '../context';
+import { type Viewer, type Visibility, visibleTo } from '../visibility';
+import { admit, type Authenticate } from './access';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    viewer: Viewer | undefined;
+  }
+  interface FastifyContextConfig {
+    /** The call in the contract that this route serves. */
+    call?: Call;
+  }
+}
+
+interface SignedIn {
+  viewer: Viewer;
+  /** What the viewer may see, narrowed to the `scope` or `branch` of the query or the `scope` of the body. */
+  visible: Visibility;
+}
+
+export type Input<Name extends CallName> = ParsedInput<Name> & {
+  request: FastifyRequest;
+  reply: FastifyReply;
+} & (Calls[Name]['access'] extends 'user' | readonly Role[] ? SignedIn : unknown);
+
+/** Serves one call of the contract in core, which says how it is validated and who may make it. */
+export type Route = <Name extends CallName>(
+  name: Name,
+  handler: (input: Input<Name>) => Promise<CallReply<Name>> | CallReply<Name>,
+) => void;
+
+export function createRouter(app: FastifyInstance, context: Context, authenticate: Authenticate): Route {
+  app.decorateRequest('viewer', undefined);
+  return (name, handler) => {
+    const call: Call = CALLS[name];
+    if (call.access === 'sandbox' && !context.config.SANDBOX) return;
+    const [method, path] = name.split(' ') as [HTTPMethods, string];
+    void app.register(async (scope) => {
+      if (call.upload === 'file') leaveBodyAsStream(scope);
+      scope.route({
+        method,
+        url: `/api${path}`,
+        config: { call },
+        schema: schemaOf(call),
+        // Before the body is read, so that a stranger cannot make the server parse anything.
+        onRequest: async (request) => {
+          request.viewer = await admit(context, authenticate, call.access, request);
+        },
+        handler: async (request, reply) => {
+          const { params, query, headers, body, viewer } = request;
+          const visible = viewer && (await visibleTo(context.db, viewer, requestedScope(call, request)));
+          return handler({ params, query, headers, body, request, reply, viewer, visible } as never);
+        },
+      });
+    });
+  };
+}
+
+function requestedScope(call: Call, request: FastifyRequest): string | undefined {
+  const query = (call.query && request.query) as { scope?: string; branch?: string } | undefined;
+  const body = (call.body && request.body) as { scope?: string } | undefined;
+  return query?.branch ?? query?.scope ?? body?.scope;
+}
+
+function schemaOf({ summary, access, params, query, headers, body, reply }: Call): FastifySchema {
+  const parts = { params, querystring: query, headers, body, response: reply && { 200: reply } };
+  return {
+    summary,
+    description: `Access: ${String(access)}`,
+    security: access === 'public' ? [] : [{ bearer: [] }],
+    ...Object.fromEntries(Object.entries(parts).filter(([, schema]) => schema)),
+  } as FastifySchema;
+}
+
+/** A file is sent with any content type. The handler reads `request.raw`, and applies its own size limit. */
+function leaveBodyAsStream(scope: FastifyInstance): void {
+  scope.removeAllContentTypeParsers();
+  scope.addContentTypeParser('*', (_request, _payload, done) => done(null));
+}

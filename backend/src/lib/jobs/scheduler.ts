@@ -1,0 +1,128 @@
+import { EventEmitter } from 'node:events';
+import { Cron } from 'croner';
+import type { Context } from '../context';
+import { found } from '../errors';
+import { exclusively } from './exclusively';
+import type { Job } from './job';
+
+const TICK_MS = 250;
+const RETRY_MS = 10_000;
+
+type Trigger = 'timer' | 'woken' | 'forced';
+
+interface Entry {
+  job: Job;
+  cron: Cron | undefined;
+  dueAtMs: number;
+  /** Runs of one job follow one another in this chain. */
+  last: Promise<unknown>;
+  unfinished: number;
+  wakeWaiting: boolean;
+}
+
+/** Runs jobs by the server's clock, so a sandbox that moves its clock also moves their schedule. */
+export class Scheduler extends EventEmitter<{ failed: [jobName: string] }> {
+  readonly #entries = new Map<string, Entry>();
+  readonly #stopping = new AbortController();
+  #context!: Context;
+  #timer: NodeJS.Timeout | undefined;
+
+  register(context: Context, jobs: readonly Job[]): void {
+    this.#context = context;
+    for (const job of jobs) {
+      const cron = job.cron ? new Cron(job.cron, { timezone: 'Asia/Ho_Chi_Minh' }) : undefined;
+      this.#entries.set(job.name, {
+        job,
+        cron,
+        dueAtMs: 0,
+        last: Promise.resolve(),
+        unfinished: 0,
+        wakeWaiting: false,
+      });
+    }
+  }
+
+  get names(): string[] {
+    return [...this.#entries.keys()];
+  }
+
+  start(): void {
+    this.#timer = setInterval(() => this.#tick(), TICK_MS);
+  }
+
+  async stop(): Promise<void> {
+    clearInterval(this.#timer);
+    this.#timer = undefined;
+    this.#stopping.abort();
+    await Promise.all([...this.#entries.values()].map((entry) => entry.last));
+  }
+
+  /** Runs the job as if the provider had asked, and settles when it is done. */
+  run(name: string): Promise<void> {
+    return this.#enqueue(found(this.#entries.get(name)), 'forced');
+  }
+
+  /** Says that the job has new work. Does nothing when jobs are manual. */
+  wake(name: string): void {
+    const entry = found(this.#entries.get(name));
+    if (!this.#timer || entry.wakeWaiting) return;
+    entry.wakeWaiting = true;
+    void this.#enqueue(entry, 'woken');
+  }
+
+  #tick(): void {
+    const nowMs = this.#context.clock.now().getTime();
+    for (const entry of this.#entries.values()) {
+      if (entry.unfinished === 0 && entry.dueAtMs <= nowMs) void this.#enqueue(entry, 'timer');
+    }
+  }
+
+  #enqueue(entry: Entry, trigger: Trigger): Promise<void> {
+    entry.unfinished++;
+    const run = entry.last.then(() => this.#execute(entry, trigger));
+    entry.last = run
+      .catch((error: unknown) => this.#noteFailure(entry, error))
+      .finally(() => entry.unfinished--);
+    return run;
+  }
+
+  async #execute(entry: Entry, trigger: Trigger): Promise<void> {
+    const { job, cron } = entry;
+    const context = this.#context;
+    if (trigger === 'woken') entry.wakeWaiting = false;
+    const run = { forced: trigger === 'forced', previousRunAt: undefined, signal: this.#stopping.signal };
+    const nextPollMs = context.clock.after(job.pollMs ?? 0).getTime();
+    if (!cron) {
+      entry.dueAtMs = nextPollMs;
+      return job.run(context, run);
+    }
+    await exclusively(context, job.name, async () => {
+      const previousRunAt = await lastRunAt(context, job.name);
+      const startedAt = context.clock.now();
+      const isDue =
+        trigger !== 'timer' || job.pollMs || !previousRunAt || cron.nextRun(previousRunAt)! <= startedAt;
+      if (isDue) await job.run(context, { ...run, previousRunAt });
+      if (isDue && !run.signal.aborted) await recordRun(context, job.name, startedAt);
+      entry.dueAtMs = job.pollMs ? nextPollMs : cron.nextRun(startedAt)!.getTime();
+    });
+  }
+
+  #noteFailure(entry: Entry, error: unknown): void {
+    entry.dueAtMs = this.#context.clock.after(Math.min(entry.job.pollMs ?? RETRY_MS, RETRY_MS)).getTime();
+    this.#context.log.error({ err: error, job: entry.job.name }, 'job failed');
+    this.emit('failed', entry.job.name);
+  }
+}
+
+async function lastRunAt({ db }: Context, name: string): Promise<Date | undefined> {
+  const row = await db.selectFrom('jobRuns').select('lastRunAt').where('name', '=', name).executeTakeFirst();
+  return row && new Date(row.lastRunAt);
+}
+
+async function recordRun({ db }: Context, name: string, startedAt: Date): Promise<void> {
+  await db
+    .insertInto('jobRuns')
+    .values({ name, lastRunAt: startedAt })
+    .onConflict((conflict) => conflict.column('name').doUpdateSet({ lastRunAt: startedAt }))
+    .execute();
+}

@@ -1,0 +1,14 @@
+import units from './001-units';
+import accounts from './002-accounts';
+import payments from './003-payments';
+import refunds from './004-refunds';
+import payouts from './005-payouts';
+
+/** Applied in the order of their names. A released migration is never edited: add another. */
+export const MIGRATIONS = {
+  '001-units': units,
+  '002-accounts': accounts,
+  '003-payments': payments,
+  '004-refunds': refunds,
+  '005-payouts': payouts,
+};

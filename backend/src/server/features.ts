@@ -1,0 +1,11 @@
+import type { Feature } from '@/lib/feature';
+import { sandboxClock } from '@/sandbox/clock';
+import { operations } from './operations';
+import { webApp } from './web-app';
+
+export const FEATURES: Feature[] = [
+  operations,
+  sandboxClock,
+  // Last, so that the hooks of the others cover its files.
+  webApp,
+];

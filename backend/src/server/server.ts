@@ -1,0 +1,74 @@
+import { EventEmitter } from 'node:events';
+import type { FastifyInstance } from 'fastify';
+import { pino } from 'pino';
+import { authenticate } from '@/domain/accounts/authenticate';
+import { Clock } from '@/lib/clock';
+import type { Config } from '@/lib/config';
+import type { Context } from '@/lib/context';
+import { openDatabase } from '@/lib/database/connect';
+import { migrate } from '@/lib/database/migrate';
+import type { Feature } from '@/lib/feature';
+import { createApp } from '@/lib/http/app';
+import { createRouter } from '@/lib/http/router';
+import { Scheduler } from '@/lib/jobs/scheduler';
+import { MIGRATIONS } from '@/migrations';
+import { FEATURES } from './features';
+
+export interface Server {
+  app: FastifyInstance;
+  context: Context;
+  /** Takes requests, and starts the jobs unless they are manual. */
+  listen: () => Promise<void>;
+  /** Finishes what is in flight, then lets go of the database. */
+  close: () => Promise<void>;
+}
+
+interface Options {
+  clock?: Clock;
+  extraFeatures?: Feature[];
+}
+
+/** Opens and migrates the database, and puts the features together. */
+export async function createServer(
+  config: Config,
+  { clock = new Clock(), extraFeatures = [] }: Options = {},
+): Promise<Server> {
+  const log = pino({ level: config.LOG_LEVEL });
+  const { close: closeDatabase, ...database } = await openDatabase(config, log);
+  const context: Context = {
+    config,
+    clock,
+    log,
+    events: new EventEmitter(),
+    jobs: new Scheduler(),
+    ...database,
+  };
+  const app = createApp(context);
+  const close = async (): Promise<void> => {
+    await Promise.all([app.close(), context.jobs.stop()]);
+    await closeDatabase();
+  };
+  try {
+    await migrate(context.db, MIGRATIONS);
+    await addFeatures(app, context, [...FEATURES, ...extraFeatures]);
+  } catch (error) {
+    await close();
+    throw error;
+  }
+  const listen = async (): Promise<void> => {
+    await app.listen({ host: config.HOST, port: config.PORT });
+    if (config.JOBS === 'scheduled') context.jobs.start();
+  };
+  return { app, context, listen, close };
+}
+
+async function addFeatures(app: FastifyInstance, context: Context, features: Feature[]): Promise<void> {
+  const route = createRouter(app, context, authenticate);
+  context.jobs.register(
+    context,
+    features.flatMap((feature) => feature.jobs ?? []),
+  );
+  for (const feature of features) await feature.setUp?.(app, context);
+  for (const feature of features) feature.routes?.(route, context);
+  await app.ready();
+}

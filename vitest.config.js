@@ -1,0 +1,13 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  resolve: { alias: { '@': fileURLToPath(new URL('backend/src', import.meta.url)) } },
+  test: {
+    include: ['core/test/**/*.test.ts', 'backend/test/**/*.test.ts'],
+    globalSetup: 'backend/test/support/build.ts',
+    // Tests start real servers, often on a busy machine. None of them asserts a duration.
+    testTimeout: 120_000,
+    hookTimeout: 180_000,
+  },
+});
