@@ -8,3 +8,4 @@ export * from './money';
 export * from './payments';
 export * from './payouts';
 export * from './roles';
+export * from './totals';

@@ -1,3 +1,4 @@
+import { reports } from '@/domain/reports';
 import type { Feature } from '@/lib/feature';
 import { sandboxClock } from '@/sandbox/clock';
 import { operations } from './operations';
@@ -5,6 +6,7 @@ import { webApp } from './web-app';
 
 export const FEATURES: Feature[] = [
   operations,
+  reports,
   sandboxClock,
   // Last, so that the hooks of the others cover its files.
   webApp,

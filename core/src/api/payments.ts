@@ -1,3 +1,98 @@
+import { z } from 'zod';
+import { METHODS, PAYMENT_STATUSES, STATUS_FILTERS } from '../payments';
 import { defineCalls } from './contract';
+import {
+  day,
+  exactText,
+  id,
+  idParams,
+  money,
+  optionalPeriod,
+  pageOf,
+  paging,
+  scope,
+  time,
+  validPeriod,
+} from './fields';
 
-export const paymentsCalls = defineCalls({});
+export const transaction = z.object({
+  id,
+  branchId: id,
+  orderId: z.string(),
+  gatewayRef: z.string(),
+  method: z.enum(METHODS),
+  amount: money,
+  fee: money,
+  /** amount − fee if it was captured, else 0. A refund does not change it. */
+  net: money,
+  refundedAmount: money,
+  status: z.enum(PAYMENT_STATUSES),
+  failureCode: z.string().nullable(),
+  cardMasked: z.string().nullable(),
+  createdAt: time,
+  settledAt: time.nullable(),
+  settlementId: id.nullable(),
+  checkStatus: z.enum(['unchecked', 'matched', 'mismatched']),
+});
+export type Transaction = z.infer<typeof transaction>;
+
+const timelineEntry = z.object({
+  status: z.enum([...PAYMENT_STATUSES, 'conflict', 'reversed']),
+  at: time,
+  /** Of a refund. */
+  amount: money.optional(),
+  /** Of a conflict: what the report that was not applied said. */
+  reportedStatus: z.enum(['success', 'failed']).optional(),
+});
+export type TimelineEntry = z.infer<typeof timelineEntry>;
+
+const transactionDetail = transaction.extend({
+  /** The price that the fee was worked out with. Null unless captured. */
+  ratePermille: z.number().nullable(),
+  fixedFee: money.nullable(),
+  /** From before the unit's `payoutsFrom`: another system has settled it. */
+  history: z.boolean(),
+  /** In the payout of a later day than its own. */
+  late: z.boolean(),
+  payoutDate: day.nullable(),
+  payoutBankRef: z.string().nullable(),
+  reversal: z.enum(['sending', 'accepted']).nullable(),
+  refundable: money,
+  canRefund: z.boolean(),
+  refundBlock: z.enum(['forbidden', 'not_refundable', 'too_old', 'refund_in_progress']).nullable(),
+  timeline: z.array(timelineEntry),
+  /** Other payments with the same order ID, the nearest in time, newest first. */
+  otherAttempts: z.array(transaction),
+});
+export type TransactionDetail = z.infer<typeof transactionDetail>;
+
+const amountBound = z
+  .string()
+  .regex(/^\d{1,15}$/, 'must be a whole number of dong')
+  .transform(Number);
+
+const transactionFilters = z.object({
+  ...optionalPeriod,
+  branch: scope.unwrap().optional(),
+  method: z.enum(METHODS).optional(),
+  status: z.enum(STATUS_FILTERS).optional(),
+  min: amountBound.optional(),
+  max: amountBound.optional(),
+  q: exactText(0, 100).optional(),
+});
+export type TransactionFilters = z.output<typeof transactionFilters>;
+
+export const paymentsCalls = defineCalls({
+  'GET /transactions': {
+    summary: "Payments, newest first. `q` finds the start of an order ID or reference, or a card's last 4",
+    access: 'user',
+    query: transactionFilters.extend(paging).check(validPeriod),
+    reply: pageOf(transaction),
+  },
+  'GET /transactions/:id': {
+    summary: 'A payment with its timeline, refunds, discrepancies and payout',
+    access: 'user',
+    params: idParams,
+    reply: transactionDetail,
+  },
+});
