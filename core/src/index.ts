@@ -7,5 +7,6 @@ export * from './menu';
 export * from './money';
 export * from './payments';
 export * from './payouts';
+export * from './refunds';
 export * from './roles';
 export * from './totals';

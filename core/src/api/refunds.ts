@@ -1,3 +1,118 @@
+import { z } from 'zod';
+import { METHODS } from '../payments';
+import {
+  FINAL_REFUND_STATUSES,
+  MAX_REASON_LENGTH,
+  MIN_REASON_LENGTH,
+  MIN_REFUND_AMOUNT,
+  REFUND_STATUSES,
+} from '../refunds';
 import { defineCalls } from './contract';
+import {
+  count,
+  day,
+  exactText,
+  flag,
+  id,
+  idempotencyHeader,
+  idParams,
+  money,
+  optionalPeriod,
+  pageOf,
+  paging,
+  scope,
+  time,
+  typedText,
+  validPeriod,
+} from './fields';
 
-export const refundsCalls = defineCalls({});
+export const refund = z.object({
+  id,
+  transactionId: id,
+  branchId: id,
+  orderId: z.string(),
+  gatewayRef: z.string(),
+  method: z.enum(METHODS),
+  cardMasked: z.string().nullable(),
+  amount: money,
+  reason: z.string(),
+  requestedBy: id,
+  requestedByName: z.string(),
+  status: z.enum(REFUND_STATUSES),
+  bankRef: z.string().nullable(),
+  failureReason: z.string().nullable(),
+  /** The day on which it succeeded, else on which it was requested. */
+  date: day,
+  /** The day of the payout that it was taken from, once it has succeeded. */
+  payoutDate: day.nullable(),
+  createdAt: time,
+  updatedAt: time,
+  /** When the bank was first asked. */
+  sentAt: time.nullable(),
+  /** When it succeeded or failed. */
+  settledAt: time.nullable(),
+});
+export type Refund = z.infer<typeof refund>;
+
+const providerRefund = refund.extend({
+  unitId: id,
+  mid: z.string(),
+  attempts: count,
+  nextAttemptAt: time.nullable(),
+  /** Why the last call gave no answer, such as a time-out. */
+  lastProblem: z.string().nullable(),
+  /** Set where the provider recorded the outcome by hand. */
+  outcomeNote: z.string().nullable(),
+});
+export type ProviderRefund = z.infer<typeof providerRefund>;
+
+const newRefund = z.object({
+  transactionId: id,
+  amount: money.min(MIN_REFUND_AMOUNT, 'must be at least 1,000'),
+  reason: typedText(MIN_REASON_LENGTH, MAX_REASON_LENGTH),
+  password: z.string().min(1, 'is required').max(1024),
+});
+export type NewRefund = z.infer<typeof newRefund>;
+
+const listFilters = { ...optionalPeriod, status: z.enum(REFUND_STATUSES).optional(), ...paging };
+
+export const refundsCalls = defineCalls({
+  'POST /refunds': {
+    summary: 'Request a refund. The same key with the same values gives the same refund, for ever',
+    // The permission is checked after the fields: a bad field is a 400 for every role.
+    access: 'user',
+    headers: idempotencyHeader,
+    body: newRefund,
+    reply: refund,
+  },
+  'GET /refunds': {
+    summary: 'Refunds. With idempotencyKey, the one that this user requested under that key',
+    access: 'user',
+    query: z
+      .object({
+        scope,
+        idempotencyKey: idempotencyHeader.shape['idempotency-key'].optional(),
+        ...listFilters,
+      })
+      .check(validPeriod),
+    reply: pageOf(refund),
+  },
+  'GET /refunds/:id': { summary: 'A refund', access: 'user', params: idParams, reply: refund },
+  'GET /provider/refunds': {
+    summary: 'Refunds of any unit. With stuck=true, those without an outcome 15 minutes after the request',
+    access: 'provider',
+    query: z.object({ unitId: id.optional(), stuck: flag.default(false), ...listFilters }).check(validPeriod),
+    reply: pageOf(providerRefund),
+  },
+  'POST /provider/refunds/:id/outcome': {
+    summary: 'Record an outcome that was learned from the bank by other means',
+    access: 'provider',
+    params: idParams,
+    body: z.object({
+      status: z.enum(FINAL_REFUND_STATUSES),
+      bankRef: z.string().trim().pipe(exactText(1, 100)).nullish(),
+      note: typedText(1, 500),
+    }),
+    reply: providerRefund,
+  },
+});

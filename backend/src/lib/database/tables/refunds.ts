@@ -1,4 +1,5 @@
-import type { Day } from '@merchant-payments/core';
+import type { Day, RefundStatus } from '@merchant-payments/core';
+import type { Generated } from 'kysely';
 import type { Instant } from './columns';
 
 export interface RefundTables {
@@ -11,13 +12,18 @@ export interface RefundTables {
     reason: string;
     requestedBy: string;
     idempotencyKey: string;
-    status: 'requested' | 'processing' | 'succeeded' | 'failed';
+    status: RefundStatus;
     bankRef: string | null;
     failureReason: string | null;
     day: Day;
     payoutDay: Day | null;
     createdAt: Instant;
     updatedAt: Instant;
+    sentAt: Instant | null;
     settledAt: Instant | null;
+    attempts: Generated<number>;
+    nextAttemptAt: Instant | null;
+    lastProblem: string | null;
+    outcomeNote: string | null;
   };
 }

@@ -1,0 +1,77 @@
+import { DAY_MS } from './days';
+import { type ErrorBody, errorBody } from './errors';
+import { sumMoney } from './money';
+import { isCaptured, type PaymentStatus } from './payments';
+
+export const REFUND_STATUSES = ['requested', 'processing', 'succeeded', 'failed'] as const;
+export type RefundStatus = (typeof REFUND_STATUSES)[number];
+
+export const OPEN_REFUND_STATUSES = ['requested', 'processing'] as const;
+export const FINAL_REFUND_STATUSES = ['succeeded', 'failed'] as const;
+export type FinalRefundStatus = (typeof FINAL_REFUND_STATUSES)[number];
+
+export const MIN_REFUND_AMOUNT = 1000;
+export const REFUND_WINDOW_DAYS = 180;
+export const MIN_REASON_LENGTH = 5;
+export const MAX_REASON_LENGTH = 200;
+
+/** What the rules need to know of a payment. The API's transaction detail has this shape. */
+export interface RefundablePayment {
+  status: PaymentStatus;
+  amount: number;
+  refundedAmount: number;
+  createdAt: string;
+  refunds: readonly { status: RefundStatus }[];
+}
+
+/** Why no refund of any amount can be made now. */
+export type RefundObstacle = 'not_refundable' | 'too_old' | 'refund_in_progress' | 'too_little_left';
+
+export function isRefundOpen(refund: { status: RefundStatus }): boolean {
+  return refund.status === 'requested' || refund.status === 'processing';
+}
+
+/** What is left to refund: nothing, unless the payment was captured. */
+export function refundableAmount(
+  payment: Pick<RefundablePayment, 'status' | 'amount' | 'refundedAmount'>,
+): number {
+  return isCaptured(payment.status) ? sumMoney([payment.amount, -payment.refundedAmount]) : 0;
+}
+
+/** The first instant at which the payment is too old to refund. */
+export function refundDeadline(payment: { createdAt: string }): Date {
+  return new Date(Date.parse(payment.createdAt) + REFUND_WINDOW_DAYS * DAY_MS);
+}
+
+export function refundObstacle(payment: RefundablePayment, now: Date): RefundObstacle | undefined {
+  const refundable = refundableAmount(payment);
+  if (refundable === 0) return 'not_refundable';
+  if (now >= refundDeadline(payment)) return 'too_old';
+  if (payment.refunds.some(isRefundOpen)) return 'refund_in_progress';
+  return refundable < MIN_REFUND_AMOUNT ? 'too_little_left' : undefined;
+}
+
+export function refundAmountRefusal(amount: number, refundable: number): ErrorBody | undefined {
+  return amount > refundable ? errorBody('exceeds_refundable', { refundable }) : undefined;
+}
+
+/** Why this refund is refused, if it is. The amount is at least the minimum, so too little left means it is too much. */
+export function refundRefusal(payment: RefundablePayment, amount: number, now: Date): ErrorBody | undefined {
+  const obstacle = refundObstacle(payment, now);
+  if (obstacle && obstacle !== 'too_little_left') return errorBody(obstacle);
+  return refundAmountRefusal(amount, refundableAmount(payment));
+}
+
+/** A reason is counted in characters, after trimming. */
+export function reasonLength(reason: string): number {
+  return [...reason.trim()].length;
+}
+
+/** The payment once a refund of this amount has succeeded. */
+export function afterRefund(
+  payment: { amount: number; refundedAmount: number },
+  amount: number,
+): { status: PaymentStatus; refundedAmount: number } {
+  const refundedAmount = sumMoney([payment.refundedAmount, amount]);
+  return { status: refundedAmount === payment.amount ? 'refunded' : 'partially_refunded', refundedAmount };
+}
