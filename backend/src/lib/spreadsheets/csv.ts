@@ -1,0 +1,17 @@
+/** Without it, Excel reads UTF-8 as the computer's old code page and garbles Vietnamese. */
+export const CSV_BOM = '\ufeff';
+
+// Spreadsheets also run the full-width signs, and some trim spaces first.
+const RUNS_AS_FORMULA = /^(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/;
+const NEEDS_QUOTES = /[",;\t\r\n]/;
+
+function csvCell(cell: string | number | null): string {
+  if (typeof cell !== 'string') return String(cell ?? '');
+  const text = RUNS_AS_FORMULA.test(cell) ? `'${cell}` : cell;
+  return NEEDS_QUOTES.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
+}
+
+/** One row with its line ending. Text that a spreadsheet would run gets a leading `'`; numbers stay numbers. */
+export function csvLine(cells: (string | number | null)[]): string {
+  return `${cells.map(csvCell).join(',')}\r\n`;
+}
