@@ -1,0 +1,53 @@
+import { useLinkProps } from '@react-navigation/native';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { Pressable, type PressableProps, StyleSheet, type View, type ViewProps } from 'react-native';
+import { type Address, definedParams, type Screens } from '@/lib/address';
+import { colors } from '@/themes';
+
+export interface Props extends Omit<PressableProps, 'style' | 'children'> {
+  /** Makes it a link, which a browser can open in a new tab. */
+  to?: Address;
+  style?: ViewProps['style'];
+  /** Under the mouse and while pressed. A light grey fill by default. */
+  activeStyle?: ViewProps['style'];
+  children?: ReactNode;
+  ref?: Ref<View>;
+}
+
+function Surface({ style, activeStyle = styles.active, ...rest }: Omit<Props, 'to'>): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      {...rest}
+      style={({ pressed, hovered }) => [
+        style,
+        (pressed || hovered) && !rest.disabled && activeStyle,
+        pressed && styles.pressed,
+      ]}
+    />
+  );
+}
+
+function Link({ to, onPress, ...rest }: Props & { to: Address }): ReactElement {
+  const link = useLinkProps<Screens>({ screen: to.screen, params: definedParams(to.params) });
+  return (
+    <Surface
+      {...rest}
+      {...link}
+      onPress={(event) => {
+        onPress?.(event);
+        link.onPress(event);
+      }}
+    />
+  );
+}
+
+/** Everything that can be pressed is one of these, so that hover, press and focus look the same everywhere. */
+export function Touchable({ to, ...rest }: Props): ReactElement {
+  return to ? <Link to={to} {...rest} /> : <Surface {...rest} />;
+}
+
+const styles = StyleSheet.create({
+  active: { backgroundColor: colors.hover },
+  pressed: { opacity: 0.75 },
+});

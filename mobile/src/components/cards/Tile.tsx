@@ -1,0 +1,73 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { IconName } from '@/constants/icons';
+import type { Address } from '@/lib/address';
+import { colors, space, type Tone, tones } from '@/themes';
+import { Touchable } from '../buttons/Touchable';
+import { Skeleton } from '../feedback/Skeleton';
+import { Figure } from '../text/Figure';
+import { Icon } from '../text/Icon';
+import { Text } from '../text/Text';
+import { cardSurface } from './Card';
+
+interface Props {
+  label: string;
+  /** Already formatted. Undefined while it loads. */
+  value: string | undefined;
+  icon?: IconName;
+  tone?: Tone;
+  /** A line under the figure. */
+  note?: ReactNode;
+  /** The rows behind the figure. */
+  to?: Address;
+  onPress?(): void;
+  testID?: string;
+}
+
+/** One figure with its name. Lay several out with `Grid`. */
+export function Tile({
+  label,
+  value,
+  icon,
+  tone = 'positive',
+  note,
+  to,
+  onPress,
+  testID,
+}: Props): ReactElement {
+  const opens = to !== undefined || onPress !== undefined;
+  const content = (
+    <>
+      <View style={styles.head}>
+        {icon && <Icon name={icon} size={16} color={tones[tone].text} />}
+        <Text variant="label" weight="medium" color={colors.grey} style={styles.label}>
+          {label}
+        </Text>
+        {opens && <Icon name="chevron-forward" size={14} />}
+      </View>
+      {value === undefined ? <Skeleton height={30} width="70%" /> : <Figure>{value}</Figure>}
+      {typeof note === 'string' ? (
+        <Text variant="label" color={colors.grey}>
+          {note}
+        </Text>
+      ) : (
+        note
+      )}
+    </>
+  );
+  return opens ? (
+    <Touchable testID={testID} to={to} onPress={onPress} style={styles.tile}>
+      {content}
+    </Touchable>
+  ) : (
+    <View testID={testID} style={styles.tile}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { ...cardSurface, flexGrow: 1, padding: space.lg, gap: space.xs },
+  head: { flexDirection: 'row', alignItems: 'center', gap: space.xs + space.xxs },
+  label: { flex: 1 },
+});

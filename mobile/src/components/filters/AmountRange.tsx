@@ -1,0 +1,88 @@
+import { type ReactElement, useState } from 'react';
+import { commonTexts } from '@/constants/texts/common';
+import { filterTexts } from '@/constants/texts/filters';
+import { termTexts } from '@/constants/texts/terms';
+import { useAddress } from '@/lib/address';
+import { amountIn } from '@/lib/filters';
+import { useFormat } from '@/lib/format';
+import { useTexts } from '@/lib/texts';
+import { Button } from '../buttons/Button';
+import { Chip } from '../buttons/Chip';
+import { AmountField } from '../inputs/AmountField';
+import { Sheet } from '../sheets/Sheet';
+
+/** The address's amount range in words, if it has one. */
+export function useAmountSummary(): string | undefined {
+  const t = useTexts(filterTexts);
+  const format = useFormat();
+  const [params] = useAddress();
+  const [min, max] = [amountIn(params.min), amountIn(params.max)];
+  if (min === undefined) return max === undefined ? undefined : t.atMost(format.money(max));
+  return max === undefined ? t.atLeast(format.money(min)) : `${format.number(min)} – ${format.money(max)}`;
+}
+
+export function AmountRangeFields(): ReactElement {
+  const t = useTexts(filterTexts);
+  const format = useFormat();
+  const [params, change] = useAddress();
+  const shown = (text?: string): string =>
+    amountIn(text) === undefined ? '' : format.number(amountIn(text) ?? 0);
+  const [typed, setTyped] = useState({ min: shown(params.min), max: shown(params.max) });
+  const [editing, setEditing] = useState<'min' | 'max'>();
+
+  const problemOf = (end: 'min' | 'max', range = typed): string | undefined => {
+    if (range[end].trim() && amountIn(range[end]) === undefined) return t.notAnAmount;
+    return end === 'max' && (amountIn(range.max) ?? Infinity) < (amountIn(range.min) ?? 0)
+      ? t.rangeReversed
+      : undefined;
+  };
+  const type = (range: typeof typed): void => {
+    setTyped(range);
+    if (problemOf('min', range) || problemOf('max', range)) return;
+    change({ min: amountIn(range.min)?.toString(), max: amountIn(range.max)?.toString() });
+  };
+
+  return (
+    <>
+      {(['min', 'max'] as const).map((end) => (
+        <AmountField
+          key={end}
+          label={end === 'min' ? t.minAmount : t.maxAmount}
+          value={typed[end]}
+          // A half-typed amount is not yet a mistake.
+          hint={editing === end ? problemOf(end) : undefined}
+          error={editing === end ? undefined : problemOf(end)}
+          onFocus={() => setEditing(end)}
+          onBlur={() => setEditing(undefined)}
+          onChangeText={(text) => type({ ...typed, [end]: text })}
+        />
+      ))}
+    </>
+  );
+}
+
+export function AmountRangeChip(): ReactElement {
+  const terms = useTexts(termTexts);
+  const common = useTexts(commonTexts);
+  const summary = useAmountSummary();
+  const [open, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  return (
+    <>
+      <Chip
+        label={summary ?? terms.amount}
+        selected={!!summary}
+        trailingIcon="chevron-down"
+        onPress={() => setOpen(true)}
+      />
+      <Sheet
+        open={open}
+        title={terms.amount}
+        onClose={close}
+        footer={<Button label={common.done} onPress={close} />}
+      >
+        <AmountRangeFields />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,104 @@
+import type { Period } from '@merchant-payments/core';
+import type { ReactNode } from 'react';
+import { filterTexts } from '@/constants/texts/filters';
+import { type AddressParams, useAddress } from '@/lib/address';
+import { useBranches } from '@/lib/branches';
+import { type Option, periodIn } from '@/lib/filters';
+import { useFormat } from '@/lib/format';
+import { useTexts } from '@/lib/texts';
+import { ChoiceChips } from '../inputs/ChoiceChips';
+import { Labelled } from '../inputs/Labelled';
+import { AmountRangeChip, AmountRangeFields, useAmountSummary } from './AmountRange';
+import { MenuChip } from './MenuChip';
+import { PeriodField, PeriodPicker } from './PeriodPicker';
+import { ALL, ScopePicker } from './ScopePicker';
+
+/** Each reads and writes the screen's address. */
+export type Filter =
+  /** `from` and `to`. Without `defaultDays` it is optional. */
+  | { kind: 'period'; defaultDays?: number }
+  /** `scope`. */
+  | { kind: 'scope' }
+  /** `min` and `max`. */
+  | { kind: 'amount' }
+  /** `allLabel` names the choice that leaves the parameter out. */
+  | { kind: 'choice'; param: string; label: string; options: readonly Option[]; allLabel?: string };
+
+export interface FilterControl {
+  /** Its value in words, while it is set. */
+  summary: string | undefined;
+  cleared: AddressParams;
+  chip: ReactNode;
+  field: ReactNode;
+}
+
+export function useFilterControls(filters: readonly Filter[]): FilterControl[] {
+  const t = useTexts(filterTexts);
+  const format = useFormat();
+  const { branchName } = useBranches();
+  const amountSummary = useAmountSummary();
+  const [params, change] = useAddress();
+
+  const period = (defaultDays?: number): FilterControl => {
+    const set = periodIn(params);
+    const props = {
+      value: periodIn(params, defaultDays),
+      optional: defaultDays === undefined,
+      onChange: (chosen?: Period) => change({ from: chosen?.from, to: chosen?.to }),
+    };
+    return {
+      summary: set && format.period(set),
+      cleared: { from: undefined, to: undefined },
+      chip: <PeriodPicker {...props} />,
+      field: <PeriodField {...props} />,
+    };
+  };
+
+  const scope = (): FilterControl => {
+    const props = { value: params.scope, onChange: (chosen?: string) => change({ scope: chosen }) };
+    return {
+      summary: branchName(params.scope) || undefined,
+      cleared: { scope: undefined },
+      chip: <ScopePicker {...props} />,
+      field: <ScopePicker {...props} asField />,
+    };
+  };
+
+  const choice = ({
+    param,
+    label,
+    options,
+    allLabel,
+  }: Extract<Filter, { kind: 'choice' }>): FilterControl => {
+    const chosen = options.find((option) => option.value === params[param]);
+    const props = {
+      options: [{ value: ALL, label: allLabel ?? t.all }, ...options],
+      value: chosen?.value ?? ALL,
+      onChange: (value: string) => change({ [param]: value === ALL ? undefined : value }),
+    };
+    return {
+      summary: chosen?.label,
+      cleared: { [param]: undefined },
+      chip: (
+        <MenuChip {...props} name={label} label={chosen?.label ?? allLabel ?? label} selected={!!chosen} />
+      ),
+      field: (
+        <Labelled label={label}>
+          <ChoiceChips {...props} label={label} />
+        </Labelled>
+      ),
+    };
+  };
+
+  return filters.map((filter) => {
+    if (filter.kind === 'period') return period(filter.defaultDays);
+    if (filter.kind === 'scope') return scope();
+    if (filter.kind === 'choice') return choice(filter);
+    return {
+      summary: amountSummary,
+      cleared: { min: undefined, max: undefined },
+      chip: <AmountRangeChip />,
+      field: <AmountRangeFields />,
+    };
+  });
+}

@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { type TextInput as NativeInput, StyleSheet, type TextInputProps, View } from 'react-native';
+import { TextInput, type TextInputProps as PaperProps } from 'react-native-paper';
+import type { IconName } from '@/constants/icons';
+import { colors, fonts, radius, size, space, typeScale } from '@/themes';
+import { Icon } from '../text/Icon';
+
+export interface Props extends Omit<TextInputProps, 'style'> {
+  icon?: IconName;
+  /** At the right, in a square of the touch size. */
+  trailing?: ReactNode;
+  invalid?: boolean;
+  height?: number;
+  ref?: Ref<NativeInput>;
+}
+
+/** The filled grey box of every text input. Give it an `aria-label`, or use `TextField`. */
+export function InputBox({ icon, trailing, invalid, height = size.input, ...rest }: Props): ReactElement {
+  return (
+    <View>
+      <TextInput
+        {...(rest as PaperProps)}
+        aria-invalid={invalid}
+        mode="outlined"
+        error={invalid}
+        outlineColor="transparent"
+        placeholderTextColor={colors.grey}
+        maxFontSizeMultiplier={2}
+        outlineStyle={styles.outline}
+        style={[styles.box, !rest.multiline && { height }]}
+        contentStyle={[
+          styles.text,
+          rest.multiline && [styles.lines, { minHeight: height }],
+          icon && styles.afterIcon,
+          !!trailing && styles.beforeTrailing,
+        ]}
+      />
+      {icon && (
+        <View style={[styles.side, styles.leading, { height: Math.min(height, size.input) }]}>
+          <Icon name={icon} size={18} />
+        </View>
+      )}
+      {!!trailing && <View style={[styles.side, styles.trailing, { height }]}>{trailing}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { backgroundColor: colors.field, borderRadius: radius.input, fontSize: typeScale.body.fontSize + 1 },
+  outline: { borderRadius: radius.input },
+  text: { fontFamily: fonts.regular, paddingTop: space.xs, paddingHorizontal: space.lg, minWidth: 0 },
+  // Tall lines leave room for stacked accents.
+  lines: { lineHeight: 26, paddingTop: space.lg, paddingBottom: space.md },
+  afterIcon: { paddingLeft: size.touch },
+  beforeTrailing: { paddingRight: size.button },
+  side: {
+    position: 'absolute',
+    top: 0,
+    zIndex: 2,
+    width: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  leading: { left: space.xxs, pointerEvents: 'none' },
+  trailing: { right: space.xs },
+});

@@ -1,0 +1,3 @@
+// A browser itself makes room for the on-screen keyboard: see the viewport in public/index.html.
+export { Fragment as KeyboardProvider } from 'react';
+export { View as KeyboardAvoidingView, ScrollView as KeyboardAwareScrollView } from 'react-native';

@@ -1,0 +1,129 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Selection } from '@/lib/address';
+import { useLayout, useWidth } from '@/lib/layout';
+import { useRefresh } from '@/lib/refresh';
+import { useShortcuts } from '@/lib/shortcuts';
+import { colors, space } from '@/themes';
+import { Touchable } from '../buttons/Touchable';
+import { cardSurface } from '../cards/Card';
+import { type Loadable, Loaded, useShownData } from '../feedback/Loaded';
+import { SkeletonRows } from '../feedback/Skeleton';
+import { type RowContent, rowLayout, RowParts } from './Row';
+import { type Column, fitColumns, TableCells, TableHead } from './table';
+
+interface Props<Item> {
+  query: Loadable & { hasNextPage?: boolean; isFetchingNextPage?: boolean; fetchNextPage?(): unknown };
+  items: readonly Item[];
+  keyOf(item: Item): string;
+  row(item: Item): RowContent;
+  /** On wide screens, a table of these instead of rows. */
+  columns?: readonly Column<Item>[];
+  /** From `useSelection`. A press or an arrow key chooses a row, and the chosen one is marked. */
+  selection?: Selection;
+  /** Instead of a selection: what a press does. */
+  onPress?(item: Item): void;
+  /** An `EmptyState`. */
+  empty: ReactNode;
+  /** Above the rows, inside the card, and scrolling with them. */
+  header?: ReactNode;
+  /** The list goes back to its top when this changes: pass its filters. */
+  resetKey?: string;
+}
+
+// New rows arrive at the top, where the user should see them.
+const NO_ANCHORING = { disabled: true };
+const NO_ITEMS: readonly never[] = [];
+
+/** A long list on a card, with its loading, empty, error and offline states. It fills its parent and scrolls. */
+export function DataList<Item>({
+  query,
+  keyOf,
+  row,
+  selection,
+  empty,
+  header,
+  resetKey,
+  ...props
+}: Props<Item>): ReactElement {
+  const list = useRef<FlashListRef<Item>>(null);
+  const [width, onLayout] = useWidth();
+  const { wide } = useLayout();
+  const items = useShownData(query) === undefined ? NO_ITEMS : props.items;
+  const columns = wide && props.columns ? fitColumns(props.columns, width) : undefined;
+  const head = columns && items.length > 0 && <TableHead columns={columns} />;
+  const onPress = selection ? (item: Item) => selection.select(keyOf(item)) : props.onPress;
+
+  const step = (by: number): void => {
+    const index = items.findIndex((item) => keyOf(item) === selection?.selected) + by;
+    const item = items[index];
+    if (item === undefined) return;
+    selection?.select(keyOf(item));
+    const { startIndex = 0, endIndex = 0 } = list.current?.computeVisibleIndices() ?? {};
+    if (index <= startIndex) void list.current?.scrollToIndex({ index, viewPosition: 0 });
+    else if (index >= endIndex) void list.current?.scrollToIndex({ index, viewPosition: 1 });
+  };
+  useShortcuts(selection ? { ArrowDown: () => step(1), ArrowUp: () => step(-1) } : {});
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [resetKey]);
+
+  const renderItem = ({ item }: { item: Item }): ReactElement => {
+    const chosen = selection?.selected === keyOf(item);
+    const content = columns ? <TableCells columns={columns} item={item} /> : <RowParts {...row(item)} />;
+    if (!onPress)
+      return (
+        <View testID="list-row" style={styles.row}>
+          {content}
+        </View>
+      );
+    return (
+      <Touchable
+        testID="list-row"
+        aria-current={chosen}
+        onPress={() => onPress(item)}
+        style={[styles.row, chosen && styles.chosen]}
+        activeStyle={chosen ? styles.chosen : undefined}
+      >
+        {chosen && <View style={styles.mark} />}
+        {content}
+      </Touchable>
+    );
+  };
+
+  return (
+    <View onLayout={onLayout} style={styles.card}>
+      {!header && head}
+      <FlashList
+        ref={list}
+        testID="list"
+        data={items}
+        keyExtractor={keyOf}
+        renderItem={renderItem}
+        {...useRefresh()}
+        onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage?.()}
+        onEndReachedThreshold={1.5}
+        maintainVisibleContentPosition={NO_ANCHORING}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        ListHeaderComponent={
+          header ? (
+            <>
+              {header}
+              {head}
+            </>
+          ) : null
+        }
+        ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
+        ListFooterComponent={query.isFetchingNextPage ? <SkeletonRows count={2} /> : null}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { ...cardSurface, flex: 1, overflow: 'hidden' },
+  // Rows and table lines are equally tall, so that a change of width keeps the place in the list.
+  row: { ...rowLayout, borderBottomWidth: 1, borderColor: colors.line },
+  chosen: { backgroundColor: colors.greenTint },
+  mark: { position: 'absolute', left: 0, top: 0, bottom: 0, width: space.xs, backgroundColor: colors.green },
+});

@@ -1,0 +1,55 @@
+import { createContext, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Selection } from '@/lib/address';
+import { concealed, useLayout } from '@/lib/layout';
+import { useShortcuts } from '@/lib/shortcuts';
+import { colors } from '@/themes';
+import { CrashBoundary } from '../feedback/CrashBoundary';
+
+interface Props {
+  /** From `useSelection`. */
+  selection: Selection;
+  /** A `DetailPane` for the chosen row. It is mounted anew for each row. */
+  detail(key: string): ReactNode;
+  /** Beside the list while nothing is chosen: a summary of the list is more use than a hint. */
+  overview: ReactNode;
+  /** A fixed `Screen` with the filters and the `DataList`. */
+  children: ReactNode;
+}
+
+export const CloseDetailContext = createContext<(() => void) | undefined>(undefined);
+
+const PANE = { share: 0.3, min: 350, max: 520 };
+
+/**
+ * A list with its detail: beside it where there is room, and over it elsewhere. Both panes stay mounted in the same
+ * place at every width, which is what keeps scroll positions and half-typed text through a rotation.
+ */
+export function ListDetail({ selection, detail, overview, children }: Props): ReactElement {
+  const { split } = useLayout();
+  const { width } = useWindowDimensions();
+  const { selected, close } = selection;
+  const paneWidth = Math.round(Math.min(PANE.max, Math.max(PANE.min, width * PANE.share)));
+  useShortcuts(selected ? { Escape: close } : {});
+  return (
+    <View style={styles.panes}>
+      <View testID="list-pane" {...concealed(!split && !!selected, styles.list)}>
+        {children}
+      </View>
+      {(split || !!selected) && (
+        <View testID="detail-pane" style={split ? [styles.beside, { width: paneWidth }] : styles.over}>
+          <CloseDetailContext value={selected ? close : undefined}>
+            <CrashBoundary key={selected}>{selected ? detail(selected) : overview}</CrashBoundary>
+          </CloseDetailContext>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  list: { flex: 1 },
+  beside: { borderLeftWidth: 1, borderColor: colors.line },
+  over: { position: 'absolute', inset: 0, backgroundColor: colors.ground },
+});

@@ -1,0 +1,100 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { IconName } from '@/constants/icons';
+import type { Address } from '@/lib/address';
+import { colors, size, space, type Tone } from '@/themes';
+import { Touchable } from '../buttons/Touchable';
+import { CircledIcon } from '../text/CircledIcon';
+import { Icon } from '../text/Icon';
+import { Text } from '../text/Text';
+
+/** Each part is text, or any element such as `Money` or `StatusBadge`. */
+export interface RowContent {
+  icon?: IconName;
+  tone?: Tone;
+  /** Instead of the circled icon. */
+  leading?: ReactNode;
+  title: ReactNode;
+  subtitle?: ReactNode;
+  /** At the right, usually `Money`. */
+  value?: ReactNode;
+  /** Under the value, usually a time. */
+  note?: ReactNode;
+}
+
+interface Props extends RowContent {
+  to?: Address;
+  onPress?(): void;
+}
+
+function Quiet({ children }: { children: ReactNode }): ReactNode {
+  if (typeof children !== 'string') return children;
+  return (
+    <Text variant="label" color={colors.grey} numberOfLines={1}>
+      {children}
+    </Text>
+  );
+}
+
+/** A title over a quieter line: the left of a row, or a table's cell. */
+export function TwoLines({ title, subtitle }: Pick<RowContent, 'title' | 'subtitle'>): ReactElement {
+  return (
+    <View style={styles.lines}>
+      {typeof title === 'string' ? (
+        <Text weight="medium" numberOfLines={1}>
+          {title}
+        </Text>
+      ) : (
+        title
+      )}
+      <Quiet>{subtitle}</Quiet>
+    </View>
+  );
+}
+
+export function RowParts({ icon, tone, leading, title, subtitle, value, note }: RowContent): ReactElement {
+  return (
+    <>
+      {leading ?? (icon && <CircledIcon name={icon} tone={tone} />)}
+      <View style={styles.words}>
+        <TwoLines title={title} subtitle={subtitle} />
+      </View>
+      <View style={styles.figures}>
+        {typeof value === 'string' ? <Text weight="medium">{value}</Text> : value}
+        <Quiet>{note}</Quiet>
+      </View>
+    </>
+  );
+}
+
+/** A row of a short list in a flush `Card`. A long list is a `DataList`. */
+export function Row({ to, onPress, ...content }: Props): ReactElement {
+  if (!to && !onPress) {
+    return (
+      <View style={rowLayout}>
+        <RowParts {...content} />
+      </View>
+    );
+  }
+  return (
+    <Touchable to={to} onPress={onPress} style={rowLayout}>
+      <RowParts {...content} />
+      <Icon name="chevron-forward" size={16} />
+    </Touchable>
+  );
+}
+
+export const rowLayout = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: space.md,
+  minHeight: size.row,
+  paddingHorizontal: space.lg,
+  paddingVertical: space.sm,
+} as const;
+
+const styles = StyleSheet.create({
+  words: { flex: 1 },
+  lines: { gap: space.xxs, maxWidth: '100%' },
+  figures: { alignItems: 'flex-end', gap: space.xxs },
+});

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { IconName } from '@/constants/icons';
+import { radius, type Tone, tones } from '@/themes';
+import { Icon } from './Icon';
+
+interface Props {
+  name: IconName;
+  tone?: Tone;
+  size?: number;
+}
+
+export function CircledIcon({ name, tone = 'positive', size = 40 }: Props): ReactElement {
+  return (
+    <View style={[styles.circle, { width: size, height: size, backgroundColor: tones[tone].tint }]}>
+      <Icon name={name} size={size / 2} color={tones[tone].text} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+});

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '@/lib/format';
+import { colors } from '@/themes';
+import { Text, type Props as TextProps } from './Text';
+
+interface Props extends Omit<TextProps, 'children'> {
+  amount: number;
+  /** Shows + before a positive amount. */
+  signed?: boolean;
+}
+
+/** An amount for a row or a column: right-aligned, never cut or wrapped, and red below zero. */
+export function Money({ amount, signed, style, ...rest }: Props): ReactElement {
+  const format = useFormat();
+  return (
+    <Text
+      tabular
+      align="right"
+      weight="medium"
+      color={amount < 0 ? colors.red : colors.ink}
+      {...rest}
+      style={[styles.whole, style]}
+    >
+      {signed && amount > 0 ? '+' : ''}
+      {format.money(amount)}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ whole: { flexShrink: 0 } });

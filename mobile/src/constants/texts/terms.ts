@@ -1,0 +1,72 @@
+import type { Method, PaymentStatus, Role } from '@merchant-payments/core';
+import { defineTexts } from '@/lib/texts';
+
+/** The trade's words, the same on every screen. */
+export const termTexts = defineTexts({
+  en: {
+    gross: 'Gross',
+    fees: 'Fees',
+    fee: 'Fee',
+    refunds: 'Refunds',
+    net: 'Net',
+    amount: 'Amount',
+    branch: 'Branch',
+    method: 'Method',
+    status: 'Status',
+    time: 'Time',
+    day: 'Day',
+    orderId: 'Order ID',
+    gatewayRef: 'Gateway reference',
+    methods: {
+      card_intl: 'International card',
+      atm_domestic: 'Domestic ATM',
+      qr: 'QR',
+      ewallet: 'E-wallet',
+    } satisfies Record<Method, string>,
+    paymentStatuses: {
+      pending: 'Pending',
+      success: 'Success',
+      failed: 'Failed',
+      cancelled: 'Cancelled',
+      partially_refunded: 'Partly refunded',
+      refunded: 'Refunded',
+    } satisfies Record<PaymentStatus, string>,
+    payoutStatuses: { expected: 'Expected', paid: 'Paid', held: 'Held' },
+    roles: {
+      hq_admin: 'Head-office admin',
+      branch_user: 'Branch user',
+      accountant: 'Accountant',
+    } satisfies Record<Role, string>,
+  },
+  vi: {
+    gross: 'Doanh thu',
+    fees: 'Phí',
+    fee: 'Phí',
+    refunds: 'Hoàn tiền',
+    net: 'Thực nhận',
+    amount: 'Số tiền',
+    branch: 'Chi nhánh',
+    method: 'Phương thức',
+    status: 'Trạng thái',
+    time: 'Thời gian',
+    day: 'Ngày',
+    orderId: 'Mã đơn hàng',
+    gatewayRef: 'Mã giao dịch',
+    methods: {
+      card_intl: 'Thẻ quốc tế',
+      atm_domestic: 'Thẻ ATM nội địa',
+      qr: 'Mã QR',
+      ewallet: 'Ví điện tử',
+    },
+    paymentStatuses: {
+      pending: 'Đang chờ',
+      success: 'Thành công',
+      failed: 'Thất bại',
+      cancelled: 'Đã hủy',
+      partially_refunded: 'Hoàn một phần',
+      refunded: 'Đã hoàn tiền',
+    },
+    payoutStatuses: { expected: 'Chờ chi', paid: 'Đã chi', held: 'Tạm giữ' },
+    roles: { hq_admin: 'Quản trị trụ sở', branch_user: 'Nhân viên chi nhánh', accountant: 'Kế toán' },
+  },
+});

@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { Screen } from '@/components';
+import { navigationTexts } from '@/constants/texts/navigation';
+import { useTexts } from '@/lib/texts';
+
+export default function RefundsScreen(): ReactElement {
+  return <Screen title={useTexts(navigationTexts).screens['refunds']}>{null}</Screen>;
+}

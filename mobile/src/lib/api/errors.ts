@@ -1,0 +1,28 @@
+import { type ErrorBody, type ErrorCode, errorMessage, ERRORS, type Language } from '@merchant-payments/core';
+import { onlineManager } from '@tanstack/react-query';
+import { isAxiosError } from 'axios';
+import { commonTexts } from '@/constants/texts/common';
+
+/** The server's refusal, with its code and details. Undefined if it gave none, or one that this app does not know. */
+export function refusalOf(error: unknown): ErrorBody | undefined {
+  const refusal = isAxiosError<{ error?: ErrorBody }>(error) ? error.response?.data?.error : undefined;
+  return refusal && Object.hasOwn(ERRORS, refusal.code) ? refusal : undefined;
+}
+
+export function isRefusal(error: unknown, ...codes: ErrorCode[]): boolean {
+  return codes.some((code) => code === refusalOf(error)?.code);
+}
+
+/** No reply, a time-out or a 5xx: the request may or may not have been carried out, and asking again may work. */
+export function isTransient(error: unknown): boolean {
+  return isAxiosError(error) && error.code !== 'ERR_CANCELED' && (error.response?.status ?? 500) >= 500;
+}
+
+export function describeError(error: unknown, language: Language): string {
+  const refusal = refusalOf(error);
+  if (refusal) return errorMessage(refusal, language);
+  const words = commonTexts[language];
+  if (!isTransient(error)) return words.unexpectedError;
+  if (!onlineManager.isOnline()) return words.offlineError;
+  return isAxiosError(error) && error.code === 'ECONNABORTED' ? words.timeoutError : words.unreachableError;
+}

@@ -1,0 +1,42 @@
+import { type Day, lastDays, parseAmount, type Period, periodProblem } from '@merchant-payments/core';
+import { isValid } from 'date-fns/isValid';
+import type { AddressParams } from './address';
+import { toCalendarDate, today } from './format';
+
+// These read an address. A value that makes no sense counts as absent.
+
+export function dayIn(text: string | undefined): Day | undefined {
+  return text && /^2\d{3}-\d\d-\d\d$/.test(text) && isValid(toCalendarDate(text)) ? text : undefined;
+}
+
+/** With `defaultDays`, an address that has no period means the last so many days. */
+export function periodIn(params: AddressParams, defaultDays: number): Period;
+export function periodIn(params: AddressParams, defaultDays?: number): Period | undefined;
+export function periodIn(params: AddressParams, defaultDays?: number): Period | undefined {
+  const from = dayIn(params.from);
+  const to = dayIn(params.to);
+  if (from && to && !periodProblem({ from, to })) return { from, to };
+  return defaultDays === undefined ? undefined : lastDays(defaultDays, today());
+}
+
+export function choiceIn<Choice extends string>(
+  text: string | undefined,
+  choices: readonly Choice[],
+): Choice | undefined {
+  return choices.find((choice) => choice === text);
+}
+
+export function amountIn(text: string | undefined): number | undefined {
+  const amount = parseAmount(text ?? '');
+  return amount !== undefined && amount >= 0 ? amount : undefined;
+}
+
+export interface Option<Value extends string = string> {
+  value: Value;
+  label: string;
+}
+
+/** Options from a record of words, such as `terms.methods`. */
+export function optionsOf<Value extends string>(labels: Record<Value, string>): Option<Value>[] {
+  return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
+}

@@ -1,0 +1,23 @@
+import { LANGUAGES, type Language } from '@merchant-payments/core';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getLocales } from 'expo-localization';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+const deviceLanguage = LANGUAGES.find((language) => language === getLocales()[0]?.languageCode) ?? 'en';
+
+const useChoice = create<{ chosen?: Language }>()(
+  persist(() => ({}), { name: 'language', storage: createJSONStorage(() => AsyncStorage) }),
+);
+
+export function useLanguage(): Language {
+  return useChoice((state) => state.chosen ?? deviceLanguage);
+}
+
+export function currentLanguage(): Language {
+  return useChoice.getState().chosen ?? deviceLanguage;
+}
+
+export function setLanguage(chosen: Language): void {
+  useChoice.setState({ chosen });
+}

@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import {
+  type LayoutChangeEvent,
+  Platform,
+  useWindowDimensions,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
+import { breakpoints, space } from '@/themes';
+
+export interface Layout {
+  phone: boolean;
+  wide: boolean;
+  /** A list and its detail fit side by side. */
+  split: boolean;
+  /** The space at a screen's sides. */
+  gutter: number;
+}
+
+/** By the window's width, not the device, so that rotation and split screen work. */
+export function useLayout(): Layout {
+  const { width } = useWindowDimensions();
+  const phone = width < breakpoints.tablet;
+  const wide = width >= breakpoints.wide;
+  return { phone, wide, split: width >= breakpoints.split, gutter: wide ? space.xl : space.lg };
+}
+
+/** A view's own width, 0 until it has been laid out. Give the view the `onLayout`. */
+export function useWidth(): [width: number, onLayout: (event: LayoutChangeEvent) => void] {
+  const [width, setWidth] = useState(0);
+  return [width, (event) => setWidth(event.nativeEvent.layout.width)];
+}
+
+const INVISIBLE = Platform.select({
+  web: { visibility: 'hidden' },
+  default: { opacity: 0, pointerEvents: 'none' },
+}) as ViewStyle;
+
+/** Props that hide a view from sight, focus and screen readers while it keeps its size, and so its scroll position. */
+export function concealed(hidden: boolean, style: ViewProps['style']): ViewProps {
+  return { 'aria-hidden': hidden, style: [style, hidden && INVISIBLE] };
+}

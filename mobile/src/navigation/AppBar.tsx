@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Logo } from '@/components';
+import { space } from '@/themes';
+import { AccountButton } from './AccountButton';
+import type { BarProps } from './MenuLink';
+
+export function AppBar({ state }: BarProps): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View role="banner" style={[styles.bar, { paddingTop: top + space.xs }]}>
+      <Logo size={28} withName />
+      <AccountButton state={state} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: space.lg,
+    paddingRight: space.md,
+    paddingBottom: space.xs,
+  },
+});

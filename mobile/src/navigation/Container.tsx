@@ -1,0 +1,44 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
+import { Platform } from 'react-native';
+import { commonTexts } from '@/constants/texts/common';
+import { navigationRef } from '@/lib/address';
+import { useLanguage } from '@/lib/language';
+import { useTexts } from '@/lib/texts';
+import { colors } from '@/themes';
+import type { ScreenEntry } from './lazy-screen';
+
+interface Props {
+  screens: Record<string, ScreenEntry>;
+  children: ReactNode;
+}
+
+const THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: colors.ground, primary: colors.green },
+};
+
+/** Ties a navigator's screens to their addresses, and names the page for the browser. */
+export function Container({ screens, children }: Props): ReactElement {
+  const { appName } = useTexts(commonTexts);
+  const language = useLanguage();
+  const linking = useMemo(() => {
+    const paths = Object.entries(screens).map(([name, { path }]) => [name, path]);
+    return { prefixes: ['merchant-payments://'], config: { screens: Object.fromEntries(paths) } };
+  }, [screens]);
+
+  useEffect(() => {
+    if (Platform.OS === 'web') document.documentElement.lang = language;
+  }, [language]);
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={THEME}
+      linking={linking}
+      documentTitle={{ formatter: (options) => (options?.title ? `${options.title} · ${appName}` : appName) }}
+    >
+      {children}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,77 @@
+import type { MenuKey } from '@merchant-payments/core';
+import type { ReactElement } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Avatar, Button, IconButton, LanguagePicker, Text } from '@/components';
+import { commonTexts } from '@/constants/texts/common';
+import { navigationTexts } from '@/constants/texts/navigation';
+import { termTexts } from '@/constants/texts/terms';
+import { signOut } from '@/domain/accounts/session';
+import { useLayout } from '@/lib/layout';
+import { useUser } from '@/lib/session';
+import { useTexts } from '@/lib/texts';
+import { colors, shadows, space } from '@/themes';
+import { type BarProps, MenuLink } from './MenuLink';
+
+interface Props extends BarProps {
+  items: MenuKey[];
+  onClose(): void;
+}
+
+export function SidePanel({ state, items, onClose }: Props): ReactElement {
+  const t = useTexts(navigationTexts);
+  const common = useTexts(commonTexts);
+  const terms = useTexts(termTexts);
+  const user = useUser();
+  const { phone } = useLayout();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      aria-label={t.openPanel}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      {/* It opens on the avatar's side. */}
+      <View style={[styles.scrim, { flexDirection: phone ? 'row-reverse' : 'row' }]}>
+        <View style={[styles.panel, { paddingTop: top, paddingBottom: bottom }]}>
+          <ScrollView contentContainerStyle={styles.content}>
+            <View style={styles.head}>
+              <Avatar name={user.name} size={48} />
+              <View style={styles.fill}>
+                <Text variant="subheading">{user.name}</Text>
+                <Text variant="label" color={colors.grey}>
+                  {terms.roles[user.role]}
+                </Text>
+              </View>
+              <IconButton icon="close" label={common.close} color={colors.grey} onPress={onClose} />
+            </View>
+            <View style={styles.items}>
+              {items.map((key) => (
+                <MenuLink key={key} state={state} item={key} shape="line" onPress={onClose} />
+              ))}
+            </View>
+            <LanguagePicker />
+            <Button
+              kind="secondary"
+              icon="log-out-outline"
+              label={t.signOut}
+              onPress={() => void signOut()}
+            />
+          </ScrollView>
+        </View>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.fill} />
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  panel: { width: 310, maxWidth: '88%', backgroundColor: colors.card, boxShadow: shadows.floating },
+  content: { flexGrow: 1, gap: space.lg, padding: space.lg },
+  head: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  items: { flexGrow: 1, gap: space.xxs, paddingTop: space.md, borderTopWidth: 1, borderColor: colors.line },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,83 @@
+import { menuKeysOf } from '@merchant-payments/core';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { navigationTexts } from '@/constants/texts/navigation';
+import { useLayout } from '@/lib/layout';
+import { useUser } from '@/lib/session';
+import { useTexts } from '@/lib/texts';
+import { colors } from '@/themes';
+import { AppBar } from './AppBar';
+import { Background } from './Background';
+import { Container } from './Container';
+import { withStepsInsideTabs } from './history';
+import { SIGNED_IN_SCREENS } from './screens';
+import { SideBar } from './SideBar';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator();
+
+/** Long enough for the first screen to have the connection to itself. */
+const PRELOAD_AFTER_MS = 3000;
+
+function usePreloadedScreens(): void {
+  useEffect(() => {
+    const preload = (): unknown =>
+      Promise.allSettled(Object.values(SIGNED_IN_SCREENS).map((screen) => screen.preload()));
+    const timer = setTimeout(preload, PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+}
+
+/** One navigator at every width: only its bar changes, so that no screen is mounted anew. */
+export function SignedIn(): ReactElement {
+  const t = useTexts(navigationTexts);
+  const { role } = useUser();
+  const { phone } = useLayout();
+  const insets = useSafeAreaInsets();
+  usePreloadedScreens();
+  return (
+    <Container screens={SIGNED_IN_SCREENS}>
+      <Tabs.Navigator
+        backBehavior="fullHistory"
+        UNSTABLE_router={withStepsInsideTabs}
+        // A detached screen has no size, and its list would lose its place.
+        detachInactiveScreens={false}
+        layout={({ children, state }) => (
+          <View style={styles.frame}>
+            {phone && <AppBar state={state} />}
+            {children}
+          </View>
+        )}
+        screenLayout={({ children }) => (
+          <View role="main" style={styles.frame}>
+            {children}
+          </View>
+        )}
+        tabBar={({ state }) => (phone ? <TabBar state={state} /> : <SideBar state={state} />)}
+        screenOptions={{
+          headerShown: false,
+          tabBarPosition: phone ? 'bottom' : 'left',
+          sceneStyle: !phone && {
+            paddingTop: insets.top,
+            paddingRight: insets.right,
+            paddingBottom: insets.bottom,
+          },
+        }}
+      >
+        {menuKeysOf(role).map((key) => (
+          <Tabs.Screen
+            key={key}
+            name={key}
+            component={SIGNED_IN_SCREENS[key].component}
+            options={{ title: t.screens[key] }}
+          />
+        ))}
+      </Tabs.Navigator>
+      <Background />
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1, backgroundColor: colors.ground } });

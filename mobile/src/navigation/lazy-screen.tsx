@@ -1,0 +1,39 @@
+import { useIsFocused, useRoute } from '@react-navigation/native';
+import { type ComponentType, lazy, type ReactElement, Suspense, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CrashBoundary } from '@/components/feedback/CrashBoundary';
+import { SkeletonRows } from '@/components/feedback/Skeleton';
+import { concealed } from '@/lib/layout';
+import { ScreenActiveContext } from '@/lib/screen-activity';
+import { colors } from '@/themes';
+
+export interface ScreenEntry {
+  path: string;
+  component: ComponentType;
+  /** Fetches the screen's code ahead of need, so that it opens at once, and offline. */
+  preload(): Promise<unknown>;
+}
+
+/** A screen whose code loads apart from the frame's, and whose crash leaves the rest of the app working. */
+export function lazyScreen(path: string, load: () => Promise<{ default: ComponentType }>): ScreenEntry {
+  function LazyScreen(): ReactElement {
+    const focused = useIsFocused();
+    const { params } = useRoute();
+    // React remembers a failed load, so trying again needs a new lazy component.
+    const [Content, setContent] = useState(() => lazy(load));
+    return (
+      <ScreenActiveContext value={focused}>
+        <View {...concealed(!focused, styles.screen)}>
+          <CrashBoundary resetKey={params} onRetry={() => setContent(lazy(load))}>
+            <Suspense fallback={<SkeletonRows count={0} />}>
+              <Content />
+            </Suspense>
+          </CrashBoundary>
+        </View>
+      </ScreenActiveContext>
+    );
+  }
+  return { path, component: LazyScreen, preload: load };
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1, backgroundColor: colors.ground } });
