@@ -1,8 +1,7 @@
 // Draws the logo, app icons and splash picture from assets/mark.svg. Needs Chromium on PATH.
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { chromium } from 'playwright-core';
-import which from 'which';
+import { launchChromium } from '../../e2e/support/chromium.js';
 
 const asset = (name) => fileURLToPath(new URL(`../assets/${name}`, import.meta.url));
 const GREEN = 'linear-gradient(135deg, #4A7D3B, #335627)';
@@ -15,7 +14,7 @@ const PICTURES = {
   'splash.png': { size: 512, background: GREEN, radius: '26%' },
 };
 
-const browser = await chromium.launch({ executablePath: which.sync('chromium') });
+const browser = await launchChromium();
 const mark = readFileSync(asset('mark.svg'), 'utf8');
 for (const [name, { size, background = 'none', radius = 0, markShare = '100%' }] of Object.entries(
   PICTURES,

@@ -1,0 +1,103 @@
+import { join } from 'node:path';
+import AxeBuilder from '@axe-core/playwright';
+import type { Locator, Page } from 'playwright-core';
+import { afterAll, afterEach, beforeAll, expect } from 'vitest';
+import { PASSWORD } from '../../backend/test/support/merchant';
+import type { Sandbox } from '../../backend/test/support/sandbox';
+import { launchChromium, SIZES } from './chromium.js';
+
+export { createMerchant, PASSWORD } from '../../backend/test/support/merchant';
+export { useSandbox } from '../../backend/test/support/sandbox';
+export { SIZES };
+
+const LOCALES = { en: 'en-US', vi: 'vi-VN' };
+
+// Chromium reports every refused or dropped request, which tests cause on purpose.
+const NETWORK_REPORT = /^Failed to load resource|^WebSocket connection to/;
+
+export async function signIn(page: Page, person: { email: string }, password = PASSWORD) {
+  await page.locator('input[autocomplete="username"]').fill(person.email);
+  await page.locator('input[autocomplete="current-password"]').fill(password);
+  await page.keyboard.press('Enter');
+}
+
+/**
+ * Opens pages on the sandbox, each a device of its own, in a time zone that is neither Vietnam's nor the server's
+ * and with its clock at the sandbox's. A test fails if a page logs an error that it does not remove from `errors`.
+ */
+export function useBrowser(sandbox: Sandbox) {
+  let browser;
+  const errors: string[] = [];
+  beforeAll(async () => {
+    browser = await launchChromium();
+  });
+  afterEach(async ({ task }) => {
+    for (const context of browser.contexts()) {
+      const [page] = context.pages();
+      if (page && task.result?.state === 'fail') await screenshot(page, 'failure');
+      await context.close();
+    }
+    expect(errors.splice(0)).toEqual([]);
+  });
+  afterAll(() => browser.close());
+
+  /** With `as`, signs that person in and waits for the app. */
+  async function open(
+    path: string,
+    { as = undefined, size = 'pc', language = 'en', ...options } = {},
+  ): Promise<Page> {
+    const context = await browser.newContext({
+      baseURL: sandbox.url,
+      viewport: SIZES[size],
+      locale: LOCALES[language],
+      timezoneId: 'America/Los_Angeles',
+      reducedMotion: 'reduce',
+      ...options,
+    });
+    context.setDefaultTimeout(30_000);
+    context.on('weberror', (failure) => errors.push(String(failure.error().stack)));
+    context.on('console', (message) => {
+      if (message.type() === 'error' && !NETWORK_REPORT.test(message.text())) errors.push(message.text());
+    });
+    await context.clock.setSystemTime(sandbox.now);
+    const page = await context.newPage();
+    await page.goto(path);
+    if (as) {
+      await signIn(page, as);
+      await page.getByRole('navigation').waitFor();
+    }
+    return page;
+  }
+
+  return { open, errors };
+}
+
+/** Text on show. Screens visited earlier stay in the page, hidden. */
+export function text(within: Page | Locator, words: string | RegExp, options = {}): Locator {
+  return within.getByText(words, options).filter({ visible: true }).first();
+}
+
+export function see(within: Page | Locator, words: string | RegExp, options = {}) {
+  return text(within, words, options).waitFor();
+}
+
+export function rows(page: Page): Locator {
+  return page.getByTestId('list-row').filter({ visible: true });
+}
+
+export async function expectAccessible(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const serious = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map((node) => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`),
+    );
+  expect(serious, page.url()).toEqual([]);
+}
+
+/** Saves a picture in the folder named by SCREENSHOTS, if that is set. */
+export async function screenshot(page: Page, name: string) {
+  if (!process.env.SCREENSHOTS) return;
+  await page.evaluate(() => document.fonts.ready);
+  await page.screenshot({ path: join(process.env.SCREENSHOTS, `${name}.png`) });
+}

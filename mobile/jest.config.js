@@ -1,0 +1,20 @@
+const UNCOMPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@?expo',
+  '@shopify/flash-list',
+  'gifted-charts-core',
+  'toastify-react-native',
+];
+
+module.exports = {
+  preset: 'jest-expo',
+  roots: ['<rootDir>/test'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/native-modules.js'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
+  // Timers of toasts and caches would otherwise outlive a test.
+  fakeTimers: { enableGlobally: true, advanceTimers: true },
+  testTimeout: 120_000,
+};

@@ -1,0 +1,40 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { NavigationContainer } from '@react-navigation/native';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { render } from '@testing-library/react-native';
+import { ToastHost } from '@/components/feedback/ToastHost';
+import { navigationRef } from '@/lib/address';
+import { queryClient } from '@/lib/api/query-client';
+import { UserContext, useSession } from '@/lib/session';
+
+const Stack = createNativeStackNavigator();
+
+export const ADMIN = {
+  id: 'user-1',
+  unitId: 'unit-1',
+  branchId: null,
+  role: 'hq_admin',
+  name: 'Quản trị viên',
+  email: 'admin@example.com',
+  canRefund: true,
+  active: true,
+};
+
+afterEach(() => queryClient.clear());
+
+/** One screen as the app mounts it, as a phone's code. Pass `user: null` for a signed-out one. */
+export function renderScreen(Screen, { name = 'dashboard', params, user = ADMIN } = {}) {
+  useSession.setState({ restored: true, user });
+  return render(
+    <UserContext value={user}>
+      <QueryClientProvider client={queryClient}>
+        <NavigationContainer ref={navigationRef}>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name={name} component={Screen} initialParams={params} />
+          </Stack.Navigator>
+          <ToastHost />
+        </NavigationContainer>
+      </QueryClientProvider>
+    </UserContext>,
+  );
+}
