@@ -1,0 +1,139 @@
+import { type Day, isCaptured, type Method, type PaymentStatus, sumMoney } from '@merchant-payments/core';
+import { type RawBuilder, sql } from 'kysely';
+import type { Db } from '@/lib/database/connect';
+import { type RowSource, rowSource } from '@/lib/database/rows';
+import type { Tables } from '@/lib/database/tables';
+
+type DailyTotal = Omit<Tables['dailyTotals'], 'revision' | 'needsCheck'>;
+type OpenLine = Tables['openLines'];
+
+interface InBranch {
+  unitId: string;
+  branchId: string;
+}
+
+interface OnDay extends InBranch {
+  day: Day;
+  method: Method;
+}
+
+interface Priced extends OnDay {
+  status: PaymentStatus;
+  amount: number;
+  fee: number;
+  payoutDay: Day | null;
+}
+
+/** What some changes add to the daily totals and the open payout lines. The only way that either is written. */
+export class Postings {
+  readonly totals = new Map<string, DailyTotal>();
+  readonly lines = new Map<string, OpenLine>();
+
+  /** A payment that is new, or that had the uncaptured status `before`. */
+  addPayment(payment: Priced, before?: PaymentStatus): this {
+    const total = this.#total(payment);
+    if (before) total[counterOf(before)] -= 1;
+    total[counterOf(payment.status)] += 1;
+    if (!isCaptured(payment.status)) return this;
+    total.gross = sumMoney([total.gross, payment.amount]);
+    total.fees = sumMoney([total.fees, payment.fee]);
+    if (payment.payoutDay === null) return this;
+    const line = this.#line(payment, payment.payoutDay);
+    line.grossSuccess = sumMoney([line.grossSuccess, payment.amount]);
+    line.feeTotal = sumMoney([line.feeTotal, payment.fee]);
+    return this;
+  }
+
+  /** A refund that has succeeded on `day`. */
+  addRefund(refund: OnDay & { payoutDay: Day; amount: number }): this {
+    const [total, line] = [this.#total(refund), this.#line(refund, refund.payoutDay)];
+    total.refunds = sumMoney([total.refunds, refund.amount]);
+    line.refundTotal = sumMoney([line.refundTotal, refund.amount]);
+    return this;
+  }
+
+  addAdjustment(adjustment: InBranch & { payoutDay: Day; amount: number }): this {
+    const line = this.#line(adjustment, adjustment.payoutDay);
+    line.adjustments = sumMoney([line.adjustments, adjustment.amount]);
+    return this;
+  }
+
+  #total({ unitId, branchId, day, method }: OnDay): DailyTotal {
+    return entryOf(this.totals, branchId + day + method, () => ({
+      unitId,
+      branchId,
+      day,
+      method,
+      ...NO_TOTALS,
+    }));
+  }
+
+  #line({ unitId, branchId }: InBranch, day: Day): OpenLine {
+    return entryOf(this.lines, branchId + day, () => ({ unitId, branchId, day, ...NO_ACTIVITY }));
+  }
+}
+
+const NO_TOTALS = {
+  gross: 0,
+  fees: 0,
+  refunds: 0,
+  successCount: 0,
+  failedCount: 0,
+  cancelledCount: 0,
+  pendingCount: 0,
+};
+const NO_ACTIVITY = { grossSuccess: 0, feeTotal: 0, refundTotal: 0, adjustments: 0 };
+
+function counterOf(status: PaymentStatus): keyof typeof NO_TOTALS & `${string}Count` {
+  return isCaptured(status) ? 'successCount' : `${status as 'pending' | 'failed' | 'cancelled'}Count`;
+}
+
+function entryOf<Value>(map: Map<string, Value>, key: string, create: () => Value): Value {
+  return map.get(key) ?? map.set(key, create()).get(key)!;
+}
+
+const place = { unitId: 'uuid', day: 'date', branchId: 'uuid' } as const;
+
+function bigints<Figures extends object>(figures: Figures): Record<keyof Figures, 'bigint'> {
+  return Object.fromEntries(Object.keys(figures).map((name) => [name, 'bigint'])) as Record<
+    keyof Figures,
+    'bigint'
+  >;
+}
+
+const totalRows: RowSource<DailyTotal> = rowSource({ ...place, method: 'text', ...bigints(NO_TOTALS) });
+const lineRows: RowSource<OpenLine> = rowSource({ ...place, ...bigints(NO_ACTIVITY) });
+
+/** The steps of a `with` that write the postings. An earlier step named `locked` gives the revision. */
+export function postingSteps(postings: Postings): RawBuilder<unknown> {
+  return sql`
+    totals as (
+      insert into daily_totals as total (${totalRows.columns}, revision, needs_check)
+      select given.*, locked.revision, true from locked, ${totalRows.table([...postings.totals.values()])}
+      on conflict (unit_id, day, branch_id, method) do update set
+        gross = total.gross + excluded.gross,
+        fees = total.fees + excluded.fees,
+        refunds = total.refunds + excluded.refunds,
+        success_count = total.success_count + excluded.success_count,
+        failed_count = total.failed_count + excluded.failed_count,
+        cancelled_count = total.cancelled_count + excluded.cancelled_count,
+        pending_count = total.pending_count + excluded.pending_count,
+        revision = excluded.revision,
+        needs_check = true
+    ), lines as (
+      insert into open_lines as line (${lineRows.columns})
+      select given.* from locked, ${lineRows.table([...postings.lines.values()])}
+      on conflict (unit_id, day, branch_id) do update set
+        gross_success = line.gross_success + excluded.gross_success,
+        fee_total = line.fee_total + excluded.fee_total,
+        refund_total = line.refund_total + excluded.refund_total,
+        adjustments = line.adjustments + excluded.adjustments
+    )`;
+}
+
+/** Writes the postings in a transaction that holds their ledgers' locks. */
+export async function post(trx: Db, postings: Postings): Promise<void> {
+  await sql`with locked as (select nextval('revisions') as revision), ${postingSteps(postings)} select`.execute(
+    trx,
+  );
+}

@@ -1,0 +1,60 @@
+import { refuse } from './errors';
+
+interface Waiting<Item, Result> {
+  items: readonly Item[];
+  resolve: (results: Result[]) => void;
+  reject: (error: unknown) => void;
+}
+
+interface Limits {
+  /** A group stops growing at this many items. One caller's items are never split. */
+  groupItems: number;
+  /** Past this many waiting items, callers are told to come back. */
+  waitingItems: number;
+}
+
+/** Callers that arrive while a group is being worked on share the next group, and so its statement and commit. */
+export class Batcher<Item, Result> {
+  readonly #waiting: Waiting<Item, Result>[] = [];
+  #waitingItems = 0;
+  #isWorking = false;
+
+  constructor(
+    private readonly work: (items: Item[]) => Promise<Result[]>,
+    private readonly limits: Limits,
+  ) {}
+
+  add(items: readonly Item[]): Promise<Result[]> {
+    if (this.#waitingItems >= this.limits.waitingItems) refuse('unavailable');
+    this.#waitingItems += items.length;
+    const results = new Promise<Result[]>((resolve, reject) =>
+      this.#waiting.push({ items, resolve, reject }),
+    );
+    if (!this.#isWorking) void this.#drain();
+    return results;
+  }
+
+  async #drain(): Promise<void> {
+    this.#isWorking = true;
+    while (this.#waiting.length > 0) {
+      const group = this.#nextGroup();
+      try {
+        const results = await this.work(group.flatMap(({ items }) => items));
+        let start = 0;
+        for (const { items, resolve } of group) resolve(results.slice(start, (start += items.length)));
+      } catch (error) {
+        for (const { reject } of group) reject(error);
+      }
+    }
+    this.#isWorking = false;
+  }
+
+  #nextGroup(): Waiting<Item, Result>[] {
+    let callers = 0;
+    let items = 0;
+    while (callers < this.#waiting.length && items < this.limits.groupItems)
+      items += this.#waiting[callers++]!.items.length;
+    this.#waitingItems -= items;
+    return this.#waiting.splice(0, callers);
+  }
+}
