@@ -110,6 +110,7 @@ export const ERRORS = {
   ),
 
   // Files and the automatic check
+  already_resolved: refusal(409, 'This discrepancy is already resolved.', 'Chênh lệch này đã được xử lý.'),
   unreadable_file: refusal<{ problem: string; row?: number; column?: string }>(
     422,
     ({ problem, row, column }) =>

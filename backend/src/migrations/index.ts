@@ -3,6 +3,7 @@ import accounts from './002-accounts';
 import payments from './003-payments';
 import refunds from './004-refunds';
 import payouts from './005-payouts';
+import checks from './006-checks';
 
 /** Applied in the order of their names. A released migration is never edited: add another. */
 export const MIGRATIONS = {
@@ -11,4 +12,5 @@ export const MIGRATIONS = {
   '003-payments': payments,
   '004-refunds': refunds,
   '005-payouts': payouts,
+  '006-checks': checks,
 };

@@ -1,0 +1,95 @@
+import type { Day, DiscrepancyKind } from '@merchant-payments/core';
+import type { Discrepancy, Page } from '@merchant-payments/core/api';
+import type { InferResult } from 'kysely';
+import type { Context } from '@/lib/context';
+import type { Db } from '@/lib/database/connect';
+import { newestFirst, type Paging } from '@/lib/database/paging';
+import { found, refuse } from '@/lib/errors';
+import { type Viewer, type Visibility, within } from '@/lib/visibility';
+import { detailOf } from './details';
+
+export interface DiscrepancyFilters extends Paging {
+  from?: Day | undefined;
+  to?: Day | undefined;
+  kind?: DiscrepancyKind[] | undefined;
+  resolved: boolean;
+}
+
+/** Without `visible`, every unit's and those of no unit. */
+function selectDiscrepancies(db: Db, visible: Visibility | undefined) {
+  return db
+    .selectFrom('discrepancies')
+    .leftJoin('payments', 'payments.id', 'discrepancies.paymentId')
+    .leftJoin('bankFiles', 'bankFiles.number', 'discrepancies.fileNumber')
+    .leftJoin('users', 'users.id', 'discrepancies.resolvedBy')
+    .selectAll('discrepancies')
+    .select(['payments.orderId', 'payments.method', 'payments.status as unitStatus'])
+    .select(['bankFiles.id as fileId', 'bankFiles.name as fileName', 'fromDay', 'toDay', 'loadedAt'])
+    .select('users.name as resolverName')
+    .$if(visible !== undefined, (query) => query.where(within(visible!, 'discrepancies')));
+}
+
+function toDiscrepancy(row: InferResult<ReturnType<typeof selectDiscrepancies>>[number]): Discrepancy {
+  const { fileId, fileName, fromDay, toDay, loadedAt, resolvedBy, resolverName } = row;
+  return {
+    ...row,
+    transactionId: row.paymentId,
+    detail: detailOf(row),
+    bankFile: fileId ? { id: fileId, name: fileName, from: fromDay!, to: toDay!, loadedAt: loadedAt! } : null,
+    row: row.rowNumber,
+    resolved: row.resolvedAt !== null,
+    resolvedBy: resolvedBy ? { id: resolvedBy, name: resolverName! } : null,
+  };
+}
+
+export async function listDiscrepancies(
+  db: Db,
+  visible: Visibility | undefined,
+  { from, to, kind, resolved, ...paging }: DiscrepancyFilters,
+): Promise<Page<Discrepancy>> {
+  let query = selectDiscrepancies(db, visible).where('resolvedAt', resolved ? 'is not' : 'is', null);
+  if (from) query = query.where('discrepancies.day', '>=', from);
+  if (to) query = query.where('discrepancies.day', '<=', to);
+  if (kind) query = query.where('kind', 'in', kind);
+  const page = await newestFirst(query, paging, 'discrepancies', 'detectedAt');
+  return { ...page, items: page.items.map(toDiscrepancy) };
+}
+
+/** Open and resolved, newest first. */
+export async function discrepanciesOfPayment(
+  db: Db,
+  visible: Visibility,
+  paymentId: string,
+): Promise<Discrepancy[]> {
+  const rows = await selectDiscrepancies(db, visible)
+    .where('paymentId', '=', paymentId)
+    .orderBy('detectedAt', 'desc')
+    .orderBy('discrepancies.id', 'desc')
+    .execute();
+  return rows.map(toDiscrepancy);
+}
+
+export async function getDiscrepancy(db: Db, visible: Visibility, id: string): Promise<Discrepancy> {
+  const row = await selectDiscrepancies(db, visible).where('discrepancies.id', '=', id).executeTakeFirst();
+  return toDiscrepancy(found(row));
+}
+
+/** The same note from the same person again is harmless, so that a lost reply can be retried. */
+export async function resolveDiscrepancy(
+  { db, clock, events }: Context,
+  { viewer, visible }: { viewer: Viewer; visible: Visibility },
+  id: string,
+  note: string,
+): Promise<Discrepancy> {
+  await db
+    .updateTable('discrepancies')
+    .set({ resolution: 'note', resolvedAt: clock.now(), resolvedBy: viewer.id, note })
+    .where(within(visible, 'discrepancies'))
+    .where('id', '=', id)
+    .where('resolvedAt', 'is', null)
+    .execute();
+  const resolved = await getDiscrepancy(db, visible, id);
+  if (resolved.resolvedBy?.id !== viewer.id || resolved.note !== note) refuse('already_resolved');
+  events.emit('changed', { topic: 'checks', unitId: visible.unitId, branchId: resolved.branchId });
+  return resolved;
+}

@@ -1,0 +1,60 @@
+import type { Day, DiscrepancyCause, DiscrepancyKind, Method, Resolution } from '@merchant-payments/core';
+import type { Discrepancy, UsedColumns } from '@merchant-payments/core/api';
+import type { Generated, GeneratedAlways } from 'kysely';
+import type { Instant } from './columns';
+
+export interface CheckTables {
+  bankFiles: {
+    id: string;
+    number: GeneratedAlways<number>;
+    name: string | null;
+    fromDay: Day;
+    toDay: Day;
+    mid: string | null;
+    methods: Method[] | null;
+    listsRefunds: boolean;
+    rowCount: Generated<number>;
+    columns: Generated<UsedColumns>;
+    createdAt: Instant;
+    loadedAt: Instant | null;
+    withdrawnAt: Instant | null;
+    counted: Generated<boolean>;
+    inForce: GeneratedAlways<boolean>;
+  };
+  checkedTotals: {
+    unitId: string;
+    day: Day;
+    branchId: string;
+    method: Method;
+    revision: number;
+    covered: boolean;
+    matchedCount: number;
+    matchedAmount: number;
+    mismatchedCount: number;
+    mismatchedAmount: number;
+  };
+  discrepancies: {
+    id: Generated<string>;
+    unitId: string | null;
+    branchId: string | null;
+    mid: string | null;
+    paymentId: string | null;
+    gatewayRef: string;
+    kind: DiscrepancyKind;
+    cause: DiscrepancyCause;
+    facts: string;
+    day: Day;
+    unitAmount: number | null;
+    bankAmount: number | null;
+    amountAtStake: number;
+    bankStatus: Discrepancy['bankStatus'];
+    fileNumber: number | null;
+    rowNumber: number | null;
+    detectedAt: Instant;
+    needsCheck: Generated<boolean>;
+    resolution: Resolution | null;
+    resolvedAt: Instant | null;
+    resolvedBy: string | null;
+    note: string | null;
+  };
+}
