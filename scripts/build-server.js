@@ -1,22 +1,15 @@
-import { mkdirSync, readdirSync, readFileSync, renameSync, statSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
-import { fileURLToPath } from 'node:url';
+import { isStale, root, sourcesIn } from './checkout.js';
 
-const root = fileURLToPath(new URL('..', import.meta.url));
 const outdir = join(root, 'backend/dist');
 const main = join(outdir, 'main.js');
 
-function sourceFiles() {
-  return ['backend/src', 'core/src'].flatMap((folder) =>
-    readdirSync(join(root, folder), { recursive: true }).map((file) => join(root, folder, file)),
-  );
-}
-
 /** Bundles the server with core. Each `*.worker.ts` becomes a file of its own beside main.js. */
-export async function buildServer() {
+async function buildServer() {
   const { build } = await import('esbuild');
   const { dependencies } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8'));
-  const workers = sourceFiles().filter((file) => file.endsWith('.worker.ts'));
+  const workers = sourcesIn(join(root, 'backend/src')).filter((file) => file.endsWith('.worker.ts'));
   const { outputFiles } = await build({
     entryPoints: [join(root, 'backend/src/cli/main.ts'), ...workers].map((file) => ({
       in: file,
@@ -41,6 +34,5 @@ export async function buildServer() {
 }
 
 export async function buildServerIfStale() {
-  const builtAt = statSync(main, { throwIfNoEntry: false })?.mtimeMs ?? 0;
-  if (sourceFiles().some((file) => statSync(file).mtimeMs > builtAt)) await buildServer();
+  if (isStale('backend/dist/main.js', ['backend/src', 'core/src', 'package.json'])) await buildServer();
 }

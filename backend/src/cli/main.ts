@@ -7,9 +7,10 @@ program
   .description('run the API, chat, jobs and web app')
   .action(async () => {
     const { createServer } = await import('@/server/server');
+    const { runUntilSignalled } = await import('@/server/lifetime');
     const server = await createServer(readConfig(process.env));
+    runUntilSignalled(server.context.log, server.close);
     await server.listen();
-    process.once('SIGTERM', () => void server.close());
   });
 
 try {

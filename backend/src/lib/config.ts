@@ -7,7 +7,12 @@ const environment = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(1).max(65_535).default(4000),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
-  DATABASE_URL: z.string().optional(),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(?:ql)?:\/\//, 'must begin with postgres://')
+    .optional(),
+  // Each running job holds one connection for its lock and works on another.
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(12).max(500).default(20),
   DATA_DIR: z.string().default('.data'),
   PROVIDER_KEY: key.optional(),
   GATEWAY_KEY: key.optional(),
@@ -19,6 +24,7 @@ const environment = z.object({
   MAIL_FROM: z.string().optional(),
   SANDBOX: z.stringbool().default(false),
   JOBS: z.enum(['scheduled', 'manual']).default('scheduled'),
+  MAX_REQUESTS_IN_FLIGHT: z.coerce.number().int().min(1).default(2000),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
@@ -43,4 +49,26 @@ export function readConfig(variables: NodeJS.ProcessEnv): Config {
     PUBLIC_URL: (PUBLIC_URL ?? ownUrl).replace(/\/+$/, ''),
     DATA_DIR: resolve(DATA_DIR),
   };
+}
+
+const NEEDED_FOR_REAL_MONEY = {
+  DATABASE_URL: 'the PostgreSQL database',
+  PROVIDER_KEY: "the key of the provider's calls, at least 32 characters",
+  BANK_URL: 'where refunds and reversals are sent',
+  BANK_KEY: "the bank's key",
+  SMTP_URL: 'the mail server',
+  MAIL_FROM: 'the sender of invitations and password resets',
+} satisfies Partial<Record<keyof Config, string>>;
+
+/** Only a sandbox has stand-ins for these. */
+export function requireServerSettings(config: Config): void {
+  const missing = Object.entries(NEEDED_FOR_REAL_MONEY).filter(([name]) => !config[name as keyof Config]);
+  if (config.SANDBOX || missing.length === 0) return;
+  throw new OperatorError(
+    [
+      'These settings are missing:',
+      ...missing.map(([name, meaning]) => `  ${name.padEnd(14)}${meaning}`),
+      'To try the product without them, run "merchant-payments demo", or set SANDBOX=1.',
+    ].join('\n'),
+  );
 }

@@ -4,6 +4,7 @@ import payments from './003-payments';
 import refunds from './004-refunds';
 import payouts from './005-payouts';
 import checks from './006-checks';
+import installation from './010-installation';
 
 /** Applied in the order of their names. A released migration is never edited: add another. */
 export const MIGRATIONS = {
@@ -13,4 +14,5 @@ export const MIGRATIONS = {
   '004-refunds': refunds,
   '005-payouts': payouts,
   '006-checks': checks,
+  '010-installation': installation,
 };

@@ -14,7 +14,14 @@ export const operations: Feature = {
     });
   },
   routes: (route, context) => {
-    route('GET /health', () => DONE);
+    let ping: Promise<unknown> | undefined;
+    route('GET /health', async () => {
+      // Callers share one query, because anybody may ask. The embedded database is up whenever the process is.
+      if (context.config.DATABASE_URL)
+        await (ping ??= context.pool.query('select').finally(() => (ping = undefined)));
+      return DONE;
+    });
+    route('GET /health/live', () => DONE);
     route('GET /openapi.json', ({ request }) => request.server.swagger());
     route('POST /provider/jobs/:name/run', async ({ params }) => {
       await context.jobs.run(params.name);

@@ -3,16 +3,16 @@ import type { FastifyInstance } from 'fastify';
 import { pino } from 'pino';
 import { authenticate } from '@/domain/accounts/authenticate';
 import { Clock } from '@/lib/clock';
-import type { Config } from '@/lib/config';
+import { type Config, OperatorError, requireServerSettings } from '@/lib/config';
 import type { Context } from '@/lib/context';
 import { openDatabase } from '@/lib/database/connect';
-import { migrate } from '@/lib/database/migrate';
 import type { Feature } from '@/lib/feature';
 import { createApp } from '@/lib/http/app';
 import { createRouter } from '@/lib/http/router';
 import { Scheduler } from '@/lib/jobs/scheduler';
-import { MIGRATIONS } from '@/migrations';
 import { FEATURES } from './features';
+import { prepareDatabase } from './installation';
+import { watchRequests } from './requests';
 
 export interface Server {
   app: FastifyInstance;
@@ -33,6 +33,7 @@ export async function createServer(
   config: Config,
   { clock = new Clock(), extraFeatures = [] }: Options = {},
 ): Promise<Server> {
+  requireServerSettings(config);
   const log = pino({ level: config.LOG_LEVEL });
   const { close: closeDatabase, ...database } = await openDatabase(config, log);
   const context: Context = {
@@ -45,18 +46,24 @@ export async function createServer(
   };
   const app = createApp(context);
   const close = async (): Promise<void> => {
-    await Promise.all([app.close(), context.jobs.stop()]);
+    // A kept-alive connection becomes idle only once its last request is answered.
+    const sweep = setInterval(() => app.server.closeIdleConnections(), 100);
+    await Promise.all([app.close(), context.jobs.stop()]).finally(() => clearInterval(sweep));
     await closeDatabase();
   };
   try {
-    await migrate(context.db, MIGRATIONS);
+    await prepareDatabase(context);
+    watchRequests(app, context);
     await addFeatures(app, context, [...FEATURES, ...extraFeatures]);
   } catch (error) {
     await close();
     throw error;
   }
   const listen = async (): Promise<void> => {
-    await app.listen({ host: config.HOST, port: config.PORT });
+    await app.listen({ host: config.HOST, port: config.PORT }).catch(async (error: Error) => {
+      await close();
+      throw new OperatorError(`Cannot take requests: ${error.message}. Set another PORT or HOST.`);
+    });
     if (config.JOBS === 'scheduled') context.jobs.start();
   };
   return { app, context, listen, close };

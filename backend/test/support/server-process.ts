@@ -1,18 +1,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer } from 'node:net';
 import { fileURLToPath } from 'node:url';
 import { vi } from 'vitest';
+import { freePort } from '../../../scripts/free-port.js';
+
+export { freePort };
 
 export const BIN = fileURLToPath(new URL('../../../bin/merchant-payments.js', import.meta.url));
-
-export async function freePort(): Promise<number> {
-  const listener = createServer().listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const { port } = listener.address();
-  await once(listener.close(), 'close');
-  return port;
-}
 
 /** `merchant-payments serve` as a process of its own, which keeps its port when it is started again. */
 export class ServerProcess {

@@ -3,7 +3,16 @@ import { defineCalls } from './contract';
 import { done, time } from './fields';
 
 export const operationsCalls = defineCalls({
-  'GET /health': { summary: '200 once the server is ready', access: 'public', reply: done },
+  'GET /health': {
+    summary: '200 while the server is ready: started, and its database answers',
+    access: 'public',
+    reply: done,
+  },
+  'GET /health/live': {
+    summary: '200 while the process runs, whatever the state of the database',
+    access: 'public',
+    reply: done,
+  },
   'GET /openapi.json': { summary: 'This description', access: 'public' },
   'POST /provider/jobs/:name/run': {
     summary: 'Run a job now, doing all due work, and reply when it is done',

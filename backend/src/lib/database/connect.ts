@@ -16,8 +16,8 @@ export interface Database {
   close: () => Promise<void>;
 }
 
-const POOL_SIZE = 20;
 const CONNECT_TIMEOUT_MS = 5000;
+const KEEP_ALIVE_MS = 10_000;
 
 export async function openDatabase(config: Config, log: Logger): Promise<Database> {
   const embedded = config.DATABASE_URL
@@ -41,9 +41,10 @@ export async function openDatabase(config: Config, log: Logger): Promise<Databas
 function postgresPoolConfig(config: Config): pg.PoolConfig {
   return {
     connectionString: config.DATABASE_URL,
-    max: POOL_SIZE,
+    max: config.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
     // Compiling a query costs more than it saves here, and an acknowledged write must be on disk.
     options: '-c jit=off -c synchronous_commit=on -c timezone=UTC -c datestyle=ISO',
   };

@@ -1,9 +1,11 @@
 import { type ErrorBody, errorBody, ERRORS } from '@merchant-payments/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isOutage } from '../database/failures';
 import { Refusal } from '../errors';
 
 function bodyOf(error: FastifyError): ErrorBody {
   if (error instanceof Refusal) return error.body;
+  if (isOutage(error)) return errorBody('unavailable');
   const status = error.statusCode ?? 500;
   if (status === 404) return errorBody('not_found');
   if (status === 413) return errorBody('too_large');
@@ -18,6 +20,7 @@ export function replyWithFailure(error: FastifyError, request: FastifyRequest, r
   const body = bodyOf(error);
   const { status } = ERRORS[body.code];
   if (body.code === 'internal') request.log.error({ err: error }, 'request failed');
+  else if (isOutage(error)) request.log.warn({ cause: error.message || error.code }, 'database unavailable');
   if ((status === 429 || status === 503) && !reply.hasHeader('retry-after')) reply.header('retry-after', 2);
   void reply.status(status).type('application/json').send({ error: body });
 }

@@ -1,0 +1,33 @@
+import { errorBody } from '@merchant-payments/core';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { Context } from '@/lib/context';
+import { Refusal } from '@/lib/errors';
+
+const OVERLOADED = new Refusal(errorBody('unavailable'));
+/** nginx's code for a caller that hung up before its reply. */
+const CALLER_LEFT = 499;
+
+/** Gives each request an id and one line in the log, and turns away those beyond the limit before any work. */
+export function watchRequests(app: FastifyInstance, { config, log }: Context): void {
+  let inFlight = 0;
+
+  const finish = (request: FastifyRequest, reply: FastifyReply, startedAtMs: number): void => {
+    inFlight--;
+    // The route's pattern and never its address, which may hold a token, a signature or a card's digits.
+    const route = request.routeOptions.url ?? 'none';
+    const status = reply.raw.headersSent ? reply.statusCode : CALLER_LEFT;
+    const ms = Math.round(performance.now() - startedAtMs);
+    const line = { reqId: request.id, method: request.method, route, status, ms, userId: request.viewer?.id };
+    log[status < 400 && route.startsWith('/api/health') ? 'debug' : 'info'](line, 'request');
+  };
+
+  app.addHook('onRequest', (request, reply, done) => {
+    const startedAtMs = performance.now();
+    inFlight++;
+    reply.header('x-request-id', request.id);
+    reply.raw.once('close', () => finish(request, reply, startedAtMs));
+    done(
+      inFlight > config.MAX_REQUESTS_IN_FLIGHT && request.url !== '/api/health/live' ? OVERLOADED : undefined,
+    );
+  });
+}
