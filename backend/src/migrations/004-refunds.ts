@@ -56,8 +56,9 @@ end $$;
 create trigger within_limits before insert on refunds for each row execute function require_refundable();
 
 create trigger final_is_final before update on refunds for each row
-  when (old.status in ('succeeded', 'failed'))
-  execute function refuse_change('a refund with an outcome never changes');
+  when (old.status in ('succeeded', 'failed') and (new.status, new.day, new.payout_day, new.settled_at, new.bank_ref)
+    is distinct from (old.status, old.day, old.payout_day, old.settled_at, old.bank_ref))
+  execute function refuse_change('the outcome of a refund never changes');
 create trigger request_is_fixed before update on refunds for each row
   when ((new.id, new.unit_id, new.branch_id, new.payment_id, new.amount, new.requested_by, new.idempotency_key)
     is distinct from (old.id, old.unit_id, old.branch_id, old.payment_id, old.amount, old.requested_by, old.idempotency_key))
