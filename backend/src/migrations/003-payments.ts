@@ -48,11 +48,13 @@ create table payments (
 );
 create index payments_of_unit on payments (unit_id, created_at, id);
 create index payments_of_branch on payments (branch_id, created_at, id);
-create index payments_by_status on payments (unit_id, status, created_at, id) where status <> 'success';
-create index payments_by_amount on payments (unit_id, amount);
-create index payments_by_order on payments (unit_id, order_key);
-create index payments_by_reference on payments (unit_id, ref_key);
-create index payments_by_card on payments (unit_id, right(card_masked, 4)) where card_masked is not null;
+-- The list's filters. With the day first, a search goes back day by day and stops when its page is full,
+-- and intake writes to a few pages of each index however large the table is.
+create index payments_by_kind on payments (day, unit_id, branch_id, method, status);
+create index payments_by_amount on payments (day, unit_id, amount);
+create index payments_by_order on payments (day, unit_id, order_key);
+create index payments_by_reference on payments (day, unit_id, ref_key);
+create index payments_by_card on payments (day, unit_id, right(card_masked, 4)) where card_masked is not null;
 create index late_payments on payments (unit_id, payout_day, created_at, id) where payout_day > day;
 create index payments_to_cancel on payments (cancel_after) where cancel_after is not null;
 

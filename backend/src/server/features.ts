@@ -1,4 +1,5 @@
 import { reports } from '@/domain/reports';
+import { transactions } from '@/domain/transactions';
 import type { Feature } from '@/lib/feature';
 import { sandboxClock } from '@/sandbox/clock';
 import { operations } from './operations';
@@ -7,6 +8,7 @@ import { webApp } from './web-app';
 export const FEATURES: Feature[] = [
   operations,
   reports,
+  transactions,
   sandboxClock,
   // Last, so that the hooks of the others cover its files.
   webApp,

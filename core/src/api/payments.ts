@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { CHECK_STATUSES } from '../checks';
 import { METHODS, PAYMENT_STATUSES, STATUS_FILTERS } from '../payments';
+import { discrepancy } from './checks';
 import { defineCalls } from './contract';
 import {
   day,
@@ -14,6 +16,7 @@ import {
   time,
   validPeriod,
 } from './fields';
+import { refund } from './refunds';
 
 export const transaction = z.object({
   id,
@@ -32,7 +35,7 @@ export const transaction = z.object({
   createdAt: time,
   settledAt: time.nullable(),
   settlementId: id.nullable(),
-  checkStatus: z.enum(['unchecked', 'matched', 'mismatched']),
+  checkStatus: z.enum(CHECK_STATUSES),
 });
 export type Transaction = z.infer<typeof transaction>;
 
@@ -56,11 +59,17 @@ const transactionDetail = transaction.extend({
   late: z.boolean(),
   payoutDate: day.nullable(),
   payoutBankRef: z.string().nullable(),
-  reversal: z.enum(['sending', 'accepted']).nullable(),
+  /** When the bank was ordered to give back anything that it took. The timeline says when it accepted. */
+  reversalOrderedAt: time.nullable(),
   refundable: money,
   canRefund: z.boolean(),
-  refundBlock: z.enum(['forbidden', 'not_refundable', 'too_old', 'refund_in_progress']).nullable(),
+  /** Why `canRefund` is false. */
+  refundObstacle: z
+    .enum(['forbidden', 'not_refundable', 'too_old', 'refund_in_progress', 'too_little_left'])
+    .nullable(),
   timeline: z.array(timelineEntry),
+  refunds: z.array(refund),
+  discrepancies: z.array(discrepancy),
   /** Other payments with the same order ID, the nearest in time, newest first. */
   otherAttempts: z.array(transaction),
 });

@@ -1,0 +1,97 @@
+import { addDays, type Day, dayEnd, dayOf, dayStart, type Period } from '@merchant-payments/core';
+import type { TransactionFilters } from '@merchant-payments/core/api';
+import { type RawBuilder, sql } from 'kysely';
+import type { Db } from '@/lib/database/connect';
+import { type Visibility, within } from '@/lib/visibility';
+import { type Condition, indexedFilters, onDays, passesAll } from './conditions';
+import { furthestReach, type Reach } from './reach';
+
+export interface Search {
+  visible: Visibility;
+  filters: TransactionFilters;
+  /** The time and id of the last payment of the page before. */
+  after: [time: string, id: string] | undefined;
+}
+
+/** A query for the id and created_at of payments, in no order. */
+type Matches = RawBuilder<unknown>;
+
+/** Index entries that a filter may read in the first round. It doubles with every round that falls short. */
+const FIRST_BUDGET = 500;
+const MAX_BUDGET = 64_000;
+const DAYS_PER_ROUND = 400;
+
+/**
+ * The ids of the newest `count` matches, at a cost that depends little on how many match or how old they are.
+ * Each round asks every filter's index how far back a fixed number of entries goes, and reads the payments of the
+ * one that goes furthest. If none gets through a single day, matches are dense, and that day is read in time order.
+ */
+export async function findPaymentIds(db: Db, search: Search, count: number): Promise<string[]> {
+  const { visible, after } = search;
+  const filters = indexedFilters(visible, search.filters);
+  if (filters.length === 0) return newest(db, byTime(visible, search.filters), after, count);
+
+  const passes = passesAll(filters);
+  const ids: string[] = [];
+  let to = [search.filters.to, after && dayOf(after[0])].sort()[0];
+  for (let budget = FIRST_BUDGET; ids.length < count; budget = Math.min(budget * 2, MAX_BUDGET)) {
+    const active = await activePeriod(db, visible, search.filters.from, to);
+    if (!active) break;
+    const reach = await furthestReach(db, visible, filters, newestPart(active), budget);
+    const isDense = reach.from > active.to;
+    const from = isDense ? active.to : reach.from;
+    if (isDense || reach.entries > 0) {
+      const matches = isDense ? byTime(visible, { from, to: from }, passes) : byIndex(visible, reach, passes);
+      ids.push(...(await newest(db, matches, after, count - ids.length)));
+    }
+    if (from === active.from) break;
+    to = addDays(from, -1);
+  }
+  return ids;
+}
+
+/** The unit's first and last day with activity, within the given bounds. */
+async function activePeriod(db: Db, visible: Visibility, from?: Day, to?: Day): Promise<Period | undefined> {
+  const period = await db
+    .selectFrom('dailyTotals')
+    .select(({ fn }) => [fn.min('day').as('from'), fn.max('day').as('to')])
+    .where('unitId', '=', visible.unitId)
+    .where('day', '>=', from ?? '-infinity')
+    .where('day', '<=', to ?? 'infinity')
+    .executeTakeFirstOrThrow();
+  return period.to ? period : undefined;
+}
+
+function newestPart({ from, to }: Period): Period {
+  const limit = addDays(to, 1 - DAYS_PER_ROUND);
+  return { from: limit > from ? limit : from, to };
+}
+
+function byTime(visible: Visibility, { from, to }: Partial<Period>, passes?: Condition): Matches {
+  const conditions = [
+    within(visible, 'payments'),
+    from && sql`created_at >= ${dayStart(from)}`,
+    to && sql`created_at < ${dayEnd(to)}`,
+    passes,
+  ].filter(Boolean);
+  return sql`select id, created_at from payments where ${sql.join(conditions, sql` and `)}`;
+}
+
+/** The `offset` keeps the planner from going by time instead. */
+function byIndex(visible: Visibility, { filter, days }: Reach, passes: Condition): Matches {
+  const parts = filter.map(
+    (condition) =>
+      sql`select id, created_at from payments where ${onDays(visible, days)} and ${condition} and ${passes}`,
+  );
+  return sql`${sql.join(parts, sql` union `)} offset 0`;
+}
+
+async function newest(db: Db, matches: Matches, after: Search['after'], count: number): Promise<string[]> {
+  const rest = after
+    ? sql`where (created_at, id) < (${new Date(after[0])}::timestamptz, ${after[1]}::uuid)`
+    : sql``;
+  const { rows } = await sql<{ id: string }>`
+    select id from (${matches}) as matches ${rest} order by created_at desc, id desc limit ${count}
+  `.execute(db);
+  return rows.map((row) => row.id);
+}
