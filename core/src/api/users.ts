@@ -1,3 +1,50 @@
+import { z } from 'zod';
+import { ROLES } from '../roles';
+import { account } from './accounts';
 import { defineCalls } from './contract';
+import { email, id, idParams, name, pageOf, paging } from './fields';
 
-export const usersCalls = defineCalls({});
+const userFields = z.object({ email, name, role: z.enum(ROLES), branchId: id.nullable(), canRefund: z.boolean() });
+const userChange = userFields.extend({ active: z.boolean() }).partial();
+export type UserChange = z.infer<typeof userChange>;
+
+export const usersCalls = defineCalls({
+  'GET /users': {
+    summary: 'The unit’s users',
+    access: ['hq_admin'],
+    query: z.object(paging),
+    reply: pageOf(account),
+  },
+  'POST /users': {
+    summary: 'Add a user and mail their invitation',
+    access: ['hq_admin'],
+    body: userFields.extend({ branchId: id.nullable().default(null), canRefund: z.boolean().default(false) }),
+    reply: account,
+  },
+  'PATCH /users/:id': {
+    summary: 'Change, deactivate or reactivate a user. A new role starts without the refund permission unless it is sent',
+    access: ['hq_admin'],
+    params: idParams,
+    body: userChange,
+    reply: account,
+  },
+  'POST /users/:id/invitation': {
+    summary: 'Mail a new invitation, which replaces the earlier one',
+    access: ['hq_admin'],
+    params: idParams,
+    reply: account,
+  },
+  'DELETE /users/:id/two-step': {
+    summary: 'Turn off two-step sign-in for another user, who has lost their authenticator',
+    access: ['hq_admin'],
+    params: idParams,
+    reply: account,
+  },
+  'POST /provider/units/:id/admins': {
+    summary: 'Invite a new admin for a unit, or invite again one who has not accepted',
+    access: 'provider',
+    params: idParams,
+    body: z.object({ email, name }),
+    reply: account.extend({ inviteUrl: z.string() }),
+  },
+});

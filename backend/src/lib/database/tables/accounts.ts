@@ -1,5 +1,5 @@
-import type { Role } from '@merchant-payments/core';
-import type { Generated } from 'kysely';
+import type { ActivityAction, LinkPurpose, Role } from '@merchant-payments/core';
+import type { ColumnType, Generated } from 'kysely';
 import type { Instant } from './columns';
 
 export interface AccountTables {
@@ -12,6 +12,46 @@ export interface AccountTables {
     name: string;
     canRefund: boolean;
     active: Generated<boolean>;
+    passwordHash: string | null;
     createdAt: Instant;
+  };
+  failedAttempts: { nameHash: string; createdAt: Instant; locks: boolean };
+  sessions: {
+    id: string;
+    userId: string;
+    rotationKey: string;
+    device: string | null;
+    address: string;
+    createdAt: Instant;
+    lastActiveAt: Instant;
+  };
+  accessTokens: { hash: string; sessionId: string; expiresAt: Instant };
+  refreshTokens: { hash: string; sessionId: string; spentAt: Instant | null };
+  passwordLinks: {
+    hash: string;
+    userId: string;
+    purpose: LinkPurpose;
+    replaced: Generated<boolean>;
+    createdAt: Instant;
+    expiresAt: Instant;
+  };
+  authenticators: { userId: string; sealedSecret: string; enabled: boolean; lastStep: number; recoveryHashes: string[] };
+  activity: {
+    id: string;
+    unitId: string;
+    userId: string | null;
+    action: ActivityAction;
+    details: ColumnType<Record<string, unknown>, string, never>;
+    createdAt: Instant;
+  };
+  mail: {
+    id: string;
+    recipient: string;
+    subject: string;
+    sealedText: string;
+    attempts: Generated<number>;
+    dueAt: Instant | null;
+    createdAt: Instant;
+    expiresAt: Instant;
   };
 }

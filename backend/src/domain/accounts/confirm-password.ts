@@ -1,0 +1,18 @@
+import { errorBody } from '@merchant-payments/core';
+import type { Context } from '@/lib/context';
+import type { Viewer } from '@/lib/visibility';
+import { refuseIfLocked, settleAttempt } from './lockout';
+import { passwordMatches } from './password-hash';
+
+/** Checks a re-entered password, which counts toward the lockout. Call it outside any transaction. */
+export async function confirmPassword(context: Context, viewer: Viewer, password: string): Promise<void> {
+  const { preparedDb } = context;
+  const [{ passwordHash }] = await Promise.all([
+    preparedDb.selectFrom('users').select('passwordHash').where('id', '=', viewer.id).executeTakeFirstOrThrow(),
+    refuseIfLocked(context, preparedDb, viewer.email),
+  ]);
+  const isRight = await passwordMatches(passwordHash, password);
+  await settleAttempt(context, { username: viewer.email, user: viewer, failure: { action: 'confirmation_failed' } }, () =>
+    isRight ? { passed: undefined } : { failed: errorBody('wrong_password') },
+  );
+}

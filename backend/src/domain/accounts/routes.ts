@@ -1,0 +1,65 @@
+import cookies from '@fastify/cookie';
+import { ACTIVITY_GROUPS } from '@merchant-payments/core';
+import { DONE } from '@merchant-payments/core/api';
+import type { Context } from '@/lib/context';
+import type { Feature } from '@/lib/feature';
+import type { Route } from '@/lib/http/router';
+import { readAccount } from './accounts';
+import { listActivity } from './activity';
+import { cleanUpAccounts } from './clean-up';
+import { clientOf } from './client';
+import { clearCookie, handOver, tokenInCookie } from './cookie';
+import { ownerOfLink } from './links';
+import { changePassword, forgotPassword, resetPassword } from './passwords';
+import { listDevices, renewSession, signOut } from './sessions';
+import { signIn } from './sign-in';
+import { disableTwoStep, enableTwoStep, setUpTwoStep } from './two-step';
+
+export const accounts: Feature = {
+  // Without its hook: only one call reads a cookie.
+  setUp: async (app) => void (await app.register(cookies, { hook: false })),
+  routes: (route, context) => {
+    sessionRoutes(route, context);
+    passwordRoutes(route, context);
+    profileRoutes(route, context);
+  },
+  jobs: [cleanUpAccounts],
+};
+
+function sessionRoutes(route: Route, context: Context): void {
+  const { config } = context;
+  route('POST /auth/login', async ({ body, request, reply }) =>
+    handOver(config, reply, await signIn(context, body, clientOf(request))),
+  );
+  route('POST /auth/refresh', async ({ body, request, reply }) =>
+    handOver(config, reply, await renewSession(context, body?.refreshToken ?? tokenInCookie(config, request))),
+  );
+  route('POST /auth/logout', async ({ viewer, reply }) => {
+    await signOut(context, viewer, viewer.sessionId);
+    clearCookie(config, reply);
+    return DONE;
+  });
+  route('GET /me/sessions', ({ viewer, query }) => listDevices(context, viewer, query));
+  route('DELETE /me/sessions/:id', ({ viewer, params }) => signOut(context, viewer, params.id).then(() => DONE));
+}
+
+function passwordRoutes(route: Route, context: Context): void {
+  route('POST /auth/forgot', ({ body }) => forgotPassword(context, body.username).then(() => DONE));
+  route('POST /auth/link', ({ body }) => ownerOfLink(context, context.db, body.token));
+  route('POST /auth/reset', ({ body }) => resetPassword(context, body).then(() => DONE));
+  route('POST /auth/password', ({ viewer, body }) => changePassword(context, viewer, body).then(() => DONE));
+}
+
+function profileRoutes(route: Route, context: Context): void {
+  const { db } = context;
+  route('GET /me', ({ viewer }) => readAccount(context, db, viewer));
+  route('GET /me/sign-ins', ({ viewer, query }) =>
+    listActivity(db, viewer.unitId, { ...query, userId: viewer.id, actions: ['signed_in', 'sign_in_failed'] }),
+  );
+  route('POST /me/two-step/setup', ({ viewer, body }) => setUpTwoStep(context, viewer, body.password));
+  route('POST /me/two-step/enable', async ({ viewer, body }) => ({ recoveryCodes: await enableTwoStep(context, viewer, body.code) }));
+  route('POST /me/two-step/disable', ({ viewer, body }) => disableTwoStep(context, viewer, body.password).then(() => DONE));
+  route('GET /activity', ({ viewer, query }) =>
+    listActivity(db, viewer.unitId, { ...query, actions: query.group && ACTIVITY_GROUPS[query.group] }),
+  );
+}

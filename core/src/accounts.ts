@@ -1,0 +1,47 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from './days';
+
+export const MAX_FAILED_ATTEMPTS = 5;
+/** Both the window in which failures count and the length of the lock. */
+export const LOCKOUT_MS = 15 * MINUTE_MS;
+export const IDLE_LIMIT_MS = 30 * MINUTE_MS;
+export const SESSION_LIMIT_MS = 12 * HOUR_MS;
+export const ACCESS_TOKEN_MS = HOUR_MS;
+/** A spent refresh token still works this long, for a lost reply or a second tab. */
+export const REFRESH_GRACE_MS = 30_000;
+
+export const LINK_LIFETIME_MS = { invitation: 7 * DAY_MS, reset: HOUR_MS };
+export type LinkPurpose = keyof typeof LINK_LIFETIME_MS;
+
+export const MIN_PASSWORD_LENGTH = 12;
+export const MAX_PASSWORD_LENGTH = 128;
+
+/** Keyboards encode a Vietnamese letter in more than one way, and all of them must be the same password. */
+export function canonicalPassword(password: string): string {
+  return password.normalize('NFC');
+}
+
+export function passwordLengthProblem(password: string): 'too_short' | 'too_long' | undefined {
+  const { length } = Array.from(canonicalPassword(password));
+  if (length < MIN_PASSWORD_LENGTH) return 'too_short';
+  return length > MAX_PASSWORD_LENGTH ? 'too_long' : undefined;
+}
+
+/** What the activity log records, by the group that its screen filters on. */
+export const ACTIVITY_GROUPS = {
+  sign_ins: ['signed_in', 'sign_in_failed', 'confirmation_failed', 'locked', 'signed_out', 'session_revoked'],
+  refunds: ['refund_requested'],
+  users: [
+    'user_invited',
+    'user_changed',
+    'invitation_accepted',
+    'password_changed',
+    'password_reset',
+    'two_step_enabled',
+    'two_step_disabled',
+    'two_step_reset',
+  ],
+  settings: ['payout_mode_changed', 'branch_changed'],
+  reconciliation: ['file_requested', 'discrepancy_resolved'],
+} as const;
+export type ActivityGroup = keyof typeof ACTIVITY_GROUPS;
+export type ActivityAction = (typeof ACTIVITY_GROUPS)[ActivityGroup][number];
