@@ -45,6 +45,8 @@ export function seal(context: Context, text: string): string {
 
 export function unseal(context: Context, sealed: string): string {
   const [nonce, tag, encrypted] = sealed.split('.').map((part) => Buffer.from(part, 'base64url'));
-  const decipher = createDecipheriv(CIPHER, sealingKey(context), nonce!, { authTagLength: 16 }).setAuthTag(tag!);
+  const decipher = createDecipheriv(CIPHER, sealingKey(context), nonce!, { authTagLength: 16 }).setAuthTag(
+    tag!,
+  );
   return Buffer.concat([decipher.update(encrypted!), decipher.final()]).toString();
 }

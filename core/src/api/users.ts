@@ -4,7 +4,13 @@ import { account } from './accounts';
 import { defineCalls } from './contract';
 import { email, id, idParams, name, pageOf, paging } from './fields';
 
-const userFields = z.object({ email, name, role: z.enum(ROLES), branchId: id.nullable(), canRefund: z.boolean() });
+const userFields = z.object({
+  email,
+  name,
+  role: z.enum(ROLES),
+  branchId: id.nullable(),
+  canRefund: z.boolean(),
+});
 const userChange = userFields.extend({ active: z.boolean() }).partial();
 export type UserChange = z.infer<typeof userChange>;
 
@@ -22,7 +28,8 @@ export const usersCalls = defineCalls({
     reply: account,
   },
   'PATCH /users/:id': {
-    summary: 'Change, deactivate or reactivate a user. A new role starts without the refund permission unless it is sent',
+    summary:
+      'Change, deactivate or reactivate a user. A new role starts without the refund permission unless it is sent',
     access: ['hq_admin'],
     params: idParams,
     body: userChange,

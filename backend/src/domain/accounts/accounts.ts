@@ -34,12 +34,20 @@ function accountRows(db: Db, unitId: string) {
 }
 
 async function withStandings(context: Context, db: Db, rows: AccountRow[]): Promise<Account[]> {
-  const standings = await standingsOf(context, db, rows.map((row) => row.email));
+  const standings = await standingsOf(
+    context,
+    db,
+    rows.map((row) => row.email),
+  );
   return rows.map((row, index) => ({ ...row, ...standings[index]! }));
 }
 
 /** A user of another unit is a 404. */
-export async function readAccount(context: Context, db: Db, { id, unitId }: Pick<User, 'id' | 'unitId'>): Promise<Account> {
+export async function readAccount(
+  context: Context,
+  db: Db,
+  { id, unitId }: Pick<User, 'id' | 'unitId'>,
+): Promise<Account> {
   const rows = await accountRows(db, unitId).where('users.id', '=', id).execute();
   return found((await withStandings(context, db, rows))[0]);
 }
@@ -54,6 +62,9 @@ export async function listAccounts(context: Context, unitId: string, paging: Pag
  * Gives the user as they are once it is held.
  */
 export async function lockUser(trx: Db, id: string): Promise<User & { passwordHash: string | null }> {
-  const query = trx.selectFrom('users').select([...USER_COLUMNS, 'passwordHash']).where('id', '=', id);
+  const query = trx
+    .selectFrom('users')
+    .select([...USER_COLUMNS, 'passwordHash'])
+    .where('id', '=', id);
   return found(await query.forNoKeyUpdate().executeTakeFirst());
 }

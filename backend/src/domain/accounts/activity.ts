@@ -36,7 +36,11 @@ interface Filter extends Paging {
   userId?: string | undefined;
 }
 
-export function listActivity(db: Db, unitId: string, { actions, userId, ...paging }: Filter): Promise<Page<Activity>> {
+export function listActivity(
+  db: Db,
+  unitId: string,
+  { actions, userId, ...paging }: Filter,
+): Promise<Page<Activity>> {
   let query = db
     .selectFrom('activity')
     .leftJoin('users', 'users.id', 'activity.userId')

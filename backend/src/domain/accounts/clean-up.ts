@@ -9,8 +9,14 @@ export const cleanUpAccounts: Job = {
   cron: '17 * * * *',
   run: async ({ db, clock }) => {
     const now = clock.now().toISOString();
-    await db.deleteFrom('sessions').where(sql<boolean>`not ${isLive(clock)}`).execute();
-    await db.deleteFrom('failedAttempts').where('createdAt', '<', clock.after(-LOCKOUT_MS).toISOString()).execute();
+    await db
+      .deleteFrom('sessions')
+      .where(sql<boolean>`not ${isLive(clock)}`)
+      .execute();
+    await db
+      .deleteFrom('failedAttempts')
+      .where('createdAt', '<', clock.after(-LOCKOUT_MS).toISOString())
+      .execute();
     await db.deleteFrom('passwordLinks').where('expiresAt', '<', now).execute();
     await db.deleteFrom('mail').where('expiresAt', '<', now).execute();
   },

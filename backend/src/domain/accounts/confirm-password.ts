@@ -8,11 +8,17 @@ import { passwordMatches } from './password-hash';
 export async function confirmPassword(context: Context, viewer: Viewer, password: string): Promise<void> {
   const { preparedDb } = context;
   const [{ passwordHash }] = await Promise.all([
-    preparedDb.selectFrom('users').select('passwordHash').where('id', '=', viewer.id).executeTakeFirstOrThrow(),
+    preparedDb
+      .selectFrom('users')
+      .select('passwordHash')
+      .where('id', '=', viewer.id)
+      .executeTakeFirstOrThrow(),
     refuseIfLocked(context, preparedDb, viewer.email),
   ]);
   const isRight = await passwordMatches(passwordHash, password);
-  await settleAttempt(context, { username: viewer.email, user: viewer, failure: { action: 'confirmation_failed' } }, () =>
-    isRight ? { passed: undefined } : { failed: errorBody('wrong_password') },
+  await settleAttempt(
+    context,
+    { username: viewer.email, user: viewer, failure: { action: 'confirmation_failed' } },
+    () => (isRight ? { passed: undefined } : { failed: errorBody('wrong_password') }),
   );
 }

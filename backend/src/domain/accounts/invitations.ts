@@ -13,15 +13,25 @@ import { invitationMail } from './mails';
 export type NewUser = Pick<User, 'unitId' | 'email' | 'name' | 'role' | 'branchId' | 'canRefund'>;
 
 /** For `.catch` on a write to `users`. A branch of another unit is a 404. */
-export const refuseBrokenUser = refuseOn({ user_email: 'email_taken', user_unit: 'not_found', user_branch: 'not_found' });
+export const refuseBrokenUser = refuseOn({
+  user_email: 'email_taken',
+  user_unit: 'not_found',
+  user_branch: 'not_found',
+});
 
 export function checkBranchFitsRole({ role, branchId }: { role: Role; branchId: string | null }): void {
-  if (role === 'branch_user' && !branchId) refuse('invalid_request', { field: 'branchId', problem: 'is required for a branch user' });
-  if (role === 'hq_admin' && branchId) refuse('invalid_request', { field: 'branchId', problem: 'must be null for an admin' });
+  if (role === 'branch_user' && !branchId)
+    refuse('invalid_request', { field: 'branchId', problem: 'is required for a branch user' });
+  if (role === 'hq_admin' && branchId)
+    refuse('invalid_request', { field: 'branchId', problem: 'must be null for an admin' });
 }
 
 /** Adds a user, and queues their invitation in the same transaction. */
-export async function inviteUser(context: Context, trx: Db, fields: NewUser): Promise<{ user: Account; inviteUrl: string }> {
+export async function inviteUser(
+  context: Context,
+  trx: Db,
+  fields: NewUser,
+): Promise<{ user: Account; inviteUrl: string }> {
   checkBranchFitsRole(fields);
   const row = { ...fields, id: uuid(), canRefund: mayRefund(fields), createdAt: context.clock.now() };
   await trx.insertInto('users').values(row).execute().catch(refuseBrokenUser);
@@ -29,8 +39,16 @@ export async function inviteUser(context: Context, trx: Db, fields: NewUser): Pr
 }
 
 /** Gives the address of the link. */
-export async function sendInvitation(context: Context, trx: Db, user: Pick<User, 'id' | 'unitId' | 'email'>): Promise<string> {
-  const unit = await trx.selectFrom('units').select('name').where('id', '=', user.unitId).executeTakeFirstOrThrow();
+export async function sendInvitation(
+  context: Context,
+  trx: Db,
+  user: Pick<User, 'id' | 'unitId' | 'email'>,
+): Promise<string> {
+  const unit = await trx
+    .selectFrom('units')
+    .select('name')
+    .where('id', '=', user.unitId)
+    .executeTakeFirstOrThrow();
   const url = await createLink(context, trx, user.id, 'invitation');
   await queueMail(context, trx, user.email, invitationMail(url, unit.name));
   return url;

@@ -7,12 +7,28 @@ import { digest, randomToken } from '@/lib/secrets';
 const SCREENS: Record<LinkPurpose, string> = { invitation: 'accept-invitation', reset: 'reset-password' };
 
 /** Gives the address of a new link, which replaces the user's earlier ones of that purpose. */
-export async function createLink({ clock, config }: Context, trx: Db, userId: string, purpose: LinkPurpose): Promise<string> {
+export async function createLink(
+  { clock, config }: Context,
+  trx: Db,
+  userId: string,
+  purpose: LinkPurpose,
+): Promise<string> {
   const token = randomToken();
-  await trx.updateTable('passwordLinks').set({ replaced: true }).where('userId', '=', userId).where('purpose', '=', purpose).execute();
+  await trx
+    .updateTable('passwordLinks')
+    .set({ replaced: true })
+    .where('userId', '=', userId)
+    .where('purpose', '=', purpose)
+    .execute();
   await trx
     .insertInto('passwordLinks')
-    .values({ hash: digest(token), userId, purpose, createdAt: clock.now(), expiresAt: clock.after(LINK_LIFETIME_MS[purpose]) })
+    .values({
+      hash: digest(token),
+      userId,
+      purpose,
+      createdAt: clock.now(),
+      expiresAt: clock.after(LINK_LIFETIME_MS[purpose]),
+    })
     .execute();
   return `${config.PUBLIC_URL}/${SCREENS[purpose]}?token=${token}`;
 }

@@ -73,9 +73,17 @@ export async function settleAttempt<Result>(
   return verdict.passed;
 }
 
-async function countFailure(context: Context, trx: Db, { username, user, failure }: Attempt, count: number): Promise<void> {
+async function countFailure(
+  context: Context,
+  trx: Db,
+  { username, user, failure }: Attempt,
+  count: number,
+): Promise<void> {
   const locks = count >= MAX_FAILED_ATTEMPTS;
-  await trx.insertInto('failedAttempts').values({ nameHash: digest(username), createdAt: context.clock.now(), locks }).execute();
+  await trx
+    .insertInto('failedAttempts')
+    .values({ nameHash: digest(username), createdAt: context.clock.now(), locks })
+    .execute();
   if (!user) return;
   await recordActivity(trx, context, user, failure);
   if (locks) await recordActivity(trx, context, user, { ...failure, action: 'locked' });

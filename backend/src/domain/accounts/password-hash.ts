@@ -9,7 +9,10 @@ export function hashPassword(password: string): Promise<string> {
 }
 
 /** Takes as long without a stored hash as with one, so that timing does not tell which names exist. */
-export async function passwordMatches(storedHash: string | null | undefined, password: string): Promise<boolean> {
+export async function passwordMatches(
+  storedHash: string | null | undefined,
+  password: string,
+): Promise<boolean> {
   if (storedHash) return verify(storedHash, canonicalPassword(password));
   await hashPassword(password);
   return false;

@@ -21,11 +21,20 @@ const FORGOT_REPLY_MS = 250;
 const MAX_RESET_MAILS_AN_HOUR = 5;
 
 export async function forgotPassword(context: Context, username: string): Promise<void> {
-  await Promise.all([sleep(FORGOT_REPLY_MS), context.db.transaction().execute((trx) => mailResetLink(context, trx, username))]);
+  await Promise.all([
+    sleep(FORGOT_REPLY_MS),
+    context.db.transaction().execute((trx) => mailResetLink(context, trx, username)),
+  ]);
 }
 
 async function mailResetLink(context: Context, trx: Db, email: string): Promise<void> {
-  const user = await trx.selectFrom('users').select('id').where('email', '=', email).where('active', '=', true).forNoKeyUpdate().executeTakeFirst();
+  const user = await trx
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', email)
+    .where('active', '=', true)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
   if (!user) return;
   const recent = await trx
     .selectFrom('passwordLinks')
@@ -39,7 +48,10 @@ async function mailResetLink(context: Context, trx: Db, email: string): Promise<
 }
 
 /** For invitations too. Two-step sign-in stays on, so a mailbox alone is not enough to get in. */
-export async function resetPassword(context: Context, { token, password }: ParsedInput<'POST /auth/reset'>['body']): Promise<void> {
+export async function resetPassword(
+  context: Context,
+  { token, password }: ParsedInput<'POST /auth/reset'>['body'],
+): Promise<void> {
   const { id, email } = await ownerOfLink(context, context.db, token);
   await refuseCommonPassword(password, email);
   const passwordHash = await hashPassword(password);
@@ -49,7 +61,9 @@ export async function resetPassword(context: Context, { token, password }: Parse
     await ownerOfLink(context, trx, token);
     await storePassword(trx, id, passwordHash);
     await clearFailures(trx, user.email);
-    await recordActivity(trx, context, user, { action: user.passwordHash ? 'password_reset' : 'invitation_accepted' });
+    await recordActivity(trx, context, user, {
+      action: user.passwordHash ? 'password_reset' : 'invitation_accepted',
+    });
     return endSessions(context, trx, id);
   });
   closeSockets();
@@ -66,7 +80,11 @@ export async function changePassword(
   const closeSockets = await context.db.transaction().execute(async (trx) => {
     await lockUser(trx, viewer.id);
     // A reset that landed meanwhile has ended this session, and must not be undone by it.
-    const session = await trx.selectFrom('sessions').select('id').where('id', '=', viewer.sessionId).executeTakeFirst();
+    const session = await trx
+      .selectFrom('sessions')
+      .select('id')
+      .where('id', '=', viewer.sessionId)
+      .executeTakeFirst();
     if (!session) refuse('unauthorized');
     await storePassword(trx, viewer.id, passwordHash);
     await recordActivity(trx, context, viewer, { action: 'password_changed' });

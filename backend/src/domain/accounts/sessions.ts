@@ -32,10 +32,19 @@ export async function startSession(context: Context, trx: Db, user: Owner, clien
 }
 
 /** Earlier access tokens run out by themselves, since another tab may still hold one. */
-async function issueTokens(context: Context, trx: Db, user: Owner, sessionId: string, refreshToken: string): Promise<Tokens> {
+async function issueTokens(
+  context: Context,
+  trx: Db,
+  user: Owner,
+  sessionId: string,
+  refreshToken: string,
+): Promise<Tokens> {
   const accessToken = randomToken();
   const expiresAt = context.clock.after(ACCESS_TOKEN_MS).toISOString();
-  await trx.insertInto('accessTokens').values({ hash: digest(accessToken), sessionId, expiresAt }).execute();
+  await trx
+    .insertInto('accessTokens')
+    .values({ hash: digest(accessToken), sessionId, expiresAt })
+    .execute();
   await trx
     .insertInto('refreshTokens')
     .values({ hash: digest(refreshToken), sessionId })
@@ -58,9 +67,19 @@ export async function renewSession(context: Context, refreshToken: string): Prom
       return { revoked: { userId: user.id, sessionId: session.id } };
     }
     if (!spentAt) {
-      await trx.updateTable('refreshTokens').set({ spentAt: clock.now() }).where('hash', '=', digest(refreshToken)).execute();
+      await trx
+        .updateTable('refreshTokens')
+        .set({ spentAt: clock.now() })
+        .where('hash', '=', digest(refreshToken))
+        .execute();
     }
-    return issueTokens(context, trx, user, session.id, await latestToken(trx, session.rotationKey, refreshToken));
+    return issueTokens(
+      context,
+      trx,
+      user,
+      session.id,
+      await latestToken(trx, session.rotationKey, refreshToken),
+    );
   });
   if (!('revoked' in outcome)) return outcome;
   context.events.emit('accessEnded', outcome.revoked);
@@ -81,7 +100,11 @@ function lockSessionOf({ clock }: Context, trx: Db, refreshToken: string) {
 }
 
 async function whenSpent(trx: Db, refreshToken: string): Promise<string | null | undefined> {
-  const row = await trx.selectFrom('refreshTokens').select('spentAt').where('hash', '=', digest(refreshToken)).executeTakeFirst();
+  const row = await trx
+    .selectFrom('refreshTokens')
+    .select('spentAt')
+    .where('hash', '=', digest(refreshToken))
+    .executeTakeFirst();
   return row?.spentAt;
 }
 
@@ -105,7 +128,12 @@ export async function signOut(context: Context, viewer: Viewer, sessionId: strin
 }
 
 /** Ends the user's sessions, but for one to keep. Call the result after the commit, to close their sockets. */
-export async function endSessions(context: Context, trx: Db, userId: string, keptId?: string): Promise<() => void> {
+export async function endSessions(
+  context: Context,
+  trx: Db,
+  userId: string,
+  keptId?: string,
+): Promise<() => void> {
   const ended = await trx
     .deleteFrom('sessions')
     .where('userId', '=', userId)
@@ -118,7 +146,14 @@ export async function endSessions(context: Context, trx: Db, userId: string, kep
 export function listDevices({ db, clock }: Context, viewer: Viewer, paging: Paging): Promise<Page<Device>> {
   const query = db
     .selectFrom('sessions')
-    .select(['id', 'device', 'address', 'createdAt', 'lastActiveAt', sql<boolean>`id = ${viewer.sessionId}`.as('current')])
+    .select([
+      'id',
+      'device',
+      'address',
+      'createdAt',
+      'lastActiveAt',
+      sql<boolean>`id = ${viewer.sessionId}`.as('current'),
+    ])
     .where('userId', '=', viewer.id)
     .where(isLive(clock));
   return newestFirst(query, paging, 'sessions');

@@ -12,7 +12,11 @@ import { passesSecondStep } from './two-step';
 type Credentials = ParsedInput<'POST /auth/login'>['body'];
 
 /** An unknown, deactivated or not yet accepted name takes the same steps and gets the same replies as a real one. */
-export async function signIn(context: Context, { username, password, code }: Credentials, client: Client): Promise<Tokens> {
+export async function signIn(
+  context: Context,
+  { username, password, code }: Credentials,
+  client: Client,
+): Promise<Tokens> {
   const { db } = context;
   await refuseIfLocked(context, db, username);
   const user = await db

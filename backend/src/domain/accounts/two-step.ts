@@ -41,7 +41,12 @@ function authenticatorOf(trx: Db, userId: string) {
 }
 
 /** Uses the code up. True as well for a user without two-step sign-in. The caller holds the user's lock. */
-export async function passesSecondStep(context: Context, trx: Db, userId: string, typedCode: string | null | undefined): Promise<boolean> {
+export async function passesSecondStep(
+  context: Context,
+  trx: Db,
+  userId: string,
+  typedCode: string | null | undefined,
+): Promise<boolean> {
   const authenticator = await authenticatorOf(trx, userId);
   if (!authenticator?.enabled) return true;
   const code = tidy(typedCode ?? '') || refuse('code_required');
@@ -56,7 +61,11 @@ export async function passesSecondStep(context: Context, trx: Db, userId: string
   return true;
 }
 
-export async function setUpTwoStep(context: Context, viewer: Viewer, password: string): Promise<CallReply<'POST /me/two-step/setup'>> {
+export async function setUpTwoStep(
+  context: Context,
+  viewer: Viewer,
+  password: string,
+): Promise<CallReply<'POST /me/two-step/setup'>> {
   await confirmPassword(context, viewer, password);
   const totp = new TOTP({ issuer: 'Merchant Payments', label: viewer.email });
   const sealedSecret = seal(context, totp.secret.base32);
@@ -105,7 +114,11 @@ export async function disableTwoStep(context: Context, viewer: Viewer, password:
 /** Tells the user by mail. False if two-step sign-in was not on. */
 export async function removeAuthenticator(context: Context, trx: Db, user: User): Promise<boolean> {
   await lockUser(trx, user.id);
-  const removed = await trx.deleteFrom('authenticators').where('userId', '=', user.id).returning('enabled').executeTakeFirst();
+  const removed = await trx
+    .deleteFrom('authenticators')
+    .where('userId', '=', user.id)
+    .returning('enabled')
+    .executeTakeFirst();
   if (!removed?.enabled) return false;
   await queueMail(context, trx, user.email, noticeMail('two_step_disabled'));
   return true;

@@ -20,11 +20,19 @@ const FIELDS = ['name', 'email', ...ACCESS_FIELDS] as const;
 function withChange(user: Account, change: UserChange): Account {
   const { role = user.role } = change;
   // A new role inherits no refund permission, and an admin no branch.
-  const { canRefund = role === user.role && user.canRefund, branchId = role === 'hq_admin' ? null : user.branchId } = change;
+  const {
+    canRefund = role === user.role && user.canRefund,
+    branchId = role === 'hq_admin' ? null : user.branchId,
+  } = change;
   return { ...user, ...change, branchId, canRefund: mayRefund({ role, canRefund }) };
 }
 
-export async function changeUser(context: Context, admin: Viewer, id: string, change: UserChange): Promise<Account> {
+export async function changeUser(
+  context: Context,
+  admin: Viewer,
+  id: string,
+  change: UserChange,
+): Promise<Account> {
   const { unitId } = admin;
   const { after, changed } = await context.db.transaction().execute(async (trx) => {
     // One change at a time in a unit, or two admins could each remove the other.
@@ -35,15 +43,22 @@ export async function changeUser(context: Context, admin: Viewer, id: string, ch
     checkBranchFitsRole(after);
     const changed = FIELDS.filter((field) => after[field] !== before[field]);
     if (changed.length === 0) return { after, changed };
-    const valuesOf = (user: User): UserChange => Object.fromEntries(changed.map((field) => [field, user[field]]));
-    await trx.updateTable('users').set(valuesOf(after)).where('id', '=', id).execute().catch(refuseBrokenUser);
+    const valuesOf = (user: User): UserChange =>
+      Object.fromEntries(changed.map((field) => [field, user[field]]));
+    await trx
+      .updateTable('users')
+      .set(valuesOf(after))
+      .where('id', '=', id)
+      .execute()
+      .catch(refuseBrokenUser);
     await requireAnAdmin(trx, unitId);
     await updateCredentials(context, trx, before, after);
     const details = { userId: id, name: after.name, from: valuesOf(before), to: valuesOf(after) };
     await recordActivity(trx, context, admin, { action: 'user_changed', details });
     return { after, changed };
   });
-  if (ACCESS_FIELDS.some((field) => changed.includes(field))) context.events.emit('accessEnded', { userId: id });
+  if (ACCESS_FIELDS.some((field) => changed.includes(field)))
+    context.events.emit('accessEnded', { userId: id });
   return after;
 }
 
@@ -76,7 +91,10 @@ export async function resetTwoStep(context: Context, admin: Viewer, id: string):
   const user = await readAccount(context, context.db, { id, unitId: admin.unitId });
   const closeSockets = await context.db.transaction().execute(async (trx) => {
     if (!(await removeAuthenticator(context, trx, user))) return undefined;
-    await recordActivity(trx, context, admin, { action: 'two_step_reset', details: { userId: id, name: user.name } });
+    await recordActivity(trx, context, admin, {
+      action: 'two_step_reset',
+      details: { userId: id, name: user.name },
+    });
     // The lost phone may be signed in.
     return endSessions(context, trx, id);
   });

@@ -8,8 +8,16 @@ import { refuse } from '@/lib/errors';
 
 type Invited = Account & { inviteUrl: string };
 
-function recordInvitation(context: Context, trx: Db, actor: Actor, { id, name, email, role }: Account): Promise<void> {
-  return recordActivity(trx, context, actor, { action: 'user_invited', details: { userId: id, name, email, role } });
+function recordInvitation(
+  context: Context,
+  trx: Db,
+  actor: Actor,
+  { id, name, email, role }: Account,
+): Promise<void> {
+  return recordActivity(trx, context, actor, {
+    action: 'user_invited',
+    details: { userId: id, name, email, role },
+  });
 }
 
 export function invite(context: Context, actor: Actor, fields: Omit<NewUser, 'unitId'>): Promise<Invited> {
@@ -31,7 +39,11 @@ export function inviteAgain(context: Context, actor: Actor, id: string): Promise
 }
 
 /** The provider's way back in for a unit whose admin has left, or let the invitation expire. */
-export async function inviteAdmin(context: Context, unitId: string, admin: Pick<NewUser, 'email' | 'name'>): Promise<Invited> {
+export async function inviteAdmin(
+  context: Context,
+  unitId: string,
+  admin: Pick<NewUser, 'email' | 'name'>,
+): Promise<Invited> {
   const provider = { id: null, unitId };
   const pending = await context.db
     .selectFrom('users')

@@ -22,7 +22,12 @@ export const mailDelivery: Feature = {
     const { SMTP_URL: url, MAIL_FROM, PUBLIC_URL } = context.config;
     if (!url) return;
     const transport = createTransport(
-      { url, connectionTimeout: SMTP_TIMEOUT_MS, greetingTimeout: SMTP_TIMEOUT_MS, socketTimeout: SMTP_TIMEOUT_MS },
+      {
+        url,
+        connectionTimeout: SMTP_TIMEOUT_MS,
+        greetingTimeout: SMTP_TIMEOUT_MS,
+        socketTimeout: SMTP_TIMEOUT_MS,
+      },
       { from: MAIL_FROM ?? `no-reply@${new URL(PUBLIC_URL).hostname}` },
     );
     const stopping = new AbortController();
@@ -71,7 +76,11 @@ function claimNext({ db, clock }: Context): Promise<QueuedMail | undefined> {
 async function deliver(context: Context, transport: Transporter, mail: QueuedMail): Promise<void> {
   let dueAt: Date | null = null;
   try {
-    await transport.sendMail({ to: mail.recipient, subject: mail.subject, text: unseal(context, mail.sealedText) });
+    await transport.sendMail({
+      to: mail.recipient,
+      subject: mail.subject,
+      text: unseal(context, mail.sealedText),
+    });
   } catch (error) {
     dueAt = context.clock.after(Math.min(FIRST_RETRY_MS * 2 ** (mail.attempts - 1), LONGEST_RETRY_MS));
     context.log.warn({ err: error, mailId: mail.id, attempts: mail.attempts }, 'mail was not sent');

@@ -35,7 +35,13 @@ export interface AccountTables {
     createdAt: Instant;
     expiresAt: Instant;
   };
-  authenticators: { userId: string; sealedSecret: string; enabled: boolean; lastStep: number; recoveryHashes: string[] };
+  authenticators: {
+    userId: string;
+    sealedSecret: string;
+    enabled: boolean;
+    lastStep: number;
+    recoveryHashes: string[];
+  };
   activity: {
     id: string;
     unitId: string;

@@ -32,7 +32,11 @@ function sessionRoutes(route: Route, context: Context): void {
     handOver(config, reply, await signIn(context, body, clientOf(request))),
   );
   route('POST /auth/refresh', async ({ body, request, reply }) =>
-    handOver(config, reply, await renewSession(context, body?.refreshToken ?? tokenInCookie(config, request))),
+    handOver(
+      config,
+      reply,
+      await renewSession(context, body?.refreshToken ?? tokenInCookie(config, request)),
+    ),
   );
   route('POST /auth/logout', async ({ viewer, reply }) => {
     await signOut(context, viewer, viewer.sessionId);
@@ -40,7 +44,9 @@ function sessionRoutes(route: Route, context: Context): void {
     return DONE;
   });
   route('GET /me/sessions', ({ viewer, query }) => listDevices(context, viewer, query));
-  route('DELETE /me/sessions/:id', ({ viewer, params }) => signOut(context, viewer, params.id).then(() => DONE));
+  route('DELETE /me/sessions/:id', ({ viewer, params }) =>
+    signOut(context, viewer, params.id).then(() => DONE),
+  );
 }
 
 function passwordRoutes(route: Route, context: Context): void {
@@ -54,11 +60,19 @@ function profileRoutes(route: Route, context: Context): void {
   const { db } = context;
   route('GET /me', ({ viewer }) => readAccount(context, db, viewer));
   route('GET /me/sign-ins', ({ viewer, query }) =>
-    listActivity(db, viewer.unitId, { ...query, userId: viewer.id, actions: ['signed_in', 'sign_in_failed'] }),
+    listActivity(db, viewer.unitId, {
+      ...query,
+      userId: viewer.id,
+      actions: ['signed_in', 'sign_in_failed'],
+    }),
   );
   route('POST /me/two-step/setup', ({ viewer, body }) => setUpTwoStep(context, viewer, body.password));
-  route('POST /me/two-step/enable', async ({ viewer, body }) => ({ recoveryCodes: await enableTwoStep(context, viewer, body.code) }));
-  route('POST /me/two-step/disable', ({ viewer, body }) => disableTwoStep(context, viewer, body.password).then(() => DONE));
+  route('POST /me/two-step/enable', async ({ viewer, body }) => ({
+    recoveryCodes: await enableTwoStep(context, viewer, body.code),
+  }));
+  route('POST /me/two-step/disable', ({ viewer, body }) =>
+    disableTwoStep(context, viewer, body.password).then(() => DONE),
+  );
   route('GET /activity', ({ viewer, query }) =>
     listActivity(db, viewer.unitId, { ...query, actions: query.group && ACTIVITY_GROUPS[query.group] }),
   );
