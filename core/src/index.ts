@@ -8,6 +8,7 @@ export * from './language';
 export * from './menu';
 export * from './money';
 export * from './payments';
+export * from './payout-carry';
 export * from './payouts';
 export * from './refunds';
 export * from './roles';

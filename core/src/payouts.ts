@@ -74,7 +74,3 @@ export function payoutOwnerRange(id: string): [low: string, high: string] {
   const prefix = id.slice(0, OWNER_PREFIX_LENGTH);
   return [`${prefix}00000000`, `${prefix}ffffffff`];
 }
-
-export function payoutOwner(mode: PayoutMode, branch: { unitId: string; branchId: string }): string {
-  return mode === 'hq_aggregate' ? branch.unitId : branch.branchId;
-}

@@ -1,0 +1,180 @@
+import {
+  type Day,
+  dayOf,
+  effectOfReport,
+  type ErrorBody,
+  errorBody,
+  feeFor,
+  isLineFailure,
+  type Method,
+  payoutDayOfPayment,
+  PENDING_LIMIT_MS,
+  type Price,
+  type ReportedStatus,
+  searchKey,
+} from '@merchant-payments/core';
+import type { PaymentReport, ReportResult } from '@merchant-payments/core/api';
+import { v7 as timeOrderedId } from 'uuid';
+import type { Ledger } from '@/domain/ledger/lock';
+import { Postings } from '@/domain/ledger/postings';
+import type { Known, KnownBranch, KnownPayment } from './known';
+
+/** The columns that a report's status decides. */
+export interface Decision {
+  id: string;
+  status: ReportedStatus;
+  fee: number;
+  ratePermille: number | null;
+  fixedFee: number | null;
+  payoutDay: Day | null;
+  failureCode: string | null;
+  cardMasked: string | null;
+  cancelAfter: string | null;
+  decidedAt: string | null;
+}
+
+export interface NewPayment extends Decision {
+  unitId: string;
+  branchId: string;
+  gatewayRef: string;
+  orderId: string;
+  refKey: string;
+  orderKey: string;
+  method: Method;
+  amount: number;
+  day: Day;
+  createdAt: string;
+  firstStatus: ReportedStatus;
+}
+
+export interface Conflict {
+  paymentId: string;
+  reportedStatus: ReportedStatus;
+  failureCode: string | null;
+}
+
+export function rejection(gatewayRef: string | null, error: ErrorBody): ReportResult {
+  return { gatewayRef, outcome: 'rejected', error };
+}
+
+/** Works out, in order and without touching the database, what some reports change. */
+export class IntakePlan {
+  readonly created = new Map<string, NewPayment>();
+  /** Of payments that were stored as pending. */
+  readonly decided: Decision[] = [];
+  readonly conflicts = new Map<string, Conflict>();
+  readonly postings = new Postings();
+  readonly ledgers = new Map<string, Ledger>();
+  readonly #today: Day;
+
+  constructor(
+    private readonly known: Known,
+    readonly now: Date,
+  ) {
+    this.#today = dayOf(now);
+  }
+
+  take(report: PaymentReport): ReportResult {
+    const { gatewayRef, mid } = report;
+    const branch = this.known.branches.get(mid);
+    if (!branch) return rejection(gatewayRef, errorBody('unknown_mid', { mid }));
+    const payment = this.known.payments.get(gatewayRef);
+    if (!payment) return this.#create(report, branch);
+    const field = differingField(payment, report, branch);
+    if (field) return rejection(gatewayRef, errorBody('conflicting_payment', { field }));
+
+    const outcome = effectOfReport(payment.status, report.status);
+    if (outcome === 'updated') this.#decidePending(payment, report, branch);
+    if (outcome === 'conflict') this.#noteConflict(payment, report, branch);
+    return { gatewayRef, outcome, id: payment.id };
+  }
+
+  #create(report: PaymentReport, branch: KnownBranch): ReportResult {
+    const { gatewayRef, mid, orderId, method, amount } = report;
+    const createdAt = new Date(report.createdAt);
+    const day = dayOf(createdAt);
+    const price = branch.prices(method, day);
+    if (!price) return rejection(gatewayRef, errorBody('no_fee_rule', { mid, method, day }));
+
+    const payment: NewPayment = {
+      id: timeOrderedId(),
+      unitId: branch.unitId,
+      branchId: branch.branchId,
+      gatewayRef,
+      orderId,
+      refKey: searchKey(gatewayRef),
+      orderKey: searchKey(orderId),
+      method,
+      amount,
+      day,
+      createdAt: createdAt.toISOString(),
+      firstStatus: report.status,
+      decidedAt: null,
+      cardMasked: report.card ?? null,
+      ...this.#consequences(report, branch, day, price),
+    };
+    if (report.status === 'pending')
+      payment.cancelAfter = new Date(createdAt.getTime() + PENDING_LIMIT_MS).toISOString();
+    this.created.set(payment.id, payment);
+    this.known.payments.set(gatewayRef, payment);
+    this.postings.addPayment(payment);
+    this.ledgers.set(branch.unitId, branch);
+    return { gatewayRef, outcome: 'created', id: payment.id };
+  }
+
+  #decidePending(payment: KnownPayment, report: PaymentReport, branch: KnownBranch): void {
+    // Its first report found a rule, and rules are never taken away.
+    const price = branch.prices(payment.method, payment.day)!;
+    const decided = Object.assign(payment, this.#consequences(report, branch, payment.day, price), {
+      decidedAt: this.now.toISOString(),
+      cardMasked: payment.cardMasked ?? report.card ?? null,
+    });
+    if (!this.created.has(payment.id)) this.decided.push(decided);
+    this.postings.addPayment({ ...decided, unitId: branch.unitId }, 'pending');
+    this.ledgers.set(branch.unitId, branch);
+  }
+
+  #noteConflict(payment: KnownPayment, report: PaymentReport, branch: KnownBranch): void {
+    if (this.conflicts.has(payment.id)) return;
+    this.conflicts.set(payment.id, {
+      paymentId: payment.id,
+      reportedStatus: report.status,
+      failureCode: failureCodeOf(report),
+    });
+    this.ledgers.set(branch.unitId, branch);
+  }
+
+  #consequences(
+    report: PaymentReport,
+    ledger: Ledger,
+    day: Day,
+    price: Price,
+  ): Omit<Decision, 'id' | 'cardMasked' | 'decidedAt'> {
+    const captured = report.status === 'success';
+    const failureCode = failureCodeOf(report);
+    return {
+      status: report.status,
+      fee: captured ? feeFor(report.amount, price) : 0,
+      ratePermille: captured ? price.ratePermille : null,
+      fixedFee: captured ? price.fixedFee : null,
+      payoutDay: captured ? payoutDayOfPayment(ledger, day, this.#today) : null,
+      failureCode,
+      // A line failure is due for cancelling at once, by whichever server's clock.
+      cancelAfter: isLineFailure(failureCode) ? new Date(0).toISOString() : null,
+    };
+  }
+}
+
+function differingField(
+  payment: KnownPayment,
+  report: PaymentReport,
+  branch: KnownBranch,
+): string | undefined {
+  if (payment.branchId !== branch.branchId) return 'mid';
+  if (payment.method !== report.method) return 'method';
+  return payment.amount === report.amount ? undefined : 'amount';
+}
+
+function failureCodeOf(report: PaymentReport): string | null {
+  return (report.status === 'failed' && report.failureCode?.trim()) || null;
+}

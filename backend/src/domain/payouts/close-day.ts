@@ -1,0 +1,76 @@
+import { type Day, lastClosableDay, type Payout, projectPayouts } from '@merchant-payments/core';
+import { sql } from 'kysely';
+import { lockLedgers } from '@/domain/ledger/lock';
+import type { Context } from '@/lib/context';
+import type { Db } from '@/lib/database/connect';
+import { rowSource } from '@/lib/database/rows';
+import type { Tables } from '@/lib/database/tables';
+import type { Job } from '@/lib/jobs/job';
+import { readOpenBooks } from './open-books';
+
+/** Intake waits for a unit while it closes, so a transaction takes only this many. */
+const UNITS_AT_ONCE = 50;
+
+export const closeDay: Job = {
+  name: 'close-day',
+  cron: '30 0 * * *',
+  run: async (context, { signal }) => {
+    const through = lastClosableDay(context.clock.now());
+    const unitIds = await unitsWithOpenDays(context.db, through);
+    while (unitIds.length > 0 && !signal.aborted)
+      await closeUnits(context, unitIds.splice(0, UNITS_AT_ONCE), through);
+  },
+};
+
+async function unitsWithOpenDays(db: Db, through: Day): Promise<string[]> {
+  const { rows } = await sql<{ unitId: string }>`
+    select unit_id from open_lines where day <= ${through}
+    union
+    select unit_id from payout_modes join ledgers using (unit_id)
+    where from_day > closed_through and from_day <= ${through}`.execute(db);
+  return rows.map((row) => row.unitId);
+}
+
+async function closeUnits({ db, clock, events }: Context, unitIds: string[], through: Day): Promise<void> {
+  await db.transaction().execute(async (trx) => {
+    await lockLedgers(trx, unitIds);
+    const books = await readOpenBooks(trx, unitIds);
+    await storeFinal(
+      trx,
+      books.flatMap((book) => projectPayouts(book, through).payouts),
+      clock.now(),
+    );
+    await sql`delete from open_lines where unit_id = any(${unitIds}::uuid[]) and day <= ${through}`.execute(
+      trx,
+    );
+    await sql`
+      update ledgers set version = version + 1, closed_through = (select max(day) from payouts where unit_id = ledgers.unit_id)
+      where unit_id = any(${unitIds}::uuid[])`.execute(trx);
+  });
+  for (const unitId of unitIds) events.emit('changed', { topic: 'payouts', unitId, branchId: null });
+}
+
+const place = { unitId: 'uuid', branchId: 'uuid', day: 'date' } as const;
+const payoutRows = rowSource<Omit<Payout, 'lines'>>({ id: 'uuid', ...place, amountDue: 'bigint' });
+const lineRows = rowSource<Tables['payoutLines']>({
+  payoutId: 'uuid',
+  ...place,
+  grossSuccess: 'bigint',
+  feeTotal: 'bigint',
+  refundTotal: 'bigint',
+  adjustments: 'bigint',
+  carriedIn: 'bigint',
+  carriedFromDay: 'date',
+});
+
+async function storeFinal(trx: Db, payouts: Payout[], now: Date): Promise<void> {
+  const lines = payouts.flatMap(({ id, unitId, day, lines }) =>
+    lines.map((line) => ({ ...line, payoutId: id, unitId, day })),
+  );
+  await sql`
+    insert into payouts (${payoutRows.columns}, closed_at)
+    select given.*, ${now}::timestamptz from ${payoutRows.table(payouts)}`.execute(trx);
+  await sql`insert into payout_lines (${lineRows.columns}) select * from ${lineRows.table(lines)}`.execute(
+    trx,
+  );
+}

@@ -1,0 +1,76 @@
+import { type Day, type OpenBook, payoutFigures, payoutIdOn, type PayoutLine } from '@merchant-payments/core';
+import type { SettlementDetail } from '@merchant-payments/core/api';
+import { maskAccount } from '@/domain/units/branches';
+import type { Db } from '@/lib/database/connect';
+import { inSnapshot } from '@/lib/database/snapshot';
+import { found } from '@/lib/errors';
+import { type Visibility, within } from '@/lib/visibility';
+import { type AnyPayout, finalPayouts, hasVisibleLine } from './final-payouts';
+import { readOpenBook, runningPayouts } from './open-books';
+import { payeeOf } from './payees';
+import { isVisible, present, visibleLines } from './present';
+
+type Carry = SettlementDetail['carriedTo'][number];
+
+/** Running or final, with its unit's open book. */
+export async function findPayout(
+  snapshot: Db,
+  visible: Visibility,
+  id: string,
+  today: Day,
+): Promise<{ payout: AnyPayout; book: OpenBook }> {
+  const book = await readOpenBook(snapshot, visible.unitId);
+  const payout =
+    runningPayouts(book, today).find((running) => running.id === id && isVisible(running, visible)) ??
+    (await finalPayouts(snapshot).where('id', '=', id).where(hasVisibleLine(visible)).executeTakeFirst());
+  return { payout: found(payout), book };
+}
+
+export function readPayout(db: Db, visible: Visibility, id: string, today: Day): Promise<SettlementDetail> {
+  return inSnapshot(db, async (snapshot) => {
+    const { payout, book } = await findPayout(snapshot, visible, id, today);
+    const settlement = present(payout, visible);
+    const lines = visibleLines(payout, visible);
+    // The head office's account is no part of a branch's view.
+    const account = settlement.partOfAggregate
+      ? null
+      : (payout.paidToAccount ?? (await payeeOf(snapshot, payout))?.bankAccount);
+    const takers =
+      settlement.status === 'held' ? await linesCarriedFrom(snapshot, visible, book, payout.day, today) : [];
+    return {
+      ...settlement,
+      lines: lines.map((line) => ({ branchId: line.branchId, ...payoutFigures([line]) })),
+      bankAccountMasked: account ? maskAccount(account) : null,
+      carriedFrom: lines.flatMap((line) =>
+        line.carriedFromDay ? [carryOf(book, line.branchId, line.carriedFromDay, line.carriedIn)] : [],
+      ),
+      carriedTo: takers
+        .filter((taker) => lines.some((line) => line.branchId === taker.branchId))
+        .map((taker) => carryOf(book, taker.branchId, taker.day, taker.carriedIn)),
+    };
+  });
+}
+
+export function carryOf(book: OpenBook, branchId: string, day: Day, amount: number): Carry {
+  return { id: payoutIdOn(book, branchId, day), periodDate: day, branchId, amount };
+}
+
+async function linesCarriedFrom(
+  db: Db,
+  visible: Visibility,
+  book: OpenBook,
+  heldDay: Day,
+  today: Day,
+): Promise<(PayoutLine & { day: Day })[]> {
+  const final = await db
+    .selectFrom('payoutLines')
+    .selectAll()
+    .where(within(visible, 'payoutLines'))
+    .where('day', '>', heldDay)
+    .where('carriedFromDay', '=', heldDay)
+    .execute();
+  const running = runningPayouts(book, today).flatMap(({ day, lines }) =>
+    lines.map((line) => ({ ...line, day })),
+  );
+  return [...final, ...running.filter((line) => line.carriedFromDay === heldDay)];
+}

@@ -1,0 +1,39 @@
+import type { Payout, PayoutLine, PayoutStatus } from '@merchant-payments/core';
+import { type RawBuilder, sql } from 'kysely';
+import type { Db } from '@/lib/database/connect';
+import { type Visibility, within } from '@/lib/visibility';
+
+/** A running payout has none of the optional fields. */
+export interface AnyPayout extends Payout {
+  closedAt?: string;
+  paidAt?: string | null;
+  bankRef?: string | null;
+  paidToAccount?: string | null;
+}
+
+export function statusOf(payout: AnyPayout): PayoutStatus {
+  if (payout.paidAt) return 'paid';
+  return payout.amountDue < 0 ? 'held' : 'expected';
+}
+
+export const HAS_STATUS: Record<PayoutStatus, RawBuilder<boolean>> = {
+  paid: sql`payouts.paid_at is not null`,
+  held: sql`payouts.amount_due < 0`,
+  expected: sql`(payouts.paid_at is null and payouts.amount_due >= 0)`,
+};
+
+export function finalPayouts(db: Db) {
+  const lines = sql<PayoutLine[]>`(
+    select json_agg(json_build_object(
+      'branchId', branch_id, 'grossSuccess', gross_success, 'feeTotal', fee_total, 'refundTotal', refund_total,
+      'adjustments', adjustments, 'carriedIn', carried_in, 'carriedFromDay', carried_from_day) order by branch_id)
+    from payout_lines where payout_id = payouts.id)`;
+  return db.selectFrom('payouts').selectAll().select(lines.as('lines'));
+}
+
+/** A payout is visible when one of its lines is. */
+export function hasVisibleLine(visible: Visibility): RawBuilder<boolean> {
+  return sql`(payouts.unit_id = ${visible.unitId} and exists (
+    select from payout_lines
+    where payout_id = payouts.id and payout_lines.day = payouts.day and ${within(visible, 'payout_lines')}))`;
+}

@@ -1,0 +1,36 @@
+import type { Feature } from '@/lib/feature';
+import { addAdjustment } from './adjustments';
+import { closeDay } from './close-day';
+import { readPayout } from './detail';
+import { listPayoutItems } from './items';
+import { listPayouts } from './list';
+import { payoutOutlook } from './outlook';
+import { duePayoutsCsv, listPayable, markPaid } from './paying';
+import { payoutStatement } from './statement';
+
+export const payouts: Feature = {
+  jobs: [closeDay],
+  routes: (route, context) => {
+    const { db, clock } = context;
+    route('GET /settlements', ({ visible, query }) => listPayouts(db, visible, query, clock.today()));
+    route('GET /settlements/statement', ({ visible, query }) =>
+      payoutStatement(db, visible, query, clock.today()),
+    );
+    route('GET /settlements/outlook', ({ visible }) => payoutOutlook(db, visible, clock.today()));
+    route('GET /settlements/:id', ({ visible, params }) => readPayout(db, visible, params.id, clock.today()));
+    route('GET /settlements/:id/items', ({ visible, params, query }) =>
+      listPayoutItems(db, visible, params.id, query, clock.today()),
+    );
+
+    route('GET /provider/settlements', ({ query }) => listPayable(db, query, clock.today()));
+    route('GET /provider/settlements/due.csv', async ({ query, reply }) =>
+      reply.type('text/csv; charset=utf-8').send(await duePayoutsCsv(db, query.unitId)),
+    );
+    route('POST /provider/settlements/:id/paid', ({ params, body }) =>
+      markPaid(context, params.id, body.bankRef),
+    );
+    route('POST /provider/adjustments', ({ headers, body }) =>
+      addAdjustment(context, headers['idempotency-key'], body),
+    );
+  },
+};

@@ -1,0 +1,69 @@
+import { type Day, dayEnd, dayStart } from '@merchant-payments/core';
+import type { Page, SettlementItem } from '@merchant-payments/core/api';
+import { type RawBuilder, sql } from 'kysely';
+import type { Db } from '@/lib/database/connect';
+import { type Paging, readCursor, timeAndId, toPage } from '@/lib/database/paging';
+import { inSnapshot } from '@/lib/database/snapshot';
+import { type Visibility, within } from '@/lib/visibility';
+import { findPayout } from './detail';
+
+interface Source {
+  type: SettlementItem['type'];
+  /** Gives every column of an item, with `unit_id` and `payout_day`. */
+  rows: RawBuilder<unknown>;
+}
+
+function payments(condition: RawBuilder<boolean>): Source {
+  const rows = sql`
+    select id, unit_id, branch_id, payout_day, id as transaction_id, gateway_ref, order_id, null as reason,
+      created_at as at, amount, fee, payout_day > day as late
+    from payments where ${condition}`;
+  return { type: 'payment', rows };
+}
+
+const REFUNDS = sql`
+  select refunds.id, refunds.unit_id, refunds.branch_id, refunds.payout_day, payment_id as transaction_id, gateway_ref,
+    order_id, reason, settled_at as at, -refunds.amount as amount, 0 as fee, false as late
+  from refunds join payments on payments.id = payment_id`;
+
+const ADJUSTMENTS = sql`
+  select id, unit_id, branch_id, payout_day, null::uuid as transaction_id, null as gateway_ref, null as order_id, reason,
+    created_at as at, amount, 0 as fee, false as late
+  from adjustments`;
+
+/** Payments of the day itself are found by their time and late ones by their own index, so intake keeps no other. */
+function sourcesOf(day: Day): Source[] {
+  return [
+    payments(sql`created_at >= ${dayStart(day)} and created_at < ${dayEnd(day)}`),
+    payments(sql`payout_day > day`),
+    { type: 'refund', rows: REFUNDS },
+    { type: 'adjustment', rows: ADJUSTMENTS },
+  ];
+}
+
+export function listPayoutItems(
+  db: Db,
+  visible: Visibility,
+  id: string,
+  { type, cursor, limit }: Paging & { type?: SettlementItem['type'] | undefined },
+  today: Day,
+): Promise<Page<SettlementItem>> {
+  const after = readCursor(cursor, timeAndId);
+  const newest = sql`order by at desc, id desc limit ${limit + 1}`;
+  return inSnapshot(db, async (snapshot) => {
+    const { payout } = await findPayout(snapshot, visible, id, today);
+    const conditions = [within(visible, 'item'), sql`payout_day = ${payout.day}`];
+    if (payout.branchId) conditions.push(sql`branch_id = ${payout.branchId}`);
+    if (after) conditions.push(sql`(at, id) < (${new Date(after[0])}::timestamptz, ${after[1]}::uuid)`);
+    const parts = sourcesOf(payout.day)
+      .filter((source) => !type || source.type === type)
+      .map(
+        (source) => sql`(
+        select ${sql.lit(source.type)} as type, item.*, amount - fee as net from (${source.rows}) as item
+        where ${sql.join(conditions, sql` and `)} ${newest})`,
+      );
+    const { rows } = await sql<SettlementItem>`
+      select * from (${sql.join(parts, sql` union all `)}) as items ${newest}`.execute(snapshot);
+    return toPage(rows, limit, (item) => [item.at, item.id]);
+  });
+}

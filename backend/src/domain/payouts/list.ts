@@ -1,0 +1,73 @@
+import type { Day, PayoutStatus } from '@merchant-payments/core';
+import { day, id, type Page, type Settlement } from '@merchant-payments/core/api';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { Db } from '@/lib/database/connect';
+import { type Paging, readCursor, toPage } from '@/lib/database/paging';
+import { inSnapshot } from '@/lib/database/snapshot';
+import type { Visibility } from '@/lib/visibility';
+import { type AnyPayout, finalPayouts, HAS_STATUS, hasVisibleLine, statusOf } from './final-payouts';
+import { readOpenBooks, runningPayouts } from './open-books';
+import { isVisible, present } from './present';
+
+export interface PayoutFilter extends Paging {
+  from?: Day | undefined;
+  to?: Day | undefined;
+  status?: PayoutStatus | undefined;
+}
+
+/** Only the provider may ask for every unit's. */
+type Reach = Visibility | 'all';
+
+const keyOf = (payout: AnyPayout): string[] => [payout.day, payout.id];
+const sortKey = (key: string[]): string => key.join();
+
+/** Running and final payouts as one list, newest day first. */
+export async function listPayouts(
+  db: Db,
+  reach: Reach,
+  filter: PayoutFilter,
+  today: Day,
+): Promise<Page<Settlement>> {
+  const after = readCursor(filter.cursor, z.tuple([day, id]));
+  const payouts = await inSnapshot(db, async (snapshot) => [
+    ...(await running(snapshot, reach, filter, today)).filter(
+      (payout) => !after || sortKey(keyOf(payout)) < sortKey(after),
+    ),
+    ...(await final(snapshot, reach, filter, after)),
+  ]);
+  payouts.sort((a, b) => (sortKey(keyOf(a)) < sortKey(keyOf(b)) ? 1 : -1));
+  const page = toPage(payouts, filter.limit, keyOf);
+  return { ...page, items: page.items.map((payout) => present(payout, reach === 'all' ? undefined : reach)) };
+}
+
+async function running(
+  db: Db,
+  reach: Reach,
+  { from, to, status }: PayoutFilter,
+  today: Day,
+): Promise<AnyPayout[]> {
+  const books = await readOpenBooks(db, reach === 'all' ? reach : [reach.unitId]);
+  return books
+    .flatMap((book) => runningPayouts(book, today))
+    .filter((payout) => reach === 'all' || isVisible(payout, reach))
+    .filter((payout) => (!from || payout.day >= from) && (!to || payout.day <= to))
+    .filter((payout) => !status || statusOf(payout) === status);
+}
+
+function final(
+  db: Db,
+  reach: Reach,
+  { from, to, status, limit }: PayoutFilter,
+  after?: [Day, string],
+): Promise<AnyPayout[]> {
+  let query = finalPayouts(db).where((where) => where.between('day', from ?? '-infinity', to ?? 'infinity'));
+  if (reach !== 'all') query = query.where(hasVisibleLine(reach));
+  if (status) query = query.where(HAS_STATUS[status]);
+  if (after) query = query.where(sql<boolean>`(day, id) < (${after[0]}::date, ${after[1]}::uuid)`);
+  return query
+    .orderBy('day', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit + 1)
+    .execute();
+}

@@ -1,0 +1,48 @@
+import { type Day, type OpenBook, type Payout, projectPayouts } from '@merchant-payments/core';
+import { sql } from 'kysely';
+import type { Db } from '@/lib/database/connect';
+
+/**
+ * The open books of some units, or of all. With `balancesBefore`, the balances are those held when that day began.
+ * A branch's balance is its latest line if that payout is held: any later line would have taken it up.
+ */
+export async function readOpenBooks(
+  db: Db,
+  unitIds: readonly string[] | 'all',
+  balancesBefore: Day = 'infinity',
+): Promise<OpenBook[]> {
+  const { rows } = await sql<OpenBook>`
+    select unit_id, closed_through,
+      (select json_agg(json_build_object('fromDay', from_day, 'mode', mode) order by from_day)
+        from payout_modes where unit_id = ledgers.unit_id) as modes,
+      (select coalesce(json_agg(json_build_object(
+          'branchId', branch_id, 'day', day, 'grossSuccess', gross_success, 'feeTotal', fee_total,
+          'refundTotal', refund_total, 'adjustments', adjustments) order by branch_id), '[]')
+        from open_lines where unit_id = ledgers.unit_id) as activity,
+      (select coalesce(json_agg(json_build_object('branchId', branches.id, 'day', latest.day, 'amount', latest.amount)), '[]')
+        from branches, lateral (
+          select payout_id, day, ${LINE_AMOUNT_DUE} as amount from payout_lines
+          where branch_id = branches.id and day < ${balancesBefore} order by day desc limit 1
+        ) as latest
+        where branches.unit_id = ledgers.unit_id and latest.amount <> 0
+          and (select amount_due from payouts where id = latest.payout_id) < 0) as balances
+    from ledgers
+    where ${unitIds === 'all' ? sql`true` : sql`unit_id = any(${unitIds}::uuid[])`}`.execute(db);
+  return rows;
+}
+
+export async function readOpenBook(db: Db, unitId: string, balancesBefore?: Day): Promise<OpenBook> {
+  return (await readOpenBooks(db, [unitId], balancesBefore))[0]!;
+}
+
+export const LINE_AMOUNT_DUE = sql<number>`(gross_success - fee_total - refund_total + adjustments + carried_in)`;
+
+/** A payment may be stamped a few minutes ahead, so tomorrow can already have activity. */
+export function horizonOf(book: OpenBook, today: Day): Day {
+  return book.activity.reduce((latest, { day }) => (day > latest ? day : latest), today);
+}
+
+/** The payouts that are not final yet, as running figures. */
+export function runningPayouts(book: OpenBook, today: Day): Payout[] {
+  return projectPayouts(book, horizonOf(book, today)).payouts;
+}

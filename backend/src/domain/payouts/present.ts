@@ -1,0 +1,29 @@
+import { payoutFigures, type PayoutLine } from '@merchant-payments/core';
+import type { Settlement } from '@merchant-payments/core/api';
+import { sees, type Visibility, wholeUnit } from '@/lib/visibility';
+import { type AnyPayout, statusOf } from './final-payouts';
+
+export function visibleLines(payout: AnyPayout, visible: Visibility): PayoutLine[] {
+  return payout.lines.filter((line) => sees(visible, line.branchId));
+}
+
+export function isVisible(payout: AnyPayout, visible: Visibility): boolean {
+  return visibleLines(payout, visible).length > 0;
+}
+
+/** The figures are those of the visible lines, and the status is the whole payout's. */
+export function present(payout: AnyPayout, visible = wholeUnit(payout.unitId)): Settlement {
+  return {
+    id: payout.id,
+    unitId: payout.unitId,
+    scope: payout.branchId === null ? 'hq' : 'branch',
+    branchId: payout.branchId,
+    periodDate: payout.day,
+    ...payoutFigures(visibleLines(payout, visible)),
+    status: statusOf(payout),
+    final: payout.closedAt !== undefined,
+    partOfAggregate: payout.branchId === null && visible.branchId !== null,
+    paidAt: payout.paidAt ?? null,
+    bankRef: payout.bankRef ?? null,
+  };
+}

@@ -1,0 +1,91 @@
+import { randomUUID } from 'node:crypto';
+import type { Branch, Page, ParsedInput } from '@merchant-payments/core/api';
+import type { Expression, Selectable } from 'kysely';
+import { recordActivity } from '@/domain/accounts/activity';
+import type { Context } from '@/lib/context';
+import type { Db } from '@/lib/database/connect';
+import { refuseOn } from '@/lib/database/failures';
+import { newestFirst, type Paging } from '@/lib/database/paging';
+import type { Tables } from '@/lib/database/tables';
+import { found } from '@/lib/errors';
+import { type Viewer, type Visibility, within } from '@/lib/visibility';
+
+/** Only the provider's list has `bankAccount` in its reply's schema, so only that one passes it on. */
+type BranchWithAccount = Branch & { bankAccount: string };
+
+export function maskAccount(account: string): string {
+  return `****${account.slice(-4)}`;
+}
+
+function present(branch: Selectable<Tables['branches']>): BranchWithAccount {
+  return { ...branch, bankAccountMasked: maskAccount(branch.bankAccount) };
+}
+
+export async function unitOfBranch(db: Db, branchId: string): Promise<string> {
+  return found(await db.selectFrom('branches').select('unitId').where('id', '=', branchId).executeTakeFirst())
+    .unitId;
+}
+
+export async function listBranches(
+  db: Db,
+  condition: Expression<boolean>,
+  paging: Paging,
+): Promise<Page<BranchWithAccount>> {
+  const page = await newestFirst(db.selectFrom('branches').selectAll().where(condition), paging, 'branches');
+  return { ...page, items: page.items.map(present) };
+}
+
+export async function addBranch(
+  context: Context,
+  fields: ParsedInput<'POST /provider/branches'>['body'],
+): Promise<Branch> {
+  const branch = await context.db
+    .insertInto('branches')
+    .values({ id: randomUUID(), ...fields, createdAt: context.clock.now() })
+    .returningAll()
+    .executeTakeFirstOrThrow()
+    .catch(
+      refuseOn({ branch_mid: 'mid_taken', one_head_office: 'head_office_taken', branch_unit: 'not_found' }),
+    );
+  return announced(context, branch);
+}
+
+export async function changeBranch(
+  context: Context,
+  { viewer, visible }: { viewer: Viewer; visible: Visibility },
+  id: string,
+  changes: ParsedInput<'PATCH /branches/:id'>['body'],
+): Promise<Branch> {
+  const branch = await context.db.transaction().execute(async (trx) => {
+    const changed = await trx
+      .updateTable('branches')
+      .set((row) => ({ name: changes.name ?? row.ref('name'), active: changes.active ?? row.ref('active') }))
+      .where(within(visible, 'branches', 'id'))
+      .where('id', '=', id)
+      .returningAll()
+      .executeTakeFirst();
+    const { name, active } = found(changed);
+    await recordActivity(trx, context, viewer, {
+      action: 'branch_changed',
+      details: { branchId: id, name, active },
+    });
+    return changed!;
+  });
+  return announced(context, branch);
+}
+
+/** Payouts that are not yet paid go to the new account. */
+export async function changeBankAccount(context: Context, id: string, bankAccount: string): Promise<Branch> {
+  const branch = await context.db
+    .updateTable('branches')
+    .set({ bankAccount })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst();
+  return announced(context, found(branch));
+}
+
+function announced({ events }: Context, branch: Selectable<Tables['branches']>): Branch {
+  events.emit('changed', { topic: 'unit', unitId: branch.unitId, branchId: branch.id });
+  return present(branch);
+}

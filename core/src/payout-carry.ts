@@ -1,0 +1,127 @@
+import type { Day } from './days';
+import { sumMoney } from './money';
+import { payoutFigures, payoutId, type PayoutMode, type PayoutTerms } from './payouts';
+
+/** What one branch earned, refunded and was adjusted by in one day's payout. */
+export interface DayActivity extends Omit<PayoutTerms, 'carriedIn'> {
+  branchId: string;
+  day: Day;
+}
+
+export interface PayoutLine extends PayoutTerms {
+  branchId: string;
+  carriedFromDay: Day | null;
+}
+
+export interface Payout {
+  id: string;
+  unitId: string;
+  /** Null for an aggregate. */
+  branchId: string | null;
+  day: Day;
+  amountDue: number;
+  lines: PayoutLine[];
+}
+
+/** A branch's line of a held payout, until its next payout takes it up. */
+export interface Balance {
+  branchId: string;
+  day: Day;
+  amount: number;
+}
+
+export interface ModeChange {
+  fromDay: Day;
+  mode: PayoutMode;
+}
+
+/** A unit's books after its latest final payout. */
+export interface OpenBook {
+  unitId: string;
+  closedThrough: Day | null;
+  /** Oldest first. */
+  modes: ModeChange[];
+  balances: Balance[];
+  activity: DayActivity[];
+}
+
+export function modeOn(modes: readonly ModeChange[], day: Day): PayoutMode {
+  return modes.findLast((change) => change.fromDay <= day)!.mode;
+}
+
+export function payoutIdOn(book: OpenBook, branchId: string, day: Day): string {
+  return payoutId(modeOn(book.modes, day) === 'hq_aggregate' ? book.unitId : branchId, day);
+}
+
+/**
+ * The payouts that an open book makes up to a day, oldest first, and the balances held after them.
+ * Running figures and the close both come from here, so closing a day changes none of its figures.
+ */
+export function projectPayouts(book: OpenBook, through: Day): { payouts: Payout[]; balances: Balance[] } {
+  const balances = new Map(book.balances.map((balance) => [balance.branchId, balance]));
+  const payouts: Payout[] = [];
+  for (const [day, activity] of activityByDay(book, through)) {
+    for (const payout of payoutsOfDay(book, day, activity, balances)) {
+      payouts.push(payout);
+      for (const line of payout.lines) {
+        const amount = payout.amountDue < 0 ? payoutFigures([line]).amountDue : 0;
+        if (amount === 0) balances.delete(line.branchId);
+        else balances.set(line.branchId, { branchId: line.branchId, day, amount });
+      }
+    }
+  }
+  return { payouts, balances: [...balances.values()] };
+}
+
+/** The first day of a mode counts even without activity, because it can release a branch's credit. */
+function activityByDay(book: OpenBook, through: Day): [Day, DayActivity[]][] {
+  const openChanges = book.modes.filter(({ fromDay }) => fromDay > (book.closedThrough ?? ''));
+  const days = new Map<Day, DayActivity[]>(openChanges.map(({ fromDay }) => [fromDay, []]));
+  for (const activity of book.activity) {
+    if (!days.has(activity.day)) days.set(activity.day, []);
+    days.get(activity.day)!.push(activity);
+  }
+  return [...days].filter(([day]) => day <= through).sort(([a], [b]) => (a < b ? -1 : 1));
+}
+
+function payoutsOfDay(
+  book: OpenBook,
+  day: Day,
+  activity: DayActivity[],
+  balances: Map<string, Balance>,
+): Payout[] {
+  const active = new Map(activity.map((entry) => [entry.branchId, entry]));
+  const lines = [...new Set([...active.keys(), ...balances.keys()])].map((branchId) =>
+    lineOf(branchId, active.get(branchId), balances.get(branchId)),
+  );
+  const isAggregate = modeOn(book.modes, day) === 'hq_aggregate';
+  return (isAggregate ? [lines] : lines.map((line) => [line]))
+    .filter(
+      (group) =>
+        group.some((line) => active.has(line.branchId)) || sumMoney(group.map((line) => line.carriedIn)) > 0,
+    )
+    .map((group) => ({
+      id: payoutIdOn(book, group[0]!.branchId, day),
+      unitId: book.unitId,
+      branchId: isAggregate ? null : group[0]!.branchId,
+      day,
+      amountDue: payoutFigures(group).amountDue,
+      lines: group,
+    }));
+}
+
+function lineOf(
+  branchId: string,
+  activity: DayActivity | undefined,
+  balance: Balance | undefined,
+): PayoutLine {
+  return {
+    branchId,
+    grossSuccess: activity?.grossSuccess ?? 0,
+    feeTotal: activity?.feeTotal ?? 0,
+    refundTotal: activity?.refundTotal ?? 0,
+    adjustments: activity?.adjustments ?? 0,
+    carriedIn: balance?.amount ?? 0,
+    carriedFromDay: balance?.day ?? null,
+  };
+}
