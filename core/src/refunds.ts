@@ -1,4 +1,4 @@
-import { DAY_MS } from './days';
+import { DAY_MS, MINUTE_MS } from './days';
 import { type ErrorBody, errorBody } from './errors';
 import { sumMoney } from './money';
 import { isCaptured, type PaymentStatus } from './payments';
@@ -75,3 +75,6 @@ export function afterRefund(
   const refundedAmount = sumMoney([payment.refundedAmount, amount]);
   return { status: refundedAmount === payment.amount ? 'refunded' : 'partially_refunded', refundedAmount };
 }
+
+/** A refund with no outcome this long after its request needs someone's attention. */
+export const STUCK_REFUND_MS = 15 * MINUTE_MS;

@@ -34,6 +34,7 @@ export { DataList } from './lists/DataList';
 export { DetailPane } from './lists/DetailPane';
 export { ListDetail } from './lists/ListDetail';
 export { Row, type RowContent, TwoLines } from './lists/Row';
+export { RowsOrTable } from './lists/RowsOrTable';
 export type { Column } from './lists/table';
 export { ConfirmSheet } from './sheets/ConfirmSheet';
 export { Sheet } from './sheets/Sheet';

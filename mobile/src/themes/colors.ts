@@ -15,8 +15,9 @@ export const colors = {
   red: '#B83232',
   amber: '#8A5A00',
 
-  /** For fills and the chart only: it is too light to carry text. */
+  /** For fills and the chart only: they are too light to carry text. */
   leaf: '#81B96D',
+  amberFill: '#E3A82B',
   greenTint: '#EBF4E7',
   redTint: '#FBECEC',
   amberTint: '#FCF2DC',

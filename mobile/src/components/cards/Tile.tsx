@@ -14,6 +14,8 @@ interface Props {
   label: string;
   /** Already formatted. Undefined while it loads. */
   value: string | undefined;
+  /** The values of the tiles beside it, so that all are set in one size. */
+  peers?: readonly string[];
   icon?: IconName;
   tone?: Tone;
   /** A line under the figure. */
@@ -28,6 +30,7 @@ interface Props {
 export function Tile({
   label,
   value,
+  peers,
   icon,
   tone = 'positive',
   note,
@@ -45,7 +48,7 @@ export function Tile({
         </Text>
         {opens && <Icon name="chevron-forward" size={14} />}
       </View>
-      {value === undefined ? <Skeleton height={30} width="70%" /> : <Figure>{value}</Figure>}
+      {value === undefined ? <Skeleton height={30} width="70%" /> : <Figure peers={peers}>{value}</Figure>}
       {typeof note === 'string' ? (
         <Text variant="label" color={colors.grey}>
           {note}

@@ -44,10 +44,14 @@ export function FilterBar({ search, filters }: Props): ReactElement {
             <SearchField label={search} value={params.q ?? ''} onSearch={(q) => change({ q })} />
           </View>
         )}
-        {controls.map((control, index) => (
-          <Fragment key={index}>{(!inSheet || (!search && index === 0)) && control.chip}</Fragment>
-        ))}
-        {!phone && set.length > 1 && <Button kind="plain" label={t.clearAll} onPress={clearAll} />}
+        <View
+          style={[styles.line, styles.chips, !phone && styles.wrapping, inSheet && !!search && styles.gone]}
+        >
+          {controls.map((control, index) => (
+            <Fragment key={index}>{(!inSheet || (!search && index === 0)) && control.chip}</Fragment>
+          ))}
+          {!phone && set.length > 1 && <Button kind="plain" label={t.clearAll} onPress={clearAll} />}
+        </View>
         {inSheet && (
           <IconButton
             icon="options-outline"
@@ -107,6 +111,8 @@ const styles = StyleSheet.create({
   bar: { gap: space.sm },
   line: { flexDirection: 'row', gap: space.sm },
   wrapping: { flexWrap: 'wrap' },
+  chips: { flexShrink: 1 },
+  gone: { display: 'none' },
   search: { flex: 1 },
   opener: { marginLeft: 'auto', borderRadius: radius.secondary, backgroundColor: colors.ink },
   openerActive: { backgroundColor: colors.deepGreen },

@@ -48,9 +48,16 @@ export function InputBox({ icon, trailing, invalid, height = size.input, ...rest
 const styles = StyleSheet.create({
   box: { backgroundColor: colors.field, borderRadius: radius.input, fontSize: typeScale.body.fontSize + 1 },
   outline: { borderRadius: radius.input },
-  text: { fontFamily: fonts.regular, paddingTop: space.xs, paddingHorizontal: space.lg, minWidth: 0 },
   // Tall lines leave room for stacked accents.
-  lines: { lineHeight: 26, paddingTop: space.lg, paddingBottom: space.md },
+  text: {
+    fontFamily: fonts.regular,
+    lineHeight: 28,
+    paddingTop: space.xxs,
+    paddingBottom: 0,
+    paddingHorizontal: space.lg,
+    minWidth: 0,
+  },
+  lines: { paddingTop: space.md, paddingBottom: space.md },
   afterIcon: { paddingLeft: size.touch },
   beforeTrailing: { paddingRight: size.button },
   side: {

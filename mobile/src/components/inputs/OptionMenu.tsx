@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import { namingDialog } from '@/lib/dialog-name';
 import type { Option } from '@/lib/filters';
 import { concealed } from '@/lib/layout';
 import { colors, radius, shadows, size, space } from '@/themes';
@@ -57,9 +58,14 @@ export function OptionMenu<Value extends string>({
           activeColor={colors.hover}
           style={styles.anchor}
           containerStyle={[styles.menu, place]}
-          flatListProps={{ role: 'menu', accessibilityLabel: label, initialNumToRender: options.length }}
+          flatListProps={{
+            role: 'menu',
+            accessibilityLabel: label,
+            initialNumToRender: options.length,
+            CellRendererComponent: MenuItem,
+          }}
           renderItem={(option: Option<Value>) => (
-            <View role="menuitem" style={[styles.option, option.value === value && styles.chosen]}>
+            <View ref={namingDialog(label)} style={[styles.option, option.value === value && styles.chosen]}>
               <Text weight={option.value === value ? 'medium' : 'regular'} style={styles.label}>
                 {option.label}
               </Text>
@@ -71,6 +77,10 @@ export function OptionMenu<Value extends string>({
       <Trigger render={trigger} open={open} />
     </View>
   );
+}
+
+function MenuItem({ children }: { children: ReactNode }): ReactElement {
+  return <View role="menuitem">{children}</View>;
 }
 
 function Trigger({ render, open }: { render: (open: () => void) => ReactNode; open: () => void }): ReactNode {

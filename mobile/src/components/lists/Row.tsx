@@ -25,6 +25,8 @@ export interface RowContent {
 interface Props extends RowContent {
   to?: Address;
   onPress?(): void;
+  /** No taller than its content. */
+  dense?: boolean;
 }
 
 function Quiet({ children }: { children: ReactNode }): ReactNode {
@@ -68,16 +70,17 @@ export function RowParts({ icon, tone, leading, title, subtitle, value, note }: 
 }
 
 /** A row of a short list in a flush `Card`. A long list is a `DataList`. */
-export function Row({ to, onPress, ...content }: Props): ReactElement {
+export function Row({ to, onPress, dense, ...content }: Props): ReactElement {
+  const style = [rowLayout, dense && styles.dense];
   if (!to && !onPress) {
     return (
-      <View style={rowLayout}>
+      <View style={style}>
         <RowParts {...content} />
       </View>
     );
   }
   return (
-    <Touchable to={to} onPress={onPress} style={rowLayout}>
+    <Touchable to={to} onPress={onPress} style={style}>
       <RowParts {...content} />
       <Icon name="chevron-forward" size={16} />
     </Touchable>
@@ -94,6 +97,7 @@ export const rowLayout = {
 } as const;
 
 const styles = StyleSheet.create({
+  dense: { minHeight: size.touch, paddingVertical: space.xs + space.xxs },
   words: { flex: 1 },
   lines: { gap: space.xxs, maxWidth: '100%' },
   figures: { alignItems: 'flex-end', gap: space.xxs },

@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { useReducedMotion } from 'react-native-reanimated';
+import { namingDialog } from '@/lib/dialog-name';
 import { useLayout } from '@/lib/layout';
 import { colors, radius, space } from '@/themes';
 import { SheetBody, type SheetProps } from './SheetBody';
@@ -27,6 +28,7 @@ export default function BottomSheet(props: Omit<SheetProps, 'open'>): ReactEleme
       disableElevation
     >
       <View
+        ref={namingDialog(props.title)}
         style={[styles.surface, !phone && styles.floatingSurface, { maxHeight: height * MAX_HEIGHT_SHARE }]}
       >
         <SheetBody {...props} />

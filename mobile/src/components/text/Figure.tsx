@@ -6,6 +6,8 @@ import { Text, type Props as TextProps } from './Text';
 
 interface Props extends Omit<TextProps, 'children'> {
   children: string;
+  /** The figures beside it, so that all of them shrink alike. */
+  peers?: readonly string[];
 }
 
 // League Spartan's widest digit, and its marks and spaces.
@@ -18,10 +20,10 @@ function widthEm(text: string): number {
 }
 
 /** A large figure on a line of its own. It shrinks to fit rather than wrap or be cut. */
-export function Figure({ children, variant = 'heading', ...rest }: Props): ReactElement {
+export function Figure({ children, peers = [], variant = 'heading', ...rest }: Props): ReactElement {
   const [width, onLayout] = useWidth();
   const { fontScale } = useWindowDimensions();
-  const fitting = width > 0 ? width / widthEm(children) / fontScale : Infinity;
+  const fitting = width > 0 ? width / Math.max(...[children, ...peers].map(widthEm)) / fontScale : Infinity;
   return (
     <View onLayout={onLayout} style={styles.line}>
       <Text

@@ -1,8 +1,101 @@
+import { hasActivity } from '@merchant-payments/core';
 import type { ReactElement } from 'react';
-import { Screen } from '@/components';
+import { StyleSheet, View } from 'react-native';
+import { Card, EmptyState, FilterBar, Loaded, Screen, useShownData } from '@/components';
+import { dashboardTexts } from '@/constants/texts/dashboard';
 import { navigationTexts } from '@/constants/texts/navigation';
+import { useAddress } from '@/lib/address';
+import { useCall } from '@/lib/api/hooks';
+import { useBranches } from '@/lib/branches';
+import { useOnline } from '@/lib/connection';
+import { periodIn } from '@/lib/filters';
+import { useFormat } from '@/lib/format';
+import { useLayout } from '@/lib/layout';
+import { useUser } from '@/lib/session';
 import { useTexts } from '@/lib/texts';
+import { space } from '@/themes';
+import { AttentionCard } from './AttentionCard';
+import { BranchesCard } from './BranchesCard';
+import { HeroCard } from './HeroCard';
+import { MethodsCard } from './MethodsCard';
+import { OutcomesCard } from './OutcomesCard';
+import { RevenueCard } from './RevenueCard';
+import { ShortcutsCard } from './ShortcutsCard';
+import { TotalTiles } from './TotalTiles';
+import { POLL_MS } from './view';
+
+const DEFAULT_DAYS = 30;
+const FILTERS = [{ kind: 'period', defaultDays: DEFAULT_DAYS }, { kind: 'scope' }] as const;
 
 export default function DashboardScreen(): ReactElement {
-  return <Screen title={useTexts(navigationTexts).screens['dashboard']}>{null}</Screen>;
+  const t = useTexts(dashboardTexts);
+  const { screens } = useTexts(navigationTexts);
+  const format = useFormat();
+  const { phone, split, wide } = useLayout();
+  const { branchName } = useBranches();
+  const { branchId } = useUser();
+  const [params] = useAddress();
+  const view = { ...periodIn(params, DEFAULT_DAYS), scope: params.scope };
+  const query = useCall('GET /dashboard', { query: view }, { keepPrevious: true, pollMs: POLL_MS });
+  const unit = useCall('GET /unit');
+  const report = useShownData(query);
+  const online = useOnline();
+  const unavailable = !report && (!online || query.isError);
+  const filters = <FilterBar filters={FILTERS} />;
+  const attention = <AttentionCard scope={view.scope} />;
+  const subtitle = [branchId ? branchName(branchId) : unit.data?.name, format.period(view)]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <Screen title={screens.dashboard} subtitle={subtitle} query={query} actions={split && filters}>
+      {!split && filters}
+      {unavailable ? (
+        <Loaded query={query}>{() => null}</Loaded>
+      ) : (
+        <View aria-busy={!report || query.isPlaceholderData} style={styles.cards}>
+          <View style={[styles.cards, split && styles.pair]}>
+            <View style={split && styles.major}>
+              <HeroCard view={view} report={report} />
+            </View>
+            {split && <View style={styles.minor}>{attention}</View>}
+          </View>
+          <TotalTiles view={view} report={report} columns={phone ? 2 : 4} />
+          <OutcomesCard view={view} totals={report?.totals} />
+          {!split && attention}
+          {report && !hasActivity(report.totals) ? (
+            <Card>
+              <EmptyState icon="receipt-outline" title={t.empty} hint={t.emptyHint} />
+            </Card>
+          ) : (
+            <View style={[styles.cards, wide && styles.pair]}>
+              <View style={wide && styles.major}>
+                <RevenueCard view={view} days={report?.byDay} />
+              </View>
+              <View style={wide && styles.minor}>
+                <MethodsCard view={view} methods={report?.byMethod} />
+              </View>
+            </View>
+          )}
+          <View style={[styles.cards, wide && styles.pair]}>
+            {report && report.totals.gross > 0 && report.byBranch.length > 1 && (
+              <View style={wide && styles.major}>
+                <BranchesCard view={view} branches={report.byBranch} />
+              </View>
+            )}
+            <View style={wide && styles.minor}>
+              <ShortcutsCard />
+            </View>
+          </View>
+        </View>
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  cards: { gap: space.md },
+  pair: { flexDirection: 'row' },
+  major: { flex: 14 },
+  minor: { flex: 11 },
+});

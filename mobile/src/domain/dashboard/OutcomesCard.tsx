@@ -1,0 +1,90 @@
+import type { Totals } from '@merchant-payments/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card, Skeleton, Text, Touchable } from '@/components';
+import { termTexts } from '@/constants/texts/terms';
+import { useFormat } from '@/lib/format';
+import { useLayout } from '@/lib/layout';
+import { useTexts } from '@/lib/texts';
+import { colors, radius, size, space } from '@/themes';
+import { type DashboardView, paymentsOf } from './view';
+
+interface Props {
+  view: DashboardView;
+  totals: Totals | undefined;
+}
+
+const OUTCOMES = [
+  // Refunded payments succeeded too, so the count opens every captured one.
+  { name: 'success', filter: 'captured', count: 'successCount', color: colors.leaf },
+  { name: 'failed', filter: 'failed', count: 'failedCount', color: colors.red },
+  { name: 'cancelled', filter: 'cancelled', count: 'cancelledCount', color: colors.grey },
+  { name: 'pending', filter: 'pending', count: 'pendingCount', color: colors.amberFill },
+] as const;
+
+/** How the period's payments ended: a count of each, over a bar of their shares. */
+export function OutcomesCard({ view, totals }: Props): ReactElement {
+  const terms = useTexts(termTexts);
+  const format = useFormat();
+  const { phone } = useLayout();
+  return (
+    <Card flush style={styles.card}>
+      <View style={styles.counts}>
+        {OUTCOMES.map(({ name, filter, count, color }) => (
+          <Touchable
+            key={name}
+            testID={`tile-${name}`}
+            to={paymentsOf(view, { status: filter })}
+            style={[styles.count, { width: phone ? '50%' : '25%' }]}
+          >
+            <View style={[styles.dot, { backgroundColor: color }]} />
+            <View style={styles.words}>
+              <Text variant="label" weight="medium" color={colors.grey}>
+                {terms.paymentStatuses[name]}
+              </Text>
+              {totals ? (
+                <Text variant="subheading">{format.number(totals[count])}</Text>
+              ) : (
+                <Skeleton height={24} width={32} />
+              )}
+            </View>
+          </Touchable>
+        ))}
+      </View>
+      <View style={styles.bar}>
+        {OUTCOMES.map(
+          ({ name, count, color }) =>
+            !!totals?.[count] && (
+              <View key={name} style={[styles.share, { flexGrow: totals[count], backgroundColor: color }]} />
+            ),
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: space.xs },
+  counts: { flexDirection: 'row', flexWrap: 'wrap' },
+  count: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: size.touch,
+    paddingHorizontal: space.md,
+    borderRadius: radius.input,
+  },
+  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  dot: { width: space.sm, height: space.sm, borderRadius: radius.round },
+  bar: {
+    flexDirection: 'row',
+    gap: space.xxs,
+    height: 6,
+    marginHorizontal: space.md,
+    marginBottom: space.md,
+    borderRadius: radius.round,
+    backgroundColor: colors.greyTint,
+    overflow: 'hidden',
+  },
+  share: { minWidth: 3 },
+});

@@ -1,0 +1,119 @@
+import { lastDays } from '@merchant-payments/core';
+import type { Dashboard } from '@merchant-payments/core/api';
+import { type ReactElement, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button, Card, Icon, Money, Skeleton, Text, Touchable } from '@/components';
+import { dashboardTexts } from '@/constants/texts/dashboard';
+import { useCall } from '@/lib/api/hooks';
+import { useFormat } from '@/lib/format';
+import { useWidth } from '@/lib/layout';
+import { useTexts } from '@/lib/texts';
+import { colors, radius, size, space } from '@/themes';
+import { CHART_HEIGHT, RevenueChart } from './RevenueChart';
+import { type DashboardView, paymentsOf, POLL_MS } from './view';
+
+type Days = Dashboard['byDay'];
+
+interface Props {
+  view: DashboardView;
+  days: Days | undefined;
+}
+
+const BODY_HEIGHT = size.touch + space.xs + CHART_HEIGHT;
+
+/** A day's revenue, which opens the payments that add up to it. */
+function DayLine({ view, day }: { view: DashboardView; day: Days[number] }): ReactElement {
+  const format = useFormat();
+  return (
+    <Touchable
+      testID="day-revenue"
+      to={paymentsOf(view, { from: day.date, to: day.date, status: 'captured' })}
+      style={styles.day}
+    >
+      <Text color={colors.grey} style={styles.date}>
+        {format.weekday(day.date)}, {format.shortDay(day.date)}
+      </Text>
+      <Money amount={day.gross} weight="bold" />
+      <Icon name="chevron-forward" size={14} />
+    </Touchable>
+  );
+}
+
+function Chart({ view, days }: { view: DashboardView; days: Days }): ReactElement {
+  const [width, onLayout] = useWidth();
+  const [pointedDay, setPointedDay] = useState<string>();
+  const found = days.findIndex(({ date }) => date === pointedDay);
+  const pointed = found < 0 ? days.length - 1 : found;
+  return (
+    <View onLayout={onLayout} style={styles.chart}>
+      {days[pointed] && <DayLine view={view} day={days[pointed]} />}
+      {width > 0 && (
+        <RevenueChart
+          days={days}
+          width={width}
+          pointed={pointed}
+          onPoint={(index) => setPointedDay(days[index]?.date)}
+        />
+      )}
+    </View>
+  );
+}
+
+export function RevenueCard({ view, ...props }: Props): ReactElement {
+  const t = useTexts(dashboardTexts);
+  const format = useFormat();
+  const [asText, setAsText] = useState(false);
+  // One day makes no line, so it is shown at the end of its week.
+  const oneDay = view.from === view.to;
+  const week = useCall(
+    'GET /dashboard',
+    { query: { ...view, ...lastDays(7, view.to) } },
+    { enabled: oneDay, pollMs: POLL_MS },
+  );
+  const days = oneDay ? week.data?.byDay : props.days;
+  const toggle = (
+    <Button
+      kind="plain"
+      label={asText ? t.showChart : t.showFigures}
+      onPress={() => setAsText(!asText)}
+      style={styles.toggle}
+    />
+  );
+  return (
+    <Card
+      title={oneDay ? t.weekUpTo(format.shortDay(view.to)) : t.revenueByDay}
+      action={toggle}
+      style={styles.card}
+    >
+      {!days || days.length < 2 ? (
+        <Skeleton height={BODY_HEIGHT} />
+      ) : asText ? (
+        <ScrollView nestedScrollEnabled style={styles.figures} contentContainerStyle={styles.figureLines}>
+          {[...days].reverse().map((day) => (
+            <DayLine key={day.date} view={view} day={day} />
+          ))}
+        </ScrollView>
+      ) : (
+        <Chart view={view} days={days} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: space.sm },
+  toggle: { margin: -space.sm - space.xxs },
+  chart: { minHeight: BODY_HEIGHT, gap: space.xs },
+  figures: { height: BODY_HEIGHT, flexGrow: 0, marginHorizontal: -space.sm },
+  figureLines: { paddingHorizontal: space.sm },
+  day: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: size.touch,
+    marginHorizontal: -space.sm,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.secondary,
+  },
+  date: { flex: 1 },
+});
