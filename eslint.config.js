@@ -45,7 +45,7 @@ export default defineConfig(
     rules: { 'import/no-unresolved': 'off' },
   },
   {
-    files: ['mobile/*.js', 'mobile/test/**'],
+    files: ['mobile/*.js', 'mobile/scripts/**', 'mobile/test/**'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
   importRules(['core/src/**'], notApp, notServer, noInputOutput),

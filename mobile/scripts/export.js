@@ -1,5 +1,6 @@
 // Runs `expo export` with no network calls, on any operating system.
 const { spawnSync } = require('node:child_process');
+const { writeIconFont } = require('./icon-font');
 
 const TARGETS = {
   web: ['--platform', 'web', '--output-dir', 'dist'],
@@ -7,10 +8,11 @@ const TARGETS = {
   phones: ['--platform', 'ios', '--platform', 'android', '--no-bytecode', '--output-dir', '.expo/phones'],
 };
 
-const [target, ...options] = process.argv.slice(2);
-const { status } = spawnSync(
-  process.execPath,
-  [require.resolve('expo/bin/cli'), 'export', ...TARGETS[target], ...options],
-  { stdio: 'inherit', env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } },
-);
-process.exitCode = status ?? 1;
+async function exportApp(target, ...options) {
+  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+  if (target === 'web') env.ICON_FONT = await writeIconFont();
+  const command = [require.resolve('expo/bin/cli'), 'export', ...TARGETS[target], ...options];
+  process.exitCode = spawnSync(process.execPath, command, { stdio: 'inherit', env }).status ?? 1;
+}
+
+exportApp(...process.argv.slice(2));

@@ -5,7 +5,6 @@ import { useFonts } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
-import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from '@/components/feedback/ToastHost';
 import { KeyboardProvider } from '@/components/layout/keyboard';
@@ -15,7 +14,6 @@ import { watchConnection } from '@/lib/connection';
 import { UserContext, useSession } from '@/lib/session';
 import { SignedIn } from '@/navigation/SignedIn';
 import { SignedOut } from '@/navigation/SignedOut';
-import { paperTheme } from '@/themes/paper';
 
 void preventAutoHideAsync();
 watchConnection();
@@ -36,19 +34,17 @@ export function App(): ReactElement | null {
   return (
     <SafeAreaProvider>
       <KeyboardProvider>
-        <ThemeProvider theme={paperTheme}>
-          <StatusBar style="dark" />
-          {user ? (
-            <UserContext key={user.id} value={user}>
-              <OfflineCache userId={user.id}>
-                <SignedIn />
-              </OfflineCache>
-            </UserContext>
-          ) : (
-            <SignedOut />
-          )}
-          <ToastHost />
-        </ThemeProvider>
+        <StatusBar style="dark" />
+        {user ? (
+          <UserContext key={user.id} value={user}>
+            <OfflineCache userId={user.id}>
+              <SignedIn />
+            </OfflineCache>
+          </UserContext>
+        ) : (
+          <SignedOut />
+        )}
+        <ToastHost />
       </KeyboardProvider>
     </SafeAreaProvider>
   );

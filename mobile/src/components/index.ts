@@ -33,6 +33,7 @@ export { Scroller } from './layout/Scroller';
 export { DataList } from './lists/DataList';
 export { DetailPane } from './lists/DetailPane';
 export { ListDetail } from './lists/ListDetail';
+export { ReorderList } from './lists/ReorderList';
 export { Row, type RowContent, TwoLines } from './lists/Row';
 export { RowsOrTable } from './lists/RowsOrTable';
 export type { Column } from './lists/table';

@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { loadGestures } from '@/components/gestures/load';
 import { navigationTexts } from '@/constants/texts/navigation';
 import { useLayout } from '@/lib/layout';
 import { useUser } from '@/lib/session';
@@ -24,7 +25,10 @@ const PRELOAD_AFTER_MS = 3000;
 function usePreloadedScreens(): void {
   useEffect(() => {
     const preload = (): unknown =>
-      Promise.allSettled(Object.values(SIGNED_IN_SCREENS).map((screen) => screen.preload()));
+      Promise.allSettled([
+        loadGestures(),
+        ...Object.values(SIGNED_IN_SCREENS).map((screen) => screen.preload()),
+      ]);
     const timer = setTimeout(preload, PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
   }, []);

@@ -1,13 +1,6 @@
-import { MD3LightTheme } from 'react-native-paper';
 import { colors } from './colors';
 
+/** For the `theme` of each Paper control. */
 export const paperTheme = {
-  ...MD3LightTheme,
-  colors: {
-    ...MD3LightTheme.colors,
-    primary: colors.green,
-    error: colors.red,
-    onSurface: colors.ink,
-    background: colors.field,
-  },
+  colors: { primary: colors.green, error: colors.red, onSurface: colors.ink, background: colors.field },
 };

@@ -3,6 +3,7 @@ import { type TextInput as NativeInput, StyleSheet, type TextInputProps, View } 
 import { TextInput, type TextInputProps as PaperProps } from 'react-native-paper';
 import type { IconName } from '@/constants/icons';
 import { colors, fonts, radius, size, space, typeScale } from '@/themes';
+import { paperTheme } from '@/themes/paper';
 import { Icon } from '../text/Icon';
 
 export interface Props extends Omit<TextInputProps, 'style'> {
@@ -22,6 +23,7 @@ export function InputBox({ icon, trailing, invalid, height = size.input, ...rest
         {...(rest as PaperProps)}
         aria-invalid={invalid}
         mode="outlined"
+        theme={paperTheme}
         error={invalid}
         outlineColor="transparent"
         placeholderTextColor={colors.grey}

@@ -1,10 +1,17 @@
-import type { ReactElement } from 'react';
+import { lazy, type ReactElement, Suspense } from 'react';
 import { useScreenActive } from '@/lib/screen-activity';
-import BottomSheet from './BottomSheet';
+import { loadGestures } from '../gestures/load';
 import type { SheetProps } from './SheetBody';
+
+const BottomSheet = lazy(async () => ({ default: (await loadGestures()).BottomSheet }));
 
 /** Its content is mounted only while it is open. */
 export function Sheet({ open, ...rest }: SheetProps): ReactElement | null {
   const active = useScreenActive();
-  return open && active ? <BottomSheet {...rest} /> : null;
+  if (!open || !active) return null;
+  return (
+    <Suspense>
+      <BottomSheet {...rest} />
+    </Suspense>
+  );
 }
