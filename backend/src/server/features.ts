@@ -12,9 +12,13 @@ import { transactions } from '@/domain/transactions';
 import type { Feature } from '@/lib/feature';
 import { sandboxClock } from '@/sandbox/clock';
 import { operations } from './operations';
+import { rateLimits } from './rate-limits';
+import { securityHeaders } from './security-headers';
 import { webApp } from './web-app';
 
 export const FEATURES: Feature[] = [
+  securityHeaders,
+  rateLimits,
   operations,
   accounts,
   users,

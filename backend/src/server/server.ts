@@ -1,6 +1,5 @@
 import { EventEmitter } from 'node:events';
 import type { FastifyInstance } from 'fastify';
-import { pino } from 'pino';
 import { authenticate } from '@/domain/accounts/authenticate';
 import { Clock } from '@/lib/clock';
 import { type Config, OperatorError, requireServerSettings } from '@/lib/config';
@@ -10,6 +9,7 @@ import type { Feature } from '@/lib/feature';
 import { createApp } from '@/lib/http/app';
 import { createRouter } from '@/lib/http/router';
 import { Scheduler } from '@/lib/jobs/scheduler';
+import { createLog } from '@/lib/log';
 import { FEATURES } from './features';
 import { prepareDatabase } from './installation';
 import { watchRequests } from './requests';
@@ -34,7 +34,7 @@ export async function createServer(
   { clock = new Clock(), extraFeatures = [] }: Options = {},
 ): Promise<Server> {
   requireServerSettings(config);
-  const log = pino({ level: config.LOG_LEVEL });
+  const log = createLog(config);
   const { close: closeDatabase, ...database } = await openDatabase(config, log);
   const context: Context = {
     config,

@@ -16,6 +16,7 @@ export function createApp(context: Context): FastifyInstance {
     logController: new LogController({ disableRequestLogging: true }),
     // While it stops, a server still answers what reaches it, and closes the connection after.
     return503OnClosing: false,
+    trustProxy: context.config.TRUST_PROXY ?? false,
     genReqId: () => randomUUID(),
     bodyLimit: BODY_LIMIT_BYTES,
     routerOptions: { maxParamLength: PARAMETER_LIMIT },
