@@ -1,8 +1,8 @@
 import type { ZxcvbnFactory } from '@zxcvbn-ts/core';
 import { refuse } from '@/lib/errors';
 
-/** On zxcvbn's scale of 0 to 4, a lower score falls within the first million guesses. */
-const MIN_SCORE = 2;
+/** An attacker who tries passwords in order of popularity must need at least this many. */
+const MIN_GUESSES = 10_000_000;
 /** No common password is longer, and the estimator's time grows faster than the length. */
 const LONGEST_COMMON = 32;
 /** What the list, which is mostly English, lacks here. */
@@ -32,6 +32,6 @@ async function loadEstimator(): Promise<ZxcvbnFactory> {
 export async function refuseCommonPassword(password: string, email: string): Promise<void> {
   if (password.toLowerCase() === email) refuse('weak_password');
   if (password.length > LONGEST_COMMON) return;
-  const { score } = (await (estimator ??= loadEstimator())).check(password, [email, ...email.split('@')]);
-  if (score < MIN_SCORE) refuse('weak_password');
+  const { guesses } = (await (estimator ??= loadEstimator())).check(password, [email, ...email.split('@')]);
+  if (guesses < MIN_GUESSES) refuse('weak_password');
 }
