@@ -1,4 +1,5 @@
 import type { Language } from './language';
+import { MAX_PINNED } from './menu';
 import { formatNumber } from './money';
 
 type Wording<Details> = string | ((details: Details) => string);
@@ -160,6 +161,11 @@ export const ERRORS = {
   ),
 
   // Chat and menus
+  too_many_pinned: refusal(
+    422,
+    `Maximum ${MAX_PINNED} pinned. Unpin another item first.`,
+    `Chỉ ghim được tối đa ${MAX_PINNED} mục. Hãy bỏ ghim một mục khác trước.`,
+  ),
 };
 
 export type ErrorCode = keyof typeof ERRORS;

@@ -1,6 +1,7 @@
 // The rules. Nothing here imports zod, so the app can use all of it; the schemas are in ./api.
 export * from './checks';
 export * from './accounts';
+export * from './chat';
 export * from './days';
 export * from './errors';
 export * from './fees';

@@ -31,3 +31,12 @@ const ADMIN_ONLY: readonly MenuKey[] = ['branches', 'users', 'activity'];
 export function menuKeysOf(role: Role): MenuKey[] {
   return MENU_KEYS.filter((key) => role === 'hq_admin' || !ADMIN_ONLY.includes(key));
 }
+
+/** The saved items that the role has, then the rest of the role's items. */
+export function completeMenu(saved: MenuItem[], role: Role): MenuItem[] {
+  const keys = menuKeysOf(role);
+  const kept = saved.filter(({ key }) => keys.includes(key)).sort((a, b) => a.order - b.order);
+  const nextOrder = (kept.at(-1)?.order ?? -1) + 1;
+  const rest = keys.filter((key) => !kept.some((item) => item.key === key));
+  return [...kept, ...rest.map((key, index) => ({ key, order: nextOrder + index, pinned: false }))];
+}

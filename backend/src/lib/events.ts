@@ -1,6 +1,7 @@
 import type { EventEmitter } from 'node:events';
+import type { ChatMessage, SettledRefund, Topic } from '@merchant-payments/core/api';
 
-export type Topic = 'payments' | 'refunds' | 'payouts' | 'checks' | 'recon-files' | 'unit';
+export type { Topic };
 
 /** Emitted in this process after a commit. The socket layer carries them to the apps on every server. */
 export type Events = EventEmitter<{
@@ -8,15 +9,6 @@ export type Events = EventEmitter<{
   changed: [{ topic: Topic; unitId: string; branchId: string | null }];
   /** The user's sockets must close: all of them, or those of one session. */
   accessEnded: [{ userId: string; sessionId?: string }];
-  refundSettled: [
-    {
-      id: string;
-      unitId: string;
-      branchId: string;
-      transactionId: string;
-      requestedBy: string;
-      amount: number;
-      status: 'succeeded' | 'failed';
-    },
-  ];
+  refundSettled: [SettledRefund];
+  chatMessageSent: [ChatMessage];
 }>;

@@ -1,3 +1,158 @@
+import { z } from 'zod';
+import { MAX_MESSAGE_CHARACTERS } from '../chat';
+import type { ErrorBody } from '../errors';
 import { defineCalls } from './contract';
+import { count, done, exactText, id, idParams, money, pageOf, paging, time, typedText } from './fields';
 
-export const chatCalls = defineCalls({});
+const senderKind = z.enum(['unit', 'provider']);
+export type SenderKind = z.infer<typeof senderKind>;
+
+/** A branch's thread, or without `branchId` the unit's. */
+export const threadAddress = z.object({ unitId: id, branchId: id.nullable().default(null) });
+export type ThreadAddress = z.infer<typeof threadAddress>;
+
+const attachment = z.object({ name: z.string(), contentType: z.string(), sizeBytes: count });
+const uploadedAttachment = attachment.extend({ url: z.string() });
+export type UploadedAttachment = z.infer<typeof uploadedAttachment>;
+
+export const chatMessage = z.object({
+  id,
+  clientId: z.string(),
+  unitId: id,
+  branchId: id.nullable(),
+  /** Its place in the thread, from 1. */
+  position: count,
+  senderKind,
+  senderUserId: id.nullable(),
+  senderName: z.string().nullable(),
+  /** Written by a program, not a person. */
+  automatic: z.boolean(),
+  body: z.string(),
+  attachmentUrl: z.string().nullable(),
+  attachment: attachment.nullable(),
+  transactionId: id.nullable(),
+  transaction: z.object({ orderId: z.string(), amount: money }).nullable(),
+  sentAt: time,
+  readAt: time.nullable(),
+  localState: z.enum(['sent', 'pending', 'failed']),
+});
+export type ChatMessage = z.infer<typeof chatMessage>;
+
+export const chatThread = z.object({
+  unitId: id,
+  branchId: id.nullable(),
+  unitName: z.string(),
+  branchName: z.string().nullable(),
+  lastMessageAt: time,
+  /** The unit's messages that the provider has not read. */
+  unread: count,
+});
+export type ChatThread = z.infer<typeof chatThread>;
+
+export const clientId = exactText(1, 100);
+
+const content = z.object({
+  body: typedText(0, MAX_MESSAGE_CHARACTERS).default(''),
+  transactionId: id.nullish(),
+  attachmentUrl: exactText(1, 500).nullish(),
+});
+
+const notEmpty = z.refine<z.infer<typeof content>>(
+  ({ body, transactionId, attachmentUrl }) => body || transactionId || attachmentUrl,
+  { path: ['body'], error: 'must not be empty in a message with no payment or attachment' },
+);
+
+export const messageDraft = content.extend({ clientId }).check(notEmpty);
+export type MessageDraft = z.infer<typeof messageDraft>;
+
+/** Without `position`, the whole thread has been read. */
+export const readMark = z.object({ position: z.int32().min(1).optional() });
+
+/** What an app sends on its socket. The provider's console adds a `ThreadAddress` to each. */
+export interface EventsToServer {
+  'message:send': (draft: z.input<typeof messageDraft>) => void;
+  typing: () => void;
+  read: (mark: z.input<typeof readMark>) => void;
+}
+
+export type Topic = 'payments' | 'refunds' | 'payouts' | 'checks' | 'recon-files' | 'unit';
+
+export interface SettledRefund {
+  id: string;
+  unitId: string;
+  branchId: string;
+  transactionId: string;
+  requestedBy: string;
+  amount: number;
+  status: 'succeeded' | 'failed';
+}
+
+export interface EventsFromServer {
+  'message:new': (message: ChatMessage) => void;
+  'message:ack': (ack: { clientId: string; id: string }) => void;
+  'message:error': (refusal: { clientId: string | null; error: ErrorBody }) => void;
+  typing: (who: ThreadAddress & { senderKind: SenderKind }) => void;
+  /** That side has read the other side's messages, up to and including `position`. */
+  read: (mark: ThreadAddress & { readerKind: SenderKind; position: number; readAt: string }) => void;
+  /** What the app shows of this topic is out of date. */
+  changed: (change: { topic: Topic }) => void;
+  'refund:settled': (refund: SettledRefund) => void;
+  /** The server may have missed events: read everything again. */
+  resync: () => void;
+}
+
+export const chatCalls = defineCalls({
+  'GET /chat/messages': {
+    summary: "The user's thread with the provider",
+    access: 'user',
+    query: z.object(paging),
+    reply: pageOf(chatMessage),
+  },
+  'GET /chat/unread': {
+    summary: "How many of the provider's messages nobody in the user's thread has read",
+    access: 'user',
+    reply: z.object({ count }),
+  },
+  'POST /chat/attachments': {
+    summary: 'Upload an image or PDF of at most 5 MB, in the multipart field "file"',
+    access: 'user',
+    upload: 'multipart',
+    reply: uploadedAttachment,
+  },
+  'GET /chat/attachments/:id': {
+    summary: 'Download an attachment, as a user of its thread or as the provider',
+    access: 'user-or-support',
+    params: idParams,
+  },
+  'GET /provider/chat/threads': {
+    summary: 'Threads, the most recently written in first',
+    access: 'support',
+    query: z.object({ unitId: id.optional(), ...paging }),
+    reply: pageOf(chatThread),
+  },
+  'GET /provider/chat/messages': {
+    summary: "A branch's thread, or without branchId the unit's",
+    access: 'support',
+    query: threadAddress.extend(paging),
+    reply: pageOf(chatMessage),
+  },
+  'POST /provider/chat/messages': {
+    summary: 'Write in a thread. With a clientId, sending again is harmless',
+    access: 'support',
+    body: content.extend({ ...threadAddress.shape, clientId: clientId.optional() }).check(notEmpty),
+    reply: chatMessage,
+  },
+  'POST /provider/chat/read': {
+    summary: "Mark the unit's messages in a thread as read",
+    access: 'support',
+    body: threadAddress.extend(readMark.shape),
+    reply: done,
+  },
+  'POST /provider/chat/attachments': {
+    summary: 'Upload an image or PDF of at most 5 MB to a thread, in the multipart field "file"',
+    access: 'support',
+    query: threadAddress,
+    upload: 'multipart',
+    reply: uploadedAttachment,
+  },
+});

@@ -4,8 +4,10 @@ import type { Role } from '../roles';
 /**
  * Who may make a call. A list of roles and `user` (any role) need a session. `provider` needs the provider's key;
  * `gateway` and `support` also accept their narrower keys. `sandbox` is `provider`, and absent outside a sandbox.
+ * `user-or-support` takes either a session or a key that `support` takes.
  */
-export type Access = 'public' | 'user' | readonly Role[] | 'provider' | 'gateway' | 'support' | 'sandbox';
+export type Access =
+  'public' | 'user' | 'user-or-support' | readonly Role[] | 'provider' | 'gateway' | 'support' | 'sandbox';
 
 export interface Call {
   summary: string;

@@ -1,10 +1,13 @@
 import type { ComponentType, ReactNode } from 'react';
+import { ChatWatcher } from '@/domain/chat/ChatWatcher';
+import { LiveUpdates } from '@/domain/live/LiveUpdates';
 
 /** What runs for as long as someone is signed in, whichever screen shows. One line for each. */
 const WATCHERS: ComponentType[] = [
   // accounts
 
-  // chat
+  LiveUpdates,
+  ChatWatcher,
 
   // reconciliation
 

@@ -40,6 +40,14 @@ export async function admit(
 ): Promise<Viewer | undefined> {
   if (access === 'public') return undefined;
   const token = bearerToken(request);
+  if (access === 'user-or-support') {
+    return admit(
+      context,
+      authenticate,
+      keyAllows(context.config, 'support', token) ? 'support' : 'user',
+      request,
+    );
+  }
   if (typeof access === 'string' && access !== 'user') {
     return keyAllows(context.config, access, token) ? undefined : refuse('unauthorized');
   }

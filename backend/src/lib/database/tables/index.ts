@@ -1,4 +1,5 @@
 import type { AccountTables } from './accounts';
+import type { ChatTables, MenuTables } from './chat';
 import type { CheckTables } from './checks';
 import type { PaymentTables } from './payments';
 import type { PayoutTables } from './payouts';
@@ -7,4 +8,12 @@ import type { UnitTables } from './units';
 
 /** The schema that the migrations make, in camel case. What a column means is said there. */
 export interface Tables
-  extends AccountTables, CheckTables, PaymentTables, PayoutTables, RefundTables, UnitTables {}
+  extends
+    AccountTables,
+    ChatTables,
+    CheckTables,
+    MenuTables,
+    PaymentTables,
+    PayoutTables,
+    RefundTables,
+    UnitTables {}

@@ -1,0 +1,39 @@
+import { menuKeysOf } from '@merchant-payments/core';
+import { expect, test } from 'vitest';
+import { createMerchant } from './support/merchant';
+import { useSandbox } from './support/sandbox';
+
+const sandbox = useSandbox();
+const keysOf = ({ items }) => items.map(({ key }) => key);
+const item = (key, order = 0, pinned = false) => ({ key, order, pinned });
+
+test('check 11: a seventh pin is refused, and the six stay', async () => {
+  const { admin } = await createMerchant(sandbox);
+  const pinning = (count) => ({
+    items: menuKeysOf('hq_admin').map((key, order) => item(key, order, order < count)),
+  });
+  expect(await admin.call('PUT', '/menu-prefs', pinning(6))).toEqual(pinning(6));
+  const refused = await admin.send('PUT', '/menu-prefs', pinning(7));
+  expect(refused).toMatchObject({ status: 422, code: 'too_many_pinned' });
+  expect(refused.body.error.message).toMatch(/maximum 6 pinned/i);
+  expect(await admin.get('/menu-prefs')).toEqual(pinning(6));
+});
+
+test("a menu is one user's, is always whole, and follows their role", async () => {
+  const merchant = await createMerchant(sandbox);
+  const second = await merchant.invite({ role: 'hq_admin' });
+  const saved = await second.call('PUT', '/menu-prefs', { items: [item('chat', 9), item('users', 2, true)] });
+  expect(saved.items.slice(0, 3)).toEqual([item('users', 2, true), item('chat', 9), item('dashboard', 10)]);
+  expect(keysOf(await merchant.admin.get('/menu-prefs'))).toEqual(menuKeysOf('hq_admin'));
+
+  await merchant.admin.call('PATCH', `/users/${second.id}`, { role: 'accountant' });
+  const others = menuKeysOf('accountant').filter((key) => key !== 'chat');
+  expect(keysOf(await second.get('/menu-prefs'))).toEqual(['chat', ...others]);
+});
+
+test("a key that is unknown, repeated or not the role's is refused", async () => {
+  const cashier = await (await createMerchant(sandbox)).cashier();
+  for (const items of [[item('nothing')], [item('chat'), item('chat', 1)], [item('users')]]) {
+    expect((await cashier.send('PUT', '/menu-prefs', { items })).code).toBe('invalid_request');
+  }
+});

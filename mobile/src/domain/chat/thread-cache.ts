@@ -1,0 +1,53 @@
+import type { ChatMessage, EventsFromServer, Page } from '@merchant-payments/core/api';
+import type { InfiniteData } from '@tanstack/react-query';
+import { queryClient } from '@/lib/api/query-client';
+
+type Thread = InfiniteData<Page<ChatMessage>>;
+
+const THREAD = { queryKey: ['GET /chat/messages'] };
+
+/** Reloads every page, however many: unlike a list of payments, a thread must not be left with a gap. */
+export async function reloadThread(): Promise<void> {
+  await queryClient.cancelQueries(THREAD);
+  await queryClient.invalidateQueries(THREAD);
+}
+
+/** The loaded messages, newest first, or undefined if the server may have others or is being asked. */
+function currentMessages(): ChatMessage[] | undefined {
+  const state = queryClient.getQueryCache().find<Thread>({ ...THREAD, exact: false })?.state;
+  if (!state || state.isInvalidated || state.fetchStatus !== 'idle') return undefined;
+  return state.data?.pages.flatMap((page) => page.items);
+}
+
+function changePages(apply: (items: ChatMessage[], index: number) => ChatMessage[]): void {
+  queryClient.setQueriesData<Thread>(
+    THREAD,
+    (thread) =>
+      thread && {
+        ...thread,
+        pages: thread.pages.map((page, index) => ({ ...page, items: apply(page.items, index) })),
+      },
+  );
+}
+
+export function addToThread(message: ChatMessage): void {
+  const messages = currentMessages();
+  const isNext = messages && message.position === (messages[0]?.position ?? 0) + 1;
+  if (isNext) changePages((items, index) => (index === 0 ? [message, ...items] : items));
+  else void reloadThread();
+}
+
+export function markReadInThread({
+  readerKind,
+  position,
+  readAt,
+}: Parameters<EventsFromServer['read']>[0]): void {
+  if (!currentMessages()) return void reloadThread();
+  const isNowRead = (message: ChatMessage): boolean =>
+    !message.readAt && message.senderKind !== readerKind && message.position <= position;
+  changePages((items) => items.map((message) => (isNowRead(message) ? { ...message, readAt } : message)));
+}
+
+export function isInThread(id: string): boolean {
+  return currentMessages()?.some((message) => message.id === id) ?? false;
+}

@@ -1,0 +1,24 @@
+import { go } from '../address';
+import type { Permission, device as phone } from './device';
+
+async function permission(): Promise<Permission> {
+  // Safari on an iPhone has no notifications.
+  if (!('Notification' in window)) return 'denied';
+  return Notification.permission === 'default' ? 'unasked' : Notification.permission;
+}
+
+export const device: typeof phone = {
+  permission,
+  async ask() {
+    if ((await permission()) === 'unasked') await Notification.requestPermission();
+    return permission();
+  },
+  async show({ title, body, to }) {
+    const notification = new Notification(title, { body });
+    notification.onclick = () => {
+      window.focus();
+      go(to.screen, to.params);
+      notification.close();
+    };
+  },
+};
