@@ -101,3 +101,14 @@ export async function screenshot(page: Page, name: string) {
   await page.evaluate(() => document.fonts.ready);
   await page.screenshot({ path: join(process.env.SCREENSHOTS, `${name}.png`) });
 }
+
+/** The page's path and its query's parameters. */
+export function address(page: Page) {
+  const url = new URL(page.url());
+  return { path: url.pathname, ...Object.fromEntries(url.searchParams) };
+}
+
+/** Opens a screen from the tabs, rail or sidebar. */
+export function visit(page: Page, name: string) {
+  return page.getByRole('navigation').getByRole('link', { name }).click();
+}

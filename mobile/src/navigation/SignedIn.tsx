@@ -3,7 +3,6 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { loadGestures } from '@/components/gestures/load';
 import { navigationTexts } from '@/constants/texts/navigation';
 import { useLayout } from '@/lib/layout';
 import { useUser } from '@/lib/session';
@@ -13,26 +12,12 @@ import { AppBar } from './AppBar';
 import { Background } from './Background';
 import { Container } from './Container';
 import { withStepsInsideTabs } from './history';
+import { preloadScreens } from './preload';
 import { SIGNED_IN_SCREENS } from './screens';
 import { SideBar } from './SideBar';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();
-
-/** Long enough for the first screen to have the connection to itself. */
-const PRELOAD_AFTER_MS = 3000;
-
-function usePreloadedScreens(): void {
-  useEffect(() => {
-    const preload = (): unknown =>
-      Promise.allSettled([
-        loadGestures(),
-        ...Object.values(SIGNED_IN_SCREENS).map((screen) => screen.preload()),
-      ]);
-    const timer = setTimeout(preload, PRELOAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
-}
 
 /** One navigator at every width: only its bar changes, so that no screen is mounted anew. */
 export function SignedIn(): ReactElement {
@@ -40,7 +25,7 @@ export function SignedIn(): ReactElement {
   const { role } = useUser();
   const { phone } = useLayout();
   const insets = useSafeAreaInsets();
-  usePreloadedScreens();
+  useEffect(preloadScreens, []);
   return (
     <Container screens={SIGNED_IN_SCREENS}>
       <Tabs.Navigator
