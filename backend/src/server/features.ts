@@ -10,9 +10,11 @@ import { payments } from '@/domain/payments';
 import { payouts } from '@/domain/payouts';
 import { units } from '@/domain/units';
 import { verify } from '@/domain/verify';
+import { refunds } from '@/domain/refunds';
 import { reports } from '@/domain/reports';
 import { transactions } from '@/domain/transactions';
 import type { Feature } from '@/lib/feature';
+import { bankSimulator } from '@/sandbox/bank-simulator';
 import { sandboxClock } from '@/sandbox/clock';
 import { operations } from './operations';
 import { rateLimits } from './rate-limits';
@@ -32,10 +34,12 @@ export const FEATURES: Feature[] = [
   units,
   fees,
   payments,
+  refunds,
   payouts,
   verify,
   reports,
   transactions,
+  bankSimulator,
   sandboxClock,
   sandboxOutbox,
   // Last, so that the hooks of the others cover its files.

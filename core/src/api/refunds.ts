@@ -7,6 +7,7 @@ import {
   MIN_REFUND_AMOUNT,
   REFUND_STATUSES,
 } from '../refunds';
+import { typedPassword } from './accounts';
 import { defineCalls } from './contract';
 import {
   count,
@@ -43,7 +44,8 @@ export const refund = z.object({
   failureReason: z.string().nullable(),
   /** The day on which it succeeded, else on which it was requested. */
   date: day,
-  /** The day of the payout that it was taken from, once it has succeeded. */
+  /** The payout that it was taken from, once it has succeeded. */
+  settlementId: id.nullable(),
   payoutDate: day.nullable(),
   createdAt: time,
   updatedAt: time,
@@ -70,7 +72,7 @@ const newRefund = z.object({
   transactionId: id,
   amount: money.min(MIN_REFUND_AMOUNT, 'must be at least 1,000'),
   reason: typedText(MIN_REASON_LENGTH, MAX_REASON_LENGTH),
-  password: z.string().min(1, 'is required').max(1024),
+  password: typedPassword,
 });
 export type NewRefund = z.infer<typeof newRefund>;
 

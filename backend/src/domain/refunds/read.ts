@@ -1,39 +1,74 @@
-import type { Refund } from '@merchant-payments/core/api';
+import { type Day, MINUTE_MS, OPEN_REFUND_STATUSES, type RefundStatus } from '@merchant-payments/core';
+import type { Page, ParsedInput, ProviderRefund, Refund } from '@merchant-payments/core/api';
+import { type RawBuilder, sql } from 'kysely';
+import { payoutColumnsOf } from '@/domain/payouts/of-payment';
+import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
-import { type Visibility, within } from '@/lib/visibility';
+import { newestFirst } from '@/lib/database/paging';
+import { found } from '@/lib/errors';
+import { type Viewer, type Visibility, within } from '@/lib/visibility';
 
-/** Refunds of every unit, as the API states them. */
-function selectAllRefunds(db: Db) {
+export const STUCK_AFTER_MS = 15 * MINUTE_MS;
+
+/** The part of a Refund that is in its own row. */
+export const REFUND_COLUMNS = [
+  'refunds.id',
+  'refunds.paymentId as transactionId',
+  'refunds.branchId',
+  'refunds.amount',
+  'refunds.reason',
+  'refunds.requestedBy',
+  'refunds.status',
+  'refunds.bankRef',
+  'refunds.failureReason',
+  'refunds.day as date',
+  'refunds.payoutDay as payoutDate',
+  'refunds.createdAt',
+  'refunds.updatedAt',
+  'refunds.sentAt',
+  'refunds.settledAt',
+] as const;
+
+function selectFromAnyUnit(db: Db) {
   return db
     .selectFrom('refunds')
     .innerJoin('payments', 'payments.id', 'refunds.paymentId')
     .innerJoin('users', 'users.id', 'refunds.requestedBy')
-    .select([
-      'refunds.id',
-      'refunds.paymentId as transactionId',
-      'refunds.branchId',
-      'payments.orderId',
-      'payments.gatewayRef',
-      'payments.method',
-      'payments.cardMasked',
-      'refunds.amount',
-      'refunds.reason',
-      'refunds.requestedBy',
-      'users.name as requestedByName',
-      'refunds.status',
-      'refunds.bankRef',
-      'refunds.failureReason',
-      'refunds.day as date',
-      'refunds.payoutDay as payoutDate',
-      'refunds.createdAt',
-      'refunds.updatedAt',
-      'refunds.sentAt',
-      'refunds.settledAt',
-    ]);
+    .select(REFUND_COLUMNS)
+    .select(['payments.orderId', 'payments.gatewayRef', 'payments.method', 'payments.cardMasked'])
+    .select(['users.name as requestedByName', payoutColumnsOf('refunds').settlementId.as('settlementId')]);
 }
 
 function selectRefunds(db: Db, visible: Visibility) {
-  return selectAllRefunds(db).where(within(visible, 'refunds'));
+  return selectFromAnyUnit(db).where(within(visible, 'refunds'));
+}
+
+function selectForProvider(db: Db) {
+  return selectFromAnyUnit(db)
+    .innerJoin('branches', 'branches.id', 'refunds.branchId')
+    .select(['refunds.unitId', 'branches.mid', 'attempts', 'nextAttemptAt', 'lastProblem', 'outcomeNote']);
+}
+
+function matching({
+  from,
+  to,
+  status,
+}: {
+  from?: Day;
+  to?: Day;
+  status?: RefundStatus;
+}): RawBuilder<boolean> {
+  const conditions = [
+    sql`true`,
+    from && sql`refunds.day >= ${from}`,
+    to && sql`refunds.day <= ${to}`,
+    status && sql`refunds.status = ${status}`,
+  ];
+  return sql<boolean>`${sql.join(conditions.filter(Boolean), sql` and `)}`;
+}
+
+export async function readRefund(db: Db, visible: Visibility, id: string): Promise<Refund> {
+  return found(await selectRefunds(db, visible).where('refunds.id', '=', id).executeTakeFirst());
 }
 
 /** Newest first. */
@@ -43,4 +78,39 @@ export function refundsOfPayment(db: Db, visible: Visibility, paymentId: string)
     .orderBy('refunds.createdAt', 'desc')
     .orderBy('refunds.id', 'desc')
     .execute();
+}
+
+export function listRefunds(
+  db: Db,
+  viewer: Viewer,
+  visible: Visibility,
+  query: ParsedInput<'GET /refunds'>['query'],
+): Promise<Page<Refund>> {
+  const { idempotencyKey } = query;
+  const refunds = selectRefunds(db, visible)
+    .where(matching(query))
+    .$if(idempotencyKey !== undefined, (all) =>
+      all.where('refunds.requestedBy', '=', viewer.id).where('refunds.idempotencyKey', '=', idempotencyKey!),
+    );
+  return newestFirst(refunds, query, 'refunds');
+}
+
+export async function readProviderRefund(db: Db, id: string): Promise<ProviderRefund> {
+  return found(await selectForProvider(db).where('refunds.id', '=', id).executeTakeFirst());
+}
+
+export function listProviderRefunds(
+  { db, clock }: Context,
+  query: ParsedInput<'GET /provider/refunds'>['query'],
+): Promise<Page<ProviderRefund>> {
+  const { unitId, stuck } = query;
+  const refunds = selectForProvider(db)
+    .where(matching(query))
+    .$if(unitId !== undefined, (all) => all.where('refunds.unitId', '=', unitId!))
+    .$if(stuck, (all) =>
+      all
+        .where('refunds.status', 'in', OPEN_REFUND_STATUSES)
+        .where('refunds.createdAt', '<', clock.after(-STUCK_AFTER_MS).toISOString()),
+    );
+  return newestFirst(refunds, query, 'refunds');
 }
