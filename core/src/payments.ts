@@ -52,7 +52,7 @@ export function effectOfReport(
  */
 export function maskCard(card: string): string | undefined {
   const symbols = card.replace(/[\s.-]/g, '').replace(/[x•#]/gi, '*');
-  if (!/^[\d*]{5,15}\d{4}$/.test(symbols)) return undefined;
+  if (!/^[\d*]{1,15}\d{4}$/.test(symbols)) return undefined;
   const isWhole = !symbols.includes('*');
   if (isWhole && symbols.length < 12) return undefined;
   return `${symbols.slice(0, -4).slice(0, 6).padEnd(12, '*')}${symbols.slice(-4)}`;

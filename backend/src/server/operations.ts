@@ -23,6 +23,7 @@ export const operations: Feature = {
     });
     route('GET /health/live', () => DONE);
     route('GET /openapi.json', ({ request }) => request.server.swagger());
+    route('GET /provider/jobs', async () => ({ items: await context.jobs.list(), nextCursor: null }));
     route('POST /provider/jobs/:name/run', async ({ params }) => {
       await context.jobs.run(params.name);
       return DONE;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineCalls } from './contract';
-import { done, time } from './fields';
+import { done, pageOf, time } from './fields';
 
 export const operationsCalls = defineCalls({
   'GET /health': {
@@ -14,6 +14,11 @@ export const operationsCalls = defineCalls({
     reply: done,
   },
   'GET /openapi.json': { summary: 'This description', access: 'public' },
+  'GET /provider/jobs': {
+    summary: 'The jobs, and when each scheduled one last ran on any server',
+    access: 'provider',
+    reply: pageOf(z.object({ name: z.string(), lastRunAt: time.nullable() })),
+  },
   'POST /provider/jobs/:name/run': {
     summary: 'Run a job now, doing all due work, and reply when it is done',
     access: 'provider',

@@ -46,6 +46,14 @@ export class Scheduler extends EventEmitter<{ failed: [jobName: string] }> {
     return [...this.#entries.keys()];
   }
 
+  async list(): Promise<{ name: string; lastRunAt: string | null }[]> {
+    const runs = await this.#context.db.selectFrom('jobRuns').selectAll().execute();
+    return this.names.map((name) => ({
+      name,
+      lastRunAt: runs.find((run) => run.name === name)?.lastRunAt ?? null,
+    }));
+  }
+
   start(): void {
     this.#timer = setInterval(() => this.#tick(), TICK_MS);
   }

@@ -1,0 +1,73 @@
+const nextDay = (day) => new Date(Date.parse(day) + 86_400_000).toISOString().slice(0, 10);
+const total = (rows, field) => rows.reduce((sum, row) => sum + row[field], 0n);
+
+/**
+ * The payout rules in the plainest form: a list of entries, replayed day by day from the start.
+ * It shares no code with the product.
+ */
+export class PayoutModel {
+  entries = [];
+  closedThrough = '';
+
+  constructor(firstDay, mode, branchIds) {
+    Object.assign(this, { firstDay, branchIds, modes: new Map([[firstDay, mode]]) });
+  }
+
+  /** `landedOn` is given only for a capture that raced the close, where either outcome is right. */
+  capture(branchId, amount, day, today, landedOn = day <= this.closedThrough ? today : day) {
+    const gross = BigInt(amount);
+    const fee = (gross * 165n + 5000n) / 10_000n + 1100n;
+    if (day >= this.firstDay) this.#add({ branchId, day: landedOn, gross, fee });
+  }
+
+  refund(branchId, amount, today) {
+    this.#add({ branchId, day: today, refund: BigInt(amount) });
+  }
+
+  adjust(branchId, amount, today) {
+    this.#add({ branchId, day: today, adjustment: BigInt(amount) });
+  }
+
+  changeMode(mode, today) {
+    this.modes.set(nextDay(today), mode);
+  }
+
+  close(through) {
+    this.closedThrough = this.replay(through).payouts.at(-1)?.periodDate ?? '';
+  }
+
+  replay(through) {
+    const held = new Map(this.branchIds.map((id) => [id, 0n]));
+    const payouts = [];
+    let mode;
+    for (let day = this.firstDay; day <= through; day = nextDay(day)) {
+      mode = this.modes.get(day) ?? mode;
+      for (const group of mode === 'per_branch' ? this.branchIds.map((id) => [id]) : [this.branchIds]) {
+        const entries = this.entries.filter((entry) => entry.day === day && group.includes(entry.branchId));
+        const carriedIn = group.reduce((sum, id) => sum + held.get(id), 0n);
+        if (entries.length === 0 && carriedIn <= 0n) continue;
+        const amountDue = carriedIn + total(entries, 'net');
+        for (const id of group) {
+          const own = entries.filter((entry) => entry.branchId === id);
+          held.set(id, amountDue < 0n ? held.get(id) + total(own, 'net') : 0n);
+        }
+        payouts.push({
+          periodDate: day,
+          branchId: mode === 'per_branch' ? group[0] : null,
+          grossSuccess: Number(total(entries, 'gross')),
+          feeTotal: Number(total(entries, 'fee')),
+          refundTotal: Number(total(entries, 'refund')),
+          adjustments: Number(total(entries, 'adjustment')),
+          carriedIn: Number(carriedIn),
+          amountDue: Number(amountDue),
+          final: day <= this.closedThrough,
+        });
+      }
+    }
+    return { payouts, held: Number([...held.values()].reduce((sum, amount) => sum + amount)) };
+  }
+
+  #add({ gross = 0n, fee = 0n, refund = 0n, adjustment = 0n, ...place }) {
+    this.entries.push({ ...place, gross, fee, refund, adjustment, net: gross - fee - refund + adjustment });
+  }
+}
