@@ -1,7 +1,9 @@
-import { addEventListener, configure } from '@react-native-community/netinfo';
+import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
+import { http } from './api/client';
+import { isTransient } from './api/errors';
 import { API_URL } from './api/server';
 
 /** Online means that our own server answers. Replies reload when it does again, or when the app comes to the front. */
@@ -13,10 +15,20 @@ export function watchConnection(): void {
     useNativeReachability: false,
   });
   onlineManager.setEventListener((setOnline) =>
-    addEventListener((state) =>
-      setOnline(state.isConnected !== false && state.isInternetReachable !== false),
-    ),
+    addEventListener(({ isConnected, isInternetReachable }) => {
+      if (isConnected === false) setOnline(false);
+      // Null while the server is being asked.
+      else if (typeof isInternetReachable === 'boolean') setOnline(isInternetReachable);
+    }),
   );
+  // NetInfo asks only once a minute by itself, and in Chromium it does not hear these events.
+  http.interceptors.response.use(undefined, (error: unknown) => {
+    if (isTransient(error) && onlineManager.isOnline()) void refresh();
+    throw error;
+  });
+  if (Platform.OS === 'web') {
+    for (const event of ['online', 'offline']) window.addEventListener(event, () => void refresh());
+  }
   AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
 }
 

@@ -6,7 +6,10 @@ import type { Shortcuts } from './shortcuts';
 function isTaken({ key, target, altKey, ctrlKey, metaKey, isComposing }: KeyboardEvent): boolean {
   if (altKey || ctrlKey || metaKey || isComposing || document.querySelector('[aria-modal="true"]'))
     return true;
-  const field = target instanceof Element ? target.closest('input, textarea') : null;
+  if (!(target instanceof Element)) return false;
+  // In a detail they scroll it. Moving on to another row would lose a half-typed form.
+  if (key.startsWith('Arrow') && target.closest('[role="region"]')) return true;
+  const field = target.closest('input, textarea');
   return field !== null && (key === '/' || field.getAttribute('role') !== 'searchbox');
 }
 

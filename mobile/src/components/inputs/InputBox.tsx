@@ -1,5 +1,11 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { type TextInput as NativeInput, StyleSheet, type TextInputProps, View } from 'react-native';
+import {
+  type TextInput as NativeInput,
+  StyleSheet,
+  type TextInputProps,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { TextInput, type TextInputProps as PaperProps } from 'react-native-paper';
 import type { IconName } from '@/constants/icons';
 import { colors, fonts, radius, size, space, typeScale } from '@/themes';
@@ -15,8 +21,17 @@ export interface Props extends Omit<TextInputProps, 'style'> {
   ref?: Ref<NativeInput>;
 }
 
+const LINE_HEIGHT = 28;
+
 /** The filled grey box of every text input. Give it an `aria-label`, or use `TextField`. */
-export function InputBox({ icon, trailing, invalid, height = size.input, ...rest }: Props): ReactElement {
+export function InputBox({
+  icon,
+  trailing,
+  invalid,
+  height: least = size.input,
+  ...rest
+}: Props): ReactElement {
+  const height = Math.max(least, LINE_HEIGHT * Math.min(useWindowDimensions().fontScale, 2) + space.lg);
   return (
     <View>
       <TextInput
@@ -53,7 +68,7 @@ const styles = StyleSheet.create({
   // Tall lines leave room for stacked accents.
   text: {
     fontFamily: fonts.regular,
-    lineHeight: 28,
+    lineHeight: LINE_HEIGHT,
     paddingTop: space.xxs,
     paddingBottom: 0,
     paddingHorizontal: space.lg,

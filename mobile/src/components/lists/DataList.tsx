@@ -5,12 +5,11 @@ import type { Selection } from '@/lib/address';
 import { useLayout, useWidth } from '@/lib/layout';
 import { useRefresh } from '@/lib/refresh';
 import { useShortcuts } from '@/lib/shortcuts';
-import { colors, space } from '@/themes';
-import { Touchable } from '../buttons/Touchable';
 import { cardSurface } from '../cards/Card';
 import { type Loadable, Loaded, useShownData } from '../feedback/Loaded';
 import { SkeletonRows } from '../feedback/Skeleton';
-import { type RowContent, rowLayout, RowParts } from './Row';
+import { ListRow } from './ListRow';
+import { type RowContent, RowParts } from './Row';
 import { type Column, fitColumns, TableCells, TableHead } from './table';
 
 interface Props<Item> {
@@ -54,9 +53,10 @@ export function DataList<Item>({
   const columns = wide && props.columns ? fitColumns(props.columns, width) : undefined;
   const head = columns && items.length > 0 && <TableHead columns={columns} />;
   const onPress = selection ? (item: Item) => selection.select(keyOf(item)) : props.onPress;
+  const chosenItem = items.find((item) => keyOf(item) === selection?.selected);
 
   const step = (by: number): void => {
-    const index = items.findIndex((item) => keyOf(item) === selection?.selected) + by;
+    const index = items.findIndex((item) => item === chosenItem) + by;
     const item = items[index];
     if (item === undefined) return;
     selection?.select(keyOf(item));
@@ -67,28 +67,15 @@ export function DataList<Item>({
   useShortcuts(selection ? { ArrowDown: () => step(1), ArrowUp: () => step(-1) } : {});
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [resetKey]);
 
-  const renderItem = ({ item }: { item: Item }): ReactElement => {
-    const chosen = selection?.selected === keyOf(item);
-    const content = columns ? <TableCells columns={columns} item={item} /> : <RowParts {...row(item)} />;
-    if (!onPress)
-      return (
-        <View testID="list-row" style={styles.row}>
-          {content}
-        </View>
-      );
-    return (
-      <Touchable
-        testID="list-row"
-        aria-current={chosen}
-        onPress={() => onPress(item)}
-        style={[styles.row, chosen && styles.chosen]}
-        activeStyle={chosen ? styles.chosen : undefined}
-      >
-        {chosen && <View style={styles.mark} />}
-        {content}
-      </Touchable>
-    );
-  };
+  const renderItem = ({ item }: { item: Item }): ReactElement => (
+    <ListRow
+      chosen={item === chosenItem}
+      tabStop={!selection || item === (chosenItem ?? items[0])}
+      onPress={onPress && (() => onPress(item))}
+    >
+      {columns ? <TableCells columns={columns} item={item} /> : <RowParts {...row(item)} />}
+    </ListRow>
+  );
 
   return (
     <View onLayout={onLayout} style={styles.card}>
@@ -122,8 +109,4 @@ export function DataList<Item>({
 
 const styles = StyleSheet.create({
   card: { ...cardSurface, flex: 1, overflow: 'hidden' },
-  // Rows and table lines are equally tall, so that a change of width keeps the place in the list.
-  row: { ...rowLayout, borderBottomWidth: 1, borderColor: colors.line },
-  chosen: { backgroundColor: colors.greenTint },
-  mark: { position: 'absolute', left: 0, top: 0, bottom: 0, width: space.xs, backgroundColor: colors.green },
 });

@@ -1,7 +1,9 @@
-import { type ReactElement, type ReactNode, use } from 'react';
+import { type ReactElement, type ReactNode, use, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonTexts } from '@/constants/texts/common';
+import { rescueFocus } from '@/lib/focus';
 import { useLayout } from '@/lib/layout';
+import { useShortcuts } from '@/lib/shortcuts';
 import { useTexts } from '@/lib/texts';
 import { colors, size, space } from '@/themes';
 import { IconButton } from '../buttons/IconButton';
@@ -32,6 +34,13 @@ export function DetailPane({ title, onBack, actions, query, footer, fixed, child
   const { split, phone } = useLayout();
   const close = use(CloseDetailContext);
   const back = onBack ?? (split ? undefined : close);
+  const leave = onBack ?? close;
+  useShortcuts(leave ? { Escape: leave } : {});
+  const pane = useRef<View>(null);
+  const opened = close !== undefined;
+  useEffect(() => {
+    if (opened && !split) rescueFocus(pane.current);
+  }, [opened, split]);
   const content = (
     <View style={[styles.column, styles.content, fixed && styles.fill]}>
       {!split && <OfflineBanner asOfMs={query?.dataUpdatedAt} />}
@@ -39,7 +48,7 @@ export function DetailPane({ title, onBack, actions, query, footer, fixed, child
     </View>
   );
   return (
-    <View role="region" aria-label={title} style={styles.fill}>
+    <View ref={pane} tabIndex={-1} role="region" aria-label={title} style={styles.fill}>
       <View style={[styles.column, styles.head, back && styles.headWithBack, !phone && styles.lowerHead]}>
         {back && <IconButton icon="chevron-back" label={t.back} onPress={back} />}
         <Text variant="heading" heading={split ? 2 : 1} style={styles.fill}>

@@ -2,7 +2,6 @@ import { createContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Selection } from '@/lib/address';
 import { concealed, useLayout } from '@/lib/layout';
-import { useShortcuts } from '@/lib/shortcuts';
 import { colors } from '@/themes';
 import { CrashBoundary } from '../feedback/CrashBoundary';
 
@@ -30,7 +29,6 @@ export function ListDetail({ selection, detail, overview, children }: Props): Re
   const { width } = useWindowDimensions();
   const { selected, close } = selection;
   const paneWidth = Math.round(Math.min(PANE.max, Math.max(PANE.min, width * PANE.share)));
-  useShortcuts(selected ? { Escape: close } : {});
   return (
     <View style={styles.panes}>
       <View testID="list-pane" {...concealed(!split && !!selected, styles.list)}>
