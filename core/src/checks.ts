@@ -1,3 +1,5 @@
+import type { Role } from './roles';
+
 export const CHECK_STATUSES = ['unchecked', 'matched', 'mismatched'] as const;
 export type CheckStatus = (typeof CHECK_STATUSES)[number];
 
@@ -39,3 +41,6 @@ export type Resolution = (typeof RESOLUTIONS)[number];
 /** `waiting` has payments that are not checked yet. `empty` has nothing to check. */
 export const CHECK_DAY_STATES = ['clean', 'problems', 'waiting', 'empty'] as const;
 export type CheckDayState = (typeof CHECK_DAY_STATES)[number];
+
+export const RESOLVING_ROLES: readonly Role[] = ['hq_admin', 'accountant'];
+export const MAX_NOTE_LENGTH = 1000;

@@ -1,6 +1,7 @@
 import type { Language } from './language';
 import { MAX_PINNED } from './menu';
 import { formatNumber } from './money';
+import { MAX_QUEUED_FILES } from './recon-files';
 
 type Wording<Details> = string | ((details: Details) => string);
 
@@ -152,6 +153,16 @@ export const ERRORS = {
   ),
 
   // Files and the automatic check
+  too_many_queued_files: refusal(
+    429,
+    `${MAX_QUEUED_FILES} files are already queued. Request this one when one of them is ready.`,
+    `Đã có ${MAX_QUEUED_FILES} tệp đang chờ tạo. Hãy yêu cầu lại khi có tệp hoàn tất.`,
+  ),
+  file_expired: refusal(
+    410,
+    'This file has expired. Request it again.',
+    'Tệp này đã hết hạn. Hãy yêu cầu lại.',
+  ),
   already_resolved: refusal(409, 'This discrepancy is already resolved.', 'Chênh lệch này đã được xử lý.'),
   unreadable_file: refusal<{ problem: string; row?: number; column?: string }>(
     422,

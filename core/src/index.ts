@@ -11,6 +11,7 @@ export * from './money';
 export * from './payments';
 export * from './payout-carry';
 export * from './payouts';
+export * from './recon-files';
 export * from './refunds';
 export * from './roles';
 export * from './totals';

@@ -4,6 +4,7 @@ import payments from './003-payments';
 import refunds from './004-refunds';
 import payouts from './005-payouts';
 import checks from './006-checks';
+import reconFiles from './007-recon-files';
 import chat from './008-chat';
 import menus from './009-menus';
 import installation from './010-installation';
@@ -16,6 +17,7 @@ export const MIGRATIONS = {
   '004-refunds': refunds,
   '005-payouts': payouts,
   '006-checks': checks,
+  '007-recon-files': reconFiles,
   '008-chat': chat,
   '009-menus': menus,
   '010-installation': installation,

@@ -11,6 +11,7 @@ import { payouts } from '@/domain/payouts';
 import { units } from '@/domain/units';
 import { verify } from '@/domain/verify';
 import { refunds } from '@/domain/refunds';
+import { reconFiles } from '@/domain/recon-files';
 import { reports } from '@/domain/reports';
 import { transactions } from '@/domain/transactions';
 import type { Feature } from '@/lib/feature';
@@ -37,6 +38,7 @@ export const FEATURES: Feature[] = [
   refunds,
   payouts,
   verify,
+  reconFiles,
   reports,
   transactions,
   bankSimulator,

@@ -1,6 +1,13 @@
 import { z } from 'zod';
 import { METHODS, PAYMENT_STATUSES } from '../payments';
-import { CHECK_DAY_STATES, DISCREPANCY_CAUSES, DISCREPANCY_KINDS, RESOLUTIONS } from '../checks';
+import {
+  CHECK_DAY_STATES,
+  DISCREPANCY_CAUSES,
+  DISCREPANCY_KINDS,
+  MAX_NOTE_LENGTH,
+  RESOLUTIONS,
+  RESOLVING_ROLES,
+} from '../checks';
 import { defineCalls } from './contract';
 import {
   count,
@@ -189,9 +196,9 @@ export const checksCalls = defineCalls({
   },
   'POST /discrepancies/:id/resolve': {
     summary: 'Resolve a discrepancy with a note. It stays resolved unless the facts change',
-    access: ['hq_admin', 'accountant'],
+    access: RESOLVING_ROLES,
     params: idParams,
-    body: z.object({ note: typedText(1, 1000) }),
+    body: z.object({ note: typedText(1, MAX_NOTE_LENGTH) }),
     reply: discrepancy,
   },
   'GET /provider/discrepancies': {

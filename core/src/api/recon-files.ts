@@ -1,3 +1,56 @@
+import { z } from 'zod';
+import { FILE_FAILURES, FILE_FORMATS } from '../recon-files';
 import { defineCalls } from './contract';
+import { count, day, flag, id, idParams, pageOf, paging, period, scope, time, validPeriod } from './fields';
 
-export const reconFilesCalls = defineCalls({});
+export const reconFile = z.object({
+  id,
+  unitId: id,
+  branchId: id.nullable(),
+  from: day,
+  to: day,
+  format: z.enum(FILE_FORMATS),
+  status: z.enum(['queued', 'ready', 'failed']),
+  url: z.string().nullable(),
+  expiresAt: time.nullable(),
+  /** Why a ready file has no link: its time is up, or its requester may no longer see what it holds. */
+  unavailable: z.enum(['expired', 'access_ended']).nullable(),
+  failure: z.enum(FILE_FAILURES).nullable(),
+  fileName: z.string(),
+  sizeBytes: count.nullable(),
+  requestedBy: id,
+  requestedByName: z.string(),
+  createdAt: time,
+});
+export type ReconFile = z.infer<typeof reconFile>;
+
+const newReconFile = z.object({ scope, ...period, format: z.enum(FILE_FORMATS) }).check(validPeriod);
+export type NewReconFile = z.infer<typeof newReconFile>;
+
+export const reconFilesCalls = defineCalls({
+  'POST /recon-files': {
+    summary: 'Queue a reconciliation file',
+    access: 'user',
+    body: newReconFile,
+    reply: reconFile,
+  },
+  'GET /recon-files': {
+    summary:
+      'Files whose contents the user may see. `links=false` leaves out the links, for a list that is cached',
+    access: 'user',
+    query: z.object({ scope, links: flag.default(true), ...paging }),
+    reply: pageOf(reconFile),
+  },
+  'GET /recon-files/:id': {
+    summary: 'A file, with its link if it has one',
+    access: 'user',
+    params: idParams,
+    reply: reconFile,
+  },
+  'GET /recon-files/:id/download': {
+    summary: 'The signed link of a file',
+    access: 'public',
+    params: idParams,
+    query: z.object({ session: z.guid(), signature: z.hash('sha256') }),
+  },
+});

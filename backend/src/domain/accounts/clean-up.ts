@@ -1,7 +1,5 @@
-import { LOCKOUT_MS } from '@merchant-payments/core';
-import { sql } from 'kysely';
+import { FILE_LIFE_MS, LOCKOUT_MS, SESSION_LIMIT_MS } from '@merchant-payments/core';
 import type { Job } from '@/lib/jobs/job';
-import { isLive } from './sessions';
 
 /** Removes what has already stopped counting. No rule depends on this job having run. */
 export const cleanUpAccounts: Job = {
@@ -9,10 +7,9 @@ export const cleanUpAccounts: Job = {
   cron: '17 * * * *',
   run: async ({ db, clock }) => {
     const now = clock.now().toISOString();
-    await db
-      .deleteFrom('sessions')
-      .where(sql<boolean>`not ${isLive(clock)}`)
-      .execute();
+    // A session that timed out stays for as long as a file link that it was given may work.
+    const lastLinkStart = clock.after(-SESSION_LIMIT_MS - FILE_LIFE_MS).toISOString();
+    await db.deleteFrom('sessions').where('createdAt', '<', lastLinkStart).execute();
     await db
       .deleteFrom('failedAttempts')
       .where('createdAt', '<', clock.after(-LOCKOUT_MS).toISOString())

@@ -1,8 +1,9 @@
-import type { Day, DiscrepancyKind } from '@merchant-payments/core';
+import type { Day, DiscrepancyKind, Period } from '@merchant-payments/core';
 import type { Discrepancy, Page } from '@merchant-payments/core/api';
 import type { InferResult } from 'kysely';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
+import { inBatches } from '@/lib/database/batches';
 import { newestFirst, type Paging } from '@/lib/database/paging';
 import { found, refuse } from '@/lib/errors';
 import { type Viewer, type Visibility, within } from '@/lib/visibility';
@@ -53,6 +54,20 @@ export async function listDiscrepancies(
   if (kind) query = query.where('kind', 'in', kind);
   const page = await newestFirst(query, paging, 'discrepancies', 'detectedAt');
   return { ...page, items: page.items.map(toDiscrepancy) };
+}
+
+/** A period's discrepancies, open and resolved, oldest day first and a batch at a time. */
+export async function* streamDiscrepancies(
+  db: Db,
+  visible: Visibility,
+  { from, to }: Period,
+): AsyncGenerator<Discrepancy[]> {
+  const rows = selectDiscrepancies(db, visible)
+    .where((where) => where.between('discrepancies.day', from, to))
+    .orderBy('discrepancies.day')
+    .orderBy('discrepancies.gatewayRef')
+    .orderBy('detectedAt');
+  for await (const batch of inBatches(db, rows)) yield batch.map(toDiscrepancy);
 }
 
 /** Open and resolved, newest first. */

@@ -3,6 +3,7 @@ import type { ChatTables, MenuTables } from './chat';
 import type { CheckTables } from './checks';
 import type { PaymentTables } from './payments';
 import type { PayoutTables } from './payouts';
+import type { ReconFileTables } from './recon-files';
 import type { RefundTables } from './refunds';
 import type { UnitTables } from './units';
 
@@ -15,5 +16,6 @@ export interface Tables
     MenuTables,
     PaymentTables,
     PayoutTables,
+    ReconFileTables,
     RefundTables,
     UnitTables {}

@@ -1,0 +1,80 @@
+import { type Day, dayOf, sumMoney } from '@merchant-payments/core';
+import type { Settlement } from '@merchant-payments/core/api';
+import { listPayouts } from '@/domain/payouts/list';
+import { payoutStatement } from '@/domain/payouts/statement';
+import { type PackedRows, type RecordColumn, sheetOfRecords } from '@/lib/spreadsheets/packed-rows';
+import type { Sheet } from '@/lib/spreadsheets/sheet';
+import { within } from '@/lib/visibility';
+import type { Source } from './source';
+
+/** A line of a statement: the balance before it + netPayable + adjustments − transfer = balance. */
+interface Line extends Partial<Omit<Settlement, 'periodDate'>> {
+  type: 'opening_balance' | 'payout' | 'closing_balance';
+  periodDate: Day;
+  branch?: { mid: string; name: string };
+  transfer?: number;
+  balance: number;
+}
+
+const PAGE_SIZE = 1000;
+
+const COLUMNS: RecordColumn<Line>[] = [
+  { name: 'type', kind: 'text', width: 17, cell: (line) => line.type },
+  { name: 'date', kind: 'day', width: 12, cell: (line) => line.periodDate },
+  {
+    name: 'scope',
+    kind: 'text',
+    width: 11,
+    cell: (line) => (line.partOfAggregate ? 'part_of_hq' : line.scope),
+  },
+  { name: 'mid', kind: 'text', width: 17, cell: (line) => line.branch?.mid },
+  { name: 'branch', kind: 'text', width: 24, cell: (line) => line.branch?.name },
+  { name: 'gross', kind: 'number', width: 18, cell: (line) => line.grossSuccess },
+  { name: 'fees', kind: 'number', width: 16, cell: (line) => line.feeTotal },
+  { name: 'refunds', kind: 'number', width: 16, cell: (line) => line.refundTotal },
+  { name: 'net_payable', kind: 'number', width: 18, cell: (line) => line.netPayable },
+  { name: 'adjustments', kind: 'number', width: 16, cell: (line) => line.adjustments },
+  { name: 'carried_in', kind: 'number', width: 16, cell: (line) => line.carriedIn },
+  { name: 'amount_due', kind: 'number', width: 18, cell: (line) => line.amountDue },
+  { name: 'transfer', kind: 'number', width: 18, cell: (line) => line.transfer },
+  { name: 'balance', kind: 'number', width: 16, cell: (line) => line.balance },
+  { name: 'status', kind: 'text', width: 10, cell: (line) => line.status },
+  { name: 'final', kind: 'text', width: 7, cell: (line) => line.status && (line.final ? 'yes' : 'no') },
+  { name: 'paid_date', kind: 'day', width: 12, cell: (line) => line.paidAt && dayOf(line.paidAt) },
+  { name: 'bank_ref', kind: 'text', width: 24, cell: (line) => line.bankRef },
+];
+
+/** At most one for each branch and day, so they fit in memory. */
+async function payoutsOldestFirst({ snapshot, visible, period, now }: Source): Promise<Settlement[]> {
+  const payouts: Settlement[] = [];
+  let cursor: string | undefined;
+  do {
+    const page = await listPayouts(snapshot, visible, { ...period, cursor, limit: PAGE_SIZE }, dayOf(now));
+    payouts.push(...page.items);
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+  return payouts.reverse();
+}
+
+async function* statementLines(source: Source): AsyncGenerator<Line[]> {
+  const { snapshot, visible, period, now } = source;
+  const { openingBalance, closingBalance } = await payoutStatement(snapshot, visible, period, dayOf(now));
+  const branches = await snapshot
+    .selectFrom('branches')
+    .select(['id', 'mid', 'name'])
+    .where(within(visible, 'branches', 'id'))
+    .execute();
+  let balance = openingBalance;
+  yield [{ type: 'opening_balance', periodDate: period.from, balance }];
+  yield (await payoutsOldestFirst(source)).map((payout) => {
+    const transfer = payout.status === 'held' ? 0 : payout.amountDue;
+    const branch = branches.find(({ id }) => id === (payout.branchId ?? visible.branchId));
+    balance = sumMoney([balance, payout.netPayable, payout.adjustments, -transfer]);
+    return { ...payout, type: 'payout', branch, transfer, balance };
+  });
+  yield [{ type: 'closing_balance', periodDate: period.to, balance: closingBalance }];
+}
+
+export function payoutsSheet(source: Source): Sheet<PackedRows> {
+  return sheetOfRecords('Payouts', COLUMNS, () => statementLines(source));
+}

@@ -1,0 +1,23 @@
+import type { Db } from '@/lib/database/connect';
+
+/** Each file with its branch's MID and its requester as they are now. */
+export function fileRecords(db: Db) {
+  return db
+    .selectFrom('reconFiles')
+    .innerJoin('users', 'users.id', 'reconFiles.requestedBy')
+    .leftJoin('branches', 'branches.id', 'reconFiles.branchId')
+    .selectAll('reconFiles')
+    .select([
+      'branches.mid',
+      'users.name as requestedByName',
+      'users.active as requesterActive',
+      'users.branchId as requesterBranchId',
+    ]);
+}
+
+export type FileRecord = Awaited<ReturnType<ReturnType<typeof fileRecords>['executeTakeFirstOrThrow']>>;
+
+export function fileNameOf({ mid, fromDay, toDay, format }: FileRecord): string {
+  const scope = mid?.replace(/[^\w-]/g, '-') ?? 'all';
+  return `reconciliation_${scope}_${fromDay}_${toDay}.${format}`;
+}
