@@ -23,7 +23,11 @@ export const ERRORS = {
   unauthorized: refusal(401, 'Sign in to continue.', 'Vui lòng đăng nhập để tiếp tục.'),
   forbidden: refusal(403, 'Your role does not allow this.', 'Vai trò của bạn không được phép làm việc này.'),
   not_found: refusal(404, 'This was not found.', 'Không tìm thấy nội dung này.'),
-  too_large: refusal(413, 'This is too large to accept.', 'Nội dung quá lớn.'),
+  too_large: refusal<{ problem?: string }>(
+    413,
+    ({ problem }) => problem ?? 'This is too large to accept.',
+    'Nội dung quá lớn.',
+  ),
   rate_limited: refusal(
     429,
     'Too many requests. Try again shortly.',

@@ -20,6 +20,15 @@ create table bank_files (
   counted boolean not null default false,
   in_force boolean not null generated always as (loaded_at is not null and withdrawn_at is null) stored
 );
+create index bank_files_by_days on bank_files using gist (daterange(from_day, to_day, '[]')) where in_force;
+
+-- The number of the latest file that should list a payment, or a refund, of that day, MID and method.
+create function covering_file(on_day date, of_mid text, by_method text, is_refund boolean) returns integer
+language sql stable as $$
+  select max(number) from bank_files
+  where in_force and daterange(from_day, to_day, '[]') @> on_day and (lists_refunds or not is_refund)
+    and (mid is null or mid = of_mid) and (methods is null or by_method = any (methods))
+$$;
 
 -- No foreign key and one tree, because a million rows are loaded at a time.
 create table bank_rows (
@@ -35,6 +44,19 @@ create table bank_rows (
 create index bank_rows_by_reference on bank_rows (gateway_ref);
 create index bank_rows_of_file on bank_rows using brin (file_number) with (autosummarize = on);
 
+-- The rows of files in force, less those that a later file with overlapping days replaces.
+create view counting_bank_rows as
+select r.*, f.from_day as file_from, f.to_day as file_to, f.mid as file_mid
+from bank_rows r
+join bank_files f on f.number = r.file_number and f.in_force
+where not exists (
+  select from bank_rows later
+  join bank_files later_file on later_file.number = later.file_number and later_file.in_force
+  where later.gateway_ref = r.gateway_ref and later.file_number > r.file_number
+    and later_file.from_day <= f.to_day and later_file.to_day >= f.from_day
+    and later.is_refund = r.is_refund and (not r.is_refund or later.amount = r.amount)
+);
+
 -- What the check last saw of each row of daily_totals. A payment at or below "revision" that is not pending
 -- is matched if "covered", and otherwise unchecked, unless check_exceptions says else.
 create table checked_totals (
@@ -44,10 +66,10 @@ create table checked_totals (
   method text not null,
   revision bigint not null,
   covered boolean not null,
-  matched_count integer not null,
-  matched_amount bigint not null,
-  mismatched_count integer not null,
-  mismatched_amount bigint not null,
+  matched_count integer not null default 0,
+  matched_amount bigint not null default 0,
+  mismatched_count integer not null default 0,
+  mismatched_amount bigint not null default 0,
   primary key (unit_id, day, branch_id, method)
 );
 
@@ -76,7 +98,7 @@ create table discrepancies (
   gateway_ref text collate "C" not null,
   kind text not null check (kind in ('amount_mismatch', 'status_mismatch', 'missing_in_bank', 'missing_in_unit')),
   cause text not null,
-  -- What a person accepts by resolving it. Other facts open a new discrepancy.
+  -- What a person accepts by resolving it, separated by spaces. Any other fact opens a new discrepancy.
   facts text not null,
   day date not null,
   unit_amount bigint,

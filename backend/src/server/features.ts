@@ -1,5 +1,7 @@
 import { accounts } from '@/domain/accounts';
 import { chat } from '@/domain/chat';
+import { checks } from '@/domain/checks';
+import { paymentFiles } from '@/domain/payment-files';
 import { live } from '@/domain/live';
 import { menus } from '@/domain/menus';
 import { users } from '@/domain/users';
@@ -35,6 +37,8 @@ export const FEATURES: Feature[] = [
   units,
   fees,
   payments,
+  paymentFiles,
+  checks,
   refunds,
   payouts,
   verify,

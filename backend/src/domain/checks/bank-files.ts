@@ -1,0 +1,118 @@
+import { randomUUID } from 'node:crypto';
+import type { Readable } from 'node:stream';
+import { DAY_MS } from '@merchant-payments/core';
+import type { BankFile, Page, ParsedInput } from '@merchant-payments/core/api';
+import { type Selectable, sql } from 'kysely';
+import type { Context } from '@/lib/context';
+import type { Db } from '@/lib/database/connect';
+import { newestFirst, type Paging } from '@/lib/database/paging';
+import type { Tables } from '@/lib/database/tables';
+import { found } from '@/lib/errors';
+import { type UploadedTable, withUploadedTable } from '@/lib/tables/read/upload';
+import type { BankBatch } from './bank-file.worker';
+
+export const CHECK_JOB = 'auto-check';
+
+const PARALLEL_INSERTS = 2;
+/** From this size a file changes which plan is best for the check, so the planner has to hear of it. */
+const ROWS_WORTH_ANALYZING = 50_000;
+
+type Coverage = ParsedInput<'POST /provider/bank-files'>['query'];
+type FileRow = Selectable<Tables['bankFiles']>;
+
+function toBankFile(file: FileRow): BankFile {
+  const loadedStatus = file.counted ? 'checked' : 'loaded';
+  const status = file.withdrawnAt ? 'withdrawn' : file.loadedAt ? loadedStatus : 'loading';
+  return { ...file, from: file.fromDay, to: file.toDay, rows: file.rowCount, status };
+}
+
+export async function loadBankFile(context: Context, body: Readable, coverage: Coverage): Promise<BankFile> {
+  const reader = new URL('./bank-file.worker.js', import.meta.url);
+  const upload = { body, reader, named: coverage.column ?? [], dataDir: context.config.DATA_DIR };
+  const file = await withUploadedTable(upload, (table: UploadedTable<BankBatch>) =>
+    store(context, coverage, table),
+  );
+  context.jobs.wake(CHECK_JOB);
+  return toBankFile(file);
+}
+
+/** The rows go in by many short statements, and count for nothing until the last one marks the file loaded. */
+async function store(
+  { db, clock }: Context,
+  coverage: Coverage,
+  table: UploadedTable<BankBatch>,
+): Promise<FileRow> {
+  const { number } = await db
+    .insertInto('bankFiles')
+    .values({
+      id: randomUUID(),
+      name: coverage.name,
+      fromDay: coverage.from,
+      toDay: coverage.to,
+      mid: coverage.mid,
+      methods: coverage.method,
+      listsRefunds: coverage.refunds,
+      columns: table.columns,
+      createdAt: clock.now(),
+    })
+    .returning('number')
+    .executeTakeFirstOrThrow();
+  const insertBatches = async (): Promise<void> => {
+    for await (const batch of table.batches) await insertBatch(db, number, batch);
+  };
+  await Promise.all(Array.from({ length: PARALLEL_INSERTS }, insertBatches));
+  if (table.rows >= ROWS_WORTH_ANALYZING) {
+    await sql`analyze (skip_locked) bank_rows (file_number, gateway_ref)`.execute(db);
+  }
+  return db
+    .updateTable('bankFiles')
+    .set({ loadedAt: clock.now() })
+    .where('number', '=', number)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+async function insertBatch(db: Db, fileNumber: number, batch: BankBatch): Promise<void> {
+  await sql`
+    insert into bank_rows (file_number, row_number, gateway_ref, amount, is_refund, succeeded, mid, day)
+    select ${fileNumber}, unnest(${batch.rowNumber}::integer[]), unnest(${batch.gatewayRef}::text[]),
+      unnest(${batch.amount}::bigint[]), unnest(${batch.isRefund}::boolean[]), unnest(${batch.succeeded}::boolean[]),
+      unnest(${batch.mid}::text[]), date '1970-01-01' + unnest(${batch.daysSince1970}::integer[])
+  `.execute(db);
+  await db
+    .updateTable('bankFiles')
+    .set((row) => ({ rowCount: row('rowCount', '+', batch.size) }))
+    .where('number', '=', fileNumber)
+    .execute();
+}
+
+/** Removes what is left of loads that a crash or a lost connection cut short. */
+export async function discardAbandonedLoads({ db, clock }: Context): Promise<void> {
+  const { rows: abandoned } = await sql<{ number: number }>`
+    select number from bank_files where loaded_at is null and created_at < ${clock.after(-DAY_MS)}
+  `.execute(db);
+  for (const { number } of abandoned) {
+    await sql`
+      with file as (delete from bank_files where number = ${number} and loaded_at is null returning number)
+      delete from bank_rows where file_number = ${number} and exists (select from file)
+    `.execute(db);
+  }
+}
+
+export async function listBankFiles(db: Db, paging: Paging): Promise<Page<BankFile>> {
+  const page = await newestFirst(db.selectFrom('bankFiles').selectAll(), paging, 'bankFiles');
+  return { ...page, items: page.items.map(toBankFile) };
+}
+
+/** Withdrawing a file again is harmless. */
+export async function withdrawBankFile({ db, clock, jobs }: Context, id: string): Promise<BankFile> {
+  const file = await db
+    .updateTable('bankFiles')
+    .set({ withdrawnAt: sql`coalesce(withdrawn_at, ${clock.now()})` })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst();
+  const withdrawn = toBankFile(found(file));
+  jobs.wake(CHECK_JOB);
+  return withdrawn;
+}
