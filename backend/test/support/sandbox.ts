@@ -32,6 +32,7 @@ export class Sandbox {
   );
   env: Record<string, string>;
   clockOffsetMs = 0;
+  logTo?: number;
   #databaseName = `test_${randomName()}`;
 
   constructor(env = {}) {
@@ -63,7 +64,7 @@ export class Sandbox {
 
   /** More than one needs PostgreSQL. */
   async addServer(env = {}) {
-    const server = new ServerProcess({ ...this.env, ...env });
+    const server = new ServerProcess({ ...this.env, ...env }, this.logTo);
     this.servers.push(server);
     await this.launch(server);
     return server;

@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
-import { vi } from 'vitest';
 import { freePort } from '../../../scripts/free-port.js';
 
 export { freePort };
@@ -14,7 +14,12 @@ export class ServerProcess {
   port;
   #child;
 
-  constructor(public env: Record<string, string>) {}
+  /** With `logTo`, an open file, the log goes there instead of into `output`. */
+  constructor(public env: Record<string, string>, public logTo: number | 'pipe' = 'pipe') {}
+
+  get pid() {
+    return this.#child.pid;
+  }
 
   get url() {
     return `http://127.0.0.1:${this.port}`;
@@ -22,16 +27,16 @@ export class ServerProcess {
 
   async start() {
     this.port ??= await freePort();
-    const child = spawn(process.execPath, [BIN, 'serve'], { env: { ...this.env, PORT: String(this.port) } });
+    const child = spawn(process.execPath, [BIN, 'serve'], { env: { ...this.env, PORT: String(this.port) }, stdio: ['ignore', this.logTo, 'pipe'] });
     this.#child = child;
-    child.stdout.on('data', (text) => (this.output += text));
+    child.stdout?.on('data', (text) => (this.output += text));
     child.stderr.on('data', (text) => (this.output += text));
     const isUp = () =>
       fetch(`${this.url}/api/health`).then(
         (reply) => reply.ok,
         () => false,
       );
-    await vi.waitUntil(async () => child.exitCode !== null || (await isUp()), { timeout: 120_000 });
+    while (child.exitCode === null && child.signalCode === null && !(await isUp())) await sleep(50);
     if (child.exitCode !== null) throw new Error(`The server did not start: ${this.output.slice(-2000)}`);
   }
 
