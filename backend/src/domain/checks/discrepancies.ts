@@ -1,6 +1,7 @@
 import type { Day, DiscrepancyKind, Period } from '@merchant-payments/core';
 import type { Discrepancy, Page } from '@merchant-payments/core/api';
 import type { InferResult } from 'kysely';
+import { recordActivity } from '@/domain/accounts/activity';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
 import { inBatches } from '@/lib/database/batches';
@@ -91,20 +92,26 @@ export async function getDiscrepancy(db: Db, visible: Visibility, id: string): P
 
 /** The same note from the same person again is harmless, so that a lost reply can be retried. */
 export async function resolveDiscrepancy(
-  { db, clock, events }: Context,
+  context: Context,
   { viewer, visible }: { viewer: Viewer; visible: Visibility },
   id: string,
   note: string,
 ): Promise<Discrepancy> {
-  await db
-    .updateTable('discrepancies')
-    .set({ resolution: 'note', resolvedAt: clock.now(), resolvedBy: viewer.id, note })
-    .where(within(visible, 'discrepancies'))
-    .where('id', '=', id)
-    .where('resolvedAt', 'is', null)
-    .execute();
-  const resolved = await getDiscrepancy(db, visible, id);
+  const resolved = await context.db.transaction().execute(async (trx) => {
+    const changed = await trx
+      .updateTable('discrepancies')
+      .set({ resolution: 'note', resolvedAt: context.clock.now(), resolvedBy: viewer.id, note })
+      .where(within(visible, 'discrepancies'))
+      .where('id', '=', id)
+      .where('resolvedAt', 'is', null)
+      .returning('gatewayRef')
+      .executeTakeFirst();
+    if (changed) {
+      await recordActivity(trx, context, viewer, { action: 'discrepancy_resolved', details: { ...changed, note } });
+    }
+    return getDiscrepancy(trx, visible, id);
+  });
   if (resolved.resolvedBy?.id !== viewer.id || resolved.note !== note) refuse('already_resolved');
-  events.emit('changed', { topic: 'checks', unitId: visible.unitId, branchId: resolved.branchId });
+  context.events.emit('changed', { topic: 'checks', unitId: visible.unitId, branchId: resolved.branchId });
   return resolved;
 }
