@@ -1,21 +1,44 @@
-import { program } from 'commander';
-import { OperatorError, readConfig } from '@/lib/config';
+import { Command } from '@commander-js/extra-typings';
+import { OperatorError } from '@/lib/config';
+import { Refusal } from '@/lib/errors';
+import { version } from '../../../package.json';
+import { chat } from './commands/chat';
+import { bankFiles, discrepancies } from './commands/checks';
+import { demo } from './commands/demo';
+import { importFile } from './commands/import';
+import { jobs, mail, serve } from './commands/operations';
+import { adjustments, payouts } from './commands/payouts';
+import { payments, refunds } from './commands/refunds';
+import { branches, feeRules, units } from './commands/units';
+import { verify } from './commands/verify';
+import { plain } from './output';
 
-program
-  .name('merchant-payments')
-  .command('serve')
-  .description('run the API, chat, jobs and web app')
-  .action(async () => {
-    const { createServer } = await import('@/server/server');
-    const { runUntilSignalled } = await import('@/server/lifetime');
-    const server = await createServer(readConfig(process.env));
-    runUntilSignalled(server.context.log, server.close);
-    await server.listen();
-  });
+const SECTIONS = {
+  'Run:': [demo, serve],
+  'Merchants:': [units, branches, feeRules, chat],
+  'Money:': [payouts, adjustments, refunds, payments],
+  'Files and checks:': [importFile, bankFiles, discrepancies, verify],
+  'Server:': [jobs, mail],
+};
+
+const program = new Command('merchant-payments')
+  .description(
+    'Payments, refunds, fees, payouts and bank reconciliation for the merchants of a payment gateway.',
+  )
+  .version(version)
+  .addHelpText(
+    'after',
+    '\nCommands reach the server at PUBLIC_URL with PROVIDER_KEY. With no key set, they reach the demo that was\nstarted in this folder. They exit with 1 when anything is refused.',
+  );
+for (const [heading, commands] of Object.entries(SECTIONS)) {
+  for (const command of commands) program.commandsGroup(heading).addCommand(command);
+}
 
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(error instanceof OperatorError ? error.message : error);
+  if (error instanceof Refusal && process.argv.includes('--json'))
+    console.log(JSON.stringify({ error: error.body }, null, 2));
+  console.error(error instanceof OperatorError || error instanceof Refusal ? plain(error.message) : error);
   process.exit(1);
 }

@@ -1,7 +1,8 @@
-import { type Logger, pino } from 'pino';
+import { destination, type Logger, pino } from 'pino';
 import type { Config } from './config';
 
 const MAX_CAUSES = 3;
+const MAX_UNWRITTEN_BYTES = 16 * 1024 * 1024;
 const SECRETS = [
   // A card number, with or without separators. A UUID's digits are not one.
   /(?<![\w-])\d(?:[ -]?\d){11,}(?![\w-])/g,
@@ -36,9 +37,14 @@ export function loggedError(error: unknown, depth = 0): object {
 }
 
 export function createLog(config: Config): Logger {
-  return pino({
-    level: config.LOG_LEVEL,
-    // The framework's own lines would name the address, which may hold a token.
-    serializers: { err: loggedError, req: ({ method }: { method?: string }) => ({ method }) },
-  });
+  // Lines are written off the event loop. If nobody reads them, those past the buffer are dropped.
+  const output = destination({ sync: false, maxLength: MAX_UNWRITTEN_BYTES });
+  return pino(
+    {
+      level: config.LOG_LEVEL,
+      // The framework's own lines would name the address, which may hold a token.
+      serializers: { err: loggedError, req: ({ method }: { method?: string }) => ({ method }) },
+    },
+    output,
+  );
 }

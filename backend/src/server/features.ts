@@ -19,6 +19,8 @@ import { transactions } from '@/domain/transactions';
 import type { Feature } from '@/lib/feature';
 import { bankSimulator } from '@/sandbox/bank-simulator';
 import { sandboxClock } from '@/sandbox/clock';
+import { embeddedUpkeep } from '@/sandbox/upkeep';
+import { metrics } from './metrics';
 import { operations } from './operations';
 import { rateLimits } from './rate-limits';
 import { securityHeaders } from './security-headers';
@@ -28,6 +30,7 @@ export const FEATURES: Feature[] = [
   securityHeaders,
   rateLimits,
   operations,
+  metrics,
   accounts,
   users,
   live,
@@ -46,6 +49,7 @@ export const FEATURES: Feature[] = [
   reports,
   transactions,
   bankSimulator,
+  embeddedUpkeep,
   sandboxClock,
   sandboxOutbox,
   // Last, so that the hooks of the others cover its files.

@@ -2,13 +2,16 @@ import { errorBody } from '@merchant-payments/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '@/lib/context';
 import { Refusal } from '@/lib/errors';
+import { metricsOf } from './metrics';
 
 const OVERLOADED = new Refusal(errorBody('unavailable'));
 /** nginx's code for a caller that hung up before its reply. */
 const CALLER_LEFT = 499;
 
-/** Gives each request an id and one line in the log, and turns away those beyond the limit before any work. */
-export function watchRequests(app: FastifyInstance, { config, log }: Context): void {
+/** Gives each request an id, a line in the log and a metric, and turns away those beyond the limit before any work. */
+export function watchRequests(app: FastifyInstance, context: Context): void {
+  const { config, log } = context;
+  const { requests } = metricsOf(context);
   let inFlight = 0;
 
   const finish = (request: FastifyRequest, reply: FastifyReply, startedAtMs: number): void => {
@@ -16,8 +19,16 @@ export function watchRequests(app: FastifyInstance, { config, log }: Context): v
     // The route's pattern and never its address, which may hold a token, a signature or a card's digits.
     const route = request.routeOptions.url ?? 'none';
     const status = reply.raw.headersSent ? reply.statusCode : CALLER_LEFT;
-    const ms = Math.round(performance.now() - startedAtMs);
-    const line = { reqId: request.id, method: request.method, route, status, ms, userId: request.viewer?.id };
+    const durationMs = performance.now() - startedAtMs;
+    requests.observe({ method: request.method, route, status }, durationMs / 1000);
+    const line = {
+      reqId: request.id,
+      method: request.method,
+      route,
+      status,
+      ms: Math.round(durationMs),
+      userId: request.viewer?.id,
+    };
     log[status < 400 && route.startsWith('/api/health') ? 'debug' : 'info'](line, 'request');
   };
 

@@ -19,6 +19,7 @@ export const operationsCalls = defineCalls({
     access: 'provider',
     reply: pageOf(z.object({ name: z.string(), lastRunAt: time.nullable() })),
   },
+  'GET /provider/metrics': { summary: 'Metrics, in the text format of Prometheus', access: 'provider' },
   'POST /provider/jobs/:name/run': {
     summary: 'Run a job now, doing all due work, and reply when it is done',
     access: 'provider',

@@ -1,0 +1,48 @@
+import { pino } from 'pino';
+import { type Verdict, verifyBooks } from '@/domain/verify/verify';
+import { type Config, OperatorError, readConfig } from '@/lib/config';
+import { action } from '../options';
+import { figure, printResult } from '../output';
+import { connect } from '../provider';
+
+export const verify = action('verify', 'recompute fees, daily totals and payouts, and name every difference')
+  .addHelpText(
+    'after',
+    '\nIt needs no server when DATABASE_URL is set, or when DATA_DIR holds a stopped sandbox. It changes nothing,\nand exits with 1 if there is a difference.',
+  )
+  .action(async (format) => {
+    const config = readConfig(process.env);
+    const verdict = (await canOpenDatabase(config))
+      ? await verifyDatabase(config)
+      : await connect().call('POST /provider/verify', {});
+    const { units, payments, payouts, differences } = verdict;
+    printResult(
+      format,
+      verdict,
+      ...differences,
+      `Checked ${figure(units)} units, ${figure(payments)} payments and ${figure(payouts)} payouts. Differences: ${figure(differences.length)}.`,
+    );
+    if (differences.length > 0) process.exitCode = 1;
+  });
+
+async function canOpenDatabase({ DATABASE_URL, PROVIDER_KEY, DATA_DIR }: Config): Promise<boolean> {
+  if (DATABASE_URL) return true;
+  // Whoever names a server and no folder does not mean an old demo that lies in this one.
+  if (PROVIDER_KEY && !process.env.DATA_DIR) return false;
+  return (await import('@/lib/database/embedded')).isEmbeddedAtRest(DATA_DIR);
+}
+
+async function verifyDatabase(config: Config): Promise<Verdict> {
+  const { openDatabase } = await import('@/lib/database/connect');
+  const { hasSchema } = await import('@/server/installation');
+  const { db, close } = await openDatabase(config, pino({ level: 'silent' }));
+  try {
+    if (!(await hasSchema(db)))
+      throw new OperatorError(
+        'This database has no books: no server has used it, and nothing was restored into it.',
+      );
+    return await verifyBooks(db);
+  } finally {
+    await close();
+  }
+}

@@ -1,0 +1,63 @@
+import { once } from 'node:events';
+import http, { type IncomingMessage } from 'node:http';
+import https from 'node:https';
+import { Readable } from 'node:stream';
+import { text } from 'node:stream/consumers';
+import { OperatorError, readConfig } from '@/lib/config';
+import { Refusal } from '@/lib/errors';
+import { Caller, type Transport } from '@/lib/http/calls';
+import { readDemoState } from '@/sandbox/demo/state';
+
+export type Provider = Caller<Readable>;
+
+/** The server at PUBLIC_URL under PROVIDER_KEY or, with no key set, the demo in DATA_DIR. */
+export function connect(): Provider {
+  const { PUBLIC_URL, PROVIDER_KEY, DATA_DIR } = readConfig(process.env);
+  if (PROVIDER_KEY) return new Caller(overHttp(PUBLIC_URL), PROVIDER_KEY);
+  const demo = readDemoState(DATA_DIR);
+  if (demo) return new Caller(overHttp(process.env.PUBLIC_URL ? PUBLIC_URL : demo.url), demo.providerKey);
+  throw new OperatorError(`Set PROVIDER_KEY and PUBLIC_URL, or start a demo: there is none in ${DATA_DIR}.`);
+}
+
+// Not fetch, which gives up on a reply after five minutes. A large file or a job may take longer.
+function overHttp(baseUrl: string): Transport<Readable> {
+  return async ({ method, path, headers, body }) => {
+    const request = (baseUrl.startsWith('https:') ? https : http).request(baseUrl + path, {
+      method,
+      headers,
+    });
+    // A server that refuses a file may hang up before it has all been sent. Its reply says why.
+    request.on('error', () => undefined);
+    if (body instanceof Readable) body.on('error', (error) => request.destroy(error)).pipe(request);
+    else request.end(body);
+    let reply: IncomingMessage, content: string;
+    try {
+      [reply] = (await once(request, 'response')) as [IncomingMessage];
+      content = await text(reply);
+    } catch (error) {
+      const { message, code } = error as NodeJS.ErrnoException;
+      throw new OperatorError(`No reply from ${baseUrl} (${message || code}). Is the server running?`);
+    } finally {
+      request.destroy();
+    }
+    const status = reply.statusCode!;
+    const isJson = reply.headers['content-type']?.startsWith('application/json') ?? false;
+    if (status === 401) throw new OperatorError(`${baseUrl} does not accept this key. Check PROVIDER_KEY.`);
+    if (status >= 300 && !isJson)
+      throw new OperatorError(`${baseUrl} answered ${status} ${reply.statusMessage}. Check PUBLIC_URL.`);
+    return { status, text: content, isJson };
+  };
+}
+
+export async function branchOf(provider: Provider, mid: string): Promise<{ id: string; unitId: string }> {
+  const [branch] = await provider.list('GET /provider/branches', { query: { mid } });
+  if (!branch) throw new OperatorError(`No branch has the merchant ID ${mid}.`);
+  return branch;
+}
+
+/** For `.catch`: says what was not found, which the server's reply does not. */
+export function notFoundMeans(message: string): (error: unknown) => never {
+  return (error) => {
+    throw error instanceof Refusal && error.status === 404 ? new Refusal({ ...error.body, message }) : error;
+  };
+}
