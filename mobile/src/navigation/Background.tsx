@@ -1,6 +1,7 @@
 import type { ComponentType, ReactNode } from 'react';
 import { ChatWatcher } from '@/domain/chat/ChatWatcher';
 import { LiveUpdates } from '@/domain/live/LiveUpdates';
+import { RefundWatcher } from '@/domain/refunds/RefundWatcher';
 
 /** What runs for as long as someone is signed in, whichever screen shows. One line for each. */
 const WATCHERS: ComponentType[] = [
@@ -12,6 +13,7 @@ const WATCHERS: ComponentType[] = [
   // reconciliation
 
   // refunds
+  RefundWatcher,
 ];
 
 export function Background(): ReactNode {

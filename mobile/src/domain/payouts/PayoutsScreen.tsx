@@ -1,8 +1,77 @@
+import { PAYOUT_STATUSES } from '@merchant-payments/core';
 import type { ReactElement } from 'react';
-import { Screen } from '@/components';
+import { DataList, DetailPane, EmptyState, FilterBar, ListDetail, Screen } from '@/components';
+import { MENU_ICONS } from '@/constants/icons';
 import { navigationTexts } from '@/constants/texts/navigation';
+import { payoutTexts } from '@/constants/texts/payouts';
+import { termTexts } from '@/constants/texts/terms';
+import { useAddress, useSelection } from '@/lib/address';
+import { usePagedCall } from '@/lib/api/hooks';
+import { choiceIn, optionsOf, periodIn } from '@/lib/filters';
+import { useLayout } from '@/lib/layout';
 import { useTexts } from '@/lib/texts';
+import { usePayoutColumns, usePayoutRow } from './payout-rows';
+import { PayoutDetail } from './PayoutDetail';
+import { Outlook, PayoutTiles } from './PayoutsOverview';
+import { Statement } from './Statement';
+
+const DEFAULT_DAYS = 30;
+
+/** Where the overview has no room beside the list, it opens like a payout, at /payouts/overview. */
+const OVERVIEW = 'overview';
 
 export default function PayoutsScreen(): ReactElement {
-  return <Screen title={useTexts(navigationTexts).screens['payouts']}>{null}</Screen>;
+  const t = useTexts(payoutTexts);
+  const terms = useTexts(termTexts);
+  const { screens } = useTexts(navigationTexts);
+  const { split } = useLayout();
+  const [params] = useAddress();
+  const selection = useSelection();
+  const { scope } = params;
+  const period = periodIn(params, DEFAULT_DAYS);
+  const query = { ...period, scope, status: choiceIn(params.status, PAYOUT_STATUSES) };
+  const list = usePagedCall('GET /settlements', { query }, { keepPrevious: true });
+  const overview = (
+    <DetailPane title={t.overview} query={list}>
+      <Outlook scope={scope} />
+      <Statement period={period} scope={scope} />
+    </DetailPane>
+  );
+  return (
+    <ListDetail
+      selection={selection}
+      detail={(id) => (id === OVERVIEW ? overview : <PayoutDetail id={id} scope={scope} />)}
+      overview={overview}
+    >
+      <Screen fixed title={screens.payouts} subtitle={t.subtitle} query={list}>
+        <FilterBar
+          filters={[
+            { kind: 'period', defaultDays: DEFAULT_DAYS },
+            { kind: 'scope' },
+            {
+              kind: 'choice',
+              param: 'status',
+              label: terms.status,
+              options: optionsOf(terms.payoutStatuses),
+            },
+          ]}
+        />
+        <PayoutTiles
+          period={period}
+          scope={scope}
+          onPress={split ? undefined : () => selection.select(OVERVIEW)}
+        />
+        <DataList
+          query={list}
+          items={list.items}
+          keyOf={(payout) => payout.id}
+          selection={selection}
+          resetKey={JSON.stringify(query)}
+          row={usePayoutRow()}
+          columns={usePayoutColumns()}
+          empty={<EmptyState icon={MENU_ICONS.payouts.outline} title={t.empty} hint={t.emptyHint} />}
+        />
+      </Screen>
+    </ListDetail>
+  );
 }

@@ -1,8 +1,73 @@
+import { isRefundOpen, REFUND_STATUSES } from '@merchant-payments/core';
 import type { ReactElement } from 'react';
-import { Screen } from '@/components';
+import { Button, DataList, EmptyState, FilterBar, ListDetail, Screen } from '@/components';
+import { MENU_ICONS } from '@/constants/icons';
 import { navigationTexts } from '@/constants/texts/navigation';
+import { refundTexts } from '@/constants/texts/refunds';
+import { termTexts } from '@/constants/texts/terms';
+import { useAddress, useSelection } from '@/lib/address';
+import { usePagedCall } from '@/lib/api/hooks';
+import { choiceIn, optionsOf, periodIn } from '@/lib/filters';
 import { useTexts } from '@/lib/texts';
+import { useRefundColumns, useRefundRow } from './refund-rows';
+import { RefundDetail } from './RefundDetail';
+import { RefundsInProgress } from './RefundsInProgress';
+import { useResultsSeen } from './results';
+import { UnconfirmedRequests } from './UnconfirmedRequests';
+
+const POLL_MS = 10_000;
 
 export default function RefundsScreen(): ReactElement {
-  return <Screen title={useTexts(navigationTexts).screens['refunds']}>{null}</Screen>;
+  const t = useTexts(refundTexts);
+  const terms = useTexts(termTexts);
+  const { screens } = useTexts(navigationTexts);
+  const [params] = useAddress();
+  const selection = useSelection();
+  const query = {
+    ...periodIn(params),
+    scope: params.scope,
+    status: choiceIn(params.status, REFUND_STATUSES),
+  };
+  const list = usePagedCall(
+    'GET /refunds',
+    { query },
+    { keepPrevious: true, pollMs: (page) => !!page?.items.some(isRefundOpen) && POLL_MS },
+  );
+  useResultsSeen();
+  const icon = MENU_ICONS.refunds.outline;
+  const empty = Object.values(query).some(Boolean) ? (
+    <EmptyState icon={icon} title={t.emptyFiltered} hint={t.emptyFilteredHint} />
+  ) : (
+    <EmptyState icon={icon} title={t.empty} hint={t.emptyHint}>
+      <Button kind="secondary" icon="search" label={t.findPayment} to={{ screen: 'transactions' }} />
+    </EmptyState>
+  );
+  return (
+    <ListDetail
+      selection={selection}
+      detail={(id) => <RefundDetail id={id} />}
+      overview={<RefundsInProgress scope={params.scope} onSelect={selection.select} />}
+    >
+      <Screen fixed title={screens.refunds} subtitle={t.subtitle} query={list}>
+        <FilterBar
+          filters={[
+            { kind: 'period' },
+            { kind: 'scope' },
+            { kind: 'choice', param: 'status', label: terms.status, options: optionsOf(t.statuses) },
+          ]}
+        />
+        <UnconfirmedRequests />
+        <DataList
+          query={list}
+          items={list.items}
+          keyOf={(refund) => refund.id}
+          selection={selection}
+          resetKey={JSON.stringify(query)}
+          row={useRefundRow()}
+          columns={useRefundColumns()}
+          empty={empty}
+        />
+      </Screen>
+    </ListDetail>
+  );
 }

@@ -1,0 +1,94 @@
+import { type Period, sumMoney } from '@merchant-payments/core';
+import type { ReactElement } from 'react';
+import { Card, Grid, Tile } from '@/components';
+import { payoutTexts } from '@/constants/texts/payouts';
+import { useCall } from '@/lib/api/hooks';
+import { useBranches } from '@/lib/branches';
+import { useFormat } from '@/lib/format';
+import { useTexts } from '@/lib/texts';
+import { SumLine } from './SumLine';
+import { usePayoutLink } from './use-payout-link';
+
+interface Props {
+  period: Period;
+  scope: string | undefined;
+  /** Makes the tiles open the statement, where it is not in sight. */
+  onPress?(): void;
+}
+
+/** What is coming and what was paid in the period. */
+export function PayoutTiles({ period, scope, onPress }: Props): ReactElement {
+  const t = useTexts(payoutTexts);
+  const format = useFormat();
+  const { data, isFetching } = useCall('GET /settlements/statement', { query: { ...period, scope } });
+  const figure = (amount: number | undefined): string | undefined =>
+    amount === undefined ? (isFetching ? undefined : '–') : format.money(amount);
+  return (
+    <Grid columns={2}>
+      <Tile
+        testID="coming"
+        icon="time-outline"
+        tone="warning"
+        label={t.coming}
+        value={figure(data?.expected)}
+        onPress={onPress}
+      />
+      <Tile
+        testID="paid"
+        icon="checkmark-outline"
+        label={t.paid}
+        value={figure(data?.paid)}
+        onPress={onPress}
+      />
+    </Grid>
+  );
+}
+
+/** The next payout and the balances that are held, whatever the period. */
+export function Outlook({ scope }: Pick<Props, 'scope'>): ReactElement | null {
+  const t = useTexts(payoutTexts);
+  const format = useFormat();
+  const linkTo = usePayoutLink();
+  const { branchName } = useBranches();
+  const { data } = useCall('GET /settlements/outlook', { query: { scope } });
+  if (!data) return null;
+  const { next, held } = data;
+  return (
+    <>
+      {next && (
+        <Grid columns={1}>
+          <Tile
+            icon="wallet-outline"
+            label={t.next}
+            value={format.money(next.amountDue)}
+            note={
+              t.nextNote(format.shortDay(next.periodDate), next.ids.length) +
+              (next.final ? '' : ` · ${t.running}`)
+            }
+            to={
+              next.ids.length === 1
+                ? linkTo(next.ids[0]!)
+                : {
+                    screen: 'payouts',
+                    params: { scope, from: next.periodDate, to: next.periodDate, status: 'expected' },
+                  }
+            }
+          />
+        </Grid>
+      )}
+      {held.length > 0 && (
+        <Card flush title={t.heldBalance(format.money(sumMoney(held.map(({ amount }) => amount))))}>
+          {held.map(({ id, periodDate, branchId, amount }) => (
+            <SumLine
+              key={branchId}
+              label={branchName(branchId)}
+              note={t.payoutOf(format.shortDay(periodDate))}
+              amount={amount}
+              to={linkTo(id)}
+            />
+          ))}
+        </Card>
+      )}
+    </>
+  );
+}

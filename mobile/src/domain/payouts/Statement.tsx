@@ -1,0 +1,65 @@
+import type { PayoutStatus, Period } from '@merchant-payments/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card, Loaded, Text } from '@/components';
+import { payoutTexts } from '@/constants/texts/payouts';
+import type { Address } from '@/lib/address';
+import { useCall } from '@/lib/api/hooks';
+import { useFormat } from '@/lib/format';
+import { useTexts } from '@/lib/texts';
+import { colors, space } from '@/themes';
+import { SumLine } from './SumLine';
+import { signedTerms } from './terms';
+
+interface Props {
+  period: Period;
+  scope: string | undefined;
+}
+
+/** The period as a bank statement shows it: opening balance, movements, closing balance. */
+export function Statement({ period, scope }: Props): ReactElement {
+  const t = useTexts(payoutTexts);
+  const format = useFormat();
+  const query = useCall('GET /settlements/statement', { query: { ...period, scope } });
+  const withStatus = (status: PayoutStatus): Address => ({
+    screen: 'payouts',
+    params: { ...period, scope, status },
+  });
+  return (
+    <Card
+      flush
+      testID="statement"
+      title={t.statement}
+      action={
+        <Text variant="label" color={colors.grey}>
+          {format.period(period)}
+        </Text>
+      }
+    >
+      <Loaded query={query}>
+        {(statement) => {
+          const { gross, fees, refunds, adjustments } = signedTerms(statement);
+          return (
+            <>
+              <SumLine label={t.opening} amount={statement.openingBalance} />
+              <SumLine label={t.terms.gross} amount={gross} signed />
+              <SumLine label={t.terms.fees} amount={fees} />
+              <SumLine label={t.terms.refunds} amount={refunds} />
+              {adjustments !== 0 && <SumLine label={t.terms.adjustments} amount={adjustments} signed />}
+              <SumLine label={t.paid} amount={-statement.paid} plain to={withStatus('paid')} />
+              <SumLine label={t.coming} amount={-statement.expected} plain to={withStatus('expected')} />
+              <SumLine label={t.closing} amount={statement.closingBalance} result="total" />
+              <View style={styles.hint}>
+                <Text variant="label" color={colors.grey}>
+                  {t.balanceHint}
+                </Text>
+              </View>
+            </>
+          );
+        }}
+      </Loaded>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ hint: { paddingHorizontal: space.lg, paddingVertical: space.md } });

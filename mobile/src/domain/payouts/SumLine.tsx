@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Money, Text, Touchable } from '@/components';
+import type { Address } from '@/lib/address';
+import { colors, size, space } from '@/themes';
+
+interface Props {
+  label: string;
+  /** Under the label. */
+  note?: string;
+  /** With the sign that it has in the sum. */
+  amount: number;
+  signed?: boolean;
+  /** Not red below zero: money that leaves the sum because it is the merchant's. */
+  plain?: boolean;
+  /** The result of the lines above it. */
+  result?: 'subtotal' | 'total';
+  /** The rows behind it. */
+  to?: Address;
+  onPress?(): void;
+}
+
+const CHEVRON = 16;
+
+/** One term of a sum, in a flush `Card`. Amounts line up whether or not a term opens. */
+export function SumLine({ label, note, amount, signed, plain, result, to, onPress }: Props): ReactElement {
+  const opens = to !== undefined || onPress !== undefined;
+  const weight = result ? 'bold' : 'regular';
+  const style = [styles.line, result && styles.result, result === 'total' && styles.total];
+  const content = (
+    <>
+      <View style={styles.words}>
+        <Text weight={weight}>{label}</Text>
+        {!!note && (
+          <Text variant="label" color={colors.grey}>
+            {note}
+          </Text>
+        )}
+      </View>
+      <Money
+        amount={amount}
+        signed={signed}
+        weight={result ? 'bold' : 'medium'}
+        {...(plain && { color: colors.ink })}
+      />
+      <View style={styles.chevron}>{opens && <Icon name="chevron-forward" size={CHEVRON} />}</View>
+    </>
+  );
+  return opens ? (
+    <Touchable testID="sum-line" to={to} onPress={onPress} style={style}>
+      {content}
+    </Touchable>
+  ) : (
+    <View testID="sum-line" style={style}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: size.touch,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+    paddingVertical: space.sm,
+  },
+  result: { borderTopWidth: 1, borderColor: colors.line },
+  total: { backgroundColor: colors.hover },
+  words: { flex: 1, paddingRight: space.xs },
+  chevron: { width: CHEVRON },
+});

@@ -1,0 +1,108 @@
+import { isRefundOpen } from '@merchant-payments/core';
+import type { Refund } from '@merchant-payments/core/api';
+import type { ReactElement } from 'react';
+import { Button, Card, DetailPane, Figure, KeyValue, Loaded, Row, StatusBadge, Text } from '@/components';
+import { MENU_ICONS, METHOD_ICONS } from '@/constants/icons';
+import { refundTexts } from '@/constants/texts/refunds';
+import { termTexts } from '@/constants/texts/terms';
+import { useCall } from '@/lib/api/hooks';
+import { useBranches } from '@/lib/branches';
+import { useFormat } from '@/lib/format';
+import { useTexts } from '@/lib/texts';
+import { colors } from '@/themes';
+import { pollIntervalMs } from './progress';
+import { REFUND_LOOKS, useWhereabouts } from './refund-looks';
+
+interface Props {
+  id: string;
+}
+
+export function RefundDetail({ id }: Props): ReactElement {
+  const t = useTexts(refundTexts);
+  const query = useCall(
+    'GET /refunds/:id',
+    { params: { id } },
+    { pollMs: (refund) => !!refund && pollIntervalMs(refund) },
+  );
+  return (
+    <DetailPane title={t.refund} query={query}>
+      <Loaded query={query}>
+        {(refund) => (
+          <>
+            <Outcome refund={refund} />
+            <Facts refund={refund} />
+            <Links refund={refund} />
+          </>
+        )}
+      </Loaded>
+    </DetailPane>
+  );
+}
+
+function Outcome({ refund }: { refund: Refund }): ReactElement {
+  const t = useTexts(refundTexts);
+  const format = useFormat();
+  const whereabouts = useWhereabouts();
+  return (
+    <Card>
+      <Figure variant="title">{format.money(refund.amount)}</Figure>
+      <StatusBadge label={whereabouts(refund)} {...REFUND_LOOKS[refund.status]} />
+      <Text color={colors.grey}>{t.meanings[refund.status]}</Text>
+      {(isRefundOpen(refund) || refund.status === 'failed') && (
+        <Button
+          kind="outline"
+          icon={MENU_ICONS.chat.outline}
+          label={t.askSupport}
+          to={{ screen: 'chat', params: { transaction: refund.transactionId } }}
+        />
+      )}
+    </Card>
+  );
+}
+
+function Facts({ refund }: { refund: Refund }): ReactElement {
+  const t = useTexts(refundTexts);
+  const terms = useTexts(termTexts);
+  const format = useFormat();
+  const branch = useBranches().branchName(refund.branchId);
+  const { createdAt, sentAt, settledAt, bankRef } = refund;
+  return (
+    <Card>
+      <KeyValue label={t.reason}>{refund.reason}</KeyValue>
+      <KeyValue label={t.requestedBy}>{refund.requestedByName}</KeyValue>
+      {!!branch && <KeyValue label={terms.branch}>{branch}</KeyValue>}
+      <KeyValue label={t.steps.requested}>{format.dateTime(createdAt)}</KeyValue>
+      {!!sentAt && <KeyValue label={t.steps.sent}>{format.dateTime(sentAt)}</KeyValue>}
+      {!!settledAt && <KeyValue label={t.statuses[refund.status]}>{format.dateTime(settledAt)}</KeyValue>}
+      {!!bankRef && (
+        <KeyValue label={t.bankRef} copyable>
+          {bankRef}
+        </KeyValue>
+      )}
+    </Card>
+  );
+}
+
+function Links({ refund }: { refund: Refund }): ReactElement {
+  const t = useTexts(refundTexts);
+  const terms = useTexts(termTexts);
+  const format = useFormat();
+  return (
+    <Card flush>
+      <Row
+        icon={METHOD_ICONS[refund.method]}
+        title={t.order(refund.orderId)}
+        subtitle={refund.cardMasked ?? terms.methods[refund.method]}
+        to={{ screen: 'transactions', params: { id: refund.transactionId } }}
+      />
+      {!!refund.settlementId && !!refund.payoutDate && (
+        <Row
+          icon={MENU_ICONS.payouts.outline}
+          title={t.takenFromPayout(format.day(refund.payoutDate))}
+          subtitle={t.takenFromPayoutHint}
+          to={{ screen: 'payouts', params: { id: refund.settlementId } }}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,149 @@
+import { MAX_REASON_LENGTH, MIN_REFUND_AMOUNT, reasonLength } from '@merchant-payments/core';
+import type { TransactionDetail } from '@merchant-payments/core/api';
+import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
+import { Keyboard, type TextInput } from 'react-native';
+import {
+  AmountField,
+  Button,
+  Card,
+  ChoiceChips,
+  DetailPane,
+  KeyValue,
+  Money,
+  Notice,
+  PasswordField,
+  SkeletonRows,
+  TextField,
+} from '@/components';
+import { refundTexts } from '@/constants/texts/refunds';
+import { termTexts } from '@/constants/texts/terms';
+import { useOnline } from '@/lib/connection';
+import { today, useFormat } from '@/lib/format';
+import { useTexts } from '@/lib/texts';
+import { ConfirmRefund } from './ConfirmRefund';
+import { RefundObstacleNote } from './RefundObstacleNote';
+import { useRequests } from './requests';
+import { UnconfirmedRequests } from './UnconfirmedRequests';
+import { useRefundForm } from './use-refund-form';
+
+interface Props {
+  transaction: TransactionDetail;
+  /** The server has the refund. Its result is announced wherever the user is by then. */
+  onDone(): void;
+  onCancel(): void;
+}
+
+/** A whole `DetailPane`, to show in place of the payment's. */
+export function RefundForm(props: Props): ReactElement {
+  const t = useTexts(refundTexts).form;
+  const isLoaded = useRequests((state) => state.requests !== undefined);
+  if (isLoaded) return <Form {...props} />;
+  return (
+    <DetailPane title={t.title} onBack={props.onCancel}>
+      <SkeletonRows />
+    </DetailPane>
+  );
+}
+
+function Form({ transaction, onDone, onCancel }: Props): ReactElement {
+  const t = useTexts(refundTexts).form;
+  const format = useFormat();
+  const online = useOnline();
+  const form = useRefundForm(transaction);
+  const { values, errors } = form;
+  const amountInput = useRef<TextInput>(null);
+  const reasonInput = useRef<TextInput>(null);
+  const passwordInput = useRef<TextInput>(null);
+  const canSend = online && transaction.canRefund;
+
+  const isRecovered = useRequests((state) => state.recoveredFor === transaction.id);
+  const isDone = form.step === 'sent' || isRecovered;
+  const leave = useEffectEvent(onDone);
+  useEffect(() => {
+    if (isDone) leave();
+  }, [isDone]);
+
+  const review = (): void => {
+    if (!canSend) return;
+    const wrong = form.review();
+    if (wrong)
+      ({ amount: amountInput, reason: reasonInput, password: passwordInput })[wrong].current?.focus();
+    else Keyboard.dismiss();
+  };
+
+  const footer = (
+    <>
+      {!online && <Notice icon="cloud-offline-outline" text={t.offline} />}
+      {form.step === 'editing' && <RefundObstacleNote transaction={transaction} />}
+      {!!form.failure && <Notice tone="negative" text={form.failure} />}
+      <UnconfirmedRequests transactionId={transaction.id} inForm />
+      <Button label={t.review} disabled={!canSend} onPress={review} />
+    </>
+  );
+
+  return (
+    <DetailPane title={t.title} onBack={onCancel} footer={footer}>
+      <PaymentSummary transaction={transaction} />
+      <Card>
+        <AmountField
+          ref={amountInput}
+          label={t.amount}
+          hint={t.amountHint(format.money(MIN_REFUND_AMOUNT), format.money(transaction.refundable))}
+          error={errors.amount}
+          value={values.amount}
+          onChangeText={(text) => form.change('amount', text)}
+          onSubmitEditing={() => reasonInput.current?.focus()}
+          returnKeyType="next"
+          selectTextOnFocus
+        />
+        <TextField
+          ref={reasonInput}
+          label={t.reason}
+          icon="create-outline"
+          aside={`${reasonLength(values.reason)}/${MAX_REASON_LENGTH}`}
+          error={errors.reason}
+          value={values.reason}
+          onChangeText={(text) => form.change('reason', text)}
+          onSubmitEditing={() => passwordInput.current?.focus()}
+          returnKeyType="next"
+          autoComplete="off"
+        />
+        <ChoiceChips
+          label={t.commonChoices}
+          options={t.reasons.map((reason) => ({ value: reason, label: reason }))}
+          value={values.reason}
+          onChange={(reason) => form.change('reason', reason)}
+        />
+        <PasswordField
+          ref={passwordInput}
+          label={t.password}
+          error={errors.password}
+          value={values.password}
+          onChangeText={(text) => form.change('password', text)}
+          onSubmitEditing={review}
+          returnKeyType="done"
+        />
+      </Card>
+      <Notice text={`${t.feeKept(format.money(transaction.fee))} ${t.effect(format.shortDay(today()))}`} />
+      <ConfirmRefund transaction={transaction} form={form} />
+    </DetailPane>
+  );
+}
+
+function PaymentSummary({ transaction }: Pick<Props, 'transaction'>): ReactElement {
+  const t = useTexts(refundTexts).form;
+  const terms = useTexts(termTexts);
+  return (
+    <Card>
+      <KeyValue label={terms.orderId}>{transaction.orderId}</KeyValue>
+      <KeyValue label={t.paid}>
+        <Money amount={transaction.amount} />
+      </KeyValue>
+      {transaction.refundedAmount > 0 && (
+        <KeyValue label={t.alreadyRefunded}>
+          <Money amount={-transaction.refundedAmount} />
+        </KeyValue>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,24 @@
+import type { RefundStatus } from '@merchant-payments/core';
+import type { Refund } from '@merchant-payments/core/api';
+import type { IconName } from '@/constants/icons';
+import { refundTexts } from '@/constants/texts/refunds';
+import { useFormat } from '@/lib/format';
+import { useTexts } from '@/lib/texts';
+import type { Tone } from '@/themes';
+
+export const REFUND_LOOKS: Record<RefundStatus, { icon: IconName; tone: Tone }> = {
+  requested: { icon: 'paper-plane-outline', tone: 'neutral' },
+  processing: { icon: 'hourglass-outline', tone: 'warning' },
+  succeeded: { icon: 'arrow-undo-outline', tone: 'positive' },
+  failed: { icon: 'close-circle-outline', tone: 'negative' },
+};
+
+/** Where the money is: "Not yet sent", "At the bank since 10:42", "Refunded" or "Failed: Card closed". */
+export function useWhereabouts(): (refund: Refund) => string {
+  const t = useTexts(refundTexts);
+  const format = useFormat();
+  return ({ status, sentAt, failureReason }) => {
+    if (status === 'processing' && sentAt) return t.atBankSince(format.when(sentAt));
+    return status === 'failed' && failureReason ? t.failedBecause(failureReason) : t.statuses[status];
+  };
+}

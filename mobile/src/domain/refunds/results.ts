@@ -1,0 +1,58 @@
+import type { Refund } from '@merchant-payments/core/api';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { create } from 'zustand';
+import { refundTexts } from '@/constants/texts/refunds';
+import { type AddressParams, navigationRef } from '@/lib/address';
+import { formatNow } from '@/lib/format';
+import { notify } from '@/lib/notifications/notify';
+import { useScreenActive } from '@/lib/screen-activity';
+import { textsNow } from '@/lib/texts';
+import { toast } from '@/lib/toast';
+import { reloadAfterRefund } from './progress';
+
+/** Results that came while the user was elsewhere, and that no notification told them of. They make the badge. */
+export const useUnseenResults = create<{ unseen: Refund[] }>(() => ({ unseen: [] }));
+
+const announced = new Set<string>();
+
+function isInSight({ transactionId }: Refund): boolean {
+  const route = navigationRef.getCurrentRoute();
+  const showsPayment =
+    route?.name === 'transactions' && (route.params as AddressParams)?.id === transactionId;
+  return focusManager.isFocused() && (showsPayment || route?.name === 'refunds');
+}
+
+/** A quick bank's result can overtake the reply to the request, and must not be covered by it. */
+export function announceRequest({ id, amount }: Refund): void {
+  if (!announced.has(id)) toast.info(textsNow(refundTexts).requestedToast(formatNow().money(amount)));
+}
+
+/** Once for each refund, whether the poll or the socket brings its result first. */
+export async function announceResult(refund: Refund): Promise<void> {
+  const { id, status, orderId, failureReason } = refund;
+  if (announced.has(id)) return;
+  announced.add(id);
+  const t = textsNow(refundTexts);
+  const amount = formatNow().money(refund.amount);
+  const succeeded = status === 'succeeded';
+  const body = succeeded ? t.succeededToast(amount, orderId) : t.failedToast(amount, orderId, failureReason);
+  (succeeded ? toast.success : toast.error)(body);
+  void reloadAfterRefund();
+  if (isInSight(refund)) return;
+  const title = succeeded ? t.succeededTitle : t.failedTitle;
+  if (await notify('refunds', { title, body, to: { screen: 'refunds', params: { id } } })) return;
+  useUnseenResults.setState(({ unseen }) => ({ unseen: [...unseen, refund] }));
+}
+
+/** Takes results off the badge while the screen shows: one payment's, or without it all. */
+export function useResultsSeen(transactionId?: string): void {
+  const active = useScreenActive();
+  const { unseen } = useUnseenResults();
+  useEffect(() => {
+    const rest = unseen.filter(
+      (refund) => transactionId !== undefined && refund.transactionId !== transactionId,
+    );
+    if (active && rest.length < unseen.length) useUnseenResults.setState({ unseen: rest });
+  }, [active, unseen, transactionId]);
+}
