@@ -1,6 +1,14 @@
 import { LANGUAGES, MAX_PAYMENT_AMOUNT, MENU_KEYS, METHODS } from '@merchant-payments/core';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { createMerchant, expectAccessible, screenshot, settled, SIZES, useBrowser, useSandbox } from './support/browser';
+import {
+  createMerchant,
+  expectAccessible,
+  screenshot,
+  settled,
+  SIZES,
+  useBrowser,
+  useSandbox,
+} from './support/browser';
 import { layoutFaults } from './support/layout-faults';
 
 const sandbox = useSandbox();
@@ -10,16 +18,28 @@ const LONG_NAMES = [
   'TRỤ SỞ CHÍNH Tầng 12 Trung tâm Thương mại Nguyễn Thị Minh Khai, Thành phố Hồ Chí Minh',
   'Chi nhánh Khu đô thị Mỹ Đình – Nam Từ Liêm, Hà Nội',
 ];
-const SIGNED_OUT = { 'sign-in': '/', 'forgot-password': '/forgot-password', 'reset-password': '/reset-password?token=spent' };
+const SIGNED_OUT = {
+  'sign-in': '/',
+  'forgot-password': '/forgot-password',
+  'reset-password': '/reset-password?token=spent',
+};
 
 let merchant;
 let addresses;
 
 // Long names, and a day whose gross is 999,999,999,999.
 beforeAll(async () => {
-  merchant = await createMerchant(sandbox, { name: 'Công ty Cổ phần Thương mại và Dịch vụ Tổng hợp Phương Đông', branchNames: LONG_NAMES, payoutMode: 'hq_aggregate' });
+  merchant = await createMerchant(sandbox, {
+    name: 'Công ty Cổ phần Thương mại và Dịch vụ Tổng hợp Phương Đông',
+    branchNames: LONG_NAMES,
+    payoutMode: 'hq_aggregate',
+  });
   const day = sandbox.today;
-  const largest = (index: number) => ({ amount: MAX_PAYMENT_AMOUNT, method: METHODS[index % 2], card: '9704361234561234' });
+  const largest = (index: number) => ({
+    amount: MAX_PAYMENT_AMOUNT,
+    method: METHODS[index % 2],
+    card: '9704361234561234',
+  });
   const payment = await merchant.pay({ ...largest(0), orderId: 'ĐƠN-HÀNG-TỔNG-2027-00000000000000000001' });
   for (let index = 1; index < 10; index++) await merchant.pay(largest(index));
   await merchant.pay({ amount: 9, mid: merchant.branches[1].mid });
@@ -56,9 +76,13 @@ describe.each(LANGUAGES)('in %s', (language) => {
     }
   }
 
-  test('every screen holds long names and huge sums at five sizes, and passes axe', { timeout: 900_000 }, async () => {
-    await review(await open('/', { as: merchant.admin, language }), addresses);
-  });
+  test(
+    'every screen holds long names and huge sums at five sizes, and passes axe',
+    { timeout: 900_000 },
+    async () => {
+      await review(await open('/', { as: merchant.admin, language }), addresses);
+    },
+  );
 
   test('so do the signed-out screens', async () => {
     await review(await open('/', { language }), SIGNED_OUT);

@@ -4,22 +4,19 @@ import type { Locator, Page } from 'playwright-core';
 import { afterAll, afterEach, beforeAll, expect } from 'vitest';
 import { PASSWORD } from '../../backend/test/support/merchant';
 import type { Sandbox } from '../../backend/test/support/sandbox';
-import { launchChromium, SIZES } from './chromium.js';
+import { launchChromium, settled, signIn as signInWith, SIZES } from './chromium.js';
 
 export { createMerchant, PASSWORD } from '../../backend/test/support/merchant';
 export { useSandbox } from '../../backend/test/support/sandbox';
-export { settled } from './settled.js';
-export { SIZES };
+export { settled, SIZES };
 
 const LOCALES = { en: 'en-US', vi: 'vi-VN' };
 
 // Chromium reports every refused or dropped request, which tests cause on purpose.
 const NETWORK_REPORT = /^Failed to load resource|^WebSocket connection to/;
 
-export async function signIn(page: Page, person: { email: string }, password = PASSWORD) {
-  await page.locator('input[autocomplete="username"]').fill(person.email);
-  await page.locator('input[autocomplete="current-password"]').fill(password);
-  await page.keyboard.press('Enter');
+export function signIn(page: Page, person: { email: string }, password = PASSWORD) {
+  return signInWith(page, person.email, password);
 }
 
 /**

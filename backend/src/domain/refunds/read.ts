@@ -1,4 +1,4 @@
-import { type Day, MINUTE_MS, OPEN_REFUND_STATUSES, type RefundStatus } from '@merchant-payments/core';
+import { type Day, OPEN_REFUND_STATUSES, type RefundStatus, STUCK_REFUND_MS } from '@merchant-payments/core';
 import type { Page, ParsedInput, ProviderRefund, Refund } from '@merchant-payments/core/api';
 import { type RawBuilder, sql } from 'kysely';
 import { payoutColumnsOf } from '@/domain/payouts/of-payment';
@@ -7,8 +7,6 @@ import type { Db } from '@/lib/database/connect';
 import { newestFirst } from '@/lib/database/paging';
 import { found } from '@/lib/errors';
 import { type Viewer, type Visibility, within } from '@/lib/visibility';
-
-export const STUCK_AFTER_MS = 15 * MINUTE_MS;
 
 /** The part of a Refund that is in its own row. */
 export const REFUND_COLUMNS = [
@@ -110,7 +108,7 @@ export function listProviderRefunds(
     .$if(stuck, (all) =>
       all
         .where('refunds.status', 'in', OPEN_REFUND_STATUSES)
-        .where('refunds.createdAt', '<', clock.after(-STUCK_AFTER_MS).toISOString()),
+        .where('refunds.createdAt', '<', clock.after(-STUCK_REFUND_MS).toISOString()),
     );
   return newestFirst(refunds, query, 'refunds');
 }

@@ -8,12 +8,12 @@ import {
   refundAmountRefusal,
 } from '@merchant-payments/core';
 import type { TransactionDetail } from '@merchant-payments/core/api';
-import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
 import { refundTexts } from '@/constants/texts/refunds';
 import { isRefusal, isTransient } from '@/lib/api/errors';
 import { useFormat } from '@/lib/format';
 import { useLanguage } from '@/lib/language';
+import { randomKey } from '@/lib/random-key';
 import { useUser } from '@/lib/session';
 import { useTexts } from '@/lib/texts';
 import { reloadAfterRefund } from './progress';
@@ -85,7 +85,7 @@ export function useRefundForm(transaction: TransactionDetail): RefundFormState {
   const [step, setStep] = useState<RefundFormState['step']>('editing');
   const [reviewed, setReviewed] = useState(false);
   const [error, setError] = useState<unknown>();
-  const [key] = useState(randomUUID);
+  const [key] = useState(randomKey);
   // State would come too late for the second of two taps in one frame.
   const isSending = useRef(false);
   const amount = parseAmount(values.amount) ?? 0;
