@@ -46,6 +46,7 @@ export const payoutTexts = defineTexts({
 
     items: 'Included',
     allItems: 'Show all',
+    total: 'Total',
     noItems: 'Nothing of this kind in this payout',
     refundOf: (orderId: string) => `Refund of ${orderId}`,
     adjustment: 'Adjustment',
@@ -99,6 +100,7 @@ export const payoutTexts = defineTexts({
 
     items: 'Các khoản trong kỳ',
     allItems: 'Xem tất cả',
+    total: 'Tổng cộng',
     noItems: 'Kỳ này không có khoản nào thuộc loại này',
     refundOf: (orderId) => `Hoàn đơn ${orderId}`,
     adjustment: 'Điều chỉnh',

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Card, DetailPane, Figure, KeyValue, Loaded, Notice, StatusBadge, Text } from '@/components';
 import { payoutTexts } from '@/constants/texts/payouts';
 import { useAddress } from '@/lib/address';
+import { isRefusal } from '@/lib/api/errors';
 import { useCall } from '@/lib/api/hooks';
 import { useBranches } from '@/lib/branches';
 import { useFormat } from '@/lib/format';
@@ -31,6 +32,8 @@ export function PayoutDetail({ id, scope }: Props): ReactElement {
   const [opened, setOpened] = useState<Term | 'all'>();
   const query = useCall('GET /settlements/:id', { params: { id }, query: { scope } });
   const { data } = query;
+  // The list has been narrowed to another branch since this payout was chosen.
+  if (scope && isRefusal(query.error, 'not_found')) return <PayoutDetail id={id} scope={undefined} />;
   if (data && opened) {
     const term = opened === 'all' ? undefined : opened;
     return <PayoutItems payout={data} scope={scope} term={term} onBack={() => setOpened(undefined)} />;

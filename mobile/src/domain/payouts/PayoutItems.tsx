@@ -9,16 +9,15 @@ import {
   EmptyState,
   Loaded,
   Money,
-  Row,
   type RowContent,
   Text,
 } from '@/components';
 import { payoutTexts } from '@/constants/texts/payouts';
-import { termTexts } from '@/constants/texts/terms';
 import { go } from '@/lib/address';
 import { useCall, usePagedCall } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
+import { colors } from '@/themes';
 import { SumLine } from './SumLine';
 import { ITEMS_OF_TERM, signedTerms, type Term } from './terms';
 
@@ -29,28 +28,44 @@ interface Props {
 
 const PREVIEW_ROWS = 5;
 
-/** The figure at the right is the item's share of the term, or with no term of the payout, so the column adds up. */
-function useItemRow(term?: Term): (item: SettlementItem) => RowContent {
+interface ItemLine {
+  label: string;
+  note: string;
+  /** The item's share of the term, or with no term of the payout, so that the column adds up. */
+  amount: number;
+  signed: boolean;
+}
+
+function useItemLine(term?: Term): (item: SettlementItem) => ItemLine {
   const t = useTexts(payoutTexts);
   const format = useFormat();
   return ({ type, orderId, reason, at, amount, fee, net, late }) => {
-    const time = format.when(at);
-    if (type === 'adjustment')
-      return {
-        title: <Text>{reason}</Text>,
-        subtitle: `${t.adjustment} · ${time}`,
-        value: <Money amount={net} signed />,
-      };
-    if (type === 'refund')
-      return { title: t.refundOf(orderId ?? ''), subtitle: time, value: <Money amount={net} /> };
-    const payment = { title: orderId, subtitle: late ? `${t.late} · ${time}` : time };
-    if (term === 'fees')
-      return { ...payment, value: <Money amount={-fee} />, note: t.feeOn(format.money(amount)) };
+    const label = { payment: orderId, refund: t.refundOf(orderId ?? ''), adjustment: reason }[type];
+    const facts = [
+      type === 'adjustment' && t.adjustment,
+      late && t.late,
+      format.when(at),
+      type === 'payment' && !term && t.fee(format.money(fee)),
+      term === 'fees' && t.feeOn(format.money(amount)),
+    ];
     return {
-      ...payment,
-      value: <Money amount={term ? amount : net} />,
-      note: term ? undefined : t.fee(format.money(fee)),
+      label: label ?? '',
+      note: facts.filter(Boolean).join(' · '),
+      amount: term === 'gross' ? amount : term === 'fees' ? -fee : net,
+      signed: type === 'adjustment',
     };
+  };
+}
+
+function rowOf({ label, note, amount, signed }: ItemLine): RowContent {
+  return {
+    title: <Text weight="medium">{label}</Text>,
+    subtitle: (
+      <Text variant="label" color={colors.grey}>
+        {note}
+      </Text>
+    ),
+    value: <Money amount={amount} signed={signed} />,
   };
 }
 
@@ -66,7 +81,7 @@ export function PayoutItemsPreview({
   onShowAll,
 }: Props & { onShowAll(): void }): ReactElement | null {
   const t = useTexts(payoutTexts);
-  const rowOf = useItemRow();
+  const lineOf = useItemLine();
   const query = useCall('GET /settlements/:id/items', {
     params: { id: payout.id },
     query: { scope, limit: PREVIEW_ROWS },
@@ -78,9 +93,9 @@ export function PayoutItemsPreview({
         {({ items, nextCursor }) => (
           <>
             {items.map((item) => (
-              <Row
+              <SumLine
                 key={item.id}
-                {...rowOf(item)}
+                {...lineOf(item)}
                 onPress={item.transactionId ? () => openItem(item) : undefined}
               />
             ))}
@@ -100,7 +115,7 @@ export function PayoutItems({
   onBack,
 }: Props & { term?: Term; onBack(): void }): ReactElement {
   const t = useTexts(payoutTexts);
-  const terms = useTexts(termTexts);
+  const lineOf = useItemLine(term);
   const format = useFormat();
   const list = usePagedCall('GET /settlements/:id/items', {
     params: { id: payout.id },
@@ -111,7 +126,7 @@ export function PayoutItems({
     <DetailPane fixed title={term ? t.terms[term] : t.items} onBack={onBack} query={list}>
       <Card flush>
         <SumLine
-          label={term ? t.terms[term] : terms.net}
+          label={t.total}
           note={t.payoutOf(format.day(payout.periodDate))}
           amount={total}
           result="total"
@@ -121,7 +136,7 @@ export function PayoutItems({
         query={list}
         items={list.items}
         keyOf={(item) => item.id}
-        row={useItemRow(term)}
+        row={(item) => rowOf(lineOf(item))}
         onPress={term === 'adjustments' ? undefined : openItem}
         empty={<EmptyState icon="receipt-outline" tone="neutral" title={t.noItems} />}
       />

@@ -2,6 +2,7 @@ import { type Period, sumMoney } from '@merchant-payments/core';
 import type { ReactElement } from 'react';
 import { Card, Grid, Tile } from '@/components';
 import { payoutTexts } from '@/constants/texts/payouts';
+import { termTexts } from '@/constants/texts/terms';
 import { useCall } from '@/lib/api/hooks';
 import { useBranches } from '@/lib/branches';
 import { useFormat } from '@/lib/format';
@@ -18,7 +19,7 @@ interface Props {
 
 /** What is coming and what was paid in the period. */
 export function PayoutTiles({ period, scope, onPress }: Props): ReactElement {
-  const t = useTexts(payoutTexts);
+  const statuses = useTexts(termTexts).payoutStatuses;
   const format = useFormat();
   const { data, isFetching } = useCall('GET /settlements/statement', { query: { ...period, scope } });
   const figure = (amount: number | undefined): string | undefined =>
@@ -29,14 +30,14 @@ export function PayoutTiles({ period, scope, onPress }: Props): ReactElement {
         testID="coming"
         icon="time-outline"
         tone="warning"
-        label={t.coming}
+        label={statuses.expected}
         value={figure(data?.expected)}
         onPress={onPress}
       />
       <Tile
         testID="paid"
         icon="checkmark-outline"
-        label={t.paid}
+        label={statuses.paid}
         value={figure(data?.paid)}
         onPress={onPress}
       />

@@ -1,5 +1,6 @@
 import { PAYOUT_STATUSES } from '@merchant-payments/core';
 import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DataList, DetailPane, EmptyState, FilterBar, ListDetail, Screen } from '@/components';
 import { MENU_ICONS } from '@/constants/icons';
 import { navigationTexts } from '@/constants/texts/navigation';
@@ -10,12 +11,16 @@ import { usePagedCall } from '@/lib/api/hooks';
 import { choiceIn, optionsOf, periodIn } from '@/lib/filters';
 import { useLayout } from '@/lib/layout';
 import { useTexts } from '@/lib/texts';
+import { space } from '@/themes';
 import { usePayoutColumns, usePayoutRow } from './payout-rows';
 import { PayoutDetail } from './PayoutDetail';
 import { Outlook, PayoutTiles } from './PayoutsOverview';
 import { Statement } from './Statement';
 
 const DEFAULT_DAYS = 30;
+
+/** Below this height, as on a phone on its side, the tiles scroll away with the rows. */
+const SHORT_WINDOW = 600;
 
 /** Where the overview has no room beside the list, it opens like a payout, at /payouts/overview. */
 const OVERVIEW = 'overview';
@@ -25,12 +30,20 @@ export default function PayoutsScreen(): ReactElement {
   const terms = useTexts(termTexts);
   const { screens } = useTexts(navigationTexts);
   const { split } = useLayout();
+  const isShort = useWindowDimensions().height < SHORT_WINDOW;
   const [params] = useAddress();
   const selection = useSelection();
   const { scope } = params;
   const period = periodIn(params, DEFAULT_DAYS);
   const query = { ...period, scope, status: choiceIn(params.status, PAYOUT_STATUSES) };
   const list = usePagedCall('GET /settlements', { query }, { keepPrevious: true });
+  const tiles = (
+    <PayoutTiles
+      period={period}
+      scope={scope}
+      onPress={split ? undefined : () => selection.select(OVERVIEW)}
+    />
+  );
   const overview = (
     <DetailPane title={t.overview} query={list}>
       <Outlook scope={scope} />
@@ -56,11 +69,7 @@ export default function PayoutsScreen(): ReactElement {
             },
           ]}
         />
-        <PayoutTiles
-          period={period}
-          scope={scope}
-          onPress={split ? undefined : () => selection.select(OVERVIEW)}
-        />
+        {!isShort && tiles}
         <DataList
           query={list}
           items={list.items}
@@ -69,9 +78,12 @@ export default function PayoutsScreen(): ReactElement {
           resetKey={JSON.stringify(query)}
           row={usePayoutRow()}
           columns={usePayoutColumns()}
+          header={isShort && <View style={styles.header}>{tiles}</View>}
           empty={<EmptyState icon={MENU_ICONS.payouts.outline} title={t.empty} hint={t.emptyHint} />}
         />
       </Screen>
     </ListDetail>
   );
 }
+
+const styles = StyleSheet.create({ header: { padding: space.md } });
