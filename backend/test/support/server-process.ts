@@ -15,7 +15,10 @@ export class ServerProcess {
   #child;
 
   /** With `logTo`, an open file, the log goes there instead of into `output`. */
-  constructor(public env: Record<string, string>, public logTo: number | 'pipe' = 'pipe') {}
+  constructor(
+    public env: Record<string, string>,
+    public logTo: number | 'pipe' = 'pipe',
+  ) {}
 
   get pid() {
     return this.#child.pid;
@@ -27,7 +30,10 @@ export class ServerProcess {
 
   async start() {
     this.port ??= await freePort();
-    const child = spawn(process.execPath, [BIN, 'serve'], { env: { ...this.env, PORT: String(this.port) }, stdio: ['ignore', this.logTo, 'pipe'] });
+    const child = spawn(process.execPath, [BIN, 'serve'], {
+      env: { ...this.env, PORT: String(this.port) },
+      stdio: ['ignore', this.logTo, 'pipe'],
+    });
     this.#child = child;
     child.stdout?.on('data', (text) => (this.output += text));
     child.stderr.on('data', (text) => (this.output += text));
