@@ -6,9 +6,11 @@ export const CSV_BOM = '\ufeff';
 // Spreadsheets also run the full-width signs, and some trim spaces first.
 const RUNS_AS_FORMULA = /^(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/;
 const NEEDS_QUOTES = /[",;\t\r\n]/;
+const NEEDS_CARE = new RegExp(`${RUNS_AS_FORMULA.source}|${NEEDS_QUOTES.source}`);
 
 function csvCell(cell: Cell): string {
   if (typeof cell !== 'string') return String(cell ?? '');
+  if (!NEEDS_CARE.test(cell)) return cell;
   const text = RUNS_AS_FORMULA.test(cell) ? `'${cell}` : cell;
   return NEEDS_QUOTES.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
 }

@@ -1,6 +1,6 @@
 import { CAPTURED_STATUSES, dayEnd, dayStart } from '@merchant-payments/core';
 import { type RawBuilder, sql } from 'kysely';
-import { checkStatusOf } from '@/domain/checks/check-status';
+import { checkStatusOf, seenOf } from '@/domain/checks/check-status';
 import { fetchPacked, packedCells, type PackedRows, withoutSeparators } from '@/lib/spreadsheets/packed-rows';
 import type { Column, Sheet } from '@/lib/spreadsheets/sheet';
 import { within } from '@/lib/visibility';
@@ -36,26 +36,30 @@ const COLUMNS: RowColumn[] = [
   { name: 'fee', kind: 'number', width: 14, payment: sql`payments.fee`, refund: sql`0` },
   { name: 'net', kind: 'number', width: 16, refund: sql`-refunds.amount`,
     payment: sql`case when payments.status in (${CAPTURED}) then payments.amount - payments.fee else 0 end` },
-  { name: 'check_status', kind: 'text', width: 14, ...both(checkStatusOf('payments')) },
+  { name: 'check_status', kind: 'text', width: 14, ...both(checkStatusOf('payments', sql`seen.revision`)) },
   { name: 'payout_date', kind: 'day', width: 13, payment: sql`payments.payout_day`, refund: sql`refunds.payout_day` },
-  { name: 'payout_bank_ref', kind: 'text', width: 22, ...both(sql`paid.bank_ref`) },
+  { name: 'payout_bank_ref', kind: 'text', width: 22, ...both(sql`payouts.bank_ref`) },
   { name: 'requested_by', kind: 'text', width: 28, payment: NONE, refund: sql`users.email` },
   { name: 'refund_bank_ref', kind: 'text', width: 22, payment: NONE, refund: withoutSeparators(sql`refunds.bank_ref`) },
   { name: 'refund_reason', kind: 'text', width: 36, payment: NONE, refund: sql`refunds.reason` },
 ];
 
+/** Plain joins, whose answers PostgreSQL remembers from row to row. As subqueries they take twice as long. */
+function lookUps(table: 'payments' | 'refunds'): Sql {
+  const row = sql.table(table);
+  return sql`
+    join branches on branches.id = ${row}.branch_id
+    left join checked_totals seen on ${seenOf('payments')}
+    left join payout_lines on (payout_lines.branch_id, payout_lines.day) = (${row}.branch_id, ${row}.payout_day)
+    left join payouts on payouts.id = payout_lines.payout_id`;
+}
+
 /** Payments of every status and succeeded refunds, in the order in which they happened. */
 function rowsQuery({ visible, period }: Source): RawBuilder<{ cells: string }> {
-  const paid = sql`(
-    select payout_lines.branch_id, payout_lines.day, payouts.bank_ref
-    from payout_lines join payouts on payouts.id = payout_lines.payout_id
-    where ${within(visible, 'payout_lines')} and payout_lines.day >= ${period.from} and payouts.bank_ref is not null
-  ) paid`;
   const payments = sql`
     select payments.created_at as at, payments.id, ${packedCells(COLUMNS.map((column) => column.payment))} as cells
     from payments
-    join branches on branches.id = payments.branch_id
-    left join ${paid} on (paid.branch_id, paid.day) = (payments.branch_id, payments.payout_day)
+    ${lookUps('payments')}
     where ${within(visible, 'payments')}
       and payments.created_at >= ${dayStart(period.from)} and payments.created_at < ${dayEnd(period.to)}
     order by at, id`;
@@ -63,9 +67,8 @@ function rowsQuery({ visible, period }: Source): RawBuilder<{ cells: string }> {
     select refunds.settled_at as at, refunds.id, ${packedCells(COLUMNS.map((column) => column.refund))} as cells
     from refunds
     join payments on payments.id = refunds.payment_id
-    join branches on branches.id = refunds.branch_id
     join users on users.id = refunds.requested_by
-    left join ${paid} on (paid.branch_id, paid.day) = (refunds.branch_id, refunds.payout_day)
+    ${lookUps('refunds')}
     where ${within(visible, 'refunds')} and refunds.status = 'succeeded'
       and refunds.day between ${period.from} and ${period.to}
     order by at, id`;

@@ -1,0 +1,126 @@
+import { existsSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { describe, expect, test, vi } from 'vitest';
+import { Client } from '../support/client';
+import { createMerchant } from '../support/merchant';
+import { csvRecords, download, makeFile, total, workbookRecords } from '../support/recon-files';
+import { POSTGRES_URL, useSandbox } from '../support/sandbox';
+
+const sandbox = useSandbox();
+const folder = () => join(sandbox.env.DATA_DIR, 'recon-files');
+const drafts = () =>
+  (existsSync(folder()) ? readdirSync(folder()) : []).filter((name) => name.endsWith('.draft'));
+const fields = (changes = {}) => ({ from: sandbox.today, to: sandbox.today, format: 'csv', ...changes });
+
+test.each([
+  [{ from: '2026-01-01', to: '2027-01-02' }, 'to'],
+  [{ from: '2026-03-02', to: '2026-03-01' }, 'to'],
+  [{ format: 'pdf' }, 'format'],
+])('%j is refused', async (changes, field) => {
+  const { admin } = await createMerchant(sandbox);
+  expect((await admin.send('POST', '/recon-files', fields(changes))).body.error).toMatchObject({
+    code: 'invalid_request',
+    field,
+  });
+});
+
+test('of twelve requests at once five are queued, and there is room again once they are made', async () => {
+  const [merchant, other] = [await createMerchant(sandbox), await createMerchant(sandbox)];
+  const people = [merchant.admin, await merchant.cashier(1)];
+  const replies = await Promise.all(
+    Array.from({ length: 12 }, (_, index) => people[index % 2].send('POST', '/recon-files', fields())),
+  );
+  expect(replies.filter((reply) => reply.status === 200)).toHaveLength(5);
+  expect(replies.filter((reply) => reply.code === 'too_many_queued_files')).toHaveLength(7);
+  expect(await other.admin.post('/recon-files', fields())).toMatchObject({
+    status: 'queued',
+    url: null,
+    expiresAt: null,
+  });
+  await sandbox.run('recon-files');
+  expect(await makeFile(merchant.admin)).toMatchObject({ status: 'ready' });
+});
+
+test('a file that cannot be stored fails with the cause, and the next one is made', async () => {
+  const { admin } = await createMerchant(sandbox);
+  rmSync(folder(), { recursive: true, force: true });
+  writeFileSync(folder(), 'in the way');
+  expect(await makeFile(admin)).toMatchObject({ status: 'failed', failure: 'storage_failed', url: null });
+  rmSync(folder());
+  expect(await makeFile(admin)).toMatchObject({ status: 'ready', failure: null });
+});
+
+test('a file whose five tries were all cut short is given up on', async () => {
+  const { admin } = await createMerchant(sandbox);
+  const { id } = await admin.post('/recon-files', fields());
+  await sandbox.sql('update recon_files set attempts = 5 where id = $1', [id]);
+  await sandbox.run('recon-files');
+  expect(await admin.get(`/recon-files/${id}`)).toMatchObject({ status: 'failed', failure: 'interrupted' });
+});
+
+describe('a file that takes a while', () => {
+  const PAYMENTS = 20_000;
+  const untilWriting = () => vi.waitUntil(() => drafts().length > 0, { interval: 2, timeout: 60_000 });
+  let loaded;
+
+  function busyMerchant() {
+    return (loaded ??= createMerchant(sandbox).then(async (merchant) => {
+      for (let sent = 0; sent < PAYMENTS; sent += 1000) {
+        await sandbox.report(...Array.from({ length: 1000 }, () => merchant.report()));
+      }
+      return merchant;
+    }));
+  }
+
+  test.each(['SIGKILL', 'SIGTERM'])('is made whole after a %s in the middle', async (signal) => {
+    const { admin } = await busyMerchant();
+    const { id } = await admin.post('/recon-files', fields());
+    const run = sandbox.provider.send('POST', '/provider/jobs/recon-files/run').catch(() => undefined);
+    await untilWriting();
+    await Promise.all([sandbox.server.stop(signal), run]);
+    await sandbox.launch();
+    await sandbox.run('recon-files');
+    expect(csvRecords(await download(await admin.get(`/recon-files/${id}`)))).toHaveLength(PAYMENTS);
+    expect(drafts()).toEqual([]);
+  });
+
+  test('shows one moment on every sheet, whatever arrives meanwhile', async () => {
+    const merchant = await busyMerchant();
+    const making = makeFile(merchant.admin, { format: 'xlsx' });
+    await untilWriting();
+    await merchant.pay();
+    const book = await workbookRecords(await download(await making));
+    const before = PAYMENTS * 488_900;
+    expect([
+      total(book.Transactions, 'net'),
+      total(book.Totals, 'net'),
+      total(book.Payouts, 'net_payable'),
+    ]).toEqual([before, before, before]);
+  });
+});
+
+test.runIf(POSTGRES_URL)('two servers make each file once, and honour each other’s links', async () => {
+  const { admin } = await createMerchant(sandbox);
+  const second = await sandbox.addServer();
+  for (let count = 0; count < 4; count++) await admin.post('/recon-files', fields());
+  const secondProvider = new Client(() => second.url, sandbox.provider.token);
+  await Promise.all([sandbox.run('recon-files'), secondProvider.post('/provider/jobs/recon-files/run')]);
+  const files = await admin.list('/recon-files');
+  const tries = await sandbox.sql('select attempts from recon_files where id = any($1)', [
+    files.map((file) => file.id),
+  ]);
+  expect(tries).toEqual(Array(4).fill({ attempts: 1 }));
+  await download({ url: files[0].url.replace(sandbox.url, second.url) });
+});
+
+describe('with jobs on their schedule', () => {
+  const scheduled = useSandbox({ JOBS: 'scheduled' });
+
+  test('a requested file is made without being asked for again', async () => {
+    const { admin } = await createMerchant(scheduled);
+    const { id } = await admin.post('/recon-files', fields());
+    await expect
+      .poll(() => admin.get(`/recon-files/${id}`), { timeout: 60_000 })
+      .toMatchObject({ status: 'ready' });
+  });
+});
