@@ -13,6 +13,7 @@ export { Notice } from './feedback/Notice';
 export { Skeleton, SkeletonRows } from './feedback/Skeleton';
 export type { Filter } from './filters/filter-controls';
 export { FilterBar } from './filters/FilterBar';
+export { MenuChip } from './filters/MenuChip';
 export { PeriodField, PeriodPicker } from './filters/PeriodPicker';
 export { ScopePicker } from './filters/ScopePicker';
 export { AmountField } from './inputs/AmountField';

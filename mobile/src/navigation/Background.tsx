@@ -1,4 +1,5 @@
 import type { ComponentType, ReactNode } from 'react';
+import { OpenDiscrepanciesBadge } from '@/domain/reconciliation/OpenDiscrepanciesBadge';
 import { ChatWatcher } from '@/domain/chat/ChatWatcher';
 import { LiveUpdates } from '@/domain/live/LiveUpdates';
 import { RefundWatcher } from '@/domain/refunds/RefundWatcher';
@@ -11,6 +12,7 @@ const WATCHERS: ComponentType[] = [
   ChatWatcher,
 
   // reconciliation
+  OpenDiscrepanciesBadge,
 
   // refunds
   RefundWatcher,

@@ -1,8 +1,81 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components';
+import { DISCREPANCY_KINDS } from '@merchant-payments/core';
+import type { Discrepancy, Page, Recon } from '@merchant-payments/core/api';
+import { type ReactElement, useState } from 'react';
+import { DataList, FilterBar, ListDetail, Screen, useShownData } from '@/components';
 import { navigationTexts } from '@/constants/texts/navigation';
+import { reconTexts } from '@/constants/texts/reconciliation';
+import { useAddress, useSelection } from '@/lib/address';
+import { usePagesIn } from '@/lib/api/hooks';
+import { choiceIn, periodIn } from '@/lib/filters';
+import { useLayout } from '@/lib/layout';
 import { useTexts } from '@/lib/texts';
+import { useDiscrepancyCells } from './discrepancies/cells';
+import { DiscrepancyDetail } from './discrepancies/DiscrepancyDetail';
+import { DiscrepancyFilters } from './discrepancies/DiscrepancyFilters';
+import { NoDiscrepancies } from './discrepancies/NoDiscrepancies';
+import { FileButtons } from './files/FileButtons';
+import { FilesPane } from './files/FilesPane';
+import { RequestFileSheet } from './files/RequestFileSheet';
+import { Summary } from './summary/Summary';
+
+const DEFAULT_DAYS = 30;
+/** In the place of a discrepancy's id: /reconciliation/files. */
+const FILES = 'files';
+
+const discrepanciesOf = (recon: Recon): Page<Discrepancy> => recon.discrepancies;
 
 export default function ReconciliationScreen(): ReactElement {
-  return <Screen title={useTexts(navigationTexts).screens['reconciliation']}>{null}</Screen>;
+  const t = useTexts(reconTexts);
+  const { screens } = useTexts(navigationTexts);
+  const { split } = useLayout();
+  const [params] = useAddress();
+  const selection = useSelection();
+  const [requesting, setRequesting] = useState(false);
+
+  const range = { ...periodIn(params, DEFAULT_DAYS), scope: params.scope };
+  const filters = { kind: choiceIn(params.kind, DISCREPANCY_KINDS), resolved: params.status === 'resolved' };
+  const query = { ...range, ...filters, resolved: String(filters.resolved) };
+  const list = usePagesIn('GET /recon', discrepanciesOf, { query }, { keepPrevious: true });
+  const recon = useShownData(list)?.pages[0];
+  const cells = useDiscrepancyCells();
+
+  const request = (): void => setRequesting(true);
+  const showFiles = (): void => selection.select(FILES);
+  const files = <FilesPane onRequest={request} />;
+  const header = (
+    <>
+      {recon && <Summary recon={recon} scope={range.scope} />}
+      {!split && <FileButtons onRequest={request} onShowFiles={showFiles} />}
+      {recon && <DiscrepancyFilters recon={recon} {...filters} />}
+    </>
+  );
+
+  return (
+    <ListDetail
+      selection={selection}
+      detail={(id) => (id === FILES ? files : <DiscrepancyDetail id={id} />)}
+      overview={files}
+    >
+      <Screen fixed title={screens.reconciliation} subtitle={t.subtitle} query={list}>
+        <FilterBar filters={[{ kind: 'period', defaultDays: DEFAULT_DAYS }, { kind: 'scope' }]} />
+        <DataList
+          {...cells}
+          query={list}
+          items={list.items}
+          keyOf={(discrepancy) => discrepancy.id}
+          selection={selection}
+          resetKey={JSON.stringify(range)}
+          header={header}
+          empty={recon && <NoDiscrepancies recon={recon} {...filters} />}
+        />
+      </Screen>
+      {requesting && (
+        <RequestFileSheet
+          {...range}
+          onClose={() => setRequesting(false)}
+          onQueued={split ? undefined : showFiles}
+        />
+      )}
+    </ListDetail>
+  );
 }

@@ -1,0 +1,104 @@
+import { type DiscrepancyCause, sumMoney } from '@merchant-payments/core';
+import type { Discrepancy } from '@merchant-payments/core/api';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card, Icon, KeyValue, Money, Text } from '@/components';
+import { discrepancyTexts } from '@/constants/texts/discrepancies';
+import { termTexts } from '@/constants/texts/terms';
+import { useFormat } from '@/lib/format';
+import { useTexts } from '@/lib/texts';
+import { colors, radius, space } from '@/themes';
+
+interface Props {
+  discrepancy: Discrepancy;
+}
+
+interface PairProps {
+  label: string;
+  /** Null on a side with no record. */
+  sides: [ours: string | null, theirs: string | null];
+  differs: boolean;
+  tabular?: boolean;
+}
+
+const ABOUT_A_REFUND: DiscrepancyCause[] = ['refund_unpaired', 'refund_not_listed', 'unknown_refund'];
+
+function Pair({ label, sides, differs, tabular }: PairProps): ReactElement {
+  const t = useTexts(discrepancyTexts);
+  const ink = differs ? colors.red : colors.ink;
+  return (
+    <View style={[styles.pair, differs && styles.marked]}>
+      <View style={styles.label}>
+        {differs && <Icon name="alert-circle" size={14} color={ink} />}
+        <Text variant="label" color={differs ? ink : colors.grey}>
+          {differs ? t.differs(label) : label}
+        </Text>
+      </View>
+      <View style={styles.sides}>
+        {sides.map((side, index) => (
+          <Text key={index} weight="bold" color={ink} tabular={tabular}>
+            {side ?? t.noRecord}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/** Our record beside the bank's, with what differs marked. */
+export function Comparison({ discrepancy }: Props): ReactElement {
+  const t = useTexts(discrepancyTexts);
+  const terms = useTexts(termTexts);
+  const format = useFormat();
+  const { cause, kind, unitAmount, bankAmount, unitStatus, bankStatus, amountAtStake } = discrepancy;
+  const money = (amount: number | null): string | null => (amount === null ? null : format.money(amount));
+  const isRefund = ABOUT_A_REFUND.includes(cause);
+  return (
+    <Card testID="comparison">
+      <View style={styles.sides}>
+        <Text variant="subheading">{t.ours}</Text>
+        <Text variant="subheading">{cause === 'gateway_conflict' ? t.gateway : t.bank}</Text>
+      </View>
+      <View style={styles.pairs}>
+        <Pair
+          tabular
+          label={isRefund ? t.refund : terms.amount}
+          sides={[money(unitAmount), money(bankAmount)]}
+          differs={unitAmount !== bankAmount}
+        />
+        {!isRefund && (
+          <Pair
+            label={terms.status}
+            sides={[
+              unitStatus && terms.paymentStatuses[unitStatus],
+              bankStatus && terms.paymentStatuses[bankStatus],
+            ]}
+            differs={kind === 'status_mismatch'}
+          />
+        )}
+      </View>
+      {kind === 'amount_mismatch' && !isRefund ? (
+        <KeyValue total label={t.difference}>
+          <Money
+            signed
+            weight="bold"
+            color={colors.ink}
+            amount={sumMoney([bankAmount ?? 0, -(unitAmount ?? 0)])}
+          />
+        </KeyValue>
+      ) : (
+        <KeyValue total label={t.atStake}>
+          <Money weight="bold" amount={amountAtStake} />
+        </KeyValue>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  pairs: { gap: space.xs, marginHorizontal: -space.sm },
+  pair: { gap: space.xxs, padding: space.sm, borderRadius: radius.secondary },
+  marked: { backgroundColor: colors.redTint },
+  label: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  sides: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
+});

@@ -1,0 +1,66 @@
+import { DISCREPANCY_KINDS, type DiscrepancyKind } from '@merchant-payments/core';
+import type { Recon } from '@merchant-payments/core/api';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ChoiceChips, MenuChip, Text } from '@/components';
+import { discrepancyTexts } from '@/constants/texts/discrepancies';
+import { reconTexts } from '@/constants/texts/reconciliation';
+import { useAddress } from '@/lib/address';
+import { useFormat } from '@/lib/format';
+import { useTexts } from '@/lib/texts';
+import { space } from '@/themes';
+import { openCountOf } from '../summary/verdict';
+
+export interface Props {
+  recon: Recon;
+  kind: DiscrepancyKind | undefined;
+  resolved: boolean;
+}
+
+const ALL = 'all';
+
+/** These narrow the list alone, so they stand under the verdict and not with the period. */
+export function DiscrepancyFilters({ recon, kind, resolved }: Props): ReactElement {
+  const t = useTexts(reconTexts);
+  const { kinds } = useTexts(discrepancyTexts);
+  const format = useFormat();
+  const [, change] = useAddress();
+  const counted = (label: string, count: number): string => `${label} (${format.number(count)})`;
+  const kindOptions = DISCREPANCY_KINDS.map((value) => ({
+    value,
+    label: resolved ? kinds[value] : counted(kinds[value], recon.openByKind[value]),
+  }));
+  return (
+    <View style={styles.bar}>
+      <View style={styles.heading}>
+        <Text variant="subheading" heading={2}>
+          {t.discrepancies}
+        </Text>
+        <MenuChip
+          name={t.kind}
+          label={kind ? kinds[kind] : t.allKinds}
+          selected={!!kind}
+          options={[{ value: ALL, label: t.allKinds }, ...kindOptions]}
+          value={kind ?? ALL}
+          onChange={(value) => change({ kind: value === ALL ? undefined : value })}
+        />
+      </View>
+      <ChoiceChips
+        label={t.discrepancies}
+        options={[
+          { value: 'open', label: counted(t.open, openCountOf(recon)) },
+          { value: 'resolved', label: counted(t.resolved, recon.resolved) },
+        ]}
+        value={resolved ? 'resolved' : 'open'}
+        onChange={(value) => change({ status: value === 'open' ? undefined : value })}
+      />
+    </View>
+  );
+}
+
+const wrappingLine = { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm } as const;
+
+const styles = StyleSheet.create({
+  bar: { ...wrappingLine, paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.sm },
+  heading: { ...wrappingLine, flexGrow: 1, flexShrink: 1, justifyContent: 'space-between' },
+});

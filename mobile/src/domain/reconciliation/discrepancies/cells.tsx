@@ -1,0 +1,74 @@
+import { dayOf, type DiscrepancyKind, periodLength } from '@merchant-payments/core';
+import type { Discrepancy } from '@merchant-payments/core/api';
+import type { ReactNode } from 'react';
+import { type Column, Money, type RowContent, Text, TwoLines } from '@/components';
+import type { IconName } from '@/constants/icons';
+import { discrepancyTexts } from '@/constants/texts/discrepancies';
+import { reconTexts } from '@/constants/texts/reconciliation';
+import { termTexts } from '@/constants/texts/terms';
+import { today, useFormat } from '@/lib/format';
+import { useTexts } from '@/lib/texts';
+import { colors } from '@/themes';
+
+const KIND_ICONS: Record<DiscrepancyKind, IconName> = {
+  amount_mismatch: 'swap-horizontal-outline',
+  status_mismatch: 'git-compare-outline',
+  missing_in_bank: 'business-outline',
+  missing_in_unit: 'help-outline',
+};
+
+/** Its age while it is open, and then how it was resolved. */
+export function useStateWords(): (discrepancy: Discrepancy) => string {
+  const t = useTexts(discrepancyTexts);
+  const { resolved } = useTexts(reconTexts);
+  return ({ resolution, detectedAt }) => {
+    if (resolution) return resolution === 'note' ? resolved : t.resolvedItself;
+    return t.age(periodLength({ from: dayOf(detectedAt), to: today() }) - 1);
+  };
+}
+
+interface Cells {
+  row(discrepancy: Discrepancy): RowContent;
+  columns: Column<Discrepancy>[];
+}
+
+export function useDiscrepancyCells(): Cells {
+  const t = useTexts(discrepancyTexts);
+  const terms = useTexts(termTexts);
+  const format = useFormat();
+  const stateWords = useStateWords();
+  const atStake = ({ amountAtStake, resolved }: Discrepancy): ReactNode => (
+    <Money amount={amountAtStake} color={resolved ? colors.ink : colors.red} />
+  );
+  const side = (amount: number | null): ReactNode =>
+    amount === null ? (
+      <Text color={colors.grey}>{t.noRecord}</Text>
+    ) : (
+      <Money amount={amount} weight="regular" />
+    );
+  return {
+    row: (item) => ({
+      icon: item.resolved ? 'checkmark' : KIND_ICONS[item.kind],
+      tone: item.resolved ? 'neutral' : 'negative',
+      title: <Text weight="medium">{t.causes[item.cause].title}</Text>,
+      subtitle: `${format.shortDay(item.day)} · ${item.gatewayRef}`,
+      value: atStake(item),
+      note: stateWords(item),
+    }),
+    columns: [
+      {
+        title: t.title,
+        width: 180,
+        cell: (item) => <TwoLines title={t.causes[item.cause].title} subtitle={item.gatewayRef} />,
+      },
+      {
+        title: terms.day,
+        width: 100,
+        cell: (item) => <TwoLines title={format.shortDay(item.day)} subtitle={stateWords(item)} />,
+      },
+      { title: t.ours, width: 115, align: 'right', optional: 1, cell: (item) => side(item.unitAmount) },
+      { title: t.bank, width: 115, align: 'right', optional: 1, cell: (item) => side(item.bankAmount) },
+      { title: t.atStake, width: 115, align: 'right', cell: atStake },
+    ],
+  };
+}

@@ -1,0 +1,85 @@
+import type { ReconFile } from '@merchant-payments/core/api';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card, StatusBadge, Text } from '@/components';
+import { filterTexts } from '@/constants/texts/filters';
+import { fileTexts } from '@/constants/texts/recon-files';
+import { useBranches } from '@/lib/branches';
+import { useFormat } from '@/lib/format';
+import { useTexts } from '@/lib/texts';
+import { colors, space, type Tone } from '@/themes';
+import { OpenFileButton, RequestAgainButton } from './FileActions';
+
+interface Props {
+  file: ReconFile;
+}
+
+type FileState = ReconFile['status'] | NonNullable<ReconFile['unavailable']>;
+
+const TONES: Record<FileState, Tone> = {
+  queued: 'warning',
+  ready: 'positive',
+  failed: 'negative',
+  expired: 'neutral',
+  access_ended: 'neutral',
+};
+const KILOBYTE = 1000;
+const MEGABYTE = 1000 * KILOBYTE;
+
+export function FileCard({ file }: Props): ReactElement {
+  const t = useTexts(fileTexts);
+  const { allBranches } = useTexts(filterTexts);
+  const format = useFormat();
+  const { branchName } = useBranches();
+  const state = file.unavailable ?? file.status;
+  const sizeOf = (bytes: number): string =>
+    bytes < MEGABYTE ? `${Math.ceil(bytes / KILOBYTE)} kB` : `${format.decimal(bytes / MEGABYTE, 1)} MB`;
+  const contents = [
+    file.format.toUpperCase(),
+    file.branchId ? branchName(file.branchId) : allBranches,
+    state === 'ready' && sizeOf(file.sizeBytes ?? 0),
+  ];
+  const remarks: Record<FileState, string | null> = {
+    queued: t.beingMade,
+    ready: file.expiresAt && t.keptUntil(format.when(file.expiresAt)),
+    failed: file.failure && t.failures[file.failure],
+    expired: t.expired,
+    access_ended: t.accessEnded,
+  };
+  return (
+    <Card testID="recon-file">
+      <View style={styles.words}>
+        <View style={styles.head}>
+          <Text weight="bold">{format.period(file)}</Text>
+          <View role="status">
+            <StatusBadge label={t.states[state]} tone={TONES[state]} />
+          </View>
+        </View>
+        <Text>{contents.filter(Boolean).join(' · ')}</Text>
+        <Text variant="label" color={colors.grey}>
+          {file.requestedByName} · {format.when(file.createdAt)}
+        </Text>
+      </View>
+      <View style={styles.foot}>
+        <Text variant="label" color={state === 'failed' ? colors.red : colors.grey} style={styles.remark}>
+          {remarks[state]}
+        </Text>
+        {state === 'ready' && <OpenFileButton file={file} />}
+        {state !== 'ready' && state !== 'queued' && <RequestAgainButton file={file} />}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { gap: space.xs },
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
+  foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
+  remark: { flex: 1, minWidth: 100 },
+});

@@ -1,0 +1,59 @@
+import type { FileFormat, Period } from '@merchant-payments/core';
+import { type ReactElement, useState } from 'react';
+import { Button, ChoiceChips, Labelled, Notice, PeriodField, ScopePicker, Sheet, Text } from '@/components';
+import { fileTexts } from '@/constants/texts/recon-files';
+import { useAction } from '@/lib/api/hooks';
+import { useOnline } from '@/lib/connection';
+import { optionsOf } from '@/lib/filters';
+import { useFormat } from '@/lib/format';
+import { useTexts } from '@/lib/texts';
+import { colors } from '@/themes';
+
+/** The form starts from the screen's period and scope. */
+interface Props extends Period {
+  scope: string | undefined;
+  onClose(): void;
+  onQueued?(): void;
+}
+
+export function RequestFileSheet({ onClose, onQueued, ...start }: Props): ReactElement {
+  const t = useTexts(fileTexts);
+  const format = useFormat();
+  const online = useOnline();
+  const [body, setBody] = useState({ ...start, format: 'xlsx' as FileFormat });
+  const request = useAction('POST /recon-files', ['GET /recon-files']);
+  const set = (changes: Partial<typeof body> | undefined): void => setBody({ ...body, ...changes });
+  const onSuccess = (): void => {
+    onClose();
+    onQueued?.();
+  };
+  const footer = (
+    <>
+      {!online && <Notice icon="cloud-offline-outline" text={t.needsConnection} />}
+      {online && request.error && <Notice tone="negative" text={format.error(request.error)} />}
+      <Button
+        label={t.requestFor(format.period(body))}
+        disabled={!online}
+        busy={request.isPending}
+        onPress={() => request.mutate({ body }, { onSuccess })}
+      />
+    </>
+  );
+  return (
+    <Sheet open title={t.request} onClose={onClose} footer={footer}>
+      <Labelled label={t.format} hint={t.formatHints[body.format]}>
+        <ChoiceChips
+          label={t.format}
+          options={optionsOf(t.formats)}
+          value={body.format}
+          onChange={(chosen) => set({ format: chosen })}
+        />
+      </Labelled>
+      <ScopePicker asField value={body.scope} onChange={(scope) => set({ scope })} />
+      <PeriodField value={{ from: body.from, to: body.to }} onChange={set} />
+      <Text variant="label" color={colors.grey}>
+        {t.limits}
+      </Text>
+    </Sheet>
+  );
+}
