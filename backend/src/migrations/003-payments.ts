@@ -50,7 +50,8 @@ create index payments_of_unit on payments (unit_id, created_at, id);
 create index payments_of_branch on payments (branch_id, created_at, id);
 -- The list's filters. With the day first, a search goes back day by day and stops when its page is full,
 -- and intake writes to a few pages of each index however large the table is.
-create index payments_by_kind on payments (day, unit_id, branch_id, method, status);
+create index payments_by_method on payments (day, unit_id, method, branch_id);
+create index payments_by_status on payments (day, unit_id, status, branch_id, method) where status <> 'success';
 create index payments_by_amount on payments (day, unit_id, amount);
 create index payments_by_order on payments (day, unit_id, order_key);
 create index payments_by_reference on payments (day, unit_id, ref_key);

@@ -1,10 +1,4 @@
-import {
-  CAPTURED_STATUSES,
-  type Day,
-  MAX_PAYMENT_AMOUNT,
-  searchKey,
-  type StatusFilter,
-} from '@merchant-payments/core';
+import { CAPTURED_STATUSES, type Day, MAX_PAYMENT_AMOUNT, searchKey } from '@merchant-payments/core';
 import type { TransactionFilters } from '@merchant-payments/core/api';
 import { type RawBuilder, sql } from 'kysely';
 import type { Visibility } from '@/lib/visibility';
@@ -44,32 +38,37 @@ function bySearch(q: string): IndexedFilter {
   return [...byPrefix, sql`card_masked is not null and right(card_masked, 4) = ${opaque(q, 'text')}`];
 }
 
-export function hasStatus(status: StatusFilter): Condition {
-  return status === 'captured'
-    ? sql`status in (${sql.join(CAPTURED_STATUSES.map((each) => sql.lit(each)))})`
-    : equals('status', status);
+export const IS_CAPTURED: Condition = sql`status in (${sql.join(CAPTURED_STATUSES.map((each) => sql.lit(each)))})`;
+
+export interface Conditions {
+  /** Empty if the filters pass so many payments that the indexes by time serve best. */
+  indexed: IndexedFilter[];
+  /** The test of every filter but the period and the branch, for a row that is already in hand. */
+  passes: Condition | undefined;
 }
 
-/** Empty if the filters are at most a period and a branch, which the indexes by time answer directly. */
-export function indexedFilters(visible: Visibility, filters: TransactionFilters): IndexedFilter[] {
+export function conditionsOf({ branchId }: Visibility, filters: TransactionFilters): Conditions {
   const { q, min, max, method, status } = filters;
-  const chosen: IndexedFilter[] = [];
-  if (q) chosen.push(bySearch(q));
+  const inBranch = (condition: Condition): Condition =>
+    branchId ? sql`${condition} and ${equals('branchId', branchId, 'uuid')}` : condition;
+  const ofMethod = (condition: Condition): Condition =>
+    method ? sql`${condition} and ${equals('method', method)}` : condition;
+  const indexed: IndexedFilter[] = [];
+  const common: Condition[] = [];
+  if (q) indexed.push(bySearch(q));
   if (min !== undefined || max !== undefined)
-    chosen.push([between('amount', min ?? 0, max ?? MAX_PAYMENT_AMOUNT, 'bigint')]);
-  const kind = [method && equals('method', method), status && hasStatus(status)].filter((part) => !!part);
-  if (visible.branchId && (chosen.length > 0 || kind.length > 0))
-    kind.push(equals('branchId', visible.branchId, 'uuid'));
-  if (kind.length > 0) chosen.push([sql`${sql.join(kind, sql` and `)}`]);
-  return chosen;
+    indexed.push([between('amount', min ?? 0, max ?? MAX_PAYMENT_AMOUNT, 'bigint')]);
+  if (status === 'captured') common.push(IS_CAPTURED);
+  else if (status === 'success') common.push(sql`status = 'success'`);
+  else if (status)
+    indexed.push([inBranch(ofMethod(sql`status <> 'success' and ${equals('status', status)}`))]);
+  if (method) indexed.push([inBranch(equals('method', method))]);
+
+  const all = [...indexed.map((anyOf) => sql`(${sql.join(anyOf, sql` or `)})`), ...common];
+  return { indexed, passes: all.length > 0 ? withoutIndex(sql`${sql.join(all, sql` and `)}`) : undefined };
 }
 
 /** Tests a row that is already in hand. The `coalesce` keeps the planner from finding rows this way. */
 export function withoutIndex(condition: Condition): Condition {
   return sql`coalesce(${condition}, false)`;
-}
-
-export function passesAll(filters: IndexedFilter[]): Condition {
-  const each = filters.map((anyOf) => sql`(${sql.join(anyOf, sql` or `)})`);
-  return withoutIndex(sql`${sql.join(each, sql` and `)}`);
 }

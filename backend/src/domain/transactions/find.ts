@@ -3,8 +3,8 @@ import type { TransactionFilters } from '@merchant-payments/core/api';
 import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '@/lib/database/connect';
 import { type Visibility, within } from '@/lib/visibility';
-import { type Condition, indexedFilters, onDays, passesAll } from './conditions';
-import { furthestReach, type Reach } from './reach';
+import { type Condition, conditionsOf, onDays, withoutIndex } from './conditions';
+import { type Reach, reachByFilter, reachByTime } from './reach';
 
 export interface Search {
   visible: Visibility;
@@ -16,32 +16,35 @@ export interface Search {
 /** A query for the id and created_at of payments, in no order. */
 type Matches = RawBuilder<unknown>;
 
-/** Index entries that a filter may read in the first round. It doubles with every round that falls short. */
-const FIRST_BUDGET = 500;
-const MAX_BUDGET = 64_000;
+/** Index entries that may be read in the first round. It doubles with every round that falls short. */
+const FIRST_BUDGET = 300;
+const MAX_BUDGET = 16_000;
 const DAYS_PER_ROUND = 400;
 
 /**
  * The ids of the newest `count` matches, at a cost that depends little on how many match or how old they are.
- * Each round asks every filter's index how far back a fixed number of entries goes, and reads the payments of the
- * one that goes furthest. If none gets through a single day, matches are dense, and that day is read in time order.
+ * Each round asks every filter's index, and the index by time, how far back a fixed number of entries goes. It then
+ * reads the payments of the one that goes furthest, and tests them against the other filters.
  */
 export async function findPaymentIds(db: Db, search: Search, count: number): Promise<string[]> {
   const { visible, after } = search;
-  const filters = indexedFilters(visible, search.filters);
-  if (filters.length === 0) return newest(db, byTime(visible, search.filters), after, count);
+  const { indexed, passes } = conditionsOf(visible, search.filters);
+  if (!passes || indexed.length === 0)
+    return newest(db, byTime(visible, search.filters, passes), after, count);
 
-  const passes = passesAll(filters);
   const ids: string[] = [];
   let to = [search.filters.to, after && dayOf(after[0])].sort()[0];
   for (let budget = FIRST_BUDGET; ids.length < count; budget = Math.min(budget * 2, MAX_BUDGET)) {
     const active = await activePeriod(db, visible, search.filters.from, to);
     if (!active) break;
-    const reach = await furthestReach(db, visible, filters, newestPart(active), budget);
-    const isDense = reach.from > active.to;
-    const from = isDense ? active.to : reach.from;
-    if (isDense || reach.entries > 0) {
-      const matches = isDense ? byTime(visible, { from, to: from }, passes) : byIndex(visible, reach, passes);
+    const round = { visible, period: newestPart(active), budget };
+    const [reach, timeReach] = await Promise.all([reachByFilter(db, round, indexed), reachByTime(db, round)]);
+    const inTimeOrder = timeReach < reach.from;
+    const from = inTimeOrder ? timeReach : reach.from;
+    if (inTimeOrder || reach.entries > 0) {
+      const matches = inTimeOrder
+        ? byTime(visible, { from, to: active.to }, passes)
+        : byIndex(visible, reach, passes);
       ids.push(...(await newest(db, matches, after, count - ids.length)));
     }
     if (from === active.from) break;
@@ -78,10 +81,10 @@ function byTime(visible: Visibility, { from, to }: Partial<Period>, passes?: Con
 }
 
 /** The `offset` keeps the planner from going by time instead. */
-function byIndex(visible: Visibility, { filter, days }: Reach, passes: Condition): Matches {
-  const parts = filter.map(
-    (condition) =>
-      sql`select id, created_at from payments where ${onDays(visible, days)} and ${condition} and ${passes}`,
+function byIndex(visible: Visibility, { conditions, days }: Reach, passes: Condition): Matches {
+  const rest = sql`${onDays(visible, days)} and ${withoutIndex(within(visible, 'payments'))} and ${passes}`;
+  const parts = [...conditions].map(
+    (condition) => sql`select id, created_at from payments where ${condition} and ${rest}`,
   );
   return sql`${sql.join(parts, sql` union `)} offset 0`;
 }

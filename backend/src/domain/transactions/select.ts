@@ -5,10 +5,10 @@ import { payoutColumnsOf } from '@/domain/payouts/of-payment';
 import type { Db } from '@/lib/database/connect';
 import type { Tables } from '@/lib/database/tables';
 import { type Visibility, within } from '@/lib/visibility';
-import { hasStatus, opaque, withoutIndex } from './conditions';
+import { IS_CAPTURED, opaque, withoutIndex } from './conditions';
 
 const { settlementId, settledAt } = payoutColumnsOf('payments');
-const net = sql<number>`case when ${hasStatus('captured')} then amount - fee else 0 end`;
+const net = sql<number>`case when ${IS_CAPTURED} then amount - fee else 0 end`;
 
 /** The visible payments among these ids, newest first, as the API states them. */
 export function selectTransactions(
