@@ -76,7 +76,7 @@ export interface Selection {
 }
 
 /** The chosen row of a list. Opening one is a step that Back undoes; moving to another is not. */
-export function useSelection(name: 'id' | 'date' = 'id'): Selection {
+export function useSelection(name = 'id'): Selection {
   const navigation = useNavigation<NavigationProp<Screens>>();
   const route = useRoute<RouteProp<Screens>>();
   const [params, change] = useAddress();

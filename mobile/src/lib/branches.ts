@@ -1,8 +1,5 @@
 import type { Branch } from '@merchant-payments/core/api';
-import { useEffect } from 'react';
-import { usePagedCall } from './api/hooks';
-
-const ALL_AT_ONCE = { query: { limit: 200 } };
+import { useWholeList } from './api/hooks';
 
 interface Branches {
   /** All that the user may see. */
@@ -12,12 +9,6 @@ interface Branches {
 }
 
 export function useBranches(): Branches {
-  const { items, hasNextPage, isFetching, isError, fetchNextPage } = usePagedCall(
-    'GET /branches',
-    ALL_AT_ONCE,
-  );
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) void fetchNextPage();
-  }, [hasNextPage, isFetching, isError, fetchNextPage]);
+  const { items } = useWholeList('GET /branches');
   return { branches: items, branchName: (id) => items.find((branch) => branch.id === id)?.name ?? '' };
 }

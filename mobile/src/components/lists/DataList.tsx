@@ -16,7 +16,8 @@ interface Props<Item> {
   query: Loadable & { hasNextPage?: boolean; isFetchingNextPage?: boolean; fetchNextPage?(): unknown };
   items: readonly Item[];
   keyOf(item: Item): string;
-  row(item: Item): RowContent;
+  /** The usual parts of a row, or an element that fills it. */
+  row(item: Item): RowContent | ReactElement;
   /** On wide screens, a table of these instead of rows. */
   columns?: readonly Column<Item>[];
   /** From `useSelection`. A press or an arrow key chooses a row, and the chosen one is marked. */
@@ -34,6 +35,10 @@ interface Props<Item> {
 // New rows arrive at the top, where the user should see them.
 const NO_ANCHORING = { disabled: true };
 const NO_ITEMS: readonly never[] = [];
+
+function rowOf(content: RowContent | ReactElement): ReactElement {
+  return 'title' in content ? <RowParts {...content} /> : <View style={styles.whole}>{content}</View>;
+}
 
 /** A long list on a card, with its loading, empty, error and offline states. It fills its parent and scrolls. */
 export function DataList<Item>({
@@ -73,7 +78,7 @@ export function DataList<Item>({
       tabStop={!selection || item === (chosenItem ?? items[0])}
       onPress={onPress && (() => onPress(item))}
     >
-      {columns ? <TableCells columns={columns} item={item} /> : <RowParts {...row(item)} />}
+      {columns ? <TableCells columns={columns} item={item} /> : rowOf(row(item))}
     </ListRow>
   );
 
@@ -109,4 +114,5 @@ export function DataList<Item>({
 
 const styles = StyleSheet.create({
   card: { ...cardSurface, flex: 1, overflow: 'hidden' },
+  whole: { flex: 1 },
 });

@@ -1,8 +1,133 @@
+import { METHODS, sumTotals } from '@merchant-payments/core';
+import type { DaySummary } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
-import { Screen } from '@/components';
+import { StyleSheet, View } from 'react-native';
+import {
+  type Column,
+  DataList,
+  DetailPane,
+  EmptyState,
+  FilterBar,
+  ListDetail,
+  Loaded,
+  Money,
+  Screen,
+  TwoLines,
+  useShownData,
+} from '@/components';
+import { dailySummaryTexts } from '@/constants/texts/daily-summary';
 import { navigationTexts } from '@/constants/texts/navigation';
+import { termTexts } from '@/constants/texts/terms';
+import { useAddress, useSelection } from '@/lib/address';
+import { useCall } from '@/lib/api/hooks';
+import { dayIn, periodIn } from '@/lib/filters';
+import { useFormat } from '@/lib/format';
+import { useLayout } from '@/lib/layout';
 import { useTexts } from '@/lib/texts';
+import { colors, space } from '@/themes';
+import { Breakdown } from './Breakdown';
+import { DayPane } from './DayPane';
+import { FourFigures } from './FourFigures';
+
+const DEFAULT_DAYS = 30;
+
+function useColumns(): Column<DaySummary>[] {
+  const t = useTexts(dailySummaryTexts);
+  const terms = useTexts(termTexts);
+  const format = useFormat();
+  const figure = (name: 'gross' | 'fees' | 'refunds' | 'net', width: number): Column<DaySummary> => ({
+    title: terms[name],
+    width,
+    align: 'right',
+    cell: (day) => <Money amount={day[name]} weight={name === 'net' ? 'bold' : 'regular'} />,
+  });
+  return [
+    {
+      title: terms.day,
+      width: 95,
+      cell: ({ date }) => <TwoLines title={format.day(date)} subtitle={format.weekday(date)} />,
+    },
+    { title: t.paid, width: 50, align: 'right', optional: 1, cell: (day) => format.number(day.successCount) },
+    figure('gross', 125),
+    figure('fees', 105),
+    figure('refunds', 105),
+    figure('net', 130),
+  ];
+}
+
+function totalsByMethod(days: DaySummary[]): DaySummary['byMethod'] {
+  const all = days.flatMap((day) => day.byMethod);
+  return METHODS.map((method) => ({ method, ...sumTotals(all.filter((row) => row.method === method)) }));
+}
 
 export default function DailySummaryScreen(): ReactElement {
-  return <Screen title={useTexts(navigationTexts).screens['daily-summary']}>{null}</Screen>;
+  const t = useTexts(dailySummaryTexts);
+  const terms = useTexts(termTexts);
+  const { screens } = useTexts(navigationTexts);
+  const format = useFormat();
+  const { split } = useLayout();
+  const [params] = useAddress();
+  const selection = { ...useSelection('date'), selected: dayIn(params.date) };
+  const query = { ...periodIn(params, DEFAULT_DAYS), scope: params.scope };
+  const summary = useCall('GET /daily-summary', { query }, { keepPrevious: true });
+  const days = useShownData(summary)?.items ?? [];
+  const totals = sumTotals(days);
+
+  const overview = (
+    <DetailPane title={format.period(query)}>
+      <Loaded query={summary}>
+        {() => <Breakdown label={terms.net} totals={totals} byMethod={totalsByMethod(days)} rows={query} />}
+      </Loaded>
+    </DetailPane>
+  );
+  const periodTotal = !split && days.length > 1 && (
+    <View style={styles.total}>
+      <FourFigures title={t.periodTotal} subtitle={format.period(query)} totals={totals} />
+    </View>
+  );
+
+  return (
+    <ListDetail
+      selection={selection}
+      overview={overview}
+      detail={(day) => (
+        <DayPane
+          day={day}
+          scope={query.scope}
+          listed={day >= query.from && day <= query.to ? summary : undefined}
+        />
+      )}
+    >
+      <Screen fixed title={screens['daily-summary']} subtitle={t.subtitle} query={summary}>
+        <FilterBar filters={[{ kind: 'period', defaultDays: DEFAULT_DAYS }, { kind: 'scope' }]} />
+        <DataList
+          query={summary}
+          items={days}
+          keyOf={(day) => day.date}
+          row={(day) => (
+            <FourFigures
+              title={format.day(day.date)}
+              subtitle={`${format.weekday(day.date)} · ${t.paidCount(format.number(day.successCount))}`}
+              totals={day}
+            />
+          )}
+          columns={useColumns()}
+          selection={selection}
+          resetKey={JSON.stringify(query)}
+          header={periodTotal}
+          empty={<EmptyState icon="calendar-outline" title={t.emptyTitle} hint={t.emptyHint} />}
+        />
+      </Screen>
+    </ListDetail>
+  );
 }
+
+const styles = StyleSheet.create({
+  total: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.greenTint,
+  },
+});

@@ -1,8 +1,95 @@
 import type { ReactElement } from 'react';
-import { Screen } from '@/components';
+import { StyleSheet, View } from 'react-native';
+import { Button, DataList, FilterBar, ListDetail, Screen, Text } from '@/components';
 import { navigationTexts } from '@/constants/texts/navigation';
+import { termTexts } from '@/constants/texts/terms';
+import { transactionTexts } from '@/constants/texts/transactions';
+import { type Selection, useAddress, useSelection } from '@/lib/address';
+import { usePagedCall } from '@/lib/api/hooks';
+import { optionsOf } from '@/lib/filters';
 import { useTexts } from '@/lib/texts';
+import { colors, space } from '@/themes';
+import { TransactionPane } from './detail/TransactionPane';
+import { listQueryOf } from './list-query';
+import { ListOverview } from './ListOverview';
+import { NoTransactions } from './NoTransactions';
+import { useListTotals } from './use-list-totals';
+import { usePaymentColumns, usePaymentRow } from './use-payment-rows';
+
+/** The chosen payment. Its refund form or receipt closes first, and is not carried over to another payment. */
+function usePaymentSelection(): Selection {
+  const [, change] = useAddress();
+  const payment = useSelection();
+  const step = [useSelection('refund'), useSelection('receipt')].find(({ selected }) => selected);
+  if (!step) return payment;
+  return {
+    ...payment,
+    select: (id) => change({ id, refund: undefined, receipt: undefined }),
+    close: step.close,
+  };
+}
 
 export default function TransactionsScreen(): ReactElement {
-  return <Screen title={useTexts(navigationTexts).screens['transactions']}>{null}</Screen>;
+  const t = useTexts(transactionTexts);
+  const terms = useTexts(termTexts);
+  const { screens } = useTexts(navigationTexts);
+  const [params, change] = useAddress();
+  const selection = usePaymentSelection();
+  const query = listQueryOf(params);
+  const list = usePagedCall('GET /transactions', { query }, { keepPrevious: true });
+  const totals = useListTotals(query);
+  const statuses = optionsOf({ captured: t.captured, ...terms.paymentStatuses });
+
+  const whereRefundedAre = query.status === 'success' && (
+    <View style={styles.note}>
+      <Text variant="label" color={colors.grey} style={styles.noteText}>
+        {t.successOnly}
+      </Text>
+      <Button kind="plain" label={t.includeRefunded} onPress={() => change({ status: 'captured' })} />
+    </View>
+  );
+
+  return (
+    <ListDetail
+      selection={selection}
+      detail={(id) => <TransactionPane id={id} />}
+      overview={<ListOverview totals={totals} method={query.method} />}
+    >
+      <Screen fixed title={screens.transactions} subtitle={totals.sentence ?? t.subtitle} query={list}>
+        <FilterBar
+          search={t.search}
+          filters={[
+            { kind: 'period' },
+            { kind: 'scope' },
+            { kind: 'choice', param: 'method', label: terms.method, options: optionsOf(terms.methods) },
+            { kind: 'choice', param: 'status', label: terms.status, options: statuses },
+            { kind: 'amount' },
+          ]}
+        />
+        <DataList
+          query={list}
+          items={list.items}
+          keyOf={(payment) => payment.id}
+          row={usePaymentRow()}
+          columns={usePaymentColumns()}
+          selection={selection}
+          resetKey={JSON.stringify(query)}
+          header={whereRefundedAre}
+          empty={<NoTransactions query={query} />}
+        />
+      </Screen>
+    </ListDetail>
+  );
 }
+
+const styles = StyleSheet.create({
+  note: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    paddingVertical: space.xs,
+    backgroundColor: colors.greyTint,
+  },
+  noteText: { flex: 1 },
+});

@@ -10,7 +10,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useScreenActive } from '../screen-activity';
 import { type CallOptions, type Input, type InputAnd, type RequestParts, send } from './client';
 import { invalidate } from './query-client';
@@ -111,6 +111,22 @@ export function usePagedCall<Name extends CallName>(
   ...rest: InputAnd<Name, ReadOptions<CallReply<Name>>>
 ): PagedResult<ItemOf<CallReply<Name>>, CallReply<Name>> {
   return usePagesIn<Name, ItemOf<CallReply<Name>>>(name, wholeReply, ...rest);
+}
+
+const LARGEST_PAGE = 200;
+
+/** Every page of a short list, one after another. `hasNextPage` is true until the last has come. */
+export function useWholeList<Name extends 'GET /branches' | 'GET /fee-rules'>(
+  name: Name,
+  query: { scope?: string } = {},
+): PagedResult<ItemOf<CallReply<Name>>, CallReply<Name>> {
+  const input = [{ query: { ...query, limit: LARGEST_PAGE } }] as unknown as InputAnd<Name, never>;
+  const list = usePagedCall(name, ...input);
+  const { hasNextPage, isFetching, isError, fetchNextPage } = list;
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !isError) void fetchNextPage();
+  }, [hasNextPage, isFetching, isError, fetchNextPage]);
+  return list;
 }
 
 /** A call that changes something. On success the replies of `invalidates` are reloaded. Show its `error`. */

@@ -1,0 +1,34 @@
+import { defineTexts } from '@/lib/texts';
+
+export const feeTexts = defineTexts({
+  en: {
+    subtitle: 'Set by the provider, and charged on each payment',
+    tryAmount: 'Try an amount',
+    howCharged:
+      'A fee is the amount × the rate, rounded to the nearest dong, plus the fixed part. It is set by the rule of the payment’s day, and a refund does not give it back.',
+    standings: { coming: 'Coming', past: 'Past' },
+    since: (day: string) => `In force since ${day}`,
+    from: (day: string) => `From ${day}`,
+    noRule: 'No price is in force, so payments by this method are not accepted.',
+    youReceive: (amount: string) => `You receive ${amount}`,
+    showPast: (count: number) => `Show past prices (${count})`,
+    hidePast: 'Hide past prices',
+    emptyTitle: 'No fee rules yet',
+    emptyHint: 'The provider sets your prices before the first payment. Ask in the live chat.',
+  },
+  vi: {
+    subtitle: 'Do nhà cung cấp đặt, tính trên từng giao dịch',
+    tryAmount: 'Tính thử với số tiền',
+    howCharged:
+      'Phí bằng số tiền × tỷ lệ, làm tròn đến đồng, cộng phí cố định. Phí theo biểu phí của ngày giao dịch và không được trả lại khi hoàn tiền.',
+    standings: { coming: 'Sắp áp dụng', past: 'Đã hết hạn' },
+    since: (day) => `Áp dụng từ ${day}`,
+    from: (day) => `Từ ${day}`,
+    noRule: 'Chưa có mức phí, nên phương thức này chưa nhận được thanh toán.',
+    youReceive: (amount) => `Thực nhận ${amount}`,
+    showPast: (count) => `Xem mức phí cũ (${count})`,
+    hidePast: 'Ẩn mức phí cũ',
+    emptyTitle: 'Chưa có biểu phí',
+    emptyHint: 'Nhà cung cấp sẽ đặt biểu phí trước giao dịch đầu tiên. Hãy hỏi qua hỗ trợ trực tuyến.',
+  },
+});

@@ -1,0 +1,28 @@
+import { defineTexts } from '@/lib/texts';
+
+export const receiptTexts = defineTexts({
+  en: {
+    receipt: 'Receipt',
+    heading: 'Payment receipt',
+    taxCode: (code: string) => `Tax code ${code}`,
+    refundedOn: (day: string) => `Refunded ${day}`,
+    paidAfterRefunds: 'Paid after refunds',
+    smallPrint: 'Times are Vietnam’s (UTC+7). This is not a VAT invoice.',
+    share: 'Share',
+    print: 'Print',
+    copied: 'Receipt copied. Paste it into a message.',
+    failed: 'The receipt could not be sent. Try again.',
+  },
+  vi: {
+    receipt: 'Biên lai',
+    heading: 'Biên lai thanh toán',
+    taxCode: (code) => `Mã số thuế ${code}`,
+    refundedOn: (day) => `Hoàn tiền ${day}`,
+    paidAfterRefunds: 'Đã trả sau hoàn tiền',
+    smallPrint: 'Giờ Việt Nam (UTC+7). Biên lai này không thay cho hóa đơn GTGT.',
+    share: 'Chia sẻ',
+    print: 'In',
+    copied: 'Đã sao chép biên lai. Hãy dán vào tin nhắn.',
+    failed: 'Không gửi được biên lai. Hãy thử lại.',
+  },
+});

@@ -1,0 +1,65 @@
+import { hasActivity, successRate, type Totals } from '@merchant-payments/core';
+import type { DaySummary } from '@merchant-payments/core/api';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card, Text, Touchable } from '@/components';
+import { dailySummaryTexts } from '@/constants/texts/daily-summary';
+import { termTexts } from '@/constants/texts/terms';
+import type { AddressParams } from '@/lib/address';
+import { useFormat } from '@/lib/format';
+import { useTexts } from '@/lib/texts';
+import { colors, space } from '@/themes';
+import { FourFigures } from './FourFigures';
+import { NetCard } from './NetCard';
+import { OutcomesCard } from './OutcomesCard';
+
+interface Props {
+  label: string;
+  totals: Totals;
+  byMethod: DaySummary['byMethod'];
+  /** The period and branch that the totals are of. */
+  rows: AddressParams;
+}
+
+/** The cards of one day or of a whole period. */
+export function Breakdown({ label, totals, byMethod, rows }: Props): ReactElement {
+  const t = useTexts(dailySummaryTexts);
+  const terms = useTexts(termTexts);
+  const format = useFormat();
+  const used = byMethod.filter(hasActivity);
+  return (
+    <>
+      <NetCard label={label} totals={totals} rows={rows} />
+      {used.length > 0 && (
+        <Card flush title={t.byMethod}>
+          {used.map(({ method, ...sums }) => (
+            <Touchable
+              key={method}
+              to={{ screen: 'transactions', params: { ...rows, method } }}
+              style={styles.method}
+            >
+              <FourFigures
+                title={terms.methods[method]}
+                subtitle={`${t.paidCount(format.number(sums.successCount))} · ${format.percent(successRate(sums))}`}
+                totals={sums}
+              />
+            </Touchable>
+          ))}
+        </Card>
+      )}
+      <OutcomesCard totals={totals} rows={rows} />
+      <Text variant="label" color={colors.grey}>
+        {t.howCounted}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  method: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+});

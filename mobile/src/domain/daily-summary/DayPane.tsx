@@ -1,0 +1,62 @@
+import type { Day } from '@merchant-payments/core';
+import type { DaySummary } from '@merchant-payments/core/api';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, DetailPane, EmptyState, type Loadable, Loaded } from '@/components';
+import { dailySummaryTexts } from '@/constants/texts/daily-summary';
+import { navigationTexts } from '@/constants/texts/navigation';
+import { termTexts } from '@/constants/texts/terms';
+import { useCall } from '@/lib/api/hooks';
+import { useFormat } from '@/lib/format';
+import { useTexts } from '@/lib/texts';
+import { space } from '@/themes';
+import { Breakdown } from './Breakdown';
+
+interface Props {
+  day: Day;
+  scope: string | undefined;
+  /** The list's reply, if its period holds the day. Another day, opened by a link, is read by itself. */
+  listed: Loadable<{ items: DaySummary[] }> | undefined;
+}
+
+export function DayPane({ day, scope, listed }: Props): ReactElement {
+  const t = useTexts(dailySummaryTexts);
+  const terms = useTexts(termTexts);
+  const { screens } = useTexts(navigationTexts);
+  const format = useFormat();
+  const rows = { from: day, to: day, scope };
+  const alone = useCall('GET /daily-summary', { query: rows }, { enabled: !listed });
+  const query = listed ?? alone;
+  const buttons = (
+    <View style={styles.actions}>
+      <Button
+        kind="outline"
+        label={screens.refunds}
+        to={{ screen: 'refunds', params: { ...rows, status: 'succeeded' } }}
+        style={styles.action}
+      />
+      <Button
+        label={screens.transactions}
+        to={{ screen: 'transactions', params: rows }}
+        style={styles.action}
+      />
+    </View>
+  );
+  return (
+    <DetailPane title={format.day(day)} query={query} footer={buttons}>
+      <Loaded query={query}>
+        {({ items }) => {
+          const summary = items.find(({ date }) => date === day);
+          if (!summary) return <EmptyState icon="calendar-outline" tone="neutral" title={t.emptyDay} />;
+          const label = `${terms.net} · ${format.weekday(day)}`;
+          return <Breakdown label={label} totals={summary} byMethod={summary.byMethod} rows={rows} />;
+        }}
+      </Loaded>
+    </DetailPane>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: space.sm },
+  action: { flex: 1 },
+});

@@ -1,0 +1,58 @@
+import type { Totals } from '@merchant-payments/core';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Money, Text } from '@/components';
+import { termTexts } from '@/constants/texts/terms';
+import { useTexts } from '@/lib/texts';
+import { colors, space } from '@/themes';
+
+interface Props {
+  title: string;
+  subtitle: string;
+  totals: Totals;
+}
+
+const PARTS = ['gross', 'fees', 'refunds'] as const;
+
+/** All four figures of a day or a method, in the width of a phone. */
+export function FourFigures({ title, subtitle, totals }: Props): ReactElement {
+  const terms = useTexts(termTexts);
+  return (
+    <View style={styles.block}>
+      <View style={styles.head}>
+        <View style={styles.words}>
+          <Text weight="medium">{title}</Text>
+          <Text variant="label" color={colors.grey}>
+            {subtitle}
+          </Text>
+        </View>
+        <View style={styles.net}>
+          <Money amount={totals.net} weight="bold" color={totals.net < 0 ? colors.red : colors.green} />
+          <Text variant="label" color={colors.grey}>
+            {terms.net}
+          </Text>
+        </View>
+      </View>
+      <View style={styles.parts}>
+        {PARTS.map((part) => (
+          <View key={part} style={part === 'refunds' ? styles.lastPart : styles.part}>
+            <Text variant="caption" color={colors.grey}>
+              {terms[part]}
+            </Text>
+            <Money variant="label" weight="regular" amount={totals[part]} />
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { gap: space.sm, paddingVertical: space.xs },
+  head: { flexDirection: 'row', gap: space.sm },
+  words: { flex: 1, gap: space.xxs },
+  net: { alignItems: 'flex-end', gap: space.xxs },
+  parts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, rowGap: space.xs },
+  part: { alignItems: 'flex-start', minWidth: '32%' },
+  lastPart: { alignItems: 'flex-end', flexGrow: 1 },
+});

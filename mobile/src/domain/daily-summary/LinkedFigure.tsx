@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text, Touchable } from '@/components';
+import type { Address } from '@/lib/address';
+import { colors, radius, size, space } from '@/themes';
+
+interface Props {
+  label: string;
+  /** The rows behind the figure. */
+  to: Address | undefined;
+  children: ReactNode;
+}
+
+export function LinkedFigure({ label, to, children }: Props): ReactElement {
+  const content = (
+    <>
+      <Text color={colors.grey} style={styles.label}>
+        {label}
+      </Text>
+      {children}
+      <Icon name="chevron-forward" size={14} color={to ? colors.grey : colors.card} />
+    </>
+  );
+  return to ? (
+    <Touchable to={to} style={styles.line}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.line}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: size.touch,
+    paddingHorizontal: space.sm,
+    marginHorizontal: -space.sm,
+    borderRadius: radius.secondary,
+  },
+  label: { flex: 1 },
+});

@@ -1,0 +1,74 @@
+import { type CheckStatus, isCaptured } from '@merchant-payments/core';
+import type { TransactionDetail } from '@merchant-payments/core/api';
+import type { ReactElement } from 'react';
+import { Card, Row, type RowContent, Text } from '@/components';
+import { transactionTexts } from '@/constants/texts/transactions';
+import { useFormat } from '@/lib/format';
+import { useTexts } from '@/lib/texts';
+import { colors } from '@/themes';
+
+interface Props {
+  payment: TransactionDetail;
+}
+
+const CHECK_MARKS: Record<CheckStatus, Pick<RowContent, 'icon' | 'tone'>> = {
+  matched: { icon: 'shield-checkmark-outline', tone: 'positive' },
+  mismatched: { icon: 'alert-circle-outline', tone: 'negative' },
+  unchecked: { icon: 'hourglass-outline', tone: 'neutral' },
+};
+
+/** A row's subtitle that may take several lines. */
+function noteOf(...lines: (string | false | null)[]): ReactElement {
+  return (
+    <Text variant="label" color={colors.grey}>
+      {lines.filter(Boolean).join('\n')}
+    </Text>
+  );
+}
+
+function PayoutRow({ payment }: Props): ReactElement {
+  const t = useTexts(transactionTexts);
+  const format = useFormat();
+  const { settlementId, settledAt, payoutDate, payoutBankRef, late } = payment;
+  if (!settlementId || !payoutDate)
+    return <Row icon="archive-outline" tone="neutral" title={t.history} subtitle={noteOf(t.historyNote)} />;
+  return (
+    <Row
+      icon="wallet-outline"
+      tone={settledAt ? 'positive' : 'neutral'}
+      title={t.payoutOf(format.day(payoutDate))}
+      subtitle={noteOf(
+        settledAt ? t.payoutPaid(format.dateTime(settledAt)) : t.payoutUnpaid,
+        payoutBankRef && t.bankRef(payoutBankRef),
+        late && t.payoutLate,
+      )}
+      to={{ screen: 'payouts', params: { id: settlementId } }}
+    />
+  );
+}
+
+export function PayoutAndCheckCard({ payment }: Props): ReactElement {
+  const t = useTexts(transactionTexts);
+  const format = useFormat();
+  const { checkStatus } = payment;
+  return (
+    <Card flush title={t.payoutAndCheck}>
+      {isCaptured(payment.status) && <PayoutRow payment={payment} />}
+      <Row
+        {...CHECK_MARKS[checkStatus]}
+        title={t.checks[checkStatus]}
+        subtitle={noteOf(t.checkNotes[checkStatus])}
+      />
+      {payment.discrepancies.map(({ id, day, resolved, amountAtStake }) => (
+        <Row
+          key={id}
+          icon="git-compare-outline"
+          tone={resolved ? 'neutral' : 'negative'}
+          title={t.checks.mismatched}
+          subtitle={`${resolved ? t.discrepancyResolved : t.discrepancyOpen} · ${format.money(amountAtStake)}`}
+          to={{ screen: 'reconciliation', params: { id, from: day, to: day } }}
+        />
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,94 @@
+import { dayOf, vietnamTime } from '@merchant-payments/core';
+import type { TimelineEntry, TransactionDetail } from '@merchant-payments/core/api';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card, CircledIcon, Text } from '@/components';
+import type { IconName } from '@/constants/icons';
+import { outcomeTexts } from '@/constants/texts/payment-outcomes';
+import { transactionTexts } from '@/constants/texts/transactions';
+import { useFormat } from '@/lib/format';
+import { useTexts } from '@/lib/texts';
+import { colors, space, type Tone } from '@/themes';
+import { causeOf, hasEvent } from './outcome';
+
+interface Props {
+  payment: TransactionDetail;
+}
+
+interface Step {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  lines: (string | undefined)[];
+}
+
+const MARK_SIZE = 28;
+const MARKS: Record<TimelineEntry['status'], Pick<Step, 'icon' | 'tone'>> = {
+  pending: { icon: 'play', tone: 'neutral' },
+  success: { icon: 'checkmark', tone: 'positive' },
+  failed: { icon: 'close', tone: 'negative' },
+  cancelled: { icon: 'ban', tone: 'neutral' },
+  partially_refunded: { icon: 'arrow-undo', tone: 'warning' },
+  refunded: { icon: 'arrow-undo', tone: 'neutral' },
+  conflict: { icon: 'warning', tone: 'warning' },
+  reversed: { icon: 'swap-horizontal', tone: 'positive' },
+};
+
+/** What has happened, and last what is still awaited. */
+function useSteps(payment: TransactionDetail): Step[] {
+  const t = useTexts(transactionTexts);
+  const { causes } = useTexts(outcomeTexts);
+  const format = useFormat();
+  const noteOf = ({ status, amount, reportedStatus }: TimelineEntry): string | undefined => {
+    if (amount) return format.money(amount);
+    if (reportedStatus) return t.conflictNotes[reportedStatus];
+    if (status === 'failed') return causes[causeOf(payment)];
+    return status === 'reversed' ? t.reversalNote : undefined;
+  };
+  const steps = payment.timeline.map((entry): Step => ({
+    ...MARKS[entry.status],
+    title: t.events[entry.status],
+    lines: [noteOf(entry), `${format.day(dayOf(entry.at))}, ${vietnamTime(entry.at).slice(11)}`],
+  }));
+  const awaited = (title: string): Step[] => [...steps, { icon: 'time', tone: 'warning', title, lines: [] }];
+  if (payment.status === 'pending') return awaited(t.awaitingResult);
+  return payment.reversalOrderedAt && !hasEvent(payment, 'reversed') ? awaited(t.awaitingReversal) : steps;
+}
+
+export function TimelineCard({ payment }: Props): ReactElement {
+  const t = useTexts(transactionTexts);
+  const steps = useSteps(payment);
+  return (
+    <Card title={t.timeline}>
+      <View role="list">
+        {steps.map(({ icon, tone, title, lines }, index) => {
+          const last = index === steps.length - 1;
+          return (
+            <View role="listitem" key={index} style={styles.step}>
+              <View style={styles.rail}>
+                <CircledIcon name={icon} tone={tone} size={MARK_SIZE} />
+                {!last && <View style={styles.line} />}
+              </View>
+              <View style={[styles.words, !last && styles.spaced]}>
+                <Text weight="medium">{title}</Text>
+                {lines.filter(Boolean).map((line) => (
+                  <Text key={line} variant="label" color={colors.grey}>
+                    {line}
+                  </Text>
+                ))}
+              </View>
+            </View>
+          );
+        })}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { flexDirection: 'row', gap: space.md },
+  rail: { alignItems: 'center' },
+  line: { flex: 1, width: 2, marginVertical: space.xxs, backgroundColor: colors.line },
+  words: { flex: 1, gap: space.xxs, paddingTop: space.xxs },
+  spaced: { paddingBottom: space.lg },
+});

@@ -1,0 +1,119 @@
+import { isCaptured } from '@merchant-payments/core';
+import type { TransactionDetail } from '@merchant-payments/core/api';
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, DetailPane, EmptyState, IconButton, Loaded, useShownData } from '@/components';
+import { receiptTexts } from '@/constants/texts/receipt';
+import { transactionTexts } from '@/constants/texts/transactions';
+import { RefundForm } from '@/domain/refunds/RefundForm';
+import { RefundObstacleNote } from '@/domain/refunds/RefundObstacleNote';
+import { RefundsOfPayment } from '@/domain/refunds/RefundsOfPayment';
+import { useSelection } from '@/lib/address';
+import { isRefusal } from '@/lib/api/errors';
+import { useCall } from '@/lib/api/hooks';
+import { updateListRow } from '@/lib/api/query-client';
+import { useOnline } from '@/lib/connection';
+import { useTexts } from '@/lib/texts';
+import { colors, space } from '@/themes';
+import { ReceiptPane } from '../receipt/ReceiptPane';
+import { AttemptsCard } from './AttemptsCard';
+import { FactsCard } from './FactsCard';
+import { FeeCard } from './FeeCard';
+import { PayoutAndCheckCard } from './PayoutAndCheckCard';
+import { TimelineCard } from './TimelineCard';
+import { VerdictCard } from './VerdictCard';
+
+interface Props {
+  id: string;
+}
+
+/** A customer may be waiting at the counter, so a pending payment does not rely on the socket alone. */
+const PENDING_POLL_MS = 4000;
+
+function Actions({ payment }: { payment: TransactionDetail }): ReactElement {
+  const t = useTexts(transactionTexts);
+  const { receipt } = useTexts(receiptTexts);
+  const [receiptStep, refundStep] = [useSelection('receipt'), useSelection('refund')];
+  const online = useOnline();
+  return (
+    <View style={styles.actions}>
+      <Button
+        kind="outline"
+        icon="receipt-outline"
+        label={receipt}
+        onPress={() => receiptStep.select('1')}
+        style={styles.action}
+      />
+      {payment.canRefund && (
+        <Button
+          icon="arrow-undo-outline"
+          label={t.refund}
+          disabled={!online}
+          onPress={() => refundStep.select('1')}
+          style={styles.action}
+        />
+      )}
+    </View>
+  );
+}
+
+export function TransactionPane({ id }: Props): ReactElement {
+  const t = useTexts(transactionTexts);
+  const [receipt, refund] = [useSelection('receipt'), useSelection('refund')];
+  const query = useCall(
+    'GET /transactions/:id',
+    { params: { id } },
+    { pollMs: (reply) => reply?.status === 'pending' && PENDING_POLL_MS },
+  );
+  const payment = useShownData(query);
+  const captured = payment && isCaptured(payment.status);
+  const fresh = query.isFetchedAfterMount ? payment : undefined;
+  useEffect(() => fresh && updateListRow('GET /transactions', fresh), [fresh]);
+
+  if (isRefusal(query.error, 'not_found', 'invalid_request')) {
+    return (
+      <DetailPane title={t.title}>
+        <EmptyState icon="search-outline" tone="neutral" title={t.notFoundTitle} hint={t.notFoundHint} />
+      </DetailPane>
+    );
+  }
+  if (captured && receipt.selected) return <ReceiptPane payment={payment} onBack={receipt.close} />;
+  if (captured && refund.selected && payment.refundObstacle !== 'forbidden')
+    return <RefundForm transaction={payment} onDone={refund.close} onCancel={refund.close} />;
+
+  return (
+    <DetailPane
+      title={t.title}
+      query={query}
+      actions={
+        <IconButton
+          icon="chatbubble-ellipses-outline"
+          label={t.askSupport}
+          color={colors.grey}
+          to={{ screen: 'chat', params: { transaction: id } }}
+        />
+      }
+      footer={captured && <Actions payment={payment} />}
+    >
+      <Loaded query={query}>
+        {(shown) => (
+          <>
+            <VerdictCard payment={shown} />
+            <AttemptsCard payment={shown} />
+            <RefundsOfPayment transaction={shown} />
+            <RefundObstacleNote transaction={shown} />
+            <FeeCard payment={shown} />
+            <TimelineCard payment={shown} />
+            <FactsCard payment={shown} />
+            <PayoutAndCheckCard payment={shown} />
+          </>
+        )}
+      </Loaded>
+    </DetailPane>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', gap: space.sm },
+  action: { flex: 1 },
+});

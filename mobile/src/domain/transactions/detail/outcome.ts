@@ -1,0 +1,50 @@
+import { isCaptured, isLineFailure } from '@merchant-payments/core';
+import type { Transaction, TransactionDetail } from '@merchant-payments/core/api';
+import type { outcomeTexts } from '@/constants/texts/payment-outcomes';
+
+type Cause = keyof typeof outcomeTexts.en.causes;
+type MoneyState = keyof typeof outcomeTexts.en.money;
+
+/** ISO 8583 response codes, as card networks use them. */
+const CODES: Partial<Record<Cause, string[]>> = {
+  declined: ['01', '05', '12', '59'],
+  funds: ['51'],
+  limit: ['61', '65'],
+  expired: ['33', '54'],
+  cardDetails: ['14', '15'],
+  pin: ['55'],
+  blocked: ['04', '38', '41', '43', '62', '75'],
+  notAllowed: ['57'],
+  abandoned: ['17'],
+};
+
+export function causeOf({ status, failureCode }: Transaction): Cause {
+  if (status === 'pending') return 'waiting';
+  if (isLineFailure(failureCode)) return 'line';
+  if (status === 'cancelled') return 'noAnswer';
+  return (
+    (Object.keys(CODES) as Cause[]).find((cause) => CODES[cause]?.includes(failureCode ?? '')) ?? 'unknown'
+  );
+}
+
+export function hasEvent({ timeline }: TransactionDetail, status: 'reversed' | 'conflict'): boolean {
+  return timeline.some((entry) => entry.status === status);
+}
+
+/** Where the customer's money is after a payment that was not captured. "Not charged" is said only when it is sure. */
+export function moneyStateOf(payment: TransactionDetail): MoneyState {
+  if (payment.status === 'pending') return 'cancelledSoon';
+  if (hasEvent(payment, 'reversed')) return 'reversed';
+  if (payment.reversalOrderedAt) return 'beingReversed';
+  const disputed = hasEvent(payment, 'conflict') || payment.checkStatus === 'mismatched';
+  if (payment.status === 'failed' && !isLineFailure(payment.failureCode))
+    return disputed ? 'inDoubt' : 'notCharged';
+  // Auto-cancel orders the reversal of a line failure within a minute, but never for history.
+  return payment.history ? 'inDoubt' : 'beingReversed';
+}
+
+/** How many attempts on the order took money, and how many of those have not been refunded in full. */
+export function chargesOf(payment: TransactionDetail): { taken: number; kept: number } {
+  const taken = [payment, ...payment.otherAttempts].filter((attempt) => isCaptured(attempt.status));
+  return { taken: taken.length, kept: taken.filter((attempt) => attempt.status !== 'refunded').length };
+}

@@ -1,0 +1,99 @@
+import { dayOf, isCaptured } from '@merchant-payments/core';
+import type { Transaction } from '@merchant-payments/core/api';
+import type { ReactElement } from 'react';
+import { type Column, Money, type RowContent, Text, TwoLines } from '@/components';
+import { METHOD_ICONS, PAYMENT_STATUS_TONES } from '@/constants/icons';
+import { termTexts } from '@/constants/texts/terms';
+import { transactionTexts } from '@/constants/texts/transactions';
+import { useBranches } from '@/lib/branches';
+import { useFormat } from '@/lib/format';
+import { useTexts } from '@/lib/texts';
+import { colors, tones } from '@/themes';
+import { PaymentStatusBadge } from './PaymentStatusBadge';
+
+export function cardEnding({ cardMasked }: Transaction): string | undefined {
+  return cardMasked ? `••••\u00a0${cardMasked.slice(-4)}` : undefined;
+}
+
+/** Money that was not taken is grey, so that it is not added up by eye. */
+function amountOf({ amount, status }: Transaction): ReactElement {
+  return isCaptured(status) ? (
+    <Money amount={amount} color={colors.green} />
+  ) : (
+    <Money amount={amount} color={colors.grey} weight="regular" />
+  );
+}
+
+export function usePaymentRow(): (payment: Transaction) => RowContent {
+  const terms = useTexts(termTexts);
+  const format = useFormat();
+  return (payment) => {
+    const tone = PAYMENT_STATUS_TONES[payment.status];
+    return {
+      icon: METHOD_ICONS[payment.method],
+      tone,
+      title: payment.orderId,
+      subtitle: (
+        <Text variant="label" color={tones[tone].text} numberOfLines={1}>
+          {terms.paymentStatuses[payment.status]}
+          <Text variant="label" color={colors.grey}>
+            {` · ${cardEnding(payment) ?? terms.methods[payment.method]}`}
+          </Text>
+        </Text>
+      ),
+      value: amountOf(payment),
+      note: format.when(payment.createdAt),
+    };
+  };
+}
+
+export function usePaymentColumns(): Column<Transaction>[] {
+  const t = useTexts(transactionTexts);
+  const terms = useTexts(termTexts);
+  const format = useFormat();
+  const { branches, branchName } = useBranches();
+  const ofCaptured = (figure: 'fee' | 'net', width: number, optional: number): Column<Transaction> => ({
+    title: terms[figure],
+    width,
+    optional,
+    align: 'right',
+    cell: (payment) =>
+      isCaptured(payment.status) ? <Money amount={payment[figure]} weight="regular" /> : '–',
+  });
+  const branch: Column<Transaction> = {
+    title: terms.branch,
+    width: 110,
+    optional: 2,
+    cell: (payment) => branchName(payment.branchId),
+  };
+  return [
+    {
+      title: terms.time,
+      width: 88,
+      cell: ({ createdAt }) => (
+        <TwoLines title={format.time(createdAt)} subtitle={format.day(dayOf(createdAt))} />
+      ),
+    },
+    {
+      title: t.order,
+      width: 135,
+      cell: (payment) => <TwoLines title={payment.orderId} subtitle={payment.gatewayRef} />,
+    },
+    ...(branches.length > 1 ? [branch] : []),
+    {
+      title: terms.method,
+      width: 125,
+      optional: 1,
+      cell: (payment) => (
+        <TwoLines
+          title={<Text numberOfLines={1}>{terms.methods[payment.method]}</Text>}
+          subtitle={cardEnding(payment)}
+        />
+      ),
+    },
+    { title: terms.status, width: 122, cell: (payment) => <PaymentStatusBadge status={payment.status} /> },
+    { title: terms.amount, width: 128, align: 'right', cell: amountOf },
+    ofCaptured('fee', 90, 3),
+    ofCaptured('net', 120, 4),
+  ];
+}
