@@ -17,7 +17,7 @@ interface Limits {
 export class Batcher<Item, Result> {
   readonly #waiting: Waiting<Item, Result>[] = [];
   #waitingItems = 0;
-  #isWorking = false;
+  #workers = 0;
 
   constructor(
     private readonly work: (items: Item[]) => Promise<Result[]>,
@@ -30,13 +30,13 @@ export class Batcher<Item, Result> {
     const results = new Promise<Result[]>((resolve, reject) =>
       this.#waiting.push({ items, resolve, reject }),
     );
-    if (!this.#isWorking) void this.#drain();
+    if (this.#workers < this.#workersWanted()) void this.#drain();
     return results;
   }
 
   async #drain(): Promise<void> {
-    this.#isWorking = true;
-    while (this.#waiting.length > 0) {
+    this.#workers++;
+    while (this.#waiting.length > 0 && this.#workers <= this.#workersWanted()) {
       const group = this.#nextGroup();
       try {
         const results = await this.work(group.flatMap(({ items }) => items));
@@ -46,7 +46,12 @@ export class Batcher<Item, Result> {
         for (const { reject } of group) reject(error);
       }
     }
-    this.#isWorking = false;
+    this.#workers--;
+  }
+
+  /** A full group gains nothing by waiting, so it is prepared while the database writes the one before. */
+  #workersWanted(): number {
+    return this.#waitingItems >= this.limits.groupItems ? 2 : 1;
   }
 
   #nextGroup(): Waiting<Item, Result>[] {

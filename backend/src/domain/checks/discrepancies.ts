@@ -107,7 +107,10 @@ export async function resolveDiscrepancy(
       .returning('gatewayRef')
       .executeTakeFirst();
     if (changed) {
-      await recordActivity(trx, context, viewer, { action: 'discrepancy_resolved', details: { ...changed, note } });
+      await recordActivity(trx, context, viewer, {
+        action: 'discrepancy_resolved',
+        details: { ...changed, note },
+      });
     }
     return getDiscrepancy(trx, visible, id);
   });

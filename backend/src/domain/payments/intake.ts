@@ -4,11 +4,12 @@ import { Batcher } from '@/lib/batcher';
 import { type Context, perServer } from '@/lib/context';
 import { brokenConstraint, isStaleWrite } from '@/lib/database/failures';
 import { invalidInput, refuse } from '@/lib/errors';
-import { readKnown } from './known';
+import { knownBranches } from './known-branches';
+import { knownPayments } from './known-payments';
 import { IntakePlan, rejection } from './plan';
 import { storePlan } from './store';
 
-const LIMITS = { groupItems: 2000, waitingItems: 100_000 };
+const LIMITS = { groupItems: 1000, waitingItems: 100_000 };
 /** Each stale attempt means that another writer got through, so this many in a row is overload. */
 const MAX_ATTEMPTS = 50;
 
@@ -40,8 +41,22 @@ function checkReport(report: unknown, latestMs: number): PaymentReport | ReportR
 /** Read, decide, then write in one statement that fails whole if another writer has overtaken the reading. */
 async function applyReports(context: Context, reports: PaymentReport[]): Promise<ReportResult[]> {
   for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
-    const plan = new IntakePlan(await readKnown(context, reports), context.clock.now());
+    const fresh = attempt > 0;
+    const [branches, payments] = await Promise.all([
+      knownBranches(
+        context,
+        reports.map(({ mid }) => mid),
+        fresh,
+      ),
+      knownPayments(
+        context,
+        reports.map(({ gatewayRef }) => gatewayRef),
+      ),
+    ]);
+    const plan = new IntakePlan({ branches, payments }, context.clock.now());
     const results = reports.map((report) => plan.take(report));
+    // A rejection writes nothing, so no version check would notice that a rule has been added since.
+    if (!fresh && results.some(({ error }) => error?.code === 'no_fee_rule')) continue;
     try {
       await storePlan(context, plan);
       return results;

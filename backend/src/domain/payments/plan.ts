@@ -11,13 +11,15 @@ import {
   PENDING_LIMIT_MS,
   type Price,
   type ReportedStatus,
+  ruleInForce,
   searchKey,
 } from '@merchant-payments/core';
 import type { PaymentReport, ReportResult } from '@merchant-payments/core/api';
 import { v7 as timeOrderedId } from 'uuid';
 import type { Ledger } from '@/domain/ledger/lock';
 import { Postings } from '@/domain/ledger/postings';
-import type { Known, KnownBranch, KnownPayment } from './known';
+import type { KnownBranch } from './known-branches';
+import type { KnownPayment } from './known-payments';
 
 /** The columns that a report's status decides. */
 export interface Decision {
@@ -64,11 +66,15 @@ export class IntakePlan {
   readonly decided: Decision[] = [];
   readonly conflicts = new Map<string, Conflict>();
   readonly postings = new Postings();
+  /** By unit and version: branches of one unit may have been read at different times. */
   readonly ledgers = new Map<string, Ledger>();
   readonly #today: Day;
 
   constructor(
-    private readonly known: Known,
+    private readonly known: {
+      branches: ReadonlyMap<string, KnownBranch>;
+      payments: Map<string, KnownPayment>;
+    },
     readonly now: Date,
   ) {
     this.#today = dayOf(now);
@@ -93,10 +99,10 @@ export class IntakePlan {
     const { gatewayRef, mid, orderId, method, amount } = report;
     const createdAt = new Date(report.createdAt);
     const day = dayOf(createdAt);
-    const price = branch.prices(method, day);
+    const price = ruleInForce(branch.rules[method] ?? [], day);
     if (!price) return rejection(gatewayRef, errorBody('no_fee_rule', { mid, method, day }));
 
-    const payment: NewPayment = {
+    const facts = {
       id: timeOrderedId(),
       unitId: branch.unitId,
       branchId: branch.branchId,
@@ -111,27 +117,27 @@ export class IntakePlan {
       firstStatus: report.status,
       decidedAt: null,
       cardMasked: report.card ?? null,
-      ...this.#consequences(report, branch, day, price),
     };
+    const payment: NewPayment = Object.assign(facts, this.#consequences(report, branch, day, price));
     if (report.status === 'pending')
       payment.cancelAfter = new Date(createdAt.getTime() + PENDING_LIMIT_MS).toISOString();
     this.created.set(payment.id, payment);
     this.known.payments.set(gatewayRef, payment);
     this.postings.addPayment(payment);
-    this.ledgers.set(branch.unitId, branch);
+    this.#relyOn(branch);
     return { gatewayRef, outcome: 'created', id: payment.id };
   }
 
   #decidePending(payment: KnownPayment, report: PaymentReport, branch: KnownBranch): void {
     // Its first report found a rule, and rules are never taken away.
-    const price = branch.prices(payment.method, payment.day)!;
+    const price = ruleInForce(branch.rules[payment.method]!, payment.day)!;
     const decided = Object.assign(payment, this.#consequences(report, branch, payment.day, price), {
       decidedAt: this.now.toISOString(),
       cardMasked: payment.cardMasked ?? report.card ?? null,
     });
     if (!this.created.has(payment.id)) this.decided.push(decided);
     this.postings.addPayment({ ...decided, unitId: branch.unitId }, 'pending');
-    this.ledgers.set(branch.unitId, branch);
+    this.#relyOn(branch);
   }
 
   #noteConflict(payment: KnownPayment, report: PaymentReport, branch: KnownBranch): void {
@@ -141,7 +147,11 @@ export class IntakePlan {
       reportedStatus: report.status,
       failureCode: failureCodeOf(report),
     });
-    this.ledgers.set(branch.unitId, branch);
+    this.#relyOn(branch);
+  }
+
+  #relyOn(ledger: Ledger): void {
+    this.ledgers.set(ledger.unitId + ledger.version, ledger);
   }
 
   #consequences(

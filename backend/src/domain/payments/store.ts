@@ -47,7 +47,7 @@ export async function storePlan(context: Context, plan: IntakePlan): Promise<voi
       await statementOf(plan).execute(trx);
       await storeConflicts(trx, plan);
     });
-    for (const unitId of plan.ledgers.keys())
+    for (const { unitId } of plan.ledgers.values())
       context.events.emit('changed', { topic: 'checks', unitId, branchId: null });
   }
   announce(context, plan.postings);

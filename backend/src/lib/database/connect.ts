@@ -3,6 +3,7 @@ import pg from 'pg';
 import Cursor from 'pg-cursor';
 import type { Logger } from 'pino';
 import type { Config } from '../config';
+import { preparing } from './preparing';
 import type { Tables } from './tables';
 import { valueParsers } from './values';
 
@@ -55,18 +56,4 @@ function queryBuilder(pool: PostgresPool): Db {
     dialect: new PostgresDialect({ pool, cursor: Cursor }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
-}
-
-/** Names each statement, which makes PostgreSQL keep its plan for the connection. */
-function preparing(pool: pg.Pool): PostgresPool {
-  const names = new Map<string, string>();
-  const nameOf = (text: string): string => names.get(text) ?? names.set(text, `s${names.size}`).get(text)!;
-  const connect = async (): Promise<unknown> => {
-    const client = await pool.connect();
-    return {
-      query: (text: string, values: unknown[]) => client.query({ name: nameOf(text), text, values }),
-      release: () => client.release(),
-    };
-  };
-  return { connect, end: () => Promise.resolve() } as PostgresPool;
 }

@@ -10,6 +10,15 @@ export interface RowSource<Row> {
   table: (rows: readonly Row[]) => RawBuilder<unknown>;
 }
 
+const NEEDS_ESCAPE = /["\\]/g;
+
+/** One array parameter. The driver would quote and escape every element, which only text needs. */
+export function arrayOf(type: SqlType, values: readonly Value[]): RawBuilder<unknown> {
+  const element = (value: Value): Value =>
+    value === null ? 'NULL' : type === 'text' ? `"${String(value).replace(NEEDS_ESCAPE, '\\$&')}"` : value;
+  return sql`${`{${values.map(element).join()}}`}::${sql.raw(type)}[]`;
+}
+
 /** Sends any number of rows as one array a column, so that the statement's text and plan never change. */
 export function rowSource<Row extends Record<keyof Row, Value>>(
   types: Record<keyof Row, SqlType>,
@@ -19,7 +28,12 @@ export function rowSource<Row extends Record<keyof Row, Value>>(
   return {
     columns,
     table: (rows) => {
-      const arrays = fields.map(([field, type]) => sql`${rows.map((row) => row[field])}::${sql.raw(type)}[]`);
+      const arrays = fields.map(([field, type]) =>
+        arrayOf(
+          type,
+          rows.map((row) => row[field]),
+        ),
+      );
       return sql`unnest(${sql.join(arrays)}) as given (${columns})`;
     },
   };
