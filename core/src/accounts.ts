@@ -12,6 +12,9 @@ export const REFRESH_GRACE_MS = 30_000;
 export const LINK_LIFETIME_MS = { invitation: 7 * DAY_MS, reset: HOUR_MS };
 export type LinkPurpose = keyof typeof LINK_LIFETIME_MS;
 
+/** Of a user, a unit or a branch. */
+export const MAX_NAME_CHARACTERS = 120;
+
 export const MIN_PASSWORD_LENGTH = 12;
 export const MAX_PASSWORD_LENGTH = 128;
 
@@ -45,3 +48,8 @@ export const ACTIVITY_GROUPS = {
 } as const;
 export type ActivityGroup = keyof typeof ACTIVITY_GROUPS;
 export type ActivityAction = (typeof ACTIVITY_GROUPS)[ActivityGroup][number];
+
+/** Enough for a form to catch a slip. The server has the last word. */
+export function looksLikeEmail(text: string): boolean {
+  return /^[^\s@]+@[^\s@]+$/.test(text.trim());
+}

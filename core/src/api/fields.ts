@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_NAME_CHARACTERS } from '../accounts';
 import { type Day, MAX_PERIOD_DAYS, periodProblem } from '../days';
 
 export const PAGE_SIZE = 50;
@@ -40,7 +41,7 @@ function withinLimits(text: z.ZodString, min: number, max: number): z.ZodString 
   return text.min(min, message).max(max, message);
 }
 
-export const name = z.string().trim().pipe(exactText(1, 120));
+export const name = z.string().trim().pipe(exactText(1, MAX_NAME_CHARACTERS));
 export const email = z.string().trim().toLowerCase().pipe(z.email().max(254));
 export const idempotencyHeader = z.looseObject({ 'idempotency-key': exactText(1, 200) });
 

@@ -46,5 +46,6 @@ export { CountBadge } from './text/CountBadge';
 export { Figure } from './text/Figure';
 export { Icon } from './text/Icon';
 export { Money } from './text/Money';
+export { ShareBar } from './text/ShareBar';
 export { StatusBadge } from './text/StatusBadge';
 export { Text } from './text/Text';

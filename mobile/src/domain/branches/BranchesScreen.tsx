@@ -1,8 +1,45 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components';
+import type { Branch } from '@merchant-payments/core/api';
+import { type ReactElement, useState } from 'react';
+import { Card, EmptyState, FilterBar, Loaded, Screen } from '@/components';
+import { branchTexts } from '@/constants/texts/branches';
 import { navigationTexts } from '@/constants/texts/navigation';
+import { useAddress } from '@/lib/address';
+import { useCall, useWholeList } from '@/lib/api/hooks';
+import { periodIn } from '@/lib/filters';
 import { useTexts } from '@/lib/texts';
+import { BranchSheet } from './BranchSheet';
+import { BranchTable } from './BranchTable';
+import { PayoutModeCard } from './PayoutModeCard';
+
+const DEFAULT_DAYS = 30;
 
 export default function BranchesScreen(): ReactElement {
-  return <Screen title={useTexts(navigationTexts).screens['branches']}>{null}</Screen>;
+  const t = useTexts(branchTexts);
+  const { screens } = useTexts(navigationTexts);
+  const [params] = useAddress();
+  const period = periodIn(params, DEFAULT_DAYS);
+  const revenue = useCall('GET /dashboard', { query: period }, { keepPrevious: true });
+  const list = useWholeList('GET /branches');
+  const branches = list.items;
+  const [opened, setOpened] = useState<Branch>();
+  return (
+    <Screen title={screens.branches} subtitle={t.subtitle} query={revenue}>
+      <FilterBar filters={[{ kind: 'period', defaultDays: DEFAULT_DAYS }]} />
+      <Card flush>
+        <Loaded query={list}>
+          {() =>
+            branches.length === 0 ? (
+              <EmptyState icon="storefront-outline" title={t.emptyTitle} hint={t.emptyHint} />
+            ) : (
+              <Loaded query={revenue}>
+                {(data) => <BranchTable branches={branches} revenue={data} onOpen={setOpened} />}
+              </Loaded>
+            )
+          }
+        </Loaded>
+      </Card>
+      <PayoutModeCard />
+      {opened && <BranchSheet branch={opened} period={period} onClose={() => setOpened(undefined)} />}
+    </Screen>
+  );
 }

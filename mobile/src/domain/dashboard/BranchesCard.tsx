@@ -1,11 +1,11 @@
 import type { Dashboard } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Money, Text, Touchable } from '@/components';
+import { Card, Money, ShareBar, Text, Touchable } from '@/components';
 import { dashboardTexts } from '@/constants/texts/dashboard';
 import { useBranches } from '@/lib/branches';
 import { useTexts } from '@/lib/texts';
-import { colors, radius, space } from '@/themes';
+import { space } from '@/themes';
 import { type DashboardView, paymentsOf } from './view';
 
 interface Props {
@@ -34,9 +34,7 @@ export function BranchesCard({ view, branches }: Props): ReactElement {
             </Text>
             <Money amount={gross} />
           </View>
-          <View style={styles.track}>
-            <View style={[styles.bar, { width: `${(100 * gross) / best}%` }]} />
-          </View>
+          <ShareBar share={gross / best} />
         </Touchable>
       ))}
     </Card>
@@ -48,6 +46,4 @@ const styles = StyleSheet.create({
   branch: { gap: space.xs + space.xxs, paddingHorizontal: space.lg, paddingVertical: space.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   name: { flex: 1 },
-  track: { borderRadius: radius.round, backgroundColor: colors.greyTint },
-  bar: { height: 6, borderRadius: radius.round, backgroundColor: colors.leaf },
 });

@@ -1,8 +1,81 @@
+import { errorMessage, MAX_PINNED, type MenuItem } from '@merchant-payments/core';
 import type { ReactElement } from 'react';
-import { Screen } from '@/components';
+import { StyleSheet, View } from 'react-native';
+import { cardSurface, Loaded, ReorderList, Screen, Text } from '@/components';
+import { menuTexts } from '@/constants/texts/menu';
 import { navigationTexts } from '@/constants/texts/navigation';
+import { useCall } from '@/lib/api/hooks';
+import { useOnline } from '@/lib/connection';
+import { useLanguage } from '@/lib/language';
 import { useTexts } from '@/lib/texts';
+import { toast } from '@/lib/toast';
+import { colors } from '@/themes';
+import { MenuRow } from './MenuRow';
+import { useMenu } from './use-menu';
+import { useSaveMenu } from './use-save-menu';
+
+function moved(menu: MenuItem[], item: MenuItem, to: number): MenuItem[] {
+  const others = menu.filter(({ key }) => key !== item.key);
+  return [...others.slice(0, to), item, ...others.slice(to)];
+}
 
 export default function MenuScreen(): ReactElement {
-  return <Screen title={useTexts(navigationTexts).screens['menu']}>{null}</Screen>;
+  const t = useTexts(menuTexts);
+  const { screens } = useTexts(navigationTexts);
+  const language = useLanguage();
+  const online = useOnline();
+  const prefs = useCall('GET /menu-prefs');
+  const menu = useMenu();
+  const save = useSaveMenu();
+  const pinnedCount = menu.filter(({ pinned }) => pinned).length;
+
+  const togglePin = ({ key, pinned }: MenuItem): void => {
+    if (!pinned && pinnedCount >= MAX_PINNED)
+      toast.error(errorMessage({ code: 'too_many_pinned' }, language));
+    else save(menu.map((item) => (item.key === key ? { ...item, pinned: !pinned } : item)));
+  };
+
+  return (
+    <Screen
+      fixed
+      narrow
+      title={screens.menu}
+      subtitle={prefs.data ? t.subtitle(pinnedCount, MAX_PINNED) : ''}
+      query={prefs}
+    >
+      <Text variant="label" color={colors.grey}>
+        {online ? t.hint : t.offline}
+      </Text>
+      <View style={styles.card}>
+        <Loaded query={prefs}>
+          {() => (
+            <ReorderList
+              data={menu}
+              keyExtractor={({ key }) => key}
+              initialNumToRender={menu.length}
+              onDragEnd={({ data, from, to }) => from !== to && save(data)}
+              renderItem={({ item, drag, isActive }) => {
+                const index = menu.findIndex(({ key }) => key === item.key);
+                return (
+                  <MenuRow
+                    item={item}
+                    disabled={!online}
+                    isDragged={isActive}
+                    onDrag={drag}
+                    onPin={() => togglePin(item)}
+                    onMoveUp={index > 0 ? () => save(moved(menu, item, index - 1)) : undefined}
+                    onMoveDown={
+                      index < menu.length - 1 ? () => save(moved(menu, item, index + 1)) : undefined
+                    }
+                  />
+                );
+              }}
+            />
+          )}
+        </Loaded>
+      </View>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ card: { ...cardSurface, flex: 1, overflow: 'hidden' } });

@@ -1,8 +1,134 @@
+import { mayRefund, ROLES } from '@merchant-payments/core';
+import type { Account } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
-import { Screen } from '@/components';
+import {
+  Avatar,
+  Button,
+  Card,
+  type Column,
+  DataList,
+  DetailPane,
+  EmptyState,
+  ListDetail,
+  Loaded,
+  Screen,
+  Text,
+  TwoLines,
+} from '@/components';
 import { navigationTexts } from '@/constants/texts/navigation';
+import { termTexts } from '@/constants/texts/terms';
+import { userTexts } from '@/constants/texts/users';
+import { useSelection } from '@/lib/address';
+import { useAction, useWholeList } from '@/lib/api/hooks';
+import { useBranches } from '@/lib/branches';
+import { useUser } from '@/lib/session';
 import { useTexts } from '@/lib/texts';
+import { toast } from '@/lib/toast';
+import { colors } from '@/themes';
+import { UserDetail } from './UserDetail';
+import { type UserFields, UserForm } from './UserForm';
+import { UserState } from './UserState';
+
+/** In the address, in place of a user's id. */
+const NEW = 'new';
+const BLANK: UserFields = { name: '', email: '', role: 'branch_user', branchId: null, canRefund: false };
+
+function InviteUser({ onInvited }: { onInvited(id: string): void }): ReactElement {
+  const t = useTexts(userTexts);
+  const invite = useAction('POST /users', ['GET /users']);
+  const onSuccess = ({ id, email }: Account): void => {
+    toast.success(t.invitationSent(email));
+    onInvited(id);
+  };
+  return (
+    <UserForm
+      title={t.inviteTitle}
+      submitLabel={t.sendInvitation}
+      initial={BLANK}
+      saving={invite}
+      onSubmit={(body) => invite.mutate({ body }, { onSuccess })}
+    />
+  );
+}
+
+function Roles(): ReactElement {
+  const t = useTexts(userTexts);
+  const terms = useTexts(termTexts);
+  return (
+    <DetailPane title={t.rolesTitle}>
+      {ROLES.map((role) => (
+        <Card key={role}>
+          <TwoLines
+            title={terms.roles[role]}
+            subtitle={<Text color={colors.grey}>{t.roleHints[role]}</Text>}
+          />
+        </Card>
+      ))}
+    </DetailPane>
+  );
+}
 
 export default function UsersScreen(): ReactElement {
-  return <Screen title={useTexts(navigationTexts).screens['users']}>{null}</Screen>;
+  const t = useTexts(userTexts);
+  const terms = useTexts(termTexts);
+  const { screens } = useTexts(navigationTexts);
+  const me = useUser();
+  const { branchName } = useBranches();
+  const selection = useSelection();
+  const users = useWholeList('GET /users');
+
+  const nameOf = ({ id, name }: Account): string => (id === me.id ? t.you(name) : name);
+  const branchOf = ({ branchId }: Account): string => (branchId ? branchName(branchId) : t.allBranches);
+  const columns: Column<Account>[] = [
+    { title: t.user, width: 200, cell: (user) => <TwoLines title={nameOf(user)} subtitle={user.email} /> },
+    {
+      title: t.role,
+      width: 155,
+      cell: (user) => <TwoLines title={terms.roles[user.role]} subtitle={branchOf(user)} />,
+    },
+    { title: t.refunds, width: 70, optional: 1, cell: (user) => (mayRefund(user) ? t.yes : t.no) },
+    { title: terms.status, width: 110, cell: (user) => <UserState user={user} /> },
+  ];
+
+  const detail = (id: string): ReactElement => {
+    if (id === NEW) return <InviteUser onInvited={selection.select} />;
+    const user = users.items.find((each) => each.id === id);
+    if (user) return <UserDetail user={user} />;
+    return (
+      <DetailPane title={t.user}>
+        <Loaded query={users}>
+          {() => <EmptyState icon="person-outline" tone="neutral" title={t.notFound} />}
+        </Loaded>
+      </DetailPane>
+    );
+  };
+
+  const invite = (
+    <Button
+      kind="secondary"
+      icon="person-add-outline"
+      label={t.invite}
+      onPress={() => selection.select(NEW)}
+    />
+  );
+  return (
+    <ListDetail selection={selection} detail={detail} overview={<Roles />}>
+      <Screen fixed title={screens.users} subtitle={t.subtitle} query={users} actions={invite}>
+        <DataList
+          query={users}
+          items={users.items}
+          keyOf={({ id }) => id}
+          selection={selection}
+          columns={columns}
+          row={(user) => ({
+            leading: <Avatar name={user.name} size={40} />,
+            title: nameOf(user),
+            subtitle: user.role === 'branch_user' ? branchOf(user) : terms.roles[user.role],
+            value: <UserState user={user} />,
+          })}
+          empty={<EmptyState icon="people-outline" title={t.emptyTitle} />}
+        />
+      </Screen>
+    </ListDetail>
+  );
 }

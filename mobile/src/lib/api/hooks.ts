@@ -116,7 +116,7 @@ export function usePagedCall<Name extends CallName>(
 const LARGEST_PAGE = 200;
 
 /** Every page of a short list, one after another. `hasNextPage` is true until the last has come. */
-export function useWholeList<Name extends 'GET /branches' | 'GET /fee-rules'>(
+export function useWholeList<Name extends 'GET /branches' | 'GET /fee-rules' | 'GET /users'>(
   name: Name,
   query: { scope?: string } = {},
 ): PagedResult<ItemOf<CallReply<Name>>, CallReply<Name>> {

@@ -1,0 +1,69 @@
+import { MAX_NAME_CHARACTERS, type Period } from '@merchant-payments/core';
+import type { Branch } from '@merchant-payments/core/api';
+import { type ReactElement, useState } from 'react';
+import { Button, ConfirmSheet, KeyValue, SwitchField, TextField } from '@/components';
+import { branchTexts } from '@/constants/texts/branches';
+import { commonTexts } from '@/constants/texts/common';
+import { go } from '@/lib/address';
+import { useAction } from '@/lib/api/hooks';
+import { useFormat } from '@/lib/format';
+import { useTexts } from '@/lib/texts';
+import { toast } from '@/lib/toast';
+
+interface Props {
+  branch: Branch;
+  period: Period;
+  onClose(): void;
+}
+
+export function BranchSheet({ branch, period, onClose }: Props): ReactElement {
+  const t = useTexts(branchTexts);
+  const common = useTexts(commonTexts);
+  const format = useFormat();
+  const [name, setName] = useState(branch.name);
+  const [active, setActive] = useState(branch.active);
+  const change = useAction('PATCH /branches/:id', ['GET /branches']);
+  const hasName = name.trim() !== '';
+
+  const save = (): void => {
+    if (!hasName) return;
+    const onSuccess = (): void => {
+      toast.success(t.saved);
+      onClose();
+    };
+    change.mutate({ params: { id: branch.id }, body: { name, active } }, { onSuccess });
+  };
+
+  return (
+    <ConfirmSheet
+      open
+      title={branch.name}
+      confirmLabel={common.save}
+      busy={change.isPending}
+      error={change.error ? format.error(change.error) : undefined}
+      onConfirm={save}
+      onClose={onClose}
+    >
+      <KeyValue label={t.mid} copyable>
+        {branch.mid}
+      </KeyValue>
+      <KeyValue label={t.account}>{branch.bankAccountMasked}</KeyValue>
+      <TextField
+        label={t.name}
+        icon="storefront-outline"
+        value={name}
+        maxLength={MAX_NAME_CHARACTERS}
+        error={hasName ? undefined : t.nameMissing}
+        onChangeText={setName}
+        onSubmitEditing={save}
+      />
+      <SwitchField label={t.active} hint={t.activeHint} value={active} onChange={setActive} />
+      <Button
+        kind="outline"
+        icon="grid-outline"
+        label={t.seeDashboard}
+        onPress={() => go('dashboard', { ...period, scope: branch.id })}
+      />
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,33 @@
+import { type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip, Text } from '@/components';
+import { chatTexts } from '@/constants/texts/chat';
+import { useOnline } from '@/lib/connection';
+import { useTexts } from '@/lib/texts';
+import { colors, space } from '@/themes';
+
+export type AttachKind = 'image' | 'pdf' | 'payment';
+
+interface Props {
+  onChoose(kind: AttachKind): void;
+}
+
+export function AttachTray({ onChoose }: Props): ReactElement {
+  const t = useTexts(chatTexts);
+  if (!useOnline()) {
+    return (
+      <Text variant="label" color={colors.grey}>
+        {t.needsConnection}
+      </Text>
+    );
+  }
+  return (
+    <View style={styles.tray}>
+      <Chip icon="image-outline" label={t.image} onPress={() => onChoose('image')} />
+      <Chip icon="document-text-outline" label={t.pdf} onPress={() => onChoose('pdf')} />
+      <Chip icon="receipt-outline" label={t.payment} onPress={() => onChoose('payment')} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ tray: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm } });

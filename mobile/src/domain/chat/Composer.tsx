@@ -1,0 +1,162 @@
+import { MAX_MESSAGE_CHARACTERS } from '@merchant-payments/core';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip, IconButton, Notice, Sheet } from '@/components';
+import type { IconName } from '@/constants/icons';
+import { chatTexts } from '@/constants/texts/chat';
+import { useAddress } from '@/lib/address';
+import { isRefusal } from '@/lib/api/errors';
+import { useCall } from '@/lib/api/hooks';
+import { useFormat } from '@/lib/format';
+import { randomKey } from '@/lib/random-key';
+import { useUser } from '@/lib/session';
+import { useTexts } from '@/lib/texts';
+import { toast } from '@/lib/toast';
+import { colors, space } from '@/themes';
+import { pickImage, pickPdf } from './attachments';
+import { type AttachKind, AttachTray } from './AttachTray';
+import { MessageInput } from './MessageInput';
+import { type MessageContent, outbox } from './outbox';
+import { PaymentPicker } from './PaymentPicker';
+import { useAttachment } from './use-attachment';
+
+interface Props {
+  onSent(): void;
+}
+
+type LinkedPayment = Pick<MessageContent, 'transactionId' | 'transaction'> & {
+  isUnknown: boolean;
+  link(id?: string): void;
+};
+
+/** The payment to send is in the address, which is how other screens ask about one. */
+function useLinkedPayment(): LinkedPayment {
+  const [{ transaction: id }, change] = useAddress();
+  const { data, error } = useCall('GET /transactions/:id', { params: { id: id ?? '' } }, { enabled: !!id });
+  const isUnknown = isRefusal(error, 'not_found', 'invalid_request');
+  return {
+    transactionId: (!isUnknown && id) || null,
+    transaction: data ? { orderId: data.orderId, amount: data.amount } : null,
+    isUnknown,
+    link: (transaction) => change({ transaction }),
+  };
+}
+
+function Attached({
+  icon,
+  label,
+  onRemove,
+}: {
+  icon: IconName;
+  label: string;
+  onRemove(): void;
+}): ReactElement {
+  const t = useTexts(chatTexts);
+  return (
+    <Chip
+      selected
+      icon={icon}
+      trailingIcon="close"
+      label={label}
+      aria-label={t.remove(label)}
+      onPress={onRemove}
+    />
+  );
+}
+
+export function Composer({ onSent }: Props): ReactElement {
+  const t = useTexts(chatTexts);
+  const format = useFormat();
+  const userId = useUser().id;
+  const [text, setText] = useState('');
+  const [showing, setShowing] = useState<'tray' | 'payments'>();
+  const { attachment = null, ...file } = useAttachment();
+  const { transactionId, transaction, ...payment } = useLinkedPayment();
+
+  const body = text.trim();
+  const isTooLong = body.length > MAX_MESSAGE_CHARACTERS;
+  const canSend = !!(body || attachment || transactionId) && !isTooLong && !file.isUploading;
+  const problem = isTooLong
+    ? t.tooLong(format.number(body.length), format.number(MAX_MESSAGE_CHARACTERS))
+    : (file.problem ?? (payment.isUnknown ? t.unknownPayment : undefined));
+
+  const send = async (): Promise<void> => {
+    if (!canSend) return;
+    const content = { body, transactionId, transaction, attachment, attachmentUrl: attachment?.url ?? null };
+    setText('');
+    file.clear();
+    payment.link(undefined);
+    try {
+      await outbox.add(userId, { ...content, clientId: randomKey(), sentAt: new Date().toISOString() });
+      onSent();
+    } catch {
+      setText(text);
+      toast.error(t.notQueued);
+    }
+  };
+
+  const attach = (kind: AttachKind): void => {
+    setShowing(kind === 'payment' ? 'payments' : undefined);
+    if (kind !== 'payment') void file.choose(kind === 'image' ? pickImage : pickPdf);
+  };
+
+  return (
+    <View style={styles.composer}>
+      {!!problem && <Notice tone="negative" text={problem} />}
+      {!!(transactionId || attachment || file.isUploading) && (
+        <View style={styles.attached}>
+          {!!transactionId && (
+            <Attached
+              icon="receipt-outline"
+              label={transaction ? `${transaction.orderId} · ${format.money(transaction.amount)}` : t.payment}
+              onRemove={() => payment.link(undefined)}
+            />
+          )}
+          {(attachment || file.isUploading) && (
+            <Attached
+              icon="attach"
+              label={file.isUploading ? t.uploading : (attachment?.name ?? '')}
+              onRemove={file.clear}
+            />
+          )}
+        </View>
+      )}
+      {showing === 'tray' && <AttachTray onChoose={attach} />}
+      <View style={styles.line}>
+        <IconButton
+          icon={showing === 'tray' ? 'close' : 'add'}
+          label={t.attach}
+          aria-expanded={showing === 'tray'}
+          disabled={file.isUploading}
+          onPress={() => setShowing(showing ? undefined : 'tray')}
+        />
+        <MessageInput value={text} onChange={setText} onSend={send} />
+        <IconButton
+          icon="arrow-up"
+          label={t.send}
+          color={colors.white}
+          disabled={!canSend}
+          onPress={send}
+          style={styles.send}
+          activeStyle={styles.sendActive}
+        />
+      </View>
+      <Sheet open={showing === 'payments'} title={t.choosePayment} onClose={() => setShowing(undefined)}>
+        <PaymentPicker
+          onPick={(id) => {
+            payment.link(id);
+            setShowing(undefined);
+          }}
+        />
+      </Sheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  composer: { gap: space.sm, padding: space.sm, borderTopWidth: 1, borderColor: colors.line },
+  attached: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  line: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
+  send: { backgroundColor: colors.green },
+  sendActive: { backgroundColor: colors.deepGreen },
+});

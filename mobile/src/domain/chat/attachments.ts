@@ -1,0 +1,68 @@
+import { ATTACHMENT_TYPES, MAX_ATTACHMENT_BYTES, MINUTE_MS } from '@merchant-payments/core';
+import type { UploadedAttachment } from '@merchant-payments/core/api';
+import { getDocumentAsync } from 'expo-document-picker';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { type ImagePickerAsset, launchImageLibraryAsync } from 'expo-image-picker';
+import { http } from '@/lib/api/client';
+import { isRefusal } from '@/lib/api/errors';
+import { API_URL } from '@/lib/api/server';
+import { asFormPart, type PickedFile } from './files';
+
+/** At this size and quality even a picture of pure noise is under the limit, and a receipt stays readable. */
+const SHRUNK = { longSidePixels: 2048, quality: 0.8 };
+const UPLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
+
+/** A fault of the file itself, which sending again cannot mend. */
+export class BadFile extends Error {
+  constructor(readonly problem: 'fileTooLarge' | 'fileWrongType') {
+    super(problem);
+  }
+}
+
+async function shrink({ uri, width, height }: ImagePickerAsset): Promise<string> {
+  const side = Math.min(SHRUNK.longSidePixels, Math.max(width, height));
+  const image = await ImageManipulator.manipulate(uri)
+    .resize(width > height ? { width: side } : { height: side })
+    .renderAsync();
+  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: SHRUNK.quality })).uri;
+}
+
+/** Undefined if the user chose nothing. A picture that is too large, or in a phone's own format, becomes a JPEG. */
+export async function pickImage(): Promise<PickedFile | undefined> {
+  try {
+    const asset = (await launchImageLibraryAsync({ mediaTypes: 'images' })).assets?.[0];
+    if (!asset) return undefined;
+    const fits =
+      (asset.fileSize ?? Infinity) <= MAX_ATTACHMENT_BYTES && ATTACHMENT_TYPES.includes(asset.mimeType ?? '');
+    return { uri: fits ? asset.uri : await shrink(asset), name: asset.fileName ?? 'image' };
+  } catch {
+    throw new BadFile('fileWrongType');
+  }
+}
+
+export async function pickPdf(): Promise<PickedFile | undefined> {
+  const asset = (await getDocumentAsync({ type: 'application/pdf', base64: false })).assets?.[0];
+  if ((asset?.size ?? 0) > MAX_ATTACHMENT_BYTES) throw new BadFile('fileTooLarge');
+  return asset && { uri: asset.uri, name: asset.name };
+}
+
+export async function upload(file: PickedFile, signal: AbortSignal): Promise<UploadedAttachment> {
+  const form = new FormData();
+  form.append('file', await asFormPart(file), file.name);
+  try {
+    return (
+      await http.postForm<UploadedAttachment>('/chat/attachments', form, {
+        timeout: UPLOAD_TIMEOUT_MS,
+        signal,
+      })
+    ).data;
+  } catch (error) {
+    if (isRefusal(error, 'too_large')) throw new BadFile('fileTooLarge');
+    throw isRefusal(error, 'invalid_request') ? new BadFile('fileWrongType') : error;
+  }
+}
+
+/** The attachment on the server that the app talks to, so that the token never goes to another host. */
+export function addressOf(attachmentUrl: string): string {
+  return `${API_URL}/chat/attachments/${attachmentUrl.split('/').at(-1)}`;
+}

@@ -1,0 +1,85 @@
+import { mayRefund } from '@merchant-payments/core';
+import type { Account } from '@merchant-payments/core/api';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar, Button, Card, DetailPane, KeyValue, Notice, Text } from '@/components';
+import { commonTexts } from '@/constants/texts/common';
+import { termTexts } from '@/constants/texts/terms';
+import { userTexts } from '@/constants/texts/users';
+import { useAction } from '@/lib/api/hooks';
+import { useBranches } from '@/lib/branches';
+import { useFormat } from '@/lib/format';
+import { useTexts } from '@/lib/texts';
+import { toast } from '@/lib/toast';
+import { colors, space } from '@/themes';
+import { UserActions } from './UserActions';
+import { UserForm } from './UserForm';
+import { stateOf, UserState } from './UserState';
+
+interface Props {
+  user: Account;
+}
+
+function EditUser({ user, onDone }: Props & { onDone(): void }): ReactElement {
+  const t = useTexts(userTexts);
+  const change = useAction('PATCH /users/:id', ['GET /users']);
+  const { id, name, email, role, branchId, canRefund } = user;
+  const onSuccess = (): void => {
+    toast.success(t.saved);
+    onDone();
+  };
+  return (
+    <UserForm
+      title={t.edit}
+      submitLabel={useTexts(commonTexts).save}
+      initial={{ name, email, role, branchId, canRefund }}
+      saving={change}
+      onSubmit={(body) => change.mutate({ params: { id }, body }, { onSuccess })}
+      onBack={onDone}
+    />
+  );
+}
+
+export function UserDetail({ user }: Props): ReactElement {
+  const t = useTexts(userTexts);
+  const terms = useTexts(termTexts);
+  const format = useFormat();
+  const { branchName } = useBranches();
+  const [isEditing, setEditing] = useState(false);
+  if (isEditing) return <EditUser user={user} onDone={() => setEditing(false)} />;
+
+  const note = {
+    active: undefined,
+    invited: t.invitedNote,
+    locked: user.lockedUntil && t.lockedNote(format.time(user.lockedUntil)),
+    deactivated: t.deactivatedNote,
+  }[stateOf(user)];
+  return (
+    <DetailPane title={t.user}>
+      <Card>
+        <View style={styles.person}>
+          <Avatar name={user.name} size={56} />
+          <View style={styles.words}>
+            <Text variant="subheading">{user.name}</Text>
+            <Text selectable variant="label" color={colors.grey}>
+              {user.email}
+            </Text>
+            <UserState user={user} />
+          </View>
+        </View>
+        <KeyValue label={t.role}>{terms.roles[user.role]}</KeyValue>
+        <KeyValue label={terms.branch}>{user.branchId ? branchName(user.branchId) : t.allBranches}</KeyValue>
+        <KeyValue label={t.canRefund}>{mayRefund(user) ? t.yes : t.no}</KeyValue>
+        <KeyValue label={t.twoStep}>{user.twoStepEnabled ? t.on : t.off}</KeyValue>
+      </Card>
+      {!!note && <Notice text={note} />}
+      <Button kind="outline" icon="create-outline" label={t.edit} onPress={() => setEditing(true)} />
+      <UserActions user={user} />
+    </DetailPane>
+  );
+}
+
+const styles = StyleSheet.create({
+  person: { flexDirection: 'row', alignItems: 'center', gap: space.md, marginBottom: space.xs },
+  words: { flex: 1, gap: space.xs },
+});

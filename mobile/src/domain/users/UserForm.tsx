@@ -1,0 +1,120 @@
+import { looksLikeEmail, MAX_NAME_CHARACTERS, mayRefund, type Role } from '@merchant-payments/core';
+import type { User } from '@merchant-payments/core/api';
+import { type ReactElement, useState } from 'react';
+import { Button, Card, DetailPane, Notice, SelectField, SwitchField, TextField } from '@/components';
+import { termTexts } from '@/constants/texts/terms';
+import { userTexts } from '@/constants/texts/users';
+import { isRefusal, refusalOf } from '@/lib/api/errors';
+import { useBranches } from '@/lib/branches';
+import { optionsOf } from '@/lib/filters';
+import { useFormat } from '@/lib/format';
+import { useTexts } from '@/lib/texts';
+
+export type UserFields = Pick<User, 'name' | 'email' | 'role' | 'branchId' | 'canRefund'>;
+
+interface Props {
+  title: string;
+  submitLabel: string;
+  initial: UserFields;
+  saving: { isPending: boolean; error: Error | null };
+  onSubmit(fields: UserFields): void;
+  onBack?(): void;
+}
+
+const ALL = 'all';
+
+export function UserForm({ title, submitLabel, initial, saving, onSubmit, onBack }: Props): ReactElement {
+  const t = useTexts(userTexts);
+  const terms = useTexts(termTexts);
+  const format = useFormat();
+  const { branches } = useBranches();
+  const [fields, setFields] = useState(initial);
+  const [submitted, setSubmitted] = useState<UserFields>();
+  const set = (changes: Partial<UserFields>): void => setFields({ ...fields, ...changes });
+  const { role, branchId } = fields;
+
+  const problems = {
+    name: fields.name.trim() ? undefined : t.nameMissing,
+    email: looksLikeEmail(fields.email) ? undefined : t.emailWrong,
+    branch: role === 'branch_user' && !branchId ? t.branchMissing : undefined,
+  };
+  const shown: Partial<typeof problems> = submitted ? problems : {};
+  const refusal = saving.error && fields === submitted ? format.error(saving.error) : undefined;
+  const isAboutEmail = isRefusal(saving.error, 'email_taken') || refusalOf(saving.error)?.field === 'email';
+
+  const submit = (): void => {
+    setSubmitted(fields);
+    if (!saving.isPending && !Object.values(problems).some(Boolean))
+      onSubmit({ ...fields, canRefund: mayRefund(fields) });
+  };
+  const chooseRole = (chosen: Role): void => {
+    if (chosen !== role)
+      set({ role: chosen, canRefund: false, branchId: chosen === 'hq_admin' ? null : branchId });
+  };
+
+  const branchOptions = [
+    ...(role === 'accountant' ? [{ value: ALL, label: t.allBranches }] : []),
+    ...branches.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+  const footer = (
+    <>
+      {!!refusal && !isAboutEmail && <Notice tone="negative" text={refusal} />}
+      <Button label={submitLabel} busy={saving.isPending} onPress={submit} />
+    </>
+  );
+  return (
+    <DetailPane title={title} onBack={onBack} footer={footer}>
+      <Card>
+        <TextField
+          label={t.name}
+          icon="person-outline"
+          autoComplete="off"
+          maxLength={MAX_NAME_CHARACTERS}
+          value={fields.name}
+          error={shown.name}
+          onChangeText={(name) => set({ name })}
+          onSubmitEditing={submit}
+        />
+        <TextField
+          label={t.email}
+          icon="mail-outline"
+          inputMode="email"
+          autoComplete="off"
+          autoCapitalize="none"
+          autoCorrect={false}
+          value={fields.email}
+          error={shown.email ?? (isAboutEmail ? refusal : undefined)}
+          onChangeText={(email) => set({ email })}
+          onSubmitEditing={submit}
+        />
+        <SelectField
+          label={t.role}
+          icon="key-outline"
+          hint={t.roleHints[role]}
+          options={optionsOf(terms.roles)}
+          value={role}
+          onChange={chooseRole}
+        />
+        {role !== 'hq_admin' && (
+          <SelectField
+            label={terms.branch}
+            icon="storefront-outline"
+            placeholder={t.chooseBranch}
+            options={branchOptions}
+            value={branchId ?? ALL}
+            error={shown.branch}
+            onChange={(value) => set({ branchId: value === ALL ? null : value })}
+          />
+        )}
+        {role === 'branch_user' && (
+          <SwitchField
+            label={t.canRefund}
+            hint={t.canRefundHint}
+            value={fields.canRefund}
+            onChange={(canRefund) => set({ canRefund })}
+          />
+        )}
+      </Card>
+    </DetailPane>
+  );
+}
