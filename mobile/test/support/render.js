@@ -6,19 +6,9 @@ import { ToastHost } from '@/components/feedback/ToastHost';
 import { navigationRef } from '@/lib/address';
 import { queryClient } from '@/lib/api/query-client';
 import { UserContext, useSession } from '@/lib/session';
+import { ADMIN } from './canned';
 
 const Stack = createNativeStackNavigator();
-
-export const ADMIN = {
-  id: 'user-1',
-  unitId: 'unit-1',
-  branchId: null,
-  role: 'hq_admin',
-  name: 'Quản trị viên',
-  email: 'admin@example.com',
-  canRefund: true,
-  active: true,
-};
 
 afterEach(() => queryClient.clear());
 
