@@ -6,12 +6,12 @@ import { CircledIcon, Touchable, TwoLines } from '@/components';
 import type { IconName } from '@/constants/icons';
 import { chatTexts } from '@/constants/texts/chat';
 import { tokens } from '@/lib/api/tokens';
+import { download } from '@/lib/download';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { toast } from '@/lib/toast';
 import { colors, radius, space } from '@/themes';
 import { addressOf } from './attachments';
-import { openAttachment } from './files';
 
 const WIDTH = 220;
 
@@ -67,9 +67,15 @@ export function AttachmentLink({ url, attachment }: AttachmentProps): ReactEleme
     [url, token],
   );
   const isImage = attachment.contentType.startsWith('image/');
+  const file = {
+    url: source.uri,
+    fileName: attachment.name,
+    mimeType: attachment.contentType,
+    needsToken: true,
+  };
   const opening = {
     'aria-label': t.open(attachment.name),
-    onPress: () => openAttachment(source.uri, attachment).catch((error) => toast.error(format.error(error))),
+    onPress: () => download(file).catch((error) => toast.error(format.error(error))),
   };
   if (isImage && !hasFailed) {
     return (

@@ -3,10 +3,15 @@ import type { UploadedAttachment } from '@merchant-payments/core/api';
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { type ImagePickerAsset, launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { http } from '@/lib/api/client';
 import { isRefusal } from '@/lib/api/errors';
 import { API_URL } from '@/lib/api/server';
-import { asFormPart, type PickedFile } from './files';
+
+export interface PickedFile {
+  uri: string;
+  name: string;
+}
 
 /** At this size and quality even a picture of pure noise is under the limit, and a receipt stays readable. */
 const SHRUNK = { longSidePixels: 2048, quality: 0.8 };
@@ -44,6 +49,12 @@ export async function pickPdf(): Promise<PickedFile | undefined> {
   const asset = (await getDocumentAsync({ type: 'application/pdf', base64: false })).assets?.[0];
   if ((asset?.size ?? 0) > MAX_ATTACHMENT_BYTES) throw new BadFile('fileTooLarge');
   return asset && { uri: asset.uri, name: asset.name };
+}
+
+/** A browser sends the file's content. A phone's networking reads the file itself, from its address. */
+async function asFormPart(file: PickedFile): Promise<Blob> {
+  if (Platform.OS === 'web') return (await fetch(file.uri)).blob();
+  return { ...file, type: 'application/octet-stream' } as unknown as Blob;
 }
 
 export async function upload(file: PickedFile, signal: AbortSignal): Promise<UploadedAttachment> {

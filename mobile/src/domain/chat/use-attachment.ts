@@ -3,8 +3,7 @@ import { useRef, useState } from 'react';
 import { chatTexts } from '@/constants/texts/chat';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
-import { BadFile, upload } from './attachments';
-import type { PickedFile } from './files';
+import { BadFile, type PickedFile, upload } from './attachments';
 
 interface Attaching {
   attachment: UploadedAttachment | undefined;

@@ -1,5 +1,7 @@
 import type { NotificationPermissionsStatus } from 'expo-notifications';
+import { notificationTexts } from '@/constants/texts/notifications';
 import { type Address, go } from '../address';
+import { textsNow } from '../texts';
 
 export type Permission = 'granted' | 'denied' | 'unasked';
 
@@ -12,10 +14,18 @@ export interface Alert {
 
 type Library = typeof import('expo-notifications');
 
+/** Android shows a notification only in a channel, and asks for the permission only once there is one. */
+const CHANNEL = 'alerts';
+
 let loaded: Promise<Library> | undefined;
 
 function library(): Promise<Library> {
-  loaded ??= import('expo-notifications').then((notifications) => {
+  loaded ??= import('expo-notifications').then(async (notifications) => {
+    const channel = {
+      name: textsNow(notificationTexts).title,
+      importance: notifications.AndroidImportance.HIGH,
+    };
+    await notifications.setNotificationChannelAsync(CHANNEL, channel);
     notifications.setNotificationHandler({
       handleNotification: async () => ({
         shouldShowBanner: true,
@@ -45,6 +55,6 @@ export const device = {
   async show({ title, body, to }: Alert): Promise<void> {
     await (
       await library()
-    ).scheduleNotificationAsync({ content: { title, body, data: { to } }, trigger: null });
+    ).scheduleNotificationAsync({ content: { title, body, data: { to } }, trigger: { channelId: CHANNEL } });
   },
 };
