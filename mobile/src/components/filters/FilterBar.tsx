@@ -12,7 +12,7 @@ import { IconButton } from '../buttons/IconButton';
 import { SearchField } from '../inputs/SearchField';
 import { Sheet } from '../sheets/Sheet';
 import { CountBadge } from '../text/CountBadge';
-import { type Filter, useFilterControls } from './filter-controls';
+import { type Filter, type FilterControl, useFilterControls } from './filter-controls';
 
 interface Props {
   /** The label of a search box for `q`. */
@@ -20,10 +20,30 @@ interface Props {
   filters: readonly Filter[];
 }
 
-/** A phone has room for this many chips on a line. More go into a sheet. */
+/** A phone's line has room for the search or this many chips. */
 const PHONE_CHIPS = 2;
 
-/** A sheet on phones, chips under the search on tablets, and one line on wide screens. */
+function SetFilters({ controls }: { controls: FilterControl[] }): ReactElement | null {
+  const t = useTexts(filterTexts);
+  const [, change] = useAddress();
+  if (controls.length === 0) return null;
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.line}>
+      {controls.map(({ summary = '', cleared }, index) => (
+        <Chip
+          key={index}
+          selected
+          label={summary}
+          aria-label={t.remove(summary)}
+          trailingIcon="close"
+          onPress={() => change(cleared)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+/** A sheet on phones, chips under the search on tablets, and beside it on wide screens. */
 export function FilterBar({ search, filters }: Props): ReactElement {
   const t = useTexts(filterTexts);
   const common = useTexts(commonTexts);
@@ -31,28 +51,40 @@ export function FilterBar({ search, filters }: Props): ReactElement {
   const [params, change] = useAddress();
   const [open, setOpen] = useState(false);
   const controls = useFilterControls(filters);
-  const set = controls.filter((control) => control.summary);
-  const inSheet = phone && (!!search || controls.length > PHONE_CHIPS);
+  const chips = phone ? controls.slice(0, search ? 0 : PHONE_CHIPS) : controls;
+  const tucked = controls.slice(chips.length);
+  const setIn = (some: FilterControl[]): FilterControl[] => some.filter((control) => control.summary);
   const close = (): void => setOpen(false);
-  const clearAll = (): void => change(Object.assign({}, ...controls.map((control) => control.cleared)));
+  const clearAll = (): void => {
+    change(Object.assign({}, ...controls.map((control) => control.cleared)));
+    close();
+  };
 
+  const sheetButtons = (
+    <View style={styles.line}>
+      <Button kind="outline" label={t.clearAll} onPress={clearAll} />
+      <Button label={common.done} onPress={close} style={styles.fill} />
+    </View>
+  );
   return (
     <View style={styles.bar}>
       <View style={[styles.line, !phone && styles.wrapping]}>
         {!!search && (
-          <View style={[styles.search, !phone && { flexBasis: wide ? 260 : '100%' }]}>
+          <View style={[styles.fill, !phone && { flexBasis: wide ? 260 : '100%' }]}>
             <SearchField label={search} value={params.q ?? ''} onSearch={(q) => change({ q })} />
           </View>
         )}
-        <View
-          style={[styles.line, styles.chips, !phone && styles.wrapping, inSheet && !!search && styles.gone]}
-        >
-          {controls.map((control, index) => (
-            <Fragment key={index}>{(!inSheet || (!search && index === 0)) && control.chip}</Fragment>
-          ))}
-          {!phone && set.length > 1 && <Button kind="plain" label={t.clearAll} onPress={clearAll} />}
-        </View>
-        {inSheet && (
+        {chips.length > 0 && (
+          <View style={[styles.line, styles.chips, !phone && styles.wrapping]}>
+            {chips.map((control, index) => (
+              <Fragment key={index}>{control.chip}</Fragment>
+            ))}
+            {!phone && setIn(controls).length > 1 && (
+              <Button kind="plain" label={t.clearAll} onPress={clearAll} />
+            )}
+          </View>
+        )}
+        {tucked.length > 0 && (
           <IconButton
             icon="options-outline"
             label={t.filters}
@@ -61,44 +93,12 @@ export function FilterBar({ search, filters }: Props): ReactElement {
             style={styles.opener}
             activeStyle={styles.openerActive}
           >
-            <CountBadge count={set.length} color={colors.green} style={styles.count} />
+            <CountBadge count={setIn(tucked).length} color={colors.green} style={styles.count} />
           </IconButton>
         )}
       </View>
-      {inSheet && set.some((control) => search || control !== controls[0]) && (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.line}>
-          {set.map(({ summary = '', cleared }, index) =>
-            search || set[index] !== controls[0] ? (
-              <Chip
-                key={index}
-                selected
-                label={summary}
-                aria-label={t.remove(summary)}
-                trailingIcon="close"
-                onPress={() => change(cleared)}
-              />
-            ) : null,
-          )}
-        </ScrollView>
-      )}
-      <Sheet
-        open={open}
-        title={t.filters}
-        onClose={close}
-        footer={
-          <View style={styles.line}>
-            <Button
-              kind="outline"
-              label={t.clearAll}
-              onPress={() => {
-                clearAll();
-                close();
-              }}
-            />
-            <Button label={common.done} onPress={close} style={styles.search} />
-          </View>
-        }
-      >
+      <SetFilters controls={setIn(tucked)} />
+      <Sheet open={open} title={t.filters} onClose={close} footer={sheetButtons}>
         {controls.map((control, index) => (
           <Fragment key={index}>{control.field}</Fragment>
         ))}
@@ -112,8 +112,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.sm },
   wrapping: { flexWrap: 'wrap' },
   chips: { flexShrink: 1 },
-  gone: { display: 'none' },
-  search: { flex: 1 },
+  fill: { flex: 1 },
   opener: { marginLeft: 'auto', borderRadius: radius.secondary, backgroundColor: colors.ink },
   openerActive: { backgroundColor: colors.deepGreen },
   count: { position: 'absolute', top: -space.xs, right: -space.xs },
