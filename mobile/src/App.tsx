@@ -8,7 +8,8 @@ import { type ReactElement, useEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from '@/components/feedback/ToastHost';
 import { KeyboardProvider } from '@/components/layout/keyboard';
-import { restoreSession } from '@/domain/accounts/session';
+import { startSessions } from '@/domain/accounts/start';
+import { activity } from '@/lib/activity';
 import { OfflineCache } from '@/lib/api/OfflineCache';
 import { watchConnection } from '@/lib/connection';
 import { UserContext, useSession } from '@/lib/session';
@@ -17,7 +18,7 @@ import { SignedOut } from '@/navigation/SignedOut';
 
 void preventAutoHideAsync();
 watchConnection();
-void restoreSession();
+startSessions();
 
 export function App(): ReactElement | null {
   const [fontsLoaded, fontError] = useFonts({
@@ -32,7 +33,7 @@ export function App(): ReactElement | null {
   }, [ready]);
   if (!ready) return null;
   return (
-    <SafeAreaProvider>
+    <SafeAreaProvider onTouchStart={activity.note}>
       <KeyboardProvider>
         <StatusBar style="dark" />
         {user ? (

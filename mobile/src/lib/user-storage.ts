@@ -1,8 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useSession } from './session';
 
-/** A `cache` can be fetched again. What is `kept` (unsent messages, refund keys) waits for that user's return. */
-type Shelf = 'cache' | 'kept';
+/**
+ * A `cache` can be fetched again, and goes when the session ends. What is `kept` (unsent messages, refund keys)
+ * outlasts a time-out but not a sign-out. `settings` stay.
+ */
+type Shelf = 'cache' | 'kept' | 'settings';
 
 export interface UserStorage {
   getItem(key: string): Promise<string | null>;
@@ -26,7 +29,16 @@ export function userStorage(userId: string, shelf: Shelf): UserStorage {
   };
 }
 
+async function keysOn(userId: string, shelf: Shelf): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefixOf(userId, shelf)));
+}
+
 export async function wipeUserStorage(userId: string, shelf: Shelf): Promise<void> {
-  const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(prefixOf(userId, shelf))));
+  await AsyncStorage.multiRemove(await keysOn(userId, shelf));
+}
+
+/** Whether signing out would discard anything. Each kept value is a list. */
+export async function hasKeptWork(userId: string): Promise<boolean> {
+  const entries = await AsyncStorage.multiGet(await keysOn(userId, 'kept'));
+  return entries.some(([, list]) => list !== '[]');
 }

@@ -3,10 +3,11 @@ import { OpenDiscrepanciesBadge } from '@/domain/reconciliation/OpenDiscrepancie
 import { ChatWatcher } from '@/domain/chat/ChatWatcher';
 import { LiveUpdates } from '@/domain/live/LiveUpdates';
 import { RefundWatcher } from '@/domain/refunds/RefundWatcher';
+import { SessionKeeper } from '@/domain/accounts/SessionKeeper';
 
 /** What runs for as long as someone is signed in, whichever screen shows. One line for each. */
 const WATCHERS: ComponentType[] = [
-  // accounts
+  SessionKeeper,
 
   LiveUpdates,
   ChatWatcher,

@@ -2,11 +2,11 @@ import type { MenuKey } from '@merchant-payments/core';
 import type { ReactElement } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Avatar, Button, IconButton, LanguagePicker, Text } from '@/components';
+import { Avatar, IconButton, LanguagePicker, Text } from '@/components';
 import { commonTexts } from '@/constants/texts/common';
 import { navigationTexts } from '@/constants/texts/navigation';
 import { termTexts } from '@/constants/texts/terms';
-import { signOut } from '@/domain/accounts/session';
+import { SignOutButton } from '@/domain/accounts/SignOutButton';
 import { useLayout } from '@/lib/layout';
 import { useUser } from '@/lib/session';
 import { useTexts } from '@/lib/texts';
@@ -53,12 +53,7 @@ export function SidePanel({ state, items, onClose }: Props): ReactElement {
               ))}
             </View>
             <LanguagePicker />
-            <Button
-              kind="secondary"
-              icon="log-out-outline"
-              label={t.signOut}
-              onPress={() => void signOut()}
-            />
+            <SignOutButton />
           </ScrollView>
         </View>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.fill} />

@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { TextInput, type TextInputProps as PaperProps } from 'react-native-paper';
 import type { IconName } from '@/constants/icons';
+import { activity } from '@/lib/activity';
 import { colors, fonts, radius, size, space, typeScale } from '@/themes';
 import { paperTheme } from '@/themes/paper';
 import { Icon } from '../text/Icon';
@@ -35,6 +36,8 @@ export function InputBox({
   return (
     <View>
       <TextInput
+        // An on-screen keyboard's taps never reach the app's views.
+        onChange={activity.note}
         {...(rest as PaperProps)}
         aria-invalid={invalid}
         mode="outlined"

@@ -1,46 +1,164 @@
-import type { Session } from '@merchant-payments/core/api';
-import { go } from '@/lib/address';
-import { call, http } from '@/lib/api/client';
-import { isRefusal } from '@/lib/api/errors';
+import type { Session, User } from '@merchant-payments/core/api';
+import { activity } from '@/lib/activity';
+import { call, send } from '@/lib/api/client';
+import { isUnauthorized } from '@/lib/api/errors';
 import { queryClient } from '@/lib/api/query-client';
 import { tokens } from '@/lib/api/tokens';
 import { clearBadges } from '@/lib/badges';
 import { useSession } from '@/lib/session';
+import { toast } from '@/lib/toast';
 import { wipeUserStorage } from '@/lib/user-storage';
+import { setArrival } from './arrival';
+import { host } from './host';
+import { remembered } from './remembered';
 
-async function begin(session: Session): Promise<void> {
-  await tokens.save(session);
-  useSession.setState({ restored: true, user: session.user });
+type Ending = 'signed_out' | 'idle' | 'ended';
+
+const LINK_SCREEN = /\/(?:reset-password|accept-invitation)\b/;
+
+/** Goes up whenever a session begins or ends here, so that a late reply to an earlier one is ignored. */
+let epoch = 0;
+export const currentEpoch = (): number => epoch;
+
+/** Whose session ran out on the address that is still in the bar. */
+let addressOwnerId: string | undefined;
+/** The token with which to tell the server of an ending. */
+let lastAccessToken: string | undefined;
+
+/** Callers that arrive while the work runs share its result. */
+function shared(work: () => Promise<void>): () => Promise<void> {
+  let running: Promise<void> | undefined;
+  return () => (running ??= work().finally(() => (running = undefined)));
 }
 
-async function end(): Promise<void> {
-  const { user } = useSession.getState();
+async function requestRenewal(): Promise<Session> {
+  return call('POST /auth/refresh', { body: { refreshToken: await tokens.refresh() } }, { background: true });
+}
+
+function userOf({ id, authId, unitId, branchId, role, email, name, canRefund, active }: User): User {
+  return { id, authId, unitId, branchId, role, email, name, canRefund, active };
+}
+
+function sameAccess(one: User, other: User): boolean {
+  return (['id', 'role', 'branchId', 'canRefund'] as const).every((field) => one[field] === other[field]);
+}
+
+async function begin(session: Session): Promise<void> {
+  const user = userOf(session.user);
+  const earlier = (await remembered.read()).user;
+  if (earlier && !sameAccess(earlier, user)) await wipeUserStorage(earlier.id, 'cache');
+  if (addressOwnerId && addressOwnerId !== user.id) host.forgetAddress();
+  epoch++;
+  activity.start();
+  await Promise.all([tokens.save(session), remembered.write({ user })]);
+  useSession.setState({ restored: true, user });
+  setArrival({});
+}
+
+/** Takes in the user as the server has them now. What was fetched under another role or branch is dropped. */
+export async function updateUser(latest: User): Promise<void> {
+  const [shown, user] = [useSession.getState().user, userOf(latest)];
+  if (shown?.id !== user.id || JSON.stringify(shown) === JSON.stringify(user)) return;
+  useSession.setState({ user });
+  if (!sameAccess(shown, user)) void queryClient.resetQueries();
+  await remembered.write({ user });
+}
+
+/** Takes the user and all that they fetched off the screen, in this tab alone. */
+function leave(ending: Ending): void {
+  epoch++;
+  // The next user must not land on this one's address and filters. One who timed out comes back to theirs.
+  if (ending === 'signed_out') host.forgetAddress();
+  addressOwnerId = ending === 'signed_out' ? undefined : useSession.getState().user?.id;
+  setArrival({ reason: ending === 'signed_out' ? undefined : ending });
   useSession.setState({ restored: true, user: null });
   queryClient.clear();
   clearBadges();
-  await Promise.all([tokens.clear(), user && wipeUserStorage(user.id, 'cache')]);
+  toast.hide();
 }
 
-http.interceptors.response.use(undefined, async (error: unknown) => {
-  if (isRefusal(error, 'unauthorized') && useSession.getState().user) await end();
-  throw error;
+/** Holds on this device at once, offline too. The server is told as soon as it can be. */
+export async function endSession(ending: Ending, user = useSession.getState().user): Promise<void> {
+  if (!user) return;
+  lastAccessToken = tokens.access();
+  leave(ending);
+  await Promise.all([
+    tokens.clear(),
+    remembered.write({ endPending: ending !== 'ended' }),
+    wipeUserStorage(user.id, 'cache'),
+    ending === 'signed_out' && wipeUserStorage(user.id, 'kept'),
+  ]);
+  await deliverPendingEnd();
+}
+
+export const deliverPendingEnd = shared(async () => {
+  if (!(await remembered.read()).endPending) return;
+  try {
+    const token = lastAccessToken ?? (await requestRenewal()).accessToken;
+    await send('POST /auth/logout', { headers: { Authorization: `Bearer ${token}` } }, {});
+  } catch (error) {
+    if (!isUnauthorized(error)) return;
+  }
+  lastAccessToken = undefined;
+  if ((await remembered.read()).endPending) await remembered.write({});
 });
 
-export async function signIn(username: string, password: string): Promise<void> {
-  await begin(await call('POST /auth/login', { body: { username, password } }));
+export function signOut(): Promise<void> {
+  return endSession('signed_out');
 }
 
-export async function restoreSession(): Promise<void> {
+export async function signIn(credentials: {
+  username: string;
+  password: string;
+  code?: string;
+}): Promise<void> {
+  // First, because signing in replaces the cookie that the earlier session is ended with.
+  await deliverPendingEnd();
+  await begin(await call('POST /auth/login', { body: credentials }));
+}
+
+/** Gets a new access token, or ends the session if the server has. Rejects if the server cannot be asked. */
+export const renewSession = shared(async () => {
+  const askedIn = epoch;
+  const session = await requestRenewal().catch((error: unknown) => {
+    if (!isUnauthorized(error)) throw error;
+  });
+  if (askedIn !== epoch) return;
+  if (!session) return endSession('ended');
+  if (session.user.id === useSession.getState().user?.id) {
+    await Promise.all([tokens.save(session), updateUser(session.user)]);
+  } else {
+    // Someone else has signed in from another tab, and the cookie is now theirs.
+    leave('signed_out');
+    await begin(session);
+  }
+});
+
+/** Takes up the device's session, if it has one. Without the server, that is the remembered user and their cache. */
+export const restoreSession = shared(async () => {
   try {
-    await begin(await call('POST /auth/refresh', { body: { refreshToken: await tokens.refresh() } }));
-  } catch {
+    // A link from a mail is for whoever received it, who need not be the one signed in.
+    if (LINK_SCREEN.test(await host.address())) return;
+    const [{ user, endPending }] = await Promise.all([remembered.read(), activity.load()]);
+    if (endPending) return void deliverPendingEnd();
+    if (user && activity.msLeft() <= 0) return void endSession('idle', user);
+    await requestRenewal().then(begin, async (error: unknown) => {
+      if (isUnauthorized(error)) return endSession('ended', user ?? null);
+      if (user) useSession.setState({ user });
+    });
+  } finally {
     useSession.setState({ restored: true });
   }
-}
+});
 
-export async function signOut(): Promise<void> {
-  // The next user must not land on this one's address and filters.
-  go('dashboard');
-  await call('POST /auth/logout').catch(() => undefined);
-  await end();
+/** A browser's tabs share one session, so each follows the others' sign-in and sign-out. */
+export async function followOtherTab(): Promise<void> {
+  const [{ user }] = await Promise.all([remembered.read(), activity.load()]);
+  const shown = useSession.getState().user;
+  if (user?.id === shown?.id) return;
+  if (shown) {
+    leave(activity.msLeft() <= 0 ? 'idle' : 'signed_out');
+    await Promise.all([tokens.clear(), wipeUserStorage(shown.id, 'cache')]);
+  }
+  if (user) await restoreSession();
 }

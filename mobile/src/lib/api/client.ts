@@ -1,17 +1,16 @@
 import type { CallInput, CallName, CallReply } from '@merchant-payments/core/api';
 import { create } from 'axios';
 import { API_URL } from './server';
-import { tokens } from './tokens';
 
 const TIMEOUT_MS = 10_000;
 
-/** The one axios instance. Use `call`, unless the body or the reply is a file. */
-export const http = create({ baseURL: API_URL, timeout: TIMEOUT_MS, paramsSerializer: { indexes: null } });
-
-http.interceptors.request.use((request) => {
-  const token = tokens.access();
-  if (token) request.headers.Authorization = `Bearer ${token}`;
-  return request;
+/** The one axios instance, to which domain/accounts adds the token. Use `call`, unless the body or the reply is a file. */
+export const http = create({
+  baseURL: API_URL,
+  timeout: TIMEOUT_MS,
+  paramsSerializer: { indexes: null },
+  // Keeps the browser's cookie out of a phone's cookie jar, which is not secure storage.
+  withCredentials: false,
 });
 
 /** A part that has no required field may be left out. */

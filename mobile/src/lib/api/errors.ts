@@ -13,6 +13,10 @@ export function isRefusal(error: unknown, ...codes: ErrorCode[]): boolean {
   return codes.some((code) => code === refusalOf(error)?.code);
 }
 
+export function isUnauthorized(error: unknown): boolean {
+  return isAxiosError(error) && error.response?.status === 401;
+}
+
 /** No reply, a time-out or a 5xx: the request may or may not have been carried out, and asking again may work. */
 export function isTransient(error: unknown): boolean {
   return isAxiosError(error) && error.code !== 'ERR_CANCELED' && (error.response?.status ?? 500) >= 500;

@@ -10,11 +10,11 @@ const keyOf = (kind: NotificationKind): string => `notify-${kind}`;
 
 /** The user's switch on this device. It is on until they turn it off, but the device's permission comes first. */
 export async function isSwitchedOn(userId: string, kind: NotificationKind): Promise<boolean> {
-  return (await userStorage(userId, 'kept').getItem(keyOf(kind))) !== 'off';
+  return (await userStorage(userId, 'settings').getItem(keyOf(kind))) !== 'off';
 }
 
 export function setSwitch(userId: string, kind: NotificationKind, isOn: boolean): Promise<void> {
-  return userStorage(userId, 'kept').setItem(keyOf(kind), isOn ? 'on' : 'off');
+  return userStorage(userId, 'settings').setItem(keyOf(kind), isOn ? 'on' : 'off');
 }
 
 /** Shows a notification if the user wants this kind and the device allows it. False if none was shown. */
