@@ -6,9 +6,10 @@ import {
   MIN_PASSWORD_LENGTH,
   passwordLengthProblem,
 } from '../accounts';
+import { PAYOUT_MODES } from '../payouts';
 import { ROLES } from '../roles';
 import { defineCalls } from './contract';
-import { count, done, exactText, id, idParams, pageOf, paging, time } from './fields';
+import { count, day, done, exactText, id, idParams, money, pageOf, paging, time } from './fields';
 
 /** Who a user is and what they may do. */
 export const user = z.object({
@@ -56,13 +57,43 @@ export const device = z.object({
 });
 export type Device = z.infer<typeof device>;
 
+/** Each action has the few that describe it. */
+const activityDetails = z
+  .object({
+    device: z.string().nullable(),
+    address: z.string(),
+    /** The user who was invited or changed. */
+    userId: id,
+    name: z.string(),
+    email: z.string(),
+    role: z.enum(ROLES),
+    before: user.partial(),
+    after: user.partial(),
+    refundId: id,
+    transactionId: id,
+    orderId: z.string(),
+    amount: money,
+    reason: z.string(),
+    mode: z.enum(PAYOUT_MODES),
+    fromDay: day,
+    branchId: id.nullable(),
+    active: z.boolean(),
+    from: day,
+    to: day,
+    format: z.string(),
+    gatewayRef: z.string(),
+    note: z.string(),
+  })
+  .partial();
+export type ActivityDetails = z.infer<typeof activityDetails>;
+
 export const activity = z.object({
   id,
   action: z.enum(Object.values(ACTIVITY_GROUPS).flat()),
   /** Null for what the provider did. */
   userId: id.nullable(),
   userName: z.string().nullable(),
-  details: z.record(z.string(), z.unknown()),
+  details: activityDetails,
   createdAt: time,
 });
 export type Activity = z.infer<typeof activity>;

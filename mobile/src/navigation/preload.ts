@@ -13,6 +13,8 @@ function fetchAll(): void {
 /** Fetches the code of every screen ahead of need, so that each opens at once, and offline. A phone has it already. */
 export function preloadScreens(): (() => void) | undefined {
   if (Platform.OS !== 'web') return undefined;
+  // This one cannot wait: signing out must work the moment that the connection drops.
+  void Promise.allSettled([SIGNED_OUT_SCREENS['sign-in'].preload()]);
   // Safari has no idle callbacks.
   const timer = setTimeout(
     () => ('requestIdleCallback' in globalThis ? requestIdleCallback(fetchAll) : fetchAll()),

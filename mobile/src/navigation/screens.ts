@@ -18,7 +18,7 @@ export const SIGNED_IN_SCREENS: Record<MenuKey, ScreenEntry> = {
   ),
   branches: lazyScreen('branches', () => import('@/domain/branches/BranchesScreen')),
   users: lazyScreen('users', () => import('@/domain/users/UsersScreen')),
-  activity: lazyScreen('activity', () => import('@/domain/accounts/ActivityScreen')),
+  activity: lazyScreen('activity', () => import('@/domain/activity/ActivityScreen')),
   chat: lazyScreen('chat', () => import('@/domain/chat/ChatScreen')),
   menu: lazyScreen('menu', () => import('@/domain/menu/MenuScreen')),
   profile: lazyScreen('profile', () => import('@/domain/profile/ProfileScreen')),

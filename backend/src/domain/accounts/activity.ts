@@ -1,5 +1,5 @@
 import type { ActivityAction } from '@merchant-payments/core';
-import type { Activity, Page } from '@merchant-payments/core/api';
+import type { Activity, ActivityDetails, Page } from '@merchant-payments/core/api';
 import { v7 as uuid } from 'uuid';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
@@ -16,7 +16,7 @@ export async function recordActivity(
   db: Db,
   context: Context,
   actor: Actor,
-  { action, details = {} }: { action: ActivityAction; details?: object },
+  { action, details = {} }: { action: ActivityAction; details?: ActivityDetails },
 ): Promise<void> {
   await db
     .insertInto('activity')

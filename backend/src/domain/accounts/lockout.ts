@@ -5,6 +5,7 @@ import type { Db } from '@/lib/database/connect';
 import { Refusal } from '@/lib/errors';
 import { digest } from '@/lib/secrets';
 import { type Actor, recordActivity } from './activity';
+import type { Client } from './client';
 
 export interface Standing {
   failedLogins: number;
@@ -46,7 +47,7 @@ export interface Attempt {
   /** Undefined where the name is nobody's. */
   user: Actor | undefined;
   /** What the activity log says if the attempt fails. */
-  failure: { action: 'sign_in_failed' | 'confirmation_failed'; details?: object };
+  failure: { action: 'sign_in_failed' | 'confirmation_failed'; details?: Client };
 }
 
 export type Verdict<Result> = { passed: Result } | { failed: ErrorBody };

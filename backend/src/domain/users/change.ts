@@ -53,7 +53,7 @@ export async function changeUser(
       .catch(refuseBrokenUser);
     await requireAnAdmin(trx, unitId);
     await updateCredentials(context, trx, before, after);
-    const details = { userId: id, name: after.name, from: valuesOf(before), to: valuesOf(after) };
+    const details = { userId: id, name: after.name, before: valuesOf(before), after: valuesOf(after) };
     await recordActivity(trx, context, admin, { action: 'user_changed', details });
     return { after, changed };
   });

@@ -14,19 +14,22 @@ const WARNING_MS = 2 * MINUTE_MS;
 const CHECK_IN_MS = MINUTE_MS;
 
 /**
- * Typing and scrolling make no requests, so once a minute the server is told whether there was any.
- * Its reply brings any change of role, and the request renews the token when that is due.
+ * Typing and scrolling make no requests, so the server is told of them, at most once a minute. Without any, it is
+ * still asked each minute: the reply brings a change of role, and the request renews the token when that is due.
  */
 function checkInWithServer(): () => void {
-  let [askedAtMs, reportedAtMs] = [Date.now(), 0];
+  const last = { askedAtMs: Date.now(), toldAtMs: Date.now(), toldOfMs: 0 };
   return () => {
-    if (Date.now() - askedAtMs < CHECK_IN_MS || !onlineManager.isOnline()) return;
-    askedAtMs = Date.now();
     const activeAtMs = activity.lastAtMs();
-    call('GET /me', {}, { background: activeAtMs === reportedAtMs })
-      .then(() => (reportedAtMs = activeAtMs))
+    const hasNews = activeAtMs > last.toldOfMs && Date.now() - last.toldAtMs >= CHECK_IN_MS;
+    if (!onlineManager.isOnline() || (!hasNews && Date.now() - last.askedAtMs < CHECK_IN_MS)) return;
+    last.askedAtMs = Date.now();
+    if (hasNews) last.toldAtMs = Date.now();
+    call('GET /me', {}, { background: !hasNews }).then(
+      () => hasNews && (last.toldOfMs = activeAtMs),
       // It is tried again in a minute, and a 401 has already ended the session.
-      .catch(() => undefined);
+      () => undefined,
+    );
   };
 }
 

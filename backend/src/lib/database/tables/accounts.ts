@@ -1,4 +1,5 @@
 import type { ActivityAction, LinkPurpose, Role } from '@merchant-payments/core';
+import type { ActivityDetails } from '@merchant-payments/core/api';
 import type { ColumnType, Generated } from 'kysely';
 import type { Instant } from './columns';
 
@@ -47,7 +48,7 @@ export interface AccountTables {
     unitId: string;
     userId: string | null;
     action: ActivityAction;
-    details: ColumnType<Record<string, unknown>, string, never>;
+    details: ColumnType<ActivityDetails, string, never>;
     createdAt: Instant;
   };
   mail: {

@@ -1,8 +1,0 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components';
-import { navigationTexts } from '@/constants/texts/navigation';
-import { useTexts } from '@/lib/texts';
-
-export default function ActivityScreen(): ReactElement {
-  return <Screen title={useTexts(navigationTexts).screens['activity']}>{null}</Screen>;
-}

@@ -1,0 +1,36 @@
+import { dayOf, vietnamTime } from '@merchant-payments/core';
+import type { Activity } from '@merchant-payments/core/api';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button, KeyValue, Sheet } from '@/components';
+import { activityTexts } from '@/constants/texts/activity';
+import { useFormat } from '@/lib/format';
+import { useTexts } from '@/lib/texts';
+import { useDetailWords } from './use-detail-words';
+
+interface Props {
+  entry: Activity;
+  onClose(): void;
+}
+
+/** An entry with nothing cut short. */
+export function EntrySheet({ entry: { action, userName, details, createdAt }, onClose }: Props): ReactElement {
+  const t = useTexts(activityTexts);
+  const format = useFormat();
+  const words = useDetailWords()(details);
+  const id = details.transactionId;
+  return (
+    <Sheet
+      open
+      title={t.actions[action]}
+      onClose={onClose}
+      footer={id && <Button kind="outline" label={t.openTransaction} to={{ screen: 'transactions', params: { id } }} onPress={onClose} />}
+    >
+      <View>
+        <KeyValue label={t.user}>{userName ?? t.provider}</KeyValue>
+        <KeyValue label={t.time}>{`${format.day(dayOf(createdAt))}, ${vietnamTime(createdAt).slice(11)}`}</KeyValue>
+        {words.length > 0 && <KeyValue label={t.details}>{words.join('\n')}</KeyValue>}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,64 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { ConfirmSheet, CopyableValue, PasswordField, Text } from '@/components';
+import { accountTexts } from '@/constants/texts/accounts';
+import { profileTexts } from '@/constants/texts/profile';
+import { AppCodeField } from '@/domain/accounts/AppCodeField';
+import { useAction } from '@/lib/api/hooks';
+import { useFormat } from '@/lib/format';
+import { useTexts } from '@/lib/texts';
+import { colors, space } from '@/themes';
+import { RecoveryCodesSheet } from './RecoveryCodesSheet';
+import { useCurrentPassword } from './use-current-password';
+
+const QR_SIZE = 168;
+
+/** The password, then the QR code with a first code, then the recovery codes. */
+export function TwoStepSetup({ onClose }: { onClose(): void }): ReactElement {
+  const t = useTexts(profileTexts);
+  const accounts = useTexts(accountTexts);
+  const format = useFormat();
+  const setup = useAction('POST /me/two-step/setup');
+  const enable = useAction('POST /me/two-step/enable', ['GET /me', 'GET /me/sessions']);
+  const password = useCurrentPassword(setup);
+  const [code, setCode] = useState('');
+
+  const begin = (): void => {
+    if (password.check() && !setup.isPending) setup.mutate({ body: { password: password.value } });
+  };
+  const finish = (typed: string): void => {
+    if (!enable.isPending) enable.mutate({ body: { code: typed } });
+  };
+
+  if (enable.data) return <RecoveryCodesSheet codes={enable.data.recoveryCodes} onClose={onClose} />;
+  const sheet = { open: true, title: accounts.twoStep, onClose };
+  if (!setup.data) {
+    return (
+      <ConfirmSheet {...sheet} confirmLabel={t.next} busy={setup.isPending} error={password.otherError} onConfirm={begin}>
+        <Text>{t.twoStepIntro}</Text>
+        <PasswordField {...password.field} onSubmitEditing={begin} />
+      </ConfirmSheet>
+    );
+  }
+  return (
+    <ConfirmSheet {...sheet} confirmLabel={t.turnOn} busy={enable.isPending} onConfirm={() => finish(code)}>
+      <Text>{t.scan}</Text>
+      <View style={styles.key}>
+        <View role="img" aria-label={t.qrCode} style={styles.qr}>
+          <QRCode value={setup.data.uri} size={QR_SIZE} color={colors.ink} ecl="L" />
+        </View>
+        <Text variant="label" color={colors.grey}>
+          {t.orTypeKey}
+        </Text>
+        <CopyableValue label={t.setupKey} value={setup.data.secret} />
+      </View>
+      <AppCodeField value={code} error={enable.error ? format.error(enable.error) : undefined} onChange={setCode} onSubmit={finish} />
+    </ConfirmSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  key: { alignItems: 'center' },
+  qr: { marginBottom: space.lg },
+});
