@@ -1,7 +1,19 @@
 import { MINUTE_MS } from '@merchant-payments/core';
 import { TOTP } from 'otpauth';
 import { expect, test } from 'vitest';
-import { createMerchant, expectAccessible, PASSWORD, rows, screenshot, see, signIn, SIZES, text, useBrowser, useSandbox } from './support/browser';
+import {
+  createMerchant,
+  expectAccessible,
+  PASSWORD,
+  rows,
+  screenshot,
+  see,
+  signIn,
+  SIZES,
+  text,
+  useBrowser,
+  useSandbox,
+} from './support/browser';
 
 const NEW_PASSWORD = 'lotus-kettle-93-harbour';
 const ANDROID = 'Mozilla/5.0 (Linux; Android 15) AppleWebKit/537.36 Chrome/140.0.0.0 Mobile Safari/537.36';
@@ -10,32 +22,36 @@ const sandbox = useSandbox();
 const { open } = useBrowser(sandbox);
 
 const press = (page, name) => page.getByRole('button', { name }).click();
-const logIn = (person, password, headers = {}) => sandbox.anonymous.send('POST', '/auth/login', { username: person.email, password }, headers);
+const logIn = (person, password, headers = {}) =>
+  sandbox.anonymous.send('POST', '/auth/login', { username: person.email, password }, headers);
 
 async function enter(page, label, value) {
   await page.getByLabel(label, { exact: true }).fill(value);
   await page.keyboard.press('Enter');
 }
 
-test.each(['en', 'vi'])('Profile and the activity log are accessible at every width, in %s', async (language) => {
-  const merchant = await createMerchant(sandbox);
-  const cashier = await merchant.cashier(1);
-  await merchant.admin.call('PATCH', `/users/${cashier.id}`, { canRefund: true });
-  await merchant.admin.requestRefund(await merchant.pay(), 200_000);
-  await merchant.admin.call('PUT', '/unit/payout-mode', { mode: 'hq_aggregate' });
-  await logIn(merchant.admin, 'not-the-password', { 'user-agent': ANDROID });
-  await logIn(merchant.admin, PASSWORD, { 'user-agent': ANDROID });
-  const page = await open('/profile', { as: merchant.admin, language });
-  for (const path of ['profile', 'activity']) {
-    await page.goto(`/${path}`);
-    for (const size of ['phone', 'tablet', 'pc']) {
-      await page.setViewportSize(SIZES[size]);
-      await see(page, /Chrome · Android/);
-      await expectAccessible(page);
-      await screenshot(page, `${path}-${size}-${language}`);
+test.each(['en', 'vi'])(
+  'Profile and the activity log are accessible at every width, in %s',
+  async (language) => {
+    const merchant = await createMerchant(sandbox);
+    const cashier = await merchant.cashier(1);
+    await merchant.admin.call('PATCH', `/users/${cashier.id}`, { canRefund: true });
+    await merchant.admin.requestRefund(await merchant.pay(), 200_000);
+    await merchant.admin.call('PUT', '/unit/payout-mode', { mode: 'hq_aggregate' });
+    await logIn(merchant.admin, 'not-the-password', { 'user-agent': ANDROID });
+    await logIn(merchant.admin, PASSWORD, { 'user-agent': ANDROID });
+    const page = await open('/profile', { as: merchant.admin, language });
+    for (const path of ['profile', 'activity']) {
+      await page.goto(`/${path}`);
+      for (const size of ['phone', 'tablet', 'pc']) {
+        await page.setViewportSize(SIZES[size]);
+        await see(page, /Chrome · Android/);
+        await expectAccessible(page);
+        await screenshot(page, `${path}-${size}-${language}`);
+      }
     }
-  }
-});
+  },
+);
 
 test('changing the password explains each refusal, and signs the other device out', async () => {
   const { admin } = await createMerchant(sandbox);

@@ -1,6 +1,15 @@
 import { MINUTE_MS } from '@merchant-payments/core';
 import { expect, test } from 'vitest';
-import { createMerchant, expectAccessible, screenshot, see, signIn, text, useBrowser, useSandbox } from './support/browser';
+import {
+  createMerchant,
+  expectAccessible,
+  screenshot,
+  see,
+  signIn,
+  text,
+  useBrowser,
+  useSandbox,
+} from './support/browser';
 
 const sandbox = useSandbox();
 const { open } = useBrowser(sandbox);
@@ -112,7 +121,9 @@ test('an idle user is warned, can stay, and is at last signed out, to come back 
   await see(page, 'Are you still there?');
   await screenshot(page, 'idle-warning-phone');
   await expectAccessible(page);
-  const reported = page.waitForResponse((reply) => reply.url().endsWith('/me') && !reply.request().headers()['x-background']);
+  const reported = page.waitForResponse(
+    (reply) => reply.url().endsWith('/me') && !reply.request().headers()['x-background'],
+  );
   await page.getByRole('button', { name: 'Stay signed in' }).click();
   await text(page, 'Are you still there?').waitFor({ state: 'hidden' });
   expect((await reported).status()).toBe(200);
@@ -147,7 +158,9 @@ test('scrolling in one tab keeps both signed in past the life of an access token
 
   for (let step = 0; step < 4; step++) {
     await pass(page, 18);
-    const reported = page.waitForResponse((reply) => reply.url().endsWith('/me') && !reply.request().headers()['x-background']);
+    const reported = page.waitForResponse(
+      (reply) => reply.url().endsWith('/me') && !reply.request().headers()['x-background'],
+    );
     await page.mouse.wheel(0, 40);
     await reported;
   }
@@ -162,7 +175,10 @@ test('a change of role takes the old screens away, and a deactivation returns to
   const page = await open('/transactions', { as: user });
   await see(page, 'DH-HEAD-OFFICE');
 
-  await merchant.admin.call('PATCH', `/users/${user.id}`, { role: 'branch_user', branchId: merchant.branches[1].id });
+  await merchant.admin.call('PATCH', `/users/${user.id}`, {
+    role: 'branch_user',
+    branchId: merchant.branches[1].id,
+  });
   await pass(page, 1);
   await see(page.getByRole('navigation'), 'Branch user');
   await text(page, 'DH-HEAD-OFFICE').waitFor({ state: 'hidden' });

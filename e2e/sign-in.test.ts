@@ -1,7 +1,17 @@
 import { MINUTE_MS } from '@merchant-payments/core';
 import { expect, test } from 'vitest';
 import { linkIn, useMailbox } from '../backend/test/support/mailbox';
-import { createMerchant, expectAccessible, rows, screenshot, see, signIn, text, useBrowser, useSandbox } from './support/browser';
+import {
+  createMerchant,
+  expectAccessible,
+  rows,
+  screenshot,
+  see,
+  signIn,
+  text,
+  useBrowser,
+  useSandbox,
+} from './support/browser';
 
 const NEW_PASSWORD = 'lotus-kettle-93-harbour';
 

@@ -16,7 +16,8 @@ export async function useMailbox() {
     refusals: 0,
     to: (address: string) => mailbox.received.filter((mail) => mail.to.text === address),
     /** Waits for the mail with that index to that address. */
-    waitFor: (address: string, index = 0) => vi.waitUntil(() => mailbox.to(address)[index], { timeout: 60_000 }),
+    waitFor: (address: string, index = 0) =>
+      vi.waitUntil(() => mailbox.to(address)[index], { timeout: 60_000 }),
   };
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -34,8 +35,8 @@ export async function useMailbox() {
   });
   // A server under test may be killed in the middle of a connection.
   server.on('error', () => undefined);
-    await once(server.listen(0, '127.0.0.1'), 'listening');
-    mailbox.env.SMTP_URL = `smtp://127.0.0.1:${server.server.address().port}`;
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  mailbox.env.SMTP_URL = `smtp://127.0.0.1:${server.server.address().port}`;
   afterAll(() => new Promise((resolve) => server.close(resolve)));
   return mailbox;
 }

@@ -42,7 +42,10 @@ export const activityTexts = defineTexts({
       file_requested: 'Requested a file',
       discrepancy_resolved: 'Resolved a discrepancy',
     } satisfies Record<ActivityAction, string>,
-    modes: { per_branch: 'Per branch', hq_aggregate: 'Aggregated at head office' } satisfies Record<PayoutMode, string>,
+    modes: { per_branch: 'Per branch', hq_aggregate: 'Aggregated at head office' } satisfies Record<
+      PayoutMode,
+      string
+    >,
     fromDay: (day: string) => `from ${day}`,
     changed: (before: string, after: string) => `${after} (was: ${before})`,
     active: 'Active',

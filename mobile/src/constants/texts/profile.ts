@@ -18,7 +18,8 @@ export const profileTexts = defineTexts({
     on: 'On',
     off: 'Off',
     twoStepHint: 'A code from your phone',
-    twoStepIntro: 'Signing in will take a code from an authenticator app as well as your password. Enter your password to begin.',
+    twoStepIntro:
+      'Signing in will take a code from an authenticator app as well as your password. Enter your password to begin.',
     next: 'Continue',
     scan: 'Scan this with an authenticator app, then enter the code that it shows.',
     qrCode: 'QR code for the authenticator app',
@@ -26,7 +27,8 @@ export const profileTexts = defineTexts({
     setupKey: 'Setup key',
     turnOn: 'Turn on',
     recoveryCodes: 'Recovery codes',
-    recoveryIntro: 'Two-step sign-in is on. If you lose your phone, each of these codes signs you in once. Keep them somewhere safe: they are not shown again.',
+    recoveryIntro:
+      'Two-step sign-in is on. If you lose your phone, each of these codes signs you in once. Keep them somewhere safe: they are not shown again.',
     copyCodes: 'Copy codes',
     saveCodesFirst: 'Save these codes first, then confirm below.',
     codesSaved: 'I have saved them',
@@ -63,7 +65,8 @@ export const profileTexts = defineTexts({
     on: 'Bật',
     off: 'Tắt',
     twoStepHint: 'Mã từ điện thoại',
-    twoStepIntro: 'Khi đăng nhập, ngoài mật khẩu bạn sẽ cần thêm mã từ ứng dụng xác thực. Nhập mật khẩu để bắt đầu.',
+    twoStepIntro:
+      'Khi đăng nhập, ngoài mật khẩu bạn sẽ cần thêm mã từ ứng dụng xác thực. Nhập mật khẩu để bắt đầu.',
     next: 'Tiếp tục',
     scan: 'Quét mã này bằng ứng dụng xác thực, rồi nhập mã mà ứng dụng hiển thị.',
     qrCode: 'Mã QR cho ứng dụng xác thực',
@@ -71,7 +74,8 @@ export const profileTexts = defineTexts({
     setupKey: 'Khóa thiết lập',
     turnOn: 'Bật',
     recoveryCodes: 'Mã khôi phục',
-    recoveryIntro: 'Đã bật đăng nhập hai bước. Nếu mất điện thoại, mỗi mã dưới đây dùng để đăng nhập được một lần. Hãy cất ở nơi an toàn vì mã sẽ không hiện lại.',
+    recoveryIntro:
+      'Đã bật đăng nhập hai bước. Nếu mất điện thoại, mỗi mã dưới đây dùng để đăng nhập được một lần. Hãy cất ở nơi an toàn vì mã sẽ không hiện lại.',
     copyCodes: 'Sao chép các mã',
     saveCodesFirst: 'Hãy lưu các mã này, rồi xác nhận bên dưới.',
     codesSaved: 'Tôi đã lưu các mã',

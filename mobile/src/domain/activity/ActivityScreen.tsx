@@ -41,8 +41,20 @@ export default function ActivityScreen(): ReactElement {
     <Screen fixed title={screens.activity} subtitle={t.subtitle} query={log}>
       <FilterBar
         filters={[
-          { kind: 'choice', param: 'type', label: t.event, allLabel: t.allEvents, options: optionsOf(t.groups) },
-          { kind: 'choice', param: 'user', label: t.user, allLabel: t.allUsers, options: users.map(({ id, name }) => ({ value: id, label: name })) },
+          {
+            kind: 'choice',
+            param: 'type',
+            label: t.event,
+            allLabel: t.allEvents,
+            options: optionsOf(t.groups),
+          },
+          {
+            kind: 'choice',
+            param: 'user',
+            label: t.user,
+            allLabel: t.allUsers,
+            options: users.map(({ id, name }) => ({ value: id, label: name })),
+          },
         ]}
       />
       <DataList
@@ -50,7 +62,7 @@ export default function ActivityScreen(): ReactElement {
         items={log.items}
         keyOf={(entry) => entry.id}
         resetKey={JSON.stringify(query)}
-        onPress={setOpened}
+        onPress={(entry) => setOpened(entry)}
         columns={columns}
         row={(entry) => ({
           ...LOOKS[entry.action],

@@ -14,7 +14,10 @@ interface Props {
 }
 
 /** An entry with nothing cut short. */
-export function EntrySheet({ entry: { action, userName, details, createdAt }, onClose }: Props): ReactElement {
+export function EntrySheet({
+  entry: { action, userName, details, createdAt },
+  onClose,
+}: Props): ReactElement {
   const t = useTexts(activityTexts);
   const format = useFormat();
   const words = useDetailWords()(details);
@@ -24,11 +27,22 @@ export function EntrySheet({ entry: { action, userName, details, createdAt }, on
       open
       title={t.actions[action]}
       onClose={onClose}
-      footer={id && <Button kind="outline" label={t.openTransaction} to={{ screen: 'transactions', params: { id } }} onPress={onClose} />}
+      footer={
+        id && (
+          <Button
+            kind="outline"
+            label={t.openTransaction}
+            to={{ screen: 'transactions', params: { id } }}
+            onPress={onClose}
+          />
+        )
+      }
     >
       <View>
         <KeyValue label={t.user}>{userName ?? t.provider}</KeyValue>
-        <KeyValue label={t.time}>{`${format.day(dayOf(createdAt))}, ${vietnamTime(createdAt).slice(11)}`}</KeyValue>
+        <KeyValue
+          label={t.time}
+        >{`${format.day(dayOf(createdAt))}, ${vietnamTime(createdAt).slice(11)}`}</KeyValue>
         {words.length > 0 && <KeyValue label={t.details}>{words.join('\n')}</KeyValue>}
       </View>
     </Sheet>

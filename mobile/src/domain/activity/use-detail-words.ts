@@ -14,7 +14,14 @@ export function useDetailWords(): (details: ActivityDetails) => string[] {
   const format = useFormat();
   const { branchName } = useBranches();
 
-  const userWords = ({ name, email, role, branchId, canRefund, active }: Partial<User>): (string | undefined)[] => [
+  const userWords = ({
+    name,
+    email,
+    role,
+    branchId,
+    canRefund,
+    active,
+  }: Partial<User>): (string | undefined)[] => [
     name,
     email,
     role && roles[role],

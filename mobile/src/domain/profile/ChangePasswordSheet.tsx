@@ -28,8 +28,20 @@ export function ChangePasswordSheet({ onClose }: { onClose(): void }): ReactElem
   };
 
   return (
-    <ConfirmSheet open title={t.changePassword} confirmLabel={savePassword} busy={change.isPending} error={current.otherError} onConfirm={submit} onClose={onClose}>
-      <PasswordField {...current.field} enterKeyHint="next" onSubmitEditing={() => newInput.current?.focus()} />
+    <ConfirmSheet
+      open
+      title={t.changePassword}
+      confirmLabel={savePassword}
+      busy={change.isPending}
+      error={current.otherError}
+      onConfirm={submit}
+      onClose={onClose}
+    >
+      <PasswordField
+        {...current.field}
+        enterKeyHint="next"
+        onSubmitEditing={() => newInput.current?.focus()}
+      />
       <NewPasswordField
         ref={newInput}
         value={newPassword}

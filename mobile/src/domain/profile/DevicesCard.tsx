@@ -20,7 +20,12 @@ export function DevicesCard(): ReactElement {
         {() => devices.items.map((device) => <DeviceRow key={device.id} device={device} />)}
       </Loaded>
       {devices.hasNextPage && (
-        <Button kind="plain" label={t.showMore} busy={devices.isFetchingNextPage} onPress={() => void devices.fetchNextPage()} />
+        <Button
+          kind="plain"
+          label={t.showMore}
+          busy={devices.isFetchingNextPage}
+          onPress={() => void devices.fetchNextPage()}
+        />
       )}
     </Card>
   );
@@ -34,19 +39,30 @@ function DeviceRow({ device }: { device: Device }): ReactElement {
   const press = (): void =>
     void signOut.mutateAsync({ params: { id: device.id } }).then(
       () => toast.success(t.deviceSignedOut),
-      (error: unknown) => (isRefusal(error, 'not_found') ? invalidate('GET /me/sessions') : toast.error(format.error(error))),
+      (error: unknown) =>
+        isRefusal(error, 'not_found') ? invalidate('GET /me/sessions') : toast.error(format.error(error)),
     );
   return (
     <Row
       icon={deviceIcon(device.device)}
       tone={device.current ? 'positive' : 'neutral'}
       title={name}
-      subtitle={device.current ? device.address : `${t.lastActive(format.when(device.lastActiveAt))} · ${device.address}`}
+      subtitle={
+        device.current
+          ? device.address
+          : `${t.lastActive(format.when(device.lastActiveAt))} · ${device.address}`
+      }
       value={
         device.current ? (
           <StatusBadge label={t.thisDevice} tone="positive" />
         ) : (
-          <IconButton icon="log-out-outline" label={t.signOutDevice(name)} color={colors.red} disabled={signOut.isPending} onPress={press} />
+          <IconButton
+            icon="log-out-outline"
+            label={t.signOutDevice(name)}
+            color={colors.red}
+            disabled={signOut.isPending}
+            onPress={press}
+          />
         )
       }
     />

@@ -35,7 +35,9 @@ export function IdentityCard(): ReactElement {
       <View>
         <KeyValue label={t.role}>{terms.roles[user.role]}</KeyValue>
         <KeyValue label={t.unit}>{unit?.name ?? '–'}</KeyValue>
-        <KeyValue label={terms.branch}>{user.branchId ? branchName(user.branchId) || '–' : allBranches}</KeyValue>
+        <KeyValue label={terms.branch}>
+          {user.branchId ? branchName(user.branchId) || '–' : allBranches}
+        </KeyValue>
         <KeyValue label={t.mayRefund}>{mayRefund(user) ? t.yes : t.no}</KeyValue>
       </View>
       <SignOutButton />

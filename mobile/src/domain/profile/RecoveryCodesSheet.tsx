@@ -48,6 +48,11 @@ export function RecoveryCodesSheet({ codes, onClose }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  codes: { alignItems: 'center', padding: space.md, borderRadius: radius.input, backgroundColor: colors.greyTint },
+  codes: {
+    alignItems: 'center',
+    padding: space.md,
+    borderRadius: radius.input,
+    backgroundColor: colors.greyTint,
+  },
   list: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }), lineHeight: 24 },
 });

@@ -15,7 +15,12 @@ export function SecurityCard({ account }: { account: Loadable<Account> }): React
   const close = (): void => setOpen(undefined);
   return (
     <Card flush title={t.security}>
-      <Row icon="key-outline" title={t.changePassword} subtitle={t.changePasswordHint} onPress={() => setOpen('password')} />
+      <Row
+        icon="key-outline"
+        title={t.changePassword}
+        subtitle={t.changePasswordHint}
+        onPress={() => setOpen('password')}
+      />
       <Loaded query={account} skeleton={<SkeletonRows count={1} />}>
         {({ twoStepEnabled: isOn }) => (
           <Row

@@ -26,7 +26,13 @@ export function SignInsCard(): ReactElement {
                 tone={failed ? 'negative' : 'positive'}
                 title={details.device ?? t.unknownDevice}
                 subtitle={details.address}
-                value={failed && <Text weight="medium" color={colors.red}>{t.signInFailed}</Text>}
+                value={
+                  failed && (
+                    <Text weight="medium" color={colors.red}>
+                      {t.signInFailed}
+                    </Text>
+                  )
+                }
                 note={format.when(createdAt)}
               />
             );

@@ -18,11 +18,21 @@ export function TwoStepOffSheet({ onClose }: { onClose(): void }): ReactElement 
     toast.success(t.turnedOff);
   };
   const submit = (): void => {
-    if (password.check() && !disable.isPending) disable.mutate({ body: { password: password.value } }, { onSuccess });
+    if (password.check() && !disable.isPending)
+      disable.mutate({ body: { password: password.value } }, { onSuccess });
   };
 
   return (
-    <ConfirmSheet open danger title={twoStep} confirmLabel={t.turnOff} busy={disable.isPending} error={password.otherError} onConfirm={submit} onClose={onClose}>
+    <ConfirmSheet
+      open
+      danger
+      title={twoStep}
+      confirmLabel={t.turnOff}
+      busy={disable.isPending}
+      error={password.otherError}
+      onConfirm={submit}
+      onClose={onClose}
+    >
       <Text>{t.turnOffIntro}</Text>
       <PasswordField {...password.field} onSubmitEditing={submit} />
     </ConfirmSheet>

@@ -35,7 +35,13 @@ export function TwoStepSetup({ onClose }: { onClose(): void }): ReactElement {
   const sheet = { open: true, title: accounts.twoStep, onClose };
   if (!setup.data) {
     return (
-      <ConfirmSheet {...sheet} confirmLabel={t.next} busy={setup.isPending} error={password.otherError} onConfirm={begin}>
+      <ConfirmSheet
+        {...sheet}
+        confirmLabel={t.next}
+        busy={setup.isPending}
+        error={password.otherError}
+        onConfirm={begin}
+      >
         <Text>{t.twoStepIntro}</Text>
         <PasswordField {...password.field} onSubmitEditing={begin} />
       </ConfirmSheet>
@@ -53,7 +59,12 @@ export function TwoStepSetup({ onClose }: { onClose(): void }): ReactElement {
         </Text>
         <CopyableValue label={t.setupKey} value={setup.data.secret} />
       </View>
-      <AppCodeField value={code} error={enable.error ? format.error(enable.error) : undefined} onChange={setCode} onSubmit={finish} />
+      <AppCodeField
+        value={code}
+        error={enable.error ? format.error(enable.error) : undefined}
+        onChange={setCode}
+        onSubmit={finish}
+      />
     </ConfirmSheet>
   );
 }

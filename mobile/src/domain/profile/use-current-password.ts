@@ -42,6 +42,7 @@ export function useCurrentPassword(action: { error: Error | null; reset(): void 
       setChecked(true);
       return value !== '';
     },
-    otherError: error && !isRefusal(error, 'wrong_password', 'weak_password') ? format.error(error) : undefined,
+    otherError:
+      error && !isRefusal(error, 'wrong_password', 'weak_password') ? format.error(error) : undefined,
   };
 }
