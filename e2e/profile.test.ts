@@ -8,6 +8,7 @@ import {
   rows,
   screenshot,
   see,
+  settled,
   signIn,
   SIZES,
   text,
@@ -36,7 +37,8 @@ test.each(['en', 'vi'])(
     const merchant = await createMerchant(sandbox);
     const cashier = await merchant.cashier(1);
     await merchant.admin.call('PATCH', `/users/${cashier.id}`, { canRefund: true });
-    await merchant.admin.requestRefund(await merchant.pay(), 200_000);
+    const payment = await merchant.pay();
+    await merchant.admin.requestRefund(payment, 200_000);
     await merchant.admin.call('PUT', '/unit/payout-mode', { mode: 'hq_aggregate' });
     await logIn(merchant.admin, 'not-the-password', { 'user-agent': ANDROID });
     await logIn(merchant.admin, PASSWORD, { 'user-agent': ANDROID });
@@ -45,7 +47,8 @@ test.each(['en', 'vi'])(
       await page.goto(`/${path}`);
       for (const size of ['phone', 'tablet', 'pc']) {
         await page.setViewportSize(SIZES[size]);
-        await see(page, /Chrome · Android/);
+        await see(page, path === 'profile' ? 'Chrome · Android' : payment.orderId);
+        await settled(page);
         await expectAccessible(page);
         await screenshot(page, `${path}-${size}-${language}`);
       }
@@ -127,7 +130,8 @@ test('the activity log is filtered by its address, shows markup as text, and lea
   await see(page, 'Requested a refund');
   expect(await rows(page).count()).toBe(1);
   await rows(page).click();
-  await see(page.getByRole('dialog'), /200,000 ₫[^]*<b>Wrong size<\/b>/);
+  await see(page.getByRole('dialog'), '<b>Wrong size</b>');
+  await see(page.getByRole('dialog'), '200,000 ₫');
   await screenshot(page, 'activity-entry-phone');
   await page.getByRole('link', { name: 'Open the transaction' }).click();
   await page.waitForURL(`**/transactions/${payment.id}`);

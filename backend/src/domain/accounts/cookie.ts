@@ -1,4 +1,4 @@
-import type { CookieSerializeOptions } from '@fastify/cookie';
+import { fastifyCookie as cookies, type SerializeOptions } from '@fastify/cookie';
 import type { Session } from '@merchant-payments/core/api';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Config } from '@/lib/config';
@@ -6,7 +6,7 @@ import { refuse } from '@/lib/errors';
 import type { Tokens } from './sessions';
 
 /** Has no expiry, so it also ends with the browser. Over https, its prefix binds it to this exact host. */
-function sessionCookie({ PUBLIC_URL }: Config): { name: string; options: CookieSerializeOptions } {
+function sessionCookie({ PUBLIC_URL }: Config): { name: string; options: SerializeOptions } {
   const secure = PUBLIC_URL.startsWith('https:');
   return {
     name: secure ? '__Host-session' : 'session',
@@ -17,7 +17,7 @@ function sessionCookie({ PUBLIC_URL }: Config): { name: string; options: CookieS
 /** A browser always names its origin in a POST, and no script can hide that to get at the refresh token. */
 export function handOver(config: Config, reply: FastifyReply, tokens: Tokens): Session {
   const { name, options } = sessionCookie(config);
-  reply.setCookie(name, tokens.refreshToken, options);
+  reply.header('set-cookie', cookies.serialize(name, tokens.refreshToken, options));
   return reply.request.headers.origin ? { ...tokens, refreshToken: undefined } : tokens;
 }
 
@@ -26,10 +26,10 @@ export function tokenInCookie(config: Config, request: FastifyRequest): string {
   const { origin, cookie = '' } = request.headers;
   const ownOrigins = [new URL(config.PUBLIC_URL).origin, `${request.protocol}://${request.host}`];
   if (origin && !ownOrigins.includes(origin)) refuse('forbidden');
-  return request.server.parseCookie(cookie)[sessionCookie(config).name] ?? refuse('unauthorized');
+  return cookies.parse(cookie)[sessionCookie(config).name] ?? refuse('unauthorized');
 }
 
 export function clearCookie(config: Config, reply: FastifyReply): void {
   const { name, options } = sessionCookie(config);
-  reply.clearCookie(name, options);
+  reply.header('set-cookie', cookies.serialize(name, '', { ...options, maxAge: 0 }));
 }

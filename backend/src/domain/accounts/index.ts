@@ -1,4 +1,3 @@
-import cookies from '@fastify/cookie';
 import { ACTIVITY_GROUPS } from '@merchant-payments/core';
 import { DONE } from '@merchant-payments/core/api';
 import type { Context } from '@/lib/context';
@@ -16,8 +15,6 @@ import { signIn } from './sign-in';
 import { disableTwoStep, enableTwoStep, setUpTwoStep } from './two-step';
 
 export const accounts: Feature = {
-  // Without its hook: only one call reads a cookie.
-  setUp: async (app) => void (await app.register(cookies, { hook: false })),
   routes: (route, context) => {
     sessionRoutes(route, context);
     passwordRoutes(route, context);

@@ -21,7 +21,9 @@ function checkInWithServer(): () => void {
   const last = { askedAtMs: Date.now(), toldAtMs: Date.now(), toldOfMs: 0 };
   return () => {
     const activeAtMs = activity.lastAtMs();
-    const hasNews = activeAtMs > last.toldOfMs && Date.now() - last.toldAtMs >= CHECK_IN_MS;
+    // The server takes a report as activity now, so one from before a sleep is not sent.
+    const isRecent = Date.now() - activeAtMs < 2 * CHECK_IN_MS;
+    const hasNews = isRecent && activeAtMs > last.toldOfMs && Date.now() - last.toldAtMs >= CHECK_IN_MS;
     if (!onlineManager.isOnline() || (!hasNews && Date.now() - last.askedAtMs < CHECK_IN_MS)) return;
     last.askedAtMs = Date.now();
     if (hasNews) last.toldAtMs = Date.now();
