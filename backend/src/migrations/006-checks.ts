@@ -44,19 +44,6 @@ create table bank_rows (
 create index bank_rows_by_reference on bank_rows (gateway_ref);
 create index bank_rows_of_file on bank_rows using brin (file_number) with (autosummarize = on);
 
--- The rows of files in force, less those that a later file with overlapping days replaces.
-create view counting_bank_rows as
-select r.*, f.from_day as file_from, f.to_day as file_to, f.mid as file_mid
-from bank_rows r
-join bank_files f on f.number = r.file_number and f.in_force
-where not exists (
-  select from bank_rows later
-  join bank_files later_file on later_file.number = later.file_number and later_file.in_force
-  where later.gateway_ref = r.gateway_ref and later.file_number > r.file_number
-    and later_file.from_day <= f.to_day and later_file.to_day >= f.from_day
-    and later.is_refund = r.is_refund and (not r.is_refund or later.amount = r.amount)
-);
-
 -- What the check last saw of each row of daily_totals. A payment at or below "revision" that is not pending
 -- is matched if "covered", and otherwise unchecked, unless check_exceptions says else.
 create table checked_totals (

@@ -4,11 +4,10 @@ import type { Db } from '@/lib/database/connect';
 import { isStaleWrite } from '@/lib/database/failures';
 import type { Job } from '@/lib/jobs/job';
 import { CHECK_JOB, discardAbandonedLoads } from './bank-files';
-import { findSuspects, nextSuspects } from './changes';
+import { findSuspects } from './changes';
 import { gatherEvidence } from './evidence';
 import { recordOutcomes } from './outcomes';
 
-const SUSPECTS_AT_A_TIME = 1000;
 const MAX_ATTEMPTS = 5;
 
 export const autoCheck: Job = {
@@ -16,6 +15,8 @@ export const autoCheck: Job = {
   cron: '0 2 * * *',
   run: async (context) => {
     await discardAbandonedLoads(context);
+    // Too small a table for autovacuum to keep up with, and a wrong guess of its size ruins the check's plan.
+    await sql`analyze (skip_locked) bank_files`.execute(context.db);
     const changedUnits = await checkUntilCommitted(context);
     await clearCheckedTotals(context.db);
     for (const unitId of changedUnits)
@@ -45,9 +46,8 @@ async function check(trx: Db, now: Date): Promise<Set<string>> {
   await sql`select set_config('work_mem', '128MB', true), set_config('cursor_tuple_fraction', '1', true)`.execute(
     trx,
   );
-  await findSuspects(trx);
   const changedUnits = new Set<string>();
-  for (let references; (references = await nextSuspects(trx, SUSPECTS_AT_A_TIME)).length > 0;) {
+  for await (const references of findSuspects(trx)) {
     const evidence = await gatherEvidence(trx, references);
     for (const unitId of await recordOutcomes(trx, evidence, now)) changedUnits.add(unitId);
   }

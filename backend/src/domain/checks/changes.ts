@@ -3,18 +3,39 @@ import { sql } from 'kysely';
 import type { Db } from '@/lib/database/connect';
 
 // The first half of a check, all of it in the database: what changed, and which of that is not plainly in order.
-// It leaves the temporary table changed_totals and the cursor `suspects` for the rest of the transaction.
+// It leaves the temporary table changed_totals for the rest of the transaction.
 
-export async function findSuspects(trx: Db): Promise<void> {
+const SUSPECTS_AT_A_TIME = 1000;
+const BANK_ROWS_AT_A_TIME = 10_000;
+/** Stand in for the amount of a row that charged nothing. */
+const FAILED_ROW = sql.lit(-1);
+const REFUND_ROW = sql.lit(-2);
+
+/** The references to judge, in groups small enough to hold in memory with their rows. */
+export async function* findSuspects(trx: Db): AsyncGenerator<string[]> {
   const changedFiles = await noteChangedFiles(trx);
   await noteChangedTotals(trx);
   await noteChangedReferences(trx, changedFiles);
   await openSuspects(trx);
+  const fetchSome = sql<Suspect>`fetch ${sql.lit(SUSPECTS_AT_A_TIME)} from suspects`;
+  for (let suspects; (suspects = (await fetchSome.execute(trx)).rows).length > 0;) yield* grouped(suspects);
 }
 
-export async function nextSuspects(trx: Db, count: number): Promise<string[]> {
-  const { rows } = await sql<{ gatewayRef: string }>`fetch ${sql.lit(count)} from suspects`.execute(trx);
-  return rows.map((row) => row.gatewayRef);
+interface Suspect {
+  gatewayRef: string;
+  rowCount: number;
+}
+
+function* grouped(suspects: Suspect[]): Generator<string[]> {
+  const references: string[] = [];
+  let rows = 0;
+  for (const { gatewayRef, rowCount } of suspects) {
+    references.push(gatewayRef);
+    if ((rows += rowCount) < BANK_ROWS_AT_A_TIME) continue;
+    rows = 0;
+    yield references.splice(0);
+  }
+  if (references.length > 0) yield references;
 }
 
 async function noteChangedFiles(trx: Db): Promise<number[]> {
@@ -85,30 +106,40 @@ async function noteChangedReferences(trx: Db, changedFiles: number[]): Promise<v
   await sql`update discrepancies set needs_check = false where needs_check`.execute(trx);
 }
 
-/** Passes over a reference only where `judge` would find nothing, and nothing is stored about it. */
+/**
+ * Passes over a reference only where `judge` would find nothing, and nothing is stored about it.
+ * Rows are "as one" if they are copies of a payment row in files that all overlap, one to a file: the latest
+ * replaces the rest. Each file sets one bit, and files that share a bit only cause a closer look.
+ */
 async function openSuspects(trx: Db): Promise<void> {
   await sql`
     declare suspects no scroll cursor for
-    select gateway_ref
+    select gateway_ref, coalesce(bank.row_count, 0) as row_count
     from changed_references changed
     left join (
-      select gateway_ref, count(*) = 1 and not bool_or(is_refund) as is_one_payment,
-        bool_or(succeeded) as succeeded, max(amount) as amount
-      from counting_bank_rows join changed_references using (gateway_ref)
+      select gateway_ref, count(*) as row_count, max(charged) as charged,
+        min(charged) = max(charged) and max(f.from_day) <= min(f.to_day)
+          and bit_count(bit_or(1::bigint << (f.number % 64))::bit(64)) = count(*) as are_as_one
+      from changed_references
+      join bank_rows r using (gateway_ref)
+      join bank_files f on f.number = r.file_number and f.in_force,
+      lateral (
+        select case when is_refund then ${REFUND_ROW} when succeeded then amount else ${FAILED_ROW} end as charged
+      ) meaning
       group by gateway_ref
     ) bank using (gateway_ref)
     left join payments p using (gateway_ref)
     left join checked_totals seen using (unit_id, day, branch_id, method)
     where case
-        when p.id is null then bank.amount is null
+        when p.id is null then bank.row_count is null
         when p.status = 'pending' then true
         when p.refunded_amount > 0 then false
-        when p.status = any (${CAPTURED_STATUSES}::text[]) then
-          case when seen.covered then bank.is_one_payment and bank.succeeded and bank.amount = p.amount
-            else bank.amount is null end
-        else bank.amount is null or (seen.covered and not bank.succeeded)
+        when not seen.covered then bank.row_count is null
+        when p.status = any (${CAPTURED_STATUSES}::text[]) then bank.are_as_one and bank.charged = p.amount
+        else bank.row_count is null or bank.charged = ${FAILED_ROW}
       end is not true
-      or p.id in (select payment_id from check_exceptions union all select payment_id from payment_conflicts)
-      or gateway_ref in (select gateway_ref from discrepancies where resolved_at is null)
+      or exists (select from check_exceptions where payment_id = p.id)
+      or exists (select from payment_conflicts where payment_id = p.id)
+      or exists (select from discrepancies d where d.gateway_ref = changed.gateway_ref and resolved_at is null)
   `.execute(trx);
 }

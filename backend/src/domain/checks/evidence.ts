@@ -3,6 +3,9 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '@/lib/database/connect';
 import type { BankRow, OurRecord, SucceededRefund } from './verdict';
 
+/** Bounds memory when a file's reference column holds something else, such as one MID in every row. */
+const MAX_ROWS_OF_REFERENCE = 1000;
+
 export interface CheckedPayment extends OurRecord {
   id: string;
   unitId: string;
@@ -52,11 +55,17 @@ export async function gatherEvidence(trx: Db, references: string[]): Promise<Evi
   );
   const rows = await byReference<BankRow>(
     trx,
-    sql`select gateway_ref, file_number, row_number, file_from, file_to, amount, is_refund, succeeded,
-        coalesce(r.day, file_from) as day, coalesce(r.mid, file_mid) as mid, b.unit_id, b.id as branch_id
-      from counting_bank_rows r
-      left join branches b on b.mid = coalesce(r.mid, file_mid)
-      where ${isWanted}
+    sql`select r.*, b.unit_id, b.id as branch_id
+      from unnest(${references}::text[]) as wanted (reference), lateral (
+        select gateway_ref, file_number, row_number, from_day as file_from, to_day as file_to, amount, is_refund,
+          succeeded, coalesce(day, from_day) as day, coalesce(bank_rows.mid, f.mid) as mid
+        from bank_rows
+        join bank_files f on f.number = file_number and f.in_force
+        where gateway_ref = wanted.reference
+        order by file_number desc, row_number
+        limit ${MAX_ROWS_OF_REFERENCE}
+      ) r
+      left join branches b using (mid)
       order by file_number, row_number`,
   );
   const discrepancies = await byReference<KnownDiscrepancy>(

@@ -9,7 +9,7 @@ import {
 import type { Discrepancy } from '@merchant-payments/core/api';
 import { CONFLICT_FACT } from './gateway-conflicts';
 
-/** A row that counts: its file is in force, and no later file has replaced it. */
+/** A row of a file that is in force. */
 export interface BankRow {
   fileNumber: number;
   rowNumber: number;
@@ -70,7 +70,8 @@ interface BankRecord {
 const total = (items: readonly { amount: number }[]): number => sumMoney(items.map((item) => item.amount));
 
 /** The rules of the check, for one reference. Rows come in the order of their files and lines. */
-export function judge(ours: OurRecord | undefined, rows: readonly BankRow[]): Verdict {
+export function judge(ours: OurRecord | undefined, allRows: readonly BankRow[]): Verdict {
+  const rows = withoutReplaced(allRows);
   const bank = {
     charges: rows.filter((row) => !row.isRefund && row.succeeded),
     failures: rows.filter((row) => !row.isRefund && !row.succeeded),
@@ -88,6 +89,17 @@ export function judge(ours: OurRecord | undefined, rows: readonly BankRow[]): Ve
   const bankAgreesOnStatus = captured ? bank.charges.length > 0 : status === 'matched';
   if (ours.conflictingStatus && !bankAgreesOnStatus) findings.push(ofConflict(ours));
   return { status, findings };
+}
+
+/** Where files' days overlap, the later one's payment row replaces the earlier's, as does a refund row of its amount. */
+function withoutReplaced(rows: readonly BankRow[]): BankRow[] {
+  const replaces = (later: BankRow, row: BankRow): boolean =>
+    later.fileNumber > row.fileNumber &&
+    later.fileFrom <= row.fileTo &&
+    later.fileTo >= row.fileFrom &&
+    later.isRefund === row.isRefund &&
+    (!row.isRefund || later.amount === row.amount);
+  return rows.filter((row) => !rows.some((later) => replaces(later, row)));
 }
 
 /** A finding that these rows raise. The last of them is shown as its source. */
