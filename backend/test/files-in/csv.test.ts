@@ -12,7 +12,7 @@ test.each(
     'mixed line ends': 'gateway_ref,amount\r\n001,1234567\n002,20000',
     tabs: 'Số tiền\tMã giao dịch\n1,234,567\t001\n20.000 ₫\t002',
     'semicolons under a title with commas':
-      'sep=;\nBank, Hà Nội, 2027\n\nREFERENCE;Amount (VND)\n001;1.234.567,00\n002;20,000',
+      'sep=;\nBank, Hà Nội, 2027\n\nREFERENCE;Amount （VND）\n001;1.234.567,00\n002;20,000',
     'no accents': 'MA GIAO DICH , so  tien\n 001 , 1234567 \n002,20 000',
     'decomposed accents': 'Mã giao dịch,Số tiền\n001,1234567\n002,20000\nTổng cộng,1254567'.normalize('NFD'),
     'two names for the reference': 'Mã tham chiếu,Mã giao dịch,amount\nFT1,001,1234567\nFT2,002,20000',
@@ -38,6 +38,14 @@ test('references that look like totals or numbers stay as they are', async () =>
     'SUMMER 3',
     '00000000000000000001 -4',
   ]);
+});
+
+test('a total without a label may leave out the failed rows', async () => {
+  expect(await read('reference,amount,status\nA1,5,success\nA2,7,failed\n,5,')).toHaveLength(2);
+});
+
+test('an entry right under a subtotal is never taken for a note', async () => {
+  expect(await read('reference,amount\nFT 1,5\nTotal,5\nFT 2,7')).toEqual(['FT 1 5', 'FT 2 7']);
 });
 
 test('a named column wins over the usual names, and may pick one of two units', async () => {
@@ -103,6 +111,7 @@ test.each([
   ['reference,amount,status\nA1,5,4111 1111 1111 1111', '"4111…" is not one of'],
   ['Title\nreference,sum\nA1,5', 'Row 2: The amount column is missing'],
   ['reference,amount,Amount\nA1,5,6', 'Two columns could be the amount'],
+  ['name,reference,amount,status,time\nTotal Oil,,5,success,2/3/2026', 'The reference is empty'],
   ['', 'The file is empty'],
   [Buffer.from(`${PLAIN}Hà,5`, 'latin1'), 'CSV UTF-8'],
   [Buffer.from(PLAIN, 'utf16le'), 'CSV UTF-8'],

@@ -84,6 +84,8 @@ function schemaOf({ summary, access, params, query, headers, body, reply }: Call
 
 /** A file is sent with any content type. The handler reads `request.raw`, and applies its own size limit. */
 function leaveBodyAsStream(scope: FastifyInstance): void {
+  // Fastify refuses a malformed type, such as "csv", before it looks for a parser.
+  scope.addHook('onRequest', async (request) => void delete request.raw.headers['content-type']);
   scope.removeAllContentTypeParsers();
   scope.addContentTypeParser('*', (_request, _payload, done) => done(null));
 }

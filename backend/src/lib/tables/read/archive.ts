@@ -1,5 +1,6 @@
 import type { Readable } from 'node:stream';
 import { promisify } from 'node:util';
+import { crc32 } from 'node:zlib';
 import { SaxesParser } from 'saxes';
 import yauzl from 'yauzl';
 import { Refusal } from '../../errors';
@@ -81,11 +82,17 @@ export class Archive {
     const entry = this.parts.get(path.toLowerCase());
     if (!entry) throw damaged('a part that every workbook has is missing');
     const decoder = new TextDecoder('utf-8', { fatal: true });
+    let checksum = 0;
     try {
       const openPart = promisify<yauzl.Entry, Readable>(this.zip.openReadStream.bind(this.zip));
-      for await (const bytes of await openPart(entry)) yield decoder.decode(bytes, { stream: true });
+      for await (const bytes of await openPart(entry)) {
+        checksum = crc32(bytes, checksum);
+        yield decoder.decode(bytes, { stream: true });
+      }
     } catch {
       throw damaged('a part cannot be unpacked');
     }
+    // yauzl does not check this, and a flipped bit can unpack to another digit.
+    if (checksum !== entry.crc32) throw damaged('a part is corrupted');
   }
 }

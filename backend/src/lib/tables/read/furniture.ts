@@ -17,7 +17,8 @@ const IS_CODE = /^[\w-]*\d[\w-]*$/;
  */
 export class Furniture {
   #entryCount = 0;
-  #sum = 0;
+  /** What a total without a label may be: the sum of all entries, or of those that did not fail. */
+  #sums = { all: 0, settled: 0 };
   #isBelowTotal = false;
   #isBelowGap = false;
 
@@ -31,7 +32,9 @@ export class Furniture {
     if (this.#entryCount === 0 && numbersTheColumns(row)) return true;
     if (!IS_CODE.test(reference) && (this.#repeatsHeader(row) || this.#isNote(row, reference))) return true;
     this.#entryCount++;
-    this.#sum += row.readableAmount() ?? 0;
+    const amount = row.readableAmount() ?? 0;
+    this.#sums.all += amount;
+    if (statusOf(row) !== 'failed') this.#sums.settled += amount;
     this.#isBelowTotal = this.#isBelowGap = false;
     return false;
   }
@@ -45,8 +48,10 @@ export class Furniture {
       const isLabel = BEGINS_AS_TOTAL.test(reference.normalize()) && !hasEntryValues(row);
       return isLabel || isCountedTotal(row, reference, firstText);
     }
+    if (statusOf(row) && row.readableTimeMs()) return false;
     if (row.cells.some((cell) => BEGINS_AS_TOTAL.test(textOf(cell).normalize()))) return true;
-    return this.#entryCount > 1 && row.readableAmount() === this.#sum && !hasEntryValues(row);
+    const isSum = Object.values(this.#sums).some((sum) => sum === row.readableAmount());
+    return isSum && this.#entryCount > 1 && !hasEntryValues(row);
   }
 
   #repeatsHeader(row: TableRow): boolean {
@@ -62,7 +67,7 @@ export class Furniture {
     if (!isProse(reference) || hasEntryValues(row)) return false;
     if (row.readableAmount() === undefined) return isProse(row.text('amount'));
     // Figures under a total, such as the fee and the net.
-    return this.#isBelowTotal && (reference === '' || HAS_WORDS.test(reference));
+    return this.#isBelowTotal && (reference === '' || (HAS_WORDS.test(reference) && !/\d/.test(reference)));
   }
 }
 
@@ -70,8 +75,12 @@ function isCountedTotal(row: TableRow, reference: string, firstText: string): bo
   return IS_COUNT.test(reference) && IS_TOTAL.test(firstText.normalize()) && !hasEntryValues(row);
 }
 
+function statusOf(row: TableRow): string | undefined {
+  return row.has('status') ? STATUS_WORDS.valueOf(row.text('status')) : undefined;
+}
+
 function hasEntryValues(row: TableRow): boolean {
-  const word = STATUS_WORDS.valueOf(row.text('status')) ?? TYPE_WORDS.valueOf(row.text('type'));
+  const word = statusOf(row) ?? TYPE_WORDS.valueOf(row.text('type'));
   return word !== undefined || row.readableTimeMs() !== undefined;
 }
 

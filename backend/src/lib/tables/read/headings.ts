@@ -33,7 +33,12 @@ export interface Layout {
 
 /** A unit in brackets, as in "Số tiền (VND)", is no part of a name. */
 function headingKey(heading: string): string {
-  return wordKey(heading.slice(0, MAX_HEADING_LENGTH).replace(/\([^)]*\)|\[[^\]]*\]/g, ''));
+  return wordKey(
+    heading
+      .slice(0, MAX_HEADING_LENGTH)
+      .normalize('NFKC')
+      .replace(/\([^)]*\)|\[[^\]]*\]/g, ''),
+  );
 }
 
 /** Recognises the header row of one kind of file. */
