@@ -30,10 +30,8 @@ export async function store(
 
 /** Stored files by id, and any draft that a killed server left. */
 export function storedNames(config: Config): Promise<string[]> {
-  return readdir(folderOf(config)).catch((error: NodeJS.ErrnoException) => {
-    if (error.code === 'ENOENT' || error.code === 'ENOTDIR') return [];
-    throw error;
-  });
+  // The folder is made with the first file, and a fault in it is reported by the file that meets it.
+  return readdir(folderOf(config)).catch(() => []);
 }
 
 export function removeStored(config: Config, name: string): Promise<void> {

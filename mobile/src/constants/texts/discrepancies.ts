@@ -10,7 +10,7 @@ interface Explanation {
 const EN_CAUSES: Record<DiscrepancyCause, Explanation> = {
   amount_differs: {
     title: 'Amounts differ',
-    meaning: 'The bank settled another amount than the one we captured.',
+    meaning: 'The bank settled a different amount from the one we captured.',
     next: 'Compare both with the order’s receipt, then ask the provider to correct the side that is wrong.',
   },
   settled_repeatedly: {
@@ -93,7 +93,7 @@ const VI_CAUSES: Record<DiscrepancyCause, Explanation> = {
     next: 'Tệp ngân hàng của ngày đó thường sẽ làm rõ. Nếu khách đang chờ, hãy hỏi nhà cung cấp ngay.',
   },
   payment_not_listed: {
-    title: 'Ngân hàng không ghi nhận',
+    title: 'Ngân hàng không có',
     meaning: 'Hệ thống ghi nhận giao dịch thành công, nhưng tệp ngân hàng của ngày đó không có.',
     next: 'Giao dịch sát nửa đêm thường nằm trong tệp ngày hôm sau, khi đó sai lệch sẽ tự đóng. Nếu không, hãy hỏi nhà cung cấp.',
   },
@@ -103,7 +103,7 @@ const VI_CAUSES: Record<DiscrepancyCause, Explanation> = {
     next: 'Chờ tệp của ngày hôm sau. Nếu vẫn không có, hỏi nhà cung cấp xem khách đã nhận được tiền chưa.',
   },
   unknown_payment: {
-    title: 'Hệ thống không ghi nhận',
+    title: 'Hệ thống không có',
     meaning:
       'Ngân hàng quyết toán một giao dịch cho mã MID của bạn mà hệ thống không có. Khoản này chưa nằm trong kỳ quyết toán nào.',
     next: 'Gửi mã giao dịch cho nhà cung cấp. Khi được bổ sung, giao dịch sẽ vào kỳ quyết toán và sai lệch tự đóng.',

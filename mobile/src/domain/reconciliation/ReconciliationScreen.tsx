@@ -44,9 +44,9 @@ export default function ReconciliationScreen(): ReactElement {
   const files = <FilesPane onRequest={request} />;
   const header = (
     <>
-      {recon && <Summary recon={recon} scope={range.scope} />}
+      {recon && <Summary recon={recon} scope={range.scope} outOfDate={list.isPlaceholderData} />}
       {!split && <FileButtons onRequest={request} onShowFiles={showFiles} />}
-      {recon && <DiscrepancyFilters recon={recon} {...filters} />}
+      {(recon || filters.kind || filters.resolved) && <DiscrepancyFilters recon={recon} {...filters} />}
     </>
   );
 

@@ -31,7 +31,7 @@ function Pair({ label, sides, differs, tabular }: PairProps): ReactElement {
       <View style={styles.label}>
         {differs && <Icon name="alert-circle" size={14} color={ink} />}
         <Text variant="label" color={differs ? ink : colors.grey}>
-          {differs ? t.differs(label) : label}
+          {differs && !sides.includes(null) ? t.differs(label) : label}
         </Text>
       </View>
       <View style={styles.sides}>

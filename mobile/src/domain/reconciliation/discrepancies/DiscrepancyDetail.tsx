@@ -27,9 +27,7 @@ function State({ discrepancy }: PartProps): ReactElement {
   const stateWords = useStateWords();
   const { resolution, resolvedAt, resolvedBy, note } = discrepancy;
   if (!resolution || !resolvedAt) {
-    return (
-      <StatusBadge tone="negative" label={`${t.kinds[discrepancy.kind]} · ${stateWords(discrepancy)}`} />
-    );
+    return <StatusBadge tone="negative" label={stateWords(discrepancy)} />;
   }
   return (
     <Notice

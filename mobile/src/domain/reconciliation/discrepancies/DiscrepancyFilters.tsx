@@ -12,7 +12,8 @@ import { space } from '@/themes';
 import { openCountOf } from '../summary/verdict';
 
 export interface Props {
-  recon: Recon;
+  /** Undefined while there is no reply. The filters stay, so that one which cannot load can be undone. */
+  recon: Recon | undefined;
   kind: DiscrepancyKind | undefined;
   resolved: boolean;
 }
@@ -25,10 +26,11 @@ export function DiscrepancyFilters({ recon, kind, resolved }: Props): ReactEleme
   const { kinds } = useTexts(discrepancyTexts);
   const format = useFormat();
   const [, change] = useAddress();
-  const counted = (label: string, count: number): string => `${label} (${format.number(count)})`;
+  const counted = (label: string, count: number | undefined): string =>
+    count === undefined ? label : `${label} (${format.number(count)})`;
   const kindOptions = DISCREPANCY_KINDS.map((value) => ({
     value,
-    label: resolved ? kinds[value] : counted(kinds[value], recon.openByKind[value]),
+    label: resolved ? kinds[value] : counted(kinds[value], recon?.openByKind[value]),
   }));
   return (
     <View style={styles.bar}>
@@ -48,8 +50,8 @@ export function DiscrepancyFilters({ recon, kind, resolved }: Props): ReactEleme
       <ChoiceChips
         label={t.discrepancies}
         options={[
-          { value: 'open', label: counted(t.open, openCountOf(recon)) },
-          { value: 'resolved', label: counted(t.resolved, recon.resolved) },
+          { value: 'open', label: counted(t.open, recon && openCountOf(recon)) },
+          { value: 'resolved', label: counted(t.resolved, recon?.resolved) },
         ]}
         value={resolved ? 'resolved' : 'open'}
         onChange={(value) => change({ status: value === 'open' ? undefined : value })}

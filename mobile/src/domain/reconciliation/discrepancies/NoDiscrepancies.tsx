@@ -1,3 +1,4 @@
+import type { Recon } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import { EmptyState } from '@/components';
 import { reconTexts } from '@/constants/texts/reconciliation';
@@ -5,7 +6,7 @@ import { useTexts } from '@/lib/texts';
 import type { Props } from './DiscrepancyFilters';
 
 /** An empty list earns a tick only when everything was checked. */
-export function NoDiscrepancies({ recon, kind, resolved }: Props): ReactElement {
+export function NoDiscrepancies({ recon, kind, resolved }: Props & { recon: Recon }): ReactElement {
   const t = useTexts(reconTexts);
   if (kind)
     return <EmptyState icon="funnel-outline" tone="neutral" title={t.noneOfKind} hint={t.noneOfKindHint} />;

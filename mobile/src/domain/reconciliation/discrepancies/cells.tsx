@@ -1,4 +1,4 @@
-import { dayOf, type DiscrepancyKind, periodLength } from '@merchant-payments/core';
+import { dayOf, type DiscrepancyKind, type PaymentStatus, periodLength } from '@merchant-payments/core';
 import type { Discrepancy } from '@merchant-payments/core/api';
 import type { ReactNode } from 'react';
 import { type Column, Money, type RowContent, Text, TwoLines } from '@/components';
@@ -40,12 +40,19 @@ export function useDiscrepancyCells(): Cells {
   const atStake = ({ amountAtStake, resolved }: Discrepancy): ReactNode => (
     <Money amount={amountAtStake} color={resolved ? colors.ink : colors.red} />
   );
-  const side = (amount: number | null): ReactNode =>
-    amount === null ? (
-      <Text color={colors.grey}>{t.noRecord}</Text>
-    ) : (
-      <Money amount={amount} weight="regular" />
+  const side = (item: Discrepancy, amount: number | null, status: PaymentStatus | null): ReactNode => {
+    if (amount === null) return <Text color={colors.grey}>{t.noRecord}</Text>;
+    return (
+      <>
+        <Money amount={amount} weight="regular" />
+        {item.kind === 'status_mismatch' && status && (
+          <Text variant="label" color={colors.grey}>
+            {terms.paymentStatuses[status]}
+          </Text>
+        )}
+      </>
     );
+  };
   return {
     row: (item) => ({
       icon: item.resolved ? 'checkmark' : KIND_ICONS[item.kind],
@@ -66,8 +73,20 @@ export function useDiscrepancyCells(): Cells {
         width: 100,
         cell: (item) => <TwoLines title={format.shortDay(item.day)} subtitle={stateWords(item)} />,
       },
-      { title: t.ours, width: 115, align: 'right', optional: 1, cell: (item) => side(item.unitAmount) },
-      { title: t.bank, width: 115, align: 'right', optional: 1, cell: (item) => side(item.bankAmount) },
+      {
+        title: t.ours,
+        width: 115,
+        align: 'right',
+        optional: 1,
+        cell: (item) => side(item, item.unitAmount, item.unitStatus),
+      },
+      {
+        title: t.bank,
+        width: 115,
+        align: 'right',
+        optional: 1,
+        cell: (item) => side(item, item.bankAmount, item.bankStatus),
+      },
       { title: t.atStake, width: 115, align: 'right', cell: atStake },
     ],
   };

@@ -73,7 +73,7 @@ export function DayStrip({ days }: Props): ReactElement {
                 <View style={[styles.bar, BARS[state]]} />
               </View>
               <Text variant="label" color={colors.grey}>
-                {t.dayStates[state]}: {t.days(count)}
+                {t.dayStates[state]}: {count}
               </Text>
             </View>
           ))}
