@@ -12,23 +12,25 @@ export interface Actor {
 }
 
 /** Appends to the unit's log. Pass the transaction of the change, so that both happen or neither. */
-export async function recordActivity(
-  db: Db,
+export async function recordActivity(...entry: Parameters<typeof activityInsert>): Promise<void> {
+  await activityInsert(...entry).execute();
+}
+
+/** The same as a step of a `with`, for a change that is one statement. */
+export function activityInsert(
+  db: Pick<Db, 'insertInto'>,
   context: Context,
   actor: Actor,
   { action, details = {} }: { action: ActivityAction; details?: ActivityDetails },
-): Promise<void> {
-  await db
-    .insertInto('activity')
-    .values({
-      id: uuid(),
-      unitId: actor.unitId,
-      userId: actor.id,
-      action,
-      details: JSON.stringify(details),
-      createdAt: context.clock.now(),
-    })
-    .execute();
+) {
+  return db.insertInto('activity').values({
+    id: uuid(),
+    unitId: actor.unitId,
+    userId: actor.id,
+    action,
+    details: JSON.stringify(details),
+    createdAt: context.clock.now(),
+  });
 }
 
 interface Filter extends Paging {

@@ -1,16 +1,12 @@
 import { sql } from 'kysely';
-import pLimit from 'p-limit';
 import { askForRefund, type BankOrder, type NoAnswer, type RefundAnswer } from '@/lib/bank/client';
 import type { CallQueue, Claim } from '@/lib/bank/lane';
 import { claimExpiry, nextAttemptTime } from '@/lib/bank/retries';
-import { type Context, perServer } from '@/lib/context';
-import { type OpenRefund, settleRefund } from './settle';
+import type { Context } from '@/lib/context';
+import { settleRefund } from './settle';
 
-type RefundCall = OpenRefund & BankOrder & { attempts: number };
+type RefundCall = BankOrder & { id: string; unitId: string; branchId: string; attempts: number };
 type OpenStatus = 'requested' | 'processing';
-
-/** Outcomes of one unit take turns at its ledger. A burst of them must not hold every connection while they wait. */
-const settling = perServer(() => pLimit(4));
 
 export function refundQueue(status: OpenStatus, maxParallel: number): CallQueue<RefundCall> {
   return {
@@ -30,8 +26,8 @@ async function claimRefunds(context: Context, status: OpenStatus, claim: Claim):
   // A new refund is due whatever its time, which a server with a faster clock may have written.
   const isDue = status === 'requested' ? sql`is not null` : sql`<= ${now}`;
   const chosen =
-    'id' in claim
-      ? sql`where id = ${claim.id} and next_attempt_at is not null for update`
+    'ids' in claim
+      ? sql`where id = any (${claim.ids}::uuid[]) and next_attempt_at is not null order by id for update`
       : sql`where status = ${sql.lit(status)} and next_attempt_at ${isDue}
             order by next_attempt_at limit ${claim.limit} for update skip locked`;
   const { rows } = await sql<RefundCall>`
@@ -42,8 +38,7 @@ async function claimRefunds(context: Context, status: OpenStatus, claim: Claim):
     from payments, branches
     where refunds.id = any (array(select id from chosen))
       and payments.id = refunds.payment_id and branches.id = refunds.branch_id
-    returning refunds.id, refunds.unit_id, refunds.branch_id, payment_id as transaction_id, requested_by,
-      refunds.amount, attempts, gateway_ref, method, mid
+    returning refunds.id, refunds.unit_id, refunds.branch_id, refunds.amount, attempts, gateway_ref, method, mid
   `.execute(context.preparedDb);
   return rows;
 }
@@ -52,9 +47,8 @@ async function sendRefund(context: Context, call: RefundCall, signal: AbortSigna
   const answer = await askForRefund(context.config, call.id, call, signal);
   if (answer.status === 'unanswered' || answer.status === 'processing')
     return askAgainLater(context, call, answer);
-  const outcome = { ...answer, status: answer.status };
-  const isSettled = await settling(context)(() => settleRefund(context, call, outcome));
-  if (!isSettled) await warnIfContradicted(context, call, answer);
+  const outcome = { ...answer, status: answer.status, id: call.id, outcomeNote: null };
+  if (!(await settleRefund(context, call.unitId, outcome))) await warnIfContradicted(context, call, answer);
 }
 
 async function askAgainLater(

@@ -2,7 +2,7 @@ import { dayOf, mayRefund, type RefundablePayment, refundRefusal } from '@mercha
 import type { NewRefund, Refund } from '@merchant-payments/core/api';
 import { sql } from 'kysely';
 import { v7 as uuidV7 } from 'uuid';
-import { recordActivity } from '@/domain/accounts/activity';
+import { activityInsert } from '@/domain/accounts/activity';
 import { confirmPassword } from '@/domain/accounts/confirm-password';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
@@ -73,31 +73,28 @@ async function save(context: Context, request: RefundRequest, payment: Payment):
   const { branchId, orderId, gatewayRef, method, cardMasked } = payment;
   const id = uuidV7();
   const now = context.clock.now();
+  const details = { refundId: id, transactionId, orderId, amount, reason };
   try {
-    const row = await context.preparedDb.transaction().execute(async (trx) => {
-      const saved = await trx
-        .insertInto('refunds')
-        .values({
-          id,
-          unitId: viewer.unitId,
-          branchId,
-          paymentId: transactionId,
-          amount,
-          reason,
-          requestedBy: viewer.id,
-          idempotencyKey: request.key,
-          status: 'requested',
-          day: dayOf(now),
-          createdAt: now,
-          updatedAt: now,
-          nextAttemptAt: now,
-        })
-        .returning(REFUND_COLUMNS)
-        .executeTakeFirstOrThrow();
-      const details = { refundId: id, transactionId, orderId, amount, reason };
-      await recordActivity(trx, context, viewer, { action: 'refund_requested', details });
-      return saved;
-    });
+    const row = await context.preparedDb
+      .with('logged', (db) => activityInsert(db, context, viewer, { action: 'refund_requested', details }))
+      .insertInto('refunds')
+      .values({
+        id,
+        unitId: viewer.unitId,
+        branchId,
+        paymentId: transactionId,
+        amount,
+        reason,
+        requestedBy: viewer.id,
+        idempotencyKey: request.key,
+        status: 'requested',
+        day: dayOf(now),
+        createdAt: now,
+        updatedAt: now,
+        nextAttemptAt: now,
+      })
+      .returning(REFUND_COLUMNS)
+      .executeTakeFirstOrThrow();
     return {
       ...row,
       orderId,

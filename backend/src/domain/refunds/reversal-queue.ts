@@ -4,7 +4,7 @@ import type { CallQueue, Claim } from '@/lib/bank/lane';
 import { claimExpiry, nextAttemptTime } from '@/lib/bank/retries';
 import type { Context } from '@/lib/context';
 
-type ReversalCall = BankOrder & { paymentId: string; unitId: string; branchId: string; attempts: number };
+type ReversalCall = BankOrder & { id: string; unitId: string; branchId: string; attempts: number };
 
 export function reversalQueue(maxParallel: number): CallQueue<ReversalCall> {
   return { maxParallel, waitingIds, claim: claimReversals, send: sendReversal };
@@ -17,8 +17,8 @@ async function waitingIds({ db }: Context): Promise<string[]> {
 
 async function claimReversals(context: Context, claim: Claim): Promise<ReversalCall[]> {
   const chosen =
-    'id' in claim
-      ? sql`payment_id = ${claim.id} for update`
+    'ids' in claim
+      ? sql`payment_id = any (${claim.ids}::uuid[]) order by payment_id for update`
       : sql`next_attempt_at <= ${context.clock.now()}
             order by next_attempt_at limit ${claim.limit} for update skip locked`;
   const { rows } = await sql<ReversalCall>`
@@ -26,13 +26,13 @@ async function claimReversals(context: Context, claim: Claim): Promise<ReversalC
     update reversals set attempts = attempts + 1, next_attempt_at = ${claimExpiry(context)}
     from payments join branches on branches.id = payments.branch_id
     where payment_id = any (array(select payment_id from chosen)) and payments.id = payment_id
-    returning payment_id, payments.unit_id, branch_id, attempts, gateway_ref, mid, method, amount
+    returning payment_id as id, payments.unit_id, branch_id, attempts, gateway_ref, mid, method, amount
   `.execute(context.preparedDb);
   return rows;
 }
 
 async function sendReversal(context: Context, call: ReversalCall, signal: AbortSignal): Promise<void> {
-  const { paymentId, unitId, branchId, attempts } = call;
+  const { id: paymentId, unitId, branchId, attempts } = call;
   const answer = await askForReversal(context.config, call, signal);
   const reversal = context.preparedDb
     .updateTable('reversals')

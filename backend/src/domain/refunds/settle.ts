@@ -1,99 +1,161 @@
-import { afterRefund, currentPayoutDay, dayOf, type FinalRefundStatus } from '@merchant-payments/core';
+import {
+  afterRefund,
+  currentPayoutDay,
+  type Day,
+  dayOf,
+  type FinalRefundStatus,
+} from '@merchant-payments/core';
 import type { ParsedInput, ProviderRefund } from '@merchant-payments/core/api';
-import type { Updateable } from 'kysely';
+import { sql } from 'kysely';
 import { lockLedger } from '@/domain/ledger/lock';
 import { post, Postings } from '@/domain/ledger/postings';
-import type { Context } from '@/lib/context';
+import { Batcher } from '@/lib/batcher';
+import { type Context, perServer } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
-import type { Tables } from '@/lib/database/tables';
+import { rowSource } from '@/lib/database/rows';
 import { refuse } from '@/lib/errors';
 import { readProviderRefund } from './read';
 
-export interface OpenRefund {
-  id: string;
-  unitId: string;
-  branchId: string;
-  transactionId: string;
-  requestedBy: string;
-  amount: number;
-}
+const LIMITS = { groupItems: 200, waitingItems: 10_000 };
 
 interface Outcome {
+  id: string;
   status: FinalRefundStatus;
   bankRef: string | null;
   failureReason: string | null;
-  outcomeNote?: string;
+  outcomeNote: string | null;
 }
 
-/** Gives a refund its final status. False if it already had one, which stands. */
-export async function settleRefund(context: Context, refund: OpenRefund, outcome: Outcome): Promise<boolean> {
-  const { preparedDb: db, events } = context;
-  const { status } = outcome;
-  const isSettled =
-    status === 'succeeded'
-      ? await db.transaction().execute((trx) => recordSuccess(context, trx, refund, outcome))
-      : await recordFinalStatus(db, refund, outcome, context.clock.now());
-  if (!isSettled) return false;
+const outcomeRows = rowSource<Outcome>({
+  id: 'uuid',
+  status: 'text',
+  bankRef: 'text',
+  failureReason: 'text',
+  outcomeNote: 'text',
+});
+const paymentRows = rowSource<{ id: string; status: string; refundedAmount: number }>({
+  id: 'uuid',
+  status: 'text',
+  refundedAmount: 'bigint',
+});
 
-  const { id, unitId, branchId, transactionId, requestedBy, amount } = refund;
+/** A unit's outcomes take turns at its ledger, so those that arrive together share one transaction. */
+const batchersOf = perServer(() => new Map<string, Batcher<Outcome, boolean>>());
+
+/** Gives a refund its final status. False if it already had one, which stands. */
+export async function settleRefund(context: Context, unitId: string, outcome: Outcome): Promise<boolean> {
+  const batchers = batchersOf(context);
+  const batcher =
+    batchers.get(unitId) ?? new Batcher((group: Outcome[]) => settleGroup(context, unitId, group), LIMITS);
+  batchers.set(unitId, batcher);
+  const [isSettled] = await batcher.add([outcome]);
+  return isSettled!;
+}
+
+async function settleGroup(context: Context, unitId: string, outcomes: Outcome[]): Promise<boolean[]> {
+  const settled = await context.preparedDb.transaction().execute(async (trx) => {
+    const ledger = await lockLedger(trx, unitId);
+    const open = await lockOpenRefunds(
+      trx,
+      outcomes.map(({ id }) => id),
+    );
+    const refunds = open.map((refund) => ({
+      ...refund,
+      outcome: outcomes.find(({ id }) => id === refund.id)!,
+    }));
+    const now = context.clock.now();
+    const days = { day: dayOf(now), payoutDay: currentPayoutDay(ledger, dayOf(now)) };
+    await storeOutcomes(
+      trx,
+      refunds.map(({ outcome }) => outcome),
+      days,
+      now,
+    );
+    await takeMoneyOff(
+      trx,
+      refunds.filter(({ outcome }) => outcome.status === 'succeeded'),
+      days,
+    );
+    return refunds;
+  });
+  for (const refund of settled) announceOutcome(context, refund, refund.outcome.status);
+  return outcomes.map((outcome) => settled.some((refund) => refund.outcome === outcome));
+}
+
+/** With their payments, before either is changed: a new request holds its payment while it waits for an open refund. */
+function lockOpenRefunds(trx: Db, ids: string[]) {
+  return trx
+    .selectFrom('refunds')
+    .innerJoin('payments', 'payments.id', 'refunds.paymentId')
+    .select([
+      'refunds.id',
+      'refunds.unitId',
+      'refunds.branchId',
+      'refunds.amount',
+      'requestedBy',
+      'paymentId',
+    ])
+    .select(['payments.amount as paid', 'refundedAmount', 'method'])
+    .where('refunds.id', '=', sql<string>`any(${ids}::uuid[])`)
+    .where('nextAttemptAt', 'is not', null)
+    .orderBy('refunds.id')
+    .forNoKeyUpdate()
+    .execute();
+}
+
+type OpenRefund = Awaited<ReturnType<typeof lockOpenRefunds>>[number];
+
+interface SuccessDays {
+  day: Day;
+  payoutDay: Day;
+}
+
+async function storeOutcomes(
+  trx: Db,
+  outcomes: Outcome[],
+  { day, payoutDay }: SuccessDays,
+  now: Date,
+): Promise<void> {
+  await sql`
+    update refunds
+    set status = given.status, bank_ref = coalesce(given.bank_ref, refunds.bank_ref), outcome_note = given.outcome_note,
+      failure_reason = case given.status when 'failed' then given.failure_reason end,
+      day = case given.status when 'succeeded' then ${day}::date else day end,
+      payout_day = case given.status when 'succeeded' then ${payoutDay}::date end,
+      settled_at = ${now}, updated_at = ${now}, next_attempt_at = null
+    from ${outcomeRows.table(outcomes)}
+    where refunds.id = given.id and next_attempt_at is not null`.execute(trx);
+}
+
+async function takeMoneyOff(trx: Db, succeeded: OpenRefund[], days: SuccessDays): Promise<void> {
+  if (succeeded.length === 0) return;
+  const payments = succeeded.map(({ paymentId, paid, refundedAmount, amount }) => ({
+    id: paymentId,
+    ...afterRefund({ amount: paid, refundedAmount }, amount),
+  }));
+  await sql`
+    update payments set status = given.status, refunded_amount = given.refunded_amount
+    from ${paymentRows.table(payments)} where payments.id = given.id`.execute(trx);
+  await post(
+    trx,
+    succeeded.reduce((postings, refund) => postings.addRefund({ ...refund, ...days }), new Postings()),
+  );
+}
+
+function announceOutcome({ events }: Context, refund: OpenRefund, status: FinalRefundStatus): void {
+  const { id, unitId, branchId, paymentId, requestedBy, amount } = refund;
   const topics =
     status === 'succeeded' ? (['refunds', 'payments', 'payouts'] as const) : (['refunds'] as const);
   for (const topic of topics) events.emit('changed', { topic, unitId, branchId });
-  events.emit('refundSettled', { id, unitId, branchId, transactionId, requestedBy, amount, status });
-  return true;
-}
-
-/** Locks go ledger, payment, refund. A new request also locks the payment before it meets this refund's row. */
-async function recordSuccess(
-  { clock }: Context,
-  trx: Db,
-  refund: OpenRefund,
-  outcome: Outcome,
-): Promise<boolean> {
-  const { unitId, branchId, transactionId, amount } = refund;
-  const ledger = await lockLedger(trx, unitId);
-  const payment = await trx
-    .selectFrom('payments')
-    .select(['amount', 'refundedAmount', 'method'])
-    .where('id', '=', transactionId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
-  const now = clock.now();
-  const day = dayOf(now);
-  const payoutDay = currentPayoutDay(ledger, day);
-  if (!(await recordFinalStatus(trx, refund, { ...outcome, day, payoutDay }, now))) return false;
-  await trx
-    .updateTable('payments')
-    .set(afterRefund(payment, amount))
-    .where('id', '=', transactionId)
-    .execute();
-  await post(
-    trx,
-    new Postings().addRefund({ unitId, branchId, method: payment.method, day, payoutDay, amount }),
-  );
-  return true;
-}
-
-async function recordFinalStatus(
-  db: Db,
-  refund: OpenRefund,
-  { bankRef, failureReason, ...changes }: Outcome & Pick<Updateable<Tables['refunds']>, 'day' | 'payoutDay'>,
-  now: Date,
-): Promise<boolean> {
-  const { numUpdatedRows } = await db
-    .updateTable('refunds')
-    .set(({ fn, val }) => ({
-      ...changes,
-      bankRef: fn.coalesce(val(bankRef), 'bankRef'),
-      failureReason: changes.status === 'failed' ? failureReason : null,
-      settledAt: now,
-      updatedAt: now,
-      nextAttemptAt: null,
-    }))
-    .where('id', '=', refund.id)
-    .where('nextAttemptAt', 'is not', null)
-    .executeTakeFirst();
-  return numUpdatedRows > 0;
+  events.emit('refundSettled', {
+    id,
+    unitId,
+    branchId,
+    transactionId: paymentId,
+    requestedBy,
+    amount,
+    status,
+  });
 }
 
 /** The provider's note is also the reason that the merchant sees for a failure. */
@@ -102,8 +164,8 @@ export async function recordOutcome(
   id: string,
   { status, bankRef, note }: ParsedInput<'POST /provider/refunds/:id/outcome'>['body'],
 ): Promise<ProviderRefund> {
-  const refund = await readProviderRefund(context.db, id);
-  const outcome = { status, bankRef: bankRef ?? null, failureReason: note, outcomeNote: note };
-  if (!(await settleRefund(context, refund, outcome))) refuse('refund_final');
+  const { unitId } = await readProviderRefund(context.db, id);
+  const outcome = { id, status, bankRef: bankRef ?? null, failureReason: note, outcomeNote: note };
+  if (!(await settleRefund(context, unitId, outcome))) refuse('refund_final');
   return readProviderRefund(context.db, id);
 }

@@ -1,9 +1,10 @@
 import { setMaxListeners } from 'node:events';
 import pLimit from 'p-limit';
+import { Batcher } from '../batcher';
 import type { Context } from '../context';
 
-/** Up to `limit` calls whose time has come, or one call whatever its time. */
-export type Claim = { limit: number } | { id: string };
+/** Up to `limit` calls whose time has come, or the named calls whatever their time. */
+export type Claim = { limit: number } | { ids: string[] };
 
 /** Calls that wait in a table until the bank has answered them. */
 export interface CallQueue<Call> {
@@ -15,7 +16,7 @@ export interface CallQueue<Call> {
 }
 
 /** Sends one queue's calls side by side. Each takes a place of its own, so a silent one holds up no other. */
-export class Lane<Call> {
+export class Lane<Call extends { id: string }> {
   readonly #stopping = new AbortController();
   readonly #inFlight = new Set<Promise<void>>();
   #filling: Promise<void> | undefined;
@@ -46,9 +47,17 @@ export class Lane<Call> {
   /** Makes each of these calls once, due or not, and waits for them all. */
   async sendNow(ids: readonly string[]): Promise<void> {
     const { signal } = this.#stopping;
-    await pLimit(this.queue.maxParallel).map(ids, async (id) => {
-      const [call] = signal.aborted ? [] : await this.queue.claim(this.context, { id });
-      if (call) await this.queue.send(this.context, call, signal);
+    const { context, queue } = this;
+    const claims = new Batcher(
+      async (group: string[]) => {
+        const calls = await queue.claim(context, { ids: group });
+        return group.map((id) => calls.find((call) => call.id === id));
+      },
+      { groupItems: queue.maxParallel, waitingItems: Infinity },
+    );
+    await pLimit(queue.maxParallel).map(ids, async (id) => {
+      const [call] = signal.aborted ? [] : await claims.add([id]);
+      if (call) await queue.send(context, call, signal);
     });
   }
 
