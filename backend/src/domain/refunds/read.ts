@@ -1,9 +1,10 @@
-import { type Day, OPEN_REFUND_STATUSES, type RefundStatus, STUCK_REFUND_MS } from '@merchant-payments/core';
+import { OPEN_REFUND_STATUSES, type Period, STUCK_REFUND_MS } from '@merchant-payments/core';
 import type { Page, ParsedInput, ProviderRefund, Refund } from '@merchant-payments/core/api';
 import { type RawBuilder, sql } from 'kysely';
 import { payoutColumnsOf } from '@/domain/payouts/of-payment';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
+import { matching } from '@/lib/database/filters';
 import { newestFirst } from '@/lib/database/paging';
 import { found } from '@/lib/errors';
 import { type Viewer, type Visibility, within } from '@/lib/visibility';
@@ -47,22 +48,8 @@ function selectForProvider(db: Db) {
     .select(['refunds.unitId', 'branches.mid', 'attempts', 'nextAttemptAt', 'lastProblem', 'outcomeNote']);
 }
 
-function matching({
-  from,
-  to,
-  status,
-}: {
-  from?: Day;
-  to?: Day;
-  status?: RefundStatus;
-}): RawBuilder<boolean> {
-  const conditions = [
-    sql`true`,
-    from && sql`refunds.day >= ${from}`,
-    to && sql`refunds.day <= ${to}`,
-    status && sql`refunds.status = ${status}`,
-  ];
-  return sql<boolean>`${sql.join(conditions.filter(Boolean), sql` and `)}`;
+function inPeriod({ from, to }: Partial<Period>): RawBuilder<boolean> {
+  return sql`refunds.day between ${from ?? '-infinity'} and ${to ?? 'infinity'}`;
 }
 
 export async function readRefund(db: Db, visible: Visibility, id: string): Promise<Refund> {
@@ -84,12 +71,10 @@ export function listRefunds(
   visible: Visibility,
   query: ParsedInput<'GET /refunds'>['query'],
 ): Promise<Page<Refund>> {
-  const { idempotencyKey } = query;
+  const { status, idempotencyKey } = query;
   const refunds = selectRefunds(db, visible)
-    .where(matching(query))
-    .$if(idempotencyKey !== undefined, (all) =>
-      all.where('refunds.requestedBy', '=', viewer.id).where('refunds.idempotencyKey', '=', idempotencyKey!),
-    );
+    .where(inPeriod(query))
+    .where(matching({ 'refunds.status': status, idempotencyKey, requestedBy: idempotencyKey && viewer.id }));
   return newestFirst(refunds, query, 'refunds');
 }
 
@@ -101,10 +86,10 @@ export function listProviderRefunds(
   { db, clock }: Context,
   query: ParsedInput<'GET /provider/refunds'>['query'],
 ): Promise<Page<ProviderRefund>> {
-  const { unitId, stuck } = query;
+  const { unitId, status, stuck } = query;
   const refunds = selectForProvider(db)
-    .where(matching(query))
-    .$if(unitId !== undefined, (all) => all.where('refunds.unitId', '=', unitId!))
+    .where(inPeriod(query))
+    .where(matching({ 'refunds.unitId': unitId, 'refunds.status': status }))
     .$if(stuck, (all) =>
       all
         .where('refunds.status', 'in', OPEN_REFUND_STATUSES)

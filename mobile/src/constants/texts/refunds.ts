@@ -46,8 +46,8 @@ export const refundTexts = defineTexts({
 
     form: {
       title: 'Refund payment',
-      paid: 'Paid',
-      alreadyRefunded: 'Already refunded',
+      paid: (amount: string) => `${amount} paid`,
+      alreadyRefunded: (amount: string) => `${amount} already refunded`,
       amount: 'Amount to refund',
       amountHint: (min: string, max: string) => `From ${min} to ${max}`,
       amountUnreadable: 'Enter a whole number of dong.',
@@ -58,14 +58,13 @@ export const refundTexts = defineTexts({
       reasons: ['Goods returned', 'Order cancelled', 'Paid twice', 'Wrong amount'],
       password: 'Your password',
       passwordMissing: 'Enter your password to confirm that it is you.',
-      effect: (day: string) =>
-        `It comes off today’s payout (${day}), or a later one if the bank answers after midnight.`,
-      feeKept: (fee: string) => `The fee of ${fee} is not returned.`,
+      effect: (day: string, fee: string) =>
+        `The refund comes off today’s payout (${day}), or a later one if the bank answers after midnight. The fee of ${fee} is not returned.`,
       offline: 'Refunds need a connection. What you typed is kept.',
       review: 'Review refund',
       confirmTitle: 'Confirm refund',
       to: 'Back to',
-      cannotUndo: 'A refund cannot be undone.',
+      cannotUndo: 'This cannot be undone.',
       confirm: (amount: string) => `Refund ${amount}`,
       notStored:
         'This device could not save the request, so it was not sent. Free some storage and try again.',
@@ -75,7 +74,7 @@ export const refundTexts = defineTexts({
     checkingHint: 'The reply was lost. We are finding out whether the request arrived.',
     unsent: (amount: string) => `Your refund of ${amount} did not arrive`,
     unsentHint: (orderId: string) =>
-      `Nothing was refunded on order ${orderId}. Sending it again is safe: it can only go through once.`,
+      `This refund was not made on order ${orderId}. Sending it again is safe: it can only go through once.`,
     sendAgain: 'Send again',
     discard: 'Discard',
 
@@ -130,8 +129,8 @@ export const refundTexts = defineTexts({
 
     form: {
       title: 'Hoàn tiền giao dịch',
-      paid: 'Đã thanh toán',
-      alreadyRefunded: 'Đã hoàn',
+      paid: (amount) => `đã trả ${amount}`,
+      alreadyRefunded: (amount) => `đã hoàn ${amount}`,
       amount: 'Số tiền hoàn',
       amountHint: (min, max) => `Từ ${min} đến ${max}`,
       amountUnreadable: 'Hãy nhập số tiền chẵn đồng.',
@@ -142,9 +141,8 @@ export const refundTexts = defineTexts({
       reasons: ['Khách trả hàng', 'Hủy đơn hàng', 'Thanh toán trùng', 'Sai số tiền'],
       password: 'Mật khẩu của bạn',
       passwordMissing: 'Hãy nhập mật khẩu để xác nhận.',
-      effect: (day) =>
-        `Khoản này trừ vào kỳ quyết toán hôm nay (${day}), hoặc kỳ sau nếu ngân hàng trả lời sau nửa đêm.`,
-      feeKept: (fee) => `Phí ${fee} không được hoàn lại.`,
+      effect: (day, fee) =>
+        `Khoản hoàn trừ vào kỳ quyết toán hôm nay (${day}), hoặc kỳ sau nếu ngân hàng trả lời sau nửa đêm. Phí ${fee} không được hoàn lại.`,
       offline: 'Cần có mạng để hoàn tiền. Nội dung bạn nhập vẫn được giữ.',
       review: 'Xem lại và hoàn tiền',
       confirmTitle: 'Xác nhận hoàn tiền',

@@ -5,7 +5,7 @@ import { ConfirmSheet, Figure, KeyValue, Text } from '@/components';
 import { refundTexts } from '@/constants/texts/refunds';
 import { termTexts } from '@/constants/texts/terms';
 import { useOnline } from '@/lib/connection';
-import { useFormat } from '@/lib/format';
+import { today, useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { colors, space } from '@/themes';
 import type { RefundFormState } from './use-refund-form';
@@ -45,7 +45,7 @@ export function ConfirmRefund({ transaction, form }: Props): ReactElement {
         <KeyValue label={t.reason}>{form.values.reason.trim()}</KeyValue>
       </View>
       <Text color={colors.grey}>
-        {t.cannotUndo} {t.feeKept(format.money(transaction.fee))}
+        {t.cannotUndo} {t.effect(format.shortDay(today()), format.money(transaction.fee))}
       </Text>
     </ConfirmSheet>
   );

@@ -8,18 +8,17 @@ import {
   Card,
   ChoiceChips,
   DetailPane,
-  KeyValue,
-  Money,
   Notice,
   PasswordField,
   SkeletonRows,
+  Text,
   TextField,
 } from '@/components';
 import { refundTexts } from '@/constants/texts/refunds';
-import { termTexts } from '@/constants/texts/terms';
 import { useOnline } from '@/lib/connection';
 import { today, useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
+import { colors } from '@/themes';
 import { ConfirmRefund } from './ConfirmRefund';
 import { RefundObstacleNote } from './RefundObstacleNote';
 import { useRequests } from './requests';
@@ -124,26 +123,17 @@ function Form({ transaction, onDone, onCancel }: Props): ReactElement {
           returnKeyType="done"
         />
       </Card>
-      <Notice text={`${t.feeKept(format.money(transaction.fee))} ${t.effect(format.shortDay(today()))}`} />
+      <Notice text={t.effect(format.shortDay(today()), format.money(transaction.fee))} />
       <ConfirmRefund transaction={transaction} form={form} />
     </DetailPane>
   );
 }
 
 function PaymentSummary({ transaction }: Pick<Props, 'transaction'>): ReactElement {
-  const t = useTexts(refundTexts).form;
-  const terms = useTexts(termTexts);
-  return (
-    <Card>
-      <KeyValue label={terms.orderId}>{transaction.orderId}</KeyValue>
-      <KeyValue label={t.paid}>
-        <Money amount={transaction.amount} />
-      </KeyValue>
-      {transaction.refundedAmount > 0 && (
-        <KeyValue label={t.alreadyRefunded}>
-          <Money amount={-transaction.refundedAmount} />
-        </KeyValue>
-      )}
-    </Card>
-  );
+  const t = useTexts(refundTexts);
+  const format = useFormat();
+  const { orderId, amount, refundedAmount } = transaction;
+  const facts = [t.order(orderId), t.form.paid(format.money(amount))];
+  if (refundedAmount > 0) facts.push(t.form.alreadyRefunded(format.money(refundedAmount)));
+  return <Text color={colors.grey}>{facts.join(' · ')}</Text>;
 }

@@ -32,18 +32,18 @@ export function useRefundColumns(): Column<Refund>[] {
   return [
     {
       title: terms.orderId,
-      width: 150,
+      width: 180,
       cell: (refund) => <TwoLines title={refund.orderId} subtitle={refund.reason} />,
     },
     {
       title: t.requestedBy,
-      width: 140,
+      width: 130,
       optional: 1,
       cell: (refund) => <TwoLines title={refund.requestedByName} subtitle={format.when(refund.createdAt)} />,
     },
     {
       title: terms.status,
-      width: 180,
+      width: 165,
       cell: (refund) => (
         <TwoLines
           title={

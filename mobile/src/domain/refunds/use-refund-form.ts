@@ -17,7 +17,7 @@ import { randomKey } from '@/lib/random-key';
 import { useUser } from '@/lib/session';
 import { useTexts } from '@/lib/texts';
 import { reloadAfterRefund } from './progress';
-import { NotStoredError, sendRefund, unconfirmedFor, useRequests } from './requests';
+import { NotStoredError, sendRefund, type StoredRequest, unconfirmedFor, useRequests } from './requests';
 import { announceRequest } from './results';
 
 export type Field = 'amount' | 'reason' | 'password';
@@ -60,12 +60,15 @@ function useProblems(values: Values, refundable: number): Partial<Values> {
   };
 }
 
-function useValues({ id, refundable }: TransactionDetail): [Values, RefundFormState['change'], () => void] {
+function useValues(
+  { id, refundable, refunds }: TransactionDetail,
+  unconfirmed: StoredRequest | undefined,
+): [Values, RefundFormState['change']] {
   const format = useFormat();
-  const draftKey = `${useUser().id} ${id}`;
+  // With the count in its key, a draft is not offered again once it has become a refund.
+  const draftKey = `${useUser().id} ${id} ${refunds.length}`;
   const [values, setValues] = useState<Values>(() => {
-    const earlier = unconfirmedFor(useRequests.getState().requests ?? [], id);
-    const resumed = earlier?.discarded ? undefined : earlier;
+    const resumed = unconfirmed?.discarded ? undefined : unconfirmed;
     const start = { amount: format.number(resumed?.amount ?? refundable), reason: resumed?.reason ?? '' };
     return { ...start, ...drafts.get(draftKey), password: '' };
   });
@@ -73,19 +76,20 @@ function useValues({ id, refundable }: TransactionDetail): [Values, RefundFormSt
     if (field !== 'password') drafts.set(draftKey, { ...drafts.get(draftKey), [field]: text });
     setValues((latest) => ({ ...latest, [field]: text }));
   };
-  return [values, change, () => drafts.delete(draftKey)];
+  return [values, change];
 }
 
 export function useRefundForm(transaction: TransactionDetail): RefundFormState {
   const t = useTexts(refundTexts);
   const format = useFormat();
   const userId = useUser().id;
-  const [values, change, dropDraft] = useValues(transaction);
+  const unconfirmed = useRequests(({ requests = [] }) => unconfirmedFor(requests, transaction.id));
+  const [values, change] = useValues(transaction, unconfirmed);
   const problems = useProblems(values, transaction.refundable);
   const [step, setStep] = useState<RefundFormState['step']>('editing');
   const [reviewed, setReviewed] = useState(false);
   const [error, setError] = useState<unknown>();
-  const [key] = useState(randomKey);
+  const [key] = useState(() => unconfirmed?.key ?? randomKey());
   // State would come too late for the second of two taps in one frame.
   const isSending = useRef(false);
   const amount = parseAmount(values.amount) ?? 0;
@@ -94,8 +98,6 @@ export function useRefundForm(transaction: TransactionDetail): RefundFormState {
     if (isSending.current) return;
     isSending.current = true;
     setStep('sending');
-    // From here the stored request holds the values, for as long as they are of use.
-    dropDraft();
     const request = {
       transactionId: transaction.id,
       orderId: transaction.orderId,
