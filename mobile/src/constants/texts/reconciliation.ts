@@ -10,7 +10,7 @@ export const reconTexts = defineTexts({
   en: {
     subtitle: 'Our records against the bank’s',
     needAttention: (count: number) => `${some(count, 'discrepancy needs', 'discrepancies need')} attention`,
-    atStake: (amount: string) => `${amount} is at stake.`,
+    atStake: (amount: string) => `${amount} is at stake. See the list below.`,
     booksMatch: 'The books match the bank',
     nothingOpen: 'No open discrepancies',
     through: (verdict: string, day: string) => `${verdict} through ${day}`,
@@ -56,7 +56,7 @@ export const reconTexts = defineTexts({
   vi: {
     subtitle: 'So khớp số liệu với ngân hàng',
     needAttention: (count) => `${vi(count)} sai lệch cần xử lý`,
-    atStake: (amount) => `Số tiền liên quan: ${amount}.`,
+    atStake: (amount) => `Số tiền liên quan: ${amount}. Xem danh sách bên dưới.`,
     booksMatch: 'Số liệu khớp với ngân hàng',
     nothingOpen: 'Không còn sai lệch cần xử lý',
     through: (verdict, day) => `${verdict} đến hết ${day}`,
