@@ -1,0 +1,256 @@
+import { DAY_MS } from '@merchant-payments/core';
+import { beforeEach, expect, test } from 'vitest';
+import { useSandboxWithBank } from '../backend/test/support/bank';
+import {
+  createMerchant,
+  expectAccessible,
+  PASSWORD,
+  rows,
+  screenshot,
+  see,
+  SIZES,
+  text,
+  useBrowser,
+} from './support/browser';
+import { confirmRefund, fillRefund, refundButton } from './support/refund-form';
+
+const { sandbox, bank } = useSandboxWithBank();
+const { open } = useBrowser(sandbox);
+let merchant;
+beforeEach(async () => {
+  merchant = await createMerchant(sandbox);
+});
+
+const payByCard = (fields = {}) =>
+  merchant.pay({ method: 'atm_domestic', card: '9704361234561234', ...fields });
+const openPayment = (payment, options = {}) =>
+  open(`/transactions/${payment.id}`, { as: merchant.admin, ...options });
+const refundsOf = async (payment) => (await merchant.admin.get(`/transactions/${payment.id}`)).refunds;
+const onRefundRequest = (page, handle) =>
+  page.route('**/api/refunds', (route) =>
+    route.request().method() === 'POST' ? handle(route) : route.continue(),
+  );
+
+test.each(['phone', 'tablet', 'pc'])('a refund goes from the form to its result, on a %s', async (size) => {
+  const payment = await payByCard();
+  const page = await openPayment(payment, { size });
+  await refundButton(page).click();
+  expect(await page.getByLabel('Amount to refund').inputValue()).toBe('500,000');
+  await see(page, 'The fee of 11,100 ₫ is not returned');
+  await fillRefund(page, '200000');
+  await screenshot(page, `refund-form-${size}`);
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Review refund' }).click();
+  await see(page.getByRole('dialog').last(), '970436******1234');
+  await screenshot(page, `refund-confirm-${size}`);
+  await page.getByRole('button', { name: 'Refund 200,000' }).dblclick();
+
+  await see(page.getByTestId('refunds-of-payment'), 'Not yet sent');
+  await see(page, 'A refund is in progress');
+  await screenshot(page, `refund-waiting-${size}`);
+  await sandbox.run('bank-calls');
+  await see(page, `Refunded 200,000 ₫ on order ${payment.orderId}`);
+  await refundButton(page).waitFor();
+  await screenshot(page, `refund-done-${size}`);
+  expect(bank.creditsFor(payment)).toEqual([200_000]);
+});
+
+test('check 5: with 200,000 of 500,000 refunded, 400,000 exceeds 300,000 refundable', async () => {
+  const payment = await payByCard();
+  await merchant.refund(payment, 200_000);
+  const page = await openPayment(payment, { size: 'phone' });
+  await refundButton(page).click();
+  expect(await page.getByLabel('Amount to refund').inputValue()).toBe('300,000');
+  await fillRefund(page, '400,000');
+  await page.getByRole('button', { name: 'Review refund' }).click();
+  await see(page, 'exceeds 300,000 refundable');
+  await screenshot(page, 'refund-exceeds');
+  expect(await page.getByRole('dialog').count()).toBe(0);
+  expect(await refundsOf(payment)).toHaveLength(1);
+});
+
+test('check 6: a branch user without the permission has no Refund button', async () => {
+  const payment = await payByCard();
+  const allowed = await openPayment(payment, { as: await merchant.cashier(0, true) });
+  await refundButton(allowed).waitFor();
+  const page = await open(`/transactions/${payment.id}?refund=1`, { as: await merchant.cashier(0, false) });
+  await see(page.getByTestId('detail-pane'), payment.gatewayRef);
+  expect(
+    await page
+      .getByTestId('detail-pane')
+      .getByText(/refund/i)
+      .count(),
+  ).toBe(0);
+});
+
+test('the detail says why a payment cannot be refunded', async () => {
+  const old = await payByCard({ createdAt: sandbox.ago(181 * DAY_MS) });
+  const spent = await payByCard({ amount: 1500 });
+  await merchant.refund(spent, 1000);
+  const page = await openPayment(old);
+  await see(page, 'more than 180 days old');
+  await page.goto(`/transactions/${spent.id}`);
+  await see(page, 'Less than 1,000 ₫ is left');
+  expect(await refundButton(page).count()).toBe(0);
+});
+
+test('a wrong password is shown at its field, and nothing typed is lost', async () => {
+  const payment = await payByCard();
+  const page = await openPayment(payment, { size: 'phone' });
+  await refundButton(page).click();
+  await fillRefund(page, '50000', 'not-the-password');
+  await confirmRefund(page);
+  await page.locator('input[type="password"][aria-invalid="true"]').waitFor();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await refundButton(page).click();
+  expect(await page.getByLabel('Amount to refund').inputValue()).toBe('50,000');
+  await page.getByLabel('Your password').fill(PASSWORD);
+  await page.setViewportSize(SIZES.pc);
+  await confirmRefund(page);
+  await page.getByTestId('refunds-of-payment').waitFor();
+  expect(await refundsOf(payment)).toMatchObject([{ amount: 50_000, reason: 'Goods returned' }]);
+});
+
+test('a dropped reply and a reload end with exactly one refund, shown to the user', async () => {
+  const payment = await payByCard();
+  const page = await openPayment(payment);
+  await onRefundRequest(page, (route) => route.fetch().then(() => route.abort()));
+  await page.route(/idempotencyKey/, (route) => route.abort());
+  await refundButton(page).click();
+  await fillRefund(page, '200000');
+  await confirmRefund(page);
+  await see(page, 'Checking your refund of 200,000 ₫');
+  expect(await page.evaluate(() => JSON.stringify({ ...localStorage }))).not.toContain(PASSWORD);
+
+  await page.unrouteAll();
+  await page.goto('about:blank');
+  await sandbox.run('bank-calls');
+  await page.goto(`/transactions/${payment.id}?refund=1`);
+  await see(page, `Refunded 200,000 ₫ on order ${payment.orderId}`);
+  await see(page.getByTestId('refunds-of-payment'), '200,000 ₫');
+  expect(await refundsOf(payment)).toHaveLength(1);
+  expect(bank.creditsFor(payment)).toEqual([200_000]);
+});
+
+test('a request that never arrived is offered again after a restart, under the same key', async () => {
+  const payment = await payByCard();
+  const page = await openPayment(payment, { size: 'phone' });
+  let lostKey;
+  await onRefundRequest(page, (route) => {
+    lostKey = route.request().headers()['idempotency-key'];
+    return route.abort();
+  });
+  await refundButton(page).click();
+  await fillRefund(page, '120000');
+  await confirmRefund(page);
+  await see(page, 'Your refund of 120,000 ₫ did not arrive');
+  await screenshot(page, 'refund-unsent-form');
+
+  await page.unrouteAll();
+  await page.goto('/refunds');
+  await see(page, 'did not arrive');
+  await screenshot(page, 'refund-unsent-list');
+  await page.getByRole('link', { name: 'Send again' }).click();
+  await page.getByLabel('Your password').fill(PASSWORD);
+  await confirmRefund(page);
+  await see(page.getByTestId('refunds-of-payment'), 'Not yet sent');
+  expect(await merchant.admin.list('/refunds', { idempotencyKey: lostKey })).toMatchObject([
+    { amount: 120_000 },
+  ]);
+});
+
+test('a request that turns up after the user has sent another amount is the only refund', async () => {
+  const payment = await payByCard();
+  const page = await openPayment(payment);
+  let delayed;
+  await onRefundRequest(page, async (route) => {
+    if (!delayed) {
+      delayed = route.request().headers()['idempotency-key'];
+      return route.abort();
+    }
+    await merchant.admin.requestRefund(payment, 100_000, { key: delayed });
+    await sandbox.run('bank-calls');
+    return route.continue();
+  });
+  await refundButton(page).click();
+  await fillRefund(page, '100000');
+  await confirmRefund(page);
+  await see(page, 'did not arrive');
+  await fillRefund(page, '150000');
+  await confirmRefund(page);
+  await see(page.getByTestId('refunds-of-payment'), '100,000 ₫');
+  expect(await refundsOf(payment)).toMatchObject([{ amount: 100_000, status: 'succeeded' }]);
+});
+
+test('refunds are disabled offline', async () => {
+  const page = await openPayment(await payByCard(), { size: 'phone' });
+  await refundButton(page).click();
+  await fillRefund(page, '1000');
+  await page.context().setOffline(true);
+  await see(page, 'Refunds need a connection');
+  await screenshot(page, 'refund-offline');
+  expect(await page.getByRole('button', { name: 'Review refund' }).isDisabled()).toBe(true);
+  await page.context().setOffline(false);
+  await confirmRefund(page);
+  await see(page.getByTestId('refunds-of-payment'), '1,000 ₫');
+});
+
+test('a result that comes while the user is elsewhere is announced and badged', async () => {
+  const payment = await payByCard();
+  bank.answer(payment, { status: 'failed', failureReason: 'Card closed' });
+  const page = await openPayment(payment);
+  await refundButton(page).click();
+  await fillRefund(page, '1000');
+  await confirmRefund(page);
+  await page.getByTestId('refunds-of-payment').waitFor();
+  await page.getByRole('navigation').getByRole('link', { name: 'Dashboard' }).click();
+  await sandbox.run('bank-calls');
+  await see(page, 'failed: Card closed');
+  const badged = page.getByRole('navigation').getByRole('link', { name: /Refunds.*1 waiting/ });
+  await badged.click();
+  await badged.waitFor({ state: 'detached' });
+});
+
+test.each([
+  ['pc', 'en', ['Not yet sent', /At the bank since \d\d:\d\d/, 'Failed: Card closed', 'Refunded']],
+  ['tablet', 'vi', ['Chưa gửi', /Chờ ngân hàng từ \d\d:\d\d/, 'Thất bại: Card closed', 'Đã hoàn']],
+  ['phone', 'vi', ['Chưa gửi', /Chờ ngân hàng từ \d\d:\d\d/, 'Thất bại: Card closed', 'Đã hoàn']],
+])('the list tells where each refund is, on a %s in %s', async (size, language, states) => {
+  const done = await merchant.refund(await merchant.pay(), 200_000);
+  for (const answer of [{ status: 'failed', failureReason: 'Card closed' }, 503]) {
+    const payment = await merchant.pay();
+    bank.answer(payment, answer);
+    await merchant.refund(payment, 35_000);
+  }
+  await merchant.admin.requestRefund(await merchant.pay({ amount: 99_999_999_999 }), 99_999_999_999);
+  const page = await open('/refunds', { as: merchant.admin, size, language });
+  for (const [index, state] of states.entries()) await see(rows(page).nth(index), state);
+  await screenshot(page, `refunds-${size}`);
+  await expectAccessible(page);
+  await rows(page).last().click();
+  await text(page.getByTestId('detail-pane'), done.bankRef).waitFor();
+  await screenshot(page, `refund-detail-${size}`);
+  await expectAccessible(page);
+});
+
+test('after a refund, the form starts again from what is left, in Vietnamese too', async () => {
+  const payment = await payByCard();
+  const page = await openPayment(payment, { language: 'vi', size: 'phone' });
+  const openForm = () => page.getByRole('button', { name: 'Hoàn tiền', exact: true }).click();
+  await openForm();
+  await page.getByRole('button', { name: 'Xem lại và hoàn tiền' }).click();
+  await see(page, 'Hãy nhập lý do từ 5 đến 200 ký tự');
+  await screenshot(page, 'refund-errors-vi');
+  await page.getByLabel('Số tiền hoàn').fill('150.000');
+  await page.getByRole('radio', { name: 'Khách trả hàng' }).click();
+  await page.getByLabel('Mật khẩu của bạn').fill(PASSWORD);
+  await page.keyboard.press('Enter');
+  await page.getByRole('button', { name: 'Hoàn 150.000' }).waitFor();
+  await screenshot(page, 'refund-confirm-vi');
+  await page.getByRole('button', { name: 'Hoàn 150.000' }).click();
+  await page.getByTestId('refunds-of-payment').waitFor();
+  await sandbox.run('bank-calls');
+  await openForm();
+  expect(await page.getByLabel('Số tiền hoàn').inputValue()).toBe('350.000');
+  expect(await page.getByLabel('Lý do', { exact: true }).inputValue()).toBe('');
+});
