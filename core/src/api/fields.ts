@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_NAME_CHARACTERS } from '../accounts';
-import { type Day, MAX_PERIOD_DAYS, periodProblem } from '../days';
+import { type Day, dayStart, MAX_PERIOD_DAYS, periodProblem } from '../days';
 
 export const PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 200;
@@ -13,12 +13,15 @@ export const done = z.object({ ok: z.literal(true) });
 export const DONE = { ok: true } as const;
 
 // Years are bounded so that every day and instant fits the database and compares as text.
-const IN_RANGE = /^(?:19[7-9]\d|2\d{3})-/;
-const yearInRange = [IN_RANGE, 'must be in the years 1970 to 2999'] as const;
-export const day = z.iso.date('must be a day such as 2027-03-01').regex(...yearInRange);
+const OUT_OF_RANGE = 'must be in the years 1970 to 2999';
+const END_MS = dayStart('3000-01-01').getTime();
+export const day = z.iso
+  .date('must be a day such as 2027-03-01')
+  .refine((text) => text >= '1970' && text < '3000', OUT_OF_RANGE);
+// By the instant, since a zone can move it out of the year that is written.
 export const time = z.iso
   .datetime({ offset: true, error: 'must be an ISO 8601 time with a zone' })
-  .regex(...yearInRange);
+  .refine((text) => Date.parse(text) >= 0 && Date.parse(text) < END_MS, OUT_OF_RANGE);
 
 /** One line of text, kept exactly as sent. Half a surrogate pair is refused because it cannot be stored. */
 export function exactText(min: number, max: number): z.ZodString {

@@ -2,8 +2,8 @@ import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kys
 import pg from 'pg';
 import Cursor from 'pg-cursor';
 import type { Logger } from 'pino';
-import type { Config } from '../config';
 import { preparing } from './preparing';
+import { type Config, OperatorError } from '../config';
 import type { Tables } from './tables';
 import { valueParsers } from './values';
 
@@ -19,6 +19,18 @@ export interface Database {
 
 const CONNECT_TIMEOUT_MS = 5000;
 const KEEP_ALIVE_MS = 10_000;
+const SESSION_SETTINGS = [
+  // Compiling a query costs more than it saves here.
+  'jit=off',
+  'timezone=UTC',
+  'datestyle=ISO',
+  // An acknowledged write must be on disk.
+  'synchronous_commit=on',
+  // A machine that vanishes gives up its locks in half a minute, and not in the system's two hours.
+  'tcp_keepalives_idle=15',
+  'tcp_keepalives_interval=5',
+  'tcp_keepalives_count=3',
+];
 
 export async function openDatabase(config: Config, log: Logger): Promise<Database> {
   const embedded = config.DATABASE_URL
@@ -28,6 +40,9 @@ export async function openDatabase(config: Config, log: Logger): Promise<Databas
   // A lost connection fails the query that is using it. Without listeners it would also end the process.
   pool.on('connect', (client) => client.on('error', () => undefined));
   pool.on('error', (error) => log.warn({ cause: error.message }, 'an idle database connection was lost'));
+  await pool.query('select').catch((error: NodeJS.ErrnoException) => {
+    throw new OperatorError(`Cannot use the database at DATABASE_URL: ${error.message || error.code}`);
+  });
   return {
     db: queryBuilder(pool),
     preparedDb: queryBuilder(preparing(pool)),
@@ -46,8 +61,7 @@ function postgresPoolConfig(config: Config): pg.PoolConfig {
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
-    // Compiling a query costs more than it saves here, and an acknowledged write must be on disk.
-    options: '-c jit=off -c synchronous_commit=on -c timezone=UTC -c datestyle=ISO',
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
   };
 }
 

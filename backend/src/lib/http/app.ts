@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { MINUTE_MS } from '@merchant-payments/core';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import type { z } from 'zod';
 import type { Context } from '../context';
@@ -7,6 +8,8 @@ import { replyWithFailure } from './failures';
 
 /** Room for a batch of 1,000 reports with every field at its longest. */
 const BODY_LIMIT_BYTES = 2 * 1024 * 1024;
+/** For a whole request to arrive, a file of 500 MB included. */
+const RECEIVE_TIMEOUT_MS = 30 * MINUTE_MS;
 /** A reference of 100 characters, each of which may be escaped in a path. */
 const PARAMETER_LIMIT = 1200;
 
@@ -18,6 +21,7 @@ export function createApp(context: Context): FastifyInstance {
     return503OnClosing: false,
     trustProxy: context.config.TRUST_PROXY ?? false,
     genReqId: () => randomUUID(),
+    requestTimeout: RECEIVE_TIMEOUT_MS,
     bodyLimit: BODY_LIMIT_BYTES,
     routerOptions: { maxParamLength: PARAMETER_LIMIT },
     frameworkErrors: replyWithFailure,
