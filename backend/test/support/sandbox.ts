@@ -15,7 +15,7 @@ export const POSTGRES_URL = process.env.POSTGRES_URL;
 export const randomName = () => randomBytes(6).toString('hex');
 export const vietnamInstant = (day: string, time: string) => new Date(`${day}T${time}+07:00`).toISOString();
 
-async function queryOnce(connectionString: string, text: string, values?: unknown[]) {
+export async function queryOnce(connectionString: string, text: string, values?: unknown[]) {
   const client = new pg.Client({ connectionString });
   await client.connect();
   return client.query(text, values).finally(() => client.end());

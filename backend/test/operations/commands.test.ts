@@ -1,0 +1,200 @@
+import { MINUTE_MS } from '@merchant-payments/core';
+import { describe, expect, test } from 'vitest';
+import { useSandboxWithBank } from '../support/bank';
+import { outputOf, runCommand } from '../support/command';
+import { useFolder } from '../support/folder';
+import { createMerchant } from '../support/merchant';
+import { freePort } from '../support/server-process';
+import { connect } from '../support/socket';
+
+const { sandbox, bank } = useSandboxWithBank();
+const folder = useFolder();
+
+const settings = () => ({ PUBLIC_URL: sandbox.url, PROVIDER_KEY: sandbox.providerKey });
+/** Values with spaces go in `rest`. */
+const run = (line: string, ...rest) => runCommand(settings(), ...line.split(' '), ...rest);
+const output = (line: string, ...rest) => outputOf(settings(), ...line.split(' '), ...rest);
+const json = async (line: string, ...rest) => JSON.parse(await output(line, ...rest, '--json'));
+const refusal = (words: string) => ({ code: 1, stderr: expect.stringContaining(words) });
+
+test('a unit is onboarded and takes a payment', async () => {
+  const unit = await json(
+    'units add --tax-code 0312345678 --admin-email chu@example.com --admin-name Chủ --name',
+    'Tiệm bánh',
+  );
+  await output(
+    `branches add --unit ${unit.id} --mid BANH000001 --name Q1 --bank-account 0071000111222 --head-office`,
+  );
+  await output(
+    `fee-rules add --mid BANH000001 --method all --rate 16.5 --fixed 1.100 --from ${sandbox.today}`,
+  );
+  await output('branches set-account BANH000001 0071000999888');
+  await output(`units invite-admin ${unit.id} --email pho@example.com --name Phó`);
+
+  expect(await output('units list')).toMatch(new RegExp(`${unit.id} +Tiệm bánh +0312345678 +per_branch`));
+  expect(await output(`branches list --unit ${unit.id}`)).toMatch(/BANH000001 +Q1 +yes +yes +0071000999888/);
+  expect(
+    (await output('fee-rules list --mid BANH000001')).match(/BANH000001 +\w+ +16\.5 +1,100/g),
+  ).toHaveLength(4);
+  expect(await output('mail --to chu@example.com')).toContain(unit.inviteUrl);
+
+  const report = { gatewayRef: 'B1', orderId: 'B1', mid: 'BANH000001', method: 'qr', status: 'success' };
+  await sandbox.report({ ...report, amount: 200_000, createdAt: sandbox.ago(0) });
+  expect(await json(`payouts list --unit ${unit.id}`)).toMatchObject([{ amountDue: 200_000 - 3300 - 1100 }]);
+});
+
+describe('import', () => {
+  const HEADER = 'time,mid,Số trace,order_id,method,amount,status';
+  const row = (mid, reference, amount = '250000') =>
+    `${sandbox.ago(MINUTE_MS)},${mid},${reference},DH-1,qr,${amount},success`;
+  const importPayments = (file, ...rest) =>
+    run('import payments --column', 'reference:Số trace', file, ...rest);
+
+  test('a rejected row exits 1 and is named, while the others are stored', async () => {
+    const merchant = await createMerchant(sandbox);
+    const file = folder.write(
+      'some.csv',
+      HEADER,
+      row(merchant.branches[0].mid, 'I-1'),
+      row('NOBODY0001', 'I-2'),
+    );
+    const { code, stdout } = await importPayments(file);
+    expect(code).toBe(1);
+    expect(stdout).toMatch(/1 created, .* 1 rejected\n.*\nRow 3: .*NOBODY0001.*unknown_mid/);
+    expect(JSON.parse((await importPayments(file, '--json')).stdout)).toMatchObject({
+      duplicate: 1,
+      rejected: 1,
+    });
+  });
+
+  test('an unreadable file is refused with its row and cause, and stores nothing', async () => {
+    const merchant = await createMerchant(sandbox);
+    const { mid } = merchant.branches[0];
+    const result = await importPayments(
+      folder.write('bad.csv', HEADER, row(mid, 'I-3'), row(mid, 'I-4', '10.5')),
+      '--json',
+    );
+    expect(result).toMatchObject(refusal('Row 3, column "amount"'));
+    expect(JSON.parse(result.stdout).error).toMatchObject({ code: 'unreadable_file', row: 3 });
+    expect(await merchant.admin.list('/transactions')).toEqual([]);
+  });
+
+  test('a bank file is loaded with what it covers, raises a discrepancy, and is withdrawn', async () => {
+    const merchant = await createMerchant(sandbox);
+    const { gatewayRef, mid } = await merchant.pay();
+    const file = folder.write('ngân hàng.csv', 'gateway_ref,amount', `${gatewayRef},499000`);
+    const loaded = await json(
+      `import bank --from ${sandbox.today} --to ${sandbox.today} --mid ${mid} --method qr --method ewallet --refunds`,
+      file,
+    );
+    expect(loaded).toMatchObject({ rows: 1, mid, listsRefunds: true, name: 'ngân hàng.csv' });
+    expect(loaded.methods.toSorted()).toEqual(['ewallet', 'qr']);
+
+    await output('jobs run auto-check');
+    expect(await output(`discrepancies list --unit ${merchant.id}`)).toMatch(
+      /amount_mismatch +500,000 +499,000/,
+    );
+    await output(`bank-files withdraw ${loaded.id}`);
+    expect(await output('bank-files list')).toMatch(new RegExp(`${loaded.id}.*withdrawn`));
+  });
+
+  test('a refusal is reported although the server answers before a large file has been sent', async () => {
+    const file = folder.write('large.csv', 'x'.repeat(30_000_000));
+    expect(await run('import bank --from 2027-03-02 --to 2027-03-01', file)).toMatchObject(
+      refusal('is before'),
+    );
+  });
+});
+
+test('a payout is adjusted once for a key, exported, and marked paid', async () => {
+  const merchant = await createMerchant(sandbox, { name: '=Cửa hàng' });
+  const { mid } = await merchant.pay();
+  const adjust = () =>
+    output(`adjustments add --mid ${mid} --amount -8,900 --key phiếu-7 --reason`, 'Thu thiếu phí');
+  await adjust();
+  await adjust();
+  const [{ id }] = await json(`payouts list --unit ${merchant.id}`);
+  expect(await run(`payouts mark-paid ${id} --bank-ref FT1`)).toMatchObject(refusal('Only a final'));
+
+  await sandbox.nextDay();
+  await output('jobs run close-day');
+  expect(await output(`payouts due --unit ${merchant.id}`)).toContain('480000');
+  await output(`payouts mark-paid ${id} --bank-ref FT1`);
+  expect(await output(`payouts list --unit ${merchant.id} --status paid --csv`)).toContain(
+    `,'=Cửa hàng,${mid},480000,paid,yes,0071000987650,FT1`,
+  );
+});
+
+test('a stuck refund is listed and settled by hand, and a failed payment is reversed', async () => {
+  const merchant = await createMerchant(sandbox);
+  const payment = await merchant.pay();
+  bank.answer(payment, 502);
+  const { id } = await merchant.refund(payment, 20_000);
+  await sandbox.advance(16 * MINUTE_MS);
+  expect(await output('refunds list --stuck')).toMatch(new RegExp(`${id}.*20,000 +processing.*HTTP 502`));
+  await output(`refunds outcome ${id} --status succeeded --bank-ref FT9 --note`, 'By phone');
+  expect(await merchant.admin.get(`/refunds/${id}`)).toMatchObject({ status: 'succeeded', bankRef: 'FT9' });
+
+  const failed = await merchant.pay({ status: 'failed', gatewayRef: 'A/1?x' });
+  await output('payments reverse A/1?x');
+  await output('jobs run bank-calls');
+  expect(bank.callsFor(failed, 'reversals')).toHaveLength(1);
+});
+
+test('chat is read, marked read and answered', async () => {
+  const merchant = await createMerchant(sandbox);
+  const { mid } = merchant.branches[1];
+  const socket = await connect(await merchant.cashier(1));
+  await socket.send({ body: 'Máy POS\rlỗi' });
+  expect(await output('chat threads')).toMatch(new RegExp(` 1 +Cửa hàng mẫu +Cầu Giấy +--mid ${mid}`));
+  expect(await output(`chat read --mid ${mid}`)).toMatch(/Thu ngân\n +Máy POS +lỗi/);
+  await socket.hear('read');
+  await output(`chat answer --mid ${mid}`, 'Đã nhận');
+  expect((await socket.hear('message:new', 2))[1]).toMatchObject({ senderKind: 'provider', body: 'Đã nhận' });
+});
+
+test('a list says when it is cut short, and --all reads every page', async () => {
+  const merchant = await createMerchant(sandbox, {
+    branchNames: Array.from({ length: 51 }, (_, index) => `CH ${index}`),
+  });
+  const short = await run(`fee-rules list --unit ${merchant.id} --limit 3 --json`);
+  expect(JSON.parse(short.stdout)).toHaveLength(3);
+  expect(short.stderr).toContain('--all');
+  expect(new Set((await json(`fee-rules list --unit ${merchant.id} --all`)).map(({ id }) => id)).size).toBe(
+    204,
+  );
+});
+
+test('each mistake is named, with no stack', async () => {
+  const elsewhere = `http://127.0.0.1:${await freePort()}`;
+  const mistakes = [
+    ['Set PROVIDER_KEY', runCommand({ DATA_DIR: folder.path }, 'units', 'list')],
+    [
+      'does not accept this key',
+      runCommand({ ...settings(), PROVIDER_KEY: 'k'.repeat(32) }, 'units', 'list'),
+    ],
+    [`No reply from ${elsewhere}`, runCommand({ ...settings(), PUBLIC_URL: elsewhere }, 'units', 'list')],
+    ['is not a file', run('import payments', folder.path)],
+    ['no job "sweep"', run('jobs run sweep')],
+    ['No branch has the merchant ID', run('fee-rules list --mid NOBODY0001')],
+    ['must be a day', run('payouts list --from 02/03/2026')],
+    ['must be whole dong', run('adjustments add --mid NOBODY0001 --amount 10.5 --reason x')],
+  ];
+  for (const [words, running] of mistakes) {
+    const result = await running;
+    expect(result).toMatchObject(refusal(words));
+    expect(result.stderr).not.toContain('    at ');
+  }
+});
+
+test('verify exits 1 on a difference, through the server and without one', async () => {
+  await (await createMerchant(sandbox)).pay();
+  expect(await output('verify')).toContain('Differences: 0');
+  await sandbox.sql('update daily_totals set gross = gross + 1');
+  const throughServer = await run('verify');
+  expect(throughServer).toMatchObject({ code: 1, stdout: expect.stringMatching(/Differences: [1-9]/) });
+
+  await sandbox.server.stop();
+  const { DATA_DIR, DATABASE_URL } = sandbox.env;
+  expect(await runCommand({ DATA_DIR, DATABASE_URL }, 'verify')).toEqual(throughServer);
+});

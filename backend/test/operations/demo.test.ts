@@ -1,0 +1,125 @@
+import { existsSync, mkdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { addDays, dayOf, DISCREPANCY_KINDS, lastDays } from '@merchant-payments/core';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import { Client } from '../support/client';
+import { outputOf, runCommand } from '../support/command';
+import { DemoProcess } from '../support/demo';
+import { useFolder } from '../support/folder';
+import { POSTGRES_URL } from '../support/sandbox';
+import { BIN } from '../support/server-process';
+
+const folder = useFolder();
+
+// The demo always uses the embedded database, so a run on PostgreSQL would only repeat this.
+describe.skipIf(POSTGRES_URL)('a demo whose first start was killed twice', () => {
+  const env = { DATA_DIR: join(folder.path, 'demo') };
+  const stateFile = join(env.DATA_DIR, 'demo.json');
+  const playedUntil = () => existsSync(stateFile) && JSON.parse(readFileSync(stateFile, 'utf8')).playedUntil;
+  const today = dayOf(Date.now());
+  const history = lastDays(90, addDays(today, -1));
+  let demo: DemoProcess;
+  let admin;
+  const start = async (...args) => (demo = await DemoProcess.spawn(BIN, folder.path, env, ...args));
+
+  beforeAll(async () => {
+    await start();
+    await demo.until(() => existsSync(join(env.DATA_DIR, 'sealing.key')));
+    await demo.stop();
+    await start();
+    await demo.until(() => playedUntil() > addDays(today, -80));
+    await demo.stop();
+    await start('--no-traffic');
+    await demo.ready();
+    admin = await demo.signIn();
+  }, 900_000);
+  afterAll(() => demo.stop());
+
+  test('prints a working sign-in for each role, and logs no error', async () => {
+    const people = await Promise.all(demo.signIns.map((credentials) => demo.signIn(credentials)));
+    expect(people.map(({ user }) => user.role)).toEqual([
+      'hq_admin',
+      'accountant',
+      'branch_user',
+      'branch_user',
+      'hq_admin',
+    ]);
+    expect(people.slice(2, 4).map(({ user }) => user.canRefund)).toEqual([true, false]);
+    expect(demo.output).not.toContain('"level"');
+  });
+
+  test('has trade on each of 90 days, with failures and cancellations, and clean books', async () => {
+    const { byDay, byBranch, totals } = await admin.get('/dashboard', history);
+    expect(Math.min(...byDay.map((day) => day.successCount))).toBeGreaterThan(80);
+    expect(byBranch).toHaveLength(5);
+    expect(Math.min(totals.failedCount, totals.cancelledCount, totals.refunds)).toBeGreaterThan(0);
+    expect(await outputOf(env, 'verify')).toMatch(/^Checked 2 units, .* Differences: 0\./);
+  });
+
+  test('has refunds and payouts of each outcome, an adjustment, and discrepancies of each kind', async () => {
+    const valuesOf = (items, field) => new Set(items.map((item) => item[field]));
+    expect(valuesOf(await admin.list('/refunds'), 'status')).toEqual(new Set(['succeeded', 'failed']));
+    const payouts = await admin.list('/settlements');
+    expect(valuesOf(payouts, 'status')).toEqual(new Set(['expected', 'held', 'paid']));
+    expect(payouts.some((payout) => payout.adjustments !== 0)).toBe(true);
+    expect(valuesOf(await admin.list('/discrepancies'), 'kind')).toEqual(new Set(DISCREPANCY_KINDS));
+    expect(valuesOf(await admin.list('/discrepancies', { resolved: true }), 'resolution')).toContain('note');
+    expect((await admin.list('/chat/messages')).map((message) => message.automatic)).toEqual([false, false]);
+  });
+
+  test('takes an old file as history with no set-up, and only once', async () => {
+    const file = folder.write(
+      'march.csv',
+      'time,mid,gateway_ref,order_id,method,amount,status',
+      '02/03/2026 00:00:07,SAIGON0001,0001,A-1,qr,250.000,success',
+      '02/03/2026 23:59:41,HANOI00002,0002,A-2,card_intl,100.025,success',
+    );
+    expect(await outputOf(env, 'import', 'payments', file)).toContain('2 created');
+    expect(await outputOf(env, 'import', 'payments', file)).toContain('0 created, 0 updated, 2 duplicate');
+    const { totals } = await admin.get('/dashboard', { from: '2026-03-02', to: '2026-03-02' });
+    expect(totals).toMatchObject({ gross: 350_025, fees: 6100 + 3101 });
+    expect(
+      (await admin.list('/transactions', { from: '2026-03-02', to: '2026-03-02' }))[0].settlementId,
+    ).toBeNull();
+  });
+
+  test('prints the mail that it would send', async () => {
+    await new Client(() => demo.url).post('/auth/forgot', { username: demo.signIns[1].username });
+    await demo.until(() => /to ketoan@.*token=/s.test(demo.output));
+  });
+
+  test('refuses a second demo in its folder', async () => {
+    expect(await runCommand(env, 'demo')).toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining('locked'),
+    });
+  });
+
+  test('keeps its data and passwords at the next start, and then takes live payments', async () => {
+    const { signIns } = demo;
+    const { totals } = await admin.get('/dashboard', lastDays(80, addDays(today, -2)));
+    expect(await demo.stop('SIGINT')).toBe(0);
+    expect(await outputOf(env, 'verify')).toContain('Differences: 0');
+
+    await start();
+    await demo.ready();
+    expect(demo.signIns).toEqual(signIns);
+    admin = await demo.signIn();
+    expect((await admin.get('/dashboard', lastDays(80, addDays(today, -2)))).totals).toEqual(totals);
+    const readyAt = new Date().toISOString();
+    await vi.waitUntil(async () => (await admin.get('/transactions')).items[0].createdAt > readyAt, {
+      timeout: 100_000,
+      interval: 500,
+    });
+  }, 300_000);
+});
+
+test('a demo leaves a sandbox that it did not make alone', async () => {
+  const DATA_DIR = join(folder.path, 'other');
+  mkdirSync(join(DATA_DIR, 'database'), { recursive: true });
+  expect(await runCommand({ DATA_DIR }, 'demo')).toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('not a demo'),
+  });
+  expect(existsSync(join(DATA_DIR, 'database'))).toBe(true);
+});

@@ -1,0 +1,109 @@
+import { randomUUID } from 'node:crypto';
+import { CALLS } from '@merchant-payments/core/api';
+import pLimit from 'p-limit';
+import { beforeAll, expect, test } from 'vitest';
+import { createMerchant, PASSWORD } from '../support/merchant';
+import { useSandbox } from '../support/sandbox';
+import { encode, malformed, UNIQUE, wellFormed } from './malformed';
+
+const sandbox = useSandbox();
+const CLOCK = 'POST /sandbox/clock';
+/** Reads follow writes, so that they meet whatever odd value was accepted. Moving the clock ends every session. */
+const turnOf = (name) => (name === CLOCK ? 2 : Number(name.startsWith('GET')));
+/** A file is not in the description, and a link's token or signature is its own secret. */
+const NO_SAMPLE = /attachments$|\/auth\/(?:reset|link)$|\/download$/;
+
+let description;
+let world;
+let serial = 0;
+
+/** A unit with one of everything, so that a request gets past its lookups and reaches the work behind them. */
+async function createWorld() {
+  const merchant = await createMerchant(sandbox, { price: { validFrom: '1970-01-01' } });
+  const { admin, branches } = merchant;
+  const { today } = sandbox;
+  const payment = await merchant.pay({ amount: 90_000_000 });
+  const refund = await merchant.refund(payment, 5000);
+  const file = await sandbox.provider.post(
+    `/provider/bank-files?from=${today}&to=${today}&mid=${payment.mid}`,
+    Buffer.from(`reference,amount\n${payment.gatewayRef},7`),
+  );
+  await sandbox.run('auto-check');
+  const ids = {
+    units: merchant.id,
+    branches: branches[0].id,
+    users: (await merchant.cashier()).id,
+    transactions: payment.id,
+    refunds: refund.id,
+    settlements: (await admin.list('/settlements'))[0].id,
+    discrepancies: (await admin.list('/discrepancies'))[0].id,
+    'bank-files': file.id,
+  };
+  const known = {
+    ...{
+      unitId: merchant.id,
+      branchId: branches[0].id,
+      transactionId: payment.id,
+      gatewayRef: payment.gatewayRef,
+    },
+    ...{
+      from: today,
+      to: today,
+      createdAt: payment.createdAt,
+      mid: payment.mid,
+      amount: 2000,
+      body: 'Xin chào',
+    },
+    ...{ username: admin.email, password: PASSWORD, currentPassword: PASSWORD, newPassword: `${PASSWORD}-2` },
+    ...{
+      email: `user-${UNIQUE}@example.com`,
+      role: 'accountant',
+      code: '123456',
+      'idempotency-key': UNIQUE,
+    },
+  };
+  return { admin, ids, known };
+}
+
+beforeAll(async () => {
+  description = await sandbox.anonymous.get('/openapi.json');
+  world = await createWorld();
+});
+
+test.each(Object.keys(CALLS).sort((a, b) => turnOf(a) - turnOf(b)))('%s never gives a 5xx', async (name) => {
+  const [method, route] = name.split(' ');
+  const pattern = `/api${route.replace(/:(\w+)/g, '{$1}')}`;
+  const operation = description.paths[pattern][method.toLowerCase()];
+  // These calls end sessions, lock accounts and change roles, so each gets a unit of its own.
+  const changesAccounts = method !== 'GET' && /^\/(?:auth|me|users|refunds)/.test(route);
+  const { admin, ids, known } = changesAccounts ? await createWorld() : world;
+  const client = /^\/(?:provider|sandbox)/.test(route) ? sandbox.provider : admin;
+  const id = ids[/([\w-]+)\/:id/.exec(route)?.[1]] ?? randomUUID();
+  const good = wellFormed(operation, {
+    ...known,
+    id,
+    now: sandbox.ago(0),
+    ...(route === '/provider/payments' && { gatewayRef: UNIQUE }),
+  });
+
+  const failures = [];
+  const send = async (request) => {
+    const { status } = await client.send(method, ...encode(pattern, request, serial++));
+    if (status >= 500) failures.push(`${status} ${JSON.stringify(request).slice(0, 400)}`);
+    return status;
+  };
+  await pLimit(4).map(malformed(operation, good, method !== 'GET'), send);
+  const statusOfGood = await send(good);
+
+  expect(failures, sandbox.server.output.match(/.*"level":50.*/g)?.at(-1)).toEqual([]);
+  if (name !== CLOCK && !NO_SAMPLE.test(route)) expect(statusOfGood, JSON.stringify(good)).not.toBe(400);
+});
+
+test('the description has every call of the contract and no other', () => {
+  const described = Object.entries(description.paths).flatMap(([path, operations]) =>
+    Object.keys(operations).map(
+      (method) => `${method.toUpperCase()} ${path.replace('/api', '').replace(/{(\w+)}/g, ':$1')}`,
+    ),
+  );
+  expect(described.toSorted()).toEqual(Object.keys(CALLS).toSorted());
+});

@@ -1,0 +1,63 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { vi } from 'vitest';
+import { Client } from './client';
+import { freePort } from './server-process';
+
+/** `merchant-payments demo`, known only by what it prints, as it is to a person. */
+export class DemoProcess {
+  output = '';
+
+  constructor(public child) {
+    for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (this.output += text));
+    this.closed = once(child, 'close');
+  }
+
+  static async spawn(bin: string, cwd: string, env = {}, ...args: string[]) {
+    const PORT = String(await freePort());
+    return new DemoProcess(spawn(process.execPath, [bin, 'demo', ...args], { cwd, env: { PORT, ...env } }));
+  }
+
+  async until(condition: () => unknown) {
+    await vi.waitUntil(
+      () => {
+        if (this.child.exitCode !== null) throw new Error(`The demo ended: ${this.output}`);
+        return condition();
+      },
+      { timeout: 600_000, interval: 20 },
+    );
+    return this;
+  }
+
+  ready() {
+    return this.until(() => this.output.includes('Ctrl+C'));
+  }
+
+  get url() {
+    return /running at (\S+)/.exec(this.output)[1];
+  }
+
+  get signIns() {
+    return [...this.output.matchAll(/ {2}(\S+@\S+) +(\S+)$/gm)].map(([, username, password]) => ({
+      username,
+      password,
+    }));
+  }
+
+  async signIn(credentials = this.signIns[0]) {
+    const { accessToken, user } = await new Client(() => this.url).post('/auth/login', credentials);
+    return Object.assign(
+      new Client(
+        () => this.url,
+        () => accessToken,
+      ),
+      { user },
+    );
+  }
+
+  async stop(signal = 'SIGKILL') {
+    this.child.kill(signal);
+    const [code] = await this.closed;
+    return code;
+  }
+}

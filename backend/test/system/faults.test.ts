@@ -1,0 +1,126 @@
+import { addDays } from '@merchant-payments/core';
+import { expect, test, vi } from 'vitest';
+import { Dice } from '@/sandbox/demo/dice';
+import { outputOf } from '../support/command';
+import { createMerchant } from '../support/merchant';
+import { queryOnce } from '../support/sandbox';
+import { FaultyBank } from './faulty-bank';
+import { useInstallation } from './installation';
+import { Traffic } from './traffic';
+
+const SEED = process.env.FAULT_SEED ?? '1';
+const ROUNDS = process.env.FAULT_RUN === 'full' ? 25 : 5;
+const PAYMENTS_A_ROUND = 4000;
+const REFUNDS_A_ROUND = 40;
+const PATIENCE = { timeout: 900_000, interval: 5 };
+
+const bank = new FaultyBank(SEED);
+const real = useInstallation({ BANK_TIMEOUT_MS: '1000', LOG_LEVEL: 'error' }, bank);
+
+async function crash(...servers) {
+  await Promise.all(servers.map((server) => server.stop('SIGKILL')));
+  await Promise.all(servers.map((server) => server.start()));
+}
+
+async function restartDatabase(mode) {
+  await real.cluster.stop(mode);
+  await real.cluster.start();
+}
+
+const FAULTS = [
+  () => crash(real.servers[0]),
+  () => restartDatabase('immediate'),
+  () => crash(real.servers[1]),
+  () => restartDatabase('fast'),
+  () => crash(...real.servers),
+];
+
+const rowsOf = async (query: string) => (await queryOnce(real.env.DATABASE_URL, query)).rows;
+const byId = (items) => [...items].sort((a, b) => (a.id < b.id ? -1 : 1));
+const total = (items, valueOf) => Number(items.reduce((sum, item) => sum + valueOf(BigInt(item.amount)), 0n));
+
+test(`seed ${SEED}: ${ROUNDS} rounds of killed servers, database restarts and a faulty bank lose and repeat nothing`, async () => {
+  await real.addServer();
+  const merchants = [];
+  for (const payoutMode of ['per_branch', 'hq_aggregate', 'per_branch'])
+    merchants.push(await createMerchant(real, { payoutMode }));
+  for (const { admin } of merchants) await admin.session();
+  const dice = new Dice(SEED);
+  const traffic = new Traffic(real, merchants, dice);
+  await traffic.round(100, 0);
+
+  for (let round = 0; round < ROUNDS; round++) {
+    const strikeAt = traffic.payments.size + dice.between(1, PAYMENTS_A_ROUND / 2);
+    const strike = async () => {
+      await vi.waitUntil(() => traffic.payments.size >= strikeAt, PATIENCE);
+      const jobs = ['close-day', 'auto-cancel'].map((job) =>
+        traffic.insist(real.provider, `/provider/jobs/${job}/run`),
+      );
+      await Promise.all([FAULTS[round % FAULTS.length](), ...jobs]);
+    };
+    await Promise.all([traffic.round(PAYMENTS_A_ROUND, REFUNDS_A_ROUND), strike()]);
+  }
+  await real.run('auto-cancel');
+
+  // None is stuck: the servers get every outcome by themselves.
+  const unanswered =
+    'select from refunds where settled_at is null union all select from reversals where accepted_at is null';
+  await vi.waitUntil(async () => (await rowsOf(unanswered)).length === 0, { ...PATIENCE, interval: 500 });
+
+  // Every acknowledged payment is there, under its id, and there is no other.
+  const acknowledged = [...traffic.payments.values()];
+  expect(acknowledged).toHaveLength(100 + ROUNDS * PAYMENTS_A_ROUND);
+  const stored = await rowsOf('select id, gateway_ref, amount, status from payments');
+  const expectedStatus = ({ status, failureCode }) => (failureCode === 'TIMEOUT' ? 'cancelled' : status);
+  const lines = new Set(
+    stored.map((row) =>
+      [row.id, row.gateway_ref, row.amount, row.status.replace('partially_refunded', 'success')].join(),
+    ),
+  );
+  expect(
+    acknowledged.filter(
+      (report) => !lines.has([report.id, report.gatewayRef, report.amount, expectedStatus(report)].join()),
+    ),
+  ).toEqual([]);
+  expect(stored).toHaveLength(acknowledged.length);
+
+  // The bank acted once for each refund that a merchant asked for, and we recorded what it did.
+  const decisions = byId(bank.decisions.values());
+  expect(decisions).toHaveLength(ROUNDS * REFUNDS_A_ROUND);
+  expect(decisions).toMatchObject(byId(traffic.refunds.values()));
+  expect(byId(await real.provider.list('/provider/refunds'))).toMatchObject(decisions);
+  const reversed = new Set(bank.calls.filter(({ kind }) => kind === 'reversals').map(({ id }) => id));
+  expect(reversed).toEqual(
+    new Set(
+      acknowledged.filter(({ failureCode }) => failureCode === 'TIMEOUT').map(({ gatewayRef }) => gatewayRef),
+    ),
+  );
+
+  // What the merchants are shown is what the gateway and the bank know.
+  const captured = acknowledged.filter(({ status }) => status === 'success');
+  const shown = await Promise.all(
+    merchants.map(({ admin }) => admin.totals(addDays(real.today, -6), real.today)),
+  );
+  expect(
+    ['gross', 'fees', 'refunds'].map((figure) => shown.reduce((sum, totals) => sum + totals[figure], 0)),
+  ).toEqual([
+    total(captured, (amount) => amount),
+    total(captured, (amount) => (amount * 20n + 500n) / 1000n + 1100n),
+    total(
+      decisions.filter(({ status }) => status === 'succeeded'),
+      (amount) => amount,
+    ),
+  ]);
+  expect(await outputOf({ DATABASE_URL: real.env.DATABASE_URL }, 'verify')).toContain('Differences: 0');
+
+  // The faults were felt.
+  expect(Math.min(traffic.retries, ...Object.values(bank.faultCounts))).toBeGreaterThan(0);
+  console.log({
+    payments: stored.length,
+    refunds: decisions.length,
+    reversals: reversed.size,
+    faults: ROUNDS,
+    retries: traffic.retries,
+    bank: bank.faultCounts,
+  });
+}, 3_600_000);
