@@ -5,7 +5,7 @@ const MAX_CAUSES = 3;
 const MAX_UNWRITTEN_BYTES = 16 * 1024 * 1024;
 const SECRETS = [
   // A card number, with or without separators. A UUID's digits are not one.
-  /(?<![\w-])\d(?:[ -]?\d){11,}(?![\w-])/g,
+  /(?<![\w-])\d(?:[ -]?\d){11,18}(?![\w-])/g,
   /(?<=Bearer )\S+/gi,
   /(?<=(?:token|signature|password)=)[^\s&]+/gi,
   // The password in a URL.

@@ -41,6 +41,9 @@ export type Route = <Name extends CallName>(
 
 export function createRouter(app: FastifyInstance, context: Context, authenticate: Authenticate): Route {
   app.decorateRequest('viewer', undefined);
+  app.addHook('onRoute', ({ url, config }) => {
+    if (url.startsWith('/api') && !config?.call?.access) throw new Error(`${url} declares no access rule`);
+  });
   return (name, handler) => {
     const call: Call = CALLS[name];
     if (call.access === 'sandbox' && !context.config.SANDBOX) return;

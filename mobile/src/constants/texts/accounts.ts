@@ -10,7 +10,7 @@ export const accountTexts = defineTexts({
     passwordNeeded: 'Enter your password.',
     offline: 'You are offline. Signing in needs a connection.',
     locked: 'Locked after five failed attempts',
-    lockedFor: (time: string) => `Try again in ${time}, or reset your password.`,
+    lockedFor: (time: string) => `Try again in ${time} minutes, or reset your password.`,
     arrivals: {
       idle: 'You were signed out after 30 minutes without activity.',
       ended: 'Your session has ended. Sign in again to go on.',
@@ -66,7 +66,7 @@ export const accountTexts = defineTexts({
     passwordNeeded: 'Nhập mật khẩu của bạn.',
     offline: 'Bạn đang ngoại tuyến. Cần có mạng để đăng nhập.',
     locked: 'Tạm khóa do nhập sai 5 lần',
-    lockedFor: (time) => `Thử lại sau ${time}, hoặc đặt lại mật khẩu.`,
+    lockedFor: (time) => `Thử lại sau ${time} phút, hoặc đặt lại mật khẩu.`,
     arrivals: {
       idle: 'Bạn đã được đăng xuất sau 30 phút không hoạt động.',
       ended: 'Phiên làm việc đã kết thúc. Hãy đăng nhập lại để tiếp tục.',

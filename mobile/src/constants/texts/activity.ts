@@ -1,9 +1,9 @@
-import type { ActivityAction, ActivityGroup, PayoutMode } from '@merchant-payments/core';
+import type { ActivityAction, ActivityGroup } from '@merchant-payments/core';
 import { defineTexts } from '@/lib/texts';
 
 export const activityTexts = defineTexts({
   en: {
-    subtitle: 'Who did what. Nobody can change or delete an entry.',
+    subtitle: 'Who did what. Entries cannot be changed',
     time: 'Time',
     user: 'User',
     event: 'Event',
@@ -42,10 +42,25 @@ export const activityTexts = defineTexts({
       file_requested: 'Requested a file',
       discrepancy_resolved: 'Resolved a discrepancy',
     } satisfies Record<ActivityAction, string>,
-    modes: { per_branch: 'Per branch', hq_aggregate: 'Aggregated at head office' } satisfies Record<
-      PayoutMode,
-      string
-    >,
+    facts: {
+      name: 'Name',
+      email: 'Email',
+      role: 'Role',
+      branch: 'Branch',
+      permission: 'Permission',
+      status: 'Status',
+      amount: 'Amount',
+      orderId: 'Order ID',
+      reason: 'Reason',
+      mode: 'Payout mode',
+      starts: 'Applies',
+      format: 'Format',
+      period: 'Period',
+      gatewayRef: 'Reference',
+      note: 'Note',
+      device: 'Device',
+      address: 'IP address',
+    },
     fromDay: (day: string) => `from ${day}`,
     changed: (before: string, after: string) => `${after} (was: ${before})`,
     active: 'Active',
@@ -54,7 +69,7 @@ export const activityTexts = defineTexts({
     mayNotRefund: 'May not refund',
   },
   vi: {
-    subtitle: 'Ai đã làm gì. Không ai sửa hay xóa được nhật ký.',
+    subtitle: 'Ai đã làm gì. Không thể sửa hay xóa',
     time: 'Thời gian',
     user: 'Người dùng',
     event: 'Sự kiện',
@@ -93,7 +108,25 @@ export const activityTexts = defineTexts({
       file_requested: 'Yêu cầu tệp đối soát',
       discrepancy_resolved: 'Xử lý chênh lệch',
     },
-    modes: { per_branch: 'Theo từng chi nhánh', hq_aggregate: 'Gộp về trụ sở' },
+    facts: {
+      name: 'Tên',
+      email: 'Email',
+      role: 'Vai trò',
+      branch: 'Chi nhánh',
+      permission: 'Quyền',
+      status: 'Trạng thái',
+      amount: 'Số tiền',
+      orderId: 'Mã đơn hàng',
+      reason: 'Lý do',
+      mode: 'Cách quyết toán',
+      starts: 'Áp dụng',
+      format: 'Định dạng',
+      period: 'Khoảng thời gian',
+      gatewayRef: 'Mã giao dịch',
+      note: 'Ghi chú',
+      device: 'Thiết bị',
+      address: 'Địa chỉ IP',
+    },
     fromDay: (day) => `từ ${day}`,
     changed: (before, after) => `${after} (trước: ${before})`,
     active: 'Đang hoạt động',

@@ -6,14 +6,14 @@ import { CircledIcon, type Column, DataList, EmptyState, FilterBar, Screen, Text
 import { activityTexts } from '@/constants/texts/activity';
 import { navigationTexts } from '@/constants/texts/navigation';
 import { useAddress } from '@/lib/address';
-import { usePagedCall } from '@/lib/api/hooks';
+import { usePagedCall, useWholeList } from '@/lib/api/hooks';
 import { choiceIn, optionsOf } from '@/lib/filters';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { space } from '@/themes';
 import { EntrySheet } from './EntrySheet';
 import { LOOKS } from './looks';
-import { useDetailWords } from './use-detail-words';
+import { useFacts } from './use-facts';
 
 const GROUPS = Object.keys(ACTIVITY_GROUPS) as ActivityGroup[];
 const ID = /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/;
@@ -22,18 +22,19 @@ export default function ActivityScreen(): ReactElement {
   const t = useTexts(activityTexts);
   const { screens } = useTexts(navigationTexts);
   const format = useFormat();
-  const wordsOf = useDetailWords();
+  const factsOf = useFacts();
   const [params] = useAddress();
   const query = { group: choiceIn(params.type, GROUPS), userId: params.user?.match(ID)?.[0] };
   const log = usePagedCall('GET /activity', { query }, { keepPrevious: true });
-  const users = usePagedCall('GET /users', { query: { limit: 200 } }).items;
+  const users = useWholeList('GET /users').items;
   const [opened, setOpened] = useState<Activity>();
 
   const whoDid = (entry: Activity): string => entry.userName ?? t.provider;
+  const wordsOf = (entry: Activity): string[] => factsOf(entry.details).map((fact) => fact.words);
   const columns: Column<Activity>[] = [
     { title: t.event, width: 220, cell: (entry) => <EventCell entry={entry} /> },
     { title: t.user, width: 130, cell: whoDid },
-    { title: t.details, width: 270, cell: (entry) => wordsOf(entry.details).join(' · ') },
+    { title: t.details, width: 270, cell: (entry) => wordsOf(entry).join(' · ') },
     { title: t.time, width: 140, align: 'right', cell: (entry) => format.dateTime(entry.createdAt) },
   ];
 
@@ -67,7 +68,7 @@ export default function ActivityScreen(): ReactElement {
         row={(entry) => ({
           ...LOOKS[entry.action],
           title: t.actions[entry.action],
-          subtitle: [whoDid(entry), ...wordsOf(entry.details)].join(' · '),
+          subtitle: [whoDid(entry), ...wordsOf(entry)].join(' · '),
           note: format.when(entry.createdAt),
         })}
         empty={<EmptyState icon="time-outline" title={t.empty} hint={t.emptyHint} />}

@@ -6,7 +6,7 @@ import { Button, KeyValue, Sheet } from '@/components';
 import { activityTexts } from '@/constants/texts/activity';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
-import { useDetailWords } from './use-detail-words';
+import { useFacts } from './use-facts';
 
 interface Props {
   entry: Activity;
@@ -20,7 +20,7 @@ export function EntrySheet({
 }: Props): ReactElement {
   const t = useTexts(activityTexts);
   const format = useFormat();
-  const words = useDetailWords()(details);
+  const facts = useFacts()(details);
   const id = details.transactionId;
   return (
     <Sheet
@@ -43,7 +43,11 @@ export function EntrySheet({
         <KeyValue
           label={t.time}
         >{`${format.day(dayOf(createdAt))}, ${vietnamTime(createdAt).slice(11)}`}</KeyValue>
-        {words.length > 0 && <KeyValue label={t.details}>{words.join('\n')}</KeyValue>}
+        {facts.map(({ label, words }) => (
+          <KeyValue key={label} label={label}>
+            {words}
+          </KeyValue>
+        ))}
       </View>
     </Sheet>
   );

@@ -1,6 +1,7 @@
 import type { Device } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
-import { Button, Card, IconButton, Loaded, Row, SkeletonRows, StatusBadge } from '@/components';
+import { Button, Card, Loaded, Row, SkeletonRows, StatusBadge } from '@/components';
+import { navigationTexts } from '@/constants/texts/navigation';
 import { profileTexts } from '@/constants/texts/profile';
 import { isRefusal } from '@/lib/api/errors';
 import { useAction, usePagedCall } from '@/lib/api/hooks';
@@ -8,7 +9,6 @@ import { invalidate } from '@/lib/api/query-client';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { toast } from '@/lib/toast';
-import { colors } from '@/themes';
 import { deviceIcon } from './device-icon';
 
 export function DevicesCard(): ReactElement {
@@ -33,6 +33,7 @@ export function DevicesCard(): ReactElement {
 
 function DeviceRow({ device }: { device: Device }): ReactElement {
   const t = useTexts(profileTexts);
+  const navigation = useTexts(navigationTexts);
   const format = useFormat();
   const signOut = useAction('DELETE /me/sessions/:id', ['GET /me/sessions']);
   const name = device.device ?? t.unknownDevice;
@@ -56,11 +57,11 @@ function DeviceRow({ device }: { device: Device }): ReactElement {
         device.current ? (
           <StatusBadge label={t.thisDevice} tone="positive" />
         ) : (
-          <IconButton
-            icon="log-out-outline"
-            label={t.signOutDevice(name)}
-            color={colors.red}
-            disabled={signOut.isPending}
+          <Button
+            kind="plain"
+            label={navigation.signOut}
+            aria-label={t.signOutDevice(name)}
+            busy={signOut.isPending}
             onPress={press}
           />
         )

@@ -26,13 +26,13 @@ export default function ProfileScreen(): ReactElement {
       <View style={[styles.stack, wide && styles.sideBySide]}>
         <View style={column}>
           <IdentityCard />
+          <SecurityCard account={account} />
+          <NotificationSettings />
           <Card title={common.language}>
             <LanguagePicker />
           </Card>
-          <NotificationSettings />
         </View>
         <View style={column}>
-          <SecurityCard account={account} />
           <DevicesCard />
           <SignInsCard />
         </View>

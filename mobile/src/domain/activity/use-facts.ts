@@ -1,0 +1,59 @@
+import type { ActivityDetails, User } from '@merchant-payments/core/api';
+import { activityTexts } from '@/constants/texts/activity';
+import { branchTexts } from '@/constants/texts/branches';
+import { filterTexts } from '@/constants/texts/filters';
+import { termTexts } from '@/constants/texts/terms';
+import { useBranches } from '@/lib/branches';
+import { useFormat } from '@/lib/format';
+import { useTexts } from '@/lib/texts';
+
+type FactName = keyof typeof activityTexts.en.facts;
+type Wording = Partial<Record<FactName, string | false>>;
+
+/** An entry's details in words, the most telling first. */
+export function useFacts(): (details: ActivityDetails) => { label: string; words: string }[] {
+  const t = useTexts(activityTexts);
+  const { roles } = useTexts(termTexts);
+  const { modes } = useTexts(branchTexts);
+  const { allBranches } = useTexts(filterTexts);
+  const format = useFormat();
+  const { branchName } = useBranches();
+
+  const ofUser = ({ name, email, role, branchId, canRefund, active }: Partial<User>): Wording => ({
+    name,
+    email,
+    role: role && roles[role],
+    branch: branchId === null ? allBranches : branchName(branchId),
+    permission: canRefund !== undefined && (canRefund ? t.mayRefund : t.mayNotRefund),
+    status: active !== undefined && (active ? t.active : t.inactive),
+  });
+  const ofChange = ({ before = {}, after = {} }: ActivityDetails): Wording => {
+    const earlier = ofUser(before);
+    return Object.fromEntries(
+      stated(ofUser(after)).map(([name, words]) => [name, t.changed(earlier[name] || '–', words)]),
+    );
+  };
+
+  return (details) => {
+    const { amount, mode, fromDay, from, to } = details;
+    return stated({
+      ...ofUser({ ...details, branchId: undefined }),
+      ...ofChange(details),
+      amount: amount !== undefined && format.money(amount),
+      orderId: details.orderId,
+      reason: details.reason,
+      mode: mode && modes[mode],
+      starts: fromDay && t.fromDay(format.day(fromDay)),
+      format: details.format?.toUpperCase(),
+      period: from && to && format.period({ from, to }),
+      gatewayRef: details.gatewayRef,
+      note: details.note,
+      device: details.device ?? undefined,
+      address: details.address,
+    }).map(([name, words]) => ({ label: t.facts[name], words }));
+  };
+}
+
+function stated(wording: Wording): [FactName, string][] {
+  return Object.entries(wording).filter(([, words]) => words) as [FactName, string][];
+}
