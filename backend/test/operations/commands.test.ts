@@ -118,6 +118,7 @@ test('a payout is adjusted once for a key, exported, and marked paid', async () 
 
   await sandbox.nextDay();
   await output('jobs run close-day');
+  expect(await output('jobs list')).toMatch(new RegExp(`close-day +${sandbox.today} 09:`));
   expect(await output(`payouts due --unit ${merchant.id}`)).toContain('480000');
   await output(`payouts mark-paid ${id} --bank-ref FT1`);
   expect(await output(`payouts list --unit ${merchant.id} --status paid --csv`)).toContain(

@@ -15,7 +15,7 @@ const REFUNDS_A_ROUND = 40;
 const PATIENCE = { timeout: 900_000, interval: 5 };
 
 const bank = new FaultyBank(SEED);
-const real = useInstallation({ BANK_TIMEOUT_MS: '1000', LOG_LEVEL: 'error' }, bank);
+const real = await useInstallation({ BANK_TIMEOUT_MS: '1000', LOG_LEVEL: 'error' }, bank);
 
 async function crash(...servers) {
   await Promise.all(servers.map((server) => server.stop('SIGKILL')));

@@ -7,7 +7,7 @@ import { ServerProcess } from '../support/server-process';
 import { connect } from '../support/socket';
 import { useInstallation } from './installation';
 
-const real = useInstallation();
+const real = await useInstallation();
 const refusal = (words: string) => ({ code: 1, stderr: expect.stringContaining(words) });
 
 async function serve(env) {
@@ -54,10 +54,10 @@ test('a database that cannot be used is named, without its password', async () =
 });
 
 test('mail that the mail server refuses shows in the metrics until it is taken', async () => {
-  real.refusesMail = true;
+  real.mailbox.isRefusing = true;
   await createMerchant(real);
   await expect.poll(() => metricsOf(real)).toMatchObject({ mail_failing: 1 });
-  real.refusesMail = false;
+  real.mailbox.isRefusing = false;
   await expect.poll(() => metricsOf(real)).toMatchObject({ mail_failing: 0 });
 });
 

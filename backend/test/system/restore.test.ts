@@ -9,7 +9,7 @@ import { createMerchant } from '../support/merchant';
 import { BIN } from '../support/server-process';
 import { useInstallation } from './installation';
 
-const real = useInstallation();
+const real = await useInstallation();
 const folder = useFolder();
 const MANUAL = readFileSync(new URL('../../../docs/backup.md', import.meta.url), 'utf8');
 

@@ -13,7 +13,7 @@ import { startNginx } from './nginx';
 const port = await freePort();
 const proxy = { url: `https://127.0.0.1:${port}` };
 const folder = useFolder();
-const real = useInstallation({ PUBLIC_URL: proxy.url, TRUST_PROXY: 'loopback' });
+const real = await useInstallation({ PUBLIC_URL: proxy.url, TRUST_PROXY: 'loopback' });
 const viaProxy = (client) => real.at(proxy, client);
 const accessLog = () => readFileSync(join(folder.path, 'merchant-payments.log'), 'utf8');
 let stopNginx;

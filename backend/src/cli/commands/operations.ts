@@ -3,7 +3,7 @@ import { vietnamTime } from '@merchant-payments/core';
 import { readConfig } from '@/lib/config';
 import type { ItemOf } from '@/lib/http/calls';
 import { action, group, listing, readList } from '../options';
-import { printResult } from '../output';
+import { printList, printResult } from '../output';
 import { connect, notFoundMeans } from '../provider';
 
 export const serve = new Command('serve')
@@ -25,7 +25,14 @@ const JOB_NAMES = 'auto-cancel, bank-calls, close-day, auto-check or recon-files
 
 export const jobs = group(
   'jobs',
-  'run a job ahead of its schedule',
+  'list the jobs, and run one ahead of its schedule',
+  action('list', 'list the jobs, and when each scheduled one last ran').action(async (format) => {
+    const { items } = await connect().call('GET /provider/jobs', {});
+    printList(format, items, {
+      name: (job) => job.name,
+      last_run: ({ lastRunAt }) => lastRunAt && vietnamTime(lastRunAt),
+    });
+  }),
   action('run', 'do all of a job’s due work now, and wait for it')
     .argument('<name>', JOB_NAMES)
     .action(async (name, options) => {
