@@ -17,7 +17,7 @@ test('it shows the price in force, coming and past, and works out a fee', async 
     await addQrRule(branch, 9, 500, 1);
   }
   const page = await open('/fees', { as: merchant.admin, size: 'phone' });
-  await page.getByRole('heading', { name: 'All branches' }).waitFor();
+  await page.getByRole('heading', { name: 'The same at every branch' }).waitFor();
   const qr = page.getByRole('group', { name: 'QR' });
   for (const words of ['1.65% · In force since', '9‰ + 500 ₫', 'Coming']) await see(qr, words);
   expect(await text(qr, '20‰').count()).toBe(0);

@@ -79,13 +79,13 @@ describe('at the counter', () => {
     const payment = await merchant.pay({ status: 'failed', failureCode: '51' });
     const page = await open(`/transactions/${payment.id}`, { as: merchant.admin, size: 'phone' });
     await see(page, 'Not enough money in the account');
-    await see(page, /pay another way\. You have not been charged\./);
+    await see(page, /pay another way\. This attempt took no money\./);
     expect(await page.getByRole('button', { name: /^(Refund|Receipt)$/ }).count()).toBe(0);
     await expectAccessible(page);
 
     await sandbox.report({ ...payment, status: 'success' });
     await see(page, 'The customer may have been charged');
-    expect(await text(page, /have not been charged/).count()).toBe(0);
+    expect(await text(page, /took no money/).count()).toBe(0);
   });
 
   test('a pending payment is followed to its cancellation and reversal', async () => {
@@ -102,9 +102,11 @@ describe('at the counter', () => {
 
   test('"I was charged twice" is answered from the other attempts', async () => {
     const merchant = await createMerchant(sandbox);
-    await merchant.pay({ orderId: 'DH-9', status: 'failed' });
-    const payment = await merchant.pay({ orderId: 'DH-9' });
-    const page = await open(`/transactions/${payment.id}`, { as: merchant.admin });
+    const failed = await merchant.pay({ orderId: 'DH-9', status: 'failed', failureCode: 'TIMEOUT' });
+    const page = await open(`/transactions/${failed.id}`, { as: merchant.admin });
+    await see(page, /Please pay again/);
+    await merchant.pay({ orderId: 'DH-9' });
+    await see(page, /another one did\. Please do not pay again/);
     await see(page, 'This order was paid once.');
     const extra = await merchant.pay({ orderId: 'DH-9' });
     await see(page, 'This order was paid 2 times');

@@ -9,7 +9,7 @@ export const dailySummaryTexts = defineTexts({
     emptyDay: 'Nothing happened on this day',
     periodTotal: 'Period total',
     byMethod: 'By method',
-    successRate: (rate: string) => `Success rate ${rate}`,
+    successRate: (rate: string) => `${rate} success`,
     howCounted:
       'Each payment’s fee is rounded by itself before it is added. A refund counts on the day that it succeeded.',
     payments: 'Payments',
@@ -17,13 +17,13 @@ export const dailySummaryTexts = defineTexts({
   },
   vi: {
     subtitle: 'Doanh thu từng ngày, theo giờ Việt Nam',
-    paidCount: (count) => `${count} GD đã thu`,
+    paidCount: (count) => `${count} đã thu`,
     emptyTitle: 'Không có giao dịch trong khoảng thời gian này',
     emptyHint: 'Hãy chọn khoảng thời gian khác. Chỉ những ngày có phát sinh mới được liệt kê.',
     emptyDay: 'Ngày này không có phát sinh',
     periodTotal: 'Tổng cả kỳ',
     byMethod: 'Theo phương thức',
-    successRate: (rate) => `Tỷ lệ thành công ${rate}`,
+    successRate: (rate) => `${rate} thành công`,
     howCounted:
       'Phí của từng giao dịch được làm tròn riêng rồi mới cộng. Khoản hoàn được tính vào ngày hoàn thành công.',
     payments: 'Giao dịch',

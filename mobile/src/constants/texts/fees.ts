@@ -2,7 +2,8 @@ import { defineTexts } from '@/lib/texts';
 
 export const feeTexts = defineTexts({
   en: {
-    subtitle: 'Set by the provider, and charged on each payment',
+    subtitle: 'What the provider charges for each payment',
+    everyBranch: 'The same at every branch',
     tryAmount: 'Try an amount',
     howCharged:
       'A fee is the amount × the rate, rounded to the nearest dong, plus the fixed part. It is set by the rule of the payment’s day, and a refund does not give it back.',
@@ -17,7 +18,8 @@ export const feeTexts = defineTexts({
     emptyHint: 'The provider sets your prices before the first payment. Ask in the live chat.',
   },
   vi: {
-    subtitle: 'Do nhà cung cấp đặt, tính trên từng giao dịch',
+    subtitle: 'Mức phí tính trên từng giao dịch',
+    everyBranch: 'Áp dụng cho mọi chi nhánh',
     tryAmount: 'Tính thử với số tiền',
     howCharged:
       'Phí bằng số tiền × tỷ lệ, làm tròn đến đồng, cộng phí cố định. Phí theo biểu phí của ngày giao dịch và không được trả lại khi hoàn tiền.',

@@ -20,6 +20,7 @@ export const outcomeTexts = defineTexts({
       unknown: 'The payment did not go through',
     },
     advice: {
+      paidOtherwise: 'This attempt did not go through, but another one did. Please do not pay again.',
       waiting: 'We are waiting for your bank. Please do not pay again yet.',
       noAnswer: 'This payment did not go through. Please pay again.',
       line: 'The line dropped and this payment did not go through. Please pay again.',
@@ -36,10 +37,10 @@ export const outcomeTexts = defineTexts({
     },
     money: {
       cancelledSoon: 'Without an answer in 15 minutes, it is cancelled automatically.',
-      notCharged: 'You have not been charged.',
-      beingReversed: 'If your account was charged, the bank is being told to give the money back.',
-      reversed: 'If your account was charged, the bank has agreed to give the money back.',
-      inDoubt: 'If your account was charged, we will ask for the money to be given back.',
+      notCharged: 'This attempt took no money.',
+      beingReversed: 'If this attempt took money, the bank is being told to give it back.',
+      reversed: 'If this attempt took money, the bank has agreed to give it back.',
+      inDoubt: 'If this attempt took money, we will ask for it to be given back.',
     },
     askForReversal: 'The customer may have been charged. If so, ask support to reverse this payment.',
   },
@@ -61,6 +62,8 @@ export const outcomeTexts = defineTexts({
       unknown: 'Thanh toán không thành công',
     },
     advice: {
+      paidOtherwise:
+        'Lần này chưa thành công, nhưng một lần khác đã thành công. Anh/chị không cần thanh toán lại.',
       waiting: 'Bên em đang chờ ngân hàng xác nhận. Anh/chị vui lòng chưa thanh toán lại.',
       noAnswer: 'Giao dịch chưa thành công. Anh/chị vui lòng thanh toán lại.',
       line: 'Đường truyền bị gián đoạn nên giao dịch chưa thành công. Anh/chị vui lòng thanh toán lại.',
@@ -79,10 +82,10 @@ export const outcomeTexts = defineTexts({
     },
     money: {
       cancelledSoon: 'Sau 15 phút không có kết quả, giao dịch sẽ tự hủy.',
-      notCharged: 'Tài khoản của anh/chị không bị trừ tiền.',
-      beingReversed: 'Nếu tài khoản đã bị trừ, ngân hàng đang được yêu cầu trả lại tiền.',
-      reversed: 'Nếu tài khoản đã bị trừ, ngân hàng đã nhận trả lại tiền.',
-      inDoubt: 'Nếu tài khoản đã bị trừ, bên em sẽ yêu cầu trả lại tiền.',
+      notCharged: 'Lần thanh toán này không bị trừ tiền.',
+      beingReversed: 'Nếu lần này đã bị trừ tiền, ngân hàng đang được yêu cầu trả lại tiền.',
+      reversed: 'Nếu lần này đã bị trừ tiền, ngân hàng đã nhận trả lại tiền.',
+      inDoubt: 'Nếu lần này đã bị trừ tiền, bên em sẽ yêu cầu trả lại tiền.',
     },
     askForReversal: 'Khách có thể đã bị trừ tiền. Nếu đúng vậy, hãy nhờ hỗ trợ đảo giao dịch này.',
   },

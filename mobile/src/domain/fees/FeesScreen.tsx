@@ -59,7 +59,7 @@ export default function FeesScreen(): ReactElement {
   const tried = amount && amount <= MAX_PAYMENT_AMOUNT ? amount : undefined;
   const titleOf = (list: PriceList): string =>
     lists.length === 1 && branches.length > 1
-      ? filters.allBranches
+      ? t.everyBranch
       : list.branches.map(({ name }) => name).join(', ');
 
   const content = (

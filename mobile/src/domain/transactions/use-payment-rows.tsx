@@ -12,7 +12,7 @@ import { colors, tones } from '@/themes';
 import { PaymentStatusBadge } from './PaymentStatusBadge';
 
 export function cardEnding({ cardMasked }: Transaction): string | undefined {
-  return cardMasked ? `••••\u00a0${cardMasked.slice(-4)}` : undefined;
+  return cardMasked ? `••${cardMasked.slice(-4)}` : undefined;
 }
 
 /** Money that was not taken is grey, so that it is not added up by eye. */
@@ -52,20 +52,18 @@ export function usePaymentColumns(): Column<Transaction>[] {
   const terms = useTexts(termTexts);
   const format = useFormat();
   const { branches, branchName } = useBranches();
-  const ofCaptured = (figure: 'fee' | 'net', width: number, optional: number): Column<Transaction> => ({
-    title: terms[figure],
-    width,
-    optional,
-    align: 'right',
-    cell: (payment) =>
-      isCaptured(payment.status) ? <Money amount={payment[figure]} weight="regular" /> : '–',
-  });
-  const branch: Column<Transaction> = {
-    title: terms.branch,
-    width: 110,
-    optional: 2,
-    cell: (payment) => branchName(payment.branchId),
-  };
+  const whereAndHow = (payment: Transaction): string =>
+    [cardEnding(payment), branches.length > 1 && branchName(payment.branchId)].filter(Boolean).join(' · ');
+  const amountOverFee = (payment: Transaction): ReactElement => (
+    <>
+      {amountOf(payment)}
+      {isCaptured(payment.status) && (
+        <Text tabular variant="label" color={colors.grey}>
+          {`${terms.fee} ${format.money(payment.fee)}`}
+        </Text>
+      )}
+    </>
+  );
   return [
     {
       title: terms.time,
@@ -79,21 +77,25 @@ export function usePaymentColumns(): Column<Transaction>[] {
       width: 135,
       cell: (payment) => <TwoLines title={payment.orderId} subtitle={payment.gatewayRef} />,
     },
-    ...(branches.length > 1 ? [branch] : []),
     {
       title: terms.method,
-      width: 125,
+      width: 160,
       optional: 1,
       cell: (payment) => (
         <TwoLines
           title={<Text numberOfLines={1}>{terms.methods[payment.method]}</Text>}
-          subtitle={cardEnding(payment)}
+          subtitle={whereAndHow(payment) || undefined}
         />
       ),
     },
     { title: terms.status, width: 122, cell: (payment) => <PaymentStatusBadge status={payment.status} /> },
-    { title: terms.amount, width: 128, align: 'right', cell: amountOf },
-    ofCaptured('fee', 90, 3),
-    ofCaptured('net', 120, 4),
+    { title: terms.amount, width: 128, align: 'right', cell: amountOverFee },
+    {
+      title: terms.net,
+      width: 120,
+      align: 'right',
+      optional: 2,
+      cell: ({ status, net }) => (isCaptured(status) ? <Money amount={net} weight="regular" /> : '–'),
+    },
   ];
 }

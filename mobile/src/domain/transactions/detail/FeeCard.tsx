@@ -19,13 +19,6 @@ export function FeeCard({ payment }: Props): ReactElement {
   const terms = useTexts(termTexts);
   const format = useFormat();
   const { amount, fee, net, refundedAmount, ratePermille, fixedFee } = payment;
-  if (ratePermille === null || fixedFee === null) {
-    return (
-      <Card title={t.feeTitle}>
-        <Text color={colors.grey}>{t.noFee}</Text>
-      </Card>
-    );
-  }
   return (
     <Card title={t.feeTitle} style={styles.card}>
       <KeyValue label={terms.amount}>
@@ -34,17 +27,23 @@ export function FeeCard({ payment }: Props): ReactElement {
       <KeyValue label={terms.fee}>
         <Money amount={-fee} weight="regular" color={colors.ink} />
       </KeyValue>
-      <Touchable to={{ screen: 'fees', params: { scope: payment.branchId } }} style={styles.sum}>
-        <View style={styles.words}>
-          <Text tabular weight="medium">
-            {feeSum(format, amount, { ratePermille, fixedFee }, fee)}
-          </Text>
-          <Text variant="label" color={colors.grey}>
-            {t.feeNote}
-          </Text>
-        </View>
-        <Icon name="chevron-forward" size={16} />
-      </Touchable>
+      {ratePermille === null || fixedFee === null ? (
+        <Text variant="label" color={colors.grey}>
+          {t.noFee}
+        </Text>
+      ) : (
+        <Touchable to={{ screen: 'fees', params: { scope: payment.branchId } }} style={styles.sum}>
+          <View style={styles.words}>
+            <Text tabular weight="medium">
+              {feeSum(format, amount, { ratePermille, fixedFee }, fee)}
+            </Text>
+            <Text variant="label" color={colors.grey}>
+              {t.feeNote}
+            </Text>
+          </View>
+          <Icon name="chevron-forward" size={16} />
+        </Touchable>
+      )}
       <KeyValue total label={terms.net}>
         <Money amount={net} weight="bold" />
       </KeyValue>

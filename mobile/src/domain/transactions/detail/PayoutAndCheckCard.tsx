@@ -1,11 +1,13 @@
 import { type CheckStatus, isCaptured } from '@merchant-payments/core';
 import type { TransactionDetail } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card, Row, type RowContent, Text } from '@/components';
+import { discrepancyTexts } from '@/constants/texts/discrepancies';
 import { transactionTexts } from '@/constants/texts/transactions';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
-import { colors } from '@/themes';
+import { colors, space } from '@/themes';
 
 interface Props {
   payment: TransactionDetail;
@@ -50,21 +52,22 @@ function PayoutRow({ payment }: Props): ReactElement {
 export function PayoutAndCheckCard({ payment }: Props): ReactElement {
   const t = useTexts(transactionTexts);
   const format = useFormat();
+  const { causes } = useTexts(discrepancyTexts);
   const { checkStatus } = payment;
   return (
-    <Card flush title={t.payoutAndCheck}>
+    <Card flush title={t.payoutAndCheck} style={styles.card}>
       {isCaptured(payment.status) && <PayoutRow payment={payment} />}
       <Row
         {...CHECK_MARKS[checkStatus]}
         title={t.checks[checkStatus]}
         subtitle={noteOf(t.checkNotes[checkStatus])}
       />
-      {payment.discrepancies.map(({ id, day, resolved, amountAtStake }) => (
+      {payment.discrepancies.map(({ id, cause, day, resolved, amountAtStake }) => (
         <Row
           key={id}
           icon="git-compare-outline"
           tone={resolved ? 'neutral' : 'negative'}
-          title={t.checks.mismatched}
+          title={causes[cause].title}
           subtitle={`${resolved ? t.discrepancyResolved : t.discrepancyOpen} · ${format.money(amountAtStake)}`}
           to={{ screen: 'reconciliation', params: { id, from: day, to: day } }}
         />
@@ -72,3 +75,5 @@ export function PayoutAndCheckCard({ payment }: Props): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingBottom: space.sm } });

@@ -39,15 +39,14 @@ function useSteps(payment: TransactionDetail): Step[] {
   const t = useTexts(transactionTexts);
   const { causes } = useTexts(outcomeTexts);
   const format = useFormat();
-  const noteOf = ({ status, amount, reportedStatus }: TimelineEntry): string | undefined => {
-    if (amount) return format.money(amount);
+  const noteOf = ({ status, reportedStatus }: TimelineEntry): string | undefined => {
     if (reportedStatus) return t.conflictNotes[reportedStatus];
     if (status === 'failed') return causes[causeOf(payment)];
     return status === 'reversed' ? t.reversalNote : undefined;
   };
   const steps = payment.timeline.map((entry): Step => ({
     ...MARKS[entry.status],
-    title: t.events[entry.status],
+    title: t.events[entry.status] + (entry.amount ? ` · ${format.money(entry.amount)}` : ''),
     lines: [noteOf(entry), `${format.day(dayOf(entry.at))}, ${vietnamTime(entry.at).slice(11)}`],
   }));
   const awaited = (title: string): Step[] => [...steps, { icon: 'time', tone: 'warning', title, lines: [] }];

@@ -102,8 +102,8 @@ export function TransactionPane({ id }: Props): ReactElement {
             <AttemptsCard payment={shown} />
             <RefundsOfPayment transaction={shown} />
             <RefundObstacleNote transaction={shown} />
-            <FeeCard payment={shown} />
             <TimelineCard payment={shown} />
+            <FeeCard payment={shown} />
             <FactsCard payment={shown} />
             <PayoutAndCheckCard payment={shown} />
           </>

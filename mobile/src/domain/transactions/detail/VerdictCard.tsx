@@ -11,7 +11,7 @@ import { useTexts } from '@/lib/texts';
 import { colors, radius, space, tones } from '@/themes';
 import { PaymentStatusBadge } from '../PaymentStatusBadge';
 import { cardEnding } from '../use-payment-rows';
-import { causeOf, moneyStateOf } from './outcome';
+import { adviceOf, causeOf, moneyStateOf } from './outcome';
 
 interface Props {
   payment: TransactionDetail;
@@ -19,19 +19,18 @@ interface Props {
 
 function WhyNotPaid({ payment }: Props): ReactElement {
   const t = useTexts(outcomeTexts);
-  const cause = causeOf(payment);
   const money = moneyStateOf(payment);
   const { text, tint } = tones[payment.status === 'pending' ? 'warning' : 'negative'];
   return (
     <View style={[styles.why, { backgroundColor: tint }]}>
       <Text weight="bold" color={text}>
-        {t.causes[cause]}
+        {t.causes[causeOf(payment)]}
       </Text>
       <View style={[styles.quote, { borderColor: text }]}>
         <Text variant="label" weight="medium" color={colors.grey}>
           {t.tellCustomer}
         </Text>
-        <Text>{`“${t.advice[cause]} ${t.money[money]}”`}</Text>
+        <Text>{`“${t.advice[adviceOf(payment)]} ${t.money[money]}”`}</Text>
       </View>
       {money === 'inDoubt' && <Text weight="medium">{t.askForReversal}</Text>}
     </View>

@@ -3,6 +3,7 @@ import type { Transaction, TransactionDetail } from '@merchant-payments/core/api
 import type { outcomeTexts } from '@/constants/texts/payment-outcomes';
 
 type Cause = keyof typeof outcomeTexts.en.causes;
+type Advice = keyof typeof outcomeTexts.en.advice;
 type MoneyState = keyof typeof outcomeTexts.en.money;
 
 /** ISO 8583 response codes, as card networks use them. */
@@ -25,6 +26,13 @@ export function causeOf({ status, failureCode }: Transaction): Cause {
   return (
     (Object.keys(CODES) as Cause[]).find((cause) => CODES[cause]?.includes(failureCode ?? '')) ?? 'unknown'
   );
+}
+
+/** A customer is never told to pay again while another attempt on the order is paid, or may yet be. */
+export function adviceOf(payment: TransactionDetail): Advice {
+  const attempts = [payment, ...payment.otherAttempts];
+  if (payment.status !== 'pending' && chargesOf(payment).kept > 0) return 'paidOtherwise';
+  return attempts.some(({ status }) => status === 'pending') ? 'waiting' : causeOf(payment);
 }
 
 export function hasEvent({ timeline }: TransactionDetail, status: 'reversed' | 'conflict'): boolean {
