@@ -8,6 +8,7 @@ import reconFiles from './007-recon-files';
 import chat from './008-chat';
 import menus from './009-menus';
 import installation from './010-installation';
+import fetchLines from './011-fetch-lines';
 
 /** Applied in the order of their names. A released migration is never edited: add another. */
 export const MIGRATIONS = {
@@ -21,4 +22,5 @@ export const MIGRATIONS = {
   '008-chat': chat,
   '009-menus': menus,
   '010-installation': installation,
+  '011-fetch-lines': fetchLines,
 };

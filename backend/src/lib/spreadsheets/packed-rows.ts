@@ -1,5 +1,5 @@
 import { type RawBuilder, sql } from 'kysely';
-import { inBatches } from '../database/batches';
+import { inJoinedBatches } from '../database/batches';
 import type { Db } from '../database/connect';
 import type { Cell, Column, Sheet } from './sheet';
 
@@ -50,13 +50,7 @@ export function withoutSeparators(text: RawBuilder<unknown>): RawBuilder<string>
   return sql`translate(${text}, ${sql.lit(CELL_END + ROW_END)}, '  ')`;
 }
 
-/** Reads a query whose column `cells` is made by `packedCells`. */
-export async function* fetchPacked(
-  transaction: Db,
-  query: RawBuilder<{ cells: string }>,
-): AsyncGenerator<PackedRows> {
-  // Renaming the one column of a million rows would only cost time.
-  for await (const rows of inBatches(transaction.withoutPlugins(), query)) {
-    yield rows.map((row) => row.cells).join(ROW_END);
-  }
+/** Reads a query whose one column is made by `packedCells`. */
+export function fetchPacked(transaction: Db, query: RawBuilder<unknown>): AsyncGenerator<PackedRows> {
+  return inJoinedBatches(transaction, query, ROW_END);
 }

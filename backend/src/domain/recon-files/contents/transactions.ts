@@ -55,7 +55,7 @@ function lookUps(table: 'payments' | 'refunds'): Sql {
 }
 
 /** Payments of every status and succeeded refunds, in the order in which they happened. */
-function rowsQuery({ visible, period }: Source): RawBuilder<{ cells: string }> {
+function rowsQuery({ visible, period }: Source): Sql {
   const payments = sql`
     select payments.created_at as at, payments.id, ${packedCells(COLUMNS.map((column) => column.payment))} as cells
     from payments
