@@ -124,6 +124,7 @@ test('a user is invited, invited again, given another role, deactivated and reac
     canRefund: false,
     active: false,
   });
+  await page.reload();
   await press(pane, 'Reactivate');
   await see(pane, 'Invited');
 });
@@ -146,4 +147,22 @@ test("a user's open app follows a change of role, and returns to Sign-in when th
   await see(page.getByRole('navigation'), 'Users');
   await merchant.admin.call('PATCH', `/users/${cashier.id}`, { active: false });
   await page.locator('input[autocomplete="username"]').waitFor();
+});
+
+test('a finger can drag a menu item too, also after a tap on a handle that moved nothing', async () => {
+  const { admin } = await createMerchant(sandbox);
+  const page = await open('/menu', { as: admin, size: 'phone', hasTouch: true });
+  const handles = page.getByTestId('drag-handle');
+  await handles.nth(3).tap();
+  const { x, y, height } = await handles.first().boundingBox();
+  const device = await page.context().newCDPSession(page);
+  const touch = (type, rows) =>
+    device.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: rows ? [{ x: x + 20, y: y + rows * height }] : [],
+    });
+  await touch('touchStart', 0.5);
+  for (let step = 1; step <= 40; step++) await touch('touchMove', 0.5 + step / 20);
+  await touch('touchEnd');
+  await expect.poll(async () => (await savedMenu(admin))[2].key).toBe('dashboard');
 });

@@ -78,7 +78,7 @@ test('check 10: messages written offline are pending, then reach the provider on
   expect(await page.getByTestId('message').count()).toBe(4);
 });
 
-test('a pending message outlives its page and a sign-out, and is never shown to the next user', async () => {
+test('a pending message outlives its page and its session, and is never shown to the next user', async () => {
   const merchant = await createMerchant(sandbox);
   const accountant = await merchant.invite({ role: 'accountant' });
   const first = await open('/chat', { as: merchant.admin });

@@ -53,9 +53,9 @@ beforeEach(() => jest.clearAllMocks());
 test('check 9: on a phone, a ready file is fetched from its link and opens the share sheet', async () => {
   await share({ url: LINK });
   await waitFor(() => expect(shareAsync).toHaveBeenCalled(), PATIENT);
-  expect(File.downloadFileAsync).toHaveBeenCalledWith(LINK, expect.anything());
+  expect(File.downloadFileAsync).toHaveBeenCalledWith(LINK, expect.anything(), {});
   expect(shareAsync).toHaveBeenCalledWith(
-    'file:///cache/reconciliation/march.csv',
+    'file:///cache/downloads/march.csv',
     expect.objectContaining({ mimeType: 'text/csv' }),
   );
 });

@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { restoreSession } from '@/domain/accounts/session';
 import SignInScreen from '@/domain/accounts/SignInScreen';
+import { startSessions } from '@/domain/accounts/start';
 import BranchesScreen from '@/domain/branches/BranchesScreen';
 import { reloadAfter } from '@/domain/live/reload';
 import TransactionsScreen from '@/domain/transactions/TransactionsScreen';
@@ -50,6 +52,13 @@ test("a change reloads only what it concerns, and not as the person's activity",
   expect(requestsFor('GET /branches')).toHaveLength(1);
 });
 
+test('a change that comes during a first load is not missed', async () => {
+  api.delayMs = 3000;
+  renderScreen(BranchesScreen, { name: 'branches' });
+  act(() => reloadAfter('payments'));
+  await waitFor(() => expect(requestsFor('GET /dashboard')).toHaveLength(2));
+});
+
 test('a 423 at sign-in says that the account is locked', async () => {
   api.failWith = 423;
   renderScreen(SignInScreen, { name: 'sign-in', user: null });
@@ -60,6 +69,8 @@ test('a 423 at sign-in says that the account is locked', async () => {
 });
 
 test('a 401 ends the session', async () => {
+  startSessions();
+  await restoreSession();
   api.failWith = 401;
   renderScreen(BranchesScreen, { name: 'branches' });
   await waitFor(() => expect(useSession.getState().user).toBeNull());

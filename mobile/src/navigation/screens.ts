@@ -17,7 +17,7 @@ export const SIGNED_IN_SCREENS: Record<MenuKey, ScreenEntry> = {
     () => import('@/domain/reconciliation/ReconciliationScreen'),
   ),
   branches: lazyScreen('branches', () => import('@/domain/branches/BranchesScreen')),
-  users: lazyScreen('users', () => import('@/domain/users/UsersScreen')),
+  users: lazyScreen('users/:id?', () => import('@/domain/users/UsersScreen')),
   activity: lazyScreen('activity', () => import('@/domain/activity/ActivityScreen')),
   chat: lazyScreen('chat', () => import('@/domain/chat/ChatScreen')),
   menu: lazyScreen('menu', () => import('@/domain/menu/MenuScreen')),

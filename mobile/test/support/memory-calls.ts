@@ -38,15 +38,17 @@ export function memoryCalls(messages: ChatMessage[]): Handlers {
   const files: ReconFile[] = [];
   let menu: MenuItem[] = [];
   const expiresAt = new Date(Date.now() + HOUR_MS).toISOString();
+  const session = {
+    accessToken: 'access',
+    refreshToken: 'refresh',
+    sessionId: 'session-1',
+    expiresAt,
+    user: ADMIN,
+  };
 
   return {
-    'POST /auth/login': () => ({
-      accessToken: 'access',
-      refreshToken: 'refresh',
-      sessionId: 'session-1',
-      expiresAt,
-      user: ADMIN,
-    }),
+    'POST /auth/login': () => session,
+    'POST /auth/refresh': () => session,
     'POST /auth/forgot': () => ({ ok: true }),
     'GET /me': () => ADMIN,
     'GET /unit': () => UNIT,

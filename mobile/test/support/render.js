@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { render } from '@testing-library/react-native';
+import { configure, render } from '@testing-library/react-native';
 import { ToastHost } from '@/components/feedback/ToastHost';
 import { navigationRef } from '@/lib/address';
 import { queryClient } from '@/lib/api/query-client';
@@ -9,6 +9,9 @@ import { UserContext, useSession } from '@/lib/session';
 import { ADMIN } from './canned';
 
 const Stack = createNativeStackNavigator();
+
+// Tests often share a busy machine. None of them asserts a duration.
+configure({ asyncUtilTimeout: 30_000 });
 
 afterEach(() => queryClient.clear());
 

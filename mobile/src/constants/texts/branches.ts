@@ -41,10 +41,9 @@ export const branchTexts = defineTexts({
     emptyHint: 'Nhà cung cấp sẽ tạo chi nhánh và cấp mã MID. Hãy nhắn cho bộ phận hỗ trợ.',
     allBranches: 'Tất cả chi nhánh',
     headOffice: 'Trụ sở chính',
-    active: 'Đang hoạt động',
-    inactive: 'Ngừng hoạt động',
-    activeHint:
-      'Chi nhánh ngừng hoạt động vẫn giữ lịch sử và quyết toán. Giao dịch phát sinh vẫn được ghi nhận.',
+    active: 'Hoạt động',
+    inactive: 'Tạm ngừng',
+    activeHint: 'Chi nhánh tạm ngừng vẫn giữ lịch sử và quyết toán. Giao dịch phát sinh vẫn được ghi nhận.',
     name: 'Tên chi nhánh',
     nameMissing: 'Hãy nhập tên.',
     mid: 'Mã MID',

@@ -2,7 +2,7 @@ import { defineTexts } from '@/lib/texts';
 
 export const userTexts = defineTexts({
   en: {
-    subtitle: 'Who can sign in, and what each may do',
+    subtitle: 'Who may do what',
     invite: 'Invite',
     inviteTitle: 'Invite a user',
     sendInvitation: 'Send invitation',
@@ -12,7 +12,6 @@ export const userTexts = defineTexts({
     emptyTitle: 'No users yet',
     name: 'Name',
     nameMissing: 'Enter a name.',
-    email: 'Email',
     emailWrong: 'Enter an address such as name@company.vn.',
     role: 'Role',
     roleHints: {
@@ -53,7 +52,7 @@ export const userTexts = defineTexts({
     twoStepWasReset: 'Two-step sign-in was reset',
   },
   vi: {
-    subtitle: 'Ai được đăng nhập và được làm gì',
+    subtitle: 'Vai trò và quyền hạn',
     invite: 'Mời',
     inviteTitle: 'Mời người dùng',
     sendInvitation: 'Gửi lời mời',
@@ -63,7 +62,6 @@ export const userTexts = defineTexts({
     emptyTitle: 'Chưa có người dùng',
     name: 'Họ tên',
     nameMissing: 'Hãy nhập họ tên.',
-    email: 'Email',
     emailWrong: 'Hãy nhập địa chỉ dạng ten@congty.vn.',
     role: 'Vai trò',
     roleHints: {

@@ -3,8 +3,6 @@ import { TextField } from '@/components';
 import { accountTexts } from '@/constants/texts/accounts';
 import { useTexts } from '@/lib/texts';
 
-export const looksLikeEmail = (text: string): boolean => /^[^\s@]+@[^\s@]+$/.test(text.trim());
-
 /** The username, marked so that password managers know it. */
 export function EmailField(props: Omit<ComponentProps<typeof TextField>, 'label'>): ReactElement {
   return (

@@ -1,3 +1,4 @@
+import { looksLikeEmail } from '@merchant-payments/core';
 import { type ReactElement, useState } from 'react';
 import { Button, CentredCard, Notice } from '@/components';
 import { accountTexts } from '@/constants/texts/accounts';
@@ -6,7 +7,7 @@ import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { setArrival, showSignIn, useArrival } from './arrival';
 import { minutesAndSeconds, useCountdown } from './countdown';
-import { EmailField, looksLikeEmail } from './EmailField';
+import { EmailField } from './EmailField';
 import { useSubmission } from './use-submission';
 
 /** A new link replaces the last, so the first is given time to arrive. */

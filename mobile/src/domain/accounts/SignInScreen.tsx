@@ -1,3 +1,4 @@
+import { looksLikeEmail } from '@merchant-payments/core';
 import { type ReactElement, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { Button, CentredCard, Notice, PasswordField, Text } from '@/components';
@@ -9,7 +10,7 @@ import { useTexts } from '@/lib/texts';
 import { setArrival, useArrival } from './arrival';
 import { CodeStep } from './CodeStep';
 import { minutesAndSeconds, useCountdown } from './countdown';
-import { EmailField, looksLikeEmail } from './EmailField';
+import { EmailField } from './EmailField';
 import { signIn } from './session';
 import { useSubmission } from './use-submission';
 

@@ -89,7 +89,7 @@ export function BranchTable({ branches, revenue, onOpen }: Props): ReactElement 
   const allColumns: Column<Line>[] = [
     {
       title: terms.branch,
-      width: 190,
+      width: 215,
       cell: ({ branch, gross }) => (
         <View style={styles.named}>
           <BranchName branch={branch} />
@@ -97,7 +97,7 @@ export function BranchTable({ branches, revenue, onOpen }: Props): ReactElement 
         </View>
       ),
     },
-    { title: terms.status, width: 135, cell: ({ branch }) => <ActiveFlag branch={branch} /> },
+    { title: terms.status, width: 110, cell: ({ branch }) => <ActiveFlag branch={branch} /> },
     ...FIGURES.map(({ field, ...fit }): Column<Line> => ({
       ...fit,
       title: terms[field],
@@ -133,7 +133,7 @@ const styles = StyleSheet.create({
   named: { gap: space.xs + space.xxs, paddingRight: space.md },
   stack: { flex: 1, gap: space.sm },
   spread: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
-  wrapping: { flexWrap: 'wrap', alignItems: 'center' },
+  wrapping: { flexWrap: 'wrap', alignItems: 'center', rowGap: space.xs },
   fill: { flex: 1 },
   net: { flexGrow: 1 },
 });

@@ -4,14 +4,13 @@ import { useEffect, useEffectEvent } from 'react';
 import { navigationRef } from '@/lib/address';
 import { notificationTexts } from '@/constants/texts/notifications';
 import { useCall } from '@/lib/api/hooks';
-import { invalidate } from '@/lib/api/query-client';
 import { setBadge } from '@/lib/badges';
 import { sendLive, useLive, useLiveEvent } from '@/lib/live/events';
 import { notify } from '@/lib/notifications/notify';
 import { useUser } from '@/lib/session';
 import { textsNow } from '@/lib/texts';
 import { outbox, useOutbox } from './outbox';
-import { addToThread, isInThread, markReadInThread, reloadThread } from './thread-cache';
+import { addToThread, isInThread, markReadInThread, reloadThread, reloadUnread } from './thread-cache';
 
 const RESEND_AFTER_MS = 10_000;
 
@@ -61,7 +60,7 @@ function useIncomingMessages(): void {
   useLiveEvent('message:new', (message) => {
     addToThread(message);
     if (message.senderKind !== 'provider') return;
-    void invalidate('GET /chat/unread');
+    void reloadUnread();
     if (focusManager.isFocused() && navigationRef.getCurrentRoute()?.name === 'chat') return;
     const title = textsNow(notificationTexts).chatReply;
     void notify('chat', {
@@ -72,7 +71,7 @@ function useIncomingMessages(): void {
   });
   useLiveEvent('read', (mark) => {
     markReadInThread(mark);
-    if (mark.readerKind === 'unit') void invalidate('GET /chat/unread');
+    if (mark.readerKind === 'unit') void reloadUnread();
   });
 }
 

@@ -103,7 +103,7 @@ export function AttachmentLink({ url, attachment }: AttachmentProps): ReactEleme
 
 const styles = StyleSheet.create({
   frame: { width: WIDTH, maxWidth: '100%', borderRadius: radius.button, backgroundColor: colors.card },
-  card: { flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.sm },
+  card: { minWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.sm },
   words: { flex: 1 },
   image: { height: 0.75 * WIDTH, borderRadius: radius.button },
 });

@@ -1,16 +1,19 @@
 import type { ChatMessage, EventsFromServer, Page } from '@merchant-payments/core/api';
-import type { InfiniteData } from '@tanstack/react-query';
+import type { InfiniteData, QueryFilters } from '@tanstack/react-query';
 import { queryClient } from '@/lib/api/query-client';
 
 type Thread = InfiniteData<Page<ChatMessage>>;
 
 const THREAD = { queryKey: ['GET /chat/messages'] };
 
-/** Reloads every page, however many: unlike a list of payments, a thread must not be left with a gap. */
-export async function reloadThread(): Promise<void> {
-  await queryClient.cancelQueries(THREAD);
-  await queryClient.invalidateQueries(THREAD);
+/** Drops any reply on its way, and reloads every page, however many: a thread must not be left with a gap. */
+async function reload(filter: QueryFilters): Promise<void> {
+  await queryClient.cancelQueries(filter);
+  await queryClient.invalidateQueries(filter);
 }
+
+export const reloadThread = (): Promise<void> => reload(THREAD);
+export const reloadUnread = (): Promise<void> => reload({ queryKey: ['GET /chat/unread'] });
 
 /** The loaded messages, newest first, or undefined if the server may have others or is being asked. */
 function currentMessages(): ChatMessage[] | undefined {

@@ -19,12 +19,18 @@ const RESOURCES: Record<Topic, string[]> = {
 const outOfDate = new Set<CallName>();
 let isReloading = false;
 
+function isLoadingFirst(name: CallName): boolean {
+  return queryClient.isFetching({ queryKey: [name], predicate: ({ state }) => state.data === undefined }) > 0;
+}
+
 /** One round at a time, with a pause between, so that a steady flow of changes cannot keep cancelling a slow reload. */
 async function reloadInRounds(): Promise<void> {
   isReloading = true;
   while (outOfDate.size > 0) {
     const names = [...outOfDate];
     outOfDate.clear();
+    // A first load is not started again, and its reply may be from before the change.
+    for (const name of names.filter(isLoadingFirst)) outOfDate.add(name);
     // An app that nobody is looking at reloads when it comes to the front.
     if (focusManager.isFocused()) await invalidate(...names);
     else

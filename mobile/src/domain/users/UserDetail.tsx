@@ -2,7 +2,7 @@ import { mayRefund } from '@merchant-payments/core';
 import type { Account } from '@merchant-payments/core/api';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Avatar, Button, Card, DetailPane, KeyValue, Notice, Text } from '@/components';
+import { Avatar, Button, Card, DetailPane, KeyValue, type Loadable, Notice, Text } from '@/components';
 import { commonTexts } from '@/constants/texts/common';
 import { termTexts } from '@/constants/texts/terms';
 import { userTexts } from '@/constants/texts/users';
@@ -40,7 +40,7 @@ function EditUser({ user, onDone }: Props & { onDone(): void }): ReactElement {
   );
 }
 
-export function UserDetail({ user }: Props): ReactElement {
+export function UserDetail({ user, query }: Props & { query: Loadable }): ReactElement {
   const t = useTexts(userTexts);
   const terms = useTexts(termTexts);
   const format = useFormat();
@@ -55,7 +55,7 @@ export function UserDetail({ user }: Props): ReactElement {
     deactivated: t.deactivatedNote,
   }[stateOf(user)];
   return (
-    <DetailPane title={t.user}>
+    <DetailPane title={t.user} query={query}>
       <Card>
         <View style={styles.person}>
           <Avatar name={user.name} size={56} />

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { Button, Card, DetailPane, Notice, SelectField, SwitchField, TextField } from '@/components';
 import { termTexts } from '@/constants/texts/terms';
 import { userTexts } from '@/constants/texts/users';
+import { EmailField } from '@/domain/accounts/EmailField';
 import { isRefusal, refusalOf } from '@/lib/api/errors';
 import { useBranches } from '@/lib/branches';
 import { optionsOf } from '@/lib/filters';
@@ -75,13 +76,8 @@ export function UserForm({ title, submitLabel, initial, saving, onSubmit, onBack
           onChangeText={(name) => set({ name })}
           onSubmitEditing={submit}
         />
-        <TextField
-          label={t.email}
-          icon="mail-outline"
-          inputMode="email"
+        <EmailField
           autoComplete="off"
-          autoCapitalize="none"
-          autoCorrect={false}
           value={fields.email}
           error={shown.email ?? (isAboutEmail ? refusal : undefined)}
           onChangeText={(email) => set({ email })}

@@ -93,7 +93,7 @@ export default function UsersScreen(): ReactElement {
   const detail = (id: string): ReactElement => {
     if (id === NEW) return <InviteUser onInvited={selection.select} />;
     const user = users.items.find((each) => each.id === id);
-    if (user) return <UserDetail user={user} />;
+    if (user) return <UserDetail user={user} query={users} />;
     return (
       <DetailPane title={t.user}>
         <Loaded query={users}>
