@@ -8,6 +8,16 @@ const OVERLOADED = new Refusal(errorBody('unavailable'));
 /** nginx's code for a caller that hung up before its reply. */
 const CALLER_LEFT = 499;
 
+/** A reply that is queued behind another on its connection never hears that the connection has closed. */
+function whenOver({ socket }: FastifyRequest, { raw }: FastifyReply, listener: () => void): void {
+  if (raw.socket) return void raw.once('close', listener);
+  socket.setMaxListeners(0).once('close', listener);
+  raw.once('socket', () => {
+    socket.off('close', listener);
+    raw.once('close', listener);
+  });
+}
+
 /** Gives each request an id, a line in the log and a metric, and turns away those beyond the limit before any work. */
 export function watchRequests(app: FastifyInstance, context: Context): void {
   const { config, log } = context;
@@ -36,7 +46,7 @@ export function watchRequests(app: FastifyInstance, context: Context): void {
     const startedAtMs = performance.now();
     inFlight++;
     reply.header('x-request-id', request.id);
-    reply.raw.once('close', () => finish(request, reply, startedAtMs));
+    whenOver(request, reply, () => finish(request, reply, startedAtMs));
     done(
       inFlight > config.MAX_REQUESTS_IN_FLIGHT && request.url !== '/api/health/live' ? OVERLOADED : undefined,
     );

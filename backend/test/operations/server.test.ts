@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
+import { connect } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { addDays, MINUTE_MS } from '@merchant-payments/core';
 import { describe, expect, test, vi } from 'vitest';
@@ -89,6 +90,16 @@ test('a request beyond the limit gets 503 with Retry-After, and the server then 
   ]);
   await sandbox.anonymous.get('/health/live');
   for (const finish of held) expect(await finish()).toMatchObject({ results: [{ outcome: 'created' }] });
+  await sandbox.provider.get('/provider/units');
+});
+
+test('requests that were queued on a connection give their places back when it is lost', async () => {
+  const slowRequest =
+    'POST /api/auth/forgot HTTP/1.1\r\nhost: test\r\ncontent-type: application/json\r\ncontent-length: 28\r\n\r\n{"username":"a@example.com"}';
+  const connection = connect(sandbox.server.port, '127.0.0.1');
+  connection.end(slowRequest.repeat(6));
+  await once(connection.resume(), 'close');
+  await expect.poll(() => sandbox.server.output.match(/auth\/forgot/g), { timeout: 20_000 }).toHaveLength(6);
   await sandbox.provider.get('/provider/units');
 });
 
