@@ -36,7 +36,10 @@ test('a tablet shows list and detail together, and loses nothing through a rotat
   const merchant = await merchantWithPayments(90);
   const page = await open('/transactions?method=qr', { as: merchant.admin, size: 'tablet' });
   await rows(page).first().waitFor();
-  await list(page).evaluate((scroller) => scroller.scrollTo({ top: 2000 }));
+  for (let top = 500; top <= 2000; top += 500) {
+    await settled(page);
+    await list(page).evaluate((scroller, to) => scroller.scrollTo({ top: to }), top);
+  }
   await row(page, 'DH-32').click();
   await detail(page)
     .getByRole('button', { name: /^Refund/ })

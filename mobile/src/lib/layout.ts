@@ -13,16 +13,24 @@ export interface Layout {
   wide: boolean;
   /** A list and its detail fit side by side. */
   split: boolean;
+  /** Little height: a phone on its side, or a browser's window above the on-screen keyboard. */
+  short: boolean;
   /** The space at a screen's sides. */
   gutter: number;
 }
 
 /** By the window's width, not the device, so that rotation and split screen work. */
 export function useLayout(): Layout {
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const phone = width < breakpoints.tablet;
   const wide = width >= breakpoints.wide;
-  return { phone, wide, split: width >= breakpoints.split, gutter: wide ? space.xl : space.lg };
+  return {
+    phone,
+    wide,
+    split: width >= breakpoints.split,
+    short: height < breakpoints.shortHeight,
+    gutter: wide ? space.xl : space.lg,
+  };
 }
 
 /** A view's own width, 0 until it has been laid out. Give the view the `onLayout`. */

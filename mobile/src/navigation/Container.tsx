@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, getPathFromState, NavigationContainer } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
 import { Platform } from 'react-native';
 import { commonTexts } from '@/constants/texts/common';
@@ -18,13 +18,21 @@ const THEME = {
   colors: { ...DefaultTheme.colors, background: colors.ground, primary: colors.green },
 };
 
+/** The library leaves a slash where an optional segment is absent, as in /payouts/?status=held. */
+const pathOf: typeof getPathFromState = (...route) =>
+  getPathFromState(...route).replace(/^([^?]+)\/(\?|$)/, '$1$2');
+
 /** Ties a navigator's screens to their addresses, and names the page for the browser. */
 export function Container({ screens, children }: Props): ReactElement {
   const { appName } = useTexts(commonTexts);
   const language = useLanguage();
   const linking = useMemo(() => {
     const paths = Object.entries(screens).map(([name, { path }]) => [name, path]);
-    return { prefixes: ['merchant-payments://'], config: { screens: Object.fromEntries(paths) } };
+    return {
+      prefixes: ['merchant-payments://'],
+      config: { screens: Object.fromEntries(paths) },
+      getPathFromState: pathOf,
+    };
   }, [screens]);
 
   useEffect(() => {

@@ -11,7 +11,7 @@ import { AccountButton } from './AccountButton';
 import { type BarProps, MenuLink } from './MenuLink';
 
 const RAIL_WIDTH = 80;
-const SIDEBAR_WIDTH = 232;
+const SIDEBAR_WIDTH = 224;
 
 /** An icon rail on tablets and a labelled sidebar on wide screens, in the user's menu order. */
 export function SideBar({ state }: BarProps): ReactElement {
@@ -28,7 +28,7 @@ export function SideBar({ state }: BarProps): ReactElement {
       style={[styles.bar, { width, paddingTop: top, paddingBottom: bottom, paddingLeft: left }]}
     >
       <View style={[styles.logo, wide && styles.wideLogo]}>
-        <Logo withName={wide} size={wide ? 32 : 36} />
+        <Logo withName={wide} size={wide ? 28 : 36} />
       </View>
       <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={[styles.items, padding]}>
         {menu.map(({ key }) => (

@@ -13,10 +13,10 @@ export const space = {
 
 export const radius = { secondary: 8, button: 10, input: 13, card: 16, sheet: 24, round: 999 } as const;
 
-export const size = { touch: 44, button: 48, input: 55, row: 68, form: 640, page: 1360 } as const;
+export const size = { touch: 44, button: 48, input: 55, row: 68, tabBar: 60, form: 640, page: 1360 } as const;
 
-/** Window widths at which the layout changes. */
-export const breakpoints = { tablet: 600, split: 760, wide: 1100 } as const;
+/** Window sizes at which the layout changes. */
+export const breakpoints = { tablet: 600, split: 760, wide: 1100, shortHeight: 500 } as const;
 
 export const shadows = {
   card: '0 1px 2px rgba(22, 26, 21, 0.05), 0 4px 16px rgba(22, 26, 21, 0.05)',

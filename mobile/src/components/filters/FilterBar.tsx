@@ -47,11 +47,12 @@ function SetFilters({ controls }: { controls: FilterControl[] }): ReactElement |
 export function FilterBar({ search, filters }: Props): ReactElement {
   const t = useTexts(filterTexts);
   const common = useTexts(commonTexts);
-  const { phone, wide } = useLayout();
+  const { phone, short, wide } = useLayout();
+  const compact = phone || short;
   const [params, change] = useAddress();
   const [open, setOpen] = useState(false);
   const controls = useFilterControls(filters);
-  const chips = phone ? controls.slice(0, search ? 0 : PHONE_CHIPS) : controls;
+  const chips = compact ? controls.slice(0, search ? 0 : PHONE_CHIPS) : controls;
   const tucked = controls.slice(chips.length);
   const setIn = (some: FilterControl[]): FilterControl[] => some.filter((control) => control.summary);
   const close = (): void => setOpen(false);
@@ -68,18 +69,18 @@ export function FilterBar({ search, filters }: Props): ReactElement {
   );
   return (
     <View style={styles.bar}>
-      <View style={[styles.line, !phone && styles.wrapping]}>
+      <View style={[styles.line, !compact && styles.wrapping]}>
         {!!search && (
-          <View style={[styles.fill, !phone && { flexBasis: wide ? 260 : '100%' }]}>
+          <View style={[styles.fill, !compact && { flexBasis: wide ? 260 : '100%' }]}>
             <SearchField label={search} value={params.q ?? ''} onSearch={(q) => change({ q })} />
           </View>
         )}
         {chips.length > 0 && (
-          <View style={[styles.line, styles.chips, !phone && styles.wrapping]}>
+          <View style={[styles.line, styles.chips, !compact && styles.wrapping]}>
             {chips.map((control, index) => (
               <Fragment key={index}>{control.chip}</Fragment>
             ))}
-            {!phone && setIn(controls).length > 1 && (
+            {!compact && setIn(controls).length > 1 && (
               <Button kind="plain" label={t.clearAll} onPress={clearAll} />
             )}
           </View>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import type { Option } from '@/lib/filters';
+import { useLayout } from '@/lib/layout';
 import { Chip } from '../buttons/Chip';
 import { OptionMenu } from '../inputs/OptionMenu';
 
@@ -18,6 +19,7 @@ interface Props {
 }
 
 export function MenuChip({ name, label, icon, selected, ...menu }: Props): ReactElement {
+  const { wide } = useLayout();
   return (
     <OptionMenu
       {...menu}
@@ -28,7 +30,7 @@ export function MenuChip({ name, label, icon, selected, ...menu }: Props): React
           aria-label={label === name ? name : `${name}: ${label}`}
           aria-haspopup="menu"
           label={label}
-          icon={icon}
+          icon={wide ? icon : undefined}
           trailingIcon="chevron-down"
           selected={selected}
           onPress={open}

@@ -15,7 +15,8 @@ interface Props extends HeaderProps {
 }
 
 export function Screen({ narrow, fixed, children, ...header }: Props): ReactElement {
-  const { phone, gutter } = useLayout();
+  const { phone, short, gutter } = useLayout();
+  const compact = phone || short;
   const refresh = useRefresh();
   const page = (
     <View
@@ -24,10 +25,10 @@ export function Screen({ narrow, fixed, children, ...header }: Props): ReactElem
         fixed && styles.fixed,
         {
           maxWidth: (narrow ? size.form : size.page) + 2 * gutter,
-          gap: phone ? space.md : space.lg,
+          gap: compact ? space.md : space.lg,
           paddingHorizontal: gutter,
-          paddingTop: phone ? space.xs : space.xl,
-          paddingBottom: fixed && phone ? space.sm : gutter,
+          paddingTop: compact ? space.xs : space.xl,
+          paddingBottom: fixed && compact ? space.sm : gutter,
         },
       ]}
     >

@@ -34,16 +34,16 @@ function RefreshButton(): ReactElement {
 }
 
 export function ScreenHeader({ title, subtitle, actions, query }: Props): ReactElement {
-  const { phone } = useLayout();
+  const { phone, short } = useLayout();
   return (
     <View style={styles.header}>
       <View style={styles.line}>
         <View style={styles.wrapping}>
           <View style={styles.words}>
-            <Text variant={phone ? 'heading' : 'title'} heading={1}>
+            <Text variant={phone || short ? 'heading' : 'title'} heading={1}>
               {title}
             </Text>
-            {subtitle !== undefined && (
+            {subtitle !== undefined && !short && (
               <Text variant={phone ? 'label' : 'body'} color={colors.grey}>
                 {subtitle || ' '}
               </Text>

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, use, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonTexts } from '@/constants/texts/common';
 import { rescueFocus } from '@/lib/focus';
 import { useLayout } from '@/lib/layout';
@@ -9,6 +10,7 @@ import { colors, size, space } from '@/themes';
 import { IconButton } from '../buttons/IconButton';
 import type { Loadable } from '../feedback/Loaded';
 import { OfflineBanner } from '../feedback/OfflineBanner';
+import { KeyboardStickyView } from '../layout/keyboard';
 import { Scroller } from '../layout/Scroller';
 import { Text } from '../text/Text';
 import { CloseDetailContext } from './ListDetail';
@@ -31,7 +33,8 @@ interface Props {
 /** The page inside a `ListDetail`'s second pane, for a detail or an overview. */
 export function DetailPane({ title, onBack, actions, query, footer, fixed, children }: Props): ReactElement {
   const t = useTexts(commonTexts);
-  const { split, phone } = useLayout();
+  const { split, phone, short } = useLayout();
+  const belowPane = useSafeAreaInsets().bottom + (phone ? size.tabBar : 0);
   const close = use(CloseDetailContext);
   const back = onBack ?? (split ? undefined : close);
   const leave = onBack ?? close;
@@ -49,7 +52,14 @@ export function DetailPane({ title, onBack, actions, query, footer, fixed, child
   );
   return (
     <View ref={pane} tabIndex={-1} role="region" aria-label={title} style={styles.fill}>
-      <View style={[styles.column, styles.head, back && styles.headWithBack, !phone && styles.lowerHead]}>
+      <View
+        style={[
+          styles.column,
+          styles.head,
+          back && styles.headWithBack,
+          !phone && !short && styles.lowerHead,
+        ]}
+      >
         {back && <IconButton icon="chevron-back" label={t.back} onPress={back} />}
         <Text variant="heading" heading={split ? 2 : 1} style={styles.fill}>
           {title}
@@ -59,9 +69,9 @@ export function DetailPane({ title, onBack, actions, query, footer, fixed, child
       </View>
       {fixed ? content : <Scroller tabIndex={0}>{content}</Scroller>}
       {!!footer && (
-        <View style={styles.footer}>
+        <KeyboardStickyView offset={{ opened: belowPane }} style={styles.footer}>
           <View style={[styles.column, styles.buttons]}>{footer}</View>
-        </View>
+        </KeyboardStickyView>
       )}
     </View>
   );
@@ -79,7 +89,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: size.touch,
-    marginBottom: space.xs,
+    marginVertical: space.xs,
     paddingRight: space.sm,
   },
   headWithBack: { paddingLeft: space.xs },

@@ -18,7 +18,7 @@ interface Props {
 
 export const CloseDetailContext = createContext<(() => void) | undefined>(undefined);
 
-const PANE = { share: 0.3, min: 350, max: 520 };
+const PANE = { share: 0.3, min: 362, max: 520 };
 
 /**
  * A list with its detail: beside it where there is room, and over it elsewhere. Both panes stay mounted in the same

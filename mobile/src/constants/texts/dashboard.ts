@@ -23,6 +23,7 @@ export const dashboardTexts = defineTexts({
     weekUpTo: (day: string) => `Revenue in the 7 days to ${day}`,
     chartSummary: (total: string, day: string, best: string) =>
       `Revenue of ${total}. The best day was ${day}, with ${best}.`,
+    todaySoFar: 'Today so far',
     showFigures: 'Figures',
     showChart: 'Chart',
     magnitudes: ['', 'K', 'M', 'B', 'T'],
@@ -66,6 +67,7 @@ export const dashboardTexts = defineTexts({
     revenueByDay: 'Doanh thu theo ngày',
     weekUpTo: (day) => `Doanh thu 7 ngày đến ${day}`,
     chartSummary: (total, day, best) => `Doanh thu ${total}. Cao nhất là ngày ${day}, đạt ${best}.`,
+    todaySoFar: 'Hôm nay, đến lúc này',
     showFigures: 'Số liệu',
     showChart: 'Biểu đồ',
     magnitudes: ['', '\u00a0N', '\u00a0Tr', '\u00a0tỷ', '\u00a0N\u00a0tỷ'],

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button, Card, Icon, Money, Skeleton, Text, Touchable } from '@/components';
 import { dashboardTexts } from '@/constants/texts/dashboard';
 import { useCall } from '@/lib/api/hooks';
-import { useFormat } from '@/lib/format';
+import { today, useFormat } from '@/lib/format';
 import { useWidth } from '@/lib/layout';
 import { useTexts } from '@/lib/texts';
 import { colors, radius, size, space } from '@/themes';
@@ -23,6 +23,7 @@ const BODY_HEIGHT = size.touch + space.xs + CHART_HEIGHT;
 
 /** A day's revenue, which opens the payments that add up to it. */
 function DayLine({ view, day }: { view: DashboardView; day: Days[number] }): ReactElement {
+  const t = useTexts(dashboardTexts);
   const format = useFormat();
   return (
     <Touchable
@@ -31,7 +32,7 @@ function DayLine({ view, day }: { view: DashboardView; day: Days[number] }): Rea
       style={styles.day}
     >
       <Text color={colors.grey} style={styles.date}>
-        {format.weekday(day.date)}, {format.shortDay(day.date)}
+        {day.date === today() ? t.todaySoFar : `${format.weekday(day.date)}, ${format.shortDay(day.date)}`}
       </Text>
       <Money amount={day.gross} weight="bold" />
       <Icon name="chevron-forward" size={14} />
