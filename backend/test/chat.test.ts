@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { MAX_ATTACHMENT_BYTES, MAX_MESSAGE_CHARACTERS } from '@merchant-payments/core';
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { DAY_MS, MAX_ATTACHMENT_BYTES, MAX_MESSAGE_CHARACTERS } from '@merchant-payments/core';
 import { describe, expect, test } from 'vitest';
 import { Client } from './support/client';
 import { createMerchant } from './support/merchant';
@@ -210,5 +212,18 @@ describe('attachments', () => {
     }
     expect((await upload(admin, PDF.padEnd(MAX_ATTACHMENT_BYTES))).status).toBe(200);
     expect((await upload(admin, PDF.padEnd(MAX_ATTACHMENT_BYTES + 1))).status).toBe(413);
+  });
+
+  test('an upload that was never sent is deleted after 30 days, and no other', async () => {
+    const { admin } = await createMerchant(sandbox);
+    const uploadOne = async () => (await upload(admin, PDF)).body.url;
+    const [sent, forgotten] = [await uploadOne(), await uploadOne()];
+    await (await connect(admin)).send({ attachmentUrl: sent });
+    await sandbox.advance(31 * DAY_MS);
+    const recent = await uploadOne();
+    await sandbox.run('chat-uploads');
+    const isOnDisk = (url) => existsSync(join(sandbox.env.DATA_DIR, 'chat', url.split('/').at(-1)));
+    expect([sent, forgotten, recent].map(isOnDisk)).toEqual([true, false, true]);
+    expect((await admin.send('GET', pathOf(forgotten))).status).toBe(404);
   });
 });

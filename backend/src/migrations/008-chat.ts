@@ -38,6 +38,7 @@ create table chat_messages (
   unique (thread_id, position),
   constraint sent_once unique nulls not distinct (thread_id, client_id, sender_user_id)
 );
+create index chat_messages_of_attachment on chat_messages (attachment_id) where attachment_id is not null;
 create index unread_chat_messages on chat_messages (thread_id, sender_kind) where read_at is null;
 
 -- Socket.IO's adapter passes an event between servers through this table when it is too large for NOTIFY.

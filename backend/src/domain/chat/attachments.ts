@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { dirname, join, parse } from 'node:path';
-import { ATTACHMENT_TYPES, HOUR_MS, MAX_ATTACHMENT_BYTES } from '@merchant-payments/core';
+import { ATTACHMENT_TYPES, DAY_MS, HOUR_MS, MAX_ATTACHMENT_BYTES } from '@merchant-payments/core';
 import { id as idField, type UploadedAttachment } from '@merchant-payments/core/api';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { fileTypeFromBuffer } from 'file-type';
@@ -14,6 +14,8 @@ import { type Thread, threadId } from './threads';
 
 const MAX_UPLOADS_AN_HOUR = 100;
 const MAX_NAME_CHARACTERS = 100;
+/** Long enough for a message that waits on a device which is offline. */
+const UNSENT_KEPT_MS = 30 * DAY_MS;
 
 export const UPLOAD_LIMITS = { fileSize: MAX_ATTACHMENT_BYTES, files: 1, fields: 10, fieldSize: 1024 };
 
@@ -115,4 +117,19 @@ export async function sendAttachment(
       'x-content-type-options': 'nosniff',
     })
     .send(createReadStream(pathOf(config, id)));
+}
+
+/** Deletes the uploads that no message came to carry. */
+export async function deleteUnsentAttachments({ db, clock, config }: Context): Promise<void> {
+  const deleted = await db
+    .deleteFrom('chatAttachments')
+    .where('createdAt', '<', clock.after(-UNSENT_KEPT_MS).toISOString())
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(selectFrom('chatMessages').select('id').whereRef('attachmentId', '=', 'chatAttachments.id')),
+      ),
+    )
+    .returning('id')
+    .execute();
+  for (const { id } of deleted) await rm(pathOf(config, id), { force: true });
 }

@@ -3,7 +3,7 @@ import multipart from '@fastify/multipart';
 import { DONE } from '@merchant-payments/core/api';
 import type { Feature } from '@/lib/feature';
 import { hubOf } from '@/lib/sockets/hub';
-import { sendAttachment, storeAttachment, UPLOAD_LIMITS } from './attachments';
+import { deleteUnsentAttachments, sendAttachment, storeAttachment, UPLOAD_LIMITS } from './attachments';
 import { listMessages, sendMessage } from './messages';
 import { serveChat } from './socket';
 import { addressedThread, countUnread, listThreads, markRead } from './threads';
@@ -13,6 +13,7 @@ export const chat: Feature = {
     await app.register(multipart, { limits: UPLOAD_LIMITS });
     hubOf(context).io.on('connection', (socket) => serveChat(context, socket));
   },
+  jobs: [{ name: 'chat-uploads', cron: '30 3 * * *', run: deleteUnsentAttachments }],
   routes: (route, context) => {
     const { db } = context;
     route('GET /chat/messages', ({ visible, query }) => listMessages(context, visible, query));
