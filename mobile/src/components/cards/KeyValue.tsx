@@ -14,7 +14,7 @@ interface Props {
   total?: boolean;
 }
 
-/** A fact on a card. A value too long for the line goes under its label. */
+/** A fact on a card. Long text wraps beside its label; a figure or a reference goes under it whole. */
 export function KeyValue({ label, children, copyable, total }: Props): ReactElement {
   const text = typeof children === 'string' ? children : undefined;
   return (
@@ -22,7 +22,7 @@ export function KeyValue({ label, children, copyable, total }: Props): ReactElem
       <Text color={total ? colors.ink : colors.grey} weight={total ? 'bold' : 'regular'} style={styles.label}>
         {label}
       </Text>
-      <View style={styles.value}>
+      <View style={[styles.value, text !== undefined && !copyable && styles.prose]}>
         {text === undefined && children}
         {text !== undefined && copyable && <CopyableValue label={label} value={text} />}
         {text !== undefined && !copyable && (
@@ -47,5 +47,6 @@ const styles = StyleSheet.create({
   total: { borderTopWidth: 1, borderColor: colors.line, paddingTop: space.md },
   label: { maxWidth: '100%' },
   value: { flexDirection: 'row', flexGrow: 1, justifyContent: 'flex-end', maxWidth: '100%' },
+  prose: { flexBasis: '50%' },
   text: { flexShrink: 1, minWidth: 0 },
 });

@@ -32,7 +32,7 @@ export const filterTexts = defineTexts({
     all: 'Tất cả',
     allBranches: 'Tất cả chi nhánh',
     period: 'Thời gian',
-    anyTime: 'Mọi thời gian',
+    anyTime: 'Mọi lúc',
     today: 'Hôm nay',
     yesterday: 'Hôm qua',
     lastDays: (count) => `${count} ngày`,

@@ -10,7 +10,7 @@ import { usePagedCall, useWholeList } from '@/lib/api/hooks';
 import { choiceIn, optionsOf } from '@/lib/filters';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
-import { space } from '@/themes';
+import { colors, space } from '@/themes';
 import { EntrySheet } from './EntrySheet';
 import { LOOKS } from './looks';
 import { useFacts } from './use-facts';
@@ -68,7 +68,11 @@ export default function ActivityScreen(): ReactElement {
         row={(entry) => ({
           ...LOOKS[entry.action],
           title: t.actions[entry.action],
-          subtitle: [whoDid(entry), ...wordsOf(entry)].join(' · '),
+          subtitle: (
+            <Text variant="label" color={colors.grey}>
+              {[whoDid(entry), ...wordsOf(entry)].join(' · ')}
+            </Text>
+          ),
           note: format.when(entry.createdAt),
         })}
         empty={<EmptyState icon="time-outline" title={t.empty} hint={t.emptyHint} />}

@@ -31,7 +31,7 @@ export default function DashboardScreen(): ReactElement {
   const t = useTexts(dashboardTexts);
   const { screens } = useTexts(navigationTexts);
   const format = useFormat();
-  const { phone, split, wide } = useLayout();
+  const { split, wide } = useLayout();
   const { branchName } = useBranches();
   const { branchId } = useUser();
   const [params] = useAddress();
@@ -60,7 +60,7 @@ export default function DashboardScreen(): ReactElement {
             </View>
             {split && <View style={styles.minor}>{attention}</View>}
           </View>
-          <TotalTiles view={view} report={report} columns={phone ? 2 : 4} />
+          <TotalTiles view={view} report={report} columns={split ? 4 : 2} />
           <OutcomesCard view={view} totals={report?.totals} />
           {!split && attention}
           {report && !hasActivity(report.totals) ? (

@@ -26,7 +26,7 @@ const OUTCOMES = [
 export function OutcomesCard({ view, totals }: Props): ReactElement {
   const terms = useTexts(termTexts);
   const format = useFormat();
-  const { phone } = useLayout();
+  const { split } = useLayout();
   return (
     <Card flush style={styles.card}>
       <View style={styles.counts}>
@@ -35,7 +35,7 @@ export function OutcomesCard({ view, totals }: Props): ReactElement {
             key={name}
             testID={`tile-${name}`}
             to={paymentsOf(view, { status: filter })}
-            style={[styles.count, { width: phone ? '50%' : '25%' }]}
+            style={[styles.count, { width: split ? '25%' : '50%' }]}
           >
             <View style={[styles.dot, { backgroundColor: color }]} />
             <View style={styles.words}>

@@ -35,13 +35,7 @@ export function TotalTiles({ view, report, columns }: Props): ReactElement {
         peers={peers}
         label={terms.gross}
         value={totals && format.money(totals.gross)}
-        note={
-          report?.previous.gross ? (
-            <Change now={report.totals.gross} before={report.previous.gross} />
-          ) : (
-            NO_NOTE
-          )
-        }
+        note={report ? <Change now={report.totals.gross} before={report.previous.gross} /> : NO_NOTE}
         to={captured}
       />
       <Tile
@@ -65,7 +59,13 @@ export function TotalTiles({ view, report, columns }: Props): ReactElement {
         peers={peers}
         label={t.successRate}
         value={totals && format.percent(successRate(totals))}
-        note={rateBefore === undefined ? NO_NOTE : t.rateBefore(format.percent(rateBefore))}
+        note={
+          rateBefore === undefined
+            ? report
+              ? t.nothingBefore
+              : NO_NOTE
+            : t.rateBefore(format.percent(rateBefore))
+        }
         to={paymentsOf(view)}
       />
     </Grid>

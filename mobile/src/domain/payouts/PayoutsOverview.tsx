@@ -24,6 +24,7 @@ export function PayoutTiles({ period, scope, onPress }: Props): ReactElement {
   const { data, isFetching } = useCall('GET /settlements/statement', { query: { ...period, scope } });
   const figure = (amount: number | undefined): string | undefined =>
     amount === undefined ? (isFetching ? undefined : '–') : format.money(amount);
+  const peers = data && [data.expected, data.paid].map(format.money);
   return (
     <Grid columns={2}>
       <Tile
@@ -32,6 +33,7 @@ export function PayoutTiles({ period, scope, onPress }: Props): ReactElement {
         tone="warning"
         label={statuses.expected}
         value={figure(data?.expected)}
+        peers={peers}
         onPress={onPress}
       />
       <Tile
@@ -39,6 +41,7 @@ export function PayoutTiles({ period, scope, onPress }: Props): ReactElement {
         icon="checkmark-outline"
         label={statuses.paid}
         value={figure(data?.paid)}
+        peers={peers}
         onPress={onPress}
       />
     </Grid>

@@ -1,0 +1,101 @@
+import { lastDays, MAX_PERIOD_DAYS, periodLength, STUCK_REFUND_MS, sumMoney } from '@merchant-payments/core';
+import type { Loadable } from '@/components';
+import type { IconName } from '@/constants/icons';
+import { dashboardTexts } from '@/constants/texts/dashboard';
+import type { Address } from '@/lib/address';
+import { useCall } from '@/lib/api/hooks';
+import { today, useFormat } from '@/lib/format';
+import { useTexts } from '@/lib/texts';
+import type { Tone } from '@/themes';
+import { type DashboardView, POLL_MS } from './view';
+
+type Scope = DashboardView['scope'];
+
+/** One thing that the dashboard keeps an eye on, whatever the period on show. */
+export interface Matter {
+  icon: IconName;
+  /** "Nothing wrong" is positive and "not known" is neutral: they must never look alike. */
+  tone: Tone;
+  title: string;
+  subtitle: string;
+  to: Address;
+}
+
+const POLLED = { pollMs: POLL_MS };
+const FINE = { icon: 'checkmark', tone: 'positive' } as const;
+
+/** For a matter whose data is not at hand. Undefined while that is still on its way. */
+function useUnknown(title: string, to: Address, ...queries: Loadable[]): Matter | undefined {
+  const t = useTexts(dashboardTexts);
+  if (queries.some((query) => query.isFetching && !query.data)) return undefined;
+  return { icon: 'help', tone: 'neutral', title, subtitle: t.unknown, to };
+}
+
+export function useBankCheck(scope: Scope): Matter | undefined {
+  const t = useTexts(dashboardTexts);
+  const format = useFormat();
+  const open = useCall('GET /discrepancies/open', { query: { scope } }, POLLED);
+  const recon = useCall('GET /recon', { query: { ...lastDays(1, today()), scope, limit: 1 } }, POLLED);
+  const to: Address = { screen: 'reconciliation', params: { scope } };
+  const unknown = useUnknown(t.bankCheck, to, open, recon);
+  if (!open.data || !recon.data) return unknown;
+
+  const { count, amountAtStake, from: first, to: last } = open.data;
+  if (first && last) {
+    const period = lastDays(Math.min(MAX_PERIOD_DAYS, periodLength({ from: first, to: last })), last);
+    return {
+      icon: 'git-compare-outline',
+      tone: 'negative',
+      title: t.discrepancies(count),
+      subtitle: t.atStake(format.money(amountAtStake)),
+      to: { ...to, params: { ...period, scope } },
+    };
+  }
+  const through = recon.data.checkedThrough;
+  if (!through)
+    return { icon: 'time-outline', tone: 'neutral', title: t.bankCheck, subtitle: t.notChecked, to };
+  return { ...FINE, title: t.noDiscrepancies, subtitle: t.checkedThrough(format.shortDay(through)), to };
+}
+
+export function useStuckRefunds(scope: Scope): Matter | undefined {
+  const t = useTexts(dashboardTexts);
+  const format = useFormat();
+  const atBank = useCall('GET /refunds', { query: { scope, status: 'processing', limit: 200 } }, POLLED);
+  const to: Address = { screen: 'refunds', params: { scope } };
+  const unknown = useUnknown(t.refundsAtBank, to, atBank);
+  if (!atBank.data) return unknown;
+
+  const { items } = atBank.data;
+  const stuck = items.filter(
+    ({ createdAt }) => atBank.dataUpdatedAt - Date.parse(createdAt) > STUCK_REFUND_MS,
+  );
+  const oldest = stuck.at(-1);
+  if (!oldest) return { ...FINE, title: t.noStuckRefunds, subtitle: t.waitingAtBank(items.length), to };
+  return {
+    icon: 'hourglass-outline',
+    tone: 'warning',
+    title: t.stuckRefunds(stuck.length),
+    subtitle: t.stuckSince(format.when(oldest.createdAt)),
+    to: { ...to, params: { scope, status: 'processing', id: oldest.id } },
+  };
+}
+
+export function useHeldPayouts(scope: Scope): Matter | undefined {
+  const t = useTexts(dashboardTexts);
+  const format = useFormat();
+  const outlook = useCall('GET /settlements/outlook', { query: { scope } }, POLLED);
+  const to: Address = { screen: 'payouts', params: { scope } };
+  const unknown = useUnknown(t.heldBalances, to, outlook);
+  if (!outlook.data) return unknown;
+
+  const { held } = outlook.data;
+  const ids = [...new Set(held.map(({ id }) => id))];
+  if (ids.length === 0) return { ...FINE, title: t.noHeldPayouts, subtitle: t.nothingCarried, to };
+  return {
+    icon: 'pause-outline',
+    tone: 'warning',
+    title: t.heldPayouts(ids.length),
+    subtitle: t.heldHint(format.money(sumMoney(held.map(({ amount }) => amount)))),
+    to: { ...to, params: { scope, status: 'held', id: ids.length === 1 ? ids[0] : undefined } },
+  };
+}
