@@ -37,6 +37,18 @@ async function paymentRows() {
 }
 
 describe('a payments file', () => {
+  test('keeps its order across batches, so the first final status of each payment stands', async () => {
+    const { admin, row } = await paymentRows();
+    const names = Array.from({ length: 1300 }, (_, index) => String(index));
+    const rows = ['Đang xử lý', 'Thành công', 'Thất bại'].flatMap((status) =>
+      names.map((name) => row(name, { status })),
+    );
+    const others = [...names, ...names].map((name, index) => row(`${name}-${index}`, { status: 'Thất bại' }));
+    const { body } = await sendFile(sandbox, 'payment', csv([HEADER, ...rows, ...others]));
+    expect(body).toMatchObject({ created: 3900, updated: 1300, conflict: 1300, duplicate: 0 });
+    expect(await admin.totals(PERIOD.from)).toMatchObject({ successCount: 1300, failedCount: 2600 });
+  });
+
   test.each(['csv', 'xlsx'])(
     'as %s applies its rows in order, and names each rejected one',
     async (format) => {

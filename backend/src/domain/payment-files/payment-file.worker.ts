@@ -6,7 +6,7 @@ import { METHOD_WORDS, STATUS_WORDS, TYPE_WORDS } from '@/lib/tables/read/words'
 export interface PaymentEntry {
   row: number;
   /** Null for a refund row, which is no payment. Intake judges the rest as it does any report. */
-  report: object | null;
+  report: { gatewayRef: string } | null;
 }
 
 /** Text that is no card number may still hold one, so only its being wrong is passed on. */

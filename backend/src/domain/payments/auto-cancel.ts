@@ -89,7 +89,8 @@ async function cancelAndOrderReversals(trx: Db, ids: string[], now: Date): Promi
   const { rows } = await sql<Cancelled>`
     with cancelled as (
       update payments set status = 'cancelled', cancelled_at = ${now}, cancel_after = null,
-        revision = (select nextval('revisions'))
+        -- To the automatic check, a failed payment that is cancelled is nothing new.
+        revision = case due.status when 'pending' then (select nextval('revisions')) else revision end
       from (select id, status from payments where id = any(${ids}::uuid[]) and cancel_after is not null) as due
       where payments.id = due.id
       returning payments.id, unit_id, branch_id, day, method, amount, due.status as before

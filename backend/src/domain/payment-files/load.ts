@@ -1,0 +1,63 @@
+import type { Readable } from 'node:stream';
+import { errorBody } from '@merchant-payments/core';
+import {
+  MAX_LISTED_ROW_ERRORS,
+  type NamedColumn,
+  type PaymentFileResult,
+  type ReportResult,
+} from '@merchant-payments/core/api';
+import { takeReports } from '@/domain/payments/intake';
+import type { Context } from '@/lib/context';
+import { type UploadedTable, withUploadedTable } from '@/lib/tables/read/upload';
+import type { PaymentEntry } from './payment-file.worker';
+
+const REFUND_ROW: ReportResult = {
+  gatewayRef: null,
+  outcome: 'rejected',
+  error: errorBody('invalid_request', { field: 'type', problem: 'a refund is not a payment' }),
+};
+
+interface Sending {
+  references: Set<string>;
+  /** Settles once this batch and all before it are stored and counted. */
+  counted: Promise<unknown>;
+}
+
+/** A load that is cut short can simply be repeated: what it had stored comes back as duplicates. */
+export function loadPaymentFile(
+  context: Context,
+  body: Readable,
+  named: NamedColumn[],
+): Promise<PaymentFileResult> {
+  const reader = new URL('./payment-file.worker.js', import.meta.url);
+  const upload = { body, reader, named, dataDir: context.config.DATA_DIR };
+  return withUploadedTable(upload, async ({ batches, columns }: UploadedTable<PaymentEntry[]>) => {
+    const total = { created: 0, updated: 0, duplicate: 0, conflict: 0, rejected: 0, errors: [], columns };
+    let previous: Sending = { references: new Set(), counted: Promise.resolve() };
+    for await (const entries of batches) {
+      const reports = entries.flatMap(({ report }) => report ?? []);
+      // A batch is prepared while the one before is being written, unless their order matters.
+      if (reports.some(({ gatewayRef }) => previous.references.has(gatewayRef))) await previous.counted;
+      const counted = Promise.all([takeReports(context, reports), previous.counted]).then(([results]) =>
+        count(entries, results, total),
+      );
+      // Its failure is thrown where it is awaited, in the next round or below.
+      counted.catch(() => undefined);
+      await previous.counted;
+      previous = { references: new Set(reports.map(({ gatewayRef }) => gatewayRef)), counted };
+    }
+    await previous.counted;
+    return total;
+  });
+}
+
+function count(entries: PaymentEntry[], results: ReportResult[], total: PaymentFileResult): void {
+  const inOrder = results.values();
+  for (const { row, report } of entries) {
+    const { outcome, error } = report ? inOrder.next().value! : REFUND_ROW;
+    total[outcome]++;
+    if (error && total.errors.length < MAX_LISTED_ROW_ERRORS) {
+      total.errors.push({ row, code: error.code, message: error.message });
+    }
+  }
+}
