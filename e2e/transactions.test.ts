@@ -1,11 +1,19 @@
 import { DAY_MS, MINUTE_MS } from '@merchant-payments/core';
 import { describe, expect, test } from 'vitest';
-import { createMerchant, expectAccessible, rows, see, text, useBrowser, useSandbox } from './support/browser';
+import {
+  createMerchant,
+  detailPane,
+  expectAccessible,
+  rows,
+  see,
+  text,
+  useBrowser,
+  useSandbox,
+} from './support/browser';
 
 const sandbox = useSandbox();
 const { open } = useBrowser(sandbox);
 
-const paneOf = (page) => page.getByTestId('detail-pane').filter({ visible: true });
 const queryOf = (page) => Object.fromEntries(new URL(page.url()).searchParams);
 const expectRows = (page, orders) =>
   expect
@@ -18,7 +26,7 @@ test('check 2: 250,000 at 20‰ + 1,100 shows fee 6,100 as its sum, and net 243,
   const page = await open('/transactions', { as: merchant.admin, size: 'phone' });
   await rows(page).click();
   for (const words of ['250,000 × 20‰ + 1,100 = 6,100', '243,900 ₫', '970436******1234', 'Not checked yet'])
-    await see(paneOf(page), words);
+    await see(detailPane(page), words);
   await expectAccessible(page);
 });
 
@@ -41,7 +49,7 @@ test('filters stay in the address, through a reload, and after Back', async () =
 
   await page.reload();
   await rows(page).click();
-  await see(paneOf(page), 'Payment succeeded');
+  await see(detailPane(page), 'Payment succeeded');
   await page.goBack();
   await expectRows(page, ['DH-wanted']);
   expect(queryOf(page)).toEqual(filters);
@@ -85,6 +93,7 @@ describe('at the counter', () => {
 
     await sandbox.report({ ...payment, status: 'success' });
     await see(page, 'The customer may have been charged');
+    await see(page, 'The gateway sent a conflicting report');
     expect(await text(page, /took no money/).count()).toBe(0);
   });
 
@@ -124,19 +133,17 @@ describe('at the counter', () => {
     await page.getByRole('button', { name: 'Receipt' }).click();
     await page.getByRole('button', { name: 'Share' }).click();
     await see(page, 'Receipt copied');
+    const printed = new Promise((resolve) => page.exposeFunction('onPrinted', resolve));
+    await page.addInitScript('window.print = () => window.top.onPrinted(document.body.textContent)');
     await page.getByRole('button', { name: 'Print' }).click();
-    const paper = page.frameLocator('iframe').locator('body');
 
-    for (const receipt of [
-      await page.evaluate(() => navigator.clipboard.readText()),
-      await paper.textContent(),
-    ]) {
+    for (const receipt of [await page.evaluate(() => navigator.clipboard.readText()), await printed]) {
       for (const words of ['Cửa hàng mẫu', orderId, payment.gatewayRef, '250,000', '200,000'])
         expect(receipt).toContain(words);
       expect(receipt).not.toMatch(/6,100|243,900/);
     }
     await page.goBack();
-    await see(paneOf(page), 'Fee and net');
+    await see(detailPane(page), 'Fee and net');
   });
 });
 
@@ -145,9 +152,9 @@ test("choosing another payment leaves the first one's refund form", async () => 
   const other = await merchant.pay({ orderId: 'DH-other' });
   const payment = await merchant.pay();
   const page = await open(`/transactions/${payment.id}?refund=1`, { as: merchant.admin });
-  await paneOf(page).getByLabel('Reason', { exact: true }).waitFor();
+  await detailPane(page).getByLabel('Reason', { exact: true }).waitFor();
   await text(rows(page), 'DH-other').click();
-  await see(paneOf(page), other.gatewayRef);
+  await see(detailPane(page), other.gatewayRef);
   expect(queryOf(page)).toEqual({});
 });
 

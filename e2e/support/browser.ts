@@ -110,3 +110,7 @@ export function address(page: Page) {
 export function visit(page: Page, name: string) {
   return page.getByRole('navigation').getByRole('link', { name }).click();
 }
+
+export function detailPane(page: Page): Locator {
+  return page.getByTestId('detail-pane').filter({ visible: true });
+}

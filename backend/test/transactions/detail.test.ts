@@ -57,8 +57,8 @@ test('the timeline shows a cancellation, its reversal and a conflicting report',
   await reportAgain(payment, { status: 'success', failureCode: undefined });
 
   const detail = await detailOf(merchant.admin, payment);
-  expect(eventsOf(detail)).toEqual(['failed', 'cancelled', 'reversed', 'conflict']);
-  expect(detail.timeline.at(-1).reportedStatus).toBe('success');
+  expect(eventsOf(detail)).toEqual(['failed', 'cancelled', 'reversed', 'success']);
+  expect(detail.timeline.map((entry) => entry.conflict)).toEqual([undefined, undefined, undefined, true]);
   expect(detail).toMatchObject({
     fee: 0,
     net: 0,

@@ -40,12 +40,12 @@ export const transaction = z.object({
 export type Transaction = z.infer<typeof transaction>;
 
 const timelineEntry = z.object({
-  status: z.enum([...PAYMENT_STATUSES, 'conflict', 'reversed']),
+  status: z.enum([...PAYMENT_STATUSES, 'reversed']),
   at: time,
   /** Of a refund. */
   amount: money.optional(),
-  /** Of a conflict: what the report that was not applied said. */
-  reportedStatus: z.enum(['success', 'failed']).optional(),
+  /** A report that disagreed with the final status, and was not applied. */
+  conflict: z.literal(true).optional(),
 });
 export type TimelineEntry = z.infer<typeof timelineEntry>;
 

@@ -1,6 +1,7 @@
 export { Avatar } from './branding/Avatar';
 export { Logo } from './branding/Logo';
 export { Button } from './buttons/Button';
+export { ButtonRow } from './buttons/ButtonRow';
 export { Chip } from './buttons/Chip';
 export { IconButton } from './buttons/IconButton';
 export { Touchable } from './buttons/Touchable';

@@ -19,8 +19,7 @@ export function timelineOf(payment: PaymentHistory, refunds: readonly Refund[]):
   const entries: TimelineEntry[] = [{ status: payment.firstStatus, at: payment.createdAt }];
   if (decidedAt) entries.push({ status: captured ? 'success' : 'failed', at: decidedAt });
   if (cancelledAt) entries.push({ status: 'cancelled', at: cancelledAt });
-  if (conflictAt)
-    entries.push({ status: 'conflict', at: conflictAt, reportedStatus: captured ? 'failed' : 'success' });
+  if (conflictAt) entries.push({ status: captured ? 'failed' : 'success', at: conflictAt, conflict: true });
   if (reversedAt) entries.push({ status: 'reversed', at: reversedAt });
   entries.push(...refundEntries(payment.amount, refunds));
   // The gateway's clock may be minutes ahead of ours, and nothing happens to a payment before it is made.

@@ -14,6 +14,8 @@ export const dailySummaryTexts = defineTexts({
       'Each payment’s fee is rounded by itself before it is added. A refund counts on the day that it succeeded.',
     payments: 'Payments',
     paid: 'Paid',
+    seeRefunds: 'See refunds',
+    seeTransactions: 'See transactions',
   },
   vi: {
     subtitle: 'Doanh thu từng ngày, theo giờ Việt Nam',
@@ -28,5 +30,7 @@ export const dailySummaryTexts = defineTexts({
       'Phí của từng giao dịch được làm tròn riêng rồi mới cộng. Khoản hoàn được tính vào ngày hoàn thành công.',
     payments: 'Giao dịch',
     paid: 'Đã thu',
+    seeRefunds: 'Xem khoản hoàn',
+    seeTransactions: 'Xem giao dịch',
   },
 });

@@ -44,9 +44,9 @@ export const transactionTexts = defineTexts({
       cancelled: 'Cancelled automatically',
       partially_refunded: 'Partly refunded',
       refunded: 'Refunded in full',
-      conflict: 'The gateway sent a conflicting report',
       reversed: 'The bank accepted the reversal',
     },
+    conflict: 'The gateway sent a conflicting report',
     conflictNotes: {
       success: 'It said that the payment succeeded. The first result stands.',
       failed: 'It said that the payment failed. The first result stands.',
@@ -124,9 +124,9 @@ export const transactionTexts = defineTexts({
       cancelled: 'Tự động hủy',
       partially_refunded: 'Đã hoàn một phần',
       refunded: 'Đã hoàn toàn bộ',
-      conflict: 'Cổng thanh toán báo kết quả khác',
       reversed: 'Ngân hàng đã nhận lệnh đảo',
     },
+    conflict: 'Cổng thanh toán báo kết quả khác',
     conflictNotes: {
       success: 'Cổng báo giao dịch thành công. Kết quả đầu tiên được giữ nguyên.',
       failed: 'Cổng báo giao dịch thất bại. Kết quả đầu tiên được giữ nguyên.',

@@ -1,15 +1,12 @@
 import type { Day } from '@merchant-payments/core';
 import type { DaySummary } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, DetailPane, EmptyState, type Loadable, Loaded } from '@/components';
+import { Button, ButtonRow, DetailPane, EmptyState, type Loadable, Loaded } from '@/components';
 import { dailySummaryTexts } from '@/constants/texts/daily-summary';
-import { navigationTexts } from '@/constants/texts/navigation';
 import { termTexts } from '@/constants/texts/terms';
 import { useCall } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
-import { space } from '@/themes';
 import { Breakdown } from './Breakdown';
 
 interface Props {
@@ -22,25 +19,19 @@ interface Props {
 export function DayPane({ day, scope, listed }: Props): ReactElement {
   const t = useTexts(dailySummaryTexts);
   const terms = useTexts(termTexts);
-  const { screens } = useTexts(navigationTexts);
   const format = useFormat();
   const rows = { from: day, to: day, scope };
   const alone = useCall('GET /daily-summary', { query: rows }, { enabled: !listed });
   const query = listed ?? alone;
   const buttons = (
-    <View style={styles.actions}>
+    <ButtonRow>
       <Button
         kind="outline"
-        label={screens.refunds}
+        label={t.seeRefunds}
         to={{ screen: 'refunds', params: { ...rows, status: 'succeeded' } }}
-        style={styles.action}
       />
-      <Button
-        label={screens.transactions}
-        to={{ screen: 'transactions', params: rows }}
-        style={styles.action}
-      />
-    </View>
+      <Button label={t.seeTransactions} to={{ screen: 'transactions', params: rows }} />
+    </ButtonRow>
   );
   return (
     <DetailPane title={format.day(day)} query={query} footer={buttons}>
@@ -55,8 +46,3 @@ export function DayPane({ day, scope, listed }: Props): ReactElement {
     </DetailPane>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: space.sm },
-  action: { flex: 1 },
-});

@@ -9,7 +9,7 @@ import { transactionTexts } from '@/constants/texts/transactions';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { colors, space, type Tone } from '@/themes';
-import { causeOf, hasEvent } from './outcome';
+import { causeOf, isReversed } from './outcome';
 
 interface Props {
   payment: TransactionDetail;
@@ -30,7 +30,6 @@ const MARKS: Record<TimelineEntry['status'], Pick<Step, 'icon' | 'tone'>> = {
   cancelled: { icon: 'ban', tone: 'neutral' },
   partially_refunded: { icon: 'arrow-undo', tone: 'warning' },
   refunded: { icon: 'arrow-undo', tone: 'neutral' },
-  conflict: { icon: 'warning', tone: 'warning' },
   reversed: { icon: 'swap-horizontal', tone: 'positive' },
 };
 
@@ -39,19 +38,22 @@ function useSteps(payment: TransactionDetail): Step[] {
   const t = useTexts(transactionTexts);
   const { causes } = useTexts(outcomeTexts);
   const format = useFormat();
-  const noteOf = ({ status, reportedStatus }: TimelineEntry): string | undefined => {
-    if (reportedStatus) return t.conflictNotes[reportedStatus];
-    if (status === 'failed') return causes[causeOf(payment)];
-    return status === 'reversed' ? t.reversalNote : undefined;
+  const notes: Partial<Record<TimelineEntry['status'], string>> = {
+    failed: causes[causeOf(payment)],
+    reversed: t.reversalNote,
   };
-  const steps = payment.timeline.map((entry): Step => ({
-    ...MARKS[entry.status],
-    title: t.events[entry.status] + (entry.amount ? ` · ${format.money(entry.amount)}` : ''),
-    lines: [noteOf(entry), `${format.day(dayOf(entry.at))}, ${vietnamTime(entry.at).slice(11)}`],
-  }));
+  const steps = payment.timeline.map(({ status, at, amount, conflict }): Step => {
+    const time = `${format.day(dayOf(at))}, ${vietnamTime(at).slice(11)}`;
+    if (conflict) {
+      const lines = [t.conflictNotes[status === 'success' ? 'success' : 'failed'], time];
+      return { icon: 'warning', tone: 'warning', title: t.conflict, lines };
+    }
+    const title = amount ? `${t.events[status]} · ${format.money(amount)}` : t.events[status];
+    return { ...MARKS[status], title, lines: [notes[status], time] };
+  });
   const awaited = (title: string): Step[] => [...steps, { icon: 'time', tone: 'warning', title, lines: [] }];
   if (payment.status === 'pending') return awaited(t.awaitingResult);
-  return payment.reversalOrderedAt && !hasEvent(payment, 'reversed') ? awaited(t.awaitingReversal) : steps;
+  return payment.reversalOrderedAt && !isReversed(payment) ? awaited(t.awaitingReversal) : steps;
 }
 
 export function TimelineCard({ payment }: Props): ReactElement {

@@ -1,8 +1,7 @@
 import { isCaptured } from '@merchant-payments/core';
 import type { TransactionDetail } from '@merchant-payments/core/api';
 import { type ReactElement, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, DetailPane, EmptyState, IconButton, Loaded, useShownData } from '@/components';
+import { Button, ButtonRow, DetailPane, EmptyState, IconButton, Loaded, useShownData } from '@/components';
 import { receiptTexts } from '@/constants/texts/receipt';
 import { transactionTexts } from '@/constants/texts/transactions';
 import { RefundForm } from '@/domain/refunds/RefundForm';
@@ -14,7 +13,7 @@ import { useCall } from '@/lib/api/hooks';
 import { updateListRow } from '@/lib/api/query-client';
 import { useOnline } from '@/lib/connection';
 import { useTexts } from '@/lib/texts';
-import { colors, space } from '@/themes';
+import { colors } from '@/themes';
 import { ReceiptPane } from '../receipt/ReceiptPane';
 import { AttemptsCard } from './AttemptsCard';
 import { FactsCard } from './FactsCard';
@@ -36,24 +35,17 @@ function Actions({ payment }: { payment: TransactionDetail }): ReactElement {
   const [receiptStep, refundStep] = [useSelection('receipt'), useSelection('refund')];
   const online = useOnline();
   return (
-    <View style={styles.actions}>
-      <Button
-        kind="outline"
-        icon="receipt-outline"
-        label={receipt}
-        onPress={() => receiptStep.select('1')}
-        style={styles.action}
-      />
+    <ButtonRow>
+      <Button kind="outline" icon="receipt-outline" label={receipt} onPress={() => receiptStep.select('1')} />
       {payment.canRefund && (
         <Button
           icon="arrow-undo-outline"
           label={t.refund}
           disabled={!online}
           onPress={() => refundStep.select('1')}
-          style={styles.action}
         />
       )}
-    </View>
+    </ButtonRow>
   );
 }
 
@@ -112,8 +104,3 @@ export function TransactionPane({ id }: Props): ReactElement {
     </DetailPane>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: space.sm },
-  action: { flex: 1 },
-});

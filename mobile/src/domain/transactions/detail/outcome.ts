@@ -35,16 +35,16 @@ export function adviceOf(payment: TransactionDetail): Advice {
   return attempts.some(({ status }) => status === 'pending') ? 'waiting' : causeOf(payment);
 }
 
-export function hasEvent({ timeline }: TransactionDetail, status: 'reversed' | 'conflict'): boolean {
-  return timeline.some((entry) => entry.status === status);
+export function isReversed({ timeline }: TransactionDetail): boolean {
+  return timeline.some((entry) => entry.status === 'reversed');
 }
 
 /** Where the customer's money is after a payment that was not captured. "Not charged" is said only when it is sure. */
 export function moneyStateOf(payment: TransactionDetail): MoneyState {
   if (payment.status === 'pending') return 'cancelledSoon';
-  if (hasEvent(payment, 'reversed')) return 'reversed';
+  if (isReversed(payment)) return 'reversed';
   if (payment.reversalOrderedAt) return 'beingReversed';
-  const disputed = hasEvent(payment, 'conflict') || payment.checkStatus === 'mismatched';
+  const disputed = payment.timeline.some((entry) => entry.conflict) || payment.checkStatus === 'mismatched';
   if (payment.status === 'failed' && !isLineFailure(payment.failureCode))
     return disputed ? 'inDoubt' : 'notCharged';
   // Auto-cancel orders the reversal of a line failure within a minute, but never for history.

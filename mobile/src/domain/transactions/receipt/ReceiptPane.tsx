@@ -1,7 +1,7 @@
 import type { TransactionDetail } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, DetailPane, Figure, KeyValue, Loaded, Text } from '@/components';
+import { Button, ButtonRow, Card, DetailPane, Figure, KeyValue, Loaded, Text } from '@/components';
 import { receiptTexts } from '@/constants/texts/receipt';
 import { useCall } from '@/lib/api/hooks';
 import { useBranches } from '@/lib/branches';
@@ -66,16 +66,10 @@ export function ReceiptPane({ payment, onBack }: Props): ReactElement {
   const sendBy = (deliver: typeof printReceipt) => () =>
     receipt && deliver(receipt).catch((error) => wasDismissed(error) || toast.error(t.failed));
   const buttons = (
-    <View style={styles.actions}>
-      <Button
-        kind="outline"
-        icon="print-outline"
-        label={t.print}
-        onPress={sendBy(printReceipt)}
-        style={styles.action}
-      />
-      <Button icon="share-outline" label={t.share} onPress={sendBy(shareReceipt)} style={styles.action} />
-    </View>
+    <ButtonRow>
+      <Button kind="outline" icon="print-outline" label={t.print} onPress={sendBy(printReceipt)} />
+      <Button icon="share-outline" label={t.share} onPress={sendBy(shareReceipt)} />
+    </ButtonRow>
   );
   return (
     <DetailPane title={t.receipt} onBack={onBack} query={unit} footer={receipt && buttons}>
@@ -95,6 +89,4 @@ const styles = StyleSheet.create({
     borderStyle: 'dashed',
     borderColor: colors.lineStrong,
   },
-  actions: { flexDirection: 'row', gap: space.sm },
-  action: { flex: 1 },
 });

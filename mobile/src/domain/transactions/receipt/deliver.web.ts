@@ -10,10 +10,9 @@ let printed: HTMLIFrameElement | undefined;
 export async function printReceipt(receipt: Receipt): Promise<void> {
   // Some browsers go on reading the frame after print() has returned, so it stays until the next one.
   printed?.remove();
-  const frame = Object.assign(document.createElement('iframe'), {
-    srcdoc: receiptHtml(receipt),
-    hidden: true,
-  });
+  const frame = document.createElement('iframe');
+  frame.srcdoc = receiptHtml(receipt);
+  frame.style.cssText = 'position: fixed; width: 0; height: 0; visibility: hidden';
   printed = frame;
   await new Promise((loaded) => {
     frame.onload = loaded;
