@@ -8,6 +8,7 @@ import { DemoProcess } from '../support/demo';
 import { useFolder } from '../support/folder';
 import { POSTGRES_URL } from '../support/sandbox';
 import { BIN } from '../support/server-process';
+import { connect } from '../support/socket';
 
 const folder = useFolder();
 
@@ -65,6 +66,16 @@ describe.skipIf(POSTGRES_URL)('a demo whose first start was killed twice', () =>
     expect(valuesOf(await admin.list('/discrepancies'), 'kind')).toEqual(new Set(DISCREPANCY_KINDS));
     expect(valuesOf(await admin.list('/discrepancies', { resolved: true }), 'resolution')).toContain('note');
     expect((await admin.list('/chat/messages')).map((message) => message.automatic)).toEqual([false, false]);
+  });
+
+  test('answers a chat message with a reply that is labelled as automatic', async () => {
+    const socket = await connect(admin);
+    await socket.send({ body: 'Xin chào' });
+    expect((await socket.hear('message:new', 2))[1]).toMatchObject({
+      senderKind: 'provider',
+      automatic: true,
+    });
+    expect(socket.events.map(({ name }) => name)).toEqual(expect.arrayContaining(['read', 'typing']));
   });
 
   test('takes an old file as history with no set-up, and only once', async () => {
