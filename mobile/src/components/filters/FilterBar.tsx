@@ -20,7 +20,7 @@ interface Props {
   filters: readonly Filter[];
 }
 
-/** A phone's line has room for the search or this many chips. */
+/** A phone's line has room for the search or this many chips, the sheet's button counting as one. */
 const PHONE_CHIPS = 2;
 
 function SetFilters({ controls }: { controls: FilterControl[] }): ReactElement | null {
@@ -52,7 +52,8 @@ export function FilterBar({ search, filters }: Props): ReactElement {
   const [params, change] = useAddress();
   const [open, setOpen] = useState(false);
   const controls = useFilterControls(filters);
-  const chips = compact ? controls.slice(0, search ? 0 : PHONE_CHIPS) : controls;
+  const fitting = phone && controls.length > PHONE_CHIPS ? PHONE_CHIPS - 1 : PHONE_CHIPS;
+  const chips = compact ? controls.slice(0, search ? 0 : fitting) : controls;
   const tucked = controls.slice(chips.length);
   const setIn = (some: FilterControl[]): FilterControl[] => some.filter((control) => control.summary);
   const close = (): void => setOpen(false);

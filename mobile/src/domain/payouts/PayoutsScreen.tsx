@@ -1,6 +1,6 @@
 import { PAYOUT_STATUSES } from '@merchant-payments/core';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DataList, DetailPane, EmptyState, FilterBar, ListDetail, Screen } from '@/components';
 import { MENU_ICONS } from '@/constants/icons';
 import { navigationTexts } from '@/constants/texts/navigation';
@@ -19,9 +19,6 @@ import { Statement } from './Statement';
 
 const DEFAULT_DAYS = 30;
 
-/** Below this height, as on a phone on its side, the tiles scroll away with the rows. */
-const SHORT_WINDOW = 600;
-
 /** Where the overview has no room beside the list, it opens like a payout, at /payouts/overview. */
 const OVERVIEW = 'overview';
 
@@ -29,14 +26,14 @@ export default function PayoutsScreen(): ReactElement {
   const t = useTexts(payoutTexts);
   const terms = useTexts(termTexts);
   const { screens } = useTexts(navigationTexts);
-  const { split } = useLayout();
-  const isShort = useWindowDimensions().height < SHORT_WINDOW;
+  const { split, short } = useLayout();
   const [params] = useAddress();
   const selection = useSelection();
   const { scope } = params;
   const period = periodIn(params, DEFAULT_DAYS);
   const query = { ...period, scope, status: choiceIn(params.status, PAYOUT_STATUSES) };
   const list = usePagedCall('GET /settlements', { query }, { keepPrevious: true });
+  // In a short window these scroll away with the rows.
   const tiles = (
     <PayoutTiles
       period={period}
@@ -69,7 +66,7 @@ export default function PayoutsScreen(): ReactElement {
             },
           ]}
         />
-        {!isShort && tiles}
+        {!short && tiles}
         <DataList
           query={list}
           items={list.items}
@@ -78,7 +75,7 @@ export default function PayoutsScreen(): ReactElement {
           resetKey={JSON.stringify(query)}
           row={usePayoutRow()}
           columns={usePayoutColumns()}
-          header={isShort && <View style={styles.header}>{tiles}</View>}
+          header={short && <View style={styles.header}>{tiles}</View>}
           empty={<EmptyState icon={MENU_ICONS.payouts.outline} title={t.empty} hint={t.emptyHint} />}
         />
       </Screen>
