@@ -8,6 +8,9 @@ import type { Cell, Column } from './sheet';
 import type { FromWriter, ToWriter, WriterTask } from './write';
 import { writeXlsx } from './xlsx';
 
+/** Lets small compressed pieces gather into one write, while the next rows are being formatted. */
+const FILE_BUFFER_BYTES = 1024 * 1024;
+
 const { path, format, layouts } = workerData as WriterTask;
 const inbox = on(parentPort!, 'message');
 const say = (message: FromWriter): void => parentPort!.postMessage(message);
@@ -22,7 +25,7 @@ async function* receiveSheet(columns: Column[]): AsyncGenerator<Cell[][]> {
 }
 
 const sheets = layouts.map((layout) => ({ ...layout, batches: receiveSheet(layout.columns) }));
-const file = createWriteStream(path, { mode: 0o600, flush: true });
+const file = createWriteStream(path, { mode: 0o600, flush: true, highWaterMark: FILE_BUFFER_BYTES });
 say('more');
 await (format === 'csv' ? pipeline(csvText(sheets[0]!), file) : writeXlsx(sheets, file));
 say('written');

@@ -7,10 +7,12 @@ import { rowWriter, workbookParts, WORKSHEET_END, worksheetPath, worksheetStart 
 
 /** The most that a spreadsheet program opens, the header included. */
 const MAX_SHEET_ROWS = 1_048_576;
-/** Worksheets repeat themselves so much that the fastest level already packs them about tenfold. */
+/** Worksheets repeat themselves so much that the fastest level already packs them about eightfold. */
 const COMPRESSION_LEVEL = 1;
 /** Room for the next batch to be written while the last is being compressed. */
 const BUFFER_BYTES = 2 * 1024 * 1024;
+/** Text is turned into bytes while it is small, which the garbage collector finds far cheaper. */
+const PIECE_LENGTH = 48 * 1024;
 
 /** Streams a workbook. A sheet with too many rows goes on in "Name 2", under the same header. */
 export async function writeXlsx(sheets: Sheet[], output: Writable): Promise<void> {
@@ -49,9 +51,10 @@ async function addSheet(
         xml = worksheetStart(columns);
       }
       xml += rowXml(cells, ++rowCount);
+      if (xml.length < PIECE_LENGTH) continue;
+      if (!part.write(xml)) await once(part, 'drain');
+      xml = '';
     }
-    if (!part.write(xml)) await once(part, 'drain');
-    xml = '';
   }
   part.end(xml + WORKSHEET_END);
 }
