@@ -83,6 +83,7 @@ test('another device can be signed out from the list', async () => {
   const page = await open('/profile', { as: admin });
   await see(page, 'This device');
   await press(page, 'Sign out Chrome · Android');
+  await enter(page, 'Current password', PASSWORD);
   await see(page, 'That device is signed out.');
   expect(await page.getByRole('button', { name: 'Sign out Chrome · Android' }).count()).toBe(0);
   expect((await sandbox.anonymous.send('POST', '/auth/refresh', phone)).status).toBe(401);

@@ -10,6 +10,7 @@ import {
   useBrowser,
   useSandbox,
 } from './support/browser';
+import { LAN_HOST } from './support/chromium.js';
 
 const sandbox = useSandbox();
 const { open } = useBrowser(sandbox);
@@ -53,6 +54,15 @@ test('a session survives a reload, with no token in reach of a script', async ()
   expect(cookie).toMatchObject({ httpOnly: true, sameSite: 'Strict' });
   expect(await stored(page)).not.toContain(accessToken);
   expect(await stored(page)).not.toContain(cookie.value);
+});
+
+test('over plain http on a LAN, the app, its cookie and its socket work under the content policy', async () => {
+  const merchant = await createMerchant(sandbox);
+  const page = await open(`http://${LAN_HOST}:${sandbox.server.port}/transactions`, { as: merchant.admin });
+  expect(await page.evaluate(() => isSecureContext)).toBe(false);
+  await Promise.all([page.waitForEvent('websocket'), page.reload()]);
+  await merchant.pay({ orderId: 'DH-LIVE' });
+  await see(page, 'DH-LIVE');
 });
 
 test('two tabs share a session, and follow each other out and in as someone else', async () => {

@@ -3,6 +3,9 @@ import which from 'which';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+/** Reaches this machine, but like an address on a LAN it is not a secure context. */
+export const LAN_HOST = 'shop.test';
+
 export const SIZES = {
   phone: { width: 360, height: 740 },
   smallTablet: { width: 600, height: 960 },
@@ -14,7 +17,7 @@ export const SIZES = {
 export function launchChromium() {
   const executablePath = NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (!executablePath) throw new Error(`No browser was found on PATH. Install one of: ${NAMES.join(', ')}.`);
-  return chromium.launch({ executablePath });
+  return chromium.launch({ args: [`--host-resolver-rules=MAP ${LAN_HOST} 127.0.0.1`], executablePath });
 }
 
 /** Waits until a screen has loaded, and has stopped changing and moving. */

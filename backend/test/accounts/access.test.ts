@@ -4,7 +4,7 @@ import { CALLS } from '@merchant-payments/core/api';
 import Fastify from 'fastify';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { createRouter } from '@/lib/http/router';
-import { createMerchant } from '../support/merchant';
+import { createMerchant, PASSWORD } from '../support/merchant';
 import { makeFile } from '../support/recon-files';
 import { useSandbox } from '../support/sandbox';
 import { visitorOf } from './helpers';
@@ -103,7 +103,7 @@ function ask(person, { name, method, path }, extra = {}) {
   const kind = path.split('/:id')[0];
   if (kind !== path && !ids[kind]) throw new Error(`createRecords has no record for ${name}`);
   const fields = { from: sandbox.today, to: sandbox.today, ...extra };
-  const body = { ...fields, format: 'csv', note: 'Checked with the bank', active: true };
+  const body = { ...fields, format: 'csv', note: 'Checked with the bank', active: true, password: PASSWORD };
   return person.send(
     method,
     `${path.replace(':id', ids[kind])}?${new URLSearchParams(fields)}`,

@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '@merchant-payments/core';
 import { expect, test } from 'vitest';
 import { createMerchant, PASSWORD } from '../support/merchant';
 import { useSandbox } from '../support/sandbox';
-import { inParallel, statuses, visitorOf } from './helpers';
+import { inParallel, statuses, visitorOf, WRONG_PASSWORD } from './helpers';
 
 const ORIGIN = 'https://pay.example.com';
 const BACKGROUND = { 'x-background': '1' };
@@ -75,8 +75,11 @@ test('a user lists their own live devices, and can sign out only those', async (
     { current: false, id: pc.sessionId, device: 'Edge · Windows', address: '127.0.0.1' },
   ]);
 
-  expect((await merchant.admin.send('DELETE', `/me/sessions/${pc.sessionId}`)).status).toBe(404);
-  await cashier.call('DELETE', `/me/sessions/${pc.sessionId}`);
+  const signOutPc = (person, password) =>
+    person.send('POST', `/me/sessions/${pc.sessionId}/sign-out`, { password });
+  expect((await signOutPc(merchant.admin, PASSWORD)).status).toBe(404);
+  expect((await signOutPc(cashier, WRONG_PASSWORD)).code).toBe('wrong_password');
+  expect((await signOutPc(cashier, PASSWORD)).status).toBe(200);
   expect(statuses([await me(pc), await refresh(pc.refreshToken)])).toEqual([401, 401]);
   expect(await cashier.list('/me/sessions')).toHaveLength(1);
 });
@@ -106,6 +109,18 @@ test('a browser gets the refresh token only as a cookie, which no other origin c
   const logout = await holding(renewal.body.accessToken).send('POST', '/auth/logout');
   expect(logout.headers.get('set-cookie')).toMatch(/^__Host-session=; Max-Age=0/);
   expect(statuses([await me(login.body), await renewFrom(ORIGIN)])).toEqual([401, 401]);
+});
+
+test('a sign-in in a browser ends the session that it replaces, and a failed one does not', async () => {
+  const { admin } = await createMerchant(sandbox);
+  const earlier = await anySession();
+  const headers = { origin: ORIGIN, cookie: `__Host-session=${earlier.refreshToken}` };
+  const logIn = (password) =>
+    sandbox.anonymous.send('POST', '/auth/login', { username: admin.email, password }, headers);
+  await logIn(WRONG_PASSWORD);
+  expect((await me(earlier)).status).toBe(200);
+  await logIn(PASSWORD);
+  expect((await me(earlier)).status).toBe(401);
 });
 
 test('the clean-up removes only what no longer counts', async () => {

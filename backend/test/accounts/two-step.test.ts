@@ -74,10 +74,12 @@ test('a password reset leaves it on', async () => {
   expect((await logIn(user.email, NEW_PASSWORD)).code).toBe('code_required');
 });
 
-test('the user turns it off with their password', async () => {
-  const { user } = await enrolled();
+test('the user turns it off with their password, which ends their other sessions', async () => {
+  const { user, recoveryCodes, withCode } = await enrolled();
+  const other = (await withCode(recoveryCodes[0])).body;
   expect((await user.send('POST', '/me/two-step/disable', { password: WRONG_PASSWORD })).status).toBe(403);
   await user.post('/me/two-step/disable', { password: PASSWORD });
+  expect((await me(other)).status).toBe(401);
   expect((await logIn(user.email)).status).toBe(200);
 });
 

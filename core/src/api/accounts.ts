@@ -154,10 +154,11 @@ export const accountsCalls = defineCalls({
     query: z.object(paging),
     reply: pageOf(device),
   },
-  'DELETE /me/sessions/:id': {
+  'POST /me/sessions/:id/sign-out': {
     summary: 'Sign one of the user’s devices out',
     access: 'user',
     params: idParams,
+    body: withPassword,
     reply: done,
   },
   'GET /me/sign-ins': {
@@ -179,7 +180,7 @@ export const accountsCalls = defineCalls({
     reply: z.object({ recoveryCodes: z.array(z.string()) }),
   },
   'POST /me/two-step/disable': {
-    summary: 'Turn two-step sign-in off',
+    summary: 'Turn two-step sign-in off, ending the other sessions',
     access: 'user',
     body: withPassword,
     reply: done,

@@ -23,10 +23,19 @@ export function handOver(config: Config, reply: FastifyReply, tokens: Tokens): S
 
 /** SameSite still lets in other hosts and ports of the same site, so the origin is checked too. */
 export function tokenInCookie(config: Config, request: FastifyRequest): string {
-  const { origin, cookie = '' } = request.headers;
+  const { origin } = request.headers;
   const ownOrigins = [new URL(config.PUBLIC_URL).origin, `${request.protocol}://${request.host}`];
   if (origin && !ownOrigins.includes(origin)) refuse('forbidden');
-  return cookies.parse(cookie)[sessionCookie(config).name] ?? refuse('unauthorized');
+  return readCookie(config, request) ?? refuse('unauthorized');
+}
+
+/** A browser holds one session, so a sign-in there would strand the one that it has. */
+export function tokenBeingReplaced(config: Config, request: FastifyRequest): string | undefined {
+  return request.headers.origin && readCookie(config, request);
+}
+
+function readCookie(config: Config, request: FastifyRequest): string | undefined {
+  return cookies.parse(request.headers.cookie ?? '')[sessionCookie(config).name];
 }
 
 export function clearCookie(config: Config, reply: FastifyReply): void {

@@ -7,10 +7,11 @@ import { readAccount } from './accounts';
 import { listActivity } from './activity';
 import { cleanUpAccounts } from './clean-up';
 import { clientOf } from './client';
-import { clearCookie, handOver, tokenInCookie } from './cookie';
+import { confirmPassword } from './confirm-password';
+import { clearCookie, handOver, tokenBeingReplaced, tokenInCookie } from './cookie';
 import { ownerOfLink } from './links';
 import { changePassword, forgotPassword, resetPassword } from './passwords';
-import { listDevices, renewSession, signOut } from './sessions';
+import { endSessionOf, listDevices, renewSession, signOut } from './sessions';
 import { signIn } from './sign-in';
 import { disableTwoStep, enableTwoStep, setUpTwoStep } from './two-step';
 
@@ -25,9 +26,12 @@ export const accounts: Feature = {
 
 function sessionRoutes(route: Route, context: Context): void {
   const { config } = context;
-  route('POST /auth/login', async ({ body, request, reply }) =>
-    handOver(config, reply, await signIn(context, body, clientOf(request))),
-  );
+  route('POST /auth/login', async ({ body, request, reply }) => {
+    const tokens = await signIn(context, body, clientOf(request));
+    const replaced = tokenBeingReplaced(config, request);
+    if (replaced) await endSessionOf(context, replaced);
+    return handOver(config, reply, tokens);
+  });
   route('POST /auth/refresh', async ({ body, request, reply }) =>
     handOver(
       config,
@@ -41,9 +45,11 @@ function sessionRoutes(route: Route, context: Context): void {
     return DONE;
   });
   route('GET /me/sessions', ({ viewer, query }) => listDevices(context, viewer, query));
-  route('DELETE /me/sessions/:id', ({ viewer, params }) =>
-    signOut(context, viewer, params.id).then(() => DONE),
-  );
+  route('POST /me/sessions/:id/sign-out', async ({ viewer, params, body }) => {
+    await confirmPassword(context, viewer, body.password);
+    await signOut(context, viewer, params.id);
+    return DONE;
+  });
 }
 
 function passwordRoutes(route: Route, context: Context): void {

@@ -127,6 +127,19 @@ export async function signOut(context: Context, viewer: Viewer, sessionId: strin
   context.events.emit('accessEnded', { userId: viewer.id, sessionId });
 }
 
+export async function endSessionOf({ db, events }: Context, refreshToken: string): Promise<void> {
+  const ended = await db
+    .deleteFrom('sessions')
+    .where(
+      'id',
+      '=',
+      db.selectFrom('refreshTokens').select('sessionId').where('hash', '=', digest(refreshToken)),
+    )
+    .returning(['userId', 'id as sessionId'])
+    .executeTakeFirst();
+  if (ended) events.emit('accessEnded', ended);
+}
+
 /** Ends the user's sessions, but for one to keep. Call the result after the commit, to close their sockets. */
 export async function endSessions(
   context: Context,

@@ -104,11 +104,12 @@ export async function enableTwoStep(context: Context, viewer: Viewer, code: stri
 
 export async function disableTwoStep(context: Context, viewer: Viewer, password: string): Promise<void> {
   await confirmPassword(context, viewer, password);
-  await context.db.transaction().execute(async (trx) => {
-    if (await removeAuthenticator(context, trx, viewer)) {
-      await recordActivity(trx, context, viewer, { action: 'two_step_disabled' });
-    }
+  const closeSockets = await context.db.transaction().execute(async (trx) => {
+    if (!(await removeAuthenticator(context, trx, viewer))) return undefined;
+    await recordActivity(trx, context, viewer, { action: 'two_step_disabled' });
+    return endSessions(context, trx, viewer.id, viewer.sessionId);
   });
+  closeSockets?.();
 }
 
 /** Tells the user by mail. False if two-step sign-in was not on. */

@@ -41,6 +41,7 @@ export const profileTexts = defineTexts({
     thisDevice: 'This device',
     lastActive: (time: string) => `Active ${time}`,
     signOutDevice: (device: string) => `Sign out ${device}`,
+    signOutDeviceIntro: 'Enter your password to end the session on that device.',
     deviceSignedOut: 'That device is signed out.',
     showMore: 'Show more',
 
@@ -88,6 +89,7 @@ export const profileTexts = defineTexts({
     thisDevice: 'Máy này',
     lastActive: (time) => `Hoạt động ${time}`,
     signOutDevice: (device) => `Đăng xuất ${device}`,
+    signOutDeviceIntro: 'Nhập mật khẩu để kết thúc phiên làm việc trên thiết bị đó.',
     deviceSignedOut: 'Đã đăng xuất thiết bị đó.',
     showMore: 'Xem thêm',
 

@@ -1,61 +1,13 @@
-import type { User } from '@merchant-payments/core/api';
 import { onlineManager } from '@tanstack/react-query';
-import { type AxiosError, type AxiosResponse, CanceledError, type InternalAxiosRequestConfig } from 'axios';
 import { activity } from '@/lib/activity';
-import { http } from '@/lib/api/client';
-import { isUnauthorized } from '@/lib/api/errors';
-import { tokens } from '@/lib/api/tokens';
-import { useSession } from '@/lib/session';
 import { host } from './host';
 import { remembered } from './remembered';
-import {
-  currentEpoch,
-  deliverPendingEnd,
-  endSession,
-  followOtherTab,
-  renewSession,
-  restoreSession,
-  updateUser,
-} from './session';
-
-type Request = InternalAxiosRequestConfig & { epoch?: number; isRepeat?: boolean };
-
-const OUTSIDE_A_SESSION = /^\/auth\/(?!password)/;
-
-/** A request is sent as the user for whom it was made, or not at all. */
-async function authorise(request: Request): Promise<Request> {
-  if (OUTSIDE_A_SESSION.test(request.url ?? '')) return request;
-  request.epoch ??= currentEpoch();
-  if (useSession.getState().user && tokens.needRenewal()) {
-    await renewSession().catch((error: unknown) => {
-      // Renewal is ahead of time, so the token in hand may still be good.
-      if (!tokens.access()) throw error;
-    });
-  }
-  if (request.epoch !== currentEpoch()) throw new CanceledError();
-  if (tokens.access()) request.headers.Authorization = `Bearer ${tokens.access()}`;
-  return request;
-}
-
-/** Whoever asked, as the socket does when the server closes it. */
-function noticeOwnUser(response: AxiosResponse): AxiosResponse {
-  if (response.config.url === '/me') void updateUser(response.data as User);
-  return response;
-}
-
-/** A 401 comes before the server has done anything, so even a refund can be sent again with a new token. */
-async function renewOrEnd(error: AxiosError): Promise<unknown> {
-  const request: Request | undefined = error.config;
-  if (!isUnauthorized(error) || request?.epoch !== currentEpoch() || !useSession.getState().user) throw error;
-  await (request.isRepeat ? endSession('ended') : renewSession());
-  if (request.epoch !== currentEpoch()) throw error;
-  return http.request({ ...request, isRepeat: true } as Request);
-}
+import { authoriseRequests } from './requests';
+import { deliverPendingEnd, followOtherTab, restoreSession } from './session';
 
 /** Once, as the app starts. */
 export function startSessions(): void {
-  http.interceptors.request.use(authorise);
-  http.interceptors.response.use(noticeOwnUser, renewOrEnd);
+  authoriseRequests();
   host.onInput(activity.note);
   host.onOtherTabWrite((key) => void (key === remembered.key ? followOtherTab() : activity.load()));
   onlineManager.subscribe((isOnline) => void (isOnline && deliverPendingEnd()));

@@ -1,23 +1,26 @@
 import type { Device } from '@merchant-payments/core/api';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Button, Card, Loaded, Row, SkeletonRows, StatusBadge } from '@/components';
 import { navigationTexts } from '@/constants/texts/navigation';
 import { profileTexts } from '@/constants/texts/profile';
-import { isRefusal } from '@/lib/api/errors';
-import { useAction, usePagedCall } from '@/lib/api/hooks';
-import { invalidate } from '@/lib/api/query-client';
+import { usePagedCall } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
-import { toast } from '@/lib/toast';
 import { deviceIcon } from './device-icon';
+import { SignOutDeviceSheet } from './SignOutDeviceSheet';
 
 export function DevicesCard(): ReactElement {
   const t = useTexts(profileTexts);
   const devices = usePagedCall('GET /me/sessions', { query: { limit: 10 } });
+  const [leaving, setLeaving] = useState<Device>();
   return (
     <Card flush title={t.devices}>
       <Loaded query={devices} skeleton={<SkeletonRows count={1} />}>
-        {() => devices.items.map((device) => <DeviceRow key={device.id} device={device} />)}
+        {() =>
+          devices.items.map((device) => (
+            <DeviceRow key={device.id} device={device} onSignOut={() => setLeaving(device)} />
+          ))
+        }
       </Loaded>
       {devices.hasNextPage && (
         <Button
@@ -27,22 +30,16 @@ export function DevicesCard(): ReactElement {
           onPress={() => void devices.fetchNextPage()}
         />
       )}
+      {leaving && <SignOutDeviceSheet device={leaving} onClose={() => setLeaving(undefined)} />}
     </Card>
   );
 }
 
-function DeviceRow({ device }: { device: Device }): ReactElement {
+function DeviceRow({ device, onSignOut }: { device: Device; onSignOut(): void }): ReactElement {
   const t = useTexts(profileTexts);
   const navigation = useTexts(navigationTexts);
   const format = useFormat();
-  const signOut = useAction('DELETE /me/sessions/:id', ['GET /me/sessions']);
   const name = device.device ?? t.unknownDevice;
-  const press = (): void =>
-    void signOut.mutateAsync({ params: { id: device.id } }).then(
-      () => toast.success(t.deviceSignedOut),
-      (error: unknown) =>
-        isRefusal(error, 'not_found') ? invalidate('GET /me/sessions') : toast.error(format.error(error)),
-    );
   return (
     <Row
       icon={deviceIcon(device.device)}
@@ -61,8 +58,7 @@ function DeviceRow({ device }: { device: Device }): ReactElement {
             kind="plain"
             label={navigation.signOut}
             aria-label={t.signOutDevice(name)}
-            busy={signOut.isPending}
-            onPress={press}
+            onPress={onSignOut}
           />
         )
       }

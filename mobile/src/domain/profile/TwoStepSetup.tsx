@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { ConfirmSheet, CopyableValue, PasswordField, Text } from '@/components';
+import { ConfirmSheet, CopyableValue, Text } from '@/components';
 import { accountTexts } from '@/constants/texts/accounts';
 import { profileTexts } from '@/constants/texts/profile';
 import { AppCodeField } from '@/domain/accounts/AppCodeField';
@@ -9,8 +9,8 @@ import { useAction } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { colors, space } from '@/themes';
+import { PasswordSheet } from './PasswordSheet';
 import { RecoveryCodesSheet } from './RecoveryCodesSheet';
-import { useCurrentPassword } from './use-current-password';
 
 const QR_SIZE = 168;
 
@@ -21,34 +21,34 @@ export function TwoStepSetup({ onClose }: { onClose(): void }): ReactElement {
   const format = useFormat();
   const setup = useAction('POST /me/two-step/setup');
   const enable = useAction('POST /me/two-step/enable', ['GET /me', 'GET /me/sessions']);
-  const password = useCurrentPassword(setup);
   const [code, setCode] = useState('');
 
-  const begin = (): void => {
-    if (password.check() && !setup.isPending) setup.mutate({ body: { password: password.value } });
-  };
   const finish = (typed: string): void => {
     if (!enable.isPending) enable.mutate({ body: { code: typed } });
   };
 
   if (enable.data) return <RecoveryCodesSheet codes={enable.data.recoveryCodes} onClose={onClose} />;
-  const sheet = { open: true, title: accounts.twoStep, onClose };
   if (!setup.data) {
     return (
-      <ConfirmSheet
-        {...sheet}
+      <PasswordSheet
+        title={accounts.twoStep}
+        intro={t.twoStepIntro}
         confirmLabel={t.next}
-        busy={setup.isPending}
-        error={password.otherError}
-        onConfirm={begin}
-      >
-        <Text>{t.twoStepIntro}</Text>
-        <PasswordField {...password.field} onSubmitEditing={begin} />
-      </ConfirmSheet>
+        action={setup}
+        onConfirm={(password) => setup.mutate({ body: { password } })}
+        onClose={onClose}
+      />
     );
   }
   return (
-    <ConfirmSheet {...sheet} confirmLabel={t.turnOn} busy={enable.isPending} onConfirm={() => finish(code)}>
+    <ConfirmSheet
+      open
+      title={accounts.twoStep}
+      onClose={onClose}
+      confirmLabel={t.turnOn}
+      busy={enable.isPending}
+      onConfirm={() => finish(code)}
+    >
       <Text>{t.scan}</Text>
       <View style={styles.key}>
         <View role="img" aria-label={t.qrCode} style={styles.qr}>

@@ -1,0 +1,79 @@
+import { MINUTE_MS } from '@merchant-payments/core';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, waitFor } from '@testing-library/react-native';
+import { keychain } from 'expo-secure-store';
+import { AppState } from 'react-native';
+import { authoriseRequests } from '@/domain/accounts/requests';
+import { signIn, signOut } from '@/domain/accounts/session';
+import { SessionKeeper } from '@/domain/accounts/SessionKeeper';
+import { activity } from '@/lib/activity';
+import { call } from '@/lib/api/client';
+import { useSession } from '@/lib/session';
+import { userStorage } from '@/lib/user-storage';
+import { ADMIN } from './support/canned';
+import { MemoryApi } from './support/memory-api';
+import { renderScreen } from './support/render';
+
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    keychain,
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => void keychain.set(key, value),
+    deleteItemAsync: async (key) => void keychain.delete(key),
+  };
+});
+
+const SHELVES = ['cache', 'kept', 'settings'];
+const shelves = () => Promise.all(SHELVES.map((shelf) => userStorage(ADMIN.id, shelf).getItem('item')));
+const sleepFor = (minutes) => jest.setSystemTime(Date.now() + minutes * MINUTE_MS);
+
+let api;
+beforeAll(authoriseRequests);
+beforeEach(async () => {
+  api = new MemoryApi();
+  await signIn({ username: ADMIN.email, password: 'basil-ferry-48-monsoon' });
+  for (const shelf of SHELVES) await userStorage(ADMIN.id, shelf).setItem('item', shelf);
+});
+
+test('the refresh token is in the keychain alone, and sign-out leaves only settings', async () => {
+  expect([...keychain.values()]).toEqual(['refresh']);
+  expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toMatch(
+    /refresh|access/,
+  );
+  await signOut();
+  expect(keychain.size).toBe(0);
+  expect(await shelves()).toEqual([null, null, 'settings']);
+});
+
+test('the time-out applies on return from the background, despite the touch that woke the phone, and keeps unsent work', async () => {
+  renderScreen(SessionKeeper);
+  sleepFor(31);
+  activity.note();
+  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+  expect(useSession.getState().user).toBeNull();
+  await waitFor(async () => expect(await shelves()).toEqual([null, 'kept', 'settings']));
+  expect(keychain.size).toBe(0);
+});
+
+test('requests that find the token due share one renewal, which is not the person’s activity', async () => {
+  sleepFor(51);
+  await Promise.all([call('GET /unit'), call('GET /branches')]);
+  expect(api.requests.slice(-4)).toEqual([
+    { name: 'POST /auth/login', isBackground: false },
+    { name: 'POST /auth/refresh', isBackground: true },
+    { name: 'GET /unit', isBackground: false },
+    { name: 'GET /branches', isBackground: false },
+  ]);
+});
+
+test('a renewal that arrives after sign-out signs nobody in, and its request is never sent', async () => {
+  sleepFor(51);
+  api.delayMs = 200;
+  const request = call('GET /unit').catch(() => 'dropped');
+  await jest.advanceTimersByTimeAsync(50);
+  await signOut();
+  expect(await request).toBe('dropped');
+  expect(api.requests.map(({ name }) => name)).not.toContain('GET /unit');
+  expect([useSession.getState().user, keychain.size]).toEqual([null, 0]);
+});
