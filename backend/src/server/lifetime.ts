@@ -9,7 +9,6 @@ export function runUntilSignalled(log: Logger, stop: () => Promise<void>): void 
 
   let isStopping = false;
   const onSignal = async (signal: string): Promise<void> => {
-    // npm passes Ctrl+C on, so the same signal arrives twice.
     if (isStopping) return;
     isStopping = true;
     log.info({ signal }, 'stopping');
@@ -21,4 +20,15 @@ export function runUntilSignalled(log: Logger, stop: () => Promise<void>): void 
     process.exit(0);
   };
   for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, () => void onSignal(signal));
+  if (isRunByNpm()) whenParentEnds(() => void onSignal('SIGTERM'));
+}
+
+function isRunByNpm(): boolean {
+  return /^['"]?(?:merchant-payments\b|node scripts\/start\.js)/.test(process.env.npm_lifecycle_script ?? '');
+}
+
+/** npm and npx pass a signal to the shell that they run a command in, and that shell dies without passing it on. */
+function whenParentEnds(listener: () => void): void {
+  const parent = process.ppid;
+  setInterval(() => process.ppid === parent || listener(), 250).unref();
 }

@@ -10,6 +10,9 @@ import type { Feature } from '@/lib/feature';
 const WEB_ROOT = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
 /** The bundler puts a hash of the content in the name of every script, font and image. */
 const HASHED_NAME = /[.-][0-9a-f]{32}(?:@\dx)?\.[\w.]+$/;
+const FILE_PATH = /^(?:_expo\/|assets\/|[^/]+\.\w+$)/;
+/** What a file system allows in one name. */
+const MAX_PATH_LENGTH = 250;
 
 export const isWebAppBuilt = (): boolean => existsSync(join(WEB_ROOT, 'index.html'));
 
@@ -20,12 +23,16 @@ function setHeaders(reply: FastifyReply, path: string): void {
 /** The app's files, with its page at every address that is neither a call nor a file. */
 export const webApp: Feature = {
   setUp: async (app) => {
-    const isBuilt = isWebAppBuilt();
-    if (isBuilt) await app.register(serveFiles, { root: WEB_ROOT, preCompressed: true, setHeaders });
-    app.setNotFoundHandler((request, reply) => {
-      const isScreen =
-        /^(?:GET|HEAD)$/.test(request.method) && !/^\/(?:api|_expo|assets)\b/.test(request.url);
-      return isBuilt && isScreen ? reply.sendFile('index.html') : refuse('not_found');
-    });
+    app.setNotFoundHandler(() => refuse('not_found'));
+    if (!isWebAppBuilt()) return;
+    await app.register(serveFiles, { root: WEB_ROOT, serve: false, preCompressed: true, setHeaders });
+    app.get<{ Params: { '*': string } }>(
+      '/*',
+      { schema: { hide: true } },
+      ({ params: { '*': path } }, reply) => {
+        if (/^api\b/.test(path) || path.length > MAX_PATH_LENGTH) refuse('not_found');
+        void reply.sendFile(FILE_PATH.test(path) ? `/${path}` : '/index.html');
+      },
+    );
   },
 };

@@ -1,14 +1,17 @@
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { connect } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { addDays, MINUTE_MS } from '@merchant-payments/core';
 import { describe, expect, test, vi } from 'vitest';
+import { root } from '../../../scripts/checkout.js';
 import { useSandboxWithBank } from '../support/bank';
 import { runCommand } from '../support/command';
 import { useFolder } from '../support/folder';
 import { createMerchant } from '../support/merchant';
 import { metricsOf } from '../support/metrics';
+import { freePort } from '../support/server-process';
 
 const { sandbox, bank } = useSandboxWithBank({ MAX_REQUESTS_IN_FLIGHT: '3' });
 const folder = useFolder();
@@ -52,6 +55,18 @@ describe('serve', () => {
     expect(code).toBe(1);
     expect(stderr).toMatch(/^PORT: .*\nPROVIDER_KEY: must be at least 32/);
     expect(stderr).not.toContain('hunter2');
+  });
+
+  test.skipIf(process.platform === 'win32')('under npx stops when npx is told to', async () => {
+    const PORT = String(await freePort());
+    const env = { ...process.env, DATABASE_URL: '', SANDBOX: '1', DATA_DIR: folder.path, PORT };
+    const npx = spawn('npx', ['--no-install', 'merchant-payments', 'serve'], { cwd: root, env });
+    let output = '';
+    npx.stdout.on('data', (text) => (output += text));
+    await vi.waitUntil(() => output.includes('listening'), { timeout: 110_000 });
+    npx.kill('SIGTERM');
+    await once(npx, 'close');
+    expect(output).toContain('"stopping"');
   });
 
   test('says so when its port is taken', async () => {

@@ -47,8 +47,19 @@ test('its web app is served at any address, with compressed files that are cache
       'cache-control': expect.stringContaining('immutable'),
     });
   }
-  for (const path of ['/_expo/static/js/web/gone.js', '/api/gone', '/%00', '/a//b', `/${'x'.repeat(5000)}`]) {
+  for (const path of [
+    '/_expo/static/js/web/gone.js',
+    '/api/gone',
+    '/%00',
+    '/a//b',
+    '/assets/%00',
+    '/assets/',
+    '/_expo/static',
+    '/index.html/x.js',
+    `/${'x'.repeat(5000)}`,
+  ]) {
     expect((await fetch(demo.url + path)).status, path).toBeLessThan(500);
   }
   expect((await fetch(`${demo.url}/_expo/static/js/web/gone.js`)).status).toBe(404);
+  expect(demo.output).not.toMatch(/Warning|"level"/);
 });
