@@ -97,8 +97,8 @@ export class Traffic {
         .send('POST', path, body, headers)
         .catch(() => undefined);
       if (!reply || reply.status === 503) continue;
-      expect(reply.status, `${path}: ${reply.text} ${server.output.match(/.*"request failed".*/)}`).toBe(200);
-      return reply.body;
+      if (reply.status === 200) return reply.body;
+      throw new Error(`${path}: ${reply.text} ${server.output.slice(-3000)}`);
     }
   }
 }
