@@ -1,7 +1,7 @@
 import { CAPTURED_STATUSES, type Day, MAX_PAYMENT_AMOUNT, searchKey } from '@merchant-payments/core';
 import type { TransactionFilters } from '@merchant-payments/core/api';
 import { type RawBuilder, sql } from 'kysely';
-import type { Visibility } from '@/lib/visibility';
+import { type Visibility, within } from '@/lib/visibility';
 
 export type Condition = RawBuilder<boolean>;
 
@@ -21,6 +21,15 @@ export function opaque(value: unknown, type: string): RawBuilder<unknown> {
 
 export function onDays(visible: Visibility, days: Day[]): Condition {
   return sql`day = any(${opaque(`{${days.join()}}`, 'date[]')}::date[]) and unit_id = ${visible.unitId}`;
+}
+
+/**
+ * What is visible, for the unit's or the branch's index by time. Offered both columns, the planner takes them for
+ * independent, expects a handful of rows, and sorts the branch's whole history.
+ */
+export function inTimeIndex(visible: Visibility): Condition {
+  const isVisible = within(visible, 'payments');
+  return visible.branchId ? sql`branch_id = ${visible.branchId} and ${withoutIndex(isVisible)}` : isVisible;
 }
 
 function between(column: string, low: unknown, high: unknown, type: string): Condition {

@@ -3,7 +3,7 @@ import type { TransactionFilters } from '@merchant-payments/core/api';
 import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '@/lib/database/connect';
 import { type Visibility, within } from '@/lib/visibility';
-import { type Condition, conditionsOf, onDays, withoutIndex } from './conditions';
+import { type Condition, conditionsOf, inTimeIndex, onDays, opaque, withoutIndex } from './conditions';
 import { type Reach, reachByFilter, reachByTime } from './reach';
 
 export interface Search {
@@ -33,6 +33,7 @@ export async function findPaymentIds(db: Db, search: Search, count: number): Pro
     return newest(db, byTime(visible, search.filters, passes), after, count);
 
   const ids: string[] = [];
+  // The earlier of the two: `sort` puts undefined last.
   let to = [search.filters.to, after && dayOf(after[0])].sort()[0];
   for (let budget = FIRST_BUDGET; ids.length < count; budget = Math.min(budget * 2, MAX_BUDGET)) {
     const active = await activePeriod(db, visible, search.filters.from, to);
@@ -72,7 +73,7 @@ function newestPart({ from, to }: Period): Period {
 
 function byTime(visible: Visibility, { from, to }: Partial<Period>, passes?: Condition): Matches {
   const conditions = [
-    within(visible, 'payments'),
+    inTimeIndex(visible),
     from && sql`created_at >= ${dayStart(from)}`,
     to && sql`created_at < ${dayEnd(to)}`,
     passes,
@@ -94,7 +95,7 @@ async function newest(db: Db, matches: Matches, after: Search['after'], count: n
     ? sql`where (created_at, id) < (${new Date(after[0])}::timestamptz, ${after[1]}::uuid)`
     : sql``;
   const { rows } = await sql<{ id: string }>`
-    select id from (${matches}) as matches ${rest} order by created_at desc, id desc limit ${count}
+    select id from (${matches}) as matches ${rest} order by created_at desc, id desc limit ${opaque(count, 'integer')}
   `.execute(db);
   return rows.map((row) => row.id);
 }

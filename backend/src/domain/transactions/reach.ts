@@ -1,8 +1,8 @@
 import { addDays, type Day, dayEnd, dayOf, daysOf, type Period } from '@merchant-payments/core';
 import { sql } from 'kysely';
 import type { Db } from '@/lib/database/connect';
-import { type Visibility, within } from '@/lib/visibility';
-import { type Condition, type IndexedFilter, onDays, opaque } from './conditions';
+import type { Visibility } from '@/lib/visibility';
+import { type Condition, type IndexedFilter, inTimeIndex, onDays, opaque } from './conditions';
 
 /** One step of a search: as far back into the period as `budget` entries of an index go. */
 export interface Round {
@@ -59,8 +59,8 @@ export async function reachByFilter(db: Db, round: Round, filters: IndexedFilter
 /** The day that is reached by reading the visible payments in time order. It is always in the period. */
 export async function reachByTime(db: Db, { visible, period, budget }: Round): Promise<Day> {
   const { rows } = await sql<{ createdAt: string }>`
-    select created_at from payments where ${within(visible, 'payments')} and created_at < ${dayEnd(period.to)}
-    order by created_at desc offset ${budget} limit 1
+    select created_at from payments where ${inTimeIndex(visible)} and created_at < ${dayEnd(period.to)}
+    order by created_at desc offset ${opaque(budget, 'integer')} limit 1
   `.execute(db);
   const day = rows[0] && dayOf(rows[0].createdAt);
   return day && day > period.from ? day : period.from;
