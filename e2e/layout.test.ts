@@ -38,7 +38,7 @@ test('a tablet shows list and detail together, and loses nothing through a rotat
   await rows(page).first().waitFor();
   for (let top = 500; top <= 2000; top += 500) {
     await settled(page);
-    await list(page).evaluate((scroller, to) => scroller.scrollTo({ top: to }), top);
+    await list(page).evaluate((scroller, to) => scroller.scroll({ top: to }), top);
   }
   await row(page, 'DH-32').click();
   await detail(page)

@@ -41,7 +41,7 @@ test('a list of 10,000 rows keeps under 100 mounted, also after a detail and ano
   let most = 0;
   await rows(page).first().waitFor();
   const scrollOn = async () => {
-    await page.getByTestId('list').evaluate((list) => list.scrollTo({ top: list.scrollHeight }));
+    await page.getByTestId('list').evaluate((list) => list.scroll({ top: list.scrollHeight }));
     most = Math.max(most, await mounted());
     return last.count();
   };
