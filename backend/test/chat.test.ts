@@ -182,6 +182,13 @@ describe('attachments', () => {
     ]);
   });
 
+  test('a name that a phone sends percent-encoded is kept as it was written', async () => {
+    const { admin } = await createMerchant(sandbox);
+    const fromPhone = await upload(admin, PDF, { name: encodeURIComponent('Hóa đơn 5%.pdf') });
+    const fromBrowser = await upload(admin, PDF, { name: 'Hóa đơn 5%.pdf' });
+    expect([fromPhone.body.name, fromBrowser.body.name]).toEqual(['Hóa đơn 5%.pdf', 'Hóa đơn 5%.pdf']);
+  });
+
   test("its content decides its type and its name's ending", async () => {
     const { id, admin } = await createMerchant(sandbox);
     const { body } = await upload(support, GIF, {

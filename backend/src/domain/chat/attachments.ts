@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { dirname, join, parse } from 'node:path';
+import { unescape } from 'node:querystring';
 import { ATTACHMENT_TYPES, DAY_MS, HOUR_MS, MAX_ATTACHMENT_BYTES } from '@merchant-payments/core';
 import { id as idField, type UploadedAttachment } from '@merchant-payments/core/api';
 import type { FastifyReply, FastifyRequest } from 'fastify';
@@ -34,7 +35,8 @@ async function receiveFile(request: FastifyRequest): Promise<{ filename: string;
   const content = await part
     .toBuffer()
     .catch(() => (part.file.truncated ? refuse('too_large') : refuseFile('was not sent whole')));
-  return { filename: part.filename ?? '', content };
+  // React Native sends the name percent-encoded.
+  return { filename: unescape(part.filename ?? ''), content };
 }
 
 /** The sender's name for the file, with the extension of what it really is. */
