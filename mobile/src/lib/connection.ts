@@ -11,14 +11,17 @@ export function watchConnection(): void {
   configure({
     reachabilityUrl: `${API_URL}/health`,
     reachabilityMethod: 'GET',
-    reachabilityTest: async (response) => response.ok,
+    async reachabilityTest({ ok }) {
+      onlineManager.setOnline(ok);
+      return ok;
+    },
     useNativeReachability: false,
   });
+  // Only the server's answer brings the app online. Android puts its own verdict on the whole internet in these
+  // events, whatever is configured, and that is wrong on a network with only our server, or without it.
   onlineManager.setEventListener((setOnline) =>
     addEventListener(({ isConnected, isInternetReachable }) => {
-      if (isConnected === false) setOnline(false);
-      // Null while the server is being asked.
-      else if (typeof isInternetReachable === 'boolean') setOnline(isInternetReachable);
+      if (isConnected === false || isInternetReachable === false) setOnline(false);
     }),
   );
   // NetInfo asks only once a minute by itself, and in Chromium it does not hear these events.
