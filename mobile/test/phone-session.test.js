@@ -1,19 +1,23 @@
 import { MINUTE_MS } from '@merchant-payments/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, waitFor } from '@testing-library/react-native';
+import { files } from 'expo-file-system';
+import { dismissAllNotificationsAsync } from 'expo-notifications';
 import { keychain } from 'expo-secure-store';
 import { AppState } from 'react-native';
 import { authoriseRequests } from '@/domain/accounts/requests';
-import { signIn, signOut } from '@/domain/accounts/session';
+import { endSession, signIn, signOut } from '@/domain/accounts/session';
 import { SessionKeeper } from '@/domain/accounts/SessionKeeper';
 import { activity } from '@/lib/activity';
 import { call } from '@/lib/api/client';
+import { download } from '@/lib/download';
 import { useSession } from '@/lib/session';
 import { userStorage } from '@/lib/user-storage';
 import { ADMIN } from './support/canned';
 import { MemoryApi } from './support/memory-api';
 import { renderScreen } from './support/render';
 
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {
@@ -55,6 +59,19 @@ test('the time-out applies on return from the background, despite the touch that
   await waitFor(async () => expect(await shelves()).toEqual([null, 'kept', 'settings']));
   expect(keychain.size).toBe(0);
 });
+
+test.each(['signed_out', 'idle'])(
+  'a session that ends as %s leaves no file or notification for the next user',
+  async (ending) => {
+    dismissAllNotificationsAsync.mockClear();
+    await download({ url: 'https://payments.example/file', fileName: 'march.csv', mimeType: 'text/csv' });
+    files.add('file:///cache/ImagePicker/receipt.jpg').add('file:///cache/font.ttf');
+    expect(files.size).toBe(3);
+    await endSession(ending);
+    expect([...files]).toEqual(['file:///cache/font.ttf']);
+    expect(dismissAllNotificationsAsync).toHaveBeenCalled();
+  },
+);
 
 test('requests that find the token due share one renewal, which is not the person’s activity', async () => {
   sleepFor(51);

@@ -6,18 +6,7 @@ import { http } from '@/lib/api/client';
 import { renderScreen } from './support/render';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => {
-  class Entry {
-    static downloadFileAsync = jest.fn(async (_url, destination) => destination);
-    constructor(parent, name) {
-      this.uri = `${parent.uri}/${name}`;
-    }
-    create() {}
-  }
-  return { Directory: Entry, File: Entry, Paths: { cache: { uri: 'file:///cache' } } };
-});
 
-const PATIENT = { timeout: 30_000 };
 const LINK = 'https://payments.example/api/recon-files/file-1/download?signature=abc';
 const LISTED = {
   id: 'file-1',
@@ -43,7 +32,7 @@ async function share(now) {
     return { status: 200, data: config.url.endsWith(file.id) ? file : list, config };
   };
   renderScreen(() => <FilesPane onRequest={() => undefined} />);
-  const button = await screen.findByText('Share', {}, PATIENT);
+  const button = await screen.findByText('Share');
   file = { ...LISTED, ...now };
   fireEvent.press(button);
 }
@@ -52,16 +41,16 @@ beforeEach(() => jest.clearAllMocks());
 
 test('check 9: on a phone, a ready file is fetched from its link and opens the share sheet', async () => {
   await share({ url: LINK });
-  await waitFor(() => expect(shareAsync).toHaveBeenCalled(), PATIENT);
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
   expect(File.downloadFileAsync).toHaveBeenCalledWith(LINK, expect.anything(), {});
   expect(shareAsync).toHaveBeenCalledWith(
-    'file:///cache/downloads/march.csv',
+    'file:///cache/shared/march.csv',
     expect.objectContaining({ mimeType: 'text/csv' }),
   );
 });
 
 test('a file that expired after the list was loaded offers to be requested again', async () => {
   await share({ unavailable: 'expired' });
-  expect(await screen.findByText('Request again', {}, PATIENT)).toBeOnTheScreen();
+  expect(await screen.findByText('Request again')).toBeOnTheScreen();
   expect(shareAsync).not.toHaveBeenCalled();
 });

@@ -1,6 +1,7 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { tokens } from './api/tokens';
+import { fileToShare } from './cached-files';
 
 export interface Download {
   url: string;
@@ -12,12 +13,9 @@ export interface Download {
   needsToken?: boolean;
 }
 
-/** Opens the system's share sheet. The copy stays until the next one, since the chosen app may read it later. */
+/** Opens the system's share sheet. */
 export async function download({ url, fileName, mimeType, appleType, needsToken }: Download): Promise<void> {
-  const folder = new Directory(Paths.cache, 'downloads');
-  if (folder.exists) folder.delete();
-  folder.create();
   const headers = needsToken ? { Authorization: `Bearer ${tokens.access()}` } : undefined;
-  const copy = await File.downloadFileAsync(url, new File(folder, fileName), { headers });
+  const copy = await File.downloadFileAsync(url, fileToShare(fileName), { headers });
   await shareAsync(copy.uri, { mimeType, UTI: appleType, dialogTitle: fileName });
 }

@@ -2,6 +2,7 @@ import { DefaultTheme, getPathFromState, NavigationContainer } from '@react-navi
 import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
 import { Platform } from 'react-native';
 import { commonTexts } from '@/constants/texts/common';
+import { host } from '@/domain/accounts/host';
 import { navigationRef } from '@/lib/address';
 import { useLanguage } from '@/lib/language';
 import { useTexts } from '@/lib/texts';
@@ -32,6 +33,8 @@ export function Container({ screens, children }: Props): ReactElement {
       prefixes: ['merchant-payments://'],
       config: { screens: Object.fromEntries(paths) },
       getPathFromState: pathOf,
+      // By default a phone would open the link that launched it again for every user who signs in.
+      getInitialURL: host.address,
     };
   }, [screens]);
 

@@ -18,13 +18,15 @@ interface Props extends BarProps {
   onClose(): void;
 }
 
+const WIDTH = 310;
+
 export function SidePanel({ state, items, onClose }: Props): ReactElement {
   const t = useTexts(navigationTexts);
   const common = useTexts(commonTexts);
   const terms = useTexts(termTexts);
   const user = useUser();
   const { phone } = useLayout();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left } = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -35,7 +37,12 @@ export function SidePanel({ state, items, onClose }: Props): ReactElement {
     >
       {/* It opens on the avatar's side. */}
       <View style={[styles.scrim, { flexDirection: phone ? 'row-reverse' : 'row' }]}>
-        <View style={[styles.panel, { paddingTop: top, paddingBottom: bottom }]}>
+        <View
+          style={[
+            styles.panel,
+            { width: WIDTH + left, paddingTop: top, paddingBottom: bottom, paddingLeft: left },
+          ]}
+        >
           <ScrollView contentContainerStyle={styles.content}>
             <View style={styles.head}>
               <Avatar name={user.name} size={48} />
@@ -64,7 +71,7 @@ export function SidePanel({ state, items, onClose }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  panel: { width: 310, maxWidth: '88%', backgroundColor: colors.card, boxShadow: shadows.floating },
+  panel: { maxWidth: '88%', backgroundColor: colors.card, boxShadow: shadows.floating },
   content: { flexGrow: 1, gap: space.lg, padding: space.lg },
   head: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   items: { flexGrow: 1, gap: space.xxs, paddingTop: space.md, borderTopWidth: 1, borderColor: colors.line },

@@ -1,3 +1,5 @@
+process.env.EXPO_PUBLIC_API_URL = 'https://payments.example';
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock(
@@ -10,6 +12,12 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+jest.mock('expo-file-system', () => require('./memory-files'));
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+}));
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 
 // FlashList mounts the rows that fit, so it needs sizes.

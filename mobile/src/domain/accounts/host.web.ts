@@ -4,7 +4,7 @@ import type { host as phoneHost } from './host';
 const INPUT_EVENTS = ['pointerdown', 'keydown', 'input', 'wheel', 'touchmove'];
 
 export const host: typeof phoneHost = {
-  address: async () => location.pathname,
+  address: () => location.pathname,
   forgetAddress: () => history.replaceState(null, '', '/dashboard'),
   onInput(listener) {
     for (const name of INPUT_EVENTS) addEventListener(name, listener, { capture: true, passive: true });

@@ -5,6 +5,8 @@ import { isUnauthorized } from '@/lib/api/errors';
 import { queryClient } from '@/lib/api/query-client';
 import { tokens } from '@/lib/api/tokens';
 import { clearBadges } from '@/lib/badges';
+import { wipeCachedFiles } from '@/lib/cached-files';
+import { device } from '@/lib/notifications/device';
 import { useSession } from '@/lib/session';
 import { toast } from '@/lib/toast';
 import { wipeUserStorage } from '@/lib/user-storage';
@@ -87,6 +89,8 @@ export async function endSession(ending: Ending, user = useSession.getState().us
     remembered.write({ endPending: ending !== 'ended' }),
     wipeUserStorage(user.id, 'cache'),
     ending === 'signed_out' && wipeUserStorage(user.id, 'kept'),
+    // A device that refuses these must not keep the server from hearing of the end.
+    Promise.allSettled([wipeCachedFiles(), device.dismissAll()]),
   ]);
   await deliverPendingEnd();
 }
@@ -138,7 +142,7 @@ export const renewSession = shared(async () => {
 export const restoreSession = shared(async () => {
   try {
     // A link from a mail is for whoever received it, who need not be the one signed in.
-    if (LINK_SCREEN.test(await host.address())) return;
+    if (LINK_SCREEN.test(host.address())) return;
     const [{ user, endPending }] = await Promise.all([remembered.read(), activity.load()]);
     if (endPending) return void deliverPendingEnd();
     if (user && activity.msLeft() <= 0) return void endSession('idle', user);

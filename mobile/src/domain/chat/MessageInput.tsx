@@ -2,6 +2,7 @@ import { type ReactElement, useRef } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { Text } from '@/components';
 import { chatTexts } from '@/constants/texts/chat';
+import { activity } from '@/lib/activity';
 import { sendLive } from '@/lib/live/events';
 import { useTexts } from '@/lib/texts';
 import { colors, fonts, radius, size, space, typeScale } from '@/themes';
@@ -22,6 +23,7 @@ export function MessageInput({ value, onChange, onSend }: Props): ReactElement {
 
   const type = (text: string): void => {
     onChange(text);
+    activity.note();
     if (Date.now() - announcedAtMs.current < TYPING_EVERY_MS) return;
     announcedAtMs.current = Date.now();
     sendLive('typing');

@@ -1,4 +1,4 @@
-import type { NotificationPermissionsStatus } from 'expo-notifications';
+import * as Notifications from 'expo-notifications';
 import { notificationTexts } from '@/constants/texts/notifications';
 import { type Address, go } from '../address';
 import { textsNow } from '../texts';
@@ -12,49 +12,48 @@ export interface Alert {
   to: Address;
 }
 
-type Library = typeof import('expo-notifications');
-
-/** Android shows a notification only in a channel, and asks for the permission only once there is one. */
 const CHANNEL = 'alerts';
 
-let loaded: Promise<Library> | undefined;
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
 
-function library(): Promise<Library> {
-  loaded ??= import('expo-notifications').then(async (notifications) => {
-    const channel = {
-      name: textsNow(notificationTexts).title,
-      importance: notifications.AndroidImportance.HIGH,
-    };
-    await notifications.setNotificationChannelAsync(CHANNEL, channel);
-    notifications.setNotificationHandler({
-      handleNotification: async () => ({
-        shouldShowBanner: true,
-        shouldShowList: true,
-        shouldPlaySound: true,
-        shouldSetBadge: false,
-      }),
-    });
-    notifications.addNotificationResponseReceivedListener(({ notification }) => {
-      const { screen, params } = notification.request.content.data?.to as Address;
-      go(screen, params);
-    });
-    return notifications;
+Notifications.addNotificationResponseReceivedListener(({ notification }) => {
+  const { screen, params } = notification.request.content.data?.to as Address;
+  go(screen, params);
+});
+
+/** Android shows a notification only in a channel, and asks for the permission only once there is one. */
+async function openChannel(): Promise<void> {
+  await Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: textsNow(notificationTexts).title,
+    importance: Notifications.AndroidImportance.HIGH,
   });
-  return loaded;
 }
 
-function permissionOf({ granted, canAskAgain }: NotificationPermissionsStatus): Permission {
+function permissionOf({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): Permission {
   if (granted) return 'granted';
   return canAskAgain ? 'unasked' : 'denied';
 }
 
 /** The phone's own notifications. They are made on the device, so none arrives while the app is closed. */
 export const device = {
-  permission: async (): Promise<Permission> => permissionOf(await (await library()).getPermissionsAsync()),
-  ask: async (): Promise<Permission> => permissionOf(await (await library()).requestPermissionsAsync()),
-  async show({ title, body, to }: Alert): Promise<void> {
-    await (
-      await library()
-    ).scheduleNotificationAsync({ content: { title, body, data: { to } }, trigger: { channelId: CHANNEL } });
+  permission: async (): Promise<Permission> => permissionOf(await Notifications.getPermissionsAsync()),
+  async ask(): Promise<Permission> {
+    await openChannel();
+    return permissionOf(await Notifications.requestPermissionsAsync());
   },
+  async show({ title, body, to }: Alert): Promise<void> {
+    await openChannel();
+    await Notifications.scheduleNotificationAsync({
+      content: { title, body, data: { to } },
+      trigger: { channelId: CHANNEL },
+    });
+  },
+  dismissAll: (): Promise<void> => Notifications.dismissAllNotificationsAsync(),
 };
