@@ -72,6 +72,24 @@ test('a tablet shows list and detail together, and loses nothing through a rotat
   }
 });
 
+test('a new payment comes into sight at the top of a list, and moves nothing further down', async () => {
+  const merchant = await merchantWithPayments(60);
+  const page = await open('/transactions', { as: merchant.admin, size: 'tablet' });
+  const topOf = async (orderId: string) => (await row(page, orderId).boundingBox()).y;
+  await settled(page);
+  const first = await topOf('DH-00');
+  await merchant.pay({ orderId: 'NEW-1' });
+  await expect.poll(() => topOf('NEW-1')).toBe(first);
+
+  await list(page).evaluate((scroller) => scroller.scroll({ top: 200 }));
+  await settled(page);
+  const read = await topOf('DH-08');
+  await merchant.pay({ orderId: 'NEW-2' });
+  await expect.poll(() => list(page).evaluate((scroller) => scroller.scrollTop)).toBeGreaterThan(200);
+  await settled(page);
+  expect(await topOf('DH-08')).toBe(read);
+});
+
 test('a refund can be made by keyboard alone, and its row changes beside it', async () => {
   const merchant = await merchantWithPayments(12);
   const page = await open('/transactions', { as: merchant.admin, size: 'landscape' });

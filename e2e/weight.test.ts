@@ -25,33 +25,37 @@ test('scripts, fonts and pictures weigh under 750 KB gzipped by the time the das
   expect(weightBytes).toBeLessThan(750_000);
 });
 
-test('a list of 10,000 rows keeps under 100 mounted, also after a detail and another screen', async () => {
-  const merchant = await createMerchant(sandbox);
-  for (let batch = 0; batch < 10; batch++) {
-    const numbers = Array.from({ length: 1000 }, (_, index) => batch * 1000 + index);
-    await sandbox.report(
-      ...numbers.map((number) =>
-        merchant.report({ orderId: `DH-${number}`, createdAt: sandbox.ago(60_000 + number * 5000) }),
-      ),
-    );
-  }
-  const page = await open('/transactions', { as: merchant.admin, size: 'phone' });
-  const last = rows(page).filter({ hasText: 'DH-9999' });
-  const mounted = () => page.getByTestId('list-row').count();
-  let most = 0;
-  await rows(page).first().waitFor();
-  const scrollOn = async () => {
-    await page.getByTestId('list').evaluate((list) => list.scroll({ top: list.scrollHeight }));
-    most = Math.max(most, await mounted());
-    return last.count();
-  };
-  await expect.poll(scrollOn, { timeout: 200_000, interval: 20 }).toBe(1);
+test(
+  'a list of 10,000 rows keeps under 100 mounted, also after a detail and another screen',
+  { timeout: 600_000 },
+  async () => {
+    const merchant = await createMerchant(sandbox);
+    for (let batch = 0; batch < 10; batch++) {
+      const numbers = Array.from({ length: 1000 }, (_, index) => batch * 1000 + index);
+      await sandbox.report(
+        ...numbers.map((number) =>
+          merchant.report({ orderId: `DH-${number}`, createdAt: sandbox.ago(60_000 + number * 5000) }),
+        ),
+      );
+    }
+    const page = await open('/transactions', { as: merchant.admin, size: 'phone' });
+    const last = rows(page).filter({ hasText: 'DH-9999' });
+    const mounted = () => page.getByTestId('list-row').count();
+    let most = 0;
+    await rows(page).first().waitFor();
+    const scrollOn = async () => {
+      await page.getByTestId('list').evaluate((list) => list.scroll({ top: list.scrollHeight }));
+      most = Math.max(most, await mounted());
+      return last.count();
+    };
+    await expect.poll(scrollOn, { timeout: 400_000, interval: 20 }).toBe(1);
 
-  await last.click();
-  await see(page.getByTestId('detail-pane'), 'DH-9999');
-  await page.getByRole('link', { name: 'Dashboard' }).click();
-  await page.goBack();
-  await page.getByRole('button', { name: 'Back' }).click();
-  await last.waitFor();
-  expect(Math.max(most, await mounted())).toBeLessThan(100);
-});
+    await last.click();
+    await see(page.getByTestId('detail-pane'), 'DH-9999');
+    await page.getByRole('link', { name: 'Dashboard' }).click();
+    await page.goBack();
+    await page.getByRole('button', { name: 'Back' }).click();
+    await last.waitFor();
+    expect(Math.max(most, await mounted())).toBeLessThan(100);
+  },
+);

@@ -34,8 +34,8 @@ export function SignedIn(): ReactElement {
         // A detached screen has no size, and its list would lose its place.
         detachInactiveScreens={false}
         layout={({ children, state }) => (
-          <View style={styles.frame}>
-            {phone && <AppBar state={state} />}
+          <View style={[styles.frame, !phone && styles.beside]}>
+            {phone ? <AppBar state={state} /> : <SideBar state={state} />}
             {children}
           </View>
         )}
@@ -44,10 +44,10 @@ export function SignedIn(): ReactElement {
             {children}
           </View>
         )}
-        tabBar={({ state }) => (phone ? <TabBar state={state} /> : <SideBar state={state} />)}
+        // With tabBarPosition instead, React moves the screens in the page, which resets their scrolling.
+        tabBar={({ state }) => phone && <TabBar state={state} />}
         screenOptions={{
           headerShown: false,
-          tabBarPosition: phone ? 'bottom' : 'left',
           sceneStyle: !phone && {
             paddingTop: insets.top,
             paddingRight: insets.right,
@@ -69,4 +69,7 @@ export function SignedIn(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ frame: { flex: 1, backgroundColor: colors.ground } });
+const styles = StyleSheet.create({
+  frame: { flex: 1, backgroundColor: colors.ground },
+  beside: { flexDirection: 'row' },
+});

@@ -1,10 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Selection } from '@/lib/address';
 import { useLayout, useWidth } from '@/lib/layout';
 import { useRefresh } from '@/lib/refresh';
 import { useShortcuts } from '@/lib/shortcuts';
+import { size } from '@/themes';
 import { cardSurface } from '../cards/Card';
 import { type Loadable, Loaded, useShownData } from '../feedback/Loaded';
 import { SkeletonRows } from '../feedback/Skeleton';
@@ -32,8 +33,6 @@ interface Props<Item> {
   resetKey?: string;
 }
 
-// New rows arrive at the top, where the user should see them.
-const NO_ANCHORING = { disabled: true };
 const NO_ITEMS: readonly never[] = [];
 
 function rowOf(content: RowContent | ReactElement): ReactElement {
@@ -54,6 +53,7 @@ export function DataList<Item>({
   const list = useRef<FlashListRef<Item>>(null);
   const [width, onLayout] = useWidth();
   const { wide } = useLayout();
+  const [atTop, setAtTop] = useState(true);
   const items = useShownData(query) === undefined ? NO_ITEMS : props.items;
   const columns = wide && props.columns ? fitColumns(props.columns, width) : undefined;
   const head = columns && items.length > 0 && <TableHead columns={columns} />;
@@ -94,7 +94,9 @@ export function DataList<Item>({
         {...useRefresh()}
         onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage?.()}
         onEndReachedThreshold={1.5}
-        maintainVisibleContentPosition={NO_ANCHORING}
+        // At the top, new rows come into sight. Further down, they must not move the rows being read.
+        maintainVisibleContentPosition={{ disabled: atTop }}
+        onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y < size.row)}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         ListHeaderComponent={

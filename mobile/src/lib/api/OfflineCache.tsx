@@ -3,7 +3,7 @@ import { type PersistedClient, PersistQueryClientProvider } from '@tanstack/reac
 import Constants from 'expo-constants';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { userStorage } from '../user-storage';
-import { CACHE_LIFE_MS, pagesOf, queryClient } from './query-client';
+import { CACHE_LIFE_MS, firstPageOnly, queryClient } from './query-client';
 
 interface Props {
   userId: string;
@@ -19,8 +19,7 @@ function serialize(client: PersistedClient): string {
     .sort((one, other) => other.state.dataUpdatedAt - one.state.dataUpdatedAt)
     .slice(0, MAX_REPLIES)
     .map((query) => {
-      const list = pagesOf(query.state.data);
-      const data = list ? { pages: list.pages.slice(0, 1), pageParams: [null] } : query.state.data;
+      const data = firstPageOnly(query.state.data);
       const state = { ...query.state, data, status: 'success', error: null, fetchFailureReason: null };
       return { ...query, state: { ...state, isInvalidated: true }, promise: undefined };
     });

@@ -9,6 +9,20 @@ export const CACHE_LIFE_MS = 7 * DAY_MS;
 const FRESH_MS = 10_000;
 const MAX_PAGES_TO_RELOAD = 4;
 
+function pagesOf(data: unknown): InfiniteData<unknown> | undefined {
+  return data instanceof Object && 'pages' in data ? (data as InfiniteData<unknown>) : undefined;
+}
+
+export function firstPageOnly(data: unknown): unknown {
+  const list = pagesOf(data);
+  return list ? { pages: list.pages.slice(0, 1), pageParams: list.pageParams.slice(0, 1) } : data;
+}
+
+/** Each page is a request, so a list scrolled many pages deep is not reloaded behind the user's back. */
+function isShallow({ state }: { state: { data?: unknown } }): boolean {
+  return (pagesOf(state.data)?.pages.length ?? 1) <= MAX_PAGES_TO_RELOAD;
+}
+
 export const queryClient = new QueryClient({
   queryCache: new QueryCache({
     onError(error) {
@@ -20,6 +34,9 @@ export const queryClient = new QueryClient({
     queries: {
       staleTime: FRESH_MS,
       gcTime: DAY_MS,
+      refetchOnMount: isShallow,
+      refetchOnWindowFocus: isShallow,
+      refetchOnReconnect: isShallow,
       retry: (failures, error) => failures < 1 && isTransient(error),
     },
     // A change is never queued to be sent later by itself: offline, it fails at once and says so.
@@ -27,25 +44,20 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** Reloads what is on screen. */
+/** Reloads what is on screen. A deep list starts again from its first page. */
 export function refreshScreen(): Promise<void> {
+  queryClient.setQueriesData({ type: 'active', predicate: (query) => !isShallow(query) }, firstPageOnly);
   return queryClient.refetchQueries({ type: 'active' });
 }
 
-export function pagesOf(data: unknown): InfiniteData<unknown> | undefined {
-  return data instanceof Object && 'pages' in data ? (data as InfiniteData<unknown>) : undefined;
-}
-
-/**
- * Marks the replies of these calls as out of date, and reloads those on screen. A list scrolled many pages deep
- * is left until the user refreshes it, since each page is a request.
- */
+/** Marks the replies of these calls as out of date, and reloads those on screen. */
 export async function invalidate(...names: CallName[]): Promise<void> {
   const named = (query: Query): boolean => names.includes(query.queryKey[0] as CallName);
-  const shallow = (query: Query): boolean =>
-    (pagesOf(query.state.data)?.pages.length ?? 1) <= MAX_PAGES_TO_RELOAD;
   await queryClient.invalidateQueries({ predicate: named, refetchType: 'none' });
-  await queryClient.refetchQueries({ type: 'active', predicate: (query) => named(query) && shallow(query) });
+  await queryClient.refetchQueries({
+    type: 'active',
+    predicate: (query) => named(query) && isShallow(query),
+  });
 }
 
 /** Changes a row in every loaded page of a list, however deep, without a request. */
