@@ -1,7 +1,6 @@
 import { METHODS, sumTotals } from '@merchant-payments/core';
 import type { DaySummary } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import {
   type Column,
   DataList,
@@ -24,10 +23,10 @@ import { dayIn, periodIn } from '@/lib/filters';
 import { useFormat } from '@/lib/format';
 import { useLayout } from '@/lib/layout';
 import { useTexts } from '@/lib/texts';
-import { colors, space } from '@/themes';
 import { Breakdown } from './Breakdown';
 import { DayPane } from './DayPane';
 import { FourFigures } from './FourFigures';
+import { TotalBand } from './TotalBand';
 
 const DEFAULT_DAYS = 30;
 
@@ -81,9 +80,7 @@ export default function DailySummaryScreen(): ReactElement {
     </DetailPane>
   );
   const periodTotal = !split && days.length > 1 && (
-    <View style={styles.total}>
-      <FourFigures title={t.periodTotal} subtitle={format.period(query)} totals={totals} />
-    </View>
+    <TotalBand title={t.periodTotal} subtitle={format.period(query)} totals={totals} />
   );
 
   return (
@@ -121,13 +118,3 @@ export default function DailySummaryScreen(): ReactElement {
     </ListDetail>
   );
 }
-
-const styles = StyleSheet.create({
-  total: {
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-    borderBottomWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.greenTint,
-  },
-});
