@@ -35,8 +35,11 @@ async function receiveFile(request: FastifyRequest): Promise<{ filename: string;
   const content = await part
     .toBuffer()
     .catch(() => (part.file.truncated ? refuse('too_large') : refuseFile('was not sent whole')));
-  // React Native sends the name percent-encoded.
-  return { filename: unescape(part.filename ?? ''), content };
+  // React Native sends the name percent-encoded. A percent sign by itself is part of the name.
+  return {
+    filename: (part.filename ?? '').replace(/(?:%[\da-f]{2})+/gi, (bytes) => unescape(bytes)),
+    content,
+  };
 }
 
 /** The sender's name for the file, with the extension of what it really is. */
