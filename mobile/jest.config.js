@@ -14,7 +14,7 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/native-modules.js'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
-  // Timers of toasts and caches would otherwise outlive a test.
-  fakeTimers: { enableGlobally: true, advanceTimers: true },
+  // Timers of toasts and caches would otherwise outlive a test. Time passes only in `waitFor`, and so inside `act`.
+  fakeTimers: { enableGlobally: true },
   testTimeout: 120_000,
 };

@@ -89,7 +89,7 @@ test('a renewal that arrives after sign-out signs nobody in, and its request is 
   api.delayMs = 200;
   const request = call('GET /unit').catch(() => 'dropped');
   await jest.advanceTimersByTimeAsync(50);
-  await signOut();
+  await Promise.all([signOut(), jest.advanceTimersByTimeAsync(1000)]);
   expect(await request).toBe('dropped');
   expect(api.requests.map(({ name }) => name)).not.toContain('GET /unit');
   expect([useSession.getState().user, keychain.size]).toEqual([null, 0]);

@@ -8,18 +8,6 @@ jest.mock('expo-print', () => ({
   printToFileAsync: jest.fn(async () => ({ uri: 'file:///cache/Print/random.pdf' })),
 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  File: class {
-    constructor(...parts) {
-      this.uri = parts.join('/');
-    }
-
-    async move(destination) {
-      this.uri = destination.uri;
-    }
-  },
-}));
 
 const payment = {
   orderId: '<img src=x>',
@@ -44,7 +32,7 @@ test('a phone shares it as a PDF, under a name that no reference can turn into a
   await shareReceipt(receiptNow());
   expect(printToFileAsync).toHaveBeenCalledWith({ html: expect.stringContaining('Cửa hàng mẫu') });
   expect(shareAsync).toHaveBeenCalledWith(
-    'file:///cache/receipt-___14_02.pdf',
+    'file:///cache/shared/receipt-___14_02.pdf',
     expect.objectContaining({ mimeType: 'application/pdf' }),
   );
 });

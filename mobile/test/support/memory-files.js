@@ -4,7 +4,7 @@ export const Paths = { cache: { uri: 'file:///cache' } };
 
 class Entry {
   constructor(parent, name) {
-    this.uri = `${parent.uri}/${name}`;
+    this.uri = name ? `${parent.uri}/${name}` : parent;
   }
 }
 
@@ -13,6 +13,11 @@ export class File extends Entry {
     files.add(destination.uri);
     return destination;
   });
+
+  async move(destination) {
+    files.delete(this.uri);
+    files.add((this.uri = destination.uri));
+  }
 }
 
 export class Directory extends Entry {
