@@ -1,5 +1,5 @@
 import { DAY_MS } from '@merchant-payments/core';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { loadBankRows } from '../support/bank-files';
 import { useSandbox } from '../support/sandbox';
 import { charge, openBooks } from './books';
@@ -50,4 +50,17 @@ test('a load that a crash cut short counts for nothing, and is cleared away', as
   await books.check();
   expect(await statusOfFile()).toBeUndefined();
   expect(await sandbox.sql('select from bank_rows where gateway_ref = $1', [payment.gatewayRef])).toEqual([]);
+});
+
+test('a file whose server died before checking it does not wait for the night', async () => {
+  const books = await openBooks(sandbox);
+  const payment = await books.merchant.pay();
+  await books.check();
+  await loadBankRows(sandbox, [charge(payment)], { mid: payment.mid });
+  sandbox.server.env.JOBS = 'scheduled';
+  await sandbox.restart();
+  await vi.waitFor(async () => expect(await books.resultOf(payment)).toBe('matched'), {
+    timeout: 60_000,
+    interval: 200,
+  });
 });

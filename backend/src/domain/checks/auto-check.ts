@@ -3,7 +3,7 @@ import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
 import { isStaleWrite } from '@/lib/database/failures';
 import type { Job } from '@/lib/jobs/job';
-import { CHECK_JOB, discardAbandonedLoads } from './bank-files';
+import { CHECK_JOB, discardAbandonedLoads, hasUncheckedFile } from './bank-files';
 import { findSuspects } from './changes';
 import { gatherEvidence } from './evidence';
 import { recordOutcomes } from './outcomes';
@@ -13,6 +13,9 @@ const MAX_ATTEMPTS = 5;
 export const autoCheck: Job = {
   name: CHECK_JOB,
   cron: '0 2 * * *',
+  // The server that took a file checks it at once. This finds a file whose server died first.
+  pollMs: 5000,
+  hasWork: hasUncheckedFile,
   run: async (context) => {
     await discardAbandonedLoads(context);
     // Too small a table for autovacuum to keep up with, and a wrong guess of its size ruins the check's plan.

@@ -99,6 +99,16 @@ export async function discardAbandonedLoads({ db, clock }: Context): Promise<voi
   }
 }
 
+/** Whether a file has been loaded or withdrawn since the last check. */
+export async function hasUncheckedFile({ db }: Context): Promise<boolean> {
+  const file = db
+    .selectFrom('bankFiles')
+    .select('id')
+    .where(sql<boolean>`counted <> in_force`)
+    .limit(1);
+  return (await file.executeTakeFirst()) !== undefined;
+}
+
 export async function listBankFiles(db: Db, paging: Paging): Promise<Page<BankFile>> {
   const page = await newestFirst(db.selectFrom('bankFiles').selectAll(), paging, 'bankFiles');
   return { ...page, items: page.items.map(toBankFile) };

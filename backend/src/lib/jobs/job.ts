@@ -15,5 +15,7 @@ export interface Job {
   cron?: string;
   /** Every server looks for work this often. Without `cron` they do so side by side, so the job must claim its rows. */
   pollMs?: number;
+  /** With both `cron` and `pollMs`: whether there is work that should not wait for the job's time. */
+  hasWork?: (context: Context) => Promise<boolean>;
   run: (context: Context, run: JobRun) => Promise<void>;
 }

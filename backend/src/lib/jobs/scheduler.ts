@@ -99,7 +99,7 @@ export class Scheduler extends EventEmitter<{ failed: [jobName: string] }> {
     const context = this.#context;
     if (trigger === 'woken') entry.wakeWaiting = false;
     const run = { forced: trigger === 'forced', previousRunAt: undefined, signal: this.#stopping.signal };
-    const nextPollMs = context.clock.after(job.pollMs ?? 0).getTime();
+    const nextPollMs = context.clock.now().getTime() + (job.pollMs ?? Infinity);
     if (!cron) {
       entry.dueAtMs = nextPollMs;
       return job.run(context, run);
@@ -108,10 +108,13 @@ export class Scheduler extends EventEmitter<{ failed: [jobName: string] }> {
       const previousRunAt = await lastRunAt(context, job.name);
       const startedAt = context.clock.now();
       const isDue =
-        trigger !== 'timer' || job.pollMs || !previousRunAt || cron.nextRun(previousRunAt)! <= startedAt;
+        trigger !== 'timer' ||
+        !previousRunAt ||
+        cron.nextRun(previousRunAt)! <= startedAt ||
+        (await job.hasWork?.(context));
       if (isDue) await job.run(context, { ...run, previousRunAt });
       if (isDue && !run.signal.aborted) await recordRun(context, job.name, startedAt);
-      entry.dueAtMs = job.pollMs ? nextPollMs : cron.nextRun(startedAt)!.getTime();
+      entry.dueAtMs = Math.min(cron.nextRun(startedAt)!.getTime(), nextPollMs);
     });
   }
 
