@@ -28,6 +28,11 @@ export const ERRORS = {
     ({ problem }) => problem ?? 'This is too large to accept.',
     'Nội dung quá lớn.',
   ),
+  sum_too_large: refusal(
+    422,
+    'A total is too large to state exactly. Choose a shorter period or one branch.',
+    'Tổng số tiền quá lớn để hiển thị chính xác. Hãy chọn khoảng thời gian ngắn hơn hoặc một chi nhánh.',
+  ),
   rate_limited: refusal(
     429,
     'Too many requests. Try again shortly.',

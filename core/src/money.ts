@@ -3,11 +3,16 @@ import type { Language } from './language';
 
 export const MAX_PAYMENT_AMOUNT = 99_999_999_999;
 
+export class SumTooLarge extends RangeError {
+  constructor(digits: string) {
+    super(`${digits} VND is too large to state exactly`);
+  }
+}
+
 /** Whole VND as JSON carries it. A figure that a number cannot hold exactly is an error, never rounded. */
 export function exactMoney(value: BigInteger): number {
   const amount = value.toJSNumber();
-  if (!Number.isSafeInteger(amount))
-    throw new RangeError(`${value.toString()} VND is too large to state exactly`);
+  if (!Number.isSafeInteger(amount)) throw new SumTooLarge(value.toString());
   return amount;
 }
 

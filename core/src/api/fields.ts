@@ -23,6 +23,20 @@ export const time = z.iso
   .datetime({ offset: true, error: 'must be an ISO 8601 time with a zone' })
   .refine((text) => Date.parse(text) >= 0 && Date.parse(text) < END_MS, OUT_OF_RANGE);
 
+/** Also as other systems write it: without seconds, or with a zone such as +0700. */
+export const foreignTime = z.union(
+  [
+    time,
+    z
+      .string()
+      .transform((text) =>
+        text.replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'),
+      )
+      .pipe(time),
+  ],
+  'must be an ISO 8601 time with a zone, in the years 1970 to 2999',
+);
+
 /** One line of text, kept exactly as sent. Half a surrogate pair is refused because it cannot be stored. */
 export function exactText(min: number, max: number): z.ZodString {
   return withinLimits(z.string(), min, max).regex(
@@ -82,5 +96,5 @@ export const flag = z.stringbool();
 
 /** A query field that may be repeated. */
 export function repeated<Item extends z.ZodType>(item: Item) {
-  return z.union([z.array(item).max(50), item.transform((value) => [value])]);
+  return z.preprocess((given: string | string[]) => [given].flat(), z.array(item).max(50));
 }

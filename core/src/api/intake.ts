@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MAX_PAYMENT_AMOUNT } from '../money';
 import { maskCard, METHODS, REPORTED_STATUSES } from '../payments';
 import { defineCalls } from './contract';
-import { done, exactText, id, money, time } from './fields';
+import { done, exactText, foreignTime, id, money } from './fields';
 
 export const MAX_REPORTS_PER_CALL = 1000;
 
@@ -22,7 +22,7 @@ export const paymentReport = z.object({
   method: z.enum(METHODS),
   amount: money.min(1).max(MAX_PAYMENT_AMOUNT),
   status: z.enum(REPORTED_STATUSES),
-  createdAt: time,
+  createdAt: foreignTime,
   failureCode: exactText(0, 100).nullish(),
   card: card.nullish(),
 });

@@ -95,7 +95,7 @@ export const paymentsCalls = defineCalls({
   'GET /transactions': {
     summary: "Payments, newest first. `q` finds the start of an order ID or reference, or a card's last 4",
     access: 'user',
-    query: transactionFilters.extend(paging).check(validPeriod),
+    query: transactionFilters.extend({ scope, ...paging }).check(validPeriod),
     reply: pageOf(transaction),
   },
   'GET /transactions/:id': {

@@ -1,4 +1,11 @@
-import { type Day, lastClosableDay, type Payout, projectPayouts } from '@merchant-payments/core';
+import {
+  type Day,
+  lastClosableDay,
+  type OpenBook,
+  type Payout,
+  projectPayouts,
+  SumTooLarge,
+} from '@merchant-payments/core';
 import { sql } from 'kysely';
 import { lockLedgers } from '@/domain/ledger/lock';
 import type { Context } from '@/lib/context';
@@ -31,23 +38,31 @@ async function unitsWithOpenDays(db: Db, through: Day): Promise<string[]> {
   return rows.map((row) => row.unitId);
 }
 
-async function closeUnits({ db, clock, events }: Context, unitIds: string[], through: Day): Promise<void> {
+async function closeUnits(context: Context, unitIds: string[], through: Day): Promise<void> {
+  const { db, clock, events } = context;
   await db.transaction().execute(async (trx) => {
     await lockLedgers(trx, unitIds);
     const books = await readOpenBooks(trx, unitIds);
-    await storeFinal(
-      trx,
-      books.flatMap((book) => projectPayouts(book, through).payouts),
-      clock.now(),
-    );
-    await sql`delete from open_lines where unit_id = any(${unitIds}::uuid[]) and day <= ${through}`.execute(
-      trx,
-    );
+    const payouts = books.flatMap((book) => payoutsToClose(context, book, through));
+    const isClosing = sql`unit_id = any(${[...new Set(payouts.map(({ unitId }) => unitId))]}::uuid[])`;
+    await storeFinal(trx, payouts, clock.now());
+    await sql`delete from open_lines where ${isClosing} and day <= ${through}`.execute(trx);
     await sql`
       update ledgers set version = version + 1, closed_through = (select max(day) from payouts where unit_id = ledgers.unit_id)
-      where unit_id = any(${unitIds}::uuid[])`.execute(trx);
+      where ${isClosing}`.execute(trx);
   });
   for (const unitId of unitIds) events.emit('changed', { topic: 'payouts', unitId, branchId: null });
+}
+
+/** A unit whose figures cannot be stated stays open, and keeps no other unit from closing. */
+function payoutsToClose({ log }: Context, book: OpenBook, through: Day): Payout[] {
+  try {
+    return projectPayouts(book, through).payouts;
+  } catch (error) {
+    if (!(error instanceof SumTooLarge)) throw error;
+    log.error({ err: error, unitId: book.unitId }, 'a unit’s day could not be closed');
+    return [];
+  }
 }
 
 const place = { unitId: 'uuid', branchId: 'uuid', day: 'date' } as const;

@@ -1,11 +1,11 @@
+import { SumTooLarge } from '@merchant-payments/core';
 import pg from 'pg';
 
 const { INT8, NUMERIC, DATE, TIMESTAMPTZ } = pg.types.builtins;
 
 function exactNumber(text: string): number {
   const value = Number(text);
-  if (Math.abs(value) > Number.MAX_SAFE_INTEGER)
-    throw new RangeError(`${text} is too large to state exactly`);
+  if (Math.abs(value) > Number.MAX_SAFE_INTEGER) throw new SumTooLarge(text);
   return value;
 }
 

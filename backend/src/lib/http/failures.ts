@@ -1,10 +1,11 @@
-import { type ErrorBody, errorBody, ERRORS } from '@merchant-payments/core';
+import { type ErrorBody, errorBody, ERRORS, SumTooLarge } from '@merchant-payments/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isOutage } from '../database/failures';
 import { Refusal } from '../errors';
 
 function bodyOf(error: FastifyError): ErrorBody {
   if (error instanceof Refusal) return error.body;
+  if (error instanceof SumTooLarge) return errorBody('sum_too_large');
   if (isOutage(error)) return errorBody('unavailable');
   const status = error.statusCode ?? 500;
   if (status === 404) return errorBody('not_found');

@@ -57,6 +57,7 @@ export function createRouter(app: FastifyInstance, context: Context, authenticat
         schema: schemaOf(call),
         // Before the body is read, so that a stranger cannot make the server parse anything.
         onRequest: async (request) => {
+          if (!hasBody(request)) delete request.raw.headers['content-type'];
           request.viewer = await admit(context, authenticate, call.access, request);
         },
         handler: async (request, reply) => {
@@ -67,6 +68,11 @@ export function createRouter(app: FastifyInstance, context: Context, authenticat
       });
     });
   };
+}
+
+/** Many clients label every request as JSON, and Fastify would refuse one that has nothing in it. */
+function hasBody({ headers }: FastifyRequest): boolean {
+  return 'transfer-encoding' in headers || Number(headers['content-length']) > 0;
 }
 
 function requestedScope(call: Call, request: FastifyRequest): string | undefined {
