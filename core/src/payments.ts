@@ -20,7 +20,6 @@ export const CAPTURED_STATUSES = ['success', 'partially_refunded', 'refunded'] a
 
 /** `captured` stands for its three statuses together: the rows that add up to gross and fees. */
 export const STATUS_FILTERS = ['captured', ...PAYMENT_STATUSES] as const;
-export type StatusFilter = (typeof STATUS_FILTERS)[number];
 
 export const PENDING_LIMIT_MS = 15 * MINUTE_MS;
 export const FUTURE_TOLERANCE_MS = 5 * MINUTE_MS;

@@ -45,7 +45,7 @@ export interface OpenBook {
   activity: DayActivity[];
 }
 
-export function modeOn(modes: readonly ModeChange[], day: Day): PayoutMode {
+function modeOn(modes: readonly ModeChange[], day: Day): PayoutMode {
   return modes.findLast((change) => change.fromDay <= day)!.mode;
 }
 

@@ -28,7 +28,7 @@ export interface RefundablePayment {
 export type RefundObstacle = 'not_refundable' | 'too_old' | 'refund_in_progress' | 'too_little_left';
 
 export function isRefundOpen(refund: { status: RefundStatus }): boolean {
-  return refund.status === 'requested' || refund.status === 'processing';
+  return OPEN_REFUND_STATUSES.some((status) => status === refund.status);
 }
 
 /** What is left to refund: nothing, unless the payment was captured. */

@@ -1,18 +1,17 @@
-import type { Day, DiscrepancyKind, Period } from '@merchant-payments/core';
+import type { DiscrepancyKind, Period } from '@merchant-payments/core';
 import type { Discrepancy, Page } from '@merchant-payments/core/api';
 import type { InferResult } from 'kysely';
 import { recordActivity } from '@/domain/accounts/activity';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
 import { inBatches } from '@/lib/database/batches';
+import { inPeriod, type OpenPeriod } from '@/lib/database/filters';
 import { newestFirst, type Paging } from '@/lib/database/paging';
 import { found, refuse } from '@/lib/errors';
 import { type Viewer, type Visibility, within } from '@/lib/visibility';
 import { detailOf } from './details';
 
-export interface DiscrepancyFilters extends Paging {
-  from?: Day | undefined;
-  to?: Day | undefined;
+export interface DiscrepancyFilters extends Paging, OpenPeriod {
   kind?: DiscrepancyKind[] | undefined;
   resolved: boolean;
 }
@@ -49,9 +48,9 @@ export async function listDiscrepancies(
   visible: Visibility | undefined,
   { from, to, kind, resolved, ...paging }: DiscrepancyFilters,
 ): Promise<Page<Discrepancy>> {
-  let query = selectDiscrepancies(db, visible).where('resolvedAt', resolved ? 'is not' : 'is', null);
-  if (from) query = query.where('discrepancies.day', '>=', from);
-  if (to) query = query.where('discrepancies.day', '<=', to);
+  let query = selectDiscrepancies(db, visible)
+    .where(inPeriod('discrepancies.day', { from, to }))
+    .where('resolvedAt', resolved ? 'is not' : 'is', null);
   if (kind) query = query.where('kind', 'in', kind);
   const page = await newestFirst(query, paging, 'discrepancies', 'detectedAt');
   return { ...page, items: page.items.map(toDiscrepancy) };
@@ -61,10 +60,10 @@ export async function listDiscrepancies(
 export async function* streamDiscrepancies(
   db: Db,
   visible: Visibility,
-  { from, to }: Period,
+  period: Period,
 ): AsyncGenerator<Discrepancy[]> {
   const rows = selectDiscrepancies(db, visible)
-    .where((where) => where.between('discrepancies.day', from, to))
+    .where(inPeriod('discrepancies.day', period))
     .orderBy('discrepancies.day')
     .orderBy('discrepancies.gatewayRef')
     .orderBy('detectedAt');

@@ -19,7 +19,6 @@ export async function openConflictDiscrepancies(
   conflicts: readonly GatewayConflict[],
   now: Date,
 ): Promise<void> {
-  if (conflicts.length === 0) return;
   await sql`
     insert into discrepancies (unit_id, branch_id, mid, payment_id, gateway_ref, kind, cause, facts, day,
       unit_amount, bank_amount, amount_at_stake, bank_status, detected_at, needs_check)

@@ -10,6 +10,7 @@ import {
 import type { CallReply, CheckDay, Recon } from '@merchant-payments/core/api';
 import { sql } from 'kysely';
 import type { Db } from '@/lib/database/connect';
+import { inSnapshot } from '@/lib/database/snapshot';
 import { type Visibility, within } from '@/lib/visibility';
 import { CHECK_JOB } from './bank-files';
 import { type DiscrepancyFilters, listDiscrepancies } from './discrepancies';
@@ -39,20 +40,17 @@ function sumOf<Field extends string>(rows: readonly Record<Field, number>[], fie
 
 /** Read from one snapshot, so that the counts, the days and the list agree while a check commits. */
 export function getRecon(db: Db, visible: Visibility, query: Period & DiscrepancyFilters): Promise<Recon> {
-  return db
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute(async (trx) => {
-      const payments = await countPayments(trx, visible, query);
-      const discrepancies = await countDiscrepancies(trx, visible, query);
-      return {
-        ...paymentFigures(payments),
-        ...discrepancyFigures(discrepancies),
-        ...(await progressOfCheck(trx, visible)),
-        byDay: stripOfDays(query, payments, discrepancies),
-        discrepancies: await listDiscrepancies(trx, visible, query),
-      };
-    });
+  return inSnapshot(db, async (snapshot) => {
+    const payments = await countPayments(snapshot, visible, query);
+    const discrepancies = await countDiscrepancies(snapshot, visible, query);
+    return {
+      ...paymentFigures(payments),
+      ...discrepancyFigures(discrepancies),
+      ...(await progressOfCheck(snapshot, visible)),
+      byDay: stripOfDays(query, payments, discrepancies),
+      discrepancies: await listDiscrepancies(snapshot, visible, query),
+    };
+  });
 }
 
 function paymentFigures(

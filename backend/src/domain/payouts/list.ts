@@ -3,6 +3,7 @@ import { day, id, type Page, type Settlement } from '@merchant-payments/core/api
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '@/lib/database/connect';
+import { inPeriod, type OpenPeriod } from '@/lib/database/filters';
 import { type Paging, readCursor, toPage } from '@/lib/database/paging';
 import { inSnapshot } from '@/lib/database/snapshot';
 import type { Visibility } from '@/lib/visibility';
@@ -10,9 +11,7 @@ import { type AnyPayout, finalPayouts, HAS_STATUS, hasVisibleLine, statusOf } fr
 import { readOpenBooks, runningPayouts } from './open-books';
 import { isVisible, present } from './present';
 
-export interface PayoutFilter extends Paging {
-  from?: Day | undefined;
-  to?: Day | undefined;
+export interface PayoutFilter extends Paging, OpenPeriod {
   status?: PayoutStatus | undefined;
 }
 
@@ -58,10 +57,10 @@ async function running(
 function final(
   db: Db,
   reach: Reach,
-  { from, to, status, limit }: PayoutFilter,
+  { status, limit, ...period }: PayoutFilter,
   after?: [Day, string],
 ): Promise<AnyPayout[]> {
-  let query = finalPayouts(db).where((where) => where.between('day', from ?? '-infinity', to ?? 'infinity'));
+  let query = finalPayouts(db).where(inPeriod('day', period));
   if (reach !== 'all') query = query.where(hasVisibleLine(reach));
   if (status) query = query.where(HAS_STATUS[status]);
   if (after) query = query.where(sql<boolean>`(day, id) < (${after[0]}::date, ${after[1]}::uuid)`);

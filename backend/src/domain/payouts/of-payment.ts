@@ -8,7 +8,7 @@ export function modeOnDay(unitId: Expression<unknown>, day: Expression<unknown>)
 }
 
 /** `payoutId` of core, in SQL. */
-export function payoutIdOf(
+function payoutIdOf(
   unitId: Expression<unknown>,
   branchId: Expression<unknown>,
   day: Expression<unknown>,

@@ -1,10 +1,9 @@
-import { OPEN_REFUND_STATUSES, type Period, STUCK_REFUND_MS } from '@merchant-payments/core';
+import { OPEN_REFUND_STATUSES, STUCK_REFUND_MS } from '@merchant-payments/core';
 import type { Page, ParsedInput, ProviderRefund, Refund } from '@merchant-payments/core/api';
-import { type RawBuilder, sql } from 'kysely';
 import { payoutColumnsOf } from '@/domain/payouts/of-payment';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
-import { matching } from '@/lib/database/filters';
+import { inPeriod, matching } from '@/lib/database/filters';
 import { newestFirst } from '@/lib/database/paging';
 import { found } from '@/lib/errors';
 import { type Viewer, type Visibility, within } from '@/lib/visibility';
@@ -48,10 +47,6 @@ function selectForProvider(db: Db) {
     .select(['refunds.unitId', 'branches.mid', 'attempts', 'nextAttemptAt', 'lastProblem', 'outcomeNote']);
 }
 
-function inPeriod({ from, to }: Partial<Period>): RawBuilder<boolean> {
-  return sql`refunds.day between ${from ?? '-infinity'} and ${to ?? 'infinity'}`;
-}
-
 export async function readRefund(db: Db, visible: Visibility, id: string): Promise<Refund> {
   return found(await selectRefunds(db, visible).where('refunds.id', '=', id).executeTakeFirst());
 }
@@ -73,7 +68,7 @@ export function listRefunds(
 ): Promise<Page<Refund>> {
   const { status, idempotencyKey } = query;
   const refunds = selectRefunds(db, visible)
-    .where(inPeriod(query))
+    .where(inPeriod('refunds.day', query))
     .where(matching({ 'refunds.status': status, idempotencyKey, requestedBy: idempotencyKey && viewer.id }));
   return newestFirst(refunds, query, 'refunds');
 }
@@ -88,7 +83,7 @@ export function listProviderRefunds(
 ): Promise<Page<ProviderRefund>> {
   const { unitId, status, stuck } = query;
   const refunds = selectForProvider(db)
-    .where(inPeriod(query))
+    .where(inPeriod('refunds.day', query))
     .where(matching({ 'refunds.unitId': unitId, 'refunds.status': status }))
     .$if(stuck, (all) =>
       all

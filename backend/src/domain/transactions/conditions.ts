@@ -1,6 +1,7 @@
-import { CAPTURED_STATUSES, type Day, MAX_PAYMENT_AMOUNT, searchKey } from '@merchant-payments/core';
+import { type Day, MAX_PAYMENT_AMOUNT, searchKey } from '@merchant-payments/core';
 import type { TransactionFilters } from '@merchant-payments/core/api';
 import { type RawBuilder, sql } from 'kysely';
+import { IS_CAPTURED } from '@/domain/payments/captured';
 import { type Visibility, within } from '@/lib/visibility';
 
 export type Condition = RawBuilder<boolean>;
@@ -46,8 +47,6 @@ function bySearch(q: string): IndexedFilter {
   if (!/^\d{4}$/.test(q)) return byPrefix;
   return [...byPrefix, sql`card_masked is not null and right(card_masked, 4) = ${opaque(q, 'text')}`];
 }
-
-export const IS_CAPTURED: Condition = sql`status in (${sql.join(CAPTURED_STATUSES.map((each) => sql.lit(each)))})`;
 
 export interface Conditions {
   /** Empty if the filters pass so many payments that the indexes by time serve best. */

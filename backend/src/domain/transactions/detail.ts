@@ -5,6 +5,7 @@ import { discrepanciesOfPayment } from '@/domain/checks/discrepancies';
 import { payoutColumnsOf } from '@/domain/payouts/of-payment';
 import { refundsOfPayment } from '@/domain/refunds/read';
 import type { Context } from '@/lib/context';
+import { inSnapshot } from '@/lib/database/snapshot';
 import { found } from '@/lib/errors';
 import type { Viewer, Visibility } from '@/lib/visibility';
 import { otherAttempts } from './attempts';
@@ -30,28 +31,25 @@ export function transactionDetail(
   { viewer, visible }: { viewer: Viewer; visible: Visibility },
   id: string,
 ): Promise<TransactionDetail> {
-  return db
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute(async (snapshot) => {
-      const payment = found(
-        await selectTransactions(snapshot, visible, [id])
-          .select(['ratePermille', 'fixedFee', 'payoutDay as payoutDate'])
-          .select(['firstStatus', 'decidedAt', 'cancelledAt'])
-          .select(FURTHER_COLUMNS)
-          .executeTakeFirst(),
-      );
-      const refunds = await refundsOfPayment(snapshot, visible, id);
-      const obstacle = mayRefund(viewer) ? refundObstacle({ ...payment, refunds }, clock.now()) : 'forbidden';
-      return {
-        ...payment,
-        refundable: refundableAmount(payment),
-        canRefund: obstacle === undefined,
-        refundObstacle: obstacle ?? null,
-        timeline: timelineOf(payment, refunds),
-        refunds,
-        discrepancies: await discrepanciesOfPayment(snapshot, visible, id),
-        otherAttempts: await otherAttempts(snapshot, visible, payment),
-      };
-    });
+  return inSnapshot(db, async (snapshot) => {
+    const payment = found(
+      await selectTransactions(snapshot, visible, [id])
+        .select(['ratePermille', 'fixedFee', 'payoutDay as payoutDate'])
+        .select(['firstStatus', 'decidedAt', 'cancelledAt'])
+        .select(FURTHER_COLUMNS)
+        .executeTakeFirst(),
+    );
+    const refunds = await refundsOfPayment(snapshot, visible, id);
+    const obstacle = mayRefund(viewer) ? refundObstacle({ ...payment, refunds }, clock.now()) : 'forbidden';
+    return {
+      ...payment,
+      refundable: refundableAmount(payment),
+      canRefund: obstacle === undefined,
+      refundObstacle: obstacle ?? null,
+      timeline: timelineOf(payment, refunds),
+      refunds,
+      discrepancies: await discrepanciesOfPayment(snapshot, visible, id),
+      otherAttempts: await otherAttempts(snapshot, visible, payment),
+    };
+  });
 }

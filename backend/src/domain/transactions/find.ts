@@ -2,6 +2,7 @@ import { addDays, type Day, dayEnd, dayOf, dayStart, type Period } from '@mercha
 import type { TransactionFilters } from '@merchant-payments/core/api';
 import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '@/lib/database/connect';
+import { inPeriod } from '@/lib/database/filters';
 import { type Visibility, within } from '@/lib/visibility';
 import { type Condition, conditionsOf, inTimeIndex, onDays, opaque, withoutIndex } from './conditions';
 import { type Reach, reachByFilter, reachByTime } from './reach';
@@ -60,8 +61,7 @@ async function activePeriod(db: Db, visible: Visibility, from?: Day, to?: Day): 
     .selectFrom('dailyTotals')
     .select(({ fn }) => [fn.min('day').as('from'), fn.max('day').as('to')])
     .where('unitId', '=', visible.unitId)
-    .where('day', '>=', from ?? '-infinity')
-    .where('day', '<=', to ?? 'infinity')
+    .where(inPeriod('day', { from, to }))
     .executeTakeFirstOrThrow();
   return period.to ? period : undefined;
 }

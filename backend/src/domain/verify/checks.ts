@@ -1,12 +1,11 @@
-import { CAPTURED_STATUSES } from '@merchant-payments/core';
 import { type RawBuilder, sql } from 'kysely';
+import { IS_CAPTURED } from '@/domain/payments/captured';
 import { modeOnDay } from '@/domain/payouts/of-payment';
 import { LINE_AMOUNT_DUE } from '@/domain/payouts/open-books';
 
 // Each query gives one sentence per difference. They work from the raw rows in SQL, and share no arithmetic
 // with the TypeScript that wrote the figures, so a fault in either shows.
 
-const CAPTURED = sql`status in (${sql.join(CAPTURED_STATUSES.map((status) => sql.lit(status)))})`;
 const ALL_LINES = sql`(
   select unit_id, branch_id, day, gross_success, fee_total, refund_total, adjustments from payout_lines
   union all select unit_id, branch_id, day, gross_success, fee_total, refund_total, adjustments from open_lines)`;
@@ -20,14 +19,14 @@ const fees = sql`
     from fee_rules where not superseded
   ) as rule on (rule.branch_id, rule.method) = (payments.branch_id, payments.method) and day >= valid_from and day < replaced_on,
   lateral (select round(amount * rule.rate_permille * 0.001) + rule.fixed_fee as right_fee) as computed
-  where ${CAPTURED}
+  where ${IS_CAPTURED}
     and (fee, payments.rate_permille, payments.fixed_fee) is distinct from (right_fee, rule.rate_permille, rule.fixed_fee)`;
 
 const days = sql`
   select format('Payment %s of %s is filed under %s, with payout day %s', gateway_ref, created_at, day, payout_day)
   from payments join ledgers using (unit_id)
   where day <> (created_at at time zone interval '+07:00')::date
-    or (payout_day is not null) <> (${CAPTURED} and day >= payouts_from)`;
+    or (payout_day is not null) <> (${IS_CAPTURED} and day >= payouts_from)`;
 
 const refundedAmounts = sql`
   select format('Payment %s shows %s refunded, but its succeeded refunds add up to %s', gateway_ref, refunded_amount, coalesce(total, 0))
@@ -43,8 +42,8 @@ const dailyTotals = sql`
     select branch_id, day, method, gross, fees, refunds, success_count, failed_count, cancelled_count, pending_count
     from daily_totals
     union all
-    select branch_id, day, method, -coalesce(sum(amount) filter (where ${CAPTURED}), 0), -sum(fee), 0,
-      -count(*) filter (where ${CAPTURED}), -count(*) filter (where status = 'failed'),
+    select branch_id, day, method, -coalesce(sum(amount) filter (where ${IS_CAPTURED}), 0), -sum(fee), 0,
+      -count(*) filter (where ${IS_CAPTURED}), -count(*) filter (where status = 'failed'),
       -count(*) filter (where status = 'cancelled'), -count(*) filter (where status = 'pending')
     from payments group by 1, 2, 3
     union all

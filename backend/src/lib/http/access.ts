@@ -15,7 +15,7 @@ export type Authenticate = (
 
 export type KeyAccess = 'provider' | 'gateway' | 'support' | 'sandbox';
 
-export function bearerToken(request: FastifyRequest): string {
+function bearerToken(request: FastifyRequest): string {
   return /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? refuse('unauthorized');
 }
 

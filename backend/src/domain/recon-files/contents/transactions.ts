@@ -1,6 +1,7 @@
-import { CAPTURED_STATUSES, dayEnd, dayStart } from '@merchant-payments/core';
+import { dayEnd, dayStart } from '@merchant-payments/core';
 import { type RawBuilder, sql } from 'kysely';
 import { checkStatusOf, seenOf } from '@/domain/checks/check-status';
+import { PAYMENT_NET } from '@/domain/payments/captured';
 import { fetchPacked, packedCells, type PackedRows, withoutSeparators } from '@/lib/spreadsheets/packed-rows';
 import type { Column, Sheet } from '@/lib/spreadsheets/sheet';
 import { within } from '@/lib/visibility';
@@ -15,7 +16,6 @@ interface RowColumn extends Column {
 }
 
 const NONE = sql`null`;
-const CAPTURED = sql.join(CAPTURED_STATUSES.map((status) => sql.lit(status)));
 
 const both = (cell: Sql): Pick<RowColumn, 'payment' | 'refund'> => ({ payment: cell, refund: cell });
 const clockTime = (instant: Sql): Sql =>
@@ -34,8 +34,7 @@ const COLUMNS: RowColumn[] = [
   { name: 'status', kind: 'text', width: 19, payment: sql`payments.status`, refund: sql`refunds.status` },
   { name: 'amount', kind: 'number', width: 16, payment: sql`payments.amount`, refund: sql`-refunds.amount` },
   { name: 'fee', kind: 'number', width: 14, payment: sql`payments.fee`, refund: sql`0` },
-  { name: 'net', kind: 'number', width: 16, refund: sql`-refunds.amount`,
-    payment: sql`case when payments.status in (${CAPTURED}) then payments.amount - payments.fee else 0 end` },
+  { name: 'net', kind: 'number', width: 16, payment: PAYMENT_NET, refund: sql`-refunds.amount` },
   { name: 'check_status', kind: 'text', width: 14, ...both(checkStatusOf('payments', sql`seen.revision`)) },
   { name: 'payout_date', kind: 'day', width: 13, payment: sql`payments.payout_day`, refund: sql`refunds.payout_day` },
   { name: 'payout_bank_ref', kind: 'text', width: 22, ...both(sql`payouts.bank_ref`) },

@@ -1,0 +1,7 @@
+import { CAPTURED_STATUSES } from '@merchant-payments/core';
+import { sql } from 'kysely';
+
+/** `isCaptured` of core, for a row of `payments`. */
+export const IS_CAPTURED = sql<boolean>`payments.status in (${sql.join(CAPTURED_STATUSES.map((status) => sql.lit(status)))})`;
+
+export const PAYMENT_NET = sql<number>`case when ${IS_CAPTURED} then payments.amount - payments.fee else 0 end`;
