@@ -7,7 +7,9 @@ export default defineConfig({
     include: ['core/test/**/*.test.ts', 'backend/test/**/*.test.ts'],
     // Those need PostgreSQL or nginx: `npm run test:system` runs them.
     exclude: ['backend/test/system'],
-    globalSetup: 'backend/test/support/build.ts',
+    globalSetup: 'backend/test/support/set-up.ts',
+    // By default one core is left free, which on two cores is half of them.
+    maxWorkers: '100%',
     // Tests start real servers, often on a busy machine. None of them asserts a duration.
     testTimeout: 120_000,
     hookTimeout: 180_000,

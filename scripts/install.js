@@ -14,7 +14,7 @@ export async function installIfStale() {
   requireNodeVersion();
   // npm writes this file last, so an interrupted install is made again.
   if (!isStale('node_modules/.package-lock.json', ['package-lock.json'])) return;
-  await step('Installing libraries (about a minute)', () =>
+  await step('Installing libraries (a few minutes)', () =>
     npm('install --include=dev --no-save --no-dry-run --no-audit --no-fund --loglevel=error'),
   );
 }

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { PGlite } from '@electric-sql/pglite';
@@ -58,6 +58,9 @@ export class Sandbox {
     if (POSTGRES_URL) {
       await queryOnce(POSTGRES_URL, `create database ${this.#databaseName}`);
       this.env.DATABASE_URL = new URL(`/${this.#databaseName}`, POSTGRES_URL).href;
+    }
+    if (!this.env.DATABASE_URL && process.env.EMPTY_DATABASE) {
+      cpSync(process.env.EMPTY_DATABASE, join(this.env.DATA_DIR, 'database'), { recursive: true });
     }
     await this.addServer();
   }

@@ -1,1 +1,0 @@
-export { buildServerIfStale as setup } from '../../../scripts/build-server.js';
