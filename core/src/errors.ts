@@ -81,7 +81,7 @@ export const ERRORS = {
     'This password is too common. Try a few unrelated words.',
     'Mật khẩu này quá phổ biến. Hãy thử vài từ không liên quan đến nhau.',
   ),
-  two_step_already_on: refusal(409, 'Two-step sign-in is already on.', 'Đăng nhập hai bước đã được bật.'),
+  two_step_already_on: refusal(409, 'Two-step sign-in is already on.', 'Xác thực hai bước đã được bật.'),
   last_admin: refusal(
     409,
     'The unit must keep one active admin who has set a password.',
@@ -172,7 +172,7 @@ export const ERRORS = {
     'This file has expired. Request it again.',
     'Tệp này đã hết hạn. Hãy yêu cầu lại.',
   ),
-  already_resolved: refusal(409, 'This discrepancy is already resolved.', 'Chênh lệch này đã được xử lý.'),
+  already_resolved: refusal(409, 'This discrepancy is already resolved.', 'Sai lệch này đã được xử lý.'),
   unreadable_file: refusal<{ problem: string; row?: number; column?: string }>(
     422,
     ({ problem, row, column }) =>

@@ -1,4 +1,4 @@
-import type { Language } from '@merchant-payments/core';
+import { formatNumber, type Language } from '@merchant-payments/core';
 import { currentLanguage, useLanguage } from './language';
 
 export type Texts<Words> = Record<Language, Words>;
@@ -15,4 +15,9 @@ export function useTexts<Words>(texts: Texts<Words>): Words {
 /** For code outside components, such as a toast or a notification. */
 export function textsNow<Words>(texts: Texts<Words>): Words {
   return texts[currentLanguage()];
+}
+
+/** "1 payment" or "1,200 payments". Vietnamese has no plural. */
+export function counted(count: number, one: string, many: string): string {
+  return `${formatNumber(count, 'en')} ${count === 1 ? one : many}`;
 }

@@ -37,8 +37,8 @@ export function resetMail(url: string): Mail {
 const NOTICES = {
   password_changed: ['Mật khẩu của bạn đã được đổi', 'Your password was changed'],
   email_changed: ['Email đăng nhập của bạn đã được đổi', 'Your sign-in email was changed'],
-  two_step_enabled: ['Đăng nhập hai bước đã được bật', 'Two-step sign-in was turned on'],
-  two_step_disabled: ['Đăng nhập hai bước đã được tắt', 'Two-step sign-in was turned off'],
+  two_step_enabled: ['Xác thực hai bước đã được bật', 'Two-step sign-in was turned on'],
+  two_step_disabled: ['Xác thực hai bước đã được tắt', 'Two-step sign-in was turned off'],
 } as const;
 
 export function noticeMail(event: keyof typeof NOTICES): Mail {

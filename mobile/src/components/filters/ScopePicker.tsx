@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { filterTexts } from '@/constants/texts/filters';
 import { termTexts } from '@/constants/texts/terms';
 import { useBranches } from '@/lib/branches';
 import type { Option } from '@/lib/filters';
@@ -19,10 +18,10 @@ interface Props {
 export const ALL = 'all';
 
 export function useScopeOptions(): Option[] {
-  const t = useTexts(filterTexts);
+  const terms = useTexts(termTexts);
   const { branches } = useBranches();
   return [
-    { value: ALL, label: t.allBranches },
+    { value: ALL, label: terms.allBranches },
     ...branches.map(({ id, name }) => ({ value: id, label: name })),
   ];
 }

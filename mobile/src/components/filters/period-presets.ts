@@ -1,5 +1,6 @@
 import { addDays, type Day, lastDays, type Period } from '@merchant-payments/core';
 import { startOfMonth } from 'date-fns/startOfMonth';
+import { commonTexts } from '@/constants/texts/common';
 import { filterTexts } from '@/constants/texts/filters';
 import type { Option } from '@/lib/filters';
 import { fromCalendarDate, toCalendarDate, today, useFormat } from '@/lib/format';
@@ -27,11 +28,12 @@ const monthUpTo = (to: Day): Period => ({ from: fromCalendarDate(startOfMonth(to
 
 export function usePeriodPresets({ value, onChange, optional }: PeriodProps): Presets {
   const t = useTexts(filterTexts);
+  const common = useTexts(commonTexts);
   const format = useFormat();
   const now = today();
   const presets: (Option & { period?: Period })[] = [
     ...(optional ? [{ value: 'any', label: t.anyTime }] : []),
-    { value: 'today', label: t.today, period: lastDays(1, now) },
+    { value: 'today', label: common.today, period: lastDays(1, now) },
     { value: 'yesterday', label: t.yesterday, period: lastDays(1, addDays(now, -1)) },
     { value: 'week', label: t.lastDays(7), period: lastDays(7, now) },
     { value: 'thirty', label: t.lastDays(30), period: lastDays(30, now) },

@@ -17,7 +17,6 @@ export const accountTexts = defineTexts({
       password_set: 'Your password is saved. Sign in with it now.',
     },
 
-    twoStep: 'Two-step sign-in',
     code: '6-digit code',
     codeHint: 'Enter the code that your authenticator app shows.',
     codeNeeded: 'Enter the code.',
@@ -59,7 +58,7 @@ export const accountTexts = defineTexts({
   },
   vi: {
     signIn: 'Đăng nhập',
-    signInHint: 'Dùng tài khoản do cổng thanh toán cấp cho bạn.',
+    signInHint: 'Dùng tài khoản mà nhà cung cấp đã tạo cho bạn.',
     email: 'Email',
     emailNeeded: 'Nhập địa chỉ email của bạn.',
     password: 'Mật khẩu',
@@ -73,13 +72,12 @@ export const accountTexts = defineTexts({
       password_set: 'Đã lưu mật khẩu. Hãy đăng nhập bằng mật khẩu này.',
     },
 
-    twoStep: 'Đăng nhập hai bước',
     code: 'Mã 6 chữ số',
     codeHint: 'Nhập mã đang hiện trong ứng dụng xác thực của bạn.',
     codeNeeded: 'Hãy nhập mã.',
     recoveryCode: 'Mã khôi phục',
     recoveryHint:
-      'Nhập một trong các mã bạn đã lưu. Nếu không còn mã nào, hãy nhờ quản trị viên đặt lại đăng nhập hai bước.',
+      'Nhập một trong các mã bạn đã lưu. Nếu không còn mã nào, hãy nhờ quản trị viên đặt lại xác thực hai bước.',
     useRecoveryCode: 'Dùng mã khôi phục',
     useAppCode: 'Dùng ứng dụng xác thực',
 

@@ -4,13 +4,11 @@ export const dailySummaryTexts = defineTexts({
   en: {
     subtitle: 'What each day earned, in Vietnam time',
     paidCount: (count: string) => `${count} paid`,
-    emptyTitle: 'No transactions in this period',
     emptyHint: 'Choose another period. Only days with activity are listed.',
     emptyDay: 'Nothing happened on this day',
     onlyRefunds: 'This day has refunds alone',
     periodTotal: 'Period total',
     byMethod: 'By method',
-    successRate: (rate: string) => `${rate} success`,
     howCounted:
       'Each payment’s fee is rounded by itself before it is added. A refund counts on the day that it succeeded.',
     payments: 'Payments',
@@ -21,13 +19,11 @@ export const dailySummaryTexts = defineTexts({
   vi: {
     subtitle: 'Doanh thu từng ngày, theo giờ Việt Nam',
     paidCount: (count) => `${count} đã thu`,
-    emptyTitle: 'Không có giao dịch trong khoảng thời gian này',
     emptyHint: 'Hãy chọn khoảng thời gian khác. Chỉ những ngày có phát sinh mới được liệt kê.',
     emptyDay: 'Ngày này không có phát sinh',
     onlyRefunds: 'Ngày này chỉ có khoản hoàn',
     periodTotal: 'Tổng cả kỳ',
     byMethod: 'Theo phương thức',
-    successRate: (rate) => `${rate} thành công`,
     howCounted:
       'Phí của từng giao dịch được làm tròn riêng rồi mới cộng. Khoản hoàn được tính vào ngày hoàn thành công.',
     payments: 'Giao dịch',

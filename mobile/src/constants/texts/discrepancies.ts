@@ -1,5 +1,5 @@
 import type { DiscrepancyCause, DiscrepancyKind, Resolution } from '@merchant-payments/core';
-import { defineTexts } from '@/lib/texts';
+import { counted, defineTexts } from '@/lib/texts';
 
 interface Explanation {
   title: string;
@@ -75,7 +75,7 @@ const VI_CAUSES: Record<DiscrepancyCause, Explanation> = {
     title: 'Khoản hoàn không rõ',
     meaning:
       'Ngân hàng đã trả tiền cho khách, nhưng hệ thống không có khoản hoàn thành công nào bằng số tiền đó.',
-    next: 'Xem các khoản hoàn của giao dịch. Nếu có khoản đang xử lý, hãy chờ. Nếu không, hỏi nhà cung cấp đây có phải khoản bồi hoàn do khiếu nại.',
+    next: 'Xem các khoản hoàn của giao dịch. Nếu có khoản đang xử lý, hãy chờ. Nếu không, hỏi nhà cung cấp đây có phải là khoản bồi hoàn do khiếu nại hay không.',
   },
   failed_at_bank: {
     title: 'Ngân hàng báo thất bại',
@@ -132,7 +132,7 @@ export const discrepancyTexts = defineTexts({
     } satisfies Record<Exclude<Resolution, 'note'>, string>,
     resolvedItself: 'Resolved itself',
     resolvedBy: (name: string) => `Resolved by ${name}`,
-    age: (days: number) => (days < 1 ? 'Found today' : `Open ${days} ${days === 1 ? 'day' : 'days'}`),
+    age: (days: number) => (days < 1 ? 'Found today' : `Open ${counted(days, 'day', 'days')}`),
     ours: 'Our record',
     bank: 'The bank’s',
     gateway: 'Later report',

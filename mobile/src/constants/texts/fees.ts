@@ -23,7 +23,7 @@ export const feeTexts = defineTexts({
     tryAmount: 'Tính thử với số tiền',
     howCharged:
       'Phí bằng số tiền × tỷ lệ, làm tròn đến đồng, cộng phí cố định. Phí theo biểu phí của ngày giao dịch và không được trả lại khi hoàn tiền.',
-    standings: { coming: 'Sắp áp dụng', past: 'Đã hết hạn' },
+    standings: { coming: 'Sắp áp dụng', past: 'Hết hiệu lực' },
     since: (day) => `Áp dụng từ ${day}`,
     from: (day) => `Từ ${day}`,
     noRule: 'Chưa có mức phí, nên phương thức này chưa nhận được thanh toán.',

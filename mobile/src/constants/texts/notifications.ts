@@ -14,7 +14,7 @@ export const notificationTexts = defineTexts({
   },
   vi: {
     title: 'Thông báo',
-    chatReply: 'Hỗ trợ đã trả lời',
+    chatReply: 'Bộ phận hỗ trợ đã trả lời',
     kinds: { refunds: 'Kết quả hoàn tiền', chat: 'Tin nhắn hỗ trợ' },
     hints: {
       refunds: 'Khi ngân hàng trả lời yêu cầu hoàn tiền của bạn',

@@ -84,9 +84,9 @@ export const outcomeTexts = defineTexts({
       cancelledSoon: 'Sau 15 phút không có kết quả, giao dịch sẽ tự hủy.',
       notCharged: 'Lần thanh toán này không bị trừ tiền.',
       beingReversed: 'Nếu lần này đã bị trừ tiền, ngân hàng đang được yêu cầu trả lại tiền.',
-      reversed: 'Nếu lần này đã bị trừ tiền, ngân hàng đã nhận trả lại tiền.',
+      reversed: 'Nếu lần này đã bị trừ tiền, ngân hàng đã chấp nhận trả lại tiền.',
       inDoubt: 'Nếu lần này đã bị trừ tiền, bên em sẽ yêu cầu trả lại tiền.',
     },
-    askForReversal: 'Khách có thể đã bị trừ tiền. Nếu đúng vậy, hãy nhờ hỗ trợ đảo giao dịch này.',
+    askForReversal: 'Khách có thể đã bị trừ tiền. Nếu đúng vậy, hãy nhờ bộ phận hỗ trợ đảo giao dịch này.',
   },
 });

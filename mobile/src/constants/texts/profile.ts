@@ -4,10 +4,6 @@ export const profileTexts = defineTexts({
   en: {
     subtitle: 'Your account, and how it is protected',
     unit: 'Unit',
-    role: 'Role',
-    mayRefund: 'May refund',
-    yes: 'Yes',
-    no: 'No',
 
     security: 'Security',
     changePassword: 'Change password',
@@ -15,8 +11,6 @@ export const profileTexts = defineTexts({
     currentPassword: 'Current password',
     passwordChanged: 'Password changed. Your other devices are signed out.',
 
-    on: 'On',
-    off: 'Off',
     twoStepHint: 'A code from your phone',
     twoStepIntro:
       'Signing in will take a code from an authenticator app as well as your password. Enter your password to begin.',
@@ -52,10 +46,6 @@ export const profileTexts = defineTexts({
   vi: {
     subtitle: 'Thông tin và bảo mật tài khoản của bạn',
     unit: 'Đơn vị',
-    role: 'Vai trò',
-    mayRefund: 'Được hoàn tiền',
-    yes: 'Có',
-    no: 'Không',
 
     security: 'Bảo mật',
     changePassword: 'Đổi mật khẩu',
@@ -63,8 +53,6 @@ export const profileTexts = defineTexts({
     currentPassword: 'Mật khẩu hiện tại',
     passwordChanged: 'Đã đổi mật khẩu. Các thiết bị khác đã được đăng xuất.',
 
-    on: 'Bật',
-    off: 'Tắt',
     twoStepHint: 'Mã từ điện thoại',
     twoStepIntro:
       'Khi đăng nhập, ngoài mật khẩu bạn sẽ cần thêm mã từ ứng dụng xác thực. Nhập mật khẩu để bắt đầu.',
@@ -76,13 +64,13 @@ export const profileTexts = defineTexts({
     turnOn: 'Bật',
     recoveryCodes: 'Mã khôi phục',
     recoveryIntro:
-      'Đã bật đăng nhập hai bước. Nếu mất điện thoại, mỗi mã dưới đây dùng để đăng nhập được một lần. Hãy cất ở nơi an toàn vì mã sẽ không hiện lại.',
+      'Đã bật xác thực hai bước. Nếu mất điện thoại, mỗi mã dưới đây dùng để đăng nhập được một lần. Hãy cất ở nơi an toàn vì mã sẽ không hiện lại.',
     copyCodes: 'Sao chép các mã',
     saveCodesFirst: 'Hãy lưu các mã này, rồi xác nhận bên dưới.',
     codesSaved: 'Tôi đã lưu các mã',
     turnOffIntro: 'Chỉ cần mật khẩu là đăng nhập được, và các mã khôi phục sẽ hết hiệu lực.',
-    turnOff: 'Tắt đăng nhập hai bước',
-    turnedOff: 'Đã tắt đăng nhập hai bước.',
+    turnOff: 'Tắt xác thực hai bước',
+    turnedOff: 'Đã tắt xác thực hai bước.',
 
     devices: 'Thiết bị đang đăng nhập',
     unknownDevice: 'Thiết bị không rõ',

@@ -31,7 +31,6 @@ export const fileTexts = defineTexts({
       interrupted: 'The server was interrupted each time that it tried.',
     } satisfies Record<FileFailure, string>,
     download: 'Download',
-    share: 'Share',
     requestAgain: 'Request again',
     queuedAgain: 'A new file is at the top of the list.',
     gone: 'This file is no longer available. Request it again.',
@@ -49,7 +48,7 @@ export const fileTexts = defineTexts({
       xlsx: 'Mọi giao dịch và khoản hoàn, kèm các trang tổng hợp, sai lệch và quyết toán.',
       csv: 'Mỗi giao dịch và khoản hoàn một dòng, để nhập vào phần mềm kế toán.',
     },
-    limits: `Tệp được giữ trong 24 giờ. Tối đa ${MAX_QUEUED_FILES} tệp chờ tạo cùng lúc.`,
+    limits: `Tệp được lưu trong 24 giờ. Tối đa ${MAX_QUEUED_FILES} tệp chờ tạo cùng lúc.`,
     needsConnection: 'Bạn có thể yêu cầu tệp khi có mạng trở lại.',
     states: {
       queued: 'Đang chờ',
@@ -59,7 +58,7 @@ export const fileTexts = defineTexts({
       access_ended: 'Đã thu hồi',
     },
     beingMade: 'Bạn có thể rời màn hình trong lúc tạo tệp.',
-    keptUntil: (time) => `Giữ đến ${time}`,
+    keptUntil: (time) => `Lưu đến ${time}`,
     expired: 'Tệp bị xóa sau 24 giờ.',
     accessEnded: 'Người yêu cầu không còn quyền xem dữ liệu này.',
     failures: {
@@ -68,7 +67,6 @@ export const fileTexts = defineTexts({
       interrupted: 'Máy chủ bị gián đoạn trong mọi lần thử.',
     },
     download: 'Tải xuống',
-    share: 'Chia sẻ',
     requestAgain: 'Yêu cầu lại',
     queuedAgain: 'Tệp mới nằm ở đầu danh sách.',
     gone: 'Tệp này không còn nữa. Hãy yêu cầu lại.',

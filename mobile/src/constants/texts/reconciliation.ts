@@ -1,32 +1,29 @@
 import { type CheckDayState, formatNumber } from '@merchant-payments/core';
-import { defineTexts } from '@/lib/texts';
+import { counted, defineTexts } from '@/lib/texts';
 
-const some = (count: number, one: string, many: string): string =>
-  `${formatNumber(count, 'en')} ${count === 1 ? one : many}`;
-const payments = (count: number): string => some(count, 'payment', 'payments');
+const payments = (count: number): string => counted(count, 'payment', 'payments');
 const vi = (count: number): string => formatNumber(count, 'vi');
 
 export const reconTexts = defineTexts({
   en: {
     subtitle: 'Our records against the bank’s',
-    needAttention: (count: number) => `${some(count, 'discrepancy needs', 'discrepancies need')} attention`,
+    needAttention: (count: number) =>
+      `${counted(count, 'discrepancy needs', 'discrepancies need')} attention`,
     atStake: (amount: string) => `${amount} is at stake. See the list below.`,
     booksMatch: 'The books match the bank',
     nothingOpen: 'No open discrepancies',
     through: (verdict: string, day: string) => `${verdict} through ${day}`,
-    agree: (count: number) => `${some(count, 'payment agrees', 'payments agree')} with the bank’s files.`,
-    wereResolved: (count: number) => `${some(count, 'discrepancy was', 'discrepancies were')} resolved.`,
+    agree: (count: number) => `${counted(count, 'payment agrees', 'payments agree')} with the bank’s files.`,
+    wereResolved: (count: number) => `${counted(count, 'discrepancy was', 'discrepancies were')} resolved.`,
     notChecked: 'Not checked yet',
     partlyChecked: 'Only partly checked',
     stillWaiting: (count: number) => `${payments(count)} not checked yet.`,
     waitForBank: (count: number) => `${payments(count)} will be checked once the bank’s file is in.`,
     nothingToCheck: 'Nothing to check',
     noPayments: 'There are no payments in this period.',
-    checkedThrough: (day: string) => `Checked through ${day}`,
-    neverChecked: 'No bank file has been checked yet',
     lastRun: (time: string) => `last run ${time}`,
     outside: (count: number) =>
-      `${some(count, 'open discrepancy', 'open discrepancies')} outside this period`,
+      `${counted(count, 'open discrepancy', 'open discrepancies')} outside this period`,
     matched: 'Matched',
     mismatched: 'Mismatched',
     missing: 'Missing',
@@ -41,8 +38,6 @@ export const reconTexts = defineTexts({
     openCount: (count: number) => `${formatNumber(count, 'en')} open`,
     uncheckedCount: (count: number) => `${formatNumber(count, 'en')} not checked`,
     discrepancies: 'Discrepancies',
-    open: 'Open',
-    resolved: 'Resolved',
     kind: 'Kind',
     allKinds: 'All kinds',
     noneOpen: 'Nothing to resolve',
@@ -68,8 +63,6 @@ export const reconTexts = defineTexts({
     waitForBank: (count) => `${vi(count)} giao dịch sẽ được đối soát khi có tệp của ngân hàng.`,
     nothingToCheck: 'Không có gì để đối soát',
     noPayments: 'Không có giao dịch nào trong khoảng thời gian này.',
-    checkedThrough: (day) => `Đối soát đến ${day}`,
-    neverChecked: 'Chưa đối soát tệp ngân hàng nào',
     lastRun: (time) => `chạy lúc ${time}`,
     outside: (count) => `Còn ${vi(count)} sai lệch ngoài khoảng thời gian này`,
     matched: 'Khớp',
@@ -81,8 +74,6 @@ export const reconTexts = defineTexts({
     openCount: (count) => `${vi(count)} sai lệch`,
     uncheckedCount: (count) => `${vi(count)} chưa đối soát`,
     discrepancies: 'Sai lệch',
-    open: 'Cần xử lý',
-    resolved: 'Đã xử lý',
     kind: 'Loại',
     allKinds: 'Mọi loại',
     noneOpen: 'Không có gì cần xử lý',

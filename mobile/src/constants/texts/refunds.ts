@@ -15,7 +15,6 @@ export const refundTexts = defineTexts({
     refund: 'Refund',
     reason: 'Reason',
     requestedBy: 'Requested by',
-    bankRef: 'Bank reference',
     empty: 'No refunds',
     emptyFiltered: 'No refunds match these filters',
     emptyHint: 'To refund a customer, open their payment in Transactions.',
@@ -33,7 +32,6 @@ export const refundTexts = defineTexts({
       failed: 'No money moved, and the payment is unchanged.',
     } satisfies Record<RefundStatus, string>,
     order: (orderId: string) => `Order ${orderId}`,
-    takenFromPayout: (day: string) => `Payout of ${day}`,
     takenFromPayoutHint: 'This refund was taken off it',
     askSupport: 'Ask support',
 
@@ -86,7 +84,7 @@ export const refundTexts = defineTexts({
       `The refund of ${amount} on order ${orderId} failed${reason ? `: ${reason}` : ''}`,
   },
   vi: {
-    subtitle: 'Tiền của từng khoản hoàn đang ở đâu',
+    subtitle: 'Theo dõi từng khoản hoàn tiền',
     statuses: {
       requested: 'Chưa gửi',
       processing: 'Chờ ngân hàng',
@@ -98,7 +96,6 @@ export const refundTexts = defineTexts({
     refund: 'Khoản hoàn tiền',
     reason: 'Lý do',
     requestedBy: 'Người yêu cầu',
-    bankRef: 'Mã ngân hàng',
     empty: 'Chưa có khoản hoàn tiền',
     emptyFiltered: 'Không có khoản hoàn nào khớp bộ lọc',
     emptyHint: 'Để hoàn tiền cho khách, hãy mở giao dịch của họ trong mục Giao dịch.',
@@ -116,7 +113,6 @@ export const refundTexts = defineTexts({
       failed: 'Tiền chưa được chuyển và giao dịch không thay đổi.',
     },
     order: (orderId) => `Đơn ${orderId}`,
-    takenFromPayout: (day) => `Quyết toán ngày ${day}`,
     takenFromPayoutHint: 'Khoản hoàn được trừ vào kỳ này',
     askSupport: 'Hỏi bộ phận hỗ trợ',
 
@@ -133,7 +129,7 @@ export const refundTexts = defineTexts({
       alreadyRefunded: (amount) => `đã hoàn ${amount}`,
       amount: 'Số tiền hoàn',
       amountHint: (min, max) => `Từ ${min} đến ${max}`,
-      amountUnreadable: 'Hãy nhập số tiền chẵn đồng.',
+      amountUnreadable: 'Hãy nhập số tiền không có phần thập phân.',
       amountTooSmall: (min) => `Số tiền hoàn tối thiểu là ${min}.`,
       reasonLength: (min, max) => `Hãy nhập lý do từ ${min} đến ${max} ký tự.`,
       reason: 'Lý do',
@@ -158,7 +154,7 @@ export const refundTexts = defineTexts({
     unsentHint: (orderId) =>
       `Đơn ${orderId} chưa được hoàn khoản này. Bạn có thể gửi lại mà không lo hoàn hai lần.`,
     sendAgain: 'Gửi lại',
-    discard: 'Bỏ qua',
+    discard: 'Hủy yêu cầu',
 
     succeededTitle: 'Hoàn tiền thành công',
     failedTitle: 'Hoàn tiền thất bại',

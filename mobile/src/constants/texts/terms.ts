@@ -1,5 +1,5 @@
-import type { Method, PaymentStatus, Role } from '@merchant-payments/core';
-import { defineTexts } from '@/lib/texts';
+import { formatNumber, type Method, type PaymentStatus, type Role } from '@merchant-payments/core';
+import { counted, defineTexts } from '@/lib/texts';
 
 /** The trade's words, the same on every screen. */
 export const termTexts = defineTexts({
@@ -8,6 +8,7 @@ export const termTexts = defineTexts({
     fees: 'Fees',
     fee: 'Fee',
     refunds: 'Refunds',
+    adjustments: 'Adjustments',
     net: 'Net',
     amount: 'Amount',
     branch: 'Branch',
@@ -17,6 +18,24 @@ export const termTexts = defineTexts({
     day: 'Day',
     orderId: 'Order ID',
     gatewayRef: 'Gateway reference',
+    bankRef: 'Bank reference',
+    mid: 'Merchant ID',
+    allBranches: 'All branches',
+    active: 'Active',
+    inactive: 'Inactive',
+    user: 'User',
+    role: 'Role',
+    mayRefund: 'May refund',
+    twoStep: 'Two-step sign-in',
+    nextPayout: 'Next payout',
+    noTransactions: 'No transactions in this period',
+    neverChecked: 'No bank file has been checked yet',
+    checkedThrough: (day: string) => `Checked through ${day}`,
+    payoutOf: (day: string) => `Payout of ${day}`,
+    succeeded: (rate: string) => `${rate} success`,
+    open: 'Open',
+    resolved: 'Resolved',
+    payments: (count: number) => counted(count, 'payment', 'payments'),
     methods: {
       card_intl: 'International card',
       atm_domestic: 'Domestic ATM',
@@ -43,6 +62,7 @@ export const termTexts = defineTexts({
     fees: 'Phí',
     fee: 'Phí',
     refunds: 'Hoàn tiền',
+    adjustments: 'Điều chỉnh',
     net: 'Thực nhận',
     amount: 'Số tiền',
     branch: 'Chi nhánh',
@@ -52,6 +72,24 @@ export const termTexts = defineTexts({
     day: 'Ngày',
     orderId: 'Mã đơn hàng',
     gatewayRef: 'Mã giao dịch',
+    bankRef: 'Mã tham chiếu NH',
+    mid: 'Mã MID',
+    allBranches: 'Tất cả chi nhánh',
+    active: 'Hoạt động',
+    inactive: 'Tạm ngừng',
+    user: 'Người dùng',
+    role: 'Vai trò',
+    mayRefund: 'Được hoàn tiền',
+    twoStep: 'Xác thực hai bước',
+    nextPayout: 'Quyết toán sắp tới',
+    noTransactions: 'Không có giao dịch nào trong khoảng thời gian này',
+    neverChecked: 'Chưa đối soát tệp ngân hàng nào',
+    checkedThrough: (day) => `Đã đối soát đến ${day}`,
+    payoutOf: (day) => `Quyết toán ${day}`,
+    succeeded: (rate) => `${rate} thành công`,
+    open: 'Chưa xử lý',
+    resolved: 'Đã xử lý',
+    payments: (count) => `${formatNumber(count, 'vi')} giao dịch`,
     methods: {
       card_intl: 'Thẻ quốc tế',
       atm_domestic: 'Thẻ ATM nội địa',
@@ -66,7 +104,7 @@ export const termTexts = defineTexts({
       partially_refunded: 'Hoàn một phần',
       refunded: 'Đã hoàn tiền',
     },
-    payoutStatuses: { expected: 'Chờ chi', paid: 'Đã chi', held: 'Tạm giữ' },
+    payoutStatuses: { expected: 'Chờ nhận', paid: 'Đã nhận', held: 'Tạm giữ' },
     roles: { hq_admin: 'Quản trị trụ sở', branch_user: 'Nhân viên chi nhánh', accountant: 'Kế toán' },
   },
 });

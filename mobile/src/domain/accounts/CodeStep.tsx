@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { Button, CentredCard, TextField } from '@/components';
 import { accountTexts } from '@/constants/texts/accounts';
+import { termTexts } from '@/constants/texts/terms';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { AppCodeField } from './AppCodeField';
@@ -17,6 +18,7 @@ interface Props {
 /** The second step of sign-in. */
 export function CodeStep({ busy, error, clear, onSubmit, onBack }: Props): ReactElement {
   const t = useTexts(accountTexts);
+  const terms = useTexts(termTexts);
   const format = useFormat();
   const [code, setCode] = useState('');
   const [recovering, setRecovering] = useState(false);
@@ -37,7 +39,7 @@ export function CodeStep({ busy, error, clear, onSubmit, onBack }: Props): React
     clear();
   };
   return (
-    <CentredCard title={t.twoStep} subtitle={recovering ? t.recoveryHint : t.codeHint}>
+    <CentredCard title={terms.twoStep} subtitle={recovering ? t.recoveryHint : t.codeHint}>
       {recovering ? (
         <TextField
           {...field}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { CircledIcon, type Column, DataList, EmptyState, FilterBar, Screen, Text } from '@/components';
 import { activityTexts } from '@/constants/texts/activity';
 import { navigationTexts } from '@/constants/texts/navigation';
+import { termTexts } from '@/constants/texts/terms';
 import { useAddress } from '@/lib/address';
 import { usePagedCall, useWholeList } from '@/lib/api/hooks';
 import { choiceIn, optionsOf } from '@/lib/filters';
@@ -20,6 +21,7 @@ const ID = /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/;
 
 export default function ActivityScreen(): ReactElement {
   const t = useTexts(activityTexts);
+  const terms = useTexts(termTexts);
   const { screens } = useTexts(navigationTexts);
   const format = useFormat();
   const factsOf = useFacts();
@@ -33,9 +35,9 @@ export default function ActivityScreen(): ReactElement {
   const wordsOf = (entry: Activity): string[] => factsOf(entry.details).map((fact) => fact.words);
   const columns: Column<Activity>[] = [
     { title: t.event, width: 220, cell: (entry) => <EventCell entry={entry} /> },
-    { title: t.user, width: 130, cell: whoDid },
+    { title: terms.user, width: 130, cell: whoDid },
     { title: t.details, width: 270, cell: (entry) => wordsOf(entry).join(' · ') },
-    { title: t.time, width: 140, align: 'right', cell: (entry) => format.dateTime(entry.createdAt) },
+    { title: terms.time, width: 140, align: 'right', cell: (entry) => format.dateTime(entry.createdAt) },
   ];
 
   return (
@@ -52,7 +54,7 @@ export default function ActivityScreen(): ReactElement {
           {
             kind: 'choice',
             param: 'user',
-            label: t.user,
+            label: terms.user,
             allLabel: t.allUsers,
             options: users.map(({ id, name }) => ({ value: id, label: name })),
           },

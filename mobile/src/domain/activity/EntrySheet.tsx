@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, KeyValue, Sheet } from '@/components';
 import { activityTexts } from '@/constants/texts/activity';
+import { termTexts } from '@/constants/texts/terms';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { useFacts } from './use-facts';
@@ -19,6 +20,7 @@ export function EntrySheet({
   onClose,
 }: Props): ReactElement {
   const t = useTexts(activityTexts);
+  const terms = useTexts(termTexts);
   const format = useFormat();
   const facts = useFacts()(details);
   const id = details.transactionId;
@@ -39,9 +41,9 @@ export function EntrySheet({
       }
     >
       <View>
-        <KeyValue label={t.user}>{userName ?? t.provider}</KeyValue>
+        <KeyValue label={terms.user}>{userName ?? t.provider}</KeyValue>
         <KeyValue
-          label={t.time}
+          label={terms.time}
         >{`${format.day(dayOf(createdAt))}, ${vietnamTime(createdAt).slice(11)}`}</KeyValue>
         {facts.map(({ label, words }) => (
           <KeyValue key={label} label={label}>

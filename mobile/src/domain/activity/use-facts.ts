@@ -1,7 +1,6 @@
 import type { ActivityDetails, User } from '@merchant-payments/core/api';
 import { activityTexts } from '@/constants/texts/activity';
 import { branchTexts } from '@/constants/texts/branches';
-import { filterTexts } from '@/constants/texts/filters';
 import { termTexts } from '@/constants/texts/terms';
 import { useBranches } from '@/lib/branches';
 import { useFormat } from '@/lib/format';
@@ -15,7 +14,7 @@ export function useFacts(): (details: ActivityDetails) => { label: string; words
   const t = useTexts(activityTexts);
   const { roles } = useTexts(termTexts);
   const { modes } = useTexts(branchTexts);
-  const { allBranches } = useTexts(filterTexts);
+  const terms = useTexts(termTexts);
   const format = useFormat();
   const { branchName } = useBranches();
 
@@ -23,9 +22,9 @@ export function useFacts(): (details: ActivityDetails) => { label: string; words
     name,
     email,
     role: role && roles[role],
-    branch: branchId === null ? allBranches : branchName(branchId),
-    permission: canRefund !== undefined && (canRefund ? t.mayRefund : t.mayNotRefund),
-    status: active !== undefined && (active ? t.active : t.inactive),
+    branch: branchId === null ? terms.allBranches : branchName(branchId),
+    permission: canRefund !== undefined && (canRefund ? terms.mayRefund : t.mayNotRefund),
+    status: active !== undefined && (active ? terms.active : terms.inactive),
   });
   const ofChange = ({ before = {}, after = {} }: ActivityDetails): Wording => {
     const earlier = ofUser(before);

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { Button, ConfirmSheet, KeyValue, SwitchField, TextField } from '@/components';
 import { branchTexts } from '@/constants/texts/branches';
 import { commonTexts } from '@/constants/texts/common';
+import { termTexts } from '@/constants/texts/terms';
 import { go } from '@/lib/address';
 import { useAction } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
@@ -18,6 +19,7 @@ interface Props {
 
 export function BranchSheet({ branch, period, onClose }: Props): ReactElement {
   const t = useTexts(branchTexts);
+  const terms = useTexts(termTexts);
   const common = useTexts(commonTexts);
   const format = useFormat();
   const [name, setName] = useState(branch.name);
@@ -44,7 +46,7 @@ export function BranchSheet({ branch, period, onClose }: Props): ReactElement {
       onConfirm={save}
       onClose={onClose}
     >
-      <KeyValue label={t.mid} copyable>
+      <KeyValue label={terms.mid} copyable>
         {branch.mid}
       </KeyValue>
       <KeyValue label={t.account}>{branch.bankAccountMasked}</KeyValue>
@@ -57,7 +59,7 @@ export function BranchSheet({ branch, period, onClose }: Props): ReactElement {
         onChangeText={setName}
         onSubmitEditing={save}
       />
-      <SwitchField label={t.active} hint={t.activeHint} value={active} onChange={setActive} />
+      <SwitchField label={terms.active} hint={t.activeHint} value={active} onChange={setActive} />
       <Button
         kind="outline"
         icon="grid-outline"

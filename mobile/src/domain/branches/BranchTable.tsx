@@ -32,7 +32,8 @@ const FIGURES = [
 
 function BranchName({ branch }: { branch: Branch | undefined }): ReactElement {
   const t = useTexts(branchTexts);
-  if (!branch) return <Text weight="bold">{t.allBranches}</Text>;
+  const terms = useTexts(termTexts);
+  if (!branch) return <Text weight="bold">{terms.allBranches}</Text>;
   return (
     <TwoLines
       title={<Text weight="medium">{branch.name}</Text>}
@@ -42,11 +43,11 @@ function BranchName({ branch }: { branch: Branch | undefined }): ReactElement {
 }
 
 function ActiveFlag({ branch }: { branch: Branch | undefined }): ReactElement | undefined {
-  const t = useTexts(branchTexts);
+  const terms = useTexts(termTexts);
   return (
     branch && (
       <StatusBadge
-        label={branch.active ? t.active : t.inactive}
+        label={branch.active ? terms.active : terms.inactive}
         tone={branch.active ? 'positive' : 'neutral'}
       />
     )

@@ -13,6 +13,7 @@ import {
   Text,
 } from '@/components';
 import { chatTexts } from '@/constants/texts/chat';
+import { commonTexts } from '@/constants/texts/common';
 import { navigationTexts } from '@/constants/texts/navigation';
 import { usePagedCall } from '@/lib/api/hooks';
 import { useBranches } from '@/lib/branches';
@@ -41,12 +42,12 @@ function useReadReceipts(messages: ChatMessage[]): void {
 }
 
 function DayHeading({ sentAt }: { sentAt: string }): ReactElement {
-  const t = useTexts(chatTexts);
+  const common = useTexts(commonTexts);
   const format = useFormat();
   return (
     <View style={styles.day}>
       <Text variant="label" weight="medium" color={colors.grey} align="center">
-        {dayOf(sentAt) === today() ? t.today : format.day(dayOf(sentAt))}
+        {dayOf(sentAt) === today() ? common.today : format.day(dayOf(sentAt))}
       </Text>
     </View>
   );

@@ -40,7 +40,7 @@ export function Breakdown({ label, totals, byMethod, rows }: Props): ReactElemen
             >
               <FourFigures
                 title={terms.methods[method]}
-                subtitle={`${t.paidCount(format.number(sums.successCount))} · ${t.successRate(format.percent(successRate(sums)))}`}
+                subtitle={`${t.paidCount(format.number(sums.successCount))} · ${terms.succeeded(format.percent(successRate(sums)))}`}
                 totals={sums}
               />
             </Touchable>

@@ -112,7 +112,7 @@ export default function DailySummaryScreen(): ReactElement {
           selection={selection}
           resetKey={JSON.stringify(query)}
           header={periodTotal}
-          empty={<EmptyState icon="calendar-outline" title={t.emptyTitle} hint={t.emptyHint} />}
+          empty={<EmptyState icon="calendar-outline" title={terms.noTransactions} hint={t.emptyHint} />}
         />
       </Screen>
     </ListDetail>

@@ -18,6 +18,7 @@ interface Props {
 
 export function OutcomesCard({ totals, rows }: Props): ReactElement {
   const t = useTexts(dailySummaryTexts);
+  const terms = useTexts(termTexts);
   const { paymentStatuses } = useTexts(termTexts);
   const format = useFormat();
   const outcomes = [
@@ -28,7 +29,7 @@ export function OutcomesCard({ totals, rows }: Props): ReactElement {
   ];
   const rate = (
     <Text variant="label" color={colors.grey}>
-      {t.successRate(format.percent(successRate(totals)))}
+      {terms.succeeded(format.percent(successRate(totals)))}
     </Text>
   );
   return (

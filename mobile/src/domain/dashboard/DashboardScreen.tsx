@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, EmptyState, FilterBar, Loaded, Screen, useShownData } from '@/components';
 import { dashboardTexts } from '@/constants/texts/dashboard';
 import { navigationTexts } from '@/constants/texts/navigation';
+import { termTexts } from '@/constants/texts/terms';
 import { useAddress } from '@/lib/address';
 import { useCall } from '@/lib/api/hooks';
 import { useBranches } from '@/lib/branches';
@@ -29,6 +30,7 @@ const FILTERS = [{ kind: 'period', defaultDays: DEFAULT_DAYS }, { kind: 'scope' 
 
 export default function DashboardScreen(): ReactElement {
   const t = useTexts(dashboardTexts);
+  const terms = useTexts(termTexts);
   const { screens } = useTexts(navigationTexts);
   const format = useFormat();
   const { split, wide } = useLayout();
@@ -65,7 +67,7 @@ export default function DashboardScreen(): ReactElement {
           {!split && attention}
           {report && !hasActivity(report.totals) ? (
             <Card>
-              <EmptyState icon="receipt-outline" title={t.empty} hint={t.emptyHint} />
+              <EmptyState icon="receipt-outline" title={terms.noTransactions} hint={t.emptyHint} />
             </Card>
           ) : (
             <View style={[styles.cards, wide && styles.pair]}>

@@ -20,6 +20,7 @@ interface Props {
 
 function NextPayout({ scope }: Pick<DashboardView, 'scope'>): ReactElement {
   const t = useTexts(dashboardTexts);
+  const terms = useTexts(termTexts);
   const format = useFormat();
   const next = useCall('GET /settlements/outlook', { query: { scope } }, { pollMs: POLL_MS }).data?.next;
   const days = next && { from: next.periodDate, to: next.periodDate, status: 'expected' };
@@ -35,7 +36,7 @@ function NextPayout({ scope }: Pick<DashboardView, 'scope'>): ReactElement {
       <View style={styles.payoutFacts}>
         <View style={styles.payoutWords}>
           <Text weight="medium" color={colors.white}>
-            {t.nextPayout}
+            {terms.nextPayout}
           </Text>
           <Text variant="label" color={colors.onGreen}>
             {next === null ? t.noPayout : (when ?? ' ')}

@@ -53,9 +53,9 @@ export function MethodsCard({ view, methods }: Props): ReactElement {
           row={(totals) => ({
             icon: METHOD_ICONS[totals.method],
             title: terms.methods[totals.method],
-            subtitle: t.payments(paymentCount(totals), countOf(totals)),
+            subtitle: terms.payments(paymentCount(totals)),
             value: <Money amount={totals.gross} />,
-            note: successRate(totals) === undefined ? rateOf(totals) : t.succeeded(rateOf(totals)),
+            note: successRate(totals) === undefined ? rateOf(totals) : terms.succeeded(rateOf(totals)),
           })}
         />
       ) : (

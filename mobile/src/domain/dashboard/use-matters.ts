@@ -1,7 +1,9 @@
 import { lastDays, MAX_PERIOD_DAYS, periodLength, STUCK_REFUND_MS, sumMoney } from '@merchant-payments/core';
 import type { Loadable } from '@/components';
 import type { IconName } from '@/constants/icons';
+import { commonTexts } from '@/constants/texts/common';
 import { dashboardTexts } from '@/constants/texts/dashboard';
+import { termTexts } from '@/constants/texts/terms';
 import type { Address } from '@/lib/address';
 import { useCall } from '@/lib/api/hooks';
 import { today, useFormat } from '@/lib/format';
@@ -26,13 +28,14 @@ const FINE = { icon: 'checkmark', tone: 'positive' } as const;
 
 /** For a matter whose data is not at hand. Undefined while that is still on its way. */
 function useUnknown(title: string, to: Address, ...queries: Loadable[]): Matter | undefined {
-  const t = useTexts(dashboardTexts);
+  const common = useTexts(commonTexts);
   if (queries.some((query) => query.isFetching && !query.data)) return undefined;
-  return { icon: 'help', tone: 'neutral', title, subtitle: t.unknown, to };
+  return { icon: 'help', tone: 'neutral', title, subtitle: common.loadFailed, to };
 }
 
 export function useBankCheck(scope: Scope): Matter | undefined {
   const t = useTexts(dashboardTexts);
+  const terms = useTexts(termTexts);
   const format = useFormat();
   const open = useCall('GET /discrepancies/open', { query: { scope } }, POLLED);
   const recon = useCall('GET /recon', { query: { ...lastDays(1, today()), scope, limit: 1 } }, POLLED);
@@ -53,8 +56,8 @@ export function useBankCheck(scope: Scope): Matter | undefined {
   }
   const through = recon.data.checkedThrough;
   if (!through)
-    return { icon: 'time-outline', tone: 'neutral', title: t.bankCheck, subtitle: t.notChecked, to };
-  return { ...FINE, title: t.noDiscrepancies, subtitle: t.checkedThrough(format.shortDay(through)), to };
+    return { icon: 'time-outline', tone: 'neutral', title: t.bankCheck, subtitle: terms.neverChecked, to };
+  return { ...FINE, title: t.noDiscrepancies, subtitle: terms.checkedThrough(format.shortDay(through)), to };
 }
 
 export function useStuckRefunds(scope: Scope): Matter | undefined {

@@ -20,9 +20,9 @@ export function HeldExplanation({ payout }: Props): ReactElement {
   const format = useFormat();
   const linkTo = usePayoutLink();
   const { branchName } = useBranches();
-  const terms = [...Object.values(signedTerms(payout)), payout.carriedIn];
-  const takenOut = -sumMoney(terms.filter((amount) => amount < 0));
-  const cameIn = sumMoney(terms.filter((amount) => amount > 0));
+  const amounts = [...Object.values(signedTerms(payout)), payout.carriedIn];
+  const takenOut = -sumMoney(amounts.filter((amount) => amount < 0));
+  const cameIn = sumMoney(amounts.filter((amount) => amount > 0));
   const sentences = [
     payout.partOfAggregate ? t.heldAsWhole : t.heldBecause(format.money(takenOut), format.money(cameIn)),
     t.carriedForward(format.money(payout.amountDue)),

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, DetailPane, Figure, KeyValue, Loaded, Notice, StatusBadge, Text } from '@/components';
 import { payoutTexts } from '@/constants/texts/payouts';
+import { termTexts } from '@/constants/texts/terms';
 import { useAddress } from '@/lib/address';
 import { isRefusal } from '@/lib/api/errors';
 import { useCall } from '@/lib/api/hooks';
@@ -28,6 +29,7 @@ type Part = { payout: SettlementDetail };
 
 export function PayoutDetail({ id, scope }: Props): ReactElement {
   const t = useTexts(payoutTexts);
+  const terms = useTexts(termTexts);
   const format = useFormat();
   const [opened, setOpened] = useState<Term | 'all'>();
   const query = useCall('GET /settlements/:id', { params: { id }, query: { scope } });
@@ -39,7 +41,7 @@ export function PayoutDetail({ id, scope }: Props): ReactElement {
     return <PayoutItems payout={data} scope={scope} term={term} onBack={() => setOpened(undefined)} />;
   }
   return (
-    <DetailPane title={data ? t.payoutOf(format.day(data.periodDate)) : t.payout} query={query}>
+    <DetailPane title={data ? terms.payoutOf(format.day(data.periodDate)) : t.payout} query={query}>
       <Loaded query={query}>
         {(payout) => (
           <>
@@ -59,6 +61,7 @@ export function PayoutDetail({ id, scope }: Props): ReactElement {
 /** What to look for on the bank statement: the amount, the account, the reference and the time. */
 function Headline({ payout }: Part): ReactElement {
   const t = useTexts(payoutTexts);
+  const terms = useTexts(termTexts);
   const format = useFormat();
   const { branchName } = useBranches();
   const { status, tone, owner } = usePayoutWords()(payout);
@@ -82,7 +85,7 @@ function Headline({ payout }: Part): ReactElement {
       )}
       {!!paidAt && <KeyValue label={t.paidAt}>{format.dateTime(paidAt)}</KeyValue>}
       {!!bankRef && (
-        <KeyValue label={t.bankRef} copyable>
+        <KeyValue label={terms.bankRef} copyable>
           {bankRef}
         </KeyValue>
       )}

@@ -13,6 +13,7 @@ import {
   Text,
 } from '@/components';
 import { payoutTexts } from '@/constants/texts/payouts';
+import { termTexts } from '@/constants/texts/terms';
 import { go } from '@/lib/address';
 import { useCall, usePagedCall } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
@@ -115,6 +116,7 @@ export function PayoutItems({
   onBack,
 }: Props & { term?: Term; onBack(): void }): ReactElement {
   const t = useTexts(payoutTexts);
+  const terms = useTexts(termTexts);
   const lineOf = useItemLine(term);
   const format = useFormat();
   const list = usePagedCall('GET /settlements/:id/items', {
@@ -123,11 +125,11 @@ export function PayoutItems({
   });
   const total = term ? signedTerms(payout)[term] : sumMoney([payout.netPayable, payout.adjustments]);
   return (
-    <DetailPane fixed title={term ? t.terms[term] : t.items} onBack={onBack} query={list}>
+    <DetailPane fixed title={term ? terms[term] : t.items} onBack={onBack} query={list}>
       <Card flush>
         <SumLine
           label={t.total}
-          note={t.payoutOf(format.day(payout.periodDate))}
+          note={terms.payoutOf(format.day(payout.periodDate))}
           amount={total}
           result="total"
         />

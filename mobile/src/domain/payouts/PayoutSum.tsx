@@ -2,6 +2,7 @@ import type { SettlementDetail } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import { Card } from '@/components';
 import { payoutTexts } from '@/constants/texts/payouts';
+import { termTexts } from '@/constants/texts/terms';
 import { useBranches } from '@/lib/branches';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
@@ -17,6 +18,7 @@ interface Props {
 /** gross − fees − refunds ± adjustments ± carried in = amount due. The last two terms show where there are any. */
 export function PayoutSum({ payout, onOpen }: Props): ReactElement {
   const t = useTexts(payoutTexts);
+  const terms = useTexts(termTexts);
   const format = useFormat();
   const linkTo = usePayoutLink();
   const { branchName } = useBranches();
@@ -24,7 +26,7 @@ export function PayoutSum({ payout, onOpen }: Props): ReactElement {
   const hasAdjustments = payout.lines.some((line) => line.adjustments !== 0);
   const term = (name: Term): ReactElement => (
     <SumLine
-      label={t.terms[name]}
+      label={terms[name]}
       amount={amounts[name]}
       signed={name === 'adjustments'}
       onPress={() => onOpen(name)}

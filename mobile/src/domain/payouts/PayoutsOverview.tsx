@@ -51,6 +51,7 @@ export function PayoutTiles({ period, scope, onPress }: Props): ReactElement {
 /** The next payout and the balances that are held, whatever the period. */
 export function Outlook({ scope }: Pick<Props, 'scope'>): ReactElement | null {
   const t = useTexts(payoutTexts);
+  const terms = useTexts(termTexts);
   const format = useFormat();
   const linkTo = usePayoutLink();
   const { branchName } = useBranches();
@@ -63,7 +64,7 @@ export function Outlook({ scope }: Pick<Props, 'scope'>): ReactElement | null {
         <Grid columns={1}>
           <Tile
             icon="wallet-outline"
-            label={t.next}
+            label={terms.nextPayout}
             value={format.money(next.amountDue)}
             note={
               t.nextNote(format.shortDay(next.periodDate), next.ids.length) +
@@ -86,7 +87,7 @@ export function Outlook({ scope }: Pick<Props, 'scope'>): ReactElement | null {
             <SumLine
               key={branchId}
               label={branchName(branchId)}
-              note={t.payoutOf(format.shortDay(periodDate))}
+              note={terms.payoutOf(format.shortDay(periodDate))}
               amount={amount}
               to={linkTo(id)}
             />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Loaded, Text } from '@/components';
 import { payoutTexts } from '@/constants/texts/payouts';
+import { termTexts } from '@/constants/texts/terms';
 import type { Address } from '@/lib/address';
 import { useCall } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
@@ -19,6 +20,7 @@ interface Props {
 /** The period as a bank statement shows it: opening balance, movements, closing balance. */
 export function Statement({ period, scope }: Props): ReactElement {
   const t = useTexts(payoutTexts);
+  const terms = useTexts(termTexts);
   const format = useFormat();
   const query = useCall('GET /settlements/statement', { query: { ...period, scope } });
   const withStatus = (status: PayoutStatus): Address => ({
@@ -42,10 +44,10 @@ export function Statement({ period, scope }: Props): ReactElement {
           return (
             <>
               <SumLine label={t.opening} amount={statement.openingBalance} />
-              <SumLine label={t.terms.gross} amount={gross} signed />
-              <SumLine label={t.terms.fees} amount={fees} />
-              <SumLine label={t.terms.refunds} amount={refunds} />
-              {adjustments !== 0 && <SumLine label={t.terms.adjustments} amount={adjustments} signed />}
+              <SumLine label={terms.gross} amount={gross} signed />
+              <SumLine label={terms.fees} amount={fees} />
+              <SumLine label={terms.refunds} amount={refunds} />
+              {adjustments !== 0 && <SumLine label={terms.adjustments} amount={adjustments} signed />}
               <SumLine label={t.paid} amount={-statement.paid} plain to={withStatus('paid')} />
               <SumLine label={t.coming} amount={-statement.expected} plain to={withStatus('expected')} />
               <SumLine label={t.closing} amount={statement.closingBalance} result="total" />

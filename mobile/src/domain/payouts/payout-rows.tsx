@@ -30,7 +30,7 @@ export function usePayoutWords(): (payout: Settlement) => PayoutWords {
   return ({ status, branchId, partOfAggregate }) => ({
     ...LOOKS[status],
     status: terms.payoutStatuses[status],
-    owner: partOfAggregate ? t.partOfAggregate : branchId ? branchName(branchId) : t.allBranches,
+    owner: partOfAggregate ? t.partOfAggregate : branchId ? branchName(branchId) : terms.allBranches,
   });
 }
 
@@ -74,7 +74,7 @@ export function usePayoutColumns(): Column<Settlement>[] {
       width: 100,
       cell: (payout) => <StatusBadge label={wordsOf(payout).status} tone={wordsOf(payout).tone} />,
     },
-    { title: t.bankRef, width: 140, optional: 1, cell: (payout) => payout.bankRef ?? '–' },
+    { title: terms.bankRef, width: 140, optional: 1, cell: (payout) => payout.bankRef ?? '–' },
     { title: t.amountDue, width: 140, align: 'right', cell: (payout) => <Money amount={payout.amountDue} /> },
   ];
 }

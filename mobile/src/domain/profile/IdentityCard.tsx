@@ -2,7 +2,7 @@ import { mayRefund } from '@merchant-payments/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Card, KeyValue, Text } from '@/components';
-import { filterTexts } from '@/constants/texts/filters';
+import { commonTexts } from '@/constants/texts/common';
 import { profileTexts } from '@/constants/texts/profile';
 import { termTexts } from '@/constants/texts/terms';
 import { SignOutButton } from '@/domain/accounts/SignOutButton';
@@ -14,8 +14,8 @@ import { colors, space } from '@/themes';
 
 export function IdentityCard(): ReactElement {
   const t = useTexts(profileTexts);
+  const common = useTexts(commonTexts);
   const terms = useTexts(termTexts);
-  const { allBranches } = useTexts(filterTexts);
   const user = useUser();
   const unit = useCall('GET /unit').data;
   const { branchName } = useBranches();
@@ -33,12 +33,12 @@ export function IdentityCard(): ReactElement {
         </View>
       </View>
       <View>
-        <KeyValue label={t.role}>{terms.roles[user.role]}</KeyValue>
+        <KeyValue label={terms.role}>{terms.roles[user.role]}</KeyValue>
         <KeyValue label={t.unit}>{unit?.name ?? '–'}</KeyValue>
         <KeyValue label={terms.branch}>
-          {user.branchId ? branchName(user.branchId) || '–' : allBranches}
+          {user.branchId ? branchName(user.branchId) || '–' : terms.allBranches}
         </KeyValue>
-        <KeyValue label={t.mayRefund}>{mayRefund(user) ? t.yes : t.no}</KeyValue>
+        <KeyValue label={terms.mayRefund}>{mayRefund(user) ? common.yes : common.no}</KeyValue>
       </View>
       <SignOutButton />
     </Card>

@@ -1,8 +1,9 @@
 import type { Account } from '@merchant-payments/core/api';
 import { type ReactElement, useState } from 'react';
 import { Card, type Loadable, Loaded, Row, SkeletonRows, StatusBadge } from '@/components';
-import { accountTexts } from '@/constants/texts/accounts';
+import { commonTexts } from '@/constants/texts/common';
 import { profileTexts } from '@/constants/texts/profile';
+import { termTexts } from '@/constants/texts/terms';
 import { useTexts } from '@/lib/texts';
 import { ChangePasswordSheet } from './ChangePasswordSheet';
 import { TwoStepOffSheet } from './TwoStepOffSheet';
@@ -10,7 +11,8 @@ import { TwoStepSetup } from './TwoStepSetup';
 
 export function SecurityCard({ account }: { account: Loadable<Account> }): ReactElement {
   const t = useTexts(profileTexts);
-  const { twoStep } = useTexts(accountTexts);
+  const common = useTexts(commonTexts);
+  const terms = useTexts(termTexts);
   const [open, setOpen] = useState<'password' | 'setup' | 'off'>();
   const close = (): void => setOpen(undefined);
   return (
@@ -25,9 +27,9 @@ export function SecurityCard({ account }: { account: Loadable<Account> }): React
         {({ twoStepEnabled: isOn }) => (
           <Row
             icon="shield-checkmark-outline"
-            title={twoStep}
+            title={terms.twoStep}
             subtitle={t.twoStepHint}
-            value={<StatusBadge label={isOn ? t.on : t.off} tone={isOn ? 'positive' : 'neutral'} />}
+            value={<StatusBadge label={isOn ? common.on : common.off} tone={isOn ? 'positive' : 'neutral'} />}
             onPress={() => setOpen(isOn ? 'off' : 'setup')}
           />
         )}

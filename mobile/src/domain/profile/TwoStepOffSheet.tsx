@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { accountTexts } from '@/constants/texts/accounts';
 import { profileTexts } from '@/constants/texts/profile';
+import { termTexts } from '@/constants/texts/terms';
 import { useAction } from '@/lib/api/hooks';
 import { useTexts } from '@/lib/texts';
 import { toast } from '@/lib/toast';
@@ -8,7 +8,7 @@ import { PasswordSheet } from './PasswordSheet';
 
 export function TwoStepOffSheet({ onClose }: { onClose(): void }): ReactElement {
   const t = useTexts(profileTexts);
-  const { twoStep } = useTexts(accountTexts);
+  const terms = useTexts(termTexts);
   const disable = useAction('POST /me/two-step/disable', ['GET /me', 'GET /me/sessions']);
   const onSuccess = (): void => {
     onClose();
@@ -17,7 +17,7 @@ export function TwoStepOffSheet({ onClose }: { onClose(): void }): ReactElement 
   return (
     <PasswordSheet
       danger
-      title={twoStep}
+      title={terms.twoStep}
       intro={t.turnOffIntro}
       confirmLabel={t.turnOff}
       action={disable}

@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { ConfirmSheet, CopyableValue, Text } from '@/components';
-import { accountTexts } from '@/constants/texts/accounts';
 import { profileTexts } from '@/constants/texts/profile';
+import { termTexts } from '@/constants/texts/terms';
 import { AppCodeField } from '@/domain/accounts/AppCodeField';
 import { useAction } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
@@ -17,7 +17,7 @@ const QR_SIZE = 168;
 /** The password, then the QR code with a first code, then the recovery codes. */
 export function TwoStepSetup({ onClose }: { onClose(): void }): ReactElement {
   const t = useTexts(profileTexts);
-  const accounts = useTexts(accountTexts);
+  const terms = useTexts(termTexts);
   const format = useFormat();
   const setup = useAction('POST /me/two-step/setup');
   const enable = useAction('POST /me/two-step/enable', ['GET /me', 'GET /me/sessions']);
@@ -31,7 +31,7 @@ export function TwoStepSetup({ onClose }: { onClose(): void }): ReactElement {
   if (!setup.data) {
     return (
       <PasswordSheet
-        title={accounts.twoStep}
+        title={terms.twoStep}
         intro={t.twoStepIntro}
         confirmLabel={t.next}
         action={setup}
@@ -43,7 +43,7 @@ export function TwoStepSetup({ onClose }: { onClose(): void }): ReactElement {
   return (
     <ConfirmSheet
       open
-      title={accounts.twoStep}
+      title={terms.twoStep}
       onClose={onClose}
       confirmLabel={t.turnOn}
       busy={enable.isPending}

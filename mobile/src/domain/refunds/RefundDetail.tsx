@@ -75,7 +75,7 @@ function Facts({ refund }: { refund: Refund }): ReactElement {
       {!!sentAt && <KeyValue label={t.steps.sent}>{format.dateTime(sentAt)}</KeyValue>}
       {!!settledAt && <KeyValue label={t.statuses[refund.status]}>{format.dateTime(settledAt)}</KeyValue>}
       {!!bankRef && (
-        <KeyValue label={t.bankRef} copyable>
+        <KeyValue label={terms.bankRef} copyable>
           {bankRef}
         </KeyValue>
       )}
@@ -98,7 +98,7 @@ function Links({ refund }: { refund: Refund }): ReactElement {
       {!!refund.settlementId && !!refund.payoutDate && (
         <Row
           icon={MENU_ICONS.payouts.outline}
-          title={t.takenFromPayout(format.day(refund.payoutDate))}
+          title={terms.payoutOf(format.day(refund.payoutDate))}
           subtitle={t.takenFromPayoutHint}
           to={{ screen: 'payouts', params: { id: refund.settlementId } }}
         />

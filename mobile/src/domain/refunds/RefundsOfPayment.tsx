@@ -2,7 +2,6 @@ import type { Refund, TransactionDetail } from '@merchant-payments/core/api';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Text, Touchable } from '@/components';
-import { refundTexts } from '@/constants/texts/refunds';
 import { termTexts } from '@/constants/texts/terms';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
@@ -40,7 +39,7 @@ export function RefundsOfPayment({ transaction: { id, refunds } }: Props): React
 }
 
 function RefundLine({ refund }: { refund: Refund }): ReactElement {
-  const t = useTexts(refundTexts);
+  const terms = useTexts(termTexts);
   const format = useFormat();
   const whereabouts = useWhereabouts();
   const { icon, tone } = REFUND_LOOKS[refund.status];
@@ -57,7 +56,7 @@ function RefundLine({ refund }: { refund: Refund }): ReactElement {
       <Text>{refund.reason}</Text>
       <Text variant="label" color={colors.grey}>
         {facts.join(' · ')}
-        {!!refund.bankRef && `\n${t.bankRef}: ${refund.bankRef}`}
+        {!!refund.bankRef && `\n${terms.bankRef}: ${refund.bankRef}`}
       </Text>
     </Touchable>
   );

@@ -2,7 +2,6 @@ import type { Method } from '@merchant-payments/core';
 import type { ReactElement } from 'react';
 import { DetailPane, Loaded, Text } from '@/components';
 import { commonTexts } from '@/constants/texts/common';
-import { filterTexts } from '@/constants/texts/filters';
 import { termTexts } from '@/constants/texts/terms';
 import { transactionTexts } from '@/constants/texts/transactions';
 import { NetCard } from '@/domain/daily-summary/NetCard';
@@ -23,7 +22,6 @@ interface Props {
 export function ListOverview({ totals: { period, query }, method }: Props): ReactElement {
   const t = useTexts(transactionTexts);
   const terms = useTexts(termTexts);
-  const filters = useTexts(filterTexts);
   const common = useTexts(commonTexts);
   const format = useFormat();
   const { wide } = useLayout();
@@ -33,7 +31,7 @@ export function ListOverview({ totals: { period, query }, method }: Props): Reac
   const label = [terms.net, branchName(scope), method && terms.methods[method]].filter(Boolean).join(' · ');
   return (
     <DetailPane
-      title={period.from === today() && period.to === today() ? filters.today : format.period(period)}
+      title={period.from === today() && period.to === today() ? common.today : format.period(period)}
     >
       <Loaded query={query}>
         {(totals) => (

@@ -1,6 +1,5 @@
 import { lastDays, paymentCount, type Period, type Totals } from '@merchant-payments/core';
 import { type Loadable, useShownData } from '@/components';
-import { transactionTexts } from '@/constants/texts/transactions';
 import { termTexts } from '@/constants/texts/terms';
 import { useCall } from '@/lib/api/hooks';
 import { today, useFormat } from '@/lib/format';
@@ -27,7 +26,6 @@ function countOf(totals: Totals, status: ListQuery['status']): number | undefine
 }
 
 export function useListTotals({ from, to, branch, method, status, q, min, max }: ListQuery): ListTotals {
-  const t = useTexts(transactionTexts);
   const terms = useTexts(termTexts);
   const format = useFormat();
   const period = from && to ? { from, to } : lastDays(1, today());
@@ -38,7 +36,7 @@ export function useListTotals({ from, to, branch, method, status, q, min, max }:
   const sentenceOf = (sums: Totals): string | undefined => {
     const count = from && !q && !min && !max ? countOf(sums, status) : undefined;
     if (!count) return undefined;
-    const payments = t.payments(format.number(count));
+    const payments = terms.payments(count);
     if (status && status !== 'captured') return payments;
     return `${payments} · ${terms.gross} ${format.money(sums.gross)} · ${terms.fees} ${format.money(sums.fees)}`;
   };

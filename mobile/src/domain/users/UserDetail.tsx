@@ -42,6 +42,7 @@ function EditUser({ user, onDone }: Props & { onDone(): void }): ReactElement {
 
 export function UserDetail({ user, query }: Props & { query: Loadable }): ReactElement {
   const t = useTexts(userTexts);
+  const common = useTexts(commonTexts);
   const terms = useTexts(termTexts);
   const format = useFormat();
   const { branchName } = useBranches();
@@ -55,7 +56,7 @@ export function UserDetail({ user, query }: Props & { query: Loadable }): ReactE
     deactivated: t.deactivatedNote,
   }[stateOf(user)];
   return (
-    <DetailPane title={t.user} query={query}>
+    <DetailPane title={terms.user} query={query}>
       <Card>
         <View style={styles.person}>
           <Avatar name={user.name} size={56} />
@@ -67,10 +68,12 @@ export function UserDetail({ user, query }: Props & { query: Loadable }): ReactE
             <UserState user={user} />
           </View>
         </View>
-        <KeyValue label={t.role}>{terms.roles[user.role]}</KeyValue>
-        <KeyValue label={terms.branch}>{user.branchId ? branchName(user.branchId) : t.allBranches}</KeyValue>
-        <KeyValue label={t.canRefund}>{mayRefund(user) ? t.yes : t.no}</KeyValue>
-        <KeyValue label={t.twoStep}>{user.twoStepEnabled ? t.on : t.off}</KeyValue>
+        <KeyValue label={terms.role}>{terms.roles[user.role]}</KeyValue>
+        <KeyValue label={terms.branch}>
+          {user.branchId ? branchName(user.branchId) : terms.allBranches}
+        </KeyValue>
+        <KeyValue label={terms.mayRefund}>{mayRefund(user) ? common.yes : common.no}</KeyValue>
+        <KeyValue label={terms.twoStep}>{user.twoStepEnabled ? common.on : common.off}</KeyValue>
       </Card>
       {!!note && <Notice text={note} />}
       <Button kind="outline" icon="create-outline" label={t.edit} onPress={() => setEditing(true)} />

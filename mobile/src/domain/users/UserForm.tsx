@@ -54,7 +54,7 @@ export function UserForm({ title, submitLabel, initial, saving, onSubmit, onBack
   };
 
   const branchOptions = [
-    ...(role === 'accountant' ? [{ value: ALL, label: t.allBranches }] : []),
+    ...(role === 'accountant' ? [{ value: ALL, label: terms.allBranches }] : []),
     ...branches.map(({ id, name }) => ({ value: id, label: name })),
   ];
   const footer = (
@@ -84,7 +84,7 @@ export function UserForm({ title, submitLabel, initial, saving, onSubmit, onBack
           onSubmitEditing={submit}
         />
         <SelectField
-          label={t.role}
+          label={terms.role}
           icon="key-outline"
           hint={t.roleHints[role]}
           options={optionsOf(terms.roles)}
@@ -104,7 +104,7 @@ export function UserForm({ title, submitLabel, initial, saving, onSubmit, onBack
         )}
         {role === 'branch_user' && (
           <SwitchField
-            label={t.canRefund}
+            label={terms.mayRefund}
             hint={t.canRefundHint}
             value={fields.canRefund}
             onChange={(canRefund) => set({ canRefund })}

@@ -15,6 +15,7 @@ import {
   Text,
   TwoLines,
 } from '@/components';
+import { commonTexts } from '@/constants/texts/common';
 import { navigationTexts } from '@/constants/texts/navigation';
 import { termTexts } from '@/constants/texts/terms';
 import { userTexts } from '@/constants/texts/users';
@@ -70,6 +71,7 @@ function Roles(): ReactElement {
 
 export default function UsersScreen(): ReactElement {
   const t = useTexts(userTexts);
+  const common = useTexts(commonTexts);
   const terms = useTexts(termTexts);
   const { screens } = useTexts(navigationTexts);
   const me = useUser();
@@ -78,15 +80,24 @@ export default function UsersScreen(): ReactElement {
   const users = useWholeList('GET /users');
 
   const nameOf = ({ id, name }: Account): string => (id === me.id ? t.you(name) : name);
-  const branchOf = ({ branchId }: Account): string => (branchId ? branchName(branchId) : t.allBranches);
+  const branchOf = ({ branchId }: Account): string => (branchId ? branchName(branchId) : terms.allBranches);
   const columns: Column<Account>[] = [
-    { title: t.user, width: 200, cell: (user) => <TwoLines title={nameOf(user)} subtitle={user.email} /> },
     {
-      title: t.role,
+      title: terms.user,
+      width: 200,
+      cell: (user) => <TwoLines title={nameOf(user)} subtitle={user.email} />,
+    },
+    {
+      title: terms.role,
       width: 155,
       cell: (user) => <TwoLines title={terms.roles[user.role]} subtitle={branchOf(user)} />,
     },
-    { title: t.refunds, width: 70, optional: 1, cell: (user) => (mayRefund(user) ? t.yes : t.no) },
+    {
+      title: terms.refunds,
+      width: 70,
+      optional: 1,
+      cell: (user) => (mayRefund(user) ? common.yes : common.no),
+    },
     { title: terms.status, width: 110, cell: (user) => <UserState user={user} /> },
   ];
 
@@ -95,7 +106,7 @@ export default function UsersScreen(): ReactElement {
     const user = users.items.find((each) => each.id === id);
     if (user) return <UserDetail user={user} query={users} />;
     return (
-      <DetailPane title={t.user}>
+      <DetailPane title={terms.user}>
         <Loaded query={users}>
           {() => <EmptyState icon="person-outline" tone="neutral" title={t.notFound} />}
         </Loaded>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ChoiceChips, MenuChip, Text } from '@/components';
 import { discrepancyTexts } from '@/constants/texts/discrepancies';
 import { reconTexts } from '@/constants/texts/reconciliation';
+import { termTexts } from '@/constants/texts/terms';
 import { useAddress } from '@/lib/address';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
@@ -23,6 +24,7 @@ const ALL = 'all';
 /** These narrow the list alone, so they stand under the verdict and not with the period. */
 export function DiscrepancyFilters({ recon, kind, resolved }: Props): ReactElement {
   const t = useTexts(reconTexts);
+  const terms = useTexts(termTexts);
   const { kinds } = useTexts(discrepancyTexts);
   const format = useFormat();
   const [, change] = useAddress();
@@ -50,8 +52,8 @@ export function DiscrepancyFilters({ recon, kind, resolved }: Props): ReactEleme
       <ChoiceChips
         label={t.discrepancies}
         options={[
-          { value: 'open', label: counted(t.open, recon && openCountOf(recon)) },
-          { value: 'resolved', label: counted(t.resolved, recon?.resolved) },
+          { value: 'open', label: counted(terms.open, recon && openCountOf(recon)) },
+          { value: 'resolved', label: counted(terms.resolved, recon?.resolved) },
         ]}
         value={resolved ? 'resolved' : 'open'}
         onChange={(value) => change({ status: value === 'open' ? undefined : value })}

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { type Column, Money, type RowContent, Text, TwoLines } from '@/components';
 import type { IconName } from '@/constants/icons';
 import { discrepancyTexts } from '@/constants/texts/discrepancies';
-import { reconTexts } from '@/constants/texts/reconciliation';
 import { termTexts } from '@/constants/texts/terms';
 import { today, useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
@@ -20,9 +19,9 @@ const KIND_ICONS: Record<DiscrepancyKind, IconName> = {
 /** Its age while it is open, and then how it was resolved. */
 export function useStateWords(): (discrepancy: Discrepancy) => string {
   const t = useTexts(discrepancyTexts);
-  const { resolved } = useTexts(reconTexts);
+  const terms = useTexts(termTexts);
   return ({ resolution, detectedAt }) => {
-    if (resolution) return resolution === 'note' ? resolved : t.resolvedItself;
+    if (resolution) return resolution === 'note' ? terms.resolved : t.resolvedItself;
     return t.age(periodLength({ from: dayOf(detectedAt), to: today() }) - 1);
   };
 }

@@ -30,6 +30,7 @@ async function openFile(id: string): Promise<void> {
 
 export function OpenFileButton({ file }: Props): ReactElement {
   const t = useTexts(fileTexts);
+  const common = useTexts(commonTexts);
   const online = useOnline();
   const open = useMutation({ mutationFn: openFile, onError: showError });
   const isWeb = Platform.OS === 'web';
@@ -37,7 +38,7 @@ export function OpenFileButton({ file }: Props): ReactElement {
     <Button
       kind="secondary"
       icon={isWeb ? 'download-outline' : 'share-outline'}
-      label={isWeb ? t.download : t.share}
+      label={isWeb ? t.download : common.share}
       disabled={!online}
       busy={open.isPending}
       onPress={() => open.mutate(file.id)}

@@ -2,8 +2,8 @@ import type { ReconFile } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, StatusBadge, Text } from '@/components';
-import { filterTexts } from '@/constants/texts/filters';
 import { fileTexts } from '@/constants/texts/recon-files';
+import { termTexts } from '@/constants/texts/terms';
 import { useBranches } from '@/lib/branches';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
@@ -28,7 +28,7 @@ const MEGABYTE = 1000 * KILOBYTE;
 
 export function FileCard({ file }: Props): ReactElement {
   const t = useTexts(fileTexts);
-  const { allBranches } = useTexts(filterTexts);
+  const terms = useTexts(termTexts);
   const format = useFormat();
   const { branchName } = useBranches();
   const state = file.unavailable ?? file.status;
@@ -36,7 +36,7 @@ export function FileCard({ file }: Props): ReactElement {
     bytes < MEGABYTE ? `${Math.ceil(bytes / KILOBYTE)} kB` : `${format.decimal(bytes / MEGABYTE, 1)} MB`;
   const contents = [
     file.format.toUpperCase(),
-    file.branchId ? branchName(file.branchId) : allBranches,
+    file.branchId ? branchName(file.branchId) : terms.allBranches,
     state === 'ready' && sizeOf(file.sizeBytes ?? 0),
   ];
   const remarks: Record<FileState, string | null> = {

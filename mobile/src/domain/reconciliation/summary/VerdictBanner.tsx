@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, StatusBadge, Text } from '@/components';
 import type { IconName } from '@/constants/icons';
 import { reconTexts } from '@/constants/texts/reconciliation';
+import { termTexts } from '@/constants/texts/terms';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { colors, space, type Tone, tones } from '@/themes';
@@ -46,12 +47,13 @@ function useWords(recon: Recon): Record<Verdict, [headline: string, detail: stri
 
 export function VerdictBanner({ recon, roomy }: Props): ReactElement {
   const t = useTexts(reconTexts);
+  const terms = useTexts(termTexts);
   const format = useFormat();
   const verdict = verdictOf(recon);
   const [headline, detail] = useWords(recon)[verdict];
   const { tone, icon } = LOOKS[verdict];
   const coverage = [
-    recon.checkedThrough ? t.checkedThrough(format.day(recon.checkedThrough)) : t.neverChecked,
+    recon.checkedThrough ? terms.checkedThrough(format.day(recon.checkedThrough)) : terms.neverChecked,
     recon.lastRunAt && t.lastRun(format.when(recon.lastRunAt)),
   ];
   return (

@@ -28,7 +28,7 @@ export function FactsCard({ payment }: Props): ReactElement {
       {branch && (
         <>
           <KeyValue label={terms.branch}>{branch.name}</KeyValue>
-          <KeyValue copyable label={t.mid}>
+          <KeyValue copyable label={terms.mid}>
             {branch.mid}
           </KeyValue>
         </>

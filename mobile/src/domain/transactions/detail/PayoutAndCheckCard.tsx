@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Row, type RowContent, Text } from '@/components';
 import { discrepancyTexts } from '@/constants/texts/discrepancies';
+import { termTexts } from '@/constants/texts/terms';
 import { transactionTexts } from '@/constants/texts/transactions';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
@@ -30,6 +31,7 @@ function noteOf(...lines: (string | false | null)[]): ReactElement {
 
 function PayoutRow({ payment }: Props): ReactElement {
   const t = useTexts(transactionTexts);
+  const terms = useTexts(termTexts);
   const format = useFormat();
   const { settlementId, settledAt, payoutDate, payoutBankRef, late } = payment;
   if (!settlementId || !payoutDate)
@@ -38,7 +40,7 @@ function PayoutRow({ payment }: Props): ReactElement {
     <Row
       icon="wallet-outline"
       tone={settledAt ? 'positive' : 'neutral'}
-      title={t.payoutOf(format.day(payoutDate))}
+      title={terms.payoutOf(format.day(payoutDate))}
       subtitle={noteOf(
         settledAt ? t.payoutPaid(format.dateTime(settledAt)) : t.payoutUnpaid,
         payoutBankRef && t.bankRef(payoutBankRef),
@@ -51,6 +53,7 @@ function PayoutRow({ payment }: Props): ReactElement {
 
 export function PayoutAndCheckCard({ payment }: Props): ReactElement {
   const t = useTexts(transactionTexts);
+  const terms = useTexts(termTexts);
   const format = useFormat();
   const { causes } = useTexts(discrepancyTexts);
   const { checkStatus } = payment;
@@ -68,7 +71,7 @@ export function PayoutAndCheckCard({ payment }: Props): ReactElement {
           icon="git-compare-outline"
           tone={resolved ? 'neutral' : 'negative'}
           title={causes[cause].title}
-          subtitle={`${resolved ? t.discrepancyResolved : t.discrepancyOpen} · ${format.money(amountAtStake)}`}
+          subtitle={`${resolved ? terms.resolved : terms.open} · ${format.money(amountAtStake)}`}
           to={{ screen: 'reconciliation', params: { id, from: day, to: day } }}
         />
       ))}

@@ -2,6 +2,7 @@ import type { TransactionDetail } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, ButtonRow, Card, DetailPane, Figure, KeyValue, Loaded, Text } from '@/components';
+import { commonTexts } from '@/constants/texts/common';
 import { receiptTexts } from '@/constants/texts/receipt';
 import { useCall } from '@/lib/api/hooks';
 import { useBranches } from '@/lib/branches';
@@ -60,6 +61,7 @@ function Paper({ receipt }: { receipt: Receipt }): ReactElement {
 
 export function ReceiptPane({ payment, onBack }: Props): ReactElement {
   const t = useTexts(receiptTexts);
+  const common = useTexts(commonTexts);
   const unit = useCall('GET /unit');
   const branch = useBranches().branches.find(({ id }) => id === payment.branchId);
   const receipt = unit.data && receiptOf(payment, unit.data, branch);
@@ -68,7 +70,7 @@ export function ReceiptPane({ payment, onBack }: Props): ReactElement {
   const buttons = (
     <ButtonRow>
       <Button kind="outline" icon="print-outline" label={t.print} onPress={sendBy(printReceipt)} />
-      <Button icon="share-outline" label={t.share} onPress={sendBy(shareReceipt)} />
+      <Button icon="share-outline" label={common.share} onPress={sendBy(shareReceipt)} />
     </ButtonRow>
   );
   return (

@@ -30,7 +30,7 @@ export function receiptOf(payment: TransactionDetail, unit: Unit, branch: Branch
     [terms.method, terms.methods[payment.method]],
   ];
   if (payment.cardMasked) facts.push([labels.card, payment.cardMasked]);
-  if (branch) facts.push([labels.mid, branch.mid]);
+  if (branch) facts.push([terms.mid, branch.mid]);
   for (const { amount, at } of payment.timeline) {
     if (amount) facts.push([t.refundedOn(format.day(dayOf(at))), format.money(-amount)]);
   }
