@@ -160,6 +160,18 @@ describe('a paid day, a held day, and the day that takes up its balance', () => 
     }
   });
 
+  test('an opened term is in the address, so it survives a reload and Back closes it', async () => {
+    const page = await open('/payouts', { as: merchant.admin, size: 'phone' });
+    await rows(page).first().click();
+    await term(page, 'Fees').click();
+    await see(rows(page), '−21,100 ₫');
+    await page.goBack();
+    await term(page, 'Fees').click();
+    await page.waitForURL(/term=fees/);
+    await page.reload();
+    await see(rows(page), '−21,100 ₫');
+  });
+
   test('the statement ties the period’s balances to what was paid, whose reference shows', async () => {
     const page = await open(`/payouts?from=${paid.periodDate}&to=${held.periodDate}`, { as: merchant.admin });
     await expectLines(page, 'statement', [

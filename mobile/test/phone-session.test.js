@@ -2,10 +2,11 @@ import { MINUTE_MS } from '@merchant-payments/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, waitFor } from '@testing-library/react-native';
 import { files } from 'expo-file-system';
+import { clearInitialURL } from 'expo-linking';
 import { dismissAllNotificationsAsync } from 'expo-notifications';
 import { keychain } from 'expo-secure-store';
 import { AppState } from 'react-native';
-import { authoriseRequests } from '@/domain/accounts/requests';
+import { authoriseRequests } from '@/domain/accounts/authorise-requests';
 import { endSession, signIn, signOut } from '@/domain/accounts/session';
 import { SessionKeeper } from '@/domain/accounts/SessionKeeper';
 import { activity } from '@/lib/activity';
@@ -17,6 +18,7 @@ import { ADMIN } from './support/canned';
 import { MemoryApi } from './support/memory-api';
 import { renderScreen } from './support/render';
 
+jest.mock('expo-linking', () => ({ clearInitialURL: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
@@ -72,6 +74,12 @@ test.each(['signed_out', 'idle'])(
     expect(dismissAllNotificationsAsync).toHaveBeenCalled();
   },
 );
+
+test('sign-out forgets the link that opened the app', async () => {
+  clearInitialURL.mockClear();
+  await signOut();
+  expect(clearInitialURL).toHaveBeenCalled();
+});
 
 test('requests that find the token due share one renewal, which is not the person’s activity', async () => {
   sleepFor(51);

@@ -68,29 +68,3 @@ export function useAddress(): [params: AddressParams, change: (changes: AddressP
   };
   return [params, change];
 }
-
-export interface Selection {
-  selected: string | undefined;
-  select(key: string): void;
-  close(): void;
-}
-
-/** The chosen row of a list. Opening one is a step that Back undoes; moving to another is not. */
-export function useSelection(name = 'id'): Selection {
-  const navigation = useNavigation<NavigationProp<Screens>>();
-  const route = useRoute<RouteProp<Screens>>();
-  const [params, change] = useAddress();
-  const selected = params[name];
-  return {
-    selected,
-    select: (key) => (selected ? change({ [name]: key }) : go(route.name, { ...params, [name]: key })),
-    close() {
-      const before = navigation.getState().history?.at(-2) as
-        { key: string; params?: AddressParams } | undefined;
-      const cameFromList =
-        before?.key === route.key && sameParams(before.params, { ...params, [name]: undefined });
-      if (cameFromList) navigation.goBack();
-      else change({ [name]: undefined });
-    },
-  };
-}

@@ -31,6 +31,9 @@ export function amountIn(text: string | undefined): number | undefined {
   return amount !== undefined && amount >= 0 ? amount : undefined;
 }
 
+/** The value of the option that filters nothing out. */
+export const ALL = 'all';
+
 export interface Option<Value extends string = string> {
   value: Value;
   label: string;

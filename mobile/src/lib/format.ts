@@ -24,6 +24,8 @@ export interface Format {
   decimal(value: number, digits?: number): string;
   /** 0.964 gives 96.4%, and nothing to divide by gives a dash. */
   percent(ratio: number | null | undefined): string;
+  /** 340 kB, or 1.2 MB */
+  fileSize(bytes: number): string;
   /** 2 Mar 2026 */
   day(day: Day): string;
   /** 2 Mar */
@@ -35,6 +37,8 @@ export interface Format {
   time(instant: Instant): string;
   /** 2 Mar 2026, 14:05 */
   dateTime(instant: Instant): string;
+  /** 2 Mar 2026, 14:05:09 */
+  exactTime(instant: Instant): string;
   /** As short as is clear: the time today, with the day otherwise, and with the year if it is not this one. */
   when(instant: Instant): string;
   /** Any failure, in words for the user. */
@@ -54,6 +58,9 @@ export function fromCalendarDate(date: Date): Day {
   return lightFormat(date, 'yyyy-MM-dd');
 }
 
+const KILOBYTE = 1000;
+const MEGABYTE = 1000 * KILOBYTE;
+
 const sameYear = (one: Day, other: Day): boolean => one.slice(0, 4) === other.slice(0, 4);
 
 function formatIn(language: Language): Format {
@@ -63,6 +70,8 @@ function formatIn(language: Language): Format {
     number: (value) => formatNumber(value, language),
     decimal: (value, digits = 2) => String(Number(value.toFixed(digits))).replace('.', calendar.decimalMark),
     percent: (ratio) => (ratio == null ? '–' : `${format.decimal(ratio * 100, 1)}%`),
+    fileSize: (bytes) =>
+      bytes < MEGABYTE ? `${Math.ceil(bytes / KILOBYTE)} kB` : `${format.decimal(bytes / MEGABYTE, 1)} MB`,
     day: (day) => calendar.day(toCalendarDate(day)),
     shortDay: (day) => calendar.shortDay(toCalendarDate(day)),
     weekday: (day) => calendar.weekdays[toCalendarDate(day).getDay()] ?? '',
@@ -72,6 +81,7 @@ function formatIn(language: Language): Format {
         : `${sameYear(from, to) ? format.shortDay(from) : format.day(from)} – ${format.day(to)}`,
     time: (instant) => vietnamTime(instant).slice(11, 16),
     dateTime: (instant) => `${format.day(dayOf(instant))}, ${format.time(instant)}`,
+    exactTime: (instant) => `${format.day(dayOf(instant))}, ${vietnamTime(instant).slice(11)}`,
     when: (instant) => {
       const day = dayOf(instant);
       if (day === today()) return format.time(instant);

@@ -15,7 +15,7 @@ export interface UserStorage {
 
 const prefixOf = (userId: string, shelf: Shelf): string => `user:${userId}:${shelf}:`;
 
-/** Storage on the device that belongs to one user. Never for secrets. It fits Zustand's `createJSONStorage`. */
+/** Storage on the device that belongs to one user. Never for secrets.  */
 export function userStorage(userId: string, shelf: Shelf): UserStorage {
   const prefix = prefixOf(userId, shelf);
   return {
@@ -37,8 +37,25 @@ export async function wipeUserStorage(userId: string, shelf: Shelf): Promise<voi
   await AsyncStorage.multiRemove(await keysOn(userId, shelf));
 }
 
-/** Whether signing out would discard anything. Each kept value is a list. */
+let lastChange: Promise<unknown> = Promise.resolve();
+
+/** Changes follow one another, and each starts from the device's copy, which another tab may have written. */
+export function changeKeptList<Item>(
+  userId: string,
+  key: string,
+  change: (stored: Item[]) => Item[],
+): Promise<Item[]> {
+  const storage = userStorage(userId, 'kept');
+  const done = lastChange.then(async () => {
+    const items = change(JSON.parse((await storage.getItem(key)) ?? '[]'));
+    await (items.length > 0 ? storage.setItem(key, JSON.stringify(items)) : storage.removeItem(key));
+    return items;
+  });
+  lastChange = done.catch(() => undefined);
+  return done;
+}
+
+/** Whether signing out would discard anything. */
 export async function hasKeptWork(userId: string): Promise<boolean> {
-  const entries = await AsyncStorage.multiGet(await keysOn(userId, 'kept'));
-  return entries.some(([, list]) => list !== '[]');
+  return (await keysOn(userId, 'kept')).length > 0;
 }

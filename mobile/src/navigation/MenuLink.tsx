@@ -8,6 +8,7 @@ import { MENU_ICONS } from '@/constants/icons';
 import { navigationTexts } from '@/constants/texts/navigation';
 import type { AddressParams } from '@/lib/address';
 import { useBadges } from '@/lib/badges';
+import { withoutSelection } from '@/lib/selection';
 import { useTexts } from '@/lib/texts';
 import { colors, radius, size, space } from '@/themes';
 
@@ -39,7 +40,7 @@ export function MenuLink({ state, item, shape, onPress }: Props): ReactElement {
   );
   return (
     <Touchable
-      to={{ screen: item, params: current ? { ...left, id: undefined, date: undefined } : left }}
+      to={{ screen: item, params: current ? withoutSelection(left) : left }}
       aria-label={count ? `${name}, ${t.waiting(count)}` : name}
       aria-current={current && 'page'}
       onPress={() => {

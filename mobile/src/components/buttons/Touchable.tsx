@@ -1,6 +1,6 @@
 import { useLinkProps } from '@react-navigation/native';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { Pressable, type PressableProps, StyleSheet, type View, type ViewProps } from 'react-native';
+import { Pressable, type PressableProps, StyleSheet, View, type ViewProps } from 'react-native';
 import { type Address, definedParams, type Screens } from '@/lib/address';
 import { colors } from '@/themes';
 
@@ -45,6 +45,15 @@ function Link({ to, onPress, ...rest }: Props & { to: Address }): ReactElement {
 /** Everything that can be pressed is one of these, so that hover, press and focus look the same everywhere. */
 export function Touchable({ to, ...rest }: Props): ReactElement {
   return to ? <Link to={to} {...rest} /> : <Surface {...rest} />;
+}
+
+/** A row or tile that is a `Touchable` only if it leads somewhere. */
+export function Openable({
+  to,
+  onPress,
+  ...view
+}: Pick<Props, 'to' | 'onPress' | 'style' | 'testID' | 'children'>): ReactElement {
+  return to || onPress ? <Touchable to={to} onPress={onPress} {...view} /> : <View {...view} />;
 }
 
 const styles = StyleSheet.create({

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import type { Address } from '@/lib/address';
 import { colors, space, type Tone, tones } from '@/themes';
-import { Touchable } from '../buttons/Touchable';
+import { Openable } from '../buttons/Touchable';
 import { Skeleton } from '../feedback/Skeleton';
 import { Figure } from '../text/Figure';
 import { Icon } from '../text/Icon';
@@ -39,8 +39,8 @@ export function Tile({
   testID,
 }: Props): ReactElement {
   const opens = to !== undefined || onPress !== undefined;
-  const content = (
-    <>
+  return (
+    <Openable testID={testID} to={to} onPress={onPress} style={styles.tile}>
       <View style={styles.head}>
         {icon && <Icon name={icon} size={16} color={tones[tone].text} />}
         <Text variant="label" weight="medium" color={colors.grey} style={styles.label}>
@@ -56,16 +56,7 @@ export function Tile({
       ) : (
         note
       )}
-    </>
-  );
-  return opens ? (
-    <Touchable testID={testID} to={to} onPress={onPress} style={styles.tile}>
-      {content}
-    </Touchable>
-  ) : (
-    <View testID={testID} style={styles.tile}>
-      {content}
-    </View>
+    </Openable>
   );
 }
 

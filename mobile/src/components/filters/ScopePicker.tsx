@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { termTexts } from '@/constants/texts/terms';
 import { useBranches } from '@/lib/branches';
-import type { Option } from '@/lib/filters';
+import { ALL, type Option } from '@/lib/filters';
 import { useUser } from '@/lib/session';
 import { useTexts } from '@/lib/texts';
 import { SelectField } from '../inputs/SelectField';
@@ -15,9 +15,7 @@ interface Props {
   asField?: boolean;
 }
 
-export const ALL = 'all';
-
-export function useScopeOptions(): Option[] {
+function useScopeOptions(): Option[] {
   const terms = useTexts(termTexts);
   const { branches } = useBranches();
   return [

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { filterTexts } from '@/constants/texts/filters';
 import { type AddressParams, useAddress } from '@/lib/address';
 import { useBranches } from '@/lib/branches';
-import { type Option, periodIn } from '@/lib/filters';
+import { ALL, type Option, periodIn } from '@/lib/filters';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { ChoiceChips } from '../inputs/ChoiceChips';
@@ -11,7 +11,7 @@ import { Labelled } from '../inputs/Labelled';
 import { AmountRangeChip, AmountRangeFields, useAmountSummary } from './AmountRange';
 import { MenuChip } from './MenuChip';
 import { PeriodField, PeriodPicker } from './PeriodPicker';
-import { ALL, ScopePicker } from './ScopePicker';
+import { ScopePicker } from './ScopePicker';
 
 /** Each reads and writes the screen's address. */
 export type Filter =

@@ -1,9 +1,9 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Selection } from '@/lib/address';
 import { useLayout, useWidth } from '@/lib/layout';
 import { useRefresh } from '@/lib/refresh';
+import type { Selection } from '@/lib/selection';
 import { useShortcuts } from '@/lib/shortcuts';
 import { size } from '@/themes';
 import { cardSurface } from '../cards/Card';

@@ -1,7 +1,7 @@
 import { createContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { Selection } from '@/lib/address';
 import { concealed, useLayout } from '@/lib/layout';
+import type { Selection } from '@/lib/selection';
 import { colors } from '@/themes';
 import { CrashBoundary } from '../feedback/CrashBoundary';
 

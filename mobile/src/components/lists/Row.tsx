@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import type { Address } from '@/lib/address';
 import { colors, size, space, type Tone } from '@/themes';
-import { Touchable } from '../buttons/Touchable';
+import { Openable } from '../buttons/Touchable';
 import { CircledIcon } from '../text/CircledIcon';
 import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
@@ -71,19 +71,11 @@ export function RowParts({ icon, tone, leading, title, subtitle, value, note }: 
 
 /** A row of a short list in a flush `Card`. A long list is a `DataList`. */
 export function Row({ to, onPress, dense, ...content }: Props): ReactElement {
-  const style = [rowLayout, dense && styles.dense];
-  if (!to && !onPress) {
-    return (
-      <View style={style}>
-        <RowParts {...content} />
-      </View>
-    );
-  }
   return (
-    <Touchable to={to} onPress={onPress} style={style}>
+    <Openable to={to} onPress={onPress} style={[rowLayout, dense && styles.dense]}>
       <RowParts {...content} />
-      <Icon name="chevron-forward" size={16} />
-    </Touchable>
+      {(to || onPress) && <Icon name="chevron-forward" size={16} />}
+    </Openable>
   );
 }
 

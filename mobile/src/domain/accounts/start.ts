@@ -2,7 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { activity } from '@/lib/activity';
 import { host } from './host';
 import { remembered } from './remembered';
-import { authoriseRequests } from './requests';
+import { authoriseRequests } from './authorise-requests';
 import { deliverPendingEnd, followOtherTab, restoreSession } from './session';
 
 /** Once, as the app starts. */

@@ -13,7 +13,7 @@ import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { colors, space } from '@/themes';
 import { EntrySheet } from './EntrySheet';
-import { LOOKS } from './looks';
+import { LOOKS } from './activity-looks';
 import { useFacts } from './use-facts';
 
 const GROUPS = Object.keys(ACTIVITY_GROUPS) as ActivityGroup[];

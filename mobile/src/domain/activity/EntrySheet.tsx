@@ -1,4 +1,3 @@
-import { dayOf, vietnamTime } from '@merchant-payments/core';
 import type { Activity } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -42,9 +41,7 @@ export function EntrySheet({
     >
       <View>
         <KeyValue label={terms.user}>{userName ?? t.provider}</KeyValue>
-        <KeyValue
-          label={terms.time}
-        >{`${format.day(dayOf(createdAt))}, ${vietnamTime(createdAt).slice(11)}`}</KeyValue>
+        <KeyValue label={terms.time}>{format.exactTime(createdAt)}</KeyValue>
         {facts.map(({ label, words }) => (
           <KeyValue key={label} label={label}>
             {words}

@@ -2,9 +2,19 @@ import { NO_TOTALS, type Totals } from '@merchant-payments/core';
 import type { Branch, Dashboard } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type Column, Money, ShareBar, StatusBadge, Text, Touchable, TwoLines } from '@/components';
-import { rowLayout } from '@/components/lists/Row';
-import { fitColumns, TableCells, TableHead } from '@/components/lists/table';
+import {
+  type Column,
+  fitColumns,
+  Money,
+  rowLayout,
+  ShareBar,
+  StatusBadge,
+  TableCells,
+  TableHead,
+  Text,
+  Touchable,
+  TwoLines,
+} from '@/components';
 import { branchTexts } from '@/constants/texts/branches';
 import { termTexts } from '@/constants/texts/terms';
 import { useFormat } from '@/lib/format';

@@ -90,13 +90,13 @@ export function AttachmentLink({ url, attachment }: AttachmentProps): ReactEleme
       </Touchable>
     );
   }
-  const size = `${format.number(Math.ceil(attachment.sizeBytes / 1024))} KB`;
+
   return (
     <LinkCard
       {...opening}
       icon={isImage ? 'image-outline' : 'document-text-outline'}
       title={attachment.name}
-      subtitle={size}
+      subtitle={format.fileSize(attachment.sizeBytes)}
     />
   );
 }

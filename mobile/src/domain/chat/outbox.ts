@@ -1,7 +1,7 @@
 import type { ErrorBody } from '@merchant-payments/core';
 import type { ChatMessage } from '@merchant-payments/core/api';
 import { create } from 'zustand';
-import { userStorage } from '@/lib/user-storage';
+import { changeKeptList } from '@/lib/user-storage';
 
 export type MessageContent = Pick<
   ChatMessage,
@@ -19,18 +19,9 @@ const KEY = 'chat-outbox';
 const NONE: Unsent[] = [];
 
 const useOutboxes = create<Record<string, Unsent[]>>(() => ({}));
-let lastChange: Promise<unknown> = Promise.resolve();
 
-/** Changes run one at a time, each from what is stored, because another tab may have added to it. */
-function change(userId: string, apply: (messages: Unsent[]) => Unsent[]): Promise<void> {
-  const storage = userStorage(userId, 'kept');
-  const done = lastChange.then(async () => {
-    const messages = apply(JSON.parse((await storage.getItem(KEY)) ?? '[]'));
-    await (messages.length > 0 ? storage.setItem(KEY, JSON.stringify(messages)) : storage.removeItem(KEY));
-    useOutboxes.setState({ [userId]: messages });
-  });
-  lastChange = done.catch(() => undefined);
-  return done;
+async function change(userId: string, apply: (messages: Unsent[]) => Unsent[]): Promise<void> {
+  useOutboxes.setState({ [userId]: await changeKeptList(userId, KEY, apply) });
 }
 
 const without = (messages: Unsent[], clientId: string): Unsent[] =>

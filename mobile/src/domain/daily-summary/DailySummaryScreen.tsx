@@ -17,11 +17,12 @@ import {
 import { dailySummaryTexts } from '@/constants/texts/daily-summary';
 import { navigationTexts } from '@/constants/texts/navigation';
 import { termTexts } from '@/constants/texts/terms';
-import { useAddress, useSelection } from '@/lib/address';
+import { useAddress } from '@/lib/address';
 import { useCall } from '@/lib/api/hooks';
 import { dayIn, periodIn } from '@/lib/filters';
 import { useFormat } from '@/lib/format';
 import { useLayout } from '@/lib/layout';
+import { useSelection } from '@/lib/selection';
 import { useTexts } from '@/lib/texts';
 import { Breakdown } from './Breakdown';
 import { DayPane } from './DayPane';

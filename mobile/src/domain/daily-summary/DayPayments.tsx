@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { DataList, EmptyState } from '@/components';
 import { dailySummaryTexts } from '@/constants/texts/daily-summary';
 import { listQueryOf } from '@/domain/transactions/list-query';
-import { usePaymentRow } from '@/domain/transactions/use-payment-rows';
+import { usePaymentRow } from '@/domain/transactions/payment-rows';
 import { type AddressParams, go } from '@/lib/address';
 import { usePagedCall } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Icon, Text, Touchable } from '@/components';
+import { StyleSheet } from 'react-native';
+import { Icon, Openable, Text } from '@/components';
 import type { Address } from '@/lib/address';
 import { colors, radius, size, space } from '@/themes';
 
@@ -12,21 +12,14 @@ interface Props {
 }
 
 export function LinkedFigure({ label, to, children }: Props): ReactElement {
-  const content = (
-    <>
+  return (
+    <Openable to={to} style={styles.line}>
       <Text color={colors.grey} style={styles.label}>
         {label}
       </Text>
       {children}
       <Icon name="chevron-forward" size={14} color={to ? colors.grey : colors.card} />
-    </>
-  );
-  return to ? (
-    <Touchable to={to} style={styles.line}>
-      {content}
-    </Touchable>
-  ) : (
-    <View style={styles.line}>{content}</View>
+    </Openable>
   );
 }
 

@@ -1,6 +1,6 @@
 import { addDays } from '@merchant-payments/core';
 import type { SettlementDetail } from '@merchant-payments/core/api';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, DetailPane, Figure, KeyValue, Loaded, Notice, StatusBadge, Text } from '@/components';
 import { payoutTexts } from '@/constants/texts/payouts';
@@ -9,7 +9,9 @@ import { useAddress } from '@/lib/address';
 import { isRefusal } from '@/lib/api/errors';
 import { useCall } from '@/lib/api/hooks';
 import { useBranches } from '@/lib/branches';
+import { ALL, choiceIn } from '@/lib/filters';
 import { useFormat } from '@/lib/format';
+import { useStep } from '@/lib/selection';
 import { useUser } from '@/lib/session';
 import { useTexts } from '@/lib/texts';
 import { colors, space } from '@/themes';
@@ -18,7 +20,7 @@ import { usePayoutWords } from './payout-rows';
 import { PayoutItems, PayoutItemsPreview } from './PayoutItems';
 import { PayoutSum } from './PayoutSum';
 import { SumLine } from './SumLine';
-import type { Term } from './terms';
+import { TERMS } from './terms';
 
 interface Props {
   id: string;
@@ -31,14 +33,14 @@ export function PayoutDetail({ id, scope }: Props): ReactElement {
   const t = useTexts(payoutTexts);
   const terms = useTexts(termTexts);
   const format = useFormat();
-  const [opened, setOpened] = useState<Term | 'all'>();
+  const items = useStep('term');
   const query = useCall('GET /settlements/:id', { params: { id }, query: { scope } });
   const { data } = query;
   // The list has been narrowed to another branch since this payout was chosen.
   if (scope && isRefusal(query.error, 'not_found')) return <PayoutDetail id={id} scope={undefined} />;
-  if (data && opened) {
-    const term = opened === 'all' ? undefined : opened;
-    return <PayoutItems payout={data} scope={scope} term={term} onBack={() => setOpened(undefined)} />;
+  if (data && items.selected) {
+    const term = choiceIn(items.selected, TERMS);
+    return <PayoutItems payout={data} scope={scope} term={term} onBack={items.close} />;
   }
   return (
     <DetailPane title={data ? terms.payoutOf(format.day(data.periodDate)) : t.payout} query={query}>
@@ -48,9 +50,9 @@ export function PayoutDetail({ id, scope }: Props): ReactElement {
             <Headline payout={payout} />
             {payout.status === 'held' && <HeldExplanation payout={payout} />}
             {payout.partOfAggregate && <PartOfAggregate />}
-            <PayoutSum payout={payout} onOpen={setOpened} />
+            <PayoutSum payout={payout} onOpen={items.select} />
             {payout.scope === 'hq' && !payout.partOfAggregate && <Lines payout={payout} />}
-            <PayoutItemsPreview payout={payout} scope={scope} onShowAll={() => setOpened('all')} />
+            <PayoutItemsPreview payout={payout} scope={scope} onShowAll={() => items.select(ALL)} />
           </>
         )}
       </Loaded>

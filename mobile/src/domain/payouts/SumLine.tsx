@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Money, Text, Touchable } from '@/components';
+import { Icon, Money, Openable, Text } from '@/components';
 import type { Address } from '@/lib/address';
 import { colors, size, space } from '@/themes';
 
@@ -27,8 +27,8 @@ export function SumLine({ label, note, amount, signed, plain, result, to, onPres
   const opens = to !== undefined || onPress !== undefined;
   const weight = result ? 'bold' : 'regular';
   const style = [styles.line, result && styles.result, result === 'total' && styles.total];
-  const content = (
-    <>
+  return (
+    <Openable testID="sum-line" to={to} onPress={onPress} style={style}>
       <View style={styles.words}>
         <Text weight={weight}>{label}</Text>
         {!!note && (
@@ -44,16 +44,7 @@ export function SumLine({ label, note, amount, signed, plain, result, to, onPres
         {...(plain && { color: colors.ink })}
       />
       <View style={styles.chevron}>{opens && <Icon name="chevron-forward" size={CHEVRON} />}</View>
-    </>
-  );
-  return opens ? (
-    <Touchable testID="sum-line" to={to} onPress={onPress} style={style}>
-      {content}
-    </Touchable>
-  ) : (
-    <View testID="sum-line" style={style}>
-      {content}
-    </View>
+    </Openable>
   );
 }
 

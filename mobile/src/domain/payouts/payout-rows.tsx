@@ -26,11 +26,11 @@ interface PayoutWords {
 export function usePayoutWords(): (payout: Settlement) => PayoutWords {
   const t = useTexts(payoutTexts);
   const terms = useTexts(termTexts);
-  const { branchName } = useBranches();
+  const { scopeName } = useBranches();
   return ({ status, branchId, partOfAggregate }) => ({
     ...LOOKS[status],
     status: terms.payoutStatuses[status],
-    owner: partOfAggregate ? t.partOfAggregate : branchId ? branchName(branchId) : terms.allBranches,
+    owner: partOfAggregate ? t.partOfAggregate : scopeName(branchId),
   });
 }
 

@@ -1,6 +1,7 @@
 import type { Settlement, SettlementItem } from '@merchant-payments/core/api';
 
-export type Term = 'gross' | 'fees' | 'refunds' | 'adjustments';
+export const TERMS = ['gross', 'fees', 'refunds', 'adjustments'] as const;
+export type Term = (typeof TERMS)[number];
 type Figures = Pick<Settlement, 'grossSuccess' | 'feeTotal' | 'refundTotal' | 'adjustments'>;
 
 /** The items behind each term of a payout's sum. */

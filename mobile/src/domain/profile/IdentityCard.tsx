@@ -18,7 +18,7 @@ export function IdentityCard(): ReactElement {
   const terms = useTexts(termTexts);
   const user = useUser();
   const unit = useCall('GET /unit').data;
-  const { branchName } = useBranches();
+  const { scopeName } = useBranches();
   return (
     <Card>
       <View style={styles.head}>
@@ -35,9 +35,7 @@ export function IdentityCard(): ReactElement {
       <View>
         <KeyValue label={terms.role}>{terms.roles[user.role]}</KeyValue>
         <KeyValue label={t.unit}>{unit?.name ?? '–'}</KeyValue>
-        <KeyValue label={terms.branch}>
-          {user.branchId ? branchName(user.branchId) || '–' : terms.allBranches}
-        </KeyValue>
+        <KeyValue label={terms.branch}>{scopeName(user.branchId)}</KeyValue>
         <KeyValue label={terms.mayRefund}>{mayRefund(user) ? common.yes : common.no}</KeyValue>
       </View>
       <SignOutButton />

@@ -11,17 +11,17 @@ import { colors, space } from '@/themes';
 import type { RefundFormState } from './use-refund-form';
 
 interface Props {
-  transaction: TransactionDetail;
+  payment: TransactionDetail;
   form: RefundFormState;
 }
 
-export function ConfirmRefund({ transaction, form }: Props): ReactElement {
+export function ConfirmRefund({ payment, form }: Props): ReactElement {
   const t = useTexts(refundTexts).form;
   const terms = useTexts(termTexts);
   const format = useFormat();
   const online = useOnline();
   const amount = format.money(form.amount);
-  const method = terms.methods[transaction.method];
+  const method = terms.methods[payment.method];
   return (
     <ConfirmSheet
       open={form.step !== 'editing'}
@@ -36,16 +36,16 @@ export function ConfirmRefund({ transaction, form }: Props): ReactElement {
       <Figure variant="hero">{amount}</Figure>
       <View style={styles.facts}>
         <KeyValue label={t.to}>
-          <Text weight="medium" tabular={!!transaction.cardMasked}>
-            {transaction.cardMasked ?? method}
+          <Text weight="medium" tabular={!!payment.cardMasked}>
+            {payment.cardMasked ?? method}
           </Text>
         </KeyValue>
-        {!!transaction.cardMasked && <KeyValue label={terms.method}>{method}</KeyValue>}
-        <KeyValue label={terms.orderId}>{transaction.orderId}</KeyValue>
+        {!!payment.cardMasked && <KeyValue label={terms.method}>{method}</KeyValue>}
+        <KeyValue label={terms.orderId}>{payment.orderId}</KeyValue>
         <KeyValue label={t.reason}>{form.values.reason.trim()}</KeyValue>
       </View>
       <Text color={colors.grey}>
-        {t.cannotUndo} {t.effect(format.shortDay(today()), format.money(transaction.fee))}
+        {t.cannotUndo} {t.effect(format.shortDay(today()), format.money(payment.fee))}
       </Text>
     </ConfirmSheet>
   );

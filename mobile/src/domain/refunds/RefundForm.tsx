@@ -26,7 +26,7 @@ import { UnconfirmedRequests } from './UnconfirmedRequests';
 import { useRefundForm } from './use-refund-form';
 
 interface Props {
-  transaction: TransactionDetail;
+  payment: TransactionDetail;
   /** The server has the refund. Its result is announced wherever the user is by then. */
   onDone(): void;
   onCancel(): void;
@@ -44,18 +44,18 @@ export function RefundForm(props: Props): ReactElement {
   );
 }
 
-function Form({ transaction, onDone, onCancel }: Props): ReactElement {
+function Form({ payment, onDone, onCancel }: Props): ReactElement {
   const t = useTexts(refundTexts).form;
   const format = useFormat();
   const online = useOnline();
-  const form = useRefundForm(transaction);
+  const form = useRefundForm(payment);
   const { values, errors } = form;
   const amountInput = useRef<TextInput>(null);
   const reasonInput = useRef<TextInput>(null);
   const passwordInput = useRef<TextInput>(null);
-  const canSend = online && transaction.canRefund;
+  const canSend = online && payment.canRefund;
 
-  const isRecovered = useRequests((state) => state.recoveredFor === transaction.id);
+  const isRecovered = useRequests((state) => state.recoveredFor === payment.id);
   const isDone = form.step === 'sent' || isRecovered;
   const leave = useEffectEvent(onDone);
   useEffect(() => {
@@ -73,21 +73,21 @@ function Form({ transaction, onDone, onCancel }: Props): ReactElement {
   const footer = (
     <>
       {!online && <Notice icon="cloud-offline-outline" text={t.offline} />}
-      {form.step === 'editing' && <RefundObstacleNote transaction={transaction} />}
+      {form.step === 'editing' && <RefundObstacleNote payment={payment} />}
       {!!form.failure && <Notice tone="negative" text={form.failure} />}
-      <UnconfirmedRequests transactionId={transaction.id} inForm />
+      <UnconfirmedRequests transactionId={payment.id} inForm />
       <Button label={t.review} disabled={!canSend} onPress={review} />
     </>
   );
 
   return (
     <DetailPane title={t.title} onBack={onCancel} footer={footer}>
-      <PaymentSummary transaction={transaction} />
+      <PaymentSummary payment={payment} />
       <Card>
         <AmountField
           ref={amountInput}
           label={t.amount}
-          hint={t.amountHint(format.money(MIN_REFUND_AMOUNT), format.money(transaction.refundable))}
+          hint={t.amountHint(format.money(MIN_REFUND_AMOUNT), format.money(payment.refundable))}
           error={errors.amount}
           value={values.amount}
           onChangeText={(text) => form.change('amount', text)}
@@ -123,16 +123,16 @@ function Form({ transaction, onDone, onCancel }: Props): ReactElement {
           returnKeyType="done"
         />
       </Card>
-      <Notice text={t.effect(format.shortDay(today()), format.money(transaction.fee))} />
-      <ConfirmRefund transaction={transaction} form={form} />
+      <Notice text={t.effect(format.shortDay(today()), format.money(payment.fee))} />
+      <ConfirmRefund payment={payment} form={form} />
     </DetailPane>
   );
 }
 
-function PaymentSummary({ transaction }: Pick<Props, 'transaction'>): ReactElement {
+function PaymentSummary({ payment }: Pick<Props, 'payment'>): ReactElement {
   const t = useTexts(refundTexts);
   const format = useFormat();
-  const { orderId, amount, refundedAmount } = transaction;
+  const { orderId, amount, refundedAmount } = payment;
   const facts = [t.order(orderId), t.form.paid(format.money(amount))];
   if (refundedAmount > 0) facts.push(t.form.alreadyRefunded(format.money(refundedAmount)));
   return <Text color={colors.grey}>{facts.join(' · ')}</Text>;

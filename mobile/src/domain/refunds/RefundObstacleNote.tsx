@@ -5,13 +5,13 @@ import { refundTexts } from '@/constants/texts/refunds';
 import { useTexts } from '@/lib/texts';
 
 interface Props {
-  transaction: TransactionDetail;
+  payment: TransactionDetail;
 }
 
 /** Why someone who may refund has no button. Nothing where the payment's status already says so. */
-export function RefundObstacleNote({ transaction }: Props): ReactElement | null {
+export function RefundObstacleNote({ payment }: Props): ReactElement | null {
   const t = useTexts(refundTexts);
-  const obstacle = transaction.refundObstacle;
+  const obstacle = payment.refundObstacle;
   if (!obstacle || obstacle === 'forbidden' || obstacle === 'not_refundable') return null;
   return <Notice title={t.obstacleTitle} text={t.obstacles[obstacle]} />;
 }

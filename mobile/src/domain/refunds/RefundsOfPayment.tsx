@@ -13,11 +13,11 @@ import { useResultsSeen } from './results';
 import { UnconfirmedRequests } from './UnconfirmedRequests';
 
 interface Props {
-  transaction: TransactionDetail;
+  payment: TransactionDetail;
 }
 
 /** A payment's refunds, and any request for it that got no reply. Nothing if there are none. */
-export function RefundsOfPayment({ transaction: { id, refunds } }: Props): ReactElement {
+export function RefundsOfPayment({ payment: { id, refunds } }: Props): ReactElement {
   const terms = useTexts(termTexts);
   useResultsSeen(id);
   const isRecovered = useRequests((state) => state.recoveredFor === id);

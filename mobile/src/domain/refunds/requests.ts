@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { call } from '@/lib/api/client';
 import { isRefusal, isTransient, refusalOf } from '@/lib/api/errors';
 import { useSession } from '@/lib/session';
-import { userStorage } from '@/lib/user-storage';
+import { changeKeptList } from '@/lib/user-storage';
 
 const STORAGE_KEY = 'refund-requests';
 
@@ -41,18 +41,12 @@ export const useRequests = create<RequestsState>(() => ({
 
 export class NotStoredError extends Error {}
 
-let lastChange: Promise<unknown> = Promise.resolve();
-
-/** Changes follow one another, and each starts from the device's copy, which another tab may have written. */
-function changeRequests(userId: string, change: (stored: StoredRequest[]) => StoredRequest[]): Promise<void> {
-  const storage = userStorage(userId, 'kept');
-  const done = lastChange.then(async () => {
-    const requests = change(JSON.parse((await storage.getItem(STORAGE_KEY)) ?? '[]') as StoredRequest[]);
-    await storage.setItem(STORAGE_KEY, JSON.stringify(requests));
-    if (useSession.getState().user?.id === userId) useRequests.setState({ requests });
-  });
-  lastChange = done.catch(() => undefined);
-  return done;
+async function changeRequests(
+  userId: string,
+  change: (stored: StoredRequest[]) => StoredRequest[],
+): Promise<void> {
+  const requests = await changeKeptList(userId, STORAGE_KEY, change);
+  if (useSession.getState().user?.id === userId) useRequests.setState({ requests });
 }
 
 /** Where storage fails the form still opens, and says so when it cannot store its key. */

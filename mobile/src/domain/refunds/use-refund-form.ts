@@ -20,7 +20,7 @@ import { reloadAfterRefund } from './progress';
 import { NotStoredError, sendRefund, type StoredRequest, unconfirmedFor, useRequests } from './requests';
 import { announceRequest } from './results';
 
-export type Field = 'amount' | 'reason' | 'password';
+type Field = 'amount' | 'reason' | 'password';
 type Values = Record<Field, string>;
 
 /** What was typed into a form that was then closed, by user and payment. In memory, and without the password. */
@@ -79,13 +79,13 @@ function useValues(
   return [values, change];
 }
 
-export function useRefundForm(transaction: TransactionDetail): RefundFormState {
+export function useRefundForm(payment: TransactionDetail): RefundFormState {
   const t = useTexts(refundTexts);
   const format = useFormat();
   const userId = useUser().id;
-  const unconfirmed = useRequests(({ requests = [] }) => unconfirmedFor(requests, transaction.id));
-  const [values, change] = useValues(transaction, unconfirmed);
-  const problems = useProblems(values, transaction.refundable);
+  const unconfirmed = useRequests(({ requests = [] }) => unconfirmedFor(requests, payment.id));
+  const [values, change] = useValues(payment, unconfirmed);
+  const problems = useProblems(values, payment.refundable);
   const [step, setStep] = useState<RefundFormState['step']>('editing');
   const [reviewed, setReviewed] = useState(false);
   const [error, setError] = useState<unknown>();
@@ -99,8 +99,8 @@ export function useRefundForm(transaction: TransactionDetail): RefundFormState {
     isSending.current = true;
     setStep('sending');
     const request = {
-      transactionId: transaction.id,
-      orderId: transaction.orderId,
+      transactionId: payment.id,
+      orderId: payment.orderId,
       amount,
       reason: values.reason.trim(),
     };
@@ -131,7 +131,7 @@ export function useRefundForm(transaction: TransactionDetail): RefundFormState {
     send,
     errors: {
       ...(reviewed && problems),
-      ...(amount > transaction.refundable && { amount: problems.amount }),
+      ...(amount > payment.refundable && { amount: problems.amount }),
       ...(isPasswordWrong && { password: format.error(error) }),
     },
     failure: failureText(),

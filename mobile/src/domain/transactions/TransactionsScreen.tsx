@@ -4,9 +4,10 @@ import { Button, DataList, FilterBar, ListDetail, Screen, Text } from '@/compone
 import { navigationTexts } from '@/constants/texts/navigation';
 import { termTexts } from '@/constants/texts/terms';
 import { transactionTexts } from '@/constants/texts/transactions';
-import { type Selection, useAddress, useSelection } from '@/lib/address';
+import { useAddress } from '@/lib/address';
 import { usePagedCall } from '@/lib/api/hooks';
 import { optionsOf } from '@/lib/filters';
+import { useSelection } from '@/lib/selection';
 import { useTexts } from '@/lib/texts';
 import { colors, space } from '@/themes';
 import { TransactionPane } from './detail/TransactionPane';
@@ -14,27 +15,14 @@ import { listQueryOf } from './list-query';
 import { ListOverview } from './ListOverview';
 import { NoTransactions } from './NoTransactions';
 import { useListTotals } from './use-list-totals';
-import { usePaymentColumns, usePaymentRow } from './use-payment-rows';
-
-/** The chosen payment. Its refund form or receipt closes first, and is not carried over to another payment. */
-function usePaymentSelection(): Selection {
-  const [, change] = useAddress();
-  const payment = useSelection();
-  const step = [useSelection('refund'), useSelection('receipt')].find(({ selected }) => selected);
-  if (!step) return payment;
-  return {
-    ...payment,
-    select: (id) => change({ id, refund: undefined, receipt: undefined }),
-    close: step.close,
-  };
-}
+import { usePaymentColumns, usePaymentRow } from './payment-rows';
 
 export default function TransactionsScreen(): ReactElement {
   const t = useTexts(transactionTexts);
   const terms = useTexts(termTexts);
   const { screens } = useTexts(navigationTexts);
   const [params, change] = useAddress();
-  const selection = usePaymentSelection();
+  const selection = useSelection();
   const query = listQueryOf(params);
   const list = usePagedCall('GET /transactions', { query }, { keepPrevious: true });
   const totals = useListTotals(query);

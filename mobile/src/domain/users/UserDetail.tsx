@@ -1,6 +1,6 @@
 import { mayRefund } from '@merchant-payments/core';
 import type { Account } from '@merchant-payments/core/api';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Button, Card, DetailPane, KeyValue, type Loadable, Notice, Text } from '@/components';
 import { commonTexts } from '@/constants/texts/common';
@@ -9,6 +9,7 @@ import { userTexts } from '@/constants/texts/users';
 import { useAction } from '@/lib/api/hooks';
 import { useBranches } from '@/lib/branches';
 import { useFormat } from '@/lib/format';
+import { useStep } from '@/lib/selection';
 import { useTexts } from '@/lib/texts';
 import { toast } from '@/lib/toast';
 import { colors, space } from '@/themes';
@@ -45,9 +46,9 @@ export function UserDetail({ user, query }: Props & { query: Loadable }): ReactE
   const common = useTexts(commonTexts);
   const terms = useTexts(termTexts);
   const format = useFormat();
-  const { branchName } = useBranches();
-  const [isEditing, setEditing] = useState(false);
-  if (isEditing) return <EditUser user={user} onDone={() => setEditing(false)} />;
+  const { scopeName } = useBranches();
+  const editing = useStep('edit');
+  if (editing.selected) return <EditUser user={user} onDone={editing.close} />;
 
   const note = {
     active: undefined,
@@ -69,14 +70,12 @@ export function UserDetail({ user, query }: Props & { query: Loadable }): ReactE
           </View>
         </View>
         <KeyValue label={terms.role}>{terms.roles[user.role]}</KeyValue>
-        <KeyValue label={terms.branch}>
-          {user.branchId ? branchName(user.branchId) : terms.allBranches}
-        </KeyValue>
+        <KeyValue label={terms.branch}>{scopeName(user.branchId)}</KeyValue>
         <KeyValue label={terms.mayRefund}>{mayRefund(user) ? common.yes : common.no}</KeyValue>
         <KeyValue label={terms.twoStep}>{user.twoStepEnabled ? common.on : common.off}</KeyValue>
       </Card>
       {!!note && <Notice text={note} />}
-      <Button kind="outline" icon="create-outline" label={t.edit} onPress={() => setEditing(true)} />
+      <Button kind="outline" icon="create-outline" label={t.edit} onPress={() => editing.select('1')} />
       <UserActions user={user} />
     </DetailPane>
   );

@@ -7,7 +7,7 @@ import { userTexts } from '@/constants/texts/users';
 import { EmailField } from '@/domain/accounts/EmailField';
 import { isRefusal, refusalOf } from '@/lib/api/errors';
 import { useBranches } from '@/lib/branches';
-import { optionsOf } from '@/lib/filters';
+import { ALL, optionsOf } from '@/lib/filters';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 
@@ -21,8 +21,6 @@ interface Props {
   onSubmit(fields: UserFields): void;
   onBack?(): void;
 }
-
-const ALL = 'all';
 
 export function UserForm({ title, submitLabel, initial, saving, onSubmit, onBack }: Props): ReactElement {
   const t = useTexts(userTexts);

@@ -1,10 +1,9 @@
-import { mayRefund, ROLES } from '@merchant-payments/core';
+import { mayRefund } from '@merchant-payments/core';
 import type { Account } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import {
   Avatar,
   Button,
-  Card,
   type Column,
   DataList,
   DetailPane,
@@ -12,62 +11,24 @@ import {
   ListDetail,
   Loaded,
   Screen,
-  Text,
   TwoLines,
 } from '@/components';
 import { commonTexts } from '@/constants/texts/common';
 import { navigationTexts } from '@/constants/texts/navigation';
 import { termTexts } from '@/constants/texts/terms';
 import { userTexts } from '@/constants/texts/users';
-import { useSelection } from '@/lib/address';
-import { useAction, useWholeList } from '@/lib/api/hooks';
+import { useWholeList } from '@/lib/api/hooks';
 import { useBranches } from '@/lib/branches';
+import { useSelection } from '@/lib/selection';
 import { useUser } from '@/lib/session';
 import { useTexts } from '@/lib/texts';
-import { toast } from '@/lib/toast';
-import { colors } from '@/themes';
+import { InviteUser } from './InviteUser';
+import { RolesPane } from './RolesPane';
 import { UserDetail } from './UserDetail';
-import { type UserFields, UserForm } from './UserForm';
 import { UserState } from './UserState';
 
 /** In the address, in place of a user's id. */
 const NEW = 'new';
-const BLANK: UserFields = { name: '', email: '', role: 'branch_user', branchId: null, canRefund: false };
-
-function InviteUser({ onInvited }: { onInvited(id: string): void }): ReactElement {
-  const t = useTexts(userTexts);
-  const invite = useAction('POST /users', ['GET /users']);
-  const onSuccess = ({ id, email }: Account): void => {
-    toast.success(t.invitationSent(email));
-    onInvited(id);
-  };
-  return (
-    <UserForm
-      title={t.inviteTitle}
-      submitLabel={t.sendInvitation}
-      initial={BLANK}
-      saving={invite}
-      onSubmit={(body) => invite.mutate({ body }, { onSuccess })}
-    />
-  );
-}
-
-function Roles(): ReactElement {
-  const t = useTexts(userTexts);
-  const terms = useTexts(termTexts);
-  return (
-    <DetailPane title={t.rolesTitle}>
-      {ROLES.map((role) => (
-        <Card key={role}>
-          <TwoLines
-            title={terms.roles[role]}
-            subtitle={<Text color={colors.grey}>{t.roleHints[role]}</Text>}
-          />
-        </Card>
-      ))}
-    </DetailPane>
-  );
-}
 
 export default function UsersScreen(): ReactElement {
   const t = useTexts(userTexts);
@@ -75,12 +36,12 @@ export default function UsersScreen(): ReactElement {
   const terms = useTexts(termTexts);
   const { screens } = useTexts(navigationTexts);
   const me = useUser();
-  const { branchName } = useBranches();
+  const { scopeName } = useBranches();
   const selection = useSelection();
   const users = useWholeList('GET /users');
 
   const nameOf = ({ id, name }: Account): string => (id === me.id ? t.you(name) : name);
-  const branchOf = ({ branchId }: Account): string => (branchId ? branchName(branchId) : terms.allBranches);
+
   const columns: Column<Account>[] = [
     {
       title: terms.user,
@@ -90,7 +51,7 @@ export default function UsersScreen(): ReactElement {
     {
       title: terms.role,
       width: 155,
-      cell: (user) => <TwoLines title={terms.roles[user.role]} subtitle={branchOf(user)} />,
+      cell: (user) => <TwoLines title={terms.roles[user.role]} subtitle={scopeName(user.branchId)} />,
     },
     {
       title: terms.refunds,
@@ -123,7 +84,7 @@ export default function UsersScreen(): ReactElement {
     />
   );
   return (
-    <ListDetail selection={selection} detail={detail} overview={<Roles />}>
+    <ListDetail selection={selection} detail={detail} overview={<RolesPane />}>
       <Screen fixed title={screens.users} subtitle={t.subtitle} query={users} actions={invite}>
         <DataList
           query={users}
@@ -134,7 +95,7 @@ export default function UsersScreen(): ReactElement {
           row={(user) => ({
             leading: <Avatar name={user.name} size={40} />,
             title: nameOf(user),
-            subtitle: user.role === 'branch_user' ? branchOf(user) : terms.roles[user.role],
+            subtitle: user.role === 'branch_user' ? scopeName(user.branchId) : terms.roles[user.role],
             value: <UserState user={user} />,
           })}
           empty={<EmptyState icon="people-outline" title={t.emptyTitle} />}

@@ -8,7 +8,7 @@ import { useFormat } from '@/lib/format';
 import { useUser } from '@/lib/session';
 import { useTexts } from '@/lib/texts';
 import { colors } from '@/themes';
-import { useStateWords } from './cells';
+import { useStateWords } from './discrepancy-rows';
 import { Comparison } from './Comparison';
 import { Facts } from './Facts';
 import { ResolveButton } from './ResolveButton';

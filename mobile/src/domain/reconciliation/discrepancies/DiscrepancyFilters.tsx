@@ -7,6 +7,7 @@ import { discrepancyTexts } from '@/constants/texts/discrepancies';
 import { reconTexts } from '@/constants/texts/reconciliation';
 import { termTexts } from '@/constants/texts/terms';
 import { useAddress } from '@/lib/address';
+import { ALL } from '@/lib/filters';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { space } from '@/themes';
@@ -18,8 +19,6 @@ export interface Props {
   kind: DiscrepancyKind | undefined;
   resolved: boolean;
 }
-
-const ALL = 'all';
 
 /** These narrow the list alone, so they stand under the verdict and not with the period. */
 export function DiscrepancyFilters({ recon, kind, resolved }: Props): ReactElement {

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, StatusBadge, Text } from '@/components';
 import { fileTexts } from '@/constants/texts/recon-files';
-import { termTexts } from '@/constants/texts/terms';
 import { useBranches } from '@/lib/branches';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
@@ -23,21 +22,16 @@ const TONES: Record<FileState, Tone> = {
   expired: 'neutral',
   access_ended: 'neutral',
 };
-const KILOBYTE = 1000;
-const MEGABYTE = 1000 * KILOBYTE;
 
 export function FileCard({ file }: Props): ReactElement {
   const t = useTexts(fileTexts);
-  const terms = useTexts(termTexts);
   const format = useFormat();
-  const { branchName } = useBranches();
+  const { scopeName } = useBranches();
   const state = file.unavailable ?? file.status;
-  const sizeOf = (bytes: number): string =>
-    bytes < MEGABYTE ? `${Math.ceil(bytes / KILOBYTE)} kB` : `${format.decimal(bytes / MEGABYTE, 1)} MB`;
   const contents = [
     file.format.toUpperCase(),
-    file.branchId ? branchName(file.branchId) : terms.allBranches,
-    state === 'ready' && sizeOf(file.sizeBytes ?? 0),
+    scopeName(file.branchId),
+    state === 'ready' && format.fileSize(file.sizeBytes ?? 0),
   ];
   const remarks: Record<FileState, string | null> = {
     queued: t.beingMade,

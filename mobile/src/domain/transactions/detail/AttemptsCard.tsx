@@ -6,7 +6,7 @@ import { transactionTexts } from '@/constants/texts/transactions';
 import { useAddress } from '@/lib/address';
 import { useTexts } from '@/lib/texts';
 import { colors, space } from '@/themes';
-import { usePaymentRow } from '../use-payment-rows';
+import { usePaymentRow } from '../payment-rows';
 import { chargesOf } from './outcome';
 
 interface Props {

@@ -13,7 +13,7 @@ interface Props {
 export function FactsCard({ payment }: Props): ReactElement {
   const t = useTexts(transactionTexts);
   const terms = useTexts(termTexts);
-  const branch = useBranches().branches.find(({ id }) => id === payment.branchId);
+  const branch = useBranches().branchOf(payment.branchId);
   return (
     <Card title={t.details}>
       <KeyValue label={terms.method}>{terms.methods[payment.method]}</KeyValue>

@@ -1,4 +1,3 @@
-import { dayOf, vietnamTime } from '@merchant-payments/core';
 import type { TimelineEntry, TransactionDetail } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -43,7 +42,7 @@ function useSteps(payment: TransactionDetail): Step[] {
     reversed: t.reversalNote,
   };
   const steps = payment.timeline.map(({ status, at, amount, conflict }): Step => {
-    const time = `${format.day(dayOf(at))}, ${vietnamTime(at).slice(11)}`;
+    const time = format.exactTime(at);
     if (conflict) {
       const lines = [t.conflictNotes[status === 'success' ? 'success' : 'failed'], time];
       return { icon: 'warning', tone: 'warning', title: t.conflict, lines };

@@ -7,11 +7,11 @@ import { transactionTexts } from '@/constants/texts/transactions';
 import { RefundForm } from '@/domain/refunds/RefundForm';
 import { RefundObstacleNote } from '@/domain/refunds/RefundObstacleNote';
 import { RefundsOfPayment } from '@/domain/refunds/RefundsOfPayment';
-import { useSelection } from '@/lib/address';
 import { isRefusal } from '@/lib/api/errors';
 import { useCall } from '@/lib/api/hooks';
 import { updateListRow } from '@/lib/api/query-client';
 import { useOnline } from '@/lib/connection';
+import { useStep } from '@/lib/selection';
 import { useTexts } from '@/lib/texts';
 import { colors } from '@/themes';
 import { ReceiptPane } from '../receipt/ReceiptPane';
@@ -32,7 +32,7 @@ const PENDING_POLL_MS = 4000;
 function Actions({ payment }: { payment: TransactionDetail }): ReactElement {
   const t = useTexts(transactionTexts);
   const { receipt } = useTexts(receiptTexts);
-  const [receiptStep, refundStep] = [useSelection('receipt'), useSelection('refund')];
+  const [receiptStep, refundStep] = [useStep('receipt'), useStep('refund')];
   const online = useOnline();
   return (
     <ButtonRow>
@@ -51,7 +51,7 @@ function Actions({ payment }: { payment: TransactionDetail }): ReactElement {
 
 export function TransactionPane({ id }: Props): ReactElement {
   const t = useTexts(transactionTexts);
-  const [receipt, refund] = [useSelection('receipt'), useSelection('refund')];
+  const [receipt, refund] = [useStep('receipt'), useStep('refund')];
   const query = useCall(
     'GET /transactions/:id',
     { params: { id } },
@@ -71,7 +71,7 @@ export function TransactionPane({ id }: Props): ReactElement {
   }
   if (captured && receipt.selected) return <ReceiptPane payment={payment} onBack={receipt.close} />;
   if (captured && refund.selected && payment.refundObstacle !== 'forbidden')
-    return <RefundForm transaction={payment} onDone={refund.close} onCancel={refund.close} />;
+    return <RefundForm payment={payment} onDone={refund.close} onCancel={refund.close} />;
 
   return (
     <DetailPane
@@ -92,8 +92,8 @@ export function TransactionPane({ id }: Props): ReactElement {
           <>
             <VerdictCard payment={shown} />
             <AttemptsCard payment={shown} />
-            <RefundsOfPayment transaction={shown} />
-            <RefundObstacleNote transaction={shown} />
+            <RefundsOfPayment payment={shown} />
+            <RefundObstacleNote payment={shown} />
             <TimelineCard payment={shown} />
             <FeeCard payment={shown} />
             <FactsCard payment={shown} />

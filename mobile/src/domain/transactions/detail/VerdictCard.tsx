@@ -10,7 +10,7 @@ import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { colors, radius, space, tones } from '@/themes';
 import { PaymentStatusBadge } from '../PaymentStatusBadge';
-import { cardEnding } from '../use-payment-rows';
+import { cardEnding } from '../payment-rows';
 import { adviceOf, causeOf, moneyStateOf } from './outcome';
 
 interface Props {

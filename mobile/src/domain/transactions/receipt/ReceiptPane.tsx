@@ -63,7 +63,7 @@ export function ReceiptPane({ payment, onBack }: Props): ReactElement {
   const t = useTexts(receiptTexts);
   const common = useTexts(commonTexts);
   const unit = useCall('GET /unit');
-  const branch = useBranches().branches.find(({ id }) => id === payment.branchId);
+  const branch = useBranches().branchOf(payment.branchId);
   const receipt = unit.data && receiptOf(payment, unit.data, branch);
   const sendBy = (deliver: typeof printReceipt) => () =>
     receipt && deliver(receipt).catch((error) => wasDismissed(error) || toast.error(t.failed));
