@@ -44,6 +44,7 @@ export { CountBadge } from './text/CountBadge';
 export { Figure } from './text/Figure';
 export { Icon } from './text/Icon';
 export { Money } from './text/Money';
+export { Note } from './text/Note';
 export { ShareBar } from './text/ShareBar';
 export { StatusBadge } from './text/StatusBadge';
 export { Text } from './text/Text';

@@ -2,7 +2,7 @@ import type { MenuKey } from '@merchant-payments/core';
 import type { ReactElement } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Avatar, IconButton, LanguagePicker, Text } from '@/components';
+import { Avatar, IconButton, LanguagePicker, Note, Text } from '@/components';
 import { commonTexts } from '@/constants/texts/common';
 import { navigationTexts } from '@/constants/texts/navigation';
 import { termTexts } from '@/constants/texts/terms';
@@ -48,9 +48,7 @@ export function SidePanel({ state, items, onClose }: Props): ReactElement {
               <Avatar name={user.name} size={48} />
               <View style={styles.fill}>
                 <Text variant="subheading">{user.name}</Text>
-                <Text variant="label" color={colors.grey}>
-                  {terms.roles[user.role]}
-                </Text>
+                <Note>{terms.roles[user.role]}</Note>
               </View>
               <IconButton icon="close" label={common.close} color={colors.grey} onPress={onClose} />
             </View>

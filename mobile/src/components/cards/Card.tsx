@@ -9,11 +9,13 @@ interface Props extends ViewProps {
   action?: ReactNode;
   /** No padding at the sides or gaps, for rows that reach the edges. */
   flush?: boolean;
+  /** Takes the rest of the screen, for a list that scrolls inside it. */
+  fill?: boolean;
 }
 
-export function Card({ title, action, flush, style, children, ...rest }: Props): ReactElement {
+export function Card({ title, action, flush, fill, style, children, ...rest }: Props): ReactElement {
   return (
-    <View {...rest} style={[cardSurface, flush ? styles.flush : styles.padded, style]}>
+    <View {...rest} style={[cardSurface, flush ? styles.flush : styles.padded, fill && styles.fill, style]}>
       {!!title && (
         <View style={[styles.head, flush && styles.flushHead]}>
           <Text variant="subheading" heading={2} style={styles.title}>
@@ -36,6 +38,7 @@ export const cardSurface = {
 const styles = StyleSheet.create({
   padded: { padding: space.lg, gap: space.md },
   flush: { overflow: 'hidden' },
+  fill: { flex: 1 },
   head: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -2,12 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import type { Address } from '@/lib/address';
-import { colors, space, type Tone, tones } from '@/themes';
+import { space, type Tone, tones } from '@/themes';
 import { Openable } from '../buttons/Touchable';
 import { Skeleton } from '../feedback/Skeleton';
 import { Figure } from '../text/Figure';
 import { Icon } from '../text/Icon';
-import { Text } from '../text/Text';
+import { Note } from '../text/Note';
 import { cardSurface } from './Card';
 
 interface Props {
@@ -43,19 +43,13 @@ export function Tile({
     <Openable testID={testID} to={to} onPress={onPress} style={styles.tile}>
       <View style={styles.head}>
         {icon && <Icon name={icon} size={16} color={tones[tone].text} />}
-        <Text variant="label" weight="medium" color={colors.grey} style={styles.label}>
+        <Note weight="medium" style={styles.label}>
           {label}
-        </Text>
+        </Note>
         {opens && <Icon name="chevron-forward" size={14} />}
       </View>
       {value === undefined ? <Skeleton height={30} width="70%" /> : <Figure peers={peers}>{value}</Figure>}
-      {typeof note === 'string' ? (
-        <Text variant="label" color={colors.grey}>
-          {note}
-        </Text>
-      ) : (
-        note
-      )}
+      {typeof note === 'string' ? <Note>{note}</Note> : note}
     </Openable>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, space } from '@/themes';
+import { Note } from '../text/Note';
 import { Text } from '../text/Text';
 
 export interface LabelProps {
@@ -25,11 +26,7 @@ export function Labelled({ label, hint, error, aside, noteId, children }: Props)
         <Text variant="label" weight="medium" style={styles.label}>
           {label}
         </Text>
-        {!!aside && (
-          <Text variant="label" color={colors.grey}>
-            {aside}
-          </Text>
-        )}
+        {!!aside && <Note>{aside}</Note>}
       </View>
       {children}
       {!!(error || hint) && (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { colors, size, space } from '@/themes';
+import { Note } from '../text/Note';
 import { Text } from '../text/Text';
 
 interface Props {
@@ -23,11 +24,7 @@ export function SwitchField({ label, hint, value, onChange, disabled }: Props): 
         style={styles.words}
       >
         <Text weight="medium">{label}</Text>
-        {!!hint && (
-          <Text variant="label" color={colors.grey}>
-            {hint}
-          </Text>
-        )}
+        {!!hint && <Note>{hint}</Note>}
       </Pressable>
       <Switch
         aria-label={label}

@@ -6,7 +6,7 @@ import { useRefresh } from '@/lib/refresh';
 import type { Selection } from '@/lib/selection';
 import { useShortcuts } from '@/lib/shortcuts';
 import { size } from '@/themes';
-import { cardSurface } from '../cards/Card';
+import { Card } from '../cards/Card';
 import { type Loadable, Loaded, useShownData } from '../feedback/Loaded';
 import { SkeletonRows } from '../feedback/Skeleton';
 import { ListRow } from './ListRow';
@@ -83,7 +83,7 @@ export function DataList<Item>({
   );
 
   return (
-    <View onLayout={onLayout} style={styles.card}>
+    <Card flush fill onLayout={onLayout}>
       {!header && head}
       <FlashList
         ref={list}
@@ -110,11 +110,10 @@ export function DataList<Item>({
         ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
         ListFooterComponent={query.isFetchingNextPage ? <SkeletonRows count={2} /> : null}
       />
-    </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { ...cardSurface, flex: 1, overflow: 'hidden' },
   whole: { flex: 1 },
 });

@@ -2,10 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import type { Address } from '@/lib/address';
-import { colors, size, space, type Tone } from '@/themes';
+import { size, space, type Tone } from '@/themes';
 import { Openable } from '../buttons/Touchable';
 import { CircledIcon } from '../text/CircledIcon';
 import { Icon } from '../text/Icon';
+import { Note } from '../text/Note';
 import { Text } from '../text/Text';
 
 /** Each part is text, or any element such as `Money` or `StatusBadge`. */
@@ -31,11 +32,7 @@ interface Props extends RowContent {
 
 function Quiet({ children }: { children: ReactNode }): ReactNode {
   if (typeof children !== 'string') return children;
-  return (
-    <Text variant="label" color={colors.grey} numberOfLines={1}>
-      {children}
-    </Text>
-  );
+  return <Note numberOfLines={1}>{children}</Note>;
 }
 
 /** A title over a quieter line: the left of a row, or a table's cell. */

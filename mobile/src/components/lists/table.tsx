@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { colors, space } from '@/themes';
+import { Note } from '../text/Note';
 import { Text } from '../text/Text';
 import { rowLayout } from './Row';
 
@@ -43,9 +44,9 @@ export function TableHead<Item>({ columns }: { columns: readonly Column<Item>[] 
     <View style={[rowLayout, styles.head]}>
       {columns.map((column, index) => (
         <View key={index} style={cellStyle(column)}>
-          <Text variant="label" weight="medium" color={colors.grey} align={column.align}>
+          <Note weight="medium" align={column.align}>
             {column.title}
-          </Text>
+          </Note>
         </View>
       ))}
     </View>

@@ -2,7 +2,7 @@ import { ACTIVITY_GROUPS, type ActivityGroup } from '@merchant-payments/core';
 import type { Activity } from '@merchant-payments/core/api';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CircledIcon, type Column, DataList, EmptyState, FilterBar, Screen, Text } from '@/components';
+import { CircledIcon, type Column, DataList, EmptyState, FilterBar, Note, Screen, Text } from '@/components';
 import { activityTexts } from '@/constants/texts/activity';
 import { navigationTexts } from '@/constants/texts/navigation';
 import { termTexts } from '@/constants/texts/terms';
@@ -11,7 +11,7 @@ import { usePagedCall, useWholeList } from '@/lib/api/hooks';
 import { choiceIn, optionsOf } from '@/lib/filters';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
-import { colors, space } from '@/themes';
+import { space } from '@/themes';
 import { EntrySheet } from './EntrySheet';
 import { LOOKS } from './activity-looks';
 import { useFacts } from './use-facts';
@@ -70,11 +70,7 @@ export default function ActivityScreen(): ReactElement {
         row={(entry) => ({
           ...LOOKS[entry.action],
           title: t.actions[entry.action],
-          subtitle: (
-            <Text variant="label" color={colors.grey}>
-              {[whoDid(entry), ...wordsOf(entry)].join(' · ')}
-            </Text>
-          ),
+          subtitle: <Note>{[whoDid(entry), ...wordsOf(entry)].join(' · ')}</Note>,
           note: format.when(entry.createdAt),
         })}
         empty={<EmptyState icon="time-outline" title={t.empty} hint={t.emptyHint} />}

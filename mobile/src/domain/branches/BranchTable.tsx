@@ -6,6 +6,7 @@ import {
   type Column,
   fitColumns,
   Money,
+  Note,
   rowLayout,
   ShareBar,
   StatusBadge,
@@ -79,9 +80,9 @@ function Stacked({ line, bestGross }: { line: Line; bestGross: number }): ReactE
       {line.branch && <ShareBar share={line.gross / bestGross} />}
       <View style={[styles.spread, styles.wrapping]}>
         <ActiveFlag branch={line.branch} />
-        <Text variant="label" color={colors.grey} align="right" style={styles.net}>
+        <Note align="right" style={styles.net}>
           {t.netOf(format.money(line.net))}
-        </Text>
+        </Note>
       </View>
     </View>
   );

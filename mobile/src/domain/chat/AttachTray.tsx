@@ -1,10 +1,10 @@
 import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip, Text } from '@/components';
+import { Chip, Note } from '@/components';
 import { chatTexts } from '@/constants/texts/chat';
 import { useOnline } from '@/lib/connection';
 import { useTexts } from '@/lib/texts';
-import { colors, space } from '@/themes';
+import { space } from '@/themes';
 
 export type AttachKind = 'image' | 'pdf' | 'payment';
 
@@ -15,11 +15,7 @@ interface Props {
 export function AttachTray({ onChoose }: Props): ReactElement {
   const t = useTexts(chatTexts);
   if (!useOnline()) {
-    return (
-      <Text variant="label" color={colors.grey}>
-        {t.needsConnection}
-      </Text>
-    );
+    return <Note>{t.needsConnection}</Note>;
   }
   return (
     <View style={styles.tray}>

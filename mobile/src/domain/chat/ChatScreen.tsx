@@ -3,15 +3,7 @@ import type { ChatMessage } from '@merchant-payments/core/api';
 import { focusManager } from '@tanstack/react-query';
 import { type ReactElement, useEffect, useRef, useSyncExternalStore } from 'react';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
-import {
-  cardSurface,
-  EmptyState,
-  KeyboardAvoidingView,
-  Loaded,
-  Screen,
-  SkeletonRows,
-  Text,
-} from '@/components';
+import { Card, EmptyState, KeyboardAvoidingView, Loaded, Note, Screen, SkeletonRows } from '@/components';
 import { chatTexts } from '@/constants/texts/chat';
 import { commonTexts } from '@/constants/texts/common';
 import { navigationTexts } from '@/constants/texts/navigation';
@@ -22,7 +14,7 @@ import { sendLive, useLive } from '@/lib/live/events';
 import { useScreenActive } from '@/lib/screen-activity';
 import { useUser } from '@/lib/session';
 import { useTexts } from '@/lib/texts';
-import { colors, space } from '@/themes';
+import { space } from '@/themes';
 import { Composer } from './Composer';
 import { isStored, Message, type ThreadEntry } from './Message';
 import { useOutbox } from './outbox';
@@ -46,9 +38,9 @@ function DayHeading({ sentAt }: { sentAt: string }): ReactElement {
   const format = useFormat();
   return (
     <View style={styles.day}>
-      <Text variant="label" weight="medium" color={colors.grey} align="center">
+      <Note weight="medium" align="center">
         {dayOf(sentAt) === today() ? common.today : format.day(dayOf(sentAt))}
-      </Text>
+      </Note>
     </View>
   );
 }
@@ -90,7 +82,7 @@ export default function ChatScreen(): ReactElement {
         subtitle={user.branchId ? branch && t.branchThread(branch) : t.unitThread}
         query={thread}
       >
-        <View style={styles.card}>
+        <Card flush fill>
           {newestFirst.length === 0 ? (
             <View style={styles.empty}>
               <Loaded query={thread}>
@@ -114,7 +106,7 @@ export default function ChatScreen(): ReactElement {
           )}
           <ThreadStatus />
           <Composer onSent={() => list.current?.scrollToOffset({ offset: 0 })} />
-        </View>
+        </Card>
       </Screen>
     </KeyboardAvoidingView>
   );
@@ -122,7 +114,6 @@ export default function ChatScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  card: { ...cardSurface, flex: 1, overflow: 'hidden' },
   empty: { flex: 1, overflow: 'hidden' },
   day: { paddingTop: space.lg, paddingBottom: space.sm },
 });

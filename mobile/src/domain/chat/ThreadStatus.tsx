@@ -1,12 +1,12 @@
 import type { SenderKind } from '@merchant-payments/core/api';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '@/components';
+import { Note } from '@/components';
 import { chatTexts } from '@/constants/texts/chat';
 import { useOnline } from '@/lib/connection';
 import { useLive, useLiveEvent } from '@/lib/live/events';
 import { useTexts } from '@/lib/texts';
-import { colors, space, typeScale } from '@/themes';
+import { space, typeScale } from '@/themes';
 
 const TYPING_SHOWN_MS = 5000;
 
@@ -24,9 +24,7 @@ export function ThreadStatus(): ReactElement {
   }, [typist]);
   return (
     <View role="status" style={styles.status}>
-      <Text variant="label" color={colors.grey}>
-        {online && !connected ? t.reconnecting : typist && t.typing[typist.senderKind]}
-      </Text>
+      <Note>{online && !connected ? t.reconnecting : typist && t.typing[typist.senderKind]}</Note>
     </View>
   );
 }

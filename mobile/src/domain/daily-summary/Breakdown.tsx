@@ -2,7 +2,7 @@ import { hasActivity, successRate, type Totals } from '@merchant-payments/core';
 import type { DaySummary } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, Text, Touchable } from '@/components';
+import { Card, Note, Touchable } from '@/components';
 import { dailySummaryTexts } from '@/constants/texts/daily-summary';
 import { termTexts } from '@/constants/texts/terms';
 import type { AddressParams } from '@/lib/address';
@@ -48,9 +48,7 @@ export function Breakdown({ label, totals, byMethod, rows }: Props): ReactElemen
         </Card>
       )}
       <OutcomesCard totals={totals} rows={rows} />
-      <Text variant="label" color={colors.grey}>
-        {t.howCounted}
-      </Text>
+      <Note>{t.howCounted}</Note>
     </>
   );
 }

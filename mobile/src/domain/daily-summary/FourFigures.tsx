@@ -1,7 +1,7 @@
 import type { Totals } from '@merchant-payments/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Money, Text } from '@/components';
+import { Money, Note, Text } from '@/components';
 import { termTexts } from '@/constants/texts/terms';
 import { useTexts } from '@/lib/texts';
 import { colors, space } from '@/themes';
@@ -22,15 +22,11 @@ export function FourFigures({ title, subtitle, totals }: Props): ReactElement {
       <View style={styles.head}>
         <View style={styles.words}>
           <Text weight="medium">{title}</Text>
-          <Text variant="label" color={colors.grey}>
-            {subtitle}
-          </Text>
+          <Note>{subtitle}</Note>
         </View>
         <View style={styles.net}>
           <Money amount={totals.net} weight="bold" color={totals.net < 0 ? colors.red : colors.green} />
-          <Text variant="label" color={colors.grey}>
-            {terms.net}
-          </Text>
+          <Note>{terms.net}</Note>
         </View>
       </View>
       <View style={styles.parts}>

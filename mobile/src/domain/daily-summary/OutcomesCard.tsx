@@ -1,13 +1,13 @@
 import { successRate, type Totals } from '@merchant-payments/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Text } from '@/components';
+import { Card, Note, Text } from '@/components';
 import { dailySummaryTexts } from '@/constants/texts/daily-summary';
 import { termTexts } from '@/constants/texts/terms';
 import type { AddressParams } from '@/lib/address';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
-import { colors, space } from '@/themes';
+import { space } from '@/themes';
 import { LinkedFigure } from './LinkedFigure';
 
 interface Props {
@@ -27,11 +27,7 @@ export function OutcomesCard({ totals, rows }: Props): ReactElement {
     { status: 'cancelled', label: paymentStatuses.cancelled, count: totals.cancelledCount },
     { status: 'pending', label: paymentStatuses.pending, count: totals.pendingCount },
   ];
-  const rate = (
-    <Text variant="label" color={colors.grey}>
-      {terms.succeeded(format.percent(successRate(totals)))}
-    </Text>
-  );
+  const rate = <Note>{terms.succeeded(format.percent(successRate(totals)))}</Note>;
   return (
     <Card title={t.payments} action={rate} style={styles.card}>
       <View>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Row, Skeleton, Text } from '@/components';
+import { Card, Note, Row, Skeleton, Text } from '@/components';
 import { dashboardTexts } from '@/constants/texts/dashboard';
 import { useTexts } from '@/lib/texts';
-import { colors, space } from '@/themes';
+import { space } from '@/themes';
 import { type Matter, useBankCheck, useHeldPayouts, useStuckRefunds } from './use-matters';
 import type { DashboardView } from './view';
 
@@ -26,11 +26,7 @@ function MatterRow({ matter }: { matter: Matter | undefined }): ReactElement {
       {...matter}
       dense
       title={<Text weight={isUrgent(matter) ? 'bold' : 'regular'}>{matter.title}</Text>}
-      subtitle={
-        <Text variant="label" color={colors.grey}>
-          {matter.subtitle}
-        </Text>
-      }
+      subtitle={<Note>{matter.subtitle}</Note>}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { MAX_PAYMENT_AMOUNT, METHODS } from '@merchant-payments/core';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AmountField, EmptyState, FilterBar, Grid, Loaded, Screen, Text } from '@/components';
+import { AmountField, EmptyState, FilterBar, Grid, Loaded, Note, Screen, Text } from '@/components';
 import { feeTexts } from '@/constants/texts/fees';
 import { filterTexts } from '@/constants/texts/filters';
 import { navigationTexts } from '@/constants/texts/navigation';
@@ -11,7 +11,7 @@ import { useBranches } from '@/lib/branches';
 import { amountIn } from '@/lib/filters';
 import { useWidth } from '@/lib/layout';
 import { useTexts } from '@/lib/texts';
-import { colors, size, space } from '@/themes';
+import { size, space } from '@/themes';
 import { MethodPrices } from './MethodPrices';
 import { type PriceList, priceListsOf } from './price-lists';
 
@@ -75,9 +75,7 @@ export default function FeesScreen(): ReactElement {
       {lists.map((list) => (
         <PriceListSection key={list.branches[0]?.id} list={list} title={titleOf(list)} amount={tried} />
       ))}
-      <Text variant="label" color={colors.grey} style={styles.note}>
-        {t.howCharged}
-      </Text>
+      <Note style={styles.note}>{t.howCharged}</Note>
     </>
   );
   const empty = <EmptyState icon="pricetag-outline" title={t.emptyTitle} hint={t.emptyHint} />;

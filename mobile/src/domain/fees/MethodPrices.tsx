@@ -2,7 +2,7 @@ import { feeFor, type Method, netOf } from '@merchant-payments/core';
 import type { FeeRule } from '@merchant-payments/core/api';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, CircledIcon, Figure, StatusBadge, Text } from '@/components';
+import { Button, Card, CircledIcon, Figure, Note, StatusBadge, Text } from '@/components';
 import { METHOD_ICONS } from '@/constants/icons';
 import { feeTexts } from '@/constants/texts/fees';
 import { termTexts } from '@/constants/texts/terms';
@@ -28,9 +28,9 @@ function InForce({ rule, amount }: { rule: FeeRule; amount: number | undefined }
     <>
       <View style={styles.lines}>
         <Figure>{priceWords(format, rule)}</Figure>
-        <Text variant="label" color={colors.grey}>
+        <Note>
           {`${format.decimal(rule.ratePermille / 10, 3)}% · ${t.since(format.day(rule.validFrom))}`}
-        </Text>
+        </Note>
       </View>
       {amount !== undefined && (
         <View style={[styles.lines, styles.example]}>
@@ -52,9 +52,9 @@ function NotInForce({ rule, standing }: { rule: FeeRule; standing: 'coming' | 'p
     <View style={styles.other}>
       <View style={[styles.lines, styles.fill]}>
         <Text weight="medium">{priceWords(format, rule)}</Text>
-        <Text variant="label" color={colors.grey}>
+        <Note>
           {validTo ? format.period({ from: validFrom, to: validTo }) : t.from(format.day(validFrom))}
-        </Text>
+        </Note>
       </View>
       <StatusBadge label={t.standings[standing]} tone={standing === 'coming' ? 'warning' : 'neutral'} />
     </View>

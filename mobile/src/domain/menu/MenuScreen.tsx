@@ -1,7 +1,6 @@
 import { errorMessage, MAX_PINNED, type MenuItem } from '@merchant-payments/core';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { cardSurface, Loaded, ReorderList, Screen, Text } from '@/components';
+import { Card, Loaded, Note, ReorderList, Screen } from '@/components';
 import { menuTexts } from '@/constants/texts/menu';
 import { navigationTexts } from '@/constants/texts/navigation';
 import { useCall } from '@/lib/api/hooks';
@@ -9,7 +8,6 @@ import { useOnline } from '@/lib/connection';
 import { useLanguage } from '@/lib/language';
 import { useTexts } from '@/lib/texts';
 import { toast } from '@/lib/toast';
-import { colors } from '@/themes';
 import { MenuRow } from './MenuRow';
 import { useMenu } from './use-menu';
 import { useSaveMenu } from './use-save-menu';
@@ -43,10 +41,8 @@ export default function MenuScreen(): ReactElement {
       subtitle={prefs.data ? t.subtitle(pinnedCount, MAX_PINNED) : ''}
       query={prefs}
     >
-      <Text variant="label" color={colors.grey}>
-        {online ? t.hint : t.offline}
-      </Text>
-      <View style={styles.card}>
+      <Note>{online ? t.hint : t.offline}</Note>
+      <Card flush fill>
         <Loaded query={prefs}>
           {() => (
             <ReorderList
@@ -73,9 +69,7 @@ export default function MenuScreen(): ReactElement {
             />
           )}
         </Loaded>
-      </View>
+      </Card>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ card: { ...cardSurface, flex: 1, overflow: 'hidden' } });

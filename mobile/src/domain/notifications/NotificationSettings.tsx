@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { Card, Notice, SwitchField, Text } from '@/components';
+import { Card, Note, Notice, SwitchField } from '@/components';
 import { notificationTexts } from '@/constants/texts/notifications';
 import { device, type Permission } from '@/lib/notifications/device';
 import {
@@ -11,7 +11,6 @@ import {
 } from '@/lib/notifications/notify';
 import { useUser } from '@/lib/session';
 import { useTexts } from '@/lib/texts';
-import { colors } from '@/themes';
 
 interface Settings {
   permission: Permission;
@@ -62,13 +61,7 @@ export function NotificationSettings(): ReactElement {
           onChange={(isOn) => void turn(kind, isOn)}
         />
       ))}
-      {permission === 'denied' ? (
-        <Notice text={t.blocked} />
-      ) : (
-        <Text variant="label" color={colors.grey}>
-          {t.whileOpen}
-        </Text>
-      )}
+      {permission === 'denied' ? <Notice text={t.blocked} /> : <Note>{t.whileOpen}</Note>}
     </Card>
   );
 }

@@ -9,6 +9,7 @@ import {
   EmptyState,
   Loaded,
   Money,
+  Note,
   type RowContent,
   Text,
 } from '@/components';
@@ -18,7 +19,6 @@ import { go } from '@/lib/address';
 import { useCall, usePagedCall } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
-import { colors } from '@/themes';
 import { SumLine } from './SumLine';
 import { ITEMS_OF_TERM, signedTerms, type Term } from './terms';
 
@@ -61,11 +61,7 @@ function useItemLine(term?: Term): (item: SettlementItem) => ItemLine {
 function rowOf({ label, note, amount, signed }: ItemLine): RowContent {
   return {
     title: <Text weight="medium">{label}</Text>,
-    subtitle: (
-      <Text variant="label" color={colors.grey}>
-        {note}
-      </Text>
-    ),
+    subtitle: <Note>{note}</Note>,
     value: <Money amount={amount} signed={signed} />,
   };
 }

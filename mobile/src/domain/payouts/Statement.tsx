@@ -1,14 +1,14 @@
 import type { PayoutStatus, Period } from '@merchant-payments/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Loaded, Text } from '@/components';
+import { Card, Loaded, Note } from '@/components';
 import { payoutTexts } from '@/constants/texts/payouts';
 import { termTexts } from '@/constants/texts/terms';
 import type { Address } from '@/lib/address';
 import { useCall } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
-import { colors, space } from '@/themes';
+import { space } from '@/themes';
 import { SumLine } from './SumLine';
 import { signedTerms } from './terms';
 
@@ -28,16 +28,7 @@ export function Statement({ period, scope }: Props): ReactElement {
     params: { ...period, scope, status },
   });
   return (
-    <Card
-      flush
-      testID="statement"
-      title={t.statement}
-      action={
-        <Text variant="label" color={colors.grey}>
-          {format.period(period)}
-        </Text>
-      }
-    >
+    <Card flush testID="statement" title={t.statement} action={<Note>{format.period(period)}</Note>}>
       <Loaded query={query}>
         {(statement) => {
           const { gross, fees, refunds, adjustments } = signedTerms(statement);
@@ -52,9 +43,7 @@ export function Statement({ period, scope }: Props): ReactElement {
               <SumLine label={t.coming} amount={-statement.expected} plain to={withStatus('expected')} />
               <SumLine label={t.closing} amount={statement.closingBalance} result="total" />
               <View style={styles.hint}>
-                <Text variant="label" color={colors.grey}>
-                  {t.balanceHint}
-                </Text>
+                <Note>{t.balanceHint}</Note>
               </View>
             </>
           );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Money, Openable, Text } from '@/components';
+import { Icon, Money, Note, Openable, Text } from '@/components';
 import type { Address } from '@/lib/address';
 import { colors, size, space } from '@/themes';
 
@@ -31,11 +31,7 @@ export function SumLine({ label, note, amount, signed, plain, result, to, onPres
     <Openable testID="sum-line" to={to} onPress={onPress} style={style}>
       <View style={styles.words}>
         <Text weight={weight}>{label}</Text>
-        {!!note && (
-          <Text variant="label" color={colors.grey}>
-            {note}
-          </Text>
-        )}
+        {!!note && <Note>{note}</Note>}
       </View>
       <Money
         amount={amount}

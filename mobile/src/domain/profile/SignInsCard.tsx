@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Loaded, Row, SkeletonRows, Text } from '@/components';
+import { Card, Loaded, Note, Row, SkeletonRows, Text } from '@/components';
 import { profileTexts } from '@/constants/texts/profile';
 import { useCall } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
@@ -40,9 +40,7 @@ export function SignInsCard(): ReactElement {
         }
       </Loaded>
       <View style={styles.note}>
-        <Text variant="label" color={colors.grey}>
-          {t.notYou}
-        </Text>
+        <Note>{t.notYou}</Note>
       </View>
     </Card>
   );

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import { ConfirmSheet, CopyableValue, Text } from '@/components';
+import { ConfirmSheet, CopyableValue, Note, Text } from '@/components';
 import { profileTexts } from '@/constants/texts/profile';
 import { termTexts } from '@/constants/texts/terms';
 import { AppCodeField } from '@/domain/accounts/AppCodeField';
@@ -54,9 +54,7 @@ export function TwoStepSetup({ onClose }: { onClose(): void }): ReactElement {
         <View role="img" aria-label={t.qrCode} style={styles.qr}>
           <QRCode value={setup.data.uri} size={QR_SIZE} color={colors.ink} ecl="L" />
         </View>
-        <Text variant="label" color={colors.grey}>
-          {t.orTypeKey}
-        </Text>
+        <Note>{t.orTypeKey}</Note>
         <CopyableValue label={t.setupKey} value={setup.data.secret} />
       </View>
       <AppCodeField

@@ -1,7 +1,7 @@
 import type { Refund, TransactionDetail } from '@merchant-payments/core/api';
 import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Icon, Text, Touchable } from '@/components';
+import { Card, Icon, Note, Text, Touchable } from '@/components';
 import { termTexts } from '@/constants/texts/terms';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
@@ -54,10 +54,10 @@ function RefundLine({ refund }: { refund: Refund }): ReactElement {
         <RefundAmount refund={refund} />
       </View>
       <Text>{refund.reason}</Text>
-      <Text variant="label" color={colors.grey}>
+      <Note>
         {facts.join(' · ')}
         {!!refund.bankRef && `\n${terms.bankRef}: ${refund.bankRef}`}
-      </Text>
+      </Note>
     </Touchable>
   );
 }

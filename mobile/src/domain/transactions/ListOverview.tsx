@@ -1,6 +1,6 @@
 import type { Method } from '@merchant-payments/core';
 import type { ReactElement } from 'react';
-import { DetailPane, Loaded, Text } from '@/components';
+import { DetailPane, Loaded, Note } from '@/components';
 import { commonTexts } from '@/constants/texts/common';
 import { termTexts } from '@/constants/texts/terms';
 import { transactionTexts } from '@/constants/texts/transactions';
@@ -11,7 +11,6 @@ import { useBranches } from '@/lib/branches';
 import { today, useFormat } from '@/lib/format';
 import { useLayout } from '@/lib/layout';
 import { useTexts } from '@/lib/texts';
-import { colors } from '@/themes';
 import type { ListTotals } from './use-list-totals';
 
 interface Props {
@@ -41,9 +40,7 @@ export function ListOverview({ totals: { period, query }, method }: Props): Reac
           </>
         )}
       </Loaded>
-      <Text variant="label" color={colors.grey} align="center">
-        {wide ? `${t.choose} ${common.keyboardHint}` : t.choose}
-      </Text>
+      <Note align="center">{wide ? `${t.choose} ${common.keyboardHint}` : t.choose}</Note>
     </DetailPane>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, DataList, FilterBar, ListDetail, Screen, Text } from '@/components';
+import { Button, DataList, FilterBar, ListDetail, Note, Screen } from '@/components';
 import { navigationTexts } from '@/constants/texts/navigation';
 import { termTexts } from '@/constants/texts/terms';
 import { transactionTexts } from '@/constants/texts/transactions';
@@ -30,9 +30,7 @@ export default function TransactionsScreen(): ReactElement {
 
   const whereRefundedAre = query.status === 'success' && (
     <View style={styles.note}>
-      <Text variant="label" color={colors.grey} style={styles.noteText}>
-        {t.successOnly}
-      </Text>
+      <Note style={styles.noteText}>{t.successOnly}</Note>
       <Button kind="plain" label={t.includeRefunded} onPress={() => change({ status: 'captured' })} />
     </View>
   );

@@ -1,7 +1,7 @@
 import { dayOf, isCaptured } from '@merchant-payments/core';
 import type { Transaction } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
-import { type Column, Money, type RowContent, Text, TwoLines } from '@/components';
+import { type Column, Money, Note, type RowContent, Text, TwoLines } from '@/components';
 import { METHOD_ICONS, PAYMENT_STATUS_TONES } from '@/constants/icons';
 import { termTexts } from '@/constants/texts/terms';
 import { transactionTexts } from '@/constants/texts/transactions';
@@ -36,9 +36,7 @@ export function usePaymentRow(): (payment: Transaction) => RowContent {
       subtitle: (
         <Text variant="label" color={tones[tone].text} numberOfLines={1}>
           {terms.paymentStatuses[payment.status]}
-          <Text variant="label" color={colors.grey}>
-            {` · ${cardEnding(payment) ?? terms.methods[payment.method]}`}
-          </Text>
+          <Note>{` · ${cardEnding(payment) ?? terms.methods[payment.method]}`}</Note>
         </Text>
       ),
       value: amountOf(payment),
@@ -57,11 +55,7 @@ export function usePaymentColumns(): Column<Transaction>[] {
   const amountOverFee = (payment: Transaction): ReactElement => (
     <>
       {amountOf(payment)}
-      {isCaptured(payment.status) && (
-        <Text tabular variant="label" color={colors.grey}>
-          {`${terms.fee} ${format.money(payment.fee)}`}
-        </Text>
-      )}
+      {isCaptured(payment.status) && <Note tabular>{`${terms.fee} ${format.money(payment.fee)}`}</Note>}
     </>
   );
   return [

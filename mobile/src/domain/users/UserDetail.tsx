@@ -2,7 +2,7 @@ import { mayRefund } from '@merchant-payments/core';
 import type { Account } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Avatar, Button, Card, DetailPane, KeyValue, type Loadable, Notice, Text } from '@/components';
+import { Avatar, Button, Card, DetailPane, KeyValue, type Loadable, Note, Notice, Text } from '@/components';
 import { commonTexts } from '@/constants/texts/common';
 import { termTexts } from '@/constants/texts/terms';
 import { userTexts } from '@/constants/texts/users';
@@ -12,7 +12,7 @@ import { useFormat } from '@/lib/format';
 import { useStep } from '@/lib/selection';
 import { useTexts } from '@/lib/texts';
 import { toast } from '@/lib/toast';
-import { colors, space } from '@/themes';
+import { space } from '@/themes';
 import { UserActions } from './UserActions';
 import { UserForm } from './UserForm';
 import { stateOf, UserState } from './UserState';
@@ -63,9 +63,7 @@ export function UserDetail({ user, query }: Props & { query: Loadable }): ReactE
           <Avatar name={user.name} size={56} />
           <View style={styles.words}>
             <Text variant="subheading">{user.name}</Text>
-            <Text selectable variant="label" color={colors.grey}>
-              {user.email}
-            </Text>
+            <Note selectable>{user.email}</Note>
             <UserState user={user} />
           </View>
         </View>

@@ -1,7 +1,17 @@
 import { RESOLVING_ROLES } from '@merchant-payments/core';
 import type { Discrepancy } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
-import { Button, Card, DetailPane, Loaded, Notice, StatusBadge, Text, useShownData } from '@/components';
+import {
+  Button,
+  Card,
+  DetailPane,
+  Loaded,
+  Note,
+  Notice,
+  StatusBadge,
+  Text,
+  useShownData,
+} from '@/components';
 import { discrepancyTexts } from '@/constants/texts/discrepancies';
 import { useCall } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
@@ -35,9 +45,7 @@ function State({ discrepancy }: PartProps): ReactElement {
       title={resolvedBy ? t.resolvedBy(resolvedBy.name) : t.resolvedItself}
       text={resolution === 'note' ? (note ?? '') : t.resolutions[resolution]}
     >
-      <Text variant="label" color={colors.grey}>
-        {format.dateTime(resolvedAt)}
-      </Text>
+      <Note>{format.dateTime(resolvedAt)}</Note>
     </Notice>
   );
 }

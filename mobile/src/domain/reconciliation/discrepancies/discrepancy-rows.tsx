@@ -1,7 +1,7 @@
 import { dayOf, type DiscrepancyKind, type PaymentStatus, periodLength } from '@merchant-payments/core';
 import type { Discrepancy } from '@merchant-payments/core/api';
 import type { ReactNode } from 'react';
-import { type Column, Money, type RowContent, Text, TwoLines } from '@/components';
+import { type Column, Money, Note, type RowContent, Text, TwoLines } from '@/components';
 import type { IconName } from '@/constants/icons';
 import { discrepancyTexts } from '@/constants/texts/discrepancies';
 import { termTexts } from '@/constants/texts/terms';
@@ -44,11 +44,7 @@ export function useDiscrepancyCells(): Cells {
     return (
       <>
         <Money amount={amount} weight="regular" />
-        {item.kind === 'status_mismatch' && status && (
-          <Text variant="label" color={colors.grey}>
-            {terms.paymentStatuses[status]}
-          </Text>
-        )}
+        {item.kind === 'status_mismatch' && status && <Note>{terms.paymentStatuses[status]}</Note>}
       </>
     );
   };

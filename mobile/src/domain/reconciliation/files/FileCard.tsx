@@ -1,7 +1,7 @@
 import type { ReconFile } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, StatusBadge, Text } from '@/components';
+import { Card, Note, StatusBadge, Text } from '@/components';
 import { fileTexts } from '@/constants/texts/recon-files';
 import { useBranches } from '@/lib/branches';
 import { useFormat } from '@/lib/format';
@@ -50,9 +50,9 @@ export function FileCard({ file }: Props): ReactElement {
           </View>
         </View>
         <Text>{contents.filter(Boolean).join(' · ')}</Text>
-        <Text variant="label" color={colors.grey}>
+        <Note>
           {file.requestedByName} · {format.when(file.createdAt)}
-        </Text>
+        </Note>
       </View>
       <View style={styles.foot}>
         <Text variant="label" color={state === 'failed' ? colors.red : colors.grey} style={styles.remark}>

@@ -1,13 +1,12 @@
 import type { FileFormat, Period } from '@merchant-payments/core';
 import { type ReactElement, useState } from 'react';
-import { Button, ChoiceChips, Labelled, Notice, PeriodField, ScopePicker, Sheet, Text } from '@/components';
+import { Button, ChoiceChips, Labelled, Note, Notice, PeriodField, ScopePicker, Sheet } from '@/components';
 import { fileTexts } from '@/constants/texts/recon-files';
 import { useAction } from '@/lib/api/hooks';
 import { useOnline } from '@/lib/connection';
 import { optionsOf } from '@/lib/filters';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
-import { colors } from '@/themes';
 
 /** The form starts from the screen's period and scope. */
 interface Props extends Period {
@@ -51,9 +50,7 @@ export function RequestFileSheet({ onClose, onQueued, ...start }: Props): ReactE
       </Labelled>
       <ScopePicker asField value={body.scope} onChange={(scope) => set({ scope })} />
       <PeriodField value={{ from: body.from, to: body.to }} onChange={set} />
-      <Text variant="label" color={colors.grey}>
-        {t.limits}
-      </Text>
+      <Note>{t.limits}</Note>
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import type { Recon } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Grid, Money, Text } from '@/components';
+import { Grid, Money, Note, Text } from '@/components';
 import { reconTexts } from '@/constants/texts/reconciliation';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
@@ -25,9 +25,7 @@ export function Counts({ recon, columns }: Props): ReactElement {
     <Grid columns={columns}>
       {counts.map(({ field, label, color }) => (
         <View key={field} testID={`count-${field}`} style={styles.count}>
-          <Text variant="label" weight="medium" color={colors.grey}>
-            {label}
-          </Text>
+          <Note weight="medium">{label}</Note>
           <Text variant="heading" color={recon[field] > 0 ? color : colors.grey}>
             {format.number(recon[field])}
           </Text>

@@ -2,7 +2,7 @@ import { CHECK_DAY_STATES, type CheckDayState } from '@merchant-payments/core';
 import type { CheckDay } from '@merchant-payments/core/api';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { Icon, Text, Touchable } from '@/components';
+import { Icon, Note, Text, Touchable } from '@/components';
 import { reconTexts } from '@/constants/texts/reconciliation';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
@@ -72,9 +72,9 @@ export function DayStrip({ days }: Props): ReactElement {
               <View style={styles.swatch}>
                 <View style={[styles.bar, BARS[state]]} />
               </View>
-              <Text variant="label" color={colors.grey}>
+              <Note>
                 {t.dayStates[state]}: {count}
-              </Text>
+              </Note>
             </View>
           ))}
         </View>

@@ -2,13 +2,13 @@ import { sumMoney } from '@merchant-payments/core';
 import type { Recon } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, StatusBadge, Text } from '@/components';
+import { Icon, Note, StatusBadge, Text } from '@/components';
 import type { IconName } from '@/constants/icons';
 import { reconTexts } from '@/constants/texts/reconciliation';
 import { termTexts } from '@/constants/texts/terms';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
-import { colors, space, type Tone, tones } from '@/themes';
+import { space, type Tone, tones } from '@/themes';
 import { openCountOf, type Verdict, verdictOf } from './verdict';
 
 interface Props {
@@ -67,9 +67,7 @@ export function VerdictBanner({ recon, roomy }: Props): ReactElement {
         {verdict === 'clean_so_far' && (
           <StatusBadge tone="warning" icon="hourglass-outline" label={t.stillWaiting(recon.unchecked)} />
         )}
-        <Text variant="label" color={colors.grey}>
-          {coverage.filter(Boolean).join(' · ')}
-        </Text>
+        <Note>{coverage.filter(Boolean).join(' · ')}</Note>
       </View>
     </View>
   );

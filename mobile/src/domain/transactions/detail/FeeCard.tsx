@@ -2,7 +2,7 @@ import { netOf } from '@merchant-payments/core';
 import type { TransactionDetail } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Icon, KeyValue, Money, Text, Touchable } from '@/components';
+import { Card, Icon, KeyValue, Money, Note, Text, Touchable } from '@/components';
 import { termTexts } from '@/constants/texts/terms';
 import { transactionTexts } from '@/constants/texts/transactions';
 import { feeSum } from '@/domain/fees/price-words';
@@ -28,18 +28,14 @@ export function FeeCard({ payment }: Props): ReactElement {
         <Money amount={-fee} weight="regular" color={colors.ink} />
       </KeyValue>
       {ratePermille === null || fixedFee === null ? (
-        <Text variant="label" color={colors.grey}>
-          {t.noFee}
-        </Text>
+        <Note>{t.noFee}</Note>
       ) : (
         <Touchable to={{ screen: 'fees', params: { scope: payment.branchId } }} style={styles.sum}>
           <View style={styles.words}>
             <Text tabular weight="medium">
               {feeSum(format, amount, { ratePermille, fixedFee }, fee)}
             </Text>
-            <Text variant="label" color={colors.grey}>
-              {t.feeNote}
-            </Text>
+            <Note>{t.feeNote}</Note>
           </View>
           <Icon name="chevron-forward" size={16} />
         </Touchable>
@@ -55,9 +51,7 @@ export function FeeCard({ payment }: Props): ReactElement {
           <KeyValue total label={t.afterRefunds}>
             <Money amount={netOf(amount, fee, refundedAmount)} weight="bold" />
           </KeyValue>
-          <Text variant="label" color={colors.grey}>
-            {t.feeKept}
-          </Text>
+          <Note>{t.feeKept}</Note>
         </>
       )}
     </Card>

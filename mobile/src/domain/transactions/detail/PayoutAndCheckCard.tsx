@@ -2,13 +2,13 @@ import { type CheckStatus, isCaptured } from '@merchant-payments/core';
 import type { TransactionDetail } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, Row, type RowContent, Text } from '@/components';
+import { Card, Note, Row, type RowContent } from '@/components';
 import { discrepancyTexts } from '@/constants/texts/discrepancies';
 import { termTexts } from '@/constants/texts/terms';
 import { transactionTexts } from '@/constants/texts/transactions';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
-import { colors, space } from '@/themes';
+import { space } from '@/themes';
 
 interface Props {
   payment: TransactionDetail;
@@ -22,11 +22,7 @@ const CHECK_MARKS: Record<CheckStatus, Pick<RowContent, 'icon' | 'tone'>> = {
 
 /** A row's subtitle that may take several lines. */
 function noteOf(...lines: (string | false | null)[]): ReactElement {
-  return (
-    <Text variant="label" color={colors.grey}>
-      {lines.filter(Boolean).join('\n')}
-    </Text>
-  );
+  return <Note>{lines.filter(Boolean).join('\n')}</Note>;
 }
 
 function PayoutRow({ payment }: Props): ReactElement {

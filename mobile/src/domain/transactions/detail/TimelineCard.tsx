@@ -1,7 +1,7 @@
 import type { TimelineEntry, TransactionDetail } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, CircledIcon, Text } from '@/components';
+import { Card, CircledIcon, Note, Text } from '@/components';
 import type { IconName } from '@/constants/icons';
 import { outcomeTexts } from '@/constants/texts/payment-outcomes';
 import { transactionTexts } from '@/constants/texts/transactions';
@@ -72,9 +72,7 @@ export function TimelineCard({ payment }: Props): ReactElement {
               <View style={[styles.words, !last && styles.spaced]}>
                 <Text weight="medium">{title}</Text>
                 {lines.filter(Boolean).map((line) => (
-                  <Text key={line} variant="label" color={colors.grey}>
-                    {line}
-                  </Text>
+                  <Note key={line}>{line}</Note>
                 ))}
               </View>
             </View>

@@ -2,7 +2,7 @@ import { isCaptured } from '@merchant-payments/core';
 import type { TransactionDetail } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, CircledIcon, Figure, KeyValue, Text } from '@/components';
+import { Card, CircledIcon, Figure, KeyValue, Note, Text } from '@/components';
 import { METHOD_ICONS, PAYMENT_STATUS_TONES } from '@/constants/icons';
 import { outcomeTexts } from '@/constants/texts/payment-outcomes';
 import { termTexts } from '@/constants/texts/terms';
@@ -27,9 +27,7 @@ function WhyNotPaid({ payment }: Props): ReactElement {
         {t.causes[causeOf(payment)]}
       </Text>
       <View style={[styles.quote, { borderColor: text }]}>
-        <Text variant="label" weight="medium" color={colors.grey}>
-          {t.tellCustomer}
-        </Text>
+        <Note weight="medium">{t.tellCustomer}</Note>
         <Text>{`“${t.advice[adviceOf(payment)]} ${t.money[money]}”`}</Text>
       </View>
       {money === 'inDoubt' && <Text weight="medium">{t.askForReversal}</Text>}
@@ -50,9 +48,7 @@ export function VerdictCard({ payment }: Props): ReactElement {
           <Text weight="medium">
             {[terms.methods[payment.method], cardEnding(payment)].filter(Boolean).join(' ')}
           </Text>
-          <Text variant="label" color={colors.grey}>
-            {format.dateTime(payment.createdAt)}
-          </Text>
+          <Note>{format.dateTime(payment.createdAt)}</Note>
         </View>
       </View>
       <View aria-live="polite" style={styles.verdict}>

@@ -1,7 +1,7 @@
 import type { TransactionDetail } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, ButtonRow, Card, DetailPane, Figure, KeyValue, Loaded, Text } from '@/components';
+import { Button, ButtonRow, Card, DetailPane, Figure, KeyValue, Loaded, Note, Text } from '@/components';
 import { commonTexts } from '@/constants/texts/common';
 import { receiptTexts } from '@/constants/texts/receipt';
 import { useCall } from '@/lib/api/hooks';
@@ -30,9 +30,7 @@ function Paper({ receipt }: { receipt: Receipt }): ReactElement {
         <Text variant="subheading" align="center">
           {receipt.merchant}
         </Text>
-        <Text variant="label" color={colors.grey} align="center">
-          {receipt.merchantLines.join('\n')}
-        </Text>
+        <Note align="center">{receipt.merchantLines.join('\n')}</Note>
       </View>
       <View style={styles.lines}>
         <Text color={colors.grey} align="center">
@@ -52,9 +50,7 @@ function Paper({ receipt }: { receipt: Receipt }): ReactElement {
           </KeyValue>
         ))}
       </View>
-      <Text variant="label" color={colors.grey} align="center">
-        {receipt.smallPrint}
-      </Text>
+      <Note align="center">{receipt.smallPrint}</Note>
     </Card>
   );
 }
