@@ -128,6 +128,22 @@ test('the verdict tells not checked, a gap, and a match apart', async () => {
   await expectAccessible(page);
 });
 
+test('asking about a bank row that is no payment of ours sends its reference', async () => {
+  const merchant = await createMerchant(sandbox);
+  await bankSettles(merchant, daysAgo(1), [{ gatewayRef: '00999999', amount: 120_000 }]);
+  const page = await open('/reconciliation', { as: merchant.admin });
+  await rows(page).click();
+  await page.getByRole('link', { name: 'Ask the provider' }).click();
+  await page.getByPlaceholder('Write a message').fill('Whose is this?');
+  await page.keyboard.press('Enter');
+  const sent = async () =>
+    (await sandbox.provider.get('/provider/chat/messages', { unitId: merchant.id })).items;
+  await expect
+    .poll(sent, { timeout: 30_000 })
+    .toMatchObject([{ body: 'Reference 00999999\nWhose is this?' }]);
+  expect(address(page)).toEqual({ path: '/chat' });
+});
+
 test('an accountant compares both sides of a discrepancy and resolves it with a note', async () => {
   const { merchant, payment } = await merchantWithMismatch();
   const accountant = await merchant.invite({ role: 'accountant', name: 'Kế toán trưởng' });

@@ -113,7 +113,11 @@ describe('messages', () => {
     expect((await support.send('POST', '/provider/chat/messages', reply)).status).toBe(404);
     await socket.send({ transactionId: own.id });
     expect(await cashier.list('/chat/messages')).toMatchObject([
-      { body: '', transactionId: own.id, transaction: { orderId: own.orderId, amount: 500_000 } },
+      {
+        body: '',
+        transactionId: own.id,
+        transaction: { gatewayRef: own.gatewayRef, orderId: own.orderId, amount: 500_000 },
+      },
     ]);
   });
 

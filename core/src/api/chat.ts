@@ -31,7 +31,7 @@ export const chatMessage = z.object({
   attachmentUrl: z.string().nullable(),
   attachment: attachment.nullable(),
   transactionId: id.nullable(),
-  transaction: z.object({ orderId: z.string(), amount: money }).nullable(),
+  transaction: z.object({ gatewayRef: z.string(), orderId: z.string(), amount: money }).nullable(),
   sentAt: time,
   readAt: time.nullable(),
   localState: z.enum(['sent', 'pending', 'failed']),

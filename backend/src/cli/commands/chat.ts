@@ -18,7 +18,9 @@ async function threadOf({ unit, mid }: { unit?: string; mid?: string }): Promise
 }
 
 function messageText({ sentAt, senderName, body, transaction, attachmentUrl }: ChatMessage): string {
-  const payment = transaction && `[payment ${transaction.orderId}, ${figure(transaction.amount)}]`;
+  const payment =
+    transaction &&
+    `[payment ${transaction.gatewayRef}, order ${transaction.orderId}, ${figure(transaction.amount)}]`;
   const lines = [body, payment, attachmentUrl && `[file ${attachmentUrl}]`].filter(Boolean).join('\n');
   // Indented, so that no message can pass for another's heading.
   return `${vietnamTime(sentAt)}  ${senderName ?? 'Provider'}\n${lines.replace(/^/gm, '    ')}`;

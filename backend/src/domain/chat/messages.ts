@@ -37,19 +37,19 @@ async function readMessages(
     .leftJoin('payments', 'payments.id', 'paymentId')
     .select(['chatMessages.id', 'clientId', 'position', 'senderKind', 'senderUserId', 'automatic', 'body'])
     .select(['attachmentId', 'paymentId as transactionId', 'sentAt', 'readAt', 'users.name as senderName'])
-    .select(['chatAttachments.name', 'contentType', 'sizeBytes', 'orderId', 'amount'])
+    .select(['chatAttachments.name', 'contentType', 'sizeBytes', 'gatewayRef', 'orderId', 'amount'])
     .where('chatMessages.threadId', '=', threadId(thread))
     .where(condition)
     .orderBy('position', 'desc')
     .limit(limit)
     .execute();
-  return rows.map(({ attachmentId, name, contentType, sizeBytes, orderId, amount, ...row }) => ({
+  return rows.map(({ attachmentId, name, contentType, sizeBytes, gatewayRef, orderId, amount, ...row }) => ({
     ...row,
     unitId: thread.unitId,
     branchId: thread.branchId,
     attachmentUrl: attachmentId && attachmentUrl(config, attachmentId),
     attachment: attachmentId ? { name: name!, contentType: contentType!, sizeBytes: sizeBytes! } : null,
-    transaction: row.transactionId ? { orderId: orderId!, amount: amount! } : null,
+    transaction: row.transactionId ? { gatewayRef: gatewayRef!, orderId: orderId!, amount: amount! } : null,
     localState: 'sent',
   }));
 }

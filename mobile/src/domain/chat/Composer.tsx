@@ -36,7 +36,7 @@ function useLinkedPayment(): LinkedPayment {
   const isUnknown = isRefusal(error, 'not_found', 'invalid_request');
   return {
     transactionId: (!isUnknown && id) || null,
-    transaction: data ? { orderId: data.orderId, amount: data.amount } : null,
+    transaction: data ? { gatewayRef: data.gatewayRef, orderId: data.orderId, amount: data.amount } : null,
     isUnknown,
     link: (transaction) => change({ transaction }),
   };
@@ -72,8 +72,11 @@ export function Composer({ onSent }: Props): ReactElement {
   const [showing, setShowing] = useState<'tray' | 'payments'>();
   const { attachment = null, ...file } = useAttachment();
   const { transactionId, transaction, ...payment } = useLinkedPayment();
+  // A reference that no payment has cannot be linked, so it goes in the text.
+  const [{ reference }, change] = useAddress();
+  const subject = reference && t.reference(reference);
 
-  const body = text.trim();
+  const body = [subject, text.trim()].filter(Boolean).join('\n');
   const isTooLong = body.length > MAX_MESSAGE_CHARACTERS;
   const canSend = !!(body || attachment || transactionId) && !isTooLong && !file.isUploading;
   const problem = isTooLong
@@ -85,7 +88,7 @@ export function Composer({ onSent }: Props): ReactElement {
     const content = { body, transactionId, transaction, attachment, attachmentUrl: attachment?.url ?? null };
     setText('');
     file.clear();
-    payment.link(undefined);
+    change({ transaction: undefined, reference: undefined });
     try {
       await outbox.add(userId, { ...content, clientId: randomKey(), sentAt: new Date().toISOString() });
       onSent();
@@ -103,8 +106,15 @@ export function Composer({ onSent }: Props): ReactElement {
   return (
     <View style={styles.composer}>
       {!!problem && <Notice tone="negative" text={problem} />}
-      {!!(transactionId || attachment || file.isUploading) && (
+      {!!(subject || transactionId || attachment || file.isUploading) && (
         <View style={styles.attached}>
+          {!!subject && (
+            <Attached
+              icon="receipt-outline"
+              label={subject}
+              onRemove={() => change({ reference: undefined })}
+            />
+          )}
           {!!transactionId && (
             <Attached
               icon="receipt-outline"

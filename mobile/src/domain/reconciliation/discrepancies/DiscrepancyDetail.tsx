@@ -52,7 +52,7 @@ function State({ discrepancy }: PartProps): ReactElement {
 
 function NextStep({ discrepancy, mayResolve }: PartProps & { mayResolve: boolean }): ReactElement {
   const t = useTexts(discrepancyTexts);
-  const { cause, resolved, transactionId } = discrepancy;
+  const { cause, resolved, transactionId, gatewayRef } = discrepancy;
   return (
     <Card title={resolved ? undefined : t.nextStep}>
       {!resolved && <Text>{t.causes[cause].next}</Text>}
@@ -69,7 +69,10 @@ function NextStep({ discrepancy, mayResolve }: PartProps & { mayResolve: boolean
         kind="outline"
         icon="chatbubbles-outline"
         label={t.askProvider}
-        to={{ screen: 'chat', params: { transaction: transactionId ?? undefined } }}
+        to={{
+          screen: 'chat',
+          params: transactionId ? { transaction: transactionId } : { reference: gatewayRef },
+        }}
       />
     </Card>
   );
