@@ -14,6 +14,12 @@ export function lastClosableDay(now: Date): Day {
   return addDays(dayOf(now.getTime() - CLOSE_DELAY_MS), -1);
 }
 
+/** The day at whose 00:30 an open payout becomes final. Past days that were sent afterwards wait for the coming close. */
+export function nextCloseDay(payoutDay: Day, now: Date): Day {
+  const [own, coming] = [addDays(payoutDay, 1), addDays(lastClosableDay(now), 2)];
+  return own > coming ? own : coming;
+}
+
 /** Where a unit's books stand. `closedThrough` is the day of its latest final payout. */
 export interface PayoutCalendar {
   payoutsFrom: Day;

@@ -1,4 +1,4 @@
-import { addDays } from '@merchant-payments/core';
+import { nextCloseDay } from '@merchant-payments/core';
 import type { SettlementDetail } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -69,7 +69,7 @@ function Headline({ payout }: Part): ReactElement {
   const { status, tone, owner } = usePayoutWords()(payout);
   const { amountDue, final, periodDate, bankAccountMasked, bankRef, paidAt } = payout;
   const waiting = payout.status === 'expected' ? t.expectedHint : undefined;
-  const hint = final ? waiting : t.runningHint(format.shortDay(addDays(periodDate, 1)));
+  const hint = final ? waiting : t.runningHint(format.shortDay(nextCloseDay(periodDate, new Date())));
   return (
     <Card testID="payout-headline">
       <View style={styles.head}>
