@@ -132,6 +132,26 @@ test('a dropped reply and a reload end with exactly one refund, shown to the use
   expect(bank.creditsFor(payment)).toEqual([200_000]);
 });
 
+test('a network lost after sending warns against refunding twice, and its return shows the refund', async () => {
+  const payment = await payByCard();
+  const page = await openPayment(payment, { size: 'tablet' });
+  await onRefundRequest(page, async (route) => {
+    await route.fetch();
+    await page.context().setOffline(true);
+    await route.abort();
+  });
+  await refundButton(page).click();
+  await fillRefund(page, '250000');
+  await confirmRefund(page);
+  await see(page, 'Offline, as of');
+  await see(page, 'Do not refund the customer another way');
+
+  await sandbox.run('bank-calls');
+  await page.context().setOffline(false);
+  await see(page, `Refunded 250,000 ₫ on order ${payment.orderId}`);
+  expect(bank.creditsFor(payment)).toEqual([250_000]);
+});
+
 test('a request that never arrived is offered again after a restart, under the same key', async () => {
   const payment = await payByCard();
   const page = await openPayment(payment, { size: 'phone' });

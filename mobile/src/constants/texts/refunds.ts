@@ -69,7 +69,8 @@ export const refundTexts = defineTexts({
     },
 
     checking: (amount: string) => `Checking your refund of ${amount}`,
-    checkingHint: 'The reply was lost. We are finding out whether the request arrived.',
+    checkingHint:
+      'The reply was lost, so it may have gone through. Do not refund the customer another way until the result shows.',
     unsent: (amount: string) => `Your refund of ${amount} did not arrive`,
     unsentHint: (orderId: string) =>
       `This refund was not made on order ${orderId}. Sending it again is safe: it can only go through once.`,
@@ -149,7 +150,8 @@ export const refundTexts = defineTexts({
     },
 
     checking: (amount) => `Đang kiểm tra khoản hoàn ${amount}`,
-    checkingHint: 'Không nhận được phản hồi. Hệ thống đang kiểm tra yêu cầu đã tới nơi chưa.',
+    checkingHint:
+      'Không nhận được phản hồi, nên khoản hoàn có thể đã được thực hiện. Đừng hoàn cho khách bằng cách khác khi chưa có kết quả.',
     unsent: (amount) => `Yêu cầu hoàn ${amount} chưa tới hệ thống`,
     unsentHint: (orderId) =>
       `Đơn ${orderId} chưa được hoàn khoản này. Bạn có thể gửi lại mà không lo hoàn hai lần.`,
