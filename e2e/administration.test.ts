@@ -5,6 +5,7 @@ import {
   rows,
   screenshot,
   see,
+  SIZES,
   useBrowser,
   useSandbox,
 } from './support/browser';
@@ -56,7 +57,11 @@ test('branches show their revenue side by side, and can be renamed and made inac
   const merchant = await createMerchant(sandbox);
   await merchant.pay({ amount: 250_000 });
   await merchant.pay({ mid: merchant.branches[1].mid });
-  const page = await open('/branches', { as: merchant.admin });
+  await merchant.pay({ status: 'failed', failureCode: '51' });
+  const page = await open('/branches', { as: merchant.admin, size: 'phone' });
+  await see(rows(page).nth(1), '50% success');
+  await page.setViewportSize(SIZES.pc);
+  await see(rows(page).nth(1), '50%', { exact: true });
   await see(rows(page).nth(0), '488,900');
   await see(rows(page).nth(1), '243,900');
   await see(page, '732,800');

@@ -1,4 +1,4 @@
-import { NO_TOTALS, type Totals } from '@merchant-payments/core';
+import { NO_TOTALS, successRate, type Totals } from '@merchant-payments/core';
 import type { Branch, Dashboard } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -68,7 +68,13 @@ function ActiveFlag({ branch }: { branch: Branch | undefined }): ReactElement | 
 /** Where the table does not fit. */
 function Stacked({ line, bestGross }: { line: Line; bestGross: number }): ReactElement {
   const t = useTexts(branchTexts);
+  const terms = useTexts(termTexts);
   const format = useFormat();
+  const rate = successRate(line);
+  const facts = [
+    rate !== undefined && terms.succeeded(format.percent(rate)),
+    t.netOf(format.money(line.net)),
+  ];
   return (
     <View style={styles.stack}>
       <View style={styles.spread}>
@@ -81,7 +87,7 @@ function Stacked({ line, bestGross }: { line: Line; bestGross: number }): ReactE
       <View style={[styles.spread, styles.wrapping]}>
         <ActiveFlag branch={line.branch} />
         <Note align="right" style={styles.net}>
-          {t.netOf(format.money(line.net))}
+          {facts.filter(Boolean).join(' · ')}
         </Note>
       </View>
     </View>
@@ -91,6 +97,7 @@ function Stacked({ line, bestGross }: { line: Line; bestGross: number }): ReactE
 /** The branches by their gross, with a bar for each and their sum below. */
 export function BranchTable({ branches, revenue, onOpen }: Props): ReactElement {
   const terms = useTexts(termTexts);
+  const format = useFormat();
   const [width, onLayout] = useWidth();
   const totalsOf = new Map(revenue.byBranch.map((totals) => [totals.branchId, totals]));
   const lines = branches
@@ -110,6 +117,13 @@ export function BranchTable({ branches, revenue, onOpen }: Props): ReactElement 
       ),
     },
     { title: terms.status, width: 110, cell: ({ branch }) => <ActiveFlag branch={branch} /> },
+    {
+      title: terms.paymentStatuses.success,
+      width: 90,
+      align: 'right',
+      optional: 2,
+      cell: (line) => format.percent(successRate(line)),
+    },
     ...FIGURES.map(({ field, ...fit }): Column<Line> => ({
       ...fit,
       title: terms[field],
