@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@merchant-payments/core';
+import { addDays, DAY_MS, MINUTE_MS } from '@merchant-payments/core';
 import { describe, expect, test } from 'vitest';
 import { useSandboxWithBank } from '../support/bank';
 import { outputOf, runCommand } from '../support/command';
@@ -25,9 +25,11 @@ test('a unit is onboarded and takes a payment', async () => {
   await output(
     `branches add --unit ${unit.id} --mid BANH000001 --name Q1 --bank-account 0071000111222 --head-office`,
   );
-  await output(
-    `fee-rules add --mid BANH000001 --method all --rate 16.5 --fixed 1.100 --from ${sandbox.today}`,
-  );
+  expect(
+    await output(
+      `fee-rules add --mid BANH000001 --method all --rate 16.5 --fixed 1.100 --from ${sandbox.today}`,
+    ),
+  ).toContain('16.5‰ (1.65%) + 1,100');
   await output('branches set-account BANH000001 0071000999888');
   await output(`units invite-admin ${unit.id} --email pho@example.com --name Phó`);
 
@@ -114,7 +116,7 @@ test('a payout is adjusted once for a key, exported, and marked paid', async () 
   await adjust();
   await adjust();
   const [{ id }] = await json(`payouts list --unit ${merchant.id}`);
-  expect(await run(`payouts mark-paid ${id} --bank-ref FT1`)).toMatchObject(refusal('Only a final'));
+  expect(await run(`payouts mark-paid ${id} --bank-ref FT1`)).toMatchObject(refusal('day has not closed'));
 
   await sandbox.nextDay();
   await output('jobs run close-day');
@@ -124,6 +126,48 @@ test('a payout is adjusted once for a key, exported, and marked paid', async () 
   expect(await output(`payouts list --unit ${merchant.id} --status paid --csv`)).toContain(
     `,'=Cửa hàng,${mid},480000,paid,yes,0071000987650,FT1`,
   );
+});
+
+test('past days get a payout each, which are closed on request and paid from one file', async () => {
+  const from = addDays(sandbox.today, -3);
+  const added = await output(
+    `units add --name Sách --tax-code 0312345679 --admin-email sach@example.com --admin-name Chủ --payouts-from ${from}`,
+  );
+  expect(added).toContain(`before ${from} are history`);
+  const [, unit] = /unit (\S+)\./.exec(added);
+  await output(`branches add --unit ${unit} --mid SACH000001 --name Q1 --bank-account 0071000111333`);
+  await output('fee-rules add --mid SACH000001 --method qr --rate 0 --fixed 0 --from 2020-01-01');
+  const report = { orderId: 'S', mid: 'SACH000001', method: 'qr', status: 'success', amount: 100_000 };
+  for (const days of [4, 3, 2, 1])
+    await sandbox.report({ ...report, gatewayRef: `S${days}`, createdAt: sandbox.ago(days * DAY_MS) });
+  expect((await run(`payouts due --unit ${unit}`)).stderr).toContain('jobs run close-day');
+
+  await output('jobs run close-day');
+  const [header, ...due] = (await output(`payouts due --unit ${unit}`)).trimEnd().split(/\r?\n/);
+  expect(due).toHaveLength(3);
+  const load = (...references) =>
+    run(
+      'import transfers',
+      folder.write(
+        'paid.csv',
+        `${header},bank_ref`,
+        ...due.map((row, index) => `${row},${references[index]}`),
+      ),
+    );
+  const referencesByDay = async () =>
+    (await json(`payouts list --unit ${unit}`)).map(({ bankRef }) => bankRef).toReversed();
+
+  expect(await run('import transfers', folder.write('due.csv', header, ...due))).toMatchObject(
+    refusal('column bank_ref'),
+  );
+  expect(await load('FT1', '2.70601E+15', '')).toMatchObject(refusal('Row 3'));
+  expect(await referencesByDay()).toEqual([null, null, null]);
+  expect(await load('FT1', '', '0042')).toMatchObject({ code: 0, stdout: expect.stringContaining('2 paid') });
+  expect(await load('FT9', 'FT2', '0042')).toMatchObject({
+    code: 1,
+    stdout: expect.stringMatching(/2 paid, 1 refused\nRow 2: .*paid by FT1/),
+  });
+  expect(await referencesByDay()).toEqual(['FT1', 'FT2', '0042']);
 });
 
 test('a stuck refund is listed and settled by hand, and a failed payment is reversed', async () => {
@@ -146,9 +190,12 @@ test('chat is read, marked read and answered', async () => {
   const merchant = await createMerchant(sandbox);
   const { mid } = merchant.branches[1];
   const socket = await connect(await merchant.cashier(1));
-  await socket.send({ body: 'Máy POS\rlỗi' });
+  const payment = await merchant.pay({ mid });
+  await socket.send({ body: 'Máy POS\rlỗi', transactionId: payment.id });
   expect(await output('chat threads')).toMatch(new RegExp(` 1 +Cửa hàng mẫu +Cầu Giấy +--mid ${mid}`));
-  expect(await output(`chat read --mid ${mid}`)).toMatch(/Thu ngân\n +Máy POS +lỗi/);
+  expect(await output(`chat read --mid ${mid}`)).toMatch(
+    new RegExp(`Thu ngân\n +Máy POS +lỗi\n +\\[payment ${payment.gatewayRef}, order`),
+  );
   await socket.hear('read');
   await output(`chat answer --mid ${mid}`, 'Đã nhận');
   expect((await socket.hear('message:new', 2))[1]).toMatchObject({ senderKind: 'provider', body: 'Đã nhận' });

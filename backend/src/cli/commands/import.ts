@@ -8,6 +8,7 @@ import { Refusal } from '@/lib/errors';
 import { action, asDay, collect, group } from '../options';
 import { figure, printResult, Progress } from '../output';
 import { connect } from '../provider';
+import { transfers } from './transfers';
 
 const SHOWN_ERRORS = 20;
 
@@ -106,7 +107,8 @@ const bank = fileCommand('bank', 'load the bank’s settlement file, and state w
 
 export const importFile = group(
   'import',
-  'load a file of payments, or the bank’s settlement file',
+  'load a file of payments, of the bank’s settlement, or of transfers made',
   payments,
   bank,
+  transfers,
 );

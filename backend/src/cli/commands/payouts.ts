@@ -31,9 +31,15 @@ const due = new Command('due')
   .description('print every final payout that is still to be paid, as CSV')
   .option('--unit <id>', 'of this unit alone')
   .action(async ({ unit }) => {
-    process.stdout.write(
-      (await connect().call('GET /provider/settlements/due.csv', { query: { unitId: unit } })) as string,
-    );
+    const csv = (await connect().call('GET /provider/settlements/due.csv', {
+      query: { unitId: unit },
+    })) as string;
+    process.stdout.write(csv);
+    const hasRows = csv.trim().includes('\n');
+    if (!hasRows)
+      console.error(
+        'Nothing is due. A past day that is not final closes at 00:30, or with "jobs run close-day".',
+      );
   });
 
 const markPaid = action('mark-paid', 'record the bank transfer that paid a payout')

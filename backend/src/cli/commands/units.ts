@@ -39,7 +39,8 @@ const addUnit = action('add', 'add a unit and invite its first admin')
     printResult(
       options,
       unit,
-      `Added unit ${unit.id}. Its admin sets a password at this link, also mailed:`,
+      `Added unit ${unit.id}. Payments from before ${unit.payoutsFrom} are history, and enter no payout.`,
+      'Its admin sets a password at this link, also mailed:',
       unit.inviteUrl,
     );
   });
@@ -155,11 +156,13 @@ const addFeeRules = action('add', 'price a branch’s payments from a day on')
       fixedFee: fixed,
       validFrom: from,
     };
+    // In percent too, since a rate typed in the wrong unit cannot be taken back once it has priced a payment.
+    const price = `${rate}‰ (${Number((rate / 10).toFixed(3))}%) + ${figure(fixed)}`;
     const added = [];
     for (const method of chosen === 'all' ? METHODS : [chosen]) {
       added.push(await provider.call('POST /provider/fee-rules', { body: { ...rule, method } }));
       // As it goes, since a later method may be refused.
-      if (!json) console.log(`${mid} pays ${rate}‰ + ${figure(fixed)} for ${method} from ${from}.`);
+      if (!json) console.log(`${mid} pays ${price} for ${method} from ${from}.`);
     }
     if (json) printResult({ json }, added);
   });

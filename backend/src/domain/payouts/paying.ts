@@ -1,11 +1,11 @@
-import { type Day, payoutOwnerRange } from '@merchant-payments/core';
+import { type Day, errorBody, payoutOwnerRange } from '@merchant-payments/core';
 import type { Page, PayableSettlement, Settlement } from '@merchant-payments/core/api';
 import { sql } from 'kysely';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
 import { matching } from '@/lib/database/filters';
 import { inSnapshot } from '@/lib/database/snapshot';
-import { found, refuse } from '@/lib/errors';
+import { found, Refusal } from '@/lib/errors';
 import { CSV_BOM, csvLine } from '@/lib/spreadsheets/csv';
 import { wholeUnit } from '@/lib/visibility';
 import { findPayout } from './detail';
@@ -79,10 +79,21 @@ export async function markPaid(
       .execute();
   }
   const paid = await finalPayouts(db).where('id', '=', id).where('bankRef', '=', bankRef).executeTakeFirst();
-  if (!paid) return refuse('not_payable');
+  if (!paid) throw notPayable(present(payout));
   for (const topic of ['payouts', 'payments'] as const)
     events.emit('changed', { topic, unitId: paid.unitId, branchId: paid.branchId });
   return present(paid);
+}
+
+function notPayable({ final, status, bankRef }: Settlement): Refusal {
+  const body = errorBody('not_payable');
+  const causes = {
+    held: 'This one is held: its amount is below zero.',
+    paid: `This one was paid by ${bankRef}.`,
+    expected: 'This one has just been paid by another transfer.',
+  };
+  const cause = final ? causes[status] : 'This one’s day has not closed yet.';
+  return new Refusal({ ...body, message: `${body.message} ${cause}` });
 }
 
 async function unitOfPayout(db: Db, id: string): Promise<string> {

@@ -7,7 +7,7 @@ import { parseTime } from './times';
 import type { Words } from './words';
 
 const PLAIN_AMOUNT = /^\d{1,15}$/;
-const SCIENTIFIC = /^\d+(?:[.,]\d+e[+-]?|e\+)\d+$/i;
+export const SCIENTIFIC = /^\d+(?:[.,]\d+e[+-]?|e\+)\d+$/i;
 const SPREADSHEET_ERROR = /^#(?:#+|N\/A|[A-Z/0]+[!?])$/;
 /** The two ways in which an export keeps a spreadsheet from reading text as a number or a formula. */
 const KEPT_AS_TEXT = /^(?:="(.*)"|'(\d+|[=+\-@].*))$/;
