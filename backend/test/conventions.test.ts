@@ -54,7 +54,7 @@ test('a sum that JSON cannot carry is refused, and keeps no other unit from clos
   const day = sandbox.today;
   for (const merchant of [huge, ordinary]) await merchant.pay();
   await sandbox.sql(
-    `with totals as (update daily_totals set gross = $2 where unit_id = $1)
+    `with totals as (update method_totals set gross = $2 where unit_id = $1)
      update open_lines set gross_success = $2 where unit_id = $1`,
     [huge.id, '9007199254740993'],
   );

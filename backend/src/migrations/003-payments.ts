@@ -76,7 +76,7 @@ create table reversals (
 );
 create index reversals_due on reversals (next_attempt_at) where accepted_at is null;
 
--- Written in the same transaction as the payments and refunds that it sums. Reports read nothing else.
+-- Written in the same transaction as the payments and refunds that it sums.
 create table daily_totals (
   unit_id uuid not null,
   day date not null,
@@ -95,4 +95,10 @@ create table daily_totals (
   primary key (unit_id, day, branch_id, method)
 ) with (fillfactor = 80);
 create index totals_to_check on daily_totals (unit_id, day) where needs_check;
+
+-- daily_totals summed over a unit's branches, and over a branch's methods: a year's report reads far fewer rows.
+create table method_totals (like daily_totals, primary key (unit_id, day, method)) with (fillfactor = 80);
+alter table method_totals drop branch_id, drop revision, drop needs_check;
+create table branch_totals (like daily_totals, primary key (unit_id, day, branch_id)) with (fillfactor = 80);
+alter table branch_totals drop method, drop revision, drop needs_check;
 `;

@@ -30,6 +30,8 @@ test.each([
     'differs from its items by: gross -1',
   ],
   ['update daily_totals set failed_count = failed_count + $1', 'The totals of DANANG0001 for qr'],
+  ['update method_totals set fees = fees + $1', 'differ from the daily totals that they sum'],
+  ['update branch_totals set gross = gross + $1', 'differ from the daily totals that they sum'],
   ['update open_lines set refund_total = refund_total + $1', 'differ from its daily net by -1'],
 ])('verify names a row altered by hand: %s', async (change, finding) => {
   await sandbox.sql(change, [1]);

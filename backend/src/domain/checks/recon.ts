@@ -9,6 +9,7 @@ import {
 } from '@merchant-payments/core';
 import type { CallReply, CheckDay, Recon } from '@merchant-payments/core/api';
 import { sql } from 'kysely';
+import { methodTotals } from '@/domain/reports/daily-totals';
 import type { Db } from '@/lib/database/connect';
 import { inSnapshot } from '@/lib/database/snapshot';
 import { type Visibility, within } from '@/lib/visibility';
@@ -117,7 +118,7 @@ async function countPayments(db: Db, visible: Visibility, { from, to }: Period):
     from (
       select day, sum(success_count + failed_count + cancelled_count + pending_count) as payments,
         sum(pending_count) as pending, sum(gross) as gross
-      from daily_totals where ${within(visible, 'daily_totals')} and day between ${from} and ${to} group by day
+      from ${methodTotals(visible, { from, to })} group by day
     ) totals
     left join (
       select day, sum(matched_count) as matched, sum(matched_amount) as matched_amount,

@@ -1,7 +1,7 @@
 import { type Day, isCaptured, type Method, type PaymentStatus, sumMoney } from '@merchant-payments/core';
 import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '@/lib/database/connect';
-import { type RowSource, rowSource } from '@/lib/database/rows';
+import { columnName, type RowSource, rowSource } from '@/lib/database/rows';
 import type { Tables } from '@/lib/database/tables';
 
 type DailyTotal = Omit<Tables['dailyTotals'], 'revision' | 'needsCheck'>;
@@ -104,30 +104,38 @@ function bigints<Figures extends object>(figures: Figures): Record<keyof Figures
 const totalRows: RowSource<DailyTotal> = rowSource({ ...place, method: 'text', ...bigints(NO_TOTALS) });
 const lineRows: RowSource<OpenLine> = rowSource({ ...place, ...bigints(NO_ACTIVITY) });
 
+export const TOTAL_COLUMNS = Object.keys(NO_TOTALS).map(columnName);
+
+function addingUp(columns: string[]): string {
+  return columns.map((column) => `${column} = stored.${column} + excluded.${column}`).join();
+}
+
+function rollUp(table: string, by: string): string {
+  return `
+    insert into ${table} as stored (unit_id, day, ${by}, ${TOTAL_COLUMNS.join()})
+    select unit_id, day, ${by}, ${TOTAL_COLUMNS.map((column) => `sum(${column})`).join()} from posted group by 1, 2, 3
+    on conflict (unit_id, day, ${by}) do update set ${addingUp(TOTAL_COLUMNS)}`;
+}
+
+const TOTAL_STEPS = sql.raw(`
+  totals as (
+    insert into daily_totals as stored (unit_id, day, branch_id, method, ${TOTAL_COLUMNS.join()}, revision, needs_check)
+    select *, true from posted on conflict (unit_id, day, branch_id, method)
+    do update set ${addingUp(TOTAL_COLUMNS)}, revision = excluded.revision, needs_check = true
+  ),
+  by_method as (${rollUp('method_totals', 'method')}),
+  by_branch as (${rollUp('branch_totals', 'branch_id')})`);
+const ADD_TO_LINE = sql.raw(addingUp(Object.keys(NO_ACTIVITY).map(columnName)));
+
 /** The steps of a `with` that write the postings. An earlier step named `locked` gives the revision. */
 export function postingSteps(postings: Postings): RawBuilder<unknown> {
   return sql`
-    totals as (
-      insert into daily_totals as total (${totalRows.columns}, revision, needs_check)
-      select given.*, locked.revision, true from locked, ${totalRows.table([...postings.totals.values()])}
-      on conflict (unit_id, day, branch_id, method) do update set
-        gross = total.gross + excluded.gross,
-        fees = total.fees + excluded.fees,
-        refunds = total.refunds + excluded.refunds,
-        success_count = total.success_count + excluded.success_count,
-        failed_count = total.failed_count + excluded.failed_count,
-        cancelled_count = total.cancelled_count + excluded.cancelled_count,
-        pending_count = total.pending_count + excluded.pending_count,
-        revision = excluded.revision,
-        needs_check = true
-    ), lines as (
-      insert into open_lines as line (${lineRows.columns})
+    posted as (select given.*, locked.revision from locked, ${totalRows.table([...postings.totals.values()])}),
+    ${TOTAL_STEPS},
+    lines as (
+      insert into open_lines as stored (${lineRows.columns})
       select given.* from locked, ${lineRows.table([...postings.lines.values()])}
-      on conflict (unit_id, day, branch_id) do update set
-        gross_success = line.gross_success + excluded.gross_success,
-        fee_total = line.fee_total + excluded.fee_total,
-        refund_total = line.refund_total + excluded.refund_total,
-        adjustments = line.adjustments + excluded.adjustments
+      on conflict (unit_id, day, branch_id) do update set ${ADD_TO_LINE}
     )`;
 }
 

@@ -1,31 +1,30 @@
-import { type Day, type Method, type Period, type Totals, totalsOf } from '@merchant-payments/core';
-import { type SelectQueryBuilder, sql } from 'kysely';
+import {
+  type Day,
+  type Method,
+  type Period,
+  type Sums,
+  type Totals,
+  totalsOf,
+} from '@merchant-payments/core';
+import { type RawBuilder, sql } from 'kysely';
+import { TOTAL_COLUMNS } from '@/domain/ledger/postings';
 import type { Db } from '@/lib/database/connect';
-import type { Tables } from '@/lib/database/tables';
 import { type Visibility, within } from '@/lib/visibility';
 
-const FIGURES = [
-  'gross',
-  'fees',
-  'refunds',
-  'successCount',
-  'failedCount',
-  'cancelledCount',
-  'pendingCount',
-] as const;
+export const SUMS = sql.raw(TOTAL_COLUMNS.map((column) => `coalesce(sum(${column}), 0) as ${column}`).join());
 
-export const SUMS = FIGURES.map((figure) => sql<number>`coalesce(sum(${sql.ref(figure)}), 0)`.as(figure));
+function inPeriod(table: string, visible: Visibility, { from, to }: Period): RawBuilder<unknown> {
+  return sql`${sql.table(table)} where ${within(visible, table)} and day between ${from} and ${to}`;
+}
 
-export function dailyTotalsOf(
-  db: Db,
-  visible: Visibility,
-  { from, to }: Period,
-): SelectQueryBuilder<Tables, 'dailyTotals', object> {
-  return db
-    .selectFrom('dailyTotals')
-    .where(within(visible, 'dailyTotals'))
-    .where('day', '>=', from)
-    .where('day', '<=', to);
+/** For a `from`: the visible totals, one row for each day and method. */
+export function methodTotals(visible: Visibility, period: Period): RawBuilder<unknown> {
+  return inPeriod(visible.branchId ? 'dailyTotals' : 'methodTotals', visible, period);
+}
+
+/** For a `from`: the visible totals, one row for each day and branch. */
+export function branchTotals(visible: Visibility, period: Period): RawBuilder<unknown> {
+  return inPeriod('branchTotals', visible, period);
 }
 
 export interface DayMethodTotals extends Totals {
@@ -39,11 +38,9 @@ export async function totalsByDayAndMethod(
   visible: Visibility,
   period: Period,
 ): Promise<DayMethodTotals[]> {
-  const rows = await dailyTotalsOf(db, visible, period)
-    .select(['day', 'method', ...SUMS])
-    .groupBy(['day', 'method'])
-    .orderBy('day')
-    .orderBy('method')
-    .execute();
-  return rows.map((row) => ({ date: row.day, method: row.method, ...totalsOf(row) }));
+  const { rows } = await sql<Sums & { day: Day; method: Method }>`
+    select day, method, ${sql.raw(TOTAL_COLUMNS.join())} from ${methodTotals(visible, period)} order by day, method`.execute(
+    db,
+  );
+  return rows.map((row) => Object.assign(totalsOf(row), { date: row.day, method: row.method }));
 }

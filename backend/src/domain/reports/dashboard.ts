@@ -4,6 +4,7 @@ import {
   NO_TOTALS,
   type Period,
   previousPeriod,
+  type Sums,
   sumTotals,
   type Totals,
   totalsOf,
@@ -12,12 +13,11 @@ import type { Dashboard } from '@merchant-payments/core/api';
 import { sql } from 'kysely';
 import type { Db } from '@/lib/database/connect';
 import { type Visibility, within } from '@/lib/visibility';
-import { dailyTotalsOf, SUMS } from './daily-totals';
+import { branchTotals, methodTotals, SUMS } from './daily-totals';
 
 export async function dashboard(db: Db, visible: Visibility, period: Period): Promise<Dashboard> {
-  const [totalsFor, previous, branches] = await Promise.all([
+  const [totalsFor, branches] = await Promise.all([
     breakdowns(db, visible, period),
-    dailyTotalsOf(db, visible, previousPeriod(period)).select(SUMS).executeTakeFirstOrThrow(),
     db
       .selectFrom('branches')
       .select('id')
@@ -29,19 +29,19 @@ export async function dashboard(db: Db, visible: Visibility, period: Period): Pr
   const byMethod = METHODS.map((method) => ({ method, ...totalsFor(method) }));
   return {
     totals: sumTotals(byMethod),
-    previous: totalsOf(previous),
+    previous: totalsFor('previous'),
     byDay: daysOf(period).map((date) => ({ date, ...totalsFor(date) })),
     byMethod,
     byBranch: branches.map(({ id }) => ({ branchId: id, ...totalsFor(id) })),
   };
 }
 
-/** The totals of any day, method or branch. One statement reads all three, so they add up to the same. */
+/** The totals of any day, method or branch, or of the period before. One statement reads all, so they agree. */
 async function breakdowns(db: Db, visible: Visibility, period: Period): Promise<(key: string) => Totals> {
-  const rows = await dailyTotalsOf(db, visible, period)
-    .select([sql<string>`coalesce(day::text, method, branch_id::text)`.as('key'), ...SUMS])
-    .groupBy(sql`grouping sets (day, method, branch_id)`)
-    .execute();
+  const { rows } = await sql<Sums & { key: string }>`
+    select coalesce(day::text, method) as key, ${SUMS} from ${methodTotals(visible, period)} group by grouping sets (day, method)
+    union all select branch_id::text, ${SUMS} from ${branchTotals(visible, period)} group by branch_id
+    union all select 'previous', ${SUMS} from ${methodTotals(visible, previousPeriod(period))}`.execute(db);
   const totals = new Map(rows.map((row) => [row.key, totalsOf(row)]));
   return (key) => totals.get(key) ?? NO_TOTALS;
 }

@@ -1,5 +1,6 @@
 import { type RawBuilder, sql } from 'kysely';
 import { IS_CAPTURED } from '@/domain/payments/captured';
+import { TOTAL_COLUMNS } from '@/domain/ledger/postings';
 import { modeOnDay } from '@/domain/payouts/of-payment';
 import { LINE_AMOUNT_DUE } from '@/domain/payouts/open-books';
 
@@ -53,6 +54,17 @@ const dailyTotals = sql`
   group by mid, method, day
   having (sum(gross), sum(fees), sum(refunds), sum(success_count), sum(failed_count), sum(cancelled_count), sum(pending_count))
     <> (0, 0, 0, 0, 0, 0, 0)`;
+
+function rolledUpTotals(table: string, by: string): RawBuilder<unknown> {
+  const sums = TOTAL_COLUMNS.map((column) => `sum(${column})`).join();
+  return sql.raw(`
+    select format('The totals of %s for %s on %s differ from the daily totals that they sum', name, ${by}, day)
+    from (select unit_id, day, ${by}, row(${sums}) as stored from ${table} group by 1, 2, 3) as stored
+    full join (select unit_id, day, ${by}, row(${sums}) as summed from daily_totals group by 1, 2, 3) as summed
+      using (unit_id, day, ${by})
+    join units on units.id = unit_id
+    where stored.stored is distinct from summed.summed`);
+}
 
 const linesAgainstItems = sql`
   select format('The payout line of %s on %s differs from its items by: gross %s, fees %s, refunds %s, adjustments %s',
@@ -117,6 +129,8 @@ export const CHECKS: RawBuilder<unknown>[] = [
   days,
   refundedAmounts,
   dailyTotals,
+  rolledUpTotals('method_totals', 'method'),
+  rolledUpTotals('branch_totals', 'branch_id'),
   linesAgainstItems,
   amountsDue,
   carriedBalances,

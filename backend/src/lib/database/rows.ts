@@ -19,12 +19,16 @@ export function arrayOf(type: SqlType, values: readonly Value[]): RawBuilder<unk
   return sql`${`{${values.map(element).join()}}`}::${sql.raw(type)}[]`;
 }
 
+export function columnName(field: string): string {
+  return field.replace(/[A-Z]/g, '_$&').toLowerCase();
+}
+
 /** Sends any number of rows as one array a column, so that the statement's text and plan never change. */
 export function rowSource<Row extends Record<keyof Row, Value>>(
   types: Record<keyof Row, SqlType>,
 ): RowSource<Row> {
   const fields = Object.entries(types) as [keyof Row & string, SqlType][];
-  const columns = sql.raw(fields.map(([field]) => field.replace(/[A-Z]/g, '_$&').toLowerCase()).join(', '));
+  const columns = sql.raw(fields.map(([field]) => columnName(field)).join(', '));
   return {
     columns,
     table: (rows) => {
