@@ -57,5 +57,9 @@ test(
     await page.getByRole('button', { name: 'Back' }).click();
     await last.waitFor();
     expect(Math.max(most, await mounted())).toBeLessThan(100);
+
+    await merchant.pay({ orderId: 'DH-NEWEST' });
+    await page.getByTestId('list').evaluate((list) => list.scroll({ top: 0 }));
+    await see(rows(page), 'DH-NEWEST');
   },
 );

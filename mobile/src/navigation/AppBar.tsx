@@ -3,17 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Logo } from '@/components';
 import type { AddressParams } from '@/lib/address';
-import { useLayout } from '@/lib/layout';
 import { space } from '@/themes';
 import { AccountButton } from './AccountButton';
 import type { BarProps } from './MenuLink';
 
 export function AppBar({ state }: BarProps): ReactElement {
   const { top } = useSafeAreaInsets();
-  const { short } = useLayout();
   const params = state.routes[state.index]?.params as AddressParams | undefined;
   // A detail has a bar of its own, and needs the room.
-  if (short || params?.id || params?.date) return <View style={{ height: top }} />;
+  if (params?.id || params?.date) return <View style={{ height: top }} />;
   return (
     <View role="banner" style={[styles.bar, { paddingTop: top + space.xs }]}>
       <Logo size={28} withName />

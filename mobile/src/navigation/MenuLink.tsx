@@ -92,9 +92,10 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
+    gap: space.sm + space.xxs,
     minHeight: size.touch,
-    paddingHorizontal: space.md,
+    paddingLeft: space.md,
+    paddingRight: space.xs + space.xxs,
     borderRadius: radius.button,
   },
   pill: { width: 52, height: 28, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },

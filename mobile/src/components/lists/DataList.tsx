@@ -1,8 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isShallow, refreshScreen } from '@/lib/api/query-client';
 import { useLayout, useWidth } from '@/lib/layout';
 import { useRefresh } from '@/lib/refresh';
+import { useScreenActive } from '@/lib/screen-activity';
 import type { Selection } from '@/lib/selection';
 import { useShortcuts } from '@/lib/shortcuts';
 import { size } from '@/themes';
@@ -14,7 +16,12 @@ import { type RowContent, RowParts } from './Row';
 import { type Column, fitColumns, TableCells, TableHead } from './table';
 
 interface Props<Item> {
-  query: Loadable & { hasNextPage?: boolean; isFetchingNextPage?: boolean; fetchNextPage?(): unknown };
+  query: Loadable & {
+    isStale?: boolean;
+    hasNextPage?: boolean;
+    isFetchingNextPage?: boolean;
+    fetchNextPage?(): unknown;
+  };
   items: readonly Item[];
   keyOf(item: Item): string;
   /** The usual parts of a row, or an element that fills it. */
@@ -71,6 +78,12 @@ export function DataList<Item>({
   };
   useShortcuts(selection ? { ArrowDown: () => step(1), ArrowUp: () => step(-1) } : {});
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [resetKey]);
+
+  // A deep list does not reload by itself, so it catches up once the user is back at its top.
+  const behind = useScreenActive() && atTop && query.isStale && !isShallow({ state: query });
+  useEffect(() => {
+    if (behind) void refreshScreen();
+  }, [behind]);
 
   const renderItem = ({ item }: { item: Item }): ReactElement => (
     <ListRow

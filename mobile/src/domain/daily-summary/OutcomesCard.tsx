@@ -27,7 +27,9 @@ export function OutcomesCard({ totals, rows }: Props): ReactElement {
     { status: 'cancelled', label: paymentStatuses.cancelled, count: totals.cancelledCount },
     { status: 'pending', label: paymentStatuses.pending, count: totals.pendingCount },
   ];
-  const rate = <Note>{terms.succeeded(format.percent(successRate(totals)))}</Note>;
+  const rate = successRate(totals) !== undefined && (
+    <Note>{terms.succeeded(format.percent(successRate(totals)))}</Note>
+  );
   return (
     <Card title={t.payments} action={rate} style={styles.card}>
       <View>

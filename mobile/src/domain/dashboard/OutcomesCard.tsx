@@ -38,7 +38,7 @@ export function OutcomesCard({ view, totals }: Props): ReactElement {
             style={[styles.count, { width: split ? '25%' : '50%' }]}
           >
             <View style={[styles.dot, { backgroundColor: color }]} />
-            <View style={styles.words}>
+            <View style={split ? styles.inline : styles.stacked}>
               <Text variant="label" weight="medium" color={colors.grey}>
                 {terms.paymentStatuses[name]}
               </Text>
@@ -74,7 +74,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderRadius: radius.input,
   },
-  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  stacked: { flex: 1, paddingVertical: space.sm },
+  inline: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   dot: { width: space.sm, height: space.sm, borderRadius: radius.round },
   bar: {
     flexDirection: 'row',

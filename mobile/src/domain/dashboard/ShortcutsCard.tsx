@@ -9,7 +9,12 @@ import { useWidth } from '@/lib/layout';
 import { useTexts } from '@/lib/texts';
 import { colors, radius, space } from '@/themes';
 
-const WIDTH_FOR_SIX = 640;
+const SHORTCUT_WIDTH = 104;
+
+/** All on one line if they fit, and otherwise on two of equal length. */
+function columnsFor(count: number, width: number): number {
+  return count * SHORTCUT_WIDTH <= width ? Math.max(count, 3) : Math.ceil(count / 2);
+}
 
 export function ShortcutsCard(): ReactElement {
   const t = useTexts(dashboardTexts);
@@ -28,7 +33,7 @@ export function ShortcutsCard(): ReactElement {
   return (
     <Card testID="shortcuts" title={t.shortcuts} action={edit} onLayout={onLayout} style={styles.card}>
       {pinned.length === 0 && <Text color={colors.grey}>{t.noShortcuts}</Text>}
-      <Grid columns={width >= WIDTH_FOR_SIX ? 6 : 3} gap={space.sm}>
+      <Grid columns={columnsFor(pinned.length, width)} gap={space.sm}>
         {pinned.map(({ key }) => (
           <Touchable key={key} to={{ screen: key }} style={styles.shortcut}>
             <CircledIcon name={MENU_ICONS[key].outline} size={44} />

@@ -39,8 +39,8 @@ export function Statement({ period, scope }: Props): ReactElement {
               <SumLine label={terms.fees} amount={fees} />
               <SumLine label={terms.refunds} amount={refunds} />
               {adjustments !== 0 && <SumLine label={terms.adjustments} amount={adjustments} signed />}
-              <SumLine label={t.paid} amount={-statement.paid} plain to={withStatus('paid')} />
-              <SumLine label={t.coming} amount={-statement.expected} plain to={withStatus('expected')} />
+              <SumLine label={t.paid} amount={-statement.paid} to={withStatus('paid')} />
+              <SumLine label={t.coming} amount={-statement.expected} to={withStatus('expected')} />
               <SumLine label={t.closing} amount={statement.closingBalance} result="total" />
               <View style={styles.hint}>
                 <Note>{t.balanceHint}</Note>

@@ -11,8 +11,6 @@ interface Props {
   /** With the sign that it has in the sum. */
   amount: number;
   signed?: boolean;
-  /** Not red below zero: money that leaves the sum because it is the merchant's. */
-  plain?: boolean;
   /** The result of the lines above it. */
   result?: 'subtotal' | 'total';
   /** The rows behind it. */
@@ -23,7 +21,7 @@ interface Props {
 const CHEVRON = 16;
 
 /** One term of a sum, in a flush `Card`. Amounts line up whether or not a term opens. */
-export function SumLine({ label, note, amount, signed, plain, result, to, onPress }: Props): ReactElement {
+export function SumLine({ label, note, amount, signed, result, to, onPress }: Props): ReactElement {
   const opens = to !== undefined || onPress !== undefined;
   const weight = result ? 'bold' : 'regular';
   const style = [styles.line, result && styles.result, result === 'total' && styles.total];
@@ -37,7 +35,8 @@ export function SumLine({ label, note, amount, signed, plain, result, to, onPres
         amount={amount}
         signed={signed}
         weight={result ? 'bold' : 'medium'}
-        {...(plain && { color: colors.ink })}
+        // A deduction is ordinary. Only a result below zero is red.
+        {...(!result && { color: colors.ink })}
       />
       <View style={styles.chevron}>{opens && <Icon name="chevron-forward" size={CHEVRON} />}</View>
     </Openable>

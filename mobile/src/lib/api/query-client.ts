@@ -19,7 +19,7 @@ export function firstPageOnly(data: unknown): unknown {
 }
 
 /** Each page is a request, so a list scrolled many pages deep is not reloaded behind the user's back. */
-function isShallow({ state }: { state: { data?: unknown } }): boolean {
+export function isShallow({ state }: { state: { data?: unknown } }): boolean {
   return (pagesOf(state.data)?.pages.length ?? 1) <= MAX_PAGES_TO_RELOAD;
 }
 
