@@ -37,7 +37,8 @@ async function takePictures({ url, passwords }) {
     await page.getByRole('navigation').waitFor();
     if (row !== undefined) await page.getByTestId('list-row').nth(row).click();
     await page.mouse.move(0, 0);
-    await page.waitForLoadState('networkidle');
+    // Badges and side cards load after the main data, with no skeleton to wait on.
+    await page.waitForTimeout(2000);
     await settled(page);
     await page.screenshot({ path: join(root, `docs/images/${name}.png`) });
     console.log(`docs/images/${name}.png`);
