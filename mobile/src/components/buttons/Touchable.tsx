@@ -1,6 +1,6 @@
 import { useLinkProps } from '@react-navigation/native';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { Pressable, type PressableProps, StyleSheet, View, type ViewProps } from 'react-native';
+import { Platform, Pressable, type PressableProps, StyleSheet, View, type ViewProps } from 'react-native';
 import { type Address, definedParams, type Screens } from '@/lib/address';
 import { colors } from '@/themes';
 
@@ -10,6 +10,7 @@ export interface Props extends Omit<PressableProps, 'style' | 'children'> {
   style?: ViewProps['style'];
   /** Under the mouse and while pressed. A light grey fill by default. */
   activeStyle?: ViewProps['style'];
+  'aria-current'?: boolean | 'page';
   children?: ReactNode;
   ref?: Ref<View>;
 }
@@ -18,6 +19,8 @@ function Surface({ style, activeStyle = styles.active, ...rest }: Omit<Props, 't
   return (
     <Pressable
       role="button"
+      // Phones know no aria-current.
+      aria-selected={Platform.OS === 'web' ? undefined : !!rest['aria-current']}
       {...rest}
       style={({ pressed, hovered }) => [
         style,

@@ -27,7 +27,8 @@ export function SwitchField({ label, hint, value, onChange, disabled }: Props): 
         {!!hint && <Note>{hint}</Note>}
       </Pressable>
       <Switch
-        aria-label={label}
+        // A phone's switch does not read aria-label.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         disabled={disabled}
