@@ -5,8 +5,6 @@ import { Chip, IconButton, Notice, Sheet } from '@/components';
 import type { IconName } from '@/constants/icons';
 import { chatTexts } from '@/constants/texts/chat';
 import { useAddress } from '@/lib/address';
-import { isRefusal } from '@/lib/api/errors';
-import { useCall } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
 import { randomKey } from '@/lib/random-key';
 import { useUser } from '@/lib/session';
@@ -16,30 +14,13 @@ import { colors, space } from '@/themes';
 import { pickImage, pickPdf } from './attachments';
 import { type AttachKind, AttachTray } from './AttachTray';
 import { MessageInput } from './MessageInput';
-import { type MessageContent, outbox } from './outbox';
+import { outbox } from './outbox';
 import { PaymentPicker } from './PaymentPicker';
 import { useAttachment } from './use-attachment';
+import { useLinkedPayment } from './use-linked-payment';
 
 interface Props {
   onSent(): void;
-}
-
-type LinkedPayment = Pick<MessageContent, 'transactionId' | 'transaction'> & {
-  isUnknown: boolean;
-  link(id?: string): void;
-};
-
-/** The payment to send is in the address, which is how other screens ask about one. */
-function useLinkedPayment(): LinkedPayment {
-  const [{ transaction: id }, change] = useAddress();
-  const { data, error } = useCall('GET /transactions/:id', { params: { id: id ?? '' } }, { enabled: !!id });
-  const isUnknown = isRefusal(error, 'not_found', 'invalid_request');
-  return {
-    transactionId: (!isUnknown && id) || null,
-    transaction: data ? { gatewayRef: data.gatewayRef, orderId: data.orderId, amount: data.amount } : null,
-    isUnknown,
-    link: (transaction) => change({ transaction }),
-  };
 }
 
 function Attached({
