@@ -32,6 +32,8 @@ async function takePictures({ url, passwords }) {
   for (const [name, { viewport, path, row, locale = 'en-US' }] of Object.entries(PICTURES)) {
     const deviceScaleFactor = viewport === PHONE ? 2 : 1;
     const page = await browser.newPage({ viewport, locale, deviceScaleFactor });
+    const failures = [];
+    page.on('response', (reply) => reply.status() >= 500 && failures.push(reply.url()));
     await page.goto(url + path);
     await signIn(page, ADMIN, passwords[ADMIN]);
     await page.getByRole('navigation').waitFor();
@@ -40,6 +42,7 @@ async function takePictures({ url, passwords }) {
     // Badges and side cards load after the main data, with no skeleton to wait on.
     await page.waitForTimeout(2000);
     await settled(page);
+    if (failures.length > 0) throw new Error(`The demo failed to answer ${failures[0]}`);
     await page.screenshot({ path: join(root, `docs/images/${name}.png`) });
     console.log(`docs/images/${name}.png`);
     await page.close();
