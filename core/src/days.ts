@@ -14,14 +14,18 @@ export const MAX_PERIOD_DAYS = 366;
 /** Vietnam has no daylight saving, so a fixed offset is exact and needs no zone data on the device. */
 export const VIETNAM_OFFSET_MS = 7 * HOUR_MS;
 
+function shiftedToVietnam(instant: Date | string | number): string {
+  return new Date(new Date(instant).getTime() + VIETNAM_OFFSET_MS).toISOString();
+}
+
 /** What a clock in Vietnam shows at that instant, as 2027-03-01 14:05:09. */
 export function vietnamTime(instant: Date | string | number): string {
-  const shifted = new Date(new Date(instant).getTime() + VIETNAM_OFFSET_MS).toISOString();
+  const shifted = shiftedToVietnam(instant);
   return `${shifted.slice(0, 10)} ${shifted.slice(11, 19)}`;
 }
 
 export function dayOf(instant: Date | string | number): Day {
-  return vietnamTime(instant).slice(0, 10);
+  return shiftedToVietnam(instant).slice(0, 10);
 }
 
 export function dayStart(day: Day): Date {

@@ -1,5 +1,8 @@
 import { refuse } from './errors';
 
+/** Fewer than this are not worth a statement of their own while another group is still being written. */
+const ITEMS_FOR_SECOND_GROUP = 12;
+
 interface Waiting<Item, Result> {
   items: readonly Item[];
   resolve: (results: Result[]) => void;
@@ -49,9 +52,9 @@ export class Batcher<Item, Result> {
     this.#workers--;
   }
 
-  /** A full group gains nothing by waiting, so it is prepared while the database writes the one before. */
+  /** With two, one group is prepared here while the database writes the other. */
   #workersWanted(): number {
-    return this.#waitingItems >= this.limits.groupItems ? 2 : 1;
+    return this.#waitingItems >= ITEMS_FOR_SECOND_GROUP ? 2 : 1;
   }
 
   #nextGroup(): Waiting<Item, Result>[] {

@@ -4,6 +4,7 @@ import { Batcher } from '@/lib/batcher';
 import { type Context, perServer } from '@/lib/context';
 import { brokenConstraint, isStaleWrite } from '@/lib/database/failures';
 import { invalidInput, refuse } from '@/lib/errors';
+import { mapInSlices } from '@/lib/slices';
 import { knownBranches } from './known-branches';
 import { knownPayments } from './known-payments';
 import { IntakePlan, rejection } from './plan';
@@ -20,7 +21,7 @@ const batcherOf = perServer(
 /** The one way in for a single report, a batch and a file. Results are in order, and come once they are stored. */
 export async function takeReports(context: Context, reports: readonly unknown[]): Promise<ReportResult[]> {
   const latestMs = context.clock.after(FUTURE_TOLERANCE_MS).getTime();
-  const checked = reports.map((report) => checkReport(report, latestMs));
+  const checked = await mapInSlices(reports, (report) => checkReport(report, latestMs));
   const valid = checked.filter((entry): entry is PaymentReport => !('outcome' in entry));
   const results = valid.length > 0 ? await batcherOf(context).add(valid) : [];
   let next = 0;
@@ -54,7 +55,7 @@ async function applyReports(context: Context, reports: PaymentReport[]): Promise
       ),
     ]);
     const plan = new IntakePlan({ branches, payments }, context.clock.now());
-    const results = reports.map((report) => plan.take(report));
+    const results = await mapInSlices(reports, (report) => plan.take(report));
     // A rejection writes nothing, so no version check would notice that a rule has been added since.
     if (!fresh && results.some(({ error }) => error?.code === 'no_fee_rule')) continue;
     try {

@@ -21,6 +21,8 @@ import { Postings } from '@/domain/ledger/postings';
 import type { KnownBranch } from './known-branches';
 import type { KnownPayment } from './known-payments';
 
+const ID_COUNTER_DIGITS = 4;
+
 /** The columns that a report's status decides. */
 export interface Decision {
   id: string;
@@ -69,6 +71,8 @@ export class IntakePlan {
   /** By unit and version: branches of one unit may have been read at different times. */
   readonly ledgers = new Map<string, Ledger>();
   readonly #today: Day;
+  /** A group's payments share one time-ordered id and count up in its last digits, which spares drawing more. */
+  readonly #idPrefix = timeOrderedId().slice(0, -ID_COUNTER_DIGITS);
 
   constructor(
     private readonly known: {
@@ -103,7 +107,7 @@ export class IntakePlan {
     if (!price) return rejection(gatewayRef, errorBody('no_fee_rule', { mid, method, day }));
 
     const facts = {
-      id: timeOrderedId(),
+      id: this.#idPrefix + this.created.size.toString(16).padStart(ID_COUNTER_DIGITS, '0'),
       unitId: branch.unitId,
       branchId: branch.branchId,
       gatewayRef,

@@ -10,13 +10,18 @@ export interface RowSource<Row> {
   table: (rows: readonly Row[]) => RawBuilder<unknown>;
 }
 
-const NEEDS_ESCAPE = /["\\]/g;
+const NEEDS_ESCAPE = /["\\]/;
+
+function quoted(value: Value): string {
+  if (value === null) return 'NULL';
+  const text = String(value);
+  return `"${NEEDS_ESCAPE.test(text) ? text.replaceAll('\\', '\\\\').replaceAll('"', '\\"') : text}"`;
+}
 
 /** One array parameter. The driver would quote and escape every element, which only text needs. */
 export function arrayOf(type: SqlType, values: readonly Value[]): RawBuilder<unknown> {
-  const element = (value: Value): Value =>
-    value === null ? 'NULL' : type === 'text' ? `"${String(value).replace(NEEDS_ESCAPE, '\\$&')}"` : value;
-  return sql`${`{${values.map(element).join()}}`}::${sql.raw(type)}[]`;
+  const elements = type === 'text' ? values.map(quoted) : values.map((value) => value ?? 'NULL');
+  return sql`${`{${elements.join()}}`}::${sql.raw(type)}[]`;
 }
 
 export function columnName(field: string): string {
