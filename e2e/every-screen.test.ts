@@ -24,6 +24,8 @@ const SIGNED_OUT = {
   'reset-password': '/reset-password?token=spent',
 };
 
+const RETRY = { en: 'Try again', vi: 'Thử lại' };
+
 let merchant;
 let addresses;
 
@@ -69,6 +71,9 @@ describe.each(LANGUAGES)('in %s', (language) => {
       for (const [size, viewport] of Object.entries(SIZES)) {
         await page.setViewportSize(viewport);
         await settled(page);
+        expect
+          .soft(await page.getByRole('button', { name: RETRY[language] }).count(), `${name} loaded`)
+          .toBe(0);
         await screenshot(page, `${name}-${size}-${language}`);
         expect.soft(await layoutFaults(page), `${name} on ${size}`).toEqual([]);
         if (size === (language === 'vi' ? 'phone' : 'pc')) await expectAccessible(page);

@@ -130,6 +130,18 @@ test('a refund can be made by keyboard alone, and its row changes beside it', as
   await expect.poll(() => address(page)).toEqual({ path: '/transactions', q: 'dh-1' });
 });
 
+test('a sheet on a tablet closes by a press beside it, and by Esc', async () => {
+  const merchant = await merchantWithPayments(1);
+  const page = await open('/transactions', { as: merchant.admin, size: 'tablet' });
+  const sheet = page.getByRole('dialog', { name: 'Amount' });
+  for (const close of [() => page.mouse.click(40, 600), () => page.keyboard.press('Escape')]) {
+    await page.getByRole('button', { name: 'Amount' }).click();
+    await sheet.getByRole('textbox', { name: 'From amount' }).click();
+    await close();
+    await sheet.waitFor({ state: 'hidden' });
+  }
+});
+
 test('Back closes a detail and then leaves the screen, and Forward retraces the steps', async () => {
   const merchant = await merchantWithPayments(2);
   const page = await open('/dashboard', { as: merchant.admin, size: 'phone' });
