@@ -13,8 +13,11 @@ export function verifyBooks(db: Db): Promise<Verdict> {
   return inSnapshot(db, async (snapshot) => {
     const differences: string[] = [];
     for (const check of CHECKS) {
+      // Materialized, or the limit would make PostgreSQL plan for a quick first row, which sound books never have.
       const { rows } = await sql<{ difference: string }>`
-        select * from (${check}) as found (difference) limit ${DIFFERENCES_PER_CHECK}`.execute(snapshot);
+        with found (difference) as materialized (${check}) select * from found limit ${DIFFERENCES_PER_CHECK}`.execute(
+        snapshot,
+      );
       differences.push(...rows.map((row) => row.difference));
     }
     const { rows } = await sql<Omit<Verdict, 'differences'>>`
