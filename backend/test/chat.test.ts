@@ -222,7 +222,10 @@ describe('attachments', () => {
       expect(reply.body.error).toMatchObject({ code: 'invalid_request', field: 'file' });
     }
     expect((await upload(admin, PDF.padEnd(MAX_ATTACHMENT_BYTES))).status).toBe(200);
-    expect((await upload(admin, PDF.padEnd(MAX_ATTACHMENT_BYTES + 1))).status).toBe(413);
+    // Repeated, because where the last byte falls among the chunks differs from one upload to the next.
+    for (let round = 0; round < 10; round++) {
+      expect((await upload(admin, PDF.padEnd(MAX_ATTACHMENT_BYTES + 1))).status).toBe(413);
+    }
   });
 
   test('an upload that was never sent is deleted after 30 days, and no other', async () => {

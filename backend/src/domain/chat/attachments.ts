@@ -32,9 +32,10 @@ function refuseFile(problem: string): never {
 async function receiveFile(request: FastifyRequest): Promise<{ filename: string; content: Buffer }> {
   const part = request.isMultipart() ? await request.file().catch(() => undefined) : undefined;
   if (part?.fieldname !== 'file') refuseFile('must be sent as a multipart field of that name');
-  const content = await part
-    .toBuffer()
-    .catch(() => (part.file.truncated ? refuse('too_large') : refuseFile('was not sent whole')));
+  const content = await part.toBuffer().catch(() => undefined);
+  // `toBuffer` does not fail when the limit is passed after its last chunk, and gives the file cut short.
+  if (part.file.truncated) refuse('too_large');
+  if (!content) refuseFile('was not sent whole');
   // React Native sends the name percent-encoded. A percent sign by itself is part of the name.
   return {
     filename: (part.filename ?? '').replace(/(?:%[\da-f]{2})+/gi, (bytes) => unescape(bytes)),
