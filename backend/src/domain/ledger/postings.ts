@@ -1,4 +1,11 @@
-import { type Day, isCaptured, type Method, type PaymentStatus, sumMoney } from '@merchant-payments/core';
+import {
+  type Day,
+  isCaptured,
+  type Method,
+  type PaymentStatus,
+  sumMoney,
+  type Sums,
+} from '@merchant-payments/core';
 import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '@/lib/database/connect';
 import { columnName, type RowSource, rowSource } from '@/lib/database/rows';
@@ -64,7 +71,7 @@ export class Postings {
       branchId,
       day,
       method,
-      ...NO_TOTALS,
+      ...NO_SUMS,
     }));
   }
 
@@ -73,7 +80,7 @@ export class Postings {
   }
 }
 
-const NO_TOTALS = {
+const NO_SUMS: Sums = {
   gross: 0,
   fees: 0,
   refunds: 0,
@@ -84,7 +91,7 @@ const NO_TOTALS = {
 };
 const NO_ACTIVITY = { grossSuccess: 0, feeTotal: 0, refundTotal: 0, adjustments: 0 };
 
-function counterOf(status: PaymentStatus): keyof typeof NO_TOTALS & `${string}Count` {
+function counterOf(status: PaymentStatus): keyof Sums & `${string}Count` {
   return isCaptured(status) ? 'successCount' : `${status as 'pending' | 'failed' | 'cancelled'}Count`;
 }
 
@@ -101,10 +108,10 @@ function bigints<Figures extends object>(figures: Figures): Record<keyof Figures
   >;
 }
 
-const totalRows: RowSource<DailyTotal> = rowSource({ ...place, method: 'text', ...bigints(NO_TOTALS) });
+const totalRows: RowSource<DailyTotal> = rowSource({ ...place, method: 'text', ...bigints(NO_SUMS) });
 const lineRows: RowSource<OpenLine> = rowSource({ ...place, ...bigints(NO_ACTIVITY) });
 
-export const TOTAL_COLUMNS = Object.keys(NO_TOTALS).map(columnName);
+export const TOTAL_COLUMNS = Object.keys(NO_SUMS).map(columnName);
 
 function addingUp(columns: string[]): string {
   return columns.map((column) => `${column} = stored.${column} + excluded.${column}`).join();

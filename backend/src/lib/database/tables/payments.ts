@@ -1,4 +1,4 @@
-import type { Day, Method, PaymentStatus, ReportedStatus } from '@merchant-payments/core';
+import type { Day, Method, PaymentStatus, ReportedStatus, Sums } from '@merchant-payments/core';
 import type { Generated } from 'kysely';
 import type { Instant } from './columns';
 
@@ -43,18 +43,11 @@ export interface PaymentTables {
     nextAttemptAt: Instant;
     acceptedAt: Instant | null;
   };
-  dailyTotals: {
+  dailyTotals: Sums & {
     unitId: string;
     day: Day;
     branchId: string;
     method: Method;
-    gross: number;
-    fees: number;
-    refunds: number;
-    successCount: number;
-    failedCount: number;
-    cancelledCount: number;
-    pendingCount: number;
     revision: number;
     needsCheck: boolean;
   };
