@@ -1,9 +1,9 @@
 import { open } from 'node:fs/promises';
 import { OperatorError } from '@/lib/config';
-import { type Cell, type SheetRow, textOf, wordKey } from '@/lib/tables/read/cells';
-import { csvSheet } from '@/lib/tables/read/csv';
-import { quoted, unreadable } from '@/lib/tables/read/problems';
-import { SCIENTIFIC } from '@/lib/tables/read/table-row';
+import { type Cell, type SheetRow, textOf, wordKey } from '@/lib/file-reader/cells';
+import { csvSheet } from '@/lib/file-reader/csv';
+import { quoted, unreadable } from '@/lib/file-reader/problems';
+import { SCIENTIFIC } from '@/lib/file-reader/table-row';
 
 export interface Transfer {
   row: number;

@@ -2,9 +2,9 @@ import { tmpdir } from 'node:os';
 import { buffer } from 'node:stream/consumers';
 import ExcelJS from 'exceljs';
 import yazl from 'yazl';
-import { withScratchFile } from '@/lib/tables/read/scratch';
-import { readTable } from '@/lib/tables/read/table';
-import { BANK_STATUS_WORDS } from '@/lib/tables/read/words';
+import { withScratchFile } from '@/lib/file-reader/scratch';
+import { readTable } from '@/lib/file-reader/table';
+import { BANK_STATUS_WORDS } from '@/lib/file-reader/words';
 
 /** Each entry as "reference amount", with its status and time where the file has them. */
 export function read(content, source = {}) {

@@ -1,7 +1,7 @@
 import { DAY_MS, MAX_PAYMENT_AMOUNT, VIETNAM_OFFSET_MS } from '@merchant-payments/core';
-import { readTableInWorker } from '@/lib/tables/read/in-worker';
-import type { TableRow } from '@/lib/tables/read/table-row';
-import { BANK_STATUS_WORDS, TYPE_WORDS } from '@/lib/tables/read/words';
+import { readTableInWorker } from '@/lib/file-reader/in-worker';
+import type { TableRow } from '@/lib/file-reader/table-row';
+import { BANK_STATUS_WORDS, TYPE_WORDS } from '@/lib/file-reader/words';
 
 const STORABLE_CODE = /^[^\p{Cc}\p{Cs}]{0,100}$/u;
 

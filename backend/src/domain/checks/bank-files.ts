@@ -8,7 +8,7 @@ import type { Db } from '@/lib/database/connect';
 import { newestFirst, type Paging } from '@/lib/database/paging';
 import type { Tables } from '@/lib/database/tables';
 import { found } from '@/lib/errors';
-import { type UploadedTable, withUploadedTable } from '@/lib/tables/read/upload';
+import { type UploadedTable, withUploadedTable } from '@/lib/file-reader/upload';
 import type { BankBatch } from './bank-file.worker';
 
 export const CHECK_JOB = 'auto-check';

@@ -8,7 +8,7 @@ import {
 } from '@merchant-payments/core/api';
 import { takeReports } from '@/domain/payments/intake';
 import type { Context } from '@/lib/context';
-import { type UploadedTable, withUploadedTable } from '@/lib/tables/read/upload';
+import { type UploadedTable, withUploadedTable } from '@/lib/file-reader/upload';
 import type { PaymentEntry } from './payment-file.worker';
 
 const REFUND_ROW: ReportResult = {

@@ -1,7 +1,7 @@
 import { maskCard } from '@merchant-payments/core';
-import { readTableInWorker } from '@/lib/tables/read/in-worker';
-import type { TableRow } from '@/lib/tables/read/table-row';
-import { METHOD_WORDS, STATUS_WORDS, TYPE_WORDS } from '@/lib/tables/read/words';
+import { readTableInWorker } from '@/lib/file-reader/in-worker';
+import type { TableRow } from '@/lib/file-reader/table-row';
+import { METHOD_WORDS, STATUS_WORDS, TYPE_WORDS } from '@/lib/file-reader/words';
 
 export interface PaymentEntry {
   row: number;

@@ -1,5 +1,5 @@
 import { type ErrorBody, errorBody } from '@merchant-payments/core';
-import { Refusal } from '../../errors';
+import { Refusal } from '../errors';
 
 const MAX_QUOTED_LENGTH = 40;
 const MAYBE_CARD_NUMBER = /\d(?:[\s.,-]?\d){11,}/g;

@@ -15,7 +15,7 @@ const IS_CODE = /^[\w-]*\d[\w-]*$/;
  * Tells entries from what else stands below a header: blank rows, totals, notes, signatures and the header again.
  * A row is passed over only on evidence. Any other is an entry, and refuses the file if it cannot be read.
  */
-export class Furniture {
+export class NonEntries {
   #entryCount = 0;
   /** What a total without a label may be: the sum of all entries, or of those that did not fail. */
   #sums = { all: 0, settled: 0 };

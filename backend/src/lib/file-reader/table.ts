@@ -1,9 +1,9 @@
 import type { FileColumn, NamedColumn, UsedColumns } from '@merchant-payments/core/api';
 import { formatNumber } from '@merchant-payments/core';
-import { Refusal } from '../../errors';
+import { Refusal } from '../errors';
 import { type Sheet, type SheetRow, textOf } from './cells';
 import { csvSheet } from './csv';
-import { Furniture } from './furniture';
+import { NonEntries } from './non-entries';
 import { type Columns, Headings, type Layout } from './headings';
 import { inSheet, tooLarge, unreadable } from './problems';
 import { readBytes } from './scratch';
@@ -62,7 +62,7 @@ async function sheetsOf({ fd, scratchFd, maxBytes }: TableSource, headings: Head
 class Table {
   #firstLayout: Layout | undefined;
   #layout: Layout | undefined;
-  #furniture: Furniture;
+  #nonEntries: NonEntries;
   /** The row that came nearest to being a header, to say what it lacks. */
   #nearest: { found: FileColumn[]; row?: number } = { found: [] };
   #lastRowNumber = 0;
@@ -74,7 +74,7 @@ class Table {
     private readonly maxRows: number,
     private readonly onEntry: (row: TableRow) => void,
   ) {
-    this.#furniture = new Furniture(headings);
+    this.#nonEntries = new NonEntries(headings);
   }
 
   async readSheet(sheet: Sheet): Promise<void> {
@@ -101,7 +101,7 @@ class Table {
     if (found.length > this.#nearest.found.length) this.#nearest = { found, row: row.number };
     if (!found.includes('reference') || !found.includes('amount')) return;
     this.#layout = this.headings.layoutOf(row);
-    this.#furniture = new Furniture(this.headings);
+    this.#nonEntries = new NonEntries(this.headings);
     this.#firstLayout ??= this.#layout;
     if (Object.keys(this.#layout.headings).join() !== Object.keys(this.#firstLayout.headings).join()) {
       throw unreadable('This sheet has other columns than the first. Send each table as a file of its own.', {
@@ -112,7 +112,7 @@ class Table {
 
   #take(sheetRow: SheetRow, layout: Layout, { isDelimited }: Sheet): void {
     const row = new TableRow(sheetRow, layout);
-    if (this.#furniture.includes(row)) return this.#countOther();
+    if (this.#nonEntries.includes(row)) return this.#countOther();
     if (isDelimited && row.cells.length > layout.width && row.cells.slice(layout.width).some(textOf)) {
       const problem =
         'The row has more values than the header. Put a value that holds the separator in quotes.';

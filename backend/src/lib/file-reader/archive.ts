@@ -3,7 +3,7 @@ import { promisify } from 'node:util';
 import { crc32 } from 'node:zlib';
 import { SaxesParser } from 'saxes';
 import yauzl from 'yauzl';
-import { Refusal } from '../../errors';
+import { Refusal } from '../errors';
 import { tooLarge, unreadable } from './problems';
 
 const MAX_PARTS = 10_000;

@@ -5,7 +5,7 @@ import type { Readable } from 'node:stream';
 import { Worker } from 'node:worker_threads';
 import { MAX_FILE_BYTES, MAX_FILE_ROWS, type NamedColumn } from '@merchant-payments/core/api';
 import pLimit from 'p-limit';
-import { refuse, Refusal } from '../../errors';
+import { refuse, Refusal } from '../errors';
 import type { WorkerReply, WorkerTask } from './in-worker';
 import { tooLarge } from './problems';
 import { type Block, withScratchFile } from './scratch';

@@ -1,6 +1,6 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import type { ErrorBody } from '@merchant-payments/core';
-import { Refusal } from '../../errors';
+import { Refusal } from '../errors';
 import type { Columns } from './headings';
 import { type Block, BlockWriter } from './scratch';
 import { readTable, type TableSource, type TableSummary } from './table';
