@@ -1,9 +1,11 @@
 import type { Day } from './days';
+import { expected } from './expected';
 import { sumMoney } from './money';
-import { payoutFigures, payoutId, type PayoutMode, type PayoutTerms } from './payouts';
+import { ACTIVITY_TERMS, type ActivityTerms, byTerm, payoutFigures, type PayoutTerms } from './payout-terms';
+import { payoutIdOf, type PayoutMode } from './payouts';
 
 /** What one branch earned, refunded and was adjusted by in one day's payout. */
-export interface DayActivity extends Omit<PayoutTerms, 'carriedIn'> {
+export interface DayActivity extends ActivityTerms {
   branchId: string;
   day: Day;
 }
@@ -46,11 +48,14 @@ export interface OpenBook {
 }
 
 function modeOn(modes: readonly ModeChange[], day: Day): PayoutMode {
-  return modes.findLast((change) => change.fromDay <= day)!.mode;
+  return expected(
+    modes.findLast((change) => change.fromDay <= day),
+    `a payout mode on ${day}`,
+  ).mode;
 }
 
 export function payoutIdOn(book: OpenBook, branchId: string, day: Day): string {
-  return payoutId(modeOn(book.modes, day) === 'hq_aggregate' ? book.unitId : branchId, day);
+  return payoutIdOf({ unitId: book.unitId, branchId }, day, modeOn(book.modes, day));
 }
 
 /**
@@ -78,8 +83,9 @@ function activityByDay(book: OpenBook, through: Day): [Day, DayActivity[]][] {
   const openChanges = book.modes.filter(({ fromDay }) => fromDay > (book.closedThrough ?? ''));
   const days = new Map<Day, DayActivity[]>(openChanges.map(({ fromDay }) => [fromDay, []]));
   for (const activity of book.activity) {
-    if (!days.has(activity.day)) days.set(activity.day, []);
-    days.get(activity.day)!.push(activity);
+    const ofDay = days.get(activity.day) ?? [];
+    ofDay.push(activity);
+    days.set(activity.day, ofDay);
   }
   return [...days].filter(([day]) => day <= through).sort(([a], [b]) => (a < b ? -1 : 1));
 }
@@ -100,14 +106,17 @@ function payoutsOfDay(
       (group) =>
         group.some((line) => active.has(line.branchId)) || sumMoney(group.map((line) => line.carriedIn)) > 0,
     )
-    .map((group) => ({
-      id: payoutIdOn(book, group[0]!.branchId, day),
-      unitId: book.unitId,
-      branchId: isAggregate ? null : group[0]!.branchId,
-      day,
-      amountDue: payoutFigures(group).amountDue,
-      lines: group,
-    }));
+    .map((group) => {
+      const { branchId } = expected(group[0], 'a line in every payout');
+      return {
+        id: payoutIdOn(book, branchId, day),
+        unitId: book.unitId,
+        branchId: isAggregate ? null : branchId,
+        day,
+        amountDue: payoutFigures(group).amountDue,
+        lines: group,
+      };
+    });
 }
 
 function lineOf(
@@ -117,10 +126,7 @@ function lineOf(
 ): PayoutLine {
   return {
     branchId,
-    grossSuccess: activity?.grossSuccess ?? 0,
-    feeTotal: activity?.feeTotal ?? 0,
-    refundTotal: activity?.refundTotal ?? 0,
-    adjustments: activity?.adjustments ?? 0,
+    ...byTerm(ACTIVITY_TERMS, (term) => activity?.[term] ?? 0),
     carriedIn: balance?.amount ?? 0,
     carriedFromDay: balance?.day ?? null,
   };

@@ -1,5 +1,4 @@
 import { addDays, type Day, dayOf, MINUTE_MS } from './days';
-import { netOf, sumMoney } from './money';
 
 export const PAYOUT_MODES = ['per_branch', 'hq_aggregate'] as const;
 export type PayoutMode = (typeof PAYOUT_MODES)[number];
@@ -38,40 +37,14 @@ export function payoutDayOfPayment(calendar: PayoutCalendar, paymentDay: Day, to
   return isLate ? currentPayoutDay(calendar, today) : paymentDay;
 }
 
-export interface PayoutTerms {
-  grossSuccess: number;
-  feeTotal: number;
-  refundTotal: number;
-  adjustments: number;
-  carriedIn: number;
-}
-
-export interface PayoutFigures extends PayoutTerms {
-  netPayable: number;
-  amountDue: number;
-}
-
-/** The figures of one line, or of the payout that several lines make up. */
-export function payoutFigures(lines: readonly PayoutTerms[]): PayoutFigures {
-  const total = (term: keyof PayoutTerms): number => sumMoney(lines.map((line) => line[term]));
-  const terms = {
-    grossSuccess: total('grossSuccess'),
-    feeTotal: total('feeTotal'),
-    refundTotal: total('refundTotal'),
-    adjustments: total('adjustments'),
-    carriedIn: total('carriedIn'),
-  };
-  const netPayable = netOf(terms.grossSuccess, terms.feeTotal, terms.refundTotal);
-  return { ...terms, netPayable, amountDue: sumMoney([netPayable, terms.adjustments, terms.carriedIn]) };
-}
-
 const OWNER_PREFIX_LENGTH = 28;
 
 /**
  * A payout's id is its owner's (a branch, or the unit for an aggregate) with the day as the last 8 digits.
  * So it has the same id while it is a running figure with no row of its own, and after it is final.
  */
-export function payoutId(ownerId: string, day: Day): string {
+export function payoutIdOf(branch: { unitId: string; branchId: string }, day: Day, mode: PayoutMode): string {
+  const ownerId = mode === 'hq_aggregate' ? branch.unitId : branch.branchId;
   return ownerId.slice(0, OWNER_PREFIX_LENGTH) + day.replaceAll('-', '');
 }
 

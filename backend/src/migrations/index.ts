@@ -9,6 +9,7 @@ import chat from './008-chat';
 import menus from './009-menus';
 import installation from './010-installation';
 import fetchLines from './011-fetch-lines';
+import entries from './012-entries';
 
 /** Applied in the order of their names. A released migration is never edited: add another. */
 export const MIGRATIONS = {
@@ -23,4 +24,5 @@ export const MIGRATIONS = {
   '009-menus': menus,
   '010-installation': installation,
   '011-fetch-lines': fetchLines,
+  '012-entries': entries,
 };

@@ -27,7 +27,7 @@ test.each([
   ["update payments set fee = fee + $1 where gateway_ref = 'CLOSED'", 'Payment CLOSED has fee 11101'],
   [
     "update payments set amount = amount + $1 where gateway_ref = 'OPEN'",
-    'differs from its items by: gross -1',
+    'differs from its items by -1 in gross_success',
   ],
   ['update daily_totals set failed_count = failed_count + $1', 'The totals of DANANG0001 for qr'],
   ['update method_totals set fees = fees + $1', 'differ from the daily totals that they sum'],

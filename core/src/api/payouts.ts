@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { ENTRY_KINDS } from '../entries';
 import { MAX_PAYMENT_AMOUNT } from '../money';
+import { ACTIVITY_TERMS, ALL_TERMS, byTerm, PAYOUT_ITEM_TYPES } from '../payout-terms';
 import { PAYOUT_STATUSES } from '../payouts';
 import { defineCalls } from './contract';
 import {
@@ -20,15 +22,7 @@ import {
   validPeriod,
 } from './fields';
 
-const figures = {
-  grossSuccess: money,
-  feeTotal: money,
-  refundTotal: money,
-  netPayable: money,
-  adjustments: money,
-  carriedIn: money,
-  amountDue: money,
-};
+const figures = { ...byTerm(ALL_TERMS, () => money), netPayable: money, amountDue: money };
 
 export const settlement = z.object({
   id,
@@ -58,11 +52,13 @@ export const settlementDetail = settlement.extend({
 });
 export type SettlementDetail = z.infer<typeof settlementDetail>;
 
-const itemType = z.enum(['payment', 'refund', 'adjustment']);
+const itemType = z.enum(PAYOUT_ITEM_TYPES);
 
 export const settlementItem = z.object({
   id,
   type: itemType,
+  /** Null for a payment. */
+  kind: z.enum(ENTRY_KINDS).nullable(),
   branchId: id,
   transactionId: id.nullable(),
   gatewayRef: z.string().nullable(),
@@ -79,11 +75,8 @@ export type SettlementItem = z.infer<typeof settlementItem>;
 /** opening + netPayable + adjustments − paid − expected = closing. A balance is what is held and not yet taken up. */
 export const payoutStatement = z.object({
   openingBalance: money,
-  grossSuccess: money,
-  feeTotal: money,
-  refundTotal: money,
+  ...byTerm(ACTIVITY_TERMS, () => money),
   netPayable: money,
-  adjustments: money,
   paid: money,
   expected: money,
   closingBalance: money,

@@ -1,5 +1,5 @@
 import { pino } from 'pino';
-import { type Verdict, verifyBooks } from '@/domain/verify/verify';
+import { type VerifyReport, verifyBooks } from '@/domain/verify/verify';
 import { type Config, OperatorError, readConfig } from '@/lib/config';
 import { action } from '../options';
 import { figure, printResult } from '../output';
@@ -32,7 +32,7 @@ async function canOpenDatabase({ DATABASE_URL, PROVIDER_KEY, DATA_DIR }: Config)
   return (await import('@/lib/database/embedded')).isEmbeddedAtRest(DATA_DIR);
 }
 
-async function verifyDatabase(config: Config): Promise<Verdict> {
+async function verifyDatabase(config: Config): Promise<VerifyReport> {
   const { openDatabase } = await import('@/lib/database/connect');
   const { hasSchema } = await import('@/server/installation');
   const { db, close } = await openDatabase(config, pino({ level: 'silent' }));

@@ -1,10 +1,16 @@
 import {
+  ACTIVITY_TERMS,
+  type ActivityTerm,
+  byTerm,
   type Day,
+  type Entry,
+  ENTRY_RULES,
   isCaptured,
   type Method,
   type PaymentStatus,
   sumMoney,
   type Sums,
+  withSignOf,
 } from '@merchant-payments/core';
 import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '@/lib/database/connect';
@@ -45,28 +51,27 @@ export class Postings {
     total.gross = sumMoney([total.gross, payment.amount]);
     total.fees = sumMoney([total.fees, payment.fee]);
     if (payment.payoutDay === null) return this;
-    const line = this.#line(payment, payment.payoutDay);
-    line.grossSuccess = sumMoney([line.grossSuccess, payment.amount]);
-    line.feeTotal = sumMoney([line.feeTotal, payment.fee]);
+    this.#addToLine(payment, payment.payoutDay, 'grossSuccess', payment.amount);
+    this.#addToLine(payment, payment.payoutDay, 'feeTotal', payment.fee);
     return this;
   }
 
-  /** A refund that has succeeded on `day`. */
-  addRefund(refund: OnDay & { payoutDay: Day; amount: number }): this {
-    const [total, line] = [this.#total(refund), this.#line(refund, refund.payoutDay)];
+  /** What reports show of a refund that has succeeded on `day`. Its entry takes it off the payout. */
+  addRefund(refund: OnDay & { amount: number }): this {
+    const total = this.#total(refund);
     total.refunds = sumMoney([total.refunds, refund.amount]);
-    line.refundTotal = sumMoney([line.refundTotal, refund.amount]);
     return this;
   }
 
-  addAdjustment(adjustment: InBranch & { payoutDay: Day; amount: number }): this {
-    const line = this.#line(adjustment, adjustment.payoutDay);
-    line.adjustments = sumMoney([line.adjustments, adjustment.amount]);
+  /** For `book`, which also stores the entry. */
+  addEntry(entry: Entry): this {
+    const { term } = ENTRY_RULES[entry.kind];
+    this.#addToLine(entry, entry.payoutDay, term, withSignOf(term, entry.amount));
     return this;
   }
 
   #total({ unitId, branchId, day, method }: OnDay): DailyTotal {
-    return entryOf(this.totals, branchId + day + method, () => ({
+    return getOrAdd(this.totals, branchId + day + method, () => ({
       unitId,
       branchId,
       day,
@@ -75,8 +80,9 @@ export class Postings {
     }));
   }
 
-  #line({ unitId, branchId }: InBranch, day: Day): OpenLine {
-    return entryOf(this.lines, branchId + day, () => ({ unitId, branchId, day, ...NO_ACTIVITY }));
+  #addToLine({ unitId, branchId }: InBranch, day: Day, term: ActivityTerm, amount: number): void {
+    const line = getOrAdd(this.lines, branchId + day, () => ({ unitId, branchId, day, ...NO_ACTIVITY }));
+    line[term] = sumMoney([line[term], amount]);
   }
 }
 
@@ -89,14 +95,16 @@ const NO_SUMS: Sums = {
   cancelledCount: 0,
   pendingCount: 0,
 };
-const NO_ACTIVITY = { grossSuccess: 0, feeTotal: 0, refundTotal: 0, adjustments: 0 };
+const NO_ACTIVITY = byTerm(ACTIVITY_TERMS, () => 0);
 
 function counterOf(status: PaymentStatus): keyof Sums & `${string}Count` {
   return isCaptured(status) ? 'successCount' : `${status as 'pending' | 'failed' | 'cancelled'}Count`;
 }
 
-function entryOf<Value>(map: Map<string, Value>, key: string, create: () => Value): Value {
-  return map.get(key) ?? map.set(key, create()).get(key)!;
+function getOrAdd<Value>(map: Map<string, Value>, key: string, create: () => Value): Value {
+  const value = map.get(key) ?? create();
+  map.set(key, value);
+  return value;
 }
 
 const place = { unitId: 'uuid', day: 'date', branchId: 'uuid' } as const;
@@ -132,7 +140,7 @@ const TOTAL_STEPS = sql.raw(`
   ),
   by_method as (${rollUp('method_totals', 'method')}),
   by_branch as (${rollUp('branch_totals', 'branch_id')})`);
-const ADD_TO_LINE = sql.raw(addingUp(Object.keys(NO_ACTIVITY).map(columnName)));
+const ADD_TO_LINE = sql.raw(addingUp(ACTIVITY_TERMS.map(columnName)));
 
 /** The steps of a `with` that write the postings. An earlier step named `locked` gives the revision. */
 export function postingSteps(postings: Postings): RawBuilder<unknown> {

@@ -1,11 +1,11 @@
-import { randomUUID } from 'node:crypto';
-import { currentPayoutDay } from '@merchant-payments/core';
+import type { Entry } from '@merchant-payments/core';
 import type { CallReply, ParsedInput } from '@merchant-payments/core/api';
 import { announce } from '@/domain/ledger/announce';
+import { book } from '@/domain/ledger/book';
 import { lockLedger } from '@/domain/ledger/lock';
-import { post, Postings } from '@/domain/ledger/postings';
 import { unitOfBranch } from '@/domain/units/branches';
 import type { Context } from '@/lib/context';
+import { brokenConstraint } from '@/lib/database/failures';
 import { refuse } from '@/lib/errors';
 
 export async function addAdjustment(
@@ -15,22 +15,20 @@ export async function addAdjustment(
 ): Promise<CallReply<'POST /provider/adjustments'>> {
   const { db, clock } = context;
   const unitId = await unitOfBranch(db, fields.branchId);
-  const postings = new Postings();
-  await db.transaction().execute(async (trx) => {
-    const payoutDay = currentPayoutDay(await lockLedger(trx, unitId), clock.today());
-    const added = await trx
-      .insertInto('adjustments')
-      .values({ id: randomUUID(), unitId, ...fields, payoutDay, idempotencyKey, createdAt: clock.now() })
-      .onConflict((conflict) => conflict.constraint('adjustment_key').doNothing())
-      .returningAll()
-      .executeTakeFirst();
-    if (added) await post(trx, postings.addAdjustment(added));
-  });
-  announce(context, postings);
-  const stored = await db
-    .selectFrom('adjustments')
+  const entry = { ...fields, kind: 'manual', idempotencyKey } as const;
+  try {
+    const { postings } = await db.transaction().execute(async (trx) => {
+      const ledger = await lockLedger(trx, unitId);
+      return book(trx, ledger, clock.now(), [entry]);
+    });
+    announce(context, postings);
+  } catch (error) {
+    if (brokenConstraint(error) !== 'entry_key') throw error;
+  }
+  const stored: Entry | undefined = await db
+    .selectFrom('entries')
     .selectAll()
-    .where((where) => where.and({ idempotencyKey, ...fields }))
+    .where((where) => where.and(entry))
     .executeTakeFirst();
   return stored ? { ...stored, periodDate: stored.payoutDay } : refuse('idempotency_key_reused');
 }

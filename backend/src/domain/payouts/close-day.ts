@@ -1,4 +1,6 @@
 import {
+  ALL_TERMS,
+  byTerm,
   type Day,
   lastClosableDay,
   type OpenBook,
@@ -70,11 +72,7 @@ const payoutRows = rowSource<Omit<Payout, 'lines'>>({ id: 'uuid', ...place, amou
 const lineRows = rowSource<Tables['payoutLines']>({
   payoutId: 'uuid',
   ...place,
-  grossSuccess: 'bigint',
-  feeTotal: 'bigint',
-  refundTotal: 'bigint',
-  adjustments: 'bigint',
-  carriedIn: 'bigint',
+  ...byTerm(ALL_TERMS, () => 'bigint' as const),
   carriedFromDay: 'date',
 });
 

@@ -1,5 +1,6 @@
-import type { Payout, PayoutLine, PayoutStatus } from '@merchant-payments/core';
+import { ALL_TERMS, type Payout, type PayoutLine, type PayoutStatus } from '@merchant-payments/core';
 import { type RawBuilder, sql } from 'kysely';
+import { termFields } from '@/domain/ledger/terms';
 import type { Db } from '@/lib/database/connect';
 import { type Visibility, within } from '@/lib/visibility';
 
@@ -25,8 +26,7 @@ export const HAS_STATUS: Record<PayoutStatus, RawBuilder<boolean>> = {
 export function finalPayouts(db: Db) {
   const lines = sql<PayoutLine[]>`(
     select json_agg(json_build_object(
-      'branchId', branch_id, 'grossSuccess', gross_success, 'feeTotal', fee_total, 'refundTotal', refund_total,
-      'adjustments', adjustments, 'carriedIn', carried_in, 'carriedFromDay', carried_from_day) order by branch_id)
+      'branchId', branch_id, ${termFields(ALL_TERMS)}, 'carriedFromDay', carried_from_day) order by branch_id)
     from payout_lines where payout_id = payouts.id)`;
   return db.selectFrom('payouts').selectAll().select(lines.as('lines'));
 }

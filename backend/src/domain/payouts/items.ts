@@ -1,6 +1,7 @@
-import { type Day, dayEnd, dayStart } from '@merchant-payments/core';
+import { type Day, dayEnd, dayStart, entryKindsOfItem, PAYOUT_ITEM_TYPES } from '@merchant-payments/core';
 import type { Page, SettlementItem } from '@merchant-payments/core/api';
 import { type RawBuilder, sql } from 'kysely';
+import { isOfKind } from '@/domain/ledger/terms';
 import type { Db } from '@/lib/database/connect';
 import { type Paging, readCursor, timeAndId, toPage } from '@/lib/database/paging';
 import { inSnapshot } from '@/lib/database/snapshot';
@@ -15,29 +16,26 @@ interface Source {
 
 function payments(condition: RawBuilder<boolean>): Source {
   const rows = sql`
-    select id, unit_id, branch_id, payout_day, id as transaction_id, gateway_ref, order_id, null as reason,
+    select id, null as kind, unit_id, branch_id, payout_day, id as transaction_id, gateway_ref, order_id, null as reason,
       created_at as at, amount, fee, payout_day > day as late
     from payments where ${condition}`;
   return { type: 'payment', rows };
 }
 
-const REFUNDS = sql`
-  select refunds.id, refunds.unit_id, refunds.branch_id, refunds.payout_day, payment_id as transaction_id, gateway_ref,
-    order_id, reason, settled_at as at, -refunds.amount as amount, 0 as fee, false as late
-  from refunds join payments on payments.id = payment_id`;
-
-const ADJUSTMENTS = sql`
-  select id, unit_id, branch_id, payout_day, null::uuid as transaction_id, null as gateway_ref, null as order_id, reason,
-    created_at as at, amount, 0 as fee, false as late
-  from adjustments`;
+function entries(type: SettlementItem['type']): Source {
+  const rows = sql`
+    select entries.id, kind, entries.unit_id, entries.branch_id, entries.payout_day, payment_id as transaction_id,
+      gateway_ref, order_id, reason, entries.created_at as at, entries.amount, 0 as fee, false as late
+    from entries left join payments on payments.id = payment_id where ${isOfKind(entryKindsOfItem(type))}`;
+  return { type, rows };
+}
 
 /** Payments of the day itself are found by their time and late ones by their own index, so intake keeps no other. */
 function sourcesOf(day: Day): Source[] {
   return [
     payments(sql`created_at >= ${dayStart(day)} and created_at < ${dayEnd(day)}`),
     payments(sql`payout_day > day`),
-    { type: 'refund', rows: REFUNDS },
-    { type: 'adjustment', rows: ADJUSTMENTS },
+    ...PAYOUT_ITEM_TYPES.filter((type) => type !== 'payment').map(entries),
   ];
 }
 

@@ -1,5 +1,13 @@
-import { type Day, type OpenBook, type Payout, projectPayouts } from '@merchant-payments/core';
+import {
+  ACTIVITY_TERMS,
+  type Day,
+  expected,
+  type OpenBook,
+  type Payout,
+  projectPayouts,
+} from '@merchant-payments/core';
 import { sql } from 'kysely';
+import { LINE_AMOUNT_DUE, termFields } from '@/domain/ledger/terms';
 import type { Db } from '@/lib/database/connect';
 
 /**
@@ -16,8 +24,7 @@ export async function readOpenBooks(
       (select json_agg(json_build_object('fromDay', from_day, 'mode', mode) order by from_day)
         from payout_modes where unit_id = ledgers.unit_id) as modes,
       (select coalesce(json_agg(json_build_object(
-          'branchId', branch_id, 'day', day, 'grossSuccess', gross_success, 'feeTotal', fee_total,
-          'refundTotal', refund_total, 'adjustments', adjustments) order by branch_id), '[]')
+          'branchId', branch_id, 'day', day, ${termFields(ACTIVITY_TERMS)}) order by branch_id), '[]')
         from open_lines where unit_id = ledgers.unit_id) as activity,
       (select coalesce(json_agg(json_build_object('branchId', branches.id, 'day', latest.day, 'amount', latest.amount)), '[]')
         from branches, lateral (
@@ -32,10 +39,9 @@ export async function readOpenBooks(
 }
 
 export async function readOpenBook(db: Db, unitId: string, balancesBefore?: Day): Promise<OpenBook> {
-  return (await readOpenBooks(db, [unitId], balancesBefore))[0]!;
+  const [book] = await readOpenBooks(db, [unitId], balancesBefore);
+  return expected(book, 'a ledger for every unit');
 }
-
-export const LINE_AMOUNT_DUE = sql<number>`(gross_success - fee_total - refund_total + adjustments + carried_in)`;
 
 /** A payment may be stamped a few minutes ahead, so tomorrow can already have activity. */
 export function horizonOf(book: OpenBook, today: Day): Day {

@@ -1,5 +1,8 @@
 import {
+  ACTIVITY_TERMS,
   addDays,
+  ALL_TERMS,
+  byTerm,
   type Day,
   payoutFigures,
   type PayoutStatus,
@@ -7,9 +10,11 @@ import {
   type Period,
   projectPayouts,
   sumMoney,
+  sumOfTerms,
 } from '@merchant-payments/core';
 import type { PayoutStatement } from '@merchant-payments/core/api';
 import { sql } from 'kysely';
+import { termSums } from '@/domain/ledger/terms';
 import type { Db } from '@/lib/database/connect';
 import { inSnapshot } from '@/lib/database/snapshot';
 import { sees, type Visibility, within } from '@/lib/visibility';
@@ -35,13 +40,14 @@ export function payoutStatement(
       ...(await runningGroups(snapshot, visible, period, today)),
     ];
     const withStatus = (status: PayoutStatus): Group[] => groups.filter((group) => group.status === status);
-    const { grossSuccess, feeTotal, refundTotal, netPayable, adjustments } = payoutFigures(groups);
+    const figures = payoutFigures(groups);
     const paid = payoutFigures(withStatus('paid')).amountDue;
     const expected = payoutFigures(withStatus('expected')).amountDue;
     const openingBalance = await balanceBefore(snapshot, visible, period.from, today);
     return {
-      ...{ openingBalance, grossSuccess, feeTotal, refundTotal, netPayable, adjustments, paid, expected },
-      closingBalance: sumMoney([openingBalance, netPayable, adjustments, -paid, -expected]),
+      ...byTerm(ACTIVITY_TERMS, (term) => figures[term]),
+      ...{ openingBalance, netPayable: figures.netPayable, paid, expected },
+      closingBalance: sumMoney([openingBalance, sumOfTerms(figures, ACTIVITY_TERMS), -paid, -expected]),
       heldCount: withStatus('held').reduce((count, group) => count + group.payouts, 0),
     };
   });
@@ -51,8 +57,7 @@ async function finalGroups(db: Db, visible: Visibility, { from, to }: Period): P
   const { rows } = await sql<Group>`
     select case when ${HAS_STATUS.paid} then 'paid' when ${HAS_STATUS.held} then 'held' else 'expected' end as status,
       count(distinct payouts.id) filter (where ${HAS_STATUS.held}) as payouts,
-      sum(gross_success) as gross_success, sum(fee_total) as fee_total, sum(refund_total) as refund_total,
-      sum(adjustments) as adjustments, sum(carried_in) as carried_in
+      ${termSums(ALL_TERMS)}
     from payout_lines join payouts on payouts.id = payout_id
     where ${within(visible, 'payout_lines')} and payout_lines.day between ${from} and ${to}
       and payouts.unit_id = ${visible.unitId} and payouts.day between ${from} and ${to}
@@ -73,8 +78,8 @@ async function runningGroups(
 
 async function balanceBefore(db: Db, visible: Visibility, day: Day, today: Day): Promise<number> {
   const book = await readOpenBook(db, visible.unitId, day);
-  const [through] = [addDays(day, -1), horizonOf(book, today)].sort();
-  const { balances } = projectPayouts(book, through!);
+  const [eve, horizon] = [addDays(day, -1), horizonOf(book, today)];
+  const { balances } = projectPayouts(book, eve < horizon ? eve : horizon);
   return sumMoney(
     balances.filter((balance) => sees(visible, balance.branchId)).map((balance) => balance.amount),
   );

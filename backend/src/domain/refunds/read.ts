@@ -1,6 +1,6 @@
 import { OPEN_REFUND_STATUSES, STUCK_REFUND_MS } from '@merchant-payments/core';
 import type { Page, ParsedInput, ProviderRefund, Refund } from '@merchant-payments/core/api';
-import { payoutColumnsOf } from '@/domain/payouts/of-payment';
+import { type PayoutPlace, payoutPlaceOf, withSettlementId } from '@/domain/ledger/payout-of';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
 import { inPeriod, matching } from '@/lib/database/filters';
@@ -20,11 +20,11 @@ export const REFUND_COLUMNS = [
   'refunds.bankRef',
   'refunds.failureReason',
   'refunds.day as date',
-  'refunds.payoutDay as payoutDate',
   'refunds.createdAt',
   'refunds.updatedAt',
   'refunds.sentAt',
   'refunds.settledAt',
+  ...payoutPlaceOf('refunds'),
 ] as const;
 
 function selectFromAnyUnit(db: Db) {
@@ -34,7 +34,7 @@ function selectFromAnyUnit(db: Db) {
     .innerJoin('users', 'users.id', 'refunds.requestedBy')
     .select(REFUND_COLUMNS)
     .select(['payments.orderId', 'payments.gatewayRef', 'payments.method', 'payments.cardMasked'])
-    .select(['users.name as requestedByName', payoutColumnsOf('refunds').settlementId.as('settlementId')]);
+    .select('users.name as requestedByName');
 }
 
 function selectRefunds(db: Db, visible: Visibility) {
@@ -44,20 +44,29 @@ function selectRefunds(db: Db, visible: Visibility) {
 function selectForProvider(db: Db) {
   return selectFromAnyUnit(db)
     .innerJoin('branches', 'branches.id', 'refunds.branchId')
-    .select(['refunds.unitId', 'branches.mid', 'attempts', 'nextAttemptAt', 'lastProblem', 'outcomeNote']);
+    .select(['branches.mid', 'attempts', 'nextAttemptAt', 'lastProblem', 'outcomeNote']);
+}
+
+function withSettlementIds<Row extends PayoutPlace>(
+  page: Page<Row>,
+): Page<Row & Pick<Refund, 'settlementId'>> {
+  return { ...page, items: page.items.map(withSettlementId) };
 }
 
 export async function readRefund(db: Db, visible: Visibility, id: string): Promise<Refund> {
-  return found(await selectRefunds(db, visible).where('refunds.id', '=', id).executeTakeFirst());
+  return withSettlementId(
+    found(await selectRefunds(db, visible).where('refunds.id', '=', id).executeTakeFirst()),
+  );
 }
 
 /** Newest first. */
-export function refundsOfPayment(db: Db, visible: Visibility, paymentId: string): Promise<Refund[]> {
-  return selectRefunds(db, visible)
+export async function refundsOfPayment(db: Db, visible: Visibility, paymentId: string): Promise<Refund[]> {
+  const refunds = await selectRefunds(db, visible)
     .where('refunds.paymentId', '=', paymentId)
     .orderBy('refunds.createdAt', 'desc')
     .orderBy('refunds.id', 'desc')
     .execute();
+  return refunds.map(withSettlementId);
 }
 
 export function listRefunds(
@@ -70,11 +79,11 @@ export function listRefunds(
   const refunds = selectRefunds(db, visible)
     .where(inPeriod('refunds.day', query))
     .where(matching({ 'refunds.status': status, idempotencyKey, requestedBy: idempotencyKey && viewer.id }));
-  return newestFirst(refunds, query, 'refunds');
+  return newestFirst(refunds, query, 'refunds').then(withSettlementIds);
 }
 
 export async function readProviderRefund(db: Db, id: string): Promise<ProviderRefund> {
-  return found(await selectForProvider(db).where('refunds.id', '=', id).executeTakeFirst());
+  return withSettlementId(found(await selectForProvider(db).where('refunds.id', '=', id).executeTakeFirst()));
 }
 
 export function listProviderRefunds(
@@ -90,5 +99,5 @@ export function listProviderRefunds(
         .where('refunds.status', 'in', OPEN_REFUND_STATUSES)
         .where('refunds.createdAt', '<', clock.after(-STUCK_REFUND_MS).toISOString()),
     );
-  return newestFirst(refunds, query, 'refunds');
+  return newestFirst(refunds, query, 'refunds').then(withSettlementIds);
 }

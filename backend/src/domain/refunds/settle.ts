@@ -3,12 +3,14 @@ import {
   currentPayoutDay,
   type Day,
   dayOf,
+  expected,
   type FinalRefundStatus,
 } from '@merchant-payments/core';
 import type { ParsedInput, ProviderRefund } from '@merchant-payments/core/api';
 import { sql } from 'kysely';
-import { lockLedger } from '@/domain/ledger/lock';
-import { post, Postings } from '@/domain/ledger/postings';
+import { book, type NewEntry } from '@/domain/ledger/book';
+import { type Ledger, lockLedger } from '@/domain/ledger/lock';
+import { Postings } from '@/domain/ledger/postings';
 import { Batcher } from '@/lib/batcher';
 import { type Context, perServer } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
@@ -49,7 +51,7 @@ export async function settleRefund(context: Context, unitId: string, outcome: Ou
     batchers.get(unitId) ?? new Batcher((group: Outcome[]) => settleGroup(context, unitId, group), LIMITS);
   batchers.set(unitId, batcher);
   const [isSettled] = await batcher.add([outcome]);
-  return isSettled!;
+  return expected(isSettled, 'an answer for each outcome');
 }
 
 async function settleGroup(context: Context, unitId: string, outcomes: Outcome[]): Promise<boolean[]> {
@@ -61,7 +63,10 @@ async function settleGroup(context: Context, unitId: string, outcomes: Outcome[]
     );
     const refunds = open.map((refund) => ({
       ...refund,
-      outcome: outcomes.find(({ id }) => id === refund.id)!,
+      outcome: expected(
+        outcomes.find(({ id }) => id === refund.id),
+        'an outcome for each locked refund',
+      ),
     }));
     const now = context.clock.now();
     const days = { day: dayOf(now), payoutDay: currentPayoutDay(ledger, dayOf(now)) };
@@ -74,7 +79,8 @@ async function settleGroup(context: Context, unitId: string, outcomes: Outcome[]
     await takeMoneyOff(
       trx,
       refunds.filter(({ outcome }) => outcome.status === 'succeeded'),
-      days,
+      ledger,
+      now,
     );
     return refunds;
   });
@@ -92,6 +98,7 @@ function lockOpenRefunds(trx: Db, ids: string[]) {
       'refunds.unitId',
       'refunds.branchId',
       'refunds.amount',
+      'reason',
       'requestedBy',
       'paymentId',
     ])
@@ -127,7 +134,7 @@ async function storeOutcomes(
     where refunds.id = given.id and next_attempt_at is not null`.execute(trx);
 }
 
-async function takeMoneyOff(trx: Db, succeeded: OpenRefund[], days: SuccessDays): Promise<void> {
+async function takeMoneyOff(trx: Db, succeeded: OpenRefund[], ledger: Ledger, now: Date): Promise<void> {
   if (succeeded.length === 0) return;
   const payments = succeeded.map(({ paymentId, paid, refundedAmount, amount }) => ({
     id: paymentId,
@@ -136,10 +143,16 @@ async function takeMoneyOff(trx: Db, succeeded: OpenRefund[], days: SuccessDays)
   await sql`
     update payments set status = given.status, refunded_amount = given.refunded_amount
     from ${paymentRows.table(payments)} where payments.id = given.id`.execute(trx);
-  await post(
-    trx,
-    succeeded.reduce((postings, refund) => postings.addRefund({ ...refund, ...days }), new Postings()),
+  const day = dayOf(now);
+  const entries = succeeded.map(({ id, branchId, paymentId, amount, reason }): NewEntry => ({
+    ...{ kind: 'refund', id, causeId: id, amount: -amount },
+    ...{ branchId, paymentId, reason, day },
+  }));
+  const totals = succeeded.reduce(
+    (postings, refund) => postings.addRefund({ ...refund, day }),
+    new Postings(),
   );
+  await book(trx, ledger, now, entries, totals);
 }
 
 function announceOutcome({ events }: Context, refund: OpenRefund, status: FinalRefundStatus): void {

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Db } from '@/lib/database/connect';
 import type { Visibility } from '@/lib/visibility';
 import { equals, onDays, withoutIndex } from './conditions';
-import { selectTransactions } from './select';
+import { readTransactions } from './select';
 
 /** Shops use order IDs again, so one that is further away in time is another order. */
 const SAME_ORDER_DAYS = 30;
@@ -29,5 +29,5 @@ export async function otherAttempts(
     .limit(MAX_ATTEMPTS_SHOWN)
     .execute();
   const ids = nearest.map((attempt) => attempt.id);
-  return ids.length > 0 ? selectTransactions(db, visible, ids).execute() : [];
+  return readTransactions(db, visible, ids);
 }

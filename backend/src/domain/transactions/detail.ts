@@ -2,7 +2,7 @@ import { mayRefund, refundableAmount, refundObstacle } from '@merchant-payments/
 import type { TransactionDetail } from '@merchant-payments/core/api';
 import { type RawBuilder, sql } from 'kysely';
 import { discrepanciesOfPayment } from '@/domain/checks/discrepancies';
-import { payoutColumnsOf } from '@/domain/payouts/of-payment';
+import { ofFinalPayout, withSettlementId } from '@/domain/ledger/payout-of';
 import { refundsOfPayment } from '@/domain/refunds/read';
 import type { Context } from '@/lib/context';
 import { inSnapshot } from '@/lib/database/snapshot';
@@ -15,7 +15,7 @@ import { timelineOf } from './timeline';
 const FURTHER_COLUMNS = [
   sql<boolean>`day < (select payouts_from from ledgers where unit_id = payments.unit_id)`.as('history'),
   sql<boolean>`coalesce(payout_day > day, false)`.as('late'),
-  payoutColumnsOf('payments').bankRef.as('payoutBankRef'),
+  ofFinalPayout('payments', 'bank_ref').as('payoutBankRef'),
   timeIn('payment_conflicts', 'reported_at').as('conflictAt'),
   timeIn('reversals', 'ordered_at').as('reversalOrderedAt'),
   timeIn('reversals', 'accepted_at').as('reversedAt'),
@@ -32,13 +32,14 @@ export function transactionDetail(
   id: string,
 ): Promise<TransactionDetail> {
   return inSnapshot(db, async (snapshot) => {
-    const payment = found(
+    const row = found(
       await selectTransactions(snapshot, visible, [id])
-        .select(['ratePermille', 'fixedFee', 'payoutDay as payoutDate'])
+        .select(['ratePermille', 'fixedFee'])
         .select(['firstStatus', 'decidedAt', 'cancelledAt'])
         .select(FURTHER_COLUMNS)
         .executeTakeFirst(),
     );
+    const payment = withSettlementId(row);
     const refunds = await refundsOfPayment(snapshot, visible, id);
     const obstacle = mayRefund(viewer) ? refundObstacle({ ...payment, refunds }, clock.now()) : 'forbidden';
     return {

@@ -3,7 +3,7 @@ import type { Context } from '@/lib/context';
 import { type Paging, readCursor, timeAndId, toPage } from '@/lib/database/paging';
 import type { Visibility } from '@/lib/visibility';
 import { findPaymentIds } from './find';
-import { selectTransactions } from './select';
+import { readTransactions } from './select';
 
 export async function listTransactions(
   { db, preparedDb }: Context,
@@ -12,6 +12,6 @@ export async function listTransactions(
 ): Promise<Page<Transaction>> {
   const after = readCursor(cursor, timeAndId);
   const ids = await findPaymentIds(db, { visible, filters, after }, limit + 1);
-  const rows = ids.length > 0 ? await selectTransactions(preparedDb, visible, ids).execute() : [];
+  const rows = await readTransactions(preparedDb, visible, ids);
   return toPage(rows, limit, (row) => [row.createdAt, row.id]);
 }

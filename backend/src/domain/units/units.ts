@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { recordActivity } from '@/domain/accounts/activity';
 import { inviteUser } from '@/domain/accounts/invitations';
 import { lockLedger } from '@/domain/ledger/lock';
-import { modeOnDay } from '@/domain/payouts/of-payment';
+import { modeOnDay } from '@/domain/ledger/payout-of';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
 import { newestFirst, type Paging } from '@/lib/database/paging';

@@ -1,15 +1,17 @@
+import { ACTIVITY_TERMS, entryKindsWhere, NET_PAYABLE_TERMS, PAYOUT_TERMS } from '@merchant-payments/core';
 import { type RawBuilder, sql } from 'kysely';
-import { IS_CAPTURED } from '@/domain/payments/captured';
+import { modeOnDay } from '@/domain/ledger/payout-of';
 import { TOTAL_COLUMNS } from '@/domain/ledger/postings';
-import { modeOnDay } from '@/domain/payouts/of-payment';
-import { LINE_AMOUNT_DUE } from '@/domain/payouts/open-books';
+import { isOfKind, LINE_AMOUNT_DUE, signedSum, termList } from '@/domain/ledger/terms';
+import { IS_CAPTURED } from '@/domain/payments/captured';
+import { columnName } from '@/lib/database/rows';
 
-// Each query gives one sentence per difference. They work from the raw rows in SQL, and share no arithmetic
-// with the TypeScript that wrote the figures, so a fault in either shows.
+// Each query gives one sentence per difference. They recompute the figures from the raw rows in SQL. With the
+// TypeScript that wrote those figures they share only core's lists of terms and kinds.
 
 const ALL_LINES = sql`(
-  select unit_id, branch_id, day, gross_success, fee_total, refund_total, adjustments from payout_lines
-  union all select unit_id, branch_id, day, gross_success, fee_total, refund_total, adjustments from open_lines)`;
+  select unit_id, branch_id, day, ${termList(ACTIVITY_TERMS)} from payout_lines
+  union all select unit_id, branch_id, day, ${termList(ACTIVITY_TERMS)} from open_lines)`;
 
 const fees = sql`
   select format('Payment %s has fee %s at %s‰ + %s, but its rule gives %s at %s‰ + %s',
@@ -66,17 +68,37 @@ function rolledUpTotals(table: string, by: string): RawBuilder<unknown> {
     where stored.stored is distinct from summed.summed`);
 }
 
+const refundEntries = sql`
+  select format('Refund %s is booked as %s in the payout of %s, but its record gives %s in that of %s',
+    coalesce(refunds.id, cause_id), entries.amount, entries.payout_day, -refunds.amount, refunds.payout_day)
+  from (select * from refunds where payout_day is not null) as refunds
+  full join (select * from entries where kind = 'refund') as entries on cause_id = refunds.id
+  where (entries.amount, entries.branch_id, entries.day, entries.payout_day)
+    is distinct from (-refunds.amount, refunds.branch_id, refunds.day, refunds.payout_day)`;
+
+/** What the raw rows add to each term of a line. */
+const ITEMS_BY_TERM = [
+  sql`
+    select branch_id, day, term, amount
+    from (
+      select branch_id, payout_day as day, sum(amount) as gross, sum(fee) as fees
+      from payments where payout_day is not null group by 1, 2
+    ) as captured, lateral (values ('gross_success', gross), ('fee_total', fees)) as terms (term, amount)`,
+  ...ACTIVITY_TERMS.map(
+    (term) => sql`
+    select branch_id, payout_day, ${sql.lit(columnName(term))}, ${sql.lit(PAYOUT_TERMS[term].sign)} * amount
+    from entries where ${isOfKind(entryKindsWhere((rule) => rule.term === term))}`,
+  ),
+];
+
 const linesAgainstItems = sql`
-  select format('The payout line of %s on %s differs from its items by: gross %s, fees %s, refunds %s, adjustments %s',
-    mid, day, sum(gross_success), sum(fee_total), sum(refund_total), sum(adjustments))
+  select format('The payout line of %s on %s differs from its items by %s in %s', mid, day, sum(amount), term)
   from (
-    select branch_id, day, gross_success, fee_total, refund_total, adjustments from ${ALL_LINES} as lines
-    union all select branch_id, payout_day, -sum(amount), -sum(fee), 0, 0 from payments where payout_day is not null group by 1, 2
-    union all select branch_id, payout_day, 0, 0, -amount, 0 from refunds where status = 'succeeded'
-    union all select branch_id, payout_day, 0, 0, 0, -amount from adjustments
+    select branch_id, day, term, amount from ${ALL_LINES} as lines,
+      lateral (values ${termList(ACTIVITY_TERMS, (column) => `('${column}', ${column})`)}) as terms (term, amount)
+    union all select branch_id, day, term, -amount from (${sql.join(ITEMS_BY_TERM, sql` union all `)}) as items
   ) as stored_less_raw join branches on branches.id = branch_id
-  group by mid, day
-  having (sum(gross_success), sum(fee_total), sum(refund_total), sum(adjustments)) <> (0, 0, 0, 0)`;
+  group by mid, day, term having sum(amount) <> 0`;
 
 const amountsDue = sql`
   select format('Payout %s of %s has %s due, but its lines add up to %s', id, day, amount_due, total)
@@ -102,10 +124,13 @@ const closedDays = sql`
   from open_lines join branches on branches.id = branch_id
   where day <= (select max(day) from payouts where payouts.unit_id = open_lines.unit_id)`;
 
+const RESTATING_KINDS = entryKindsWhere((rule) => rule.inDailyNet && !PAYOUT_TERMS[rule.term].inNetPayable);
+
 const netPayableIsDailyNet = sql`
   select format('The payouts of %s differ from its daily net by %s', name, sum(net))
   from (
-    select unit_id, gross_success - fee_total - refund_total as net from ${ALL_LINES} as lines
+    select unit_id, ${signedSum(NET_PAYABLE_TERMS)} as net from ${ALL_LINES} as lines
+    union all select unit_id, amount from entries where ${isOfKind(RESTATING_KINDS)}
     union all
     select unit_id, refunds - case when day >= payouts_from then gross - fees else 0 end from daily_totals join ledgers using (unit_id)
   ) as payable_less_daily join units on units.id = unit_id
@@ -131,6 +156,7 @@ export const CHECKS: RawBuilder<unknown>[] = [
   dailyTotals,
   rolledUpTotals('method_totals', 'method'),
   rolledUpTotals('branch_totals', 'branch_id'),
+  refundEntries,
   linesAgainstItems,
   amountsDue,
   carriedBalances,

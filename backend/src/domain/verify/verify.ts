@@ -1,3 +1,4 @@
+import { expected } from '@merchant-payments/core';
 import type { CallReply } from '@merchant-payments/core/api';
 import { sql } from 'kysely';
 import type { Db } from '@/lib/database/connect';
@@ -6,10 +7,10 @@ import { CHECKS } from './checks';
 
 const DIFFERENCES_PER_CHECK = 1000;
 
-export type Verdict = CallReply<'POST /provider/verify'>;
+export type VerifyReport = CallReply<'POST /provider/verify'>;
 
 /** Reads one snapshot and takes no lock, so it can run while payments arrive. */
-export function verifyBooks(db: Db): Promise<Verdict> {
+export function verifyBooks(db: Db): Promise<VerifyReport> {
   return inSnapshot(db, async (snapshot) => {
     const differences: string[] = [];
     for (const check of CHECKS) {
@@ -20,9 +21,9 @@ export function verifyBooks(db: Db): Promise<Verdict> {
       );
       differences.push(...rows.map((row) => row.difference));
     }
-    const { rows } = await sql<Omit<Verdict, 'differences'>>`
+    const { rows } = await sql<Omit<VerifyReport, 'differences'>>`
       select (select count(*) from units) as units, (select count(*) from payments) as payments,
         (select count(*) from payouts) as payouts`.execute(snapshot);
-    return { ...rows[0]!, differences };
+    return { ...expected(rows[0], 'one row of counts'), differences };
   });
 }

@@ -1,4 +1,4 @@
-import { sumMoney } from '@merchant-payments/core';
+import { ACTIVITY_TERMS, sumOfTerms } from '@merchant-payments/core';
 import type { Settlement, SettlementItem } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import {
@@ -119,7 +119,7 @@ export function PayoutItems({
     params: { id: payout.id },
     query: { scope, type: term && ITEMS_OF_TERM[term] },
   });
-  const total = term ? signedTerms(payout)[term] : sumMoney([payout.netPayable, payout.adjustments]);
+  const total = term ? signedTerms(payout)[term] : sumOfTerms(payout, ACTIVITY_TERMS);
   return (
     <DetailPane fixed title={term ? terms[term] : t.items} onBack={onBack} query={list}>
       <Card flush>

@@ -1,23 +1,31 @@
-import type { Settlement, SettlementItem } from '@merchant-payments/core/api';
+import {
+  type ActivityTerm,
+  type ActivityTerms,
+  PAYOUT_TERMS,
+  type PayoutItemType,
+  withSignOf,
+} from '@merchant-payments/core';
 
-export const TERMS = ['gross', 'fees', 'refunds', 'adjustments'] as const;
-export type Term = (typeof TERMS)[number];
-type Figures = Pick<Settlement, 'grossSuccess' | 'feeTotal' | 'refundTotal' | 'adjustments'>;
+/** Core's terms by the names that addresses and texts give them. */
+const NAMES = {
+  grossSuccess: 'gross',
+  feeTotal: 'fees',
+  refundTotal: 'refunds',
+  adjustments: 'adjustments',
+} as const satisfies Record<ActivityTerm, string>;
+
+export type Term = (typeof NAMES)[ActivityTerm];
+export const TERMS: readonly Term[] = Object.values(NAMES);
+
+function byName<Value>(valueOf: (term: ActivityTerm) => Value): Record<Term, Value> {
+  const values = Object.entries(NAMES).map(([term, name]) => [name, valueOf(term as ActivityTerm)]);
+  return Object.fromEntries(values) as Record<Term, Value>;
+}
 
 /** The items behind each term of a payout's sum. */
-export const ITEMS_OF_TERM: Record<Term, SettlementItem['type']> = {
-  gross: 'payment',
-  fees: 'payment',
-  refunds: 'refund',
-  adjustments: 'adjustment',
-};
+export const ITEMS_OF_TERM: Record<Term, PayoutItemType> = byName((term) => PAYOUT_TERMS[term].of);
 
 /** Each with the sign that it has in the sum. */
-export function signedTerms({
-  grossSuccess,
-  feeTotal,
-  refundTotal,
-  adjustments,
-}: Figures): Record<Term, number> {
-  return { gross: grossSuccess, fees: -feeTotal, refunds: -refundTotal, adjustments };
+export function signedTerms(figures: ActivityTerms): Record<Term, number> {
+  return byName((term) => withSignOf(term, figures[term]));
 }

@@ -1,4 +1,11 @@
-import { type Day, dayOf, sumMoney } from '@merchant-payments/core';
+import {
+  ACTIVITY_TERMS,
+  type Day,
+  dayOf,
+  type PayoutFigures,
+  sumMoney,
+  sumOfTerms,
+} from '@merchant-payments/core';
 import type { Settlement } from '@merchant-payments/core/api';
 import { listPayouts } from '@/domain/payouts/list';
 import { payoutStatement } from '@/domain/payouts/statement';
@@ -18,6 +25,23 @@ interface Line extends Partial<Omit<Settlement, 'periodDate'>> {
 
 const PAGE_SIZE = 1000;
 
+const FIGURE_NAMES: Record<keyof PayoutFigures, string> = {
+  grossSuccess: 'gross',
+  feeTotal: 'fees',
+  refundTotal: 'refunds',
+  netPayable: 'net_payable',
+  adjustments: 'adjustments',
+  carriedIn: 'carried_in',
+  amountDue: 'amount_due',
+};
+
+const FIGURE_COLUMNS = Object.entries(FIGURE_NAMES).map(([figure, name]): RecordColumn<Line> => ({
+  name,
+  kind: 'number',
+  width: 18,
+  cell: (line) => line[figure as keyof PayoutFigures],
+}));
+
 const COLUMNS: RecordColumn<Line>[] = [
   { name: 'type', kind: 'text', width: 17, cell: (line) => line.type },
   { name: 'date', kind: 'day', width: 12, cell: (line) => line.periodDate },
@@ -29,13 +53,7 @@ const COLUMNS: RecordColumn<Line>[] = [
   },
   { name: 'mid', kind: 'text', width: 17, cell: (line) => line.branch?.mid },
   { name: 'branch', kind: 'text', width: 24, cell: (line) => line.branch?.name },
-  { name: 'gross', kind: 'number', width: 18, cell: (line) => line.grossSuccess },
-  { name: 'fees', kind: 'number', width: 16, cell: (line) => line.feeTotal },
-  { name: 'refunds', kind: 'number', width: 16, cell: (line) => line.refundTotal },
-  { name: 'net_payable', kind: 'number', width: 18, cell: (line) => line.netPayable },
-  { name: 'adjustments', kind: 'number', width: 16, cell: (line) => line.adjustments },
-  { name: 'carried_in', kind: 'number', width: 16, cell: (line) => line.carriedIn },
-  { name: 'amount_due', kind: 'number', width: 18, cell: (line) => line.amountDue },
+  ...FIGURE_COLUMNS,
   { name: 'transfer', kind: 'number', width: 18, cell: (line) => line.transfer },
   { name: 'balance', kind: 'number', width: 16, cell: (line) => line.balance },
   { name: 'status', kind: 'text', width: 10, cell: (line) => line.status },
@@ -69,7 +87,7 @@ async function* statementLines(source: Source): AsyncGenerator<Line[]> {
   yield (await payoutsOldestFirst(source)).map((payout) => {
     const transfer = payout.status === 'held' ? 0 : payout.amountDue;
     const branch = branches.find(({ id }) => id === (payout.branchId ?? visible.branchId));
-    balance = sumMoney([balance, payout.netPayable, payout.adjustments, -transfer]);
+    balance = sumMoney([balance, sumOfTerms(payout, ACTIVITY_TERMS), -transfer]);
     return { ...payout, type: 'payout', branch, transfer, balance };
   });
   yield [{ type: 'closing_balance', periodDate: period.to, balance: closingBalance }];

@@ -1,14 +1,10 @@
-import type { Day } from '@merchant-payments/core';
+import type { ActivityTerms, Day, Entry } from '@merchant-payments/core';
 import type { Instant } from './columns';
 
-interface LineActivity {
+interface LineActivity extends ActivityTerms {
   unitId: string;
   day: Day;
   branchId: string;
-  grossSuccess: number;
-  feeTotal: number;
-  refundTotal: number;
-  adjustments: number;
 }
 
 export interface PayoutTables {
@@ -25,14 +21,5 @@ export interface PayoutTables {
     paidToAccount: string | null;
   };
   payoutLines: LineActivity & { payoutId: string; carriedIn: number; carriedFromDay: Day | null };
-  adjustments: {
-    id: string;
-    unitId: string;
-    branchId: string;
-    amount: number;
-    reason: string;
-    payoutDay: Day;
-    idempotencyKey: string;
-    createdAt: Instant;
-  };
+  entries: Entry;
 }
