@@ -12,6 +12,12 @@ interface EntryRule {
 export const ENTRY_RULES = {
   refund: { term: 'refundTotal', inDailyNet: true },
   manual: { term: 'adjustments', inDailyNet: false },
+  correction: { term: 'adjustments', inDailyNet: true },
+  repricing: { term: 'adjustments', inDailyNet: true },
+  refund_returned: { term: 'adjustments', inDailyNet: true },
+  chargeback: { term: 'adjustments', inDailyNet: false },
+  chargeback_fee: { term: 'adjustments', inDailyNet: false },
+  chargeback_won: { term: 'adjustments', inDailyNet: false },
 } as const satisfies Record<string, EntryRule>;
 
 export type EntryKind = keyof typeof ENTRY_RULES;
