@@ -36,17 +36,20 @@ export function formatMoney(amount: number, language: Language): string {
   return `${formatNumber(amount, language)}\u00a0₫`;
 }
 
-const CURRENCY_MARK = /^(?:₫|vn[dđ])\s*|\s*(?:₫|đ|vn[dđ])$/i;
-const WHOLE_AMOUNT = /^(?:(\d+)|([1-9]\d{0,2}([., ])\d{3}(?:\3\d{3})*))(?:([.,])0{1,2})?$/;
+const CURRENCY_MARK = /^(?:₫|đ|vn[dđ]) ?| ?(?:₫|đ|đồng|vn[dđ])$/i;
+const WHOLE_AMOUNT = /^(?:(\d+)|([1-9]\d{0,2}([., '’])\d{3}(?:\3\d{3})*))(?:([.,])(?:0{1,2}|0{4,8}))?$/;
+const MAX_AMOUNT_LENGTH = 60;
 
 /**
- * Whole VND as people write it: 200000, 200.000, 200,000, 20.000 ₫, 2,500,000.00, -5000 or (5,000).
+ * Whole VND as people write it: 200000, 200.000, 200,000, 20.000 ₫, 2,500,000.00, -5000, 5000- or (5,000).
  * Undefined for anything else, a fraction of a dong included.
  */
 export function parseAmount(text: string): number | undefined {
-  const bare = text.trim().replace(/\s/g, ' ').replace(CURRENCY_MARK, '');
-  const negative = /^[-−](.+)$|^\((.+)\)$/.exec(bare);
-  const unsigned = negative ? (negative[1] ?? negative[2] ?? '').trim() : bare.replace(/^\+/, '');
+  const spaced = text.trim().replace(/\s+/g, ' ');
+  if (spaced.length > MAX_AMOUNT_LENGTH) return undefined;
+  const bare = spaced.replace(CURRENCY_MARK, '');
+  const negative = /^[-−–](.+)$|^\((.+)\)$|^(.+)[-−]$/.exec(bare);
+  const unsigned = negative ? negative.slice(1).join('').trim() : bare.replace(/^\+ ?|\+$/, '');
   const [, plain, grouped, groupMark, decimalMark] =
     WHOLE_AMOUNT.exec(unsigned.replace(CURRENCY_MARK, '')) ?? [];
   if (decimalMark !== undefined && decimalMark === groupMark) return undefined;

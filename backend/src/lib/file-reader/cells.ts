@@ -26,6 +26,9 @@ export interface Sheet {
 /** A spreadsheet keeps 15 digits of a number. What lies beyond is noise from binary fractions, or lost. */
 export const SPREADSHEET_DIGITS = 15;
 
+/** Stands for a formula without a result. Programs that write workbooks leave it empty, or 0. */
+export const UNCALCULATED = '#UNCALCULATED!';
+
 export function textOf(cell: Cell): string {
   if (typeof cell !== 'object') return cell?.trim() ?? '';
   return String(Number(cell.value.toPrecision(SPREADSHEET_DIGITS))).padStart(cell.paddedDigits, '0');
@@ -38,4 +41,8 @@ export function wordKey(text: string): string {
     .toLowerCase()
     .replace(/[đð]/g, 'd')
     .replace(/[^\p{L}\p{N}]/gu, '');
+}
+
+export function isVietnamese(text: string): boolean {
+  return /[đĐ\u0300-\u0323]/.test(text.normalize('NFD'));
 }

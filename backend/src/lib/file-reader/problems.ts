@@ -4,7 +4,12 @@ import { Refusal } from '../errors';
 const MAX_QUOTED_LENGTH = 40;
 const MAYBE_CARD_NUMBER = /\d(?:[\s.,-]?\d){11,}/g;
 
-export function unreadable(problem: string, place: { row?: number; column?: string } = {}): Refusal {
+export interface Place {
+  row?: number;
+  column?: string;
+}
+
+export function unreadable(problem: string, place: Place = {}): Refusal {
   return new Refusal(errorBody('unreadable_file', { problem, ...place }));
 }
 

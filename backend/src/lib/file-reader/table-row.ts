@@ -1,4 +1,4 @@
-import { parseAmount } from '@merchant-payments/core';
+import { parseAmount, VIETNAM_OFFSET_MS } from '@merchant-payments/core';
 import type { FileColumn } from '@merchant-payments/core/api';
 import { type Cell, type SheetRow, SPREADSHEET_DIGITS, textOf } from './cells';
 import type { Layout } from './headings';
@@ -81,7 +81,10 @@ export class TableRow {
 
   readableTimeMs(): number | undefined {
     const { dayIndex } = this.layout;
-    return parseTime(this.#cell('time'), dayIndex === undefined ? undefined : this.cells[dayIndex]);
+    const time = parseTime(this.#cell('time'));
+    const day = time?.day ?? parseTime(this.cells[dayIndex ?? -1])?.day;
+    if (!time || !day?.dayFirst) return undefined;
+    return day.dayFirst + (time.clockMs ?? 0) - (time.zoneOffsetMs ?? VIETNAM_OFFSET_MS);
   }
 
   word<Value extends string>(column: FileColumn, words: Words<Value>): Value {
