@@ -43,7 +43,7 @@ export const ACTIVITY_GROUPS = {
     'two_step_disabled',
     'two_step_reset',
   ],
-  settings: ['payout_mode_changed', 'branch_changed'],
+  settings: ['payout_mode_changed', 'branch_changed', 'bank_account_changed', 'head_office_changed'],
   reconciliation: ['file_requested', 'discrepancy_resolved'],
 } as const;
 export type ActivityGroup = keyof typeof ACTIVITY_GROUPS;

@@ -18,3 +18,4 @@ export * from './recon-files';
 export * from './refunds';
 export * from './roles';
 export * from './totals';
+export * from './transfers';

@@ -14,7 +14,7 @@ export const asDay = (text: string): string =>
 export const asAmount = (text: string): number => parseAmount(text) ?? invalid('whole dong, such as 250000');
 export const asRate = (text: string): number =>
   /^\d+(?:\.\d+)?$/.test(text) ? Number(text) : invalid('a number such as 16.5');
-const asCount = (text: string): number =>
+export const asCount = (text: string): number =>
   /^[1-9]\d*$/.test(text) ? Number(text) : invalid('a whole number above 0');
 
 /** For an option that may be given more than once. */

@@ -78,6 +78,9 @@ const activityDetails = z
     fromDay: day,
     branchId: id.nullable(),
     active: z.boolean(),
+    /** Bank, masked number and holder. */
+    account: z.string(),
+    accountBefore: z.string(),
     from: day,
     to: day,
     format: z.string(),

@@ -41,6 +41,7 @@ export const UNIT: Unit = {
   payoutModePending: null,
   payoutModePendingFrom: null,
   payoutsFrom: '2020-01-01',
+  payoutDelayDays: 1,
   createdAt: NOW,
 };
 
@@ -51,7 +52,9 @@ export const BRANCH: Branch = {
   name: 'Quận 1',
   isHeadOffice: true,
   active: true,
+  bankName: 'Vietcombank',
   bankAccountMasked: '******7650',
+  accountHolder: 'CUA HANG MAU',
 };
 
 export const TRANSACTIONS = numbered<Transaction>((index) => ({

@@ -1,10 +1,10 @@
 import { Option } from '@commander-js/extra-typings';
 import { METHODS, PAYOUT_MODES } from '@merchant-payments/core';
-import { action, asAmount, asDay, asRate, group, readList, showList, tabulating } from '../options';
+import { action, asAmount, asCount, asDay, asRate, group, readList, showList, tabulating } from '../options';
 import { figure, printList, printResult, yesOrNo } from '../output';
 import { branchOf, connect, notFoundMeans } from '../provider';
 
-const noSuchUnit = (id: string) => notFoundMeans(`No unit has the id ${id}. "units list" shows them.`);
+export const noSuchUnit = (id: string) => notFoundMeans(`No unit has the id ${id}. "units list" shows them.`);
 
 const listUnits = tabulating('list the units').action((options) =>
   showList(
@@ -17,6 +17,7 @@ const listUnits = tabulating('list the units').action((options) =>
       tax_code: (unit) => unit.taxCode,
       payout_mode: (unit) => unit.payoutMode,
       payouts_from: (unit) => unit.payoutsFrom,
+      payout_delay: (unit) => unit.payoutDelayDays,
     },
   ),
 );
@@ -30,11 +31,12 @@ const addUnit = action('add', 'add a unit and invite its first admin')
     new Option('--payout-mode <mode>', 'how it is paid').choices(PAYOUT_MODES).default('per_branch' as const),
   )
   .option('--payouts-from <day>', 'earlier payments are history, and enter no payout (default: today)', asDay)
+  .option('--payout-delay <days>', 'the working days that a payout takes to arrive (default: 1)', asCount)
   .action(async (options) => {
-    const { name, taxCode, payoutMode, payoutsFrom } = options;
+    const { name, taxCode, payoutMode, payoutsFrom, payoutDelay: payoutDelayDays } = options;
     const admin = { email: options.adminEmail, name: options.adminName };
     const unit = await connect().call('POST /provider/units', {
-      body: { name, taxCode, payoutMode, payoutsFrom, admin },
+      body: { name, taxCode, payoutMode, payoutsFrom, payoutDelayDays, admin },
     });
     printResult(
       options,
@@ -56,12 +58,27 @@ const inviteAdmin = action('invite-admin', 'invite another admin, or again one w
     printResult(format, admin, `${admin.email} sets a password at this link, also mailed:`, admin.inviteUrl);
   });
 
+const setDelay = action('set-delay', 'change how many working days a unit’s payouts take to arrive')
+  .argument('<unit>', 'the unit’s id')
+  .argument('<days>', 'working days after a payout’s day', asCount)
+  .action(async (id, payoutDelayDays, format) => {
+    const unit = await connect()
+      .call('PATCH /provider/units/:id', { params: { id }, body: { payoutDelayDays } })
+      .catch(noSuchUnit(id));
+    printResult(
+      format,
+      unit,
+      `Payouts of ${unit.name} that are not final yet arrive on T+${payoutDelayDays}.`,
+    );
+  });
+
 export const units = group(
   'units',
-  'list and add units, and invite their admins',
+  'list and add units, invite their admins, and set when they are paid',
   listUnits,
   addUnit,
   inviteAdmin,
+  setDelay,
 );
 
 const listBranches = tabulating('list branches, with their bank accounts')
@@ -78,6 +95,8 @@ const listBranches = tabulating('list branches, with their bank accounts')
         active: (branch) => yesOrNo(branch.active),
         bank_account: (branch) => branch.bankAccount,
         unit: (branch) => branch.unitId,
+        bank: (branch) => branch.bankName,
+        holder: (branch) => branch.accountHolder,
       },
     ),
   );
@@ -87,9 +106,12 @@ const addBranch = action('add', 'add a branch. It takes payments once it has fee
   .requiredOption('--mid <mid>', 'its merchant ID, 8 to 15 characters')
   .requiredOption('--name <name>', 'its name')
   .requiredOption('--bank-account <number>', 'the account that its payouts go to')
+  .option('--bank <name>', 'the bank of that account')
+  .option('--holder <name>', 'its holder, as the bank has the name')
   .option('--head-office', 'it is the unit’s head office')
-  .action(async ({ unit, mid, name, bankAccount, headOffice, ...format }) => {
-    const body = { unitId: unit, mid, name, bankAccount, isHeadOffice: headOffice };
+  .action(async ({ unit, mid, name, bankAccount, bank, holder, headOffice, ...format }) => {
+    const account = { bankAccount, bankName: bank, accountHolder: holder };
+    const body = { unitId: unit, mid, name, ...account, isHeadOffice: headOffice };
     const branch = await connect().call('POST /provider/branches', { body }).catch(noSuchUnit(unit));
     printResult(format, branch, `Added branch ${mid}. Give it prices with "fee-rules add --mid ${mid}".`);
   });
@@ -97,14 +119,34 @@ const addBranch = action('add', 'add a branch. It takes payments once it has fee
 const setAccount = action('set-account', 'change the account that a branch’s payouts go to')
   .argument('<mid>', 'the branch’s merchant ID')
   .argument('<number>', 'the new account')
-  .action(async (mid, bankAccount, format) => {
+  .option('--bank <name>', 'its bank, if that changes too')
+  .option('--holder <name>', 'its holder, if that changes too')
+  .action(async (mid, bankAccount, { bank, holder, ...format }) => {
     const provider = connect();
     const { id } = await branchOf(provider, mid);
     const branch = await provider.call('PATCH /provider/branches/:id', {
       params: { id },
-      body: { bankAccount },
+      body: { bankAccount, bankName: bank, accountHolder: holder },
     });
-    printResult(format, branch, `${mid} is now paid to ${branch.bankAccountMasked}.`);
+    const account = [branch.bankAccountMasked, branch.bankName, branch.accountHolder].filter(Boolean);
+    printResult(
+      format,
+      branch,
+      `${mid} is now paid to ${account.join(', ')}.`,
+      'Transfers that are in transit keep their account. The unit’s admins are told of a change by mail.',
+    );
+  });
+
+const makeHeadOffice = action('make-head-office', 'send a unit’s aggregate payouts to this branch’s account')
+  .argument('<mid>', 'the branch’s merchant ID')
+  .action(async (mid, format) => {
+    const provider = connect();
+    const { id } = await branchOf(provider, mid);
+    const branch = await provider.call('PATCH /provider/branches/:id', {
+      params: { id },
+      body: { isHeadOffice: true },
+    });
+    printResult(format, branch, `${mid} is the head office. Aggregates go to ${branch.bankAccountMasked}.`);
   });
 
 export const branches = group(
@@ -113,6 +155,7 @@ export const branches = group(
   listBranches,
   addBranch,
   setAccount,
+  makeHeadOffice,
 );
 
 const listFeeRules = tabulating('list fee rules: past, in force and coming')

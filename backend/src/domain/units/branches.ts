@@ -74,18 +74,7 @@ export async function changeBranch(
   return announced(context, branch);
 }
 
-/** Payouts that are not yet paid go to the new account. */
-export async function changeBankAccount(context: Context, id: string, bankAccount: string): Promise<Branch> {
-  const branch = await context.db
-    .updateTable('branches')
-    .set({ bankAccount })
-    .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirst();
-  return announced(context, found(branch));
-}
-
-function announced({ events }: Context, branch: Selectable<Tables['branches']>): Branch {
+export function announced({ events }: Context, branch: Selectable<Tables['branches']>): Branch {
   events.emit('changed', { topic: 'unit', unitId: branch.unitId, branchId: branch.id });
   return present(branch);
 }

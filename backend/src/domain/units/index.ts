@@ -1,14 +1,15 @@
 import { matching } from '@/lib/database/filters';
 import type { Feature } from '@/lib/feature';
 import { within } from '@/lib/visibility';
-import { addBranch, changeBankAccount, changeBranch, listBranches } from './branches';
-import { addUnit, changePayoutMode, listUnits, readUnit } from './units';
+import { addBranch, changeBranch, listBranches } from './branches';
+import { changePayee } from './payee-changes';
+import { addUnit, changePayoutDelay, changePayoutMode, listUnits, readUnit } from './units';
 
 export const units: Feature = {
   routes: (route, context) => {
     const { db, clock } = context;
     route('GET /unit', ({ visible }) => readUnit(db, visible.unitId, clock.today()));
-    route('PUT /unit/payout-mode', ({ viewer, body }) => changePayoutMode(context, viewer, body.mode));
+    route('PUT /unit/payout-mode', ({ viewer, body }) => changePayoutMode(context, viewer, body));
     route('GET /branches', ({ visible, query }) =>
       listBranches(db, within(visible, 'branches', 'id'), query),
     );
@@ -18,12 +19,13 @@ export const units: Feature = {
 
     route('POST /provider/units', ({ body }) => addUnit(context, body));
     route('GET /provider/units', ({ query }) => listUnits(context, query));
+    route('PATCH /provider/units/:id', ({ params, body }) =>
+      changePayoutDelay(context, params.id, body.payoutDelayDays),
+    );
     route('POST /provider/branches', ({ body }) => addBranch(context, body));
     route('GET /provider/branches', ({ query: { unitId, mid, ...paging } }) =>
       listBranches(db, matching({ unitId, mid }), paging),
     );
-    route('PATCH /provider/branches/:id', ({ params, body }) =>
-      changeBankAccount(context, params.id, body.bankAccount),
-    );
+    route('PATCH /provider/branches/:id', ({ params, body }) => changePayee(context, params.id, body));
   },
 };

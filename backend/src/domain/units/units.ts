@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, currentPayoutDay, type Day, type PayoutMode } from '@merchant-payments/core';
+import { addDays, currentPayoutDay, type Day } from '@merchant-payments/core';
 import type { Page, ParsedInput, Unit } from '@merchant-payments/core/api';
 import { sql } from 'kysely';
 import { recordActivity } from '@/domain/accounts/activity';
@@ -9,6 +9,7 @@ import { modeOnDay } from '@/domain/ledger/payout-of';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
 import { newestFirst, type Paging } from '@/lib/database/paging';
+import { refuse } from '@/lib/errors';
 import type { Viewer } from '@/lib/visibility';
 
 /** Before any day that a payment can have. */
@@ -36,14 +37,21 @@ export function listUnits({ db, clock }: Context, paging: Paging): Promise<Page<
 
 export function addUnit(
   context: Context,
-  { name, taxCode, payoutMode, payoutsFrom, admin }: ParsedInput<'POST /provider/units'>['body'],
+  {
+    name,
+    taxCode,
+    payoutMode,
+    payoutsFrom,
+    payoutDelayDays,
+    admin,
+  }: ParsedInput<'POST /provider/units'>['body'],
 ): Promise<Unit & { inviteUrl: string }> {
   const unitId = randomUUID();
   const today = context.clock.today();
   return context.db.transaction().execute(async (trx) => {
     await trx
       .insertInto('units')
-      .values({ id: unitId, name, taxCode, createdAt: context.clock.now() })
+      .values({ id: unitId, name, taxCode, payoutDelayDays, createdAt: context.clock.now() })
       .execute();
     await trx
       .insertInto('ledgers')
@@ -64,13 +72,38 @@ export function addUnit(
   });
 }
 
+export async function changePayoutDelay(
+  { db, clock, events }: Context,
+  unitId: string,
+  payoutDelayDays: number,
+): Promise<Unit> {
+  await db.transaction().execute(async (trx) => {
+    await lockLedger(trx, unitId);
+    await trx.updateTable('units').set({ payoutDelayDays }).where('id', '=', unitId).execute();
+  });
+  for (const topic of ['unit', 'payouts'] as const) events.emit('changed', { topic, unitId, branchId: null });
+  return readUnit(db, unitId, clock.today());
+}
+
+async function hasHeadOffice(db: Db, unitId: string): Promise<boolean> {
+  const headOffice = db.selectFrom('branches').where((where) => where.and({ unitId, isHeadOffice: true }));
+  return (await headOffice.select('id').executeTakeFirst()) !== undefined;
+}
+
 /** Applies from tomorrow. Choosing today's mode withdraws a pending change. */
-export async function changePayoutMode(context: Context, viewer: Viewer, mode: PayoutMode): Promise<Unit> {
+export async function changePayoutMode(
+  context: Context,
+  viewer: Viewer,
+  { mode, modeSeen }: ParsedInput<'PUT /unit/payout-mode'>['body'],
+): Promise<Unit> {
   const { unitId } = viewer;
   const unit = await context.db.transaction().execute(async (trx) => {
     const today = currentPayoutDay(await lockLedger(trx, unitId), context.clock.today());
     const before = await readUnit(trx, unitId, today);
     if (mode === (before.payoutModePending ?? before.payoutMode)) return before;
+    if (modeSeen && modeSeen !== before.payoutMode) refuse('payout_mode_in_force');
+    const startsAggregating = mode === 'hq_aggregate' && mode !== before.payoutMode;
+    if (startsAggregating && !(await hasHeadOffice(trx, unitId))) refuse('no_head_office');
     const fromDay = addDays(today, 1);
     await trx.deleteFrom('payoutModes').where('unitId', '=', unitId).where('fromDay', '>', today).execute();
     if (mode !== before.payoutMode)

@@ -21,6 +21,8 @@ export const LOOKS: Record<ActivityAction, { icon: IconName; tone: Tone }> = {
   two_step_reset: { icon: 'shield-outline', tone: 'warning' },
   payout_mode_changed: { icon: 'wallet-outline', tone: 'warning' },
   branch_changed: { icon: 'storefront-outline', tone: 'positive' },
+  bank_account_changed: { icon: 'business-outline', tone: 'warning' },
+  head_office_changed: { icon: 'business-outline', tone: 'warning' },
   file_requested: { icon: 'document-text-outline', tone: 'neutral' },
   discrepancy_resolved: { icon: 'checkmark-done-outline', tone: 'positive' },
 };

@@ -34,13 +34,14 @@ export function useFacts(): (details: ActivityDetails) => { label: string; words
   };
 
   return (details) => {
-    const { amount, mode, fromDay, from, to } = details;
+    const { amount, mode, fromDay, from, to, account, accountBefore } = details;
     return stated({
       ...ofUser({ ...details, branchId: undefined }),
       ...ofChange(details),
       amount: amount !== undefined && format.money(amount),
       orderId: details.orderId,
       reason: details.reason,
+      account: account && accountBefore ? t.changed(accountBefore, account) : account,
       mode: mode && modes[mode],
       starts: fromDay && t.fromDay(format.day(fromDay)),
       format: details.format?.toUpperCase(),

@@ -49,7 +49,9 @@ export function BranchSheet({ branch, period, onClose }: Props): ReactElement {
       <KeyValue label={terms.mid} copyable>
         {branch.mid}
       </KeyValue>
+      {!!branch.bankName && <KeyValue label={t.bank}>{branch.bankName}</KeyValue>}
       <KeyValue label={t.account}>{branch.bankAccountMasked}</KeyValue>
+      {!!branch.accountHolder && <KeyValue label={t.holder}>{branch.accountHolder}</KeyValue>}
       <TextField
         label={t.name}
         icon="storefront-outline"

@@ -10,7 +10,7 @@ import { today, useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { colors, space } from '@/themes';
 
-function ModeChoice({ unit }: { unit: Unit }): ReactElement {
+function ModeChoice({ unit, reload }: { unit: Unit; reload(): Promise<unknown> }): ReactElement {
   const t = useTexts(branchTexts);
   const format = useFormat();
   const change = useAction('PUT /unit/payout-mode', ['GET /unit']);
@@ -20,7 +20,11 @@ function ModeChoice({ unit }: { unit: Unit }): ReactElement {
   const error = change.error ? format.error(change.error) : undefined;
 
   const apply = (mode: PayoutMode): void =>
-    change.mutate({ body: { mode } }, { onSuccess: () => setAsked(undefined) });
+    change.mutate(
+      { body: { mode, modeSeen: current } },
+      // A refusal may mean that midnight has passed, and this card is out of date.
+      { onSuccess: () => setAsked(undefined), onError: () => void reload() },
+    );
   const choose = (mode: PayoutMode): void => {
     if (mode === chosen || change.isPending) return;
     change.reset();
@@ -69,10 +73,11 @@ function ModeChoice({ unit }: { unit: Unit }): ReactElement {
 
 export function PayoutModeCard(): ReactElement {
   const t = useTexts(branchTexts);
+  const query = useCall('GET /unit');
   return (
     <Card title={t.payoutMode}>
-      <Loaded query={useCall('GET /unit')} skeleton={<SkeletonRows count={1} />}>
-        {(unit) => <ModeChoice unit={unit} />}
+      <Loaded query={query} skeleton={<SkeletonRows count={1} />}>
+        {(unit) => <ModeChoice unit={unit} reload={query.refetch} />}
       </Loaded>
     </Card>
   );

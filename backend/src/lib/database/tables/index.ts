@@ -5,6 +5,7 @@ import type { PaymentTables } from './payments';
 import type { PayoutTables } from './payouts';
 import type { ReconFileTables } from './recon-files';
 import type { RefundTables } from './refunds';
+import type { TransferTables } from './transfers';
 import type { UnitTables } from './units';
 
 /** The schema that the migrations make, in camel case. What a column means is said there. */
@@ -18,4 +19,5 @@ export interface Tables
     PayoutTables,
     ReconFileTables,
     RefundTables,
+    TransferTables,
     UnitTables {}

@@ -16,6 +16,8 @@ export interface PayoutTables {
     day: Day;
     amountDue: number;
     closedAt: Instant;
+    delayDays: number;
+    transferId: string | null;
     paidAt: Instant | null;
     bankRef: string | null;
     paidToAccount: string | null;

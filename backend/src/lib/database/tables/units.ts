@@ -3,7 +3,13 @@ import type { Generated } from 'kysely';
 import type { Instant } from './columns';
 
 export interface UnitTables {
-  units: { id: string; name: string; taxCode: string; createdAt: Instant };
+  units: {
+    id: string;
+    name: string;
+    taxCode: string;
+    payoutDelayDays: Generated<number>;
+    createdAt: Instant;
+  };
   ledgers: { unitId: string; payoutsFrom: Day; closedThrough: Day | null; version: Generated<number> };
   payoutModes: { unitId: string; fromDay: Day; mode: PayoutMode };
   branches: {
@@ -13,7 +19,9 @@ export interface UnitTables {
     name: string;
     isHeadOffice: boolean;
     active: Generated<boolean>;
+    bankName: string | null;
     bankAccount: string;
+    accountHolder: string | null;
     createdAt: Instant;
   };
   feeRules: {
