@@ -3,6 +3,16 @@ import type { Role } from './roles';
 export const CHECK_STATUSES = ['unchecked', 'matched', 'mismatched'] as const;
 export type CheckStatus = (typeof CHECK_STATUSES)[number];
 
+/** What a row of the bank's file says that it is. A credit with no other name is a payment, and a debit a refund. */
+export const BANK_ROW_KINDS = [
+  'payment',
+  'refund',
+  'refund_returned',
+  'chargeback',
+  'chargeback_won',
+] as const;
+export type BankRowKind = (typeof BANK_ROW_KINDS)[number];
+
 export const DISCREPANCY_KINDS = [
   'amount_mismatch',
   'status_mismatch',

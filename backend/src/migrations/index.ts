@@ -10,6 +10,7 @@ import menus from './009-menus';
 import installation from './010-installation';
 import fetchLines from './011-fetch-lines';
 import entries from './012-entries';
+import cases from './017-cases';
 import transfers from './018-transfers';
 
 /** Applied in the order of their names. A released migration is never edited: add another. */
@@ -26,5 +27,6 @@ export const MIGRATIONS = {
   '010-installation': installation,
   '011-fetch-lines': fetchLines,
   '012-entries': entries,
+  '017-cases': cases,
   '018-transfers': transfers,
 };

@@ -1,4 +1,4 @@
-import { DAY_MS, MAX_PAYMENT_AMOUNT, VIETNAM_OFFSET_MS } from '@merchant-payments/core';
+import { type BankRowKind, DAY_MS, MAX_PAYMENT_AMOUNT, VIETNAM_OFFSET_MS } from '@merchant-payments/core';
 import { readTableInWorker } from '@/lib/file-reader/in-worker';
 import type { TableRow } from '@/lib/file-reader/table-row';
 import { BANK_STATUS_WORDS, TYPE_WORDS } from '@/lib/file-reader/words';
@@ -9,7 +9,7 @@ interface BankEntry {
   rowNumber: number;
   gatewayRef: string;
   amount: number;
-  isRefund: boolean;
+  kind: BankRowKind;
   succeeded: boolean;
   mid: string | null;
   daysSince1970: number | null;
@@ -33,7 +33,7 @@ function entryOf(row: TableRow): BankEntry {
     rowNumber: row.number,
     gatewayRef,
     amount: Math.abs(amount),
-    isRefund: isRefundType || amount < 0,
+    kind: isRefundType || amount < 0 ? 'refund' : 'payment',
     succeeded: !row.has('status') || row.word('status', BANK_STATUS_WORDS) === 'success',
     mid: storable(row, 'mid', row.code('mid')) || null,
     daysSince1970: row.text('time') ? Math.floor((row.timeMs() + VIETNAM_OFFSET_MS) / DAY_MS) : null,
@@ -49,7 +49,7 @@ function batchOf(entries: BankEntry[]): BankBatch {
     rowNumber: array('rowNumber'),
     gatewayRef: array('gatewayRef'),
     amount: array('amount'),
-    isRefund: array('isRefund'),
+    kind: array('kind'),
     succeeded: array('succeeded'),
     mid: array('mid'),
     daysSince1970: array('daysSince1970'),

@@ -74,9 +74,9 @@ async function store(
 
 async function insertBatch(db: Db, fileNumber: number, batch: BankBatch): Promise<void> {
   await sql`
-    insert into bank_rows (file_number, row_number, gateway_ref, amount, is_refund, succeeded, mid, day)
+    insert into bank_rows (file_number, row_number, gateway_ref, amount, kind, succeeded, mid, day)
     select ${fileNumber}, unnest(${batch.rowNumber}::integer[]), unnest(${batch.gatewayRef}::text[]),
-      unnest(${batch.amount}::bigint[]), unnest(${batch.isRefund}::boolean[]), unnest(${batch.succeeded}::boolean[]),
+      unnest(${batch.amount}::bigint[]), unnest(${batch.kind}::text[]), unnest(${batch.succeeded}::boolean[]),
       unnest(${batch.mid}::text[]), date '1970-01-01' + unnest(${batch.daysSince1970}::integer[])
   `.execute(db);
   await db

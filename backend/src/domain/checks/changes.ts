@@ -124,7 +124,7 @@ async function openSuspects(trx: Db): Promise<void> {
       join bank_rows r using (gateway_ref)
       join bank_files f on f.number = r.file_number and f.in_force,
       lateral (
-        select case when is_refund then ${REFUND_ROW} when succeeded then amount else ${FAILED_ROW} end as charged
+        select case when kind <> 'payment' then ${REFUND_ROW} when succeeded then amount else ${FAILED_ROW} end as charged
       ) meaning
       group by gateway_ref
     ) bank using (gateway_ref)

@@ -57,7 +57,7 @@ export async function gatherEvidence(trx: Db, references: string[]): Promise<Evi
     trx,
     sql`select r.*, b.unit_id, b.id as branch_id
       from unnest(${references}::text[]) as wanted (reference), lateral (
-        select gateway_ref, file_number, row_number, from_day as file_from, to_day as file_to, amount, is_refund,
+        select gateway_ref, file_number, row_number, from_day as file_from, to_day as file_to, amount, kind <> 'payment' as is_refund,
           succeeded, coalesce(day, from_day) as day, coalesce(bank_rows.mid, f.mid) as mid
         from bank_rows
         join bank_files f on f.number = file_number and f.in_force
