@@ -4,7 +4,15 @@ import type { Clock } from './clock';
 import type { Config } from './config';
 import type { Db } from './database/connect';
 import type { Events } from './events';
-import type { Scheduler } from './jobs/scheduler';
+
+export interface Jobs {
+  readonly names: string[];
+  list(): Promise<{ name: string; lastRunAt: string | null }[]>;
+  /** Runs the job as if the provider had asked, and settles when it is done. */
+  run(name: string): Promise<void>;
+  /** Says that the job has new work. Does nothing when jobs are manual. */
+  wake(name: string): void;
+}
 
 /** What every operation may use. */
 export interface Context {
@@ -12,7 +20,7 @@ export interface Context {
   clock: Clock;
   log: Logger;
   events: Events;
-  jobs: Scheduler;
+  jobs: Jobs;
   /** The embedded database has one connection: inside a transaction, use only the transaction. */
   db: Db;
   /** The same database with each statement planned once. For hot queries whose text is fixed. */

@@ -11,4 +11,5 @@ export type Events = EventEmitter<{
   accessEnded: [{ userId: string; sessionId?: string }];
   refundSettled: [SettledRefund];
   chatMessageSent: [ChatMessage];
+  jobFailed: [jobName: string];
 }>;

@@ -61,7 +61,7 @@ export const metrics: Feature = {
     const { jobErrors } = metricsOf(context);
     // Prometheus sees a rise only in a series that it has seen before.
     for (const name of context.jobs.names) jobErrors.inc({ job_name: name }, 0);
-    context.jobs.on('failed', (name) => jobErrors.inc({ job_name: name }));
+    context.events.on('jobFailed', (name) => jobErrors.inc({ job_name: name }));
   },
   routes: (route, context) => {
     route('GET /provider/metrics', async ({ reply }) => {

@@ -36,25 +36,31 @@ export async function createServer(
   requireServerSettings(config);
   const log = createLog(config);
   const { close: closeDatabase, ...database } = await openDatabase(config, log);
+  const jobs = new Scheduler();
   const context: Context = {
     config,
     clock,
     log,
     events: new EventEmitter(),
-    jobs: new Scheduler(),
+    jobs,
     ...database,
   };
   const app = createApp(context);
   const close = async (): Promise<void> => {
     // A kept-alive connection becomes idle only once its last request is answered.
     const sweep = setInterval(() => app.server.closeIdleConnections(), 100);
-    await Promise.all([app.close(), context.jobs.stop()]).finally(() => clearInterval(sweep));
+    await Promise.all([app.close(), jobs.stop()]).finally(() => clearInterval(sweep));
     await closeDatabase();
   };
   try {
     await prepareDatabase(context);
     watchRequests(app, context);
-    await addFeatures(app, context, [...FEATURES, ...extraFeatures]);
+    const features = [...FEATURES, ...extraFeatures];
+    jobs.register(
+      context,
+      features.flatMap((feature) => feature.jobs ?? []),
+    );
+    await addFeatures(app, context, features);
   } catch (error) {
     await close();
     throw error;
@@ -64,17 +70,13 @@ export async function createServer(
       await close();
       throw new OperatorError(`Cannot take requests: ${error.message}. Set another PORT or HOST.`);
     });
-    if (config.JOBS === 'scheduled') context.jobs.start();
+    if (config.JOBS === 'scheduled') jobs.start();
   };
   return { app, context, listen, close };
 }
 
 async function addFeatures(app: FastifyInstance, context: Context, features: Feature[]): Promise<void> {
   const route = createRouter(app, context, authenticate);
-  context.jobs.register(
-    context,
-    features.flatMap((feature) => feature.jobs ?? []),
-  );
   for (const feature of features) await feature.setUp?.(app, context);
   for (const feature of features) feature.routes?.(route, context);
   await app.ready();

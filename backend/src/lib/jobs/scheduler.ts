@@ -1,6 +1,5 @@
-import { EventEmitter } from 'node:events';
 import { Cron } from 'croner';
-import type { Context } from '../context';
+import type { Context, Jobs } from '../context';
 import { found } from '../errors';
 import { exclusively } from './exclusively';
 import type { Job } from './job';
@@ -10,7 +9,7 @@ const RETRY_MS = 10_000;
 
 type Trigger = 'timer' | 'woken' | 'forced';
 
-interface Entry {
+interface ScheduledJob {
   job: Job;
   cron: Cron | undefined;
   dueAtMs: number;
@@ -21,8 +20,8 @@ interface Entry {
 }
 
 /** Runs jobs by the server's clock, so a sandbox that moves its clock also moves their schedule. */
-export class Scheduler extends EventEmitter<{ failed: [jobName: string] }> {
-  readonly #entries = new Map<string, Entry>();
+export class Scheduler implements Jobs {
+  readonly #entries = new Map<string, ScheduledJob>();
   readonly #stopping = new AbortController();
   #context!: Context;
   #timer: NodeJS.Timeout | undefined;
@@ -65,12 +64,10 @@ export class Scheduler extends EventEmitter<{ failed: [jobName: string] }> {
     await Promise.all([...this.#entries.values()].map((entry) => entry.last));
   }
 
-  /** Runs the job as if the provider had asked, and settles when it is done. */
   run(name: string): Promise<void> {
     return this.#enqueue(found(this.#entries.get(name)), 'forced');
   }
 
-  /** Says that the job has new work. Does nothing when jobs are manual. */
   wake(name: string): void {
     const entry = found(this.#entries.get(name));
     if (!this.#timer || entry.wakeWaiting) return;
@@ -85,7 +82,7 @@ export class Scheduler extends EventEmitter<{ failed: [jobName: string] }> {
     }
   }
 
-  #enqueue(entry: Entry, trigger: Trigger): Promise<void> {
+  #enqueue(entry: ScheduledJob, trigger: Trigger): Promise<void> {
     entry.unfinished++;
     const run = entry.last.then(() => this.#execute(entry, trigger));
     entry.last = run
@@ -94,7 +91,7 @@ export class Scheduler extends EventEmitter<{ failed: [jobName: string] }> {
     return run;
   }
 
-  async #execute(entry: Entry, trigger: Trigger): Promise<void> {
+  async #execute(entry: ScheduledJob, trigger: Trigger): Promise<void> {
     const { job, cron } = entry;
     const context = this.#context;
     if (trigger === 'woken') entry.wakeWaiting = false;
@@ -118,10 +115,10 @@ export class Scheduler extends EventEmitter<{ failed: [jobName: string] }> {
     });
   }
 
-  #noteFailure(entry: Entry, error: unknown): void {
+  #noteFailure(entry: ScheduledJob, error: unknown): void {
     entry.dueAtMs = this.#context.clock.after(Math.min(entry.job.pollMs ?? RETRY_MS, RETRY_MS)).getTime();
     this.#context.log.error({ err: error, job: entry.job.name }, 'job failed');
-    this.emit('failed', entry.job.name);
+    this.#context.events.emit('jobFailed', entry.job.name);
   }
 }
 
