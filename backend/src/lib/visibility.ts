@@ -46,12 +46,23 @@ export function wholeUnit(unitId: string): Visibility {
   return visibility(unitId, null);
 }
 
+/** The provider's view of all units at once. It has to be named: a missing unit never stands for it. */
+export const EVERY_UNIT = Symbol('every unit');
+
+/** What the provider or a job may see: every unit, or one. */
+export type ProviderVisibility = Visibility | typeof EVERY_UNIT;
+
 export function sees(visible: Visibility, branchId: string): boolean {
   return visible.branchId === null || visible.branchId === branchId;
 }
 
 /** The condition that keeps a table's rows to what is visible. */
-export function within(visible: Visibility, table: string, branchColumn = 'branch_id'): RawBuilder<boolean> {
+export function within(
+  visible: ProviderVisibility,
+  table: string,
+  branchColumn = 'branch_id',
+): RawBuilder<boolean> {
+  if (visible === EVERY_UNIT) return sql<boolean>`true`;
   const inUnit = sql<boolean>`${sql.id(table, 'unit_id')} = ${visible.unitId}`;
   if (visible.branchId === null) return inUnit;
   return sql<boolean>`(${inUnit} and ${sql.id(table, branchColumn)} = ${visible.branchId})`;

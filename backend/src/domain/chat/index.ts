@@ -23,7 +23,7 @@ export const chat: Feature = {
       sendAttachment(context, request.viewer, params.id, reply),
     );
 
-    route('GET /provider/chat/threads', ({ query }) => listThreads(db, query));
+    route('GET /provider/chat/threads', ({ visible, query }) => listThreads(db, visible, query));
     route('GET /provider/chat/messages', async ({ query }) =>
       listMessages(context, await addressedThread(db, query), query),
     );

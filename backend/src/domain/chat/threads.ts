@@ -5,7 +5,7 @@ import { newestFirst, type Paging } from '@/lib/database/paging';
 import { found } from '@/lib/errors';
 import { hubOf } from '@/lib/sockets/hub';
 import { scopeRoom, SUPPORT_ROOM } from '@/lib/sockets/rooms';
-import { type Visibility, visibleTo } from '@/lib/visibility';
+import { type ProviderVisibility, type Visibility, visibleTo, within } from '@/lib/visibility';
 
 /** A thread is named by all that its users may see: their branch, or their whole unit. */
 export type Thread = Visibility;
@@ -19,7 +19,7 @@ export async function addressedThread(db: Db, { unitId, branchId }: ThreadAddres
   return visibleTo(db, { unitId, branchId: null }, branchId ?? 'all');
 }
 
-export function listThreads(db: Db, query: Paging & { unitId?: string }): Promise<Page<ChatThread>> {
+export function listThreads(db: Db, visible: ProviderVisibility, query: Paging): Promise<Page<ChatThread>> {
   const threads = db
     .selectFrom('chatThreads')
     .innerJoin('units', 'units.id', 'chatThreads.unitId')
@@ -36,7 +36,7 @@ export function listThreads(db: Db, query: Paging & { unitId?: string }): Promis
         .$notNull()
         .as('unread'),
     )
-    .$if(query.unitId !== undefined, (all) => all.where('chatThreads.unitId', '=', query.unitId!));
+    .where(within(visible, 'chatThreads'));
   return newestFirst(threads, query, 'chatThreads', 'lastMessageAt');
 }
 

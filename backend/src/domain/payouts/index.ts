@@ -22,9 +22,11 @@ export const payouts: Feature = {
       listPayoutItems(db, visible, params.id, query, clock.today()),
     );
 
-    route('GET /provider/settlements', ({ query }) => listPayable(db, query, clock.today()));
-    route('GET /provider/settlements/due.csv', async ({ query, reply }) =>
-      reply.type('text/csv; charset=utf-8').send(await duePayoutsCsv(db, query.unitId)),
+    route('GET /provider/settlements', ({ visible, query }) =>
+      listPayable(db, visible, query, clock.today()),
+    );
+    route('GET /provider/settlements/due.csv', async ({ visible, reply }) =>
+      reply.type('text/csv; charset=utf-8').send(await duePayoutsCsv(db, visible)),
     );
     route('POST /provider/settlements/:id/paid', ({ params, body }) =>
       markPaid(context, params.id, body.bankRef),

@@ -6,7 +6,7 @@ import type { Db } from '@/lib/database/connect';
 import { inPeriod, type OpenPeriod } from '@/lib/database/filters';
 import { type Paging, readCursor, toPage } from '@/lib/database/paging';
 import { inSnapshot } from '@/lib/database/snapshot';
-import type { Visibility } from '@/lib/visibility';
+import { EVERY_UNIT, type ProviderVisibility } from '@/lib/visibility';
 import { type AnyPayout, finalPayouts, HAS_STATUS, hasVisibleLine, statusOf } from './final-payouts';
 import { readOpenBooks, runningPayouts } from './open-books';
 import { isVisible, present } from './present';
@@ -15,53 +15,53 @@ export interface PayoutFilter extends Paging, OpenPeriod {
   status?: PayoutStatus | undefined;
 }
 
-/** Only the provider may ask for every unit's. */
-type Reach = Visibility | 'all';
-
 const keyOf = (payout: AnyPayout): string[] => [payout.day, payout.id];
 const sortKey = (key: string[]): string => key.join();
 
 /** Running and final payouts as one list, newest day first. */
 export async function listPayouts(
   db: Db,
-  reach: Reach,
+  visible: ProviderVisibility,
   filter: PayoutFilter,
   today: Day,
 ): Promise<Page<Settlement>> {
   const after = readCursor(filter.cursor, z.tuple([day, id]));
   const payouts = await inSnapshot(db, async (snapshot) => [
-    ...(await running(snapshot, reach, filter, today)).filter(
+    ...(await running(snapshot, visible, filter, today)).filter(
       (payout) => !after || sortKey(keyOf(payout)) < sortKey(after),
     ),
-    ...(await final(snapshot, reach, filter, after)),
+    ...(await final(snapshot, visible, filter, after)),
   ]);
   payouts.sort((a, b) => (sortKey(keyOf(a)) < sortKey(keyOf(b)) ? 1 : -1));
   const page = toPage(payouts, filter.limit, keyOf);
-  return { ...page, items: page.items.map((payout) => present(payout, reach === 'all' ? undefined : reach)) };
+  return {
+    ...page,
+    items: page.items.map((payout) => present(payout, visible === EVERY_UNIT ? undefined : visible)),
+  };
 }
 
 async function running(
   db: Db,
-  reach: Reach,
+  visible: ProviderVisibility,
   { from, to, status }: PayoutFilter,
   today: Day,
 ): Promise<AnyPayout[]> {
-  const books = await readOpenBooks(db, reach === 'all' ? reach : [reach.unitId]);
+  const books = await readOpenBooks(db, visible === EVERY_UNIT ? visible : [visible.unitId]);
   return books
     .flatMap((book) => runningPayouts(book, today))
-    .filter((payout) => reach === 'all' || isVisible(payout, reach))
+    .filter((payout) => visible === EVERY_UNIT || isVisible(payout, visible))
     .filter((payout) => (!from || payout.day >= from) && (!to || payout.day <= to))
     .filter((payout) => !status || statusOf(payout) === status);
 }
 
 function final(
   db: Db,
-  reach: Reach,
+  visible: ProviderVisibility,
   { status, limit, ...period }: PayoutFilter,
   after?: [Day, string],
 ): Promise<AnyPayout[]> {
   let query = finalPayouts(db).where(inPeriod('day', period));
-  if (reach !== 'all') query = query.where(hasVisibleLine(reach));
+  if (visible !== EVERY_UNIT) query = query.where(hasVisibleLine(visible));
   if (status) query = query.where(HAS_STATUS[status]);
   if (after) query = query.where(sql<boolean>`(day, id) < (${after[0]}::date, ${after[1]}::uuid)`);
   return query

@@ -9,6 +9,7 @@ import {
 import { sql } from 'kysely';
 import { LINE_AMOUNT_DUE, termFields } from '@/domain/ledger/terms';
 import type { Db } from '@/lib/database/connect';
+import { EVERY_UNIT } from '@/lib/visibility';
 
 /**
  * The open books of some units, or of all. With `balancesBefore`, the balances are those held when that day began.
@@ -16,7 +17,7 @@ import type { Db } from '@/lib/database/connect';
  */
 export async function readOpenBooks(
   db: Db,
-  unitIds: readonly string[] | 'all',
+  unitIds: readonly string[] | typeof EVERY_UNIT,
   balancesBefore: Day = 'infinity',
 ): Promise<OpenBook[]> {
   const { rows } = await sql<OpenBook>`
@@ -34,7 +35,7 @@ export async function readOpenBooks(
         where branches.unit_id = ledgers.unit_id and latest.amount <> 0
           and (select amount_due from payouts where id = latest.payout_id) < 0) as balances
     from ledgers
-    where ${unitIds === 'all' ? sql`true` : sql`unit_id = any(${unitIds}::uuid[])`}`.execute(db);
+    where ${unitIds === EVERY_UNIT ? sql`true` : sql`unit_id = any(${unitIds}::uuid[])`}`.execute(db);
   return rows;
 }
 

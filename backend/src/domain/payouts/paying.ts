@@ -3,11 +3,10 @@ import type { Page, PayableSettlement, Settlement } from '@merchant-payments/cor
 import { sql } from 'kysely';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
-import { matching } from '@/lib/database/filters';
 import { inSnapshot } from '@/lib/database/snapshot';
 import { found, Refusal } from '@/lib/errors';
 import { CSV_BOM, csvLine } from '@/lib/spreadsheets/csv';
-import { wholeUnit } from '@/lib/visibility';
+import { type ProviderVisibility, wholeUnit, within } from '@/lib/visibility';
 import { findPayout } from './detail';
 import { finalPayouts, HAS_STATUS, statusOf } from './final-payouts';
 import { listPayouts, type PayoutFilter } from './list';
@@ -16,17 +15,18 @@ import { present } from './present';
 
 export async function listPayable(
   db: Db,
-  { unitId, ...filter }: PayoutFilter & { unitId?: string | undefined },
+  visible: ProviderVisibility,
+  filter: PayoutFilter,
   today: Day,
 ): Promise<Page<PayableSettlement>> {
-  const page = await listPayouts(db, unitId ? wholeUnit(unitId) : 'all', filter, today);
+  const page = await listPayouts(db, visible, filter, today);
   return { ...page, items: await withAccounts(db, page.items) };
 }
 
-export async function duePayoutsCsv(db: Db, unitId: string | undefined): Promise<string> {
+export async function duePayoutsCsv(db: Db, visible: ProviderVisibility): Promise<string> {
   const due = await finalPayouts(db)
     .where(HAS_STATUS.expected)
-    .where(matching({ unitId }))
+    .where(within(visible, 'payouts'))
     .orderBy('day')
     .orderBy('id')
     .execute();

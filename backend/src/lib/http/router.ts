@@ -9,8 +9,15 @@ import {
 } from '@merchant-payments/core/api';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema, HTTPMethods } from 'fastify';
 import type { Context } from '../context';
-import { type Viewer, type Visibility, visibleTo } from '../visibility';
-import { admit, type Authenticate } from './access';
+import {
+  EVERY_UNIT,
+  type ProviderVisibility,
+  type Viewer,
+  type Visibility,
+  visibleTo,
+  wholeUnit,
+} from '../visibility';
+import { admit, type Authenticate, type KeyAccess } from './access';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -28,10 +35,21 @@ interface SignedIn {
   visible: Visibility;
 }
 
+interface WithKey {
+  /** The unit that the `unitId` of the query or the body names, or else every unit. */
+  visible: ProviderVisibility;
+}
+
+type Asker<Access> = Access extends 'user' | readonly Role[]
+  ? SignedIn
+  : Access extends KeyAccess
+    ? WithKey
+    : unknown;
+
 export type Input<Name extends CallName> = ParsedInput<Name> & {
   request: FastifyRequest;
   reply: FastifyReply;
-} & (Calls[Name]['access'] extends 'user' | readonly Role[] ? SignedIn : unknown);
+} & Asker<Calls[Name]['access']>;
 
 /** Serves one call of the contract in core, which says how it is validated and who may make it. */
 export type Route = <Name extends CallName>(
@@ -62,7 +80,7 @@ export function createRouter(app: FastifyInstance, context: Context, authenticat
         },
         handler: async (request, reply) => {
           const { params, query, headers, body, viewer } = request;
-          const visible = viewer && (await visibleTo(context.db, viewer, requestedScope(call, request)));
+          const visible = await visibilityOf(context, call, request);
           return handler({ params, query, headers, body, request, reply, viewer, visible } as never);
         },
       });
@@ -75,10 +93,18 @@ function hasBody({ headers }: FastifyRequest): boolean {
   return 'transfer-encoding' in headers || Number(headers['content-length']) > 0;
 }
 
-function requestedScope(call: Call, request: FastifyRequest): string | undefined {
-  const query = (call.query && request.query) as { scope?: string; branch?: string } | undefined;
-  const body = (call.body && request.body) as { scope?: string } | undefined;
-  return query?.branch ?? query?.scope ?? body?.scope;
+async function visibilityOf(
+  { db }: Context,
+  call: Call,
+  request: FastifyRequest,
+): Promise<ProviderVisibility | undefined> {
+  if (call.access === 'public') return undefined;
+  const query = (call.query && request.query) as
+    { scope?: string; branch?: string; unitId?: string } | undefined;
+  const body = (call.body && request.body) as { scope?: string; unitId?: string } | undefined;
+  if (request.viewer) return visibleTo(db, request.viewer, query?.branch ?? query?.scope ?? body?.scope);
+  const unitId = query?.unitId ?? body?.unitId;
+  return unitId ? wholeUnit(unitId) : EVERY_UNIT;
 }
 
 function schemaOf({ summary, access, params, query, headers, body, reply }: Call): FastifySchema {
