@@ -7,6 +7,8 @@ export default defineConfig({
     include: ['core/test/**/*.test.ts', 'backend/test/**/*.test.ts'],
     // Those need PostgreSQL or nginx: `npm run test:system` runs them.
     exclude: ['backend/test/system'],
+    // The database refuses writes from a connection with no name, as it would from an outdated server.
+    env: { PGAPPNAME: 'tests' },
     globalSetup: 'backend/test/support/set-up.ts',
     // By default one core is left free, which on two cores is half of them.
     maxWorkers: '100%',

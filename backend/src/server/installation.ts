@@ -3,13 +3,12 @@ import { OperatorError } from '@/lib/config';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
 import { migrate } from '@/lib/database/migrate';
-import { MIGRATIONS } from '@/migrations';
 
 /** Brings the schema up to date, unless the database is a sandbox's and this server is not, or the reverse. */
 export async function prepareDatabase({ db, config }: Context): Promise<void> {
   // Asked before migrating, so that the wrong server changes nothing, and after, in case another was first.
   if (await hasSchema(db)) await requireKind(db, config.SANDBOX);
-  await migrate(db, MIGRATIONS);
+  await migrate(db, { isShared: config.DATABASE_URL !== undefined });
   await sql`insert into installation (is_sandbox) values (${config.SANDBOX}) on conflict do nothing`.execute(
     db,
   );

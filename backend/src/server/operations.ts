@@ -1,6 +1,8 @@
 import swagger from '@fastify/swagger';
 import { DONE } from '@merchant-payments/core/api';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { isSchemaCurrent } from '@/lib/database/migrate';
+import { refuse } from '@/lib/errors';
 import type { Feature } from '@/lib/feature';
 
 export const operations: Feature = {
@@ -14,12 +16,13 @@ export const operations: Feature = {
     });
   },
   routes: (route, context) => {
-    let ping: Promise<unknown> | undefined;
+    let reading: Promise<boolean> | undefined;
     route('GET /health', async () => {
-      // Callers share one query, because anybody may ask. The embedded database is up whenever the process is.
-      if (context.config.DATABASE_URL)
-        await (ping ??= context.pool.query('select').finally(() => (ping = undefined)));
-      return DONE;
+      // The embedded database is up whenever the process is, and no other server can change its schema.
+      if (!context.config.DATABASE_URL) return DONE;
+      // Callers share one query, because anybody may ask.
+      const isCurrent = await (reading ??= isSchemaCurrent(context.db).finally(() => (reading = undefined)));
+      return isCurrent ? DONE : refuse('unavailable');
     });
     route('GET /health/live', () => DONE);
     route('GET /openapi.json', ({ request }) => request.server.swagger());

@@ -7,7 +7,7 @@ import { addDays, dayOf } from '@merchant-payments/core';
 import pg from 'pg';
 import { afterAll, beforeAll } from 'vitest';
 import { Client } from './client';
-import { ServerProcess } from './server-process';
+import { BIN, ServerProcess } from './server-process';
 
 /** With this set, each sandbox gets a database of its own on that PostgreSQL. Otherwise it uses the embedded one. */
 export const POSTGRES_URL = process.env.POSTGRES_URL;
@@ -33,6 +33,7 @@ export class Sandbox {
   env: Record<string, string>;
   clockOffsetMs = 0;
   logTo?: number;
+  bin = BIN;
   #databaseName = `test_${randomName()}`;
 
   constructor(env = {}) {
@@ -68,6 +69,7 @@ export class Sandbox {
   /** More than one needs PostgreSQL. */
   async addServer(env = {}) {
     const server = new ServerProcess({ ...this.env, ...env }, this.logTo);
+    server.bin = this.bin;
     this.servers.push(server);
     await this.launch(server);
     return server;
@@ -93,7 +95,7 @@ export class Sandbox {
 
   /** Runs SQL behind the server's back. The embedded database allows that only while the server is stopped. */
   async sql(text: string, values?: unknown[]) {
-    if (POSTGRES_URL) return (await queryOnce(this.env.DATABASE_URL, text, values)).rows;
+    if (this.env.DATABASE_URL) return (await queryOnce(this.env.DATABASE_URL, text, values)).rows;
     await this.server.stop('SIGTERM');
     const database = await PGlite.create(join(this.env.DATA_DIR, 'database'));
     try {

@@ -11,6 +11,7 @@ export const BIN = fileURLToPath(new URL('../../../bin/merchant-payments.js', im
 /** `merchant-payments serve` as a process of its own, which keeps its port when it is started again. */
 export class ServerProcess {
   output = '';
+  bin = BIN;
   port;
   #child;
 
@@ -30,7 +31,7 @@ export class ServerProcess {
 
   async start() {
     this.port ??= await freePort();
-    const child = spawn(process.execPath, [BIN, 'serve'], {
+    const child = spawn(process.execPath, [this.bin, 'serve'], {
       env: { ...this.env, PORT: String(this.port) },
       stdio: ['ignore', this.logTo, 'pipe'],
     });

@@ -9,7 +9,7 @@ export default defineConfig({
     include: ['backend/test/system/*.test.ts'],
     exclude: [],
     globalSetup: [base.test.globalSetup, 'backend/test/system/certificate.ts'],
-    env: { POSTGRES_URL: '' },
+    env: { ...base.test.env, POSTGRES_URL: '' },
     fileParallelism: false,
     expect: { poll: { timeout: 90_000, interval: 100 } },
   },

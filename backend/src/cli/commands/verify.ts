@@ -12,13 +12,13 @@ export const verify = action('verify', 'recompute fees, daily totals and payouts
   )
   .action(async (format) => {
     const config = readConfig(process.env);
-    const verdict = (await canOpenDatabase(config))
+    const report = (await canOpenDatabase(config))
       ? await verifyDatabase(config)
       : await connect().call('POST /provider/verify', {});
-    const { units, payments, payouts, differences } = verdict;
+    const { units, payments, payouts, differences } = report;
     printResult(
       format,
-      verdict,
+      report,
       ...differences,
       `Checked ${figure(units)} units, ${figure(payments)} payments and ${figure(payouts)} payouts. Differences: ${figure(differences.length)}.`,
     );
@@ -35,11 +35,16 @@ async function canOpenDatabase({ DATABASE_URL, PROVIDER_KEY, DATA_DIR }: Config)
 async function verifyDatabase(config: Config): Promise<VerifyReport> {
   const { openDatabase } = await import('@/lib/database/connect');
   const { hasSchema } = await import('@/server/installation');
+  const { isSchemaCurrent } = await import('@/lib/database/migrate');
   const { db, close } = await openDatabase(config, pino({ level: 'silent' }));
   try {
     if (!(await hasSchema(db)))
       throw new OperatorError(
         'This database has no books: no server has used it, and nothing was restored into it.',
+      );
+    if (!(await isSchemaCurrent(db)))
+      throw new OperatorError(
+        'This database has the schema of another release. Verify it with that release, or start the newer server once to upgrade it.',
       );
     return await verifyBooks(db);
   } finally {

@@ -4,6 +4,7 @@ import Cursor from 'pg-cursor';
 import type { Logger } from 'pino';
 import { preparing } from './preparing';
 import { type Config, OperatorError } from '../config';
+import { CONNECTION_NAME } from './schema-guard';
 import type { Tables } from './tables';
 import { valueParsers } from './values';
 
@@ -57,6 +58,7 @@ export async function openDatabase(config: Config, log: Logger): Promise<Databas
 function postgresPoolConfig(config: Config): pg.PoolConfig {
   return {
     connectionString: config.DATABASE_URL,
+    application_name: CONNECTION_NAME,
     max: config.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,

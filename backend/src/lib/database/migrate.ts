@@ -1,14 +1,17 @@
 import { type Migration, Migrator, sql } from 'kysely';
+import { MIGRATIONS } from '@/migrations';
 import { OperatorError } from '../config';
 import type { Db } from './connect';
+import { GUARD_TABLES, LATEST_MIGRATION } from './schema-guard';
 
 /** Applies the missing migrations in one transaction, under a lock that other servers wait for. */
-export async function migrate(db: Db, scripts: Record<string, string>): Promise<void> {
+export async function migrate(db: Db, { isShared }: { isShared: boolean }): Promise<void> {
   const migrations = Object.fromEntries(
-    Object.entries(scripts).map(([name, script]): [string, Migration] => [
-      name,
-      { up: async (transaction) => void (await sql.raw(script).execute(transaction)) },
-    ]),
+    Object.entries(MIGRATIONS).map(([name, script]): [string, Migration] => {
+      // In the same transaction, so that no older server writes between the change and the guard.
+      const guarded = isShared && name === LATEST_MIGRATION ? `${script};${GUARD_TABLES}` : script;
+      return [name, { up: async (transaction) => void (await sql.raw(guarded).execute(transaction)) }];
+    }),
   );
   const migrator = new Migrator({ db, provider: { getMigrations: () => Promise.resolve(migrations) } });
   const { error } = await migrator.migrateToLatest();
@@ -18,4 +21,11 @@ export async function migrate(db: Db, scripts: Record<string, string>): Promise<
     );
   }
   if (error) throw error;
+}
+
+/** Whether the database's last migration is the last that this program knows. */
+export async function isSchemaCurrent(db: Db): Promise<boolean> {
+  const { rows } = await sql<{ name: string }>`
+    select name from kysely_migration order by name collate "C" desc limit 1`.execute(db);
+  return rows[0]?.name === LATEST_MIGRATION;
 }
