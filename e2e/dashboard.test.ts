@@ -65,8 +65,7 @@ test('the period and branch change the figures, and survive a reload', async () 
   await shows(page, 'gross', '30,000 ₫');
   expect(address(page)).toEqual({
     path: '/dashboard',
-    from: addDays(sandbox.today, -6),
-    to: sandbox.today,
+    period: '7-days',
     scope: merchant.branches[1].id,
   });
 });

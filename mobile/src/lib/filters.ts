@@ -2,6 +2,7 @@ import { type Day, lastDays, parseAmount, type Period, periodProblem } from '@me
 import { isValid } from 'date-fns/isValid';
 import type { AddressParams } from './address';
 import { toCalendarDate, today } from './format';
+import { NAMED_PERIODS, PERIOD_NAMES } from './periods';
 
 // These read an address. A value that makes no sense counts as absent.
 
@@ -16,7 +17,10 @@ export function periodIn(params: AddressParams, defaultDays?: number): Period | 
   const from = dayIn(params.from);
   const to = dayIn(params.to);
   if (from && to && !periodProblem({ from, to })) return { from, to };
-  return defaultDays === undefined ? undefined : lastDays(defaultDays, today());
+  const day = params.countedFrom ?? today();
+  const name = choiceIn(params.period, PERIOD_NAMES);
+  if (name) return NAMED_PERIODS[name](day);
+  return defaultDays === undefined ? undefined : lastDays(defaultDays, day);
 }
 
 export function choiceIn<Choice extends string>(

@@ -12,6 +12,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { calendarTexts } from '@/constants/texts/calendar';
 import { describeError } from './api/errors';
 import { currentLanguage, useLanguage } from './language';
+import { useToday } from './today';
 
 type Instant = string | number | Date;
 
@@ -97,6 +98,8 @@ function formatIn(language: Language): Format {
 const FORMATS: Record<Language, Format> = { en: formatIn('en'), vi: formatIn('vi') };
 
 export function useFormat(): Format {
+  // A bare time gains its day at midnight.
+  useToday();
   return FORMATS[useLanguage()];
 }
 

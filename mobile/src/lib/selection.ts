@@ -1,5 +1,6 @@
 import { type NavigationProp, type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
 import { type AddressParams, go, sameParams, type Screens, useAddress } from './address';
+import { useLayout } from './layout';
 
 export interface Selection {
   selected: string | undefined;
@@ -16,8 +17,13 @@ export function withoutSelection(params: AddressParams | undefined): AddressPara
   return { ...params, ...NO_STEP, id: undefined, date: undefined };
 }
 
-/** Setting the parameter is a move that Back undoes; changing it is not. */
-function useParameter(name: string): Selection {
+type Visit = { key: string; params?: AddressParams };
+
+/**
+ * Setting the parameter is a move that Back undoes; changing it is not. With `returns`, closing goes back to wherever
+ * a link to it was followed from.
+ */
+function useParameter(name: string, returns = false): Selection {
   const navigation = useNavigation<NavigationProp<Screens>>();
   const route = useRoute<RouteProp<Screens>>();
   const [params, change] = useAddress();
@@ -30,11 +36,13 @@ function useParameter(name: string): Selection {
       else go(route.name, { ...params, ...changes });
     },
     close() {
-      const before = navigation.getState().history?.at(-2) as
-        { key: string; params?: AddressParams } | undefined;
-      const cameFromThere =
-        before?.key === route.key && sameParams(before.params, { ...params, [name]: undefined });
-      if (cameFromThere) navigation.goBack();
+      const earlier = (navigation.getState().history ?? []).slice(0, -1) as Visit[];
+      const lastHere = earlier.findLast(({ key }) => key === route.key);
+      const wasAs = (shown: AddressParams): boolean => !!lastHere && sameParams(lastHere.params, shown);
+      const cameFromThere = lastHere === earlier.at(-1) && wasAs({ ...params, [name]: undefined });
+      // The menu opens a screen as it was left, which is not a link to what is chosen there.
+      const cameByLink = earlier.length > 0 && !wasAs(params);
+      if (cameFromThere || (returns && cameByLink)) navigation.goBack();
       else change({ [name]: undefined });
     },
   };
@@ -47,6 +55,8 @@ export function useStep(name: (typeof STEPS)[number]): Selection {
 /** The chosen row of a list. A step inside its detail closes first, and is not carried over to another row. */
 export function useSelection(name: 'id' | 'date' = 'id'): Selection {
   const [params] = useAddress();
-  const { close } = useParameter(STEPS.find((step) => params[step]) ?? name);
+  const step = STEPS.find((each) => params[each]);
+  const coversList = !useLayout().split;
+  const { close } = useParameter(step ?? name, coversList && !step);
   return { ...useParameter(name), close };
 }

@@ -11,26 +11,29 @@ import { colors } from '@/themes';
 import { AppBar } from './AppBar';
 import { Background } from './Background';
 import { Container } from './Container';
-import { withStepsInsideTabs } from './history';
+import { withPlaces } from './history';
+import { KnownScope } from './KnownScope';
 import { preloadScreens } from './preload';
 import { SIGNED_IN_SCREENS } from './screens';
 import { SideBar } from './SideBar';
 import { TabBar } from './TabBar';
+import { usePlaces } from './use-places';
 
 const Tabs = createBottomTabNavigator();
 
 /** One navigator at every width: only its bar changes, so that no screen is mounted anew. */
-export function SignedIn(): ReactElement {
+export function SignedIn(): ReactElement | null {
   const t = useTexts(navigationTexts);
   const { role } = useUser();
   const { phone } = useLayout();
   const insets = useSafeAreaInsets();
   useEffect(preloadScreens, []);
+  if (!usePlaces()) return null;
   return (
     <Container screens={SIGNED_IN_SCREENS}>
       <Tabs.Navigator
         backBehavior="fullHistory"
-        UNSTABLE_router={withStepsInsideTabs}
+        UNSTABLE_router={withPlaces}
         // A detached screen has no size, and its list would lose its place.
         detachInactiveScreens={false}
         layout={({ children, state }) => (
@@ -41,6 +44,7 @@ export function SignedIn(): ReactElement {
         )}
         screenLayout={({ children }) => (
           <View role="main" style={styles.frame}>
+            <KnownScope />
             {children}
           </View>
         )}

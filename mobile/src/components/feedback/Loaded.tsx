@@ -10,10 +10,7 @@ import { EmptyState } from './EmptyState';
 import { SkeletonRows } from './Skeleton';
 
 /** What `useCall` and `usePagedCall` give. */
-export type Loadable<Data = unknown> = Pick<
-  UseQueryResult,
-  'error' | 'isFetching' | 'isPlaceholderData' | 'dataUpdatedAt'
-> & {
+export type Loadable<Data = unknown> = Pick<UseQueryResult, 'error' | 'isFetching' | 'dataUpdatedAt'> & {
   data: Data | undefined;
   refetch(): unknown;
 };
@@ -24,11 +21,9 @@ interface Props<Data> {
   children(data: Data): ReactNode;
 }
 
-/** Undefined if there is nothing to show. The reply to other filters may stand in only while the right one is on its way. */
+/** Undefined if there is nothing to show, as when the server no longer lets this user see it. */
 export function useShownData<Data>(query: Loadable<Data>): Data | undefined {
-  const online = useOnline();
-  const withdrawn = isRefusal(query.error, 'not_found', 'forbidden');
-  return withdrawn || (query.isPlaceholderData && !online) ? undefined : query.data;
+  return isRefusal(query.error, 'not_found', 'forbidden') ? undefined : query.data;
 }
 
 /** The data, or else the loading, offline or error state. */

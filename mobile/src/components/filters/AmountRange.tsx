@@ -36,10 +36,11 @@ export function AmountRangeFields(): ReactElement {
       ? t.rangeReversed
       : undefined;
   };
+  // A range that makes no sense filters nothing, or the last digits that did would stay in force.
   const type = (range: typeof typed): void => {
     setTyped(range);
-    if (problemOf('min', range) || problemOf('max', range)) return;
-    change({ min: amountIn(range.min)?.toString(), max: amountIn(range.max)?.toString() });
+    if (problemOf('min', range) || problemOf('max', range)) change({ min: undefined, max: undefined });
+    else change({ min: amountIn(range.min)?.toString(), max: amountIn(range.max)?.toString() });
   };
 
   return (

@@ -1,7 +1,7 @@
 import type { Period } from '@merchant-payments/core';
 import type { ReactNode } from 'react';
 import { filterTexts } from '@/constants/texts/filters';
-import { type AddressParams, useAddress } from '@/lib/address';
+import { type AddressParams, NO_PERIOD, useAddress } from '@/lib/address';
 import { useBranches } from '@/lib/branches';
 import { ALL, type Option, periodIn } from '@/lib/filters';
 import { useFormat } from '@/lib/format';
@@ -44,11 +44,13 @@ export function useFilterControls(filters: readonly Filter[]): FilterControl[] {
     const props = {
       value: periodIn(params, defaultDays),
       optional: defaultDays === undefined,
-      onChange: (chosen?: Period) => change({ from: chosen?.from, to: chosen?.to }),
+      name: params.period,
+      onChange: (chosen?: Period, name?: string) =>
+        change(name ? { period: name } : { ...NO_PERIOD, ...chosen }),
     };
     return {
       summary: set && format.period(set),
-      cleared: { from: undefined, to: undefined },
+      cleared: NO_PERIOD,
       chip: <PeriodPicker {...props} />,
       field: <PeriodField {...props} />,
     };

@@ -1,16 +1,20 @@
-import { addDays, type Day, lastDays, type Period } from '@merchant-payments/core';
-import { startOfMonth } from 'date-fns/startOfMonth';
+import type { Period } from '@merchant-payments/core';
 import { commonTexts } from '@/constants/texts/common';
 import { filterTexts } from '@/constants/texts/filters';
-import type { Option } from '@/lib/filters';
-import { fromCalendarDate, toCalendarDate, today, useFormat } from '@/lib/format';
+import { choiceIn, type Option, optionsOf } from '@/lib/filters';
+import { useFormat } from '@/lib/format';
+import { NAMED_PERIODS, nameOfPeriod, PERIOD_NAMES, type PeriodName } from '@/lib/periods';
 import { useTexts } from '@/lib/texts';
+import { useToday } from '@/lib/today';
 
 export const CUSTOM = 'custom';
+const ANY = 'any';
 
 export interface PeriodProps {
   value: Period | undefined;
-  onChange(period: Period | undefined): void;
+  /** What the value was chosen as. */
+  name?: string;
+  onChange(period: Period | undefined, name?: PeriodName): void;
   /** Offers "Any time". */
   optional?: boolean;
 }
@@ -24,27 +28,27 @@ interface Presets {
   choose(value: string): void;
 }
 
-const monthUpTo = (to: Day): Period => ({ from: fromCalendarDate(startOfMonth(toCalendarDate(to))), to });
-
-export function usePeriodPresets({ value, onChange, optional }: PeriodProps): Presets {
+export function usePeriodPresets({ value, name, onChange, optional }: PeriodProps): Presets {
   const t = useTexts(filterTexts);
   const common = useTexts(commonTexts);
   const format = useFormat();
-  const now = today();
-  const presets: (Option & { period?: Period })[] = [
-    ...(optional ? [{ value: 'any', label: t.anyTime }] : []),
-    { value: 'today', label: common.today, period: lastDays(1, now) },
-    { value: 'yesterday', label: t.yesterday, period: lastDays(1, addDays(now, -1)) },
-    { value: 'week', label: t.lastDays(7), period: lastDays(7, now) },
-    { value: 'thirty', label: t.lastDays(30), period: lastDays(30, now) },
-    { value: 'this-month', label: t.thisMonth, period: monthUpTo(now) },
-    { value: 'last-month', label: t.lastMonth, period: monthUpTo(addDays(monthUpTo(now).from, -1)) },
-  ];
-  const match = presets.find(({ period }) => period?.from === value?.from && period?.to === value?.to);
+  const today = useToday();
+  const labels: Record<PeriodName, string> = {
+    today: common.today,
+    yesterday: t.yesterday,
+    '7-days': t.lastDays(7),
+    '30-days': t.lastDays(30),
+    'this-month': t.thisMonth,
+    'last-month': t.lastMonth,
+  };
+  const match = value && nameOfPeriod(value, today, name);
   return {
-    options: [...presets, { value: CUSTOM, label: t.custom }],
-    chosen: match?.value ?? CUSTOM,
-    label: match?.label ?? (value ? format.period(value) : t.anyTime),
-    choose: (key) => onChange(presets.find((preset) => preset.value === key)?.period),
+    options: optionsOf({ [ANY]: t.anyTime, ...labels, [CUSTOM]: t.custom }).slice(optional ? 0 : 1),
+    chosen: match ?? (value ? CUSTOM : ANY),
+    label: match ? labels[match] : value ? format.period(value) : t.anyTime,
+    choose(key) {
+      const chosen = choiceIn(key, PERIOD_NAMES);
+      onChange(chosen && NAMED_PERIODS[chosen](today), chosen);
+    },
   };
 }

@@ -22,8 +22,6 @@ const LINK_SCREEN = /\/(?:reset-password|accept-invitation)\b/;
 let epoch = 0;
 export const currentEpoch = (): number => epoch;
 
-/** Whose session ran out on the address that is still in the bar. */
-let addressOwnerId: string | undefined;
 /** The token with which to tell the server of an ending. */
 let lastAccessToken: string | undefined;
 
@@ -49,7 +47,7 @@ async function begin(session: Session): Promise<void> {
   const user = userOf(session.user);
   const earlier = (await remembered.read()).user;
   if (earlier && !sameAccess(earlier, user)) await wipeUserStorage(earlier.id, 'cache');
-  if (addressOwnerId && addressOwnerId !== user.id) host.forgetAddress();
+  host.claimAddress(user.id);
   epoch++;
   activity.start();
   await Promise.all([tokens.save(session), remembered.write({ user })]);
@@ -71,7 +69,6 @@ function leave(ending: Ending): void {
   epoch++;
   // The next user must not land on this one's address and filters. One who timed out comes back to theirs.
   if (ending === 'signed_out') host.forgetAddress();
-  addressOwnerId = ending === 'signed_out' ? undefined : useSession.getState().user?.id;
   setArrival({ reason: ending === 'signed_out' ? undefined : ending });
   useSession.setState({ restored: true, user: null });
   queryClient.clear();
@@ -148,7 +145,9 @@ export const restoreSession = shared(async () => {
     if (user && activity.msLeft() <= 0) return void endSession('idle', user);
     await requestRenewal().then(begin, async (error: unknown) => {
       if (isUnauthorized(error)) return endSession('ended', user ?? null);
-      if (user) useSession.setState({ user });
+      if (!user) return;
+      host.claimAddress(user.id);
+      useSession.setState({ user });
     });
   } finally {
     useSession.setState({ restored: true });

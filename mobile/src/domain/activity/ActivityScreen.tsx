@@ -27,7 +27,7 @@ export default function ActivityScreen(): ReactElement {
   const factsOf = useFacts();
   const [params] = useAddress();
   const query = { group: choiceIn(params.type, GROUPS), userId: params.user?.match(ID)?.[0] };
-  const log = usePagedCall('GET /activity', { query }, { keepPrevious: true });
+  const log = usePagedCall('GET /activity', { query });
   const users = useWholeList('GET /users').items;
   const [opened, setOpened] = useState<Activity>();
 

@@ -18,7 +18,7 @@ export default function BranchesScreen(): ReactElement {
   const { screens } = useTexts(navigationTexts);
   const [params] = useAddress();
   const period = periodIn(params, DEFAULT_DAYS);
-  const revenue = useCall('GET /dashboard', { query: period }, { keepPrevious: true });
+  const revenue = useCall('GET /dashboard', { query: period });
   const list = useWholeList('GET /branches');
   const branches = list.items;
   const [opened, setOpened] = useState<Branch>();

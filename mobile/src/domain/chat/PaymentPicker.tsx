@@ -22,7 +22,7 @@ export function PaymentPicker({ onPick }: Props): ReactElement {
   const format = useFormat();
   const [search, setSearch] = useState('');
   const query = { q: search.trim() || undefined, limit: SHOWN };
-  const payments = useCall('GET /transactions', { query }, { keepPrevious: true });
+  const payments = useCall('GET /transactions', { query });
   return (
     <>
       <SearchField label={t.findPayment} value={search} onSearch={setSearch} />

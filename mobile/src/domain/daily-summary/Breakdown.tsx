@@ -10,8 +10,8 @@ import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { colors, space } from '@/themes';
 import { FourFigures } from './FourFigures';
-import { NetCard } from './NetCard';
-import { OutcomesCard } from './OutcomesCard';
+import { NetCard } from '@/domain/transactions/totals/NetCard';
+import { OutcomesCard } from '@/domain/transactions/totals/OutcomesCard';
 
 interface Props {
   label: string;

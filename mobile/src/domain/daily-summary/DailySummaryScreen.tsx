@@ -69,7 +69,7 @@ export default function DailySummaryScreen(): ReactElement {
   const [params] = useAddress();
   const selection = { ...useSelection('date'), selected: dayIn(params.date) };
   const query = { ...periodIn(params, DEFAULT_DAYS), scope: params.scope };
-  const summary = useCall('GET /daily-summary', { query }, { keepPrevious: true });
+  const summary = useCall('GET /daily-summary', { query });
   const days = useShownData(summary)?.items ?? [];
   const totals = sumTotals(days);
 

@@ -38,7 +38,7 @@ export default function DashboardScreen(): ReactElement {
   const { branchId } = useUser();
   const [params] = useAddress();
   const view = { ...periodIn(params, DEFAULT_DAYS), scope: params.scope };
-  const query = useCall('GET /dashboard', { query: view }, { keepPrevious: true, pollMs: POLL_MS });
+  const query = useCall('GET /dashboard', { query: view }, { pollMs: POLL_MS });
   const unit = useCall('GET /unit');
   const report = useShownData(query);
   const online = useOnline();
@@ -55,7 +55,7 @@ export default function DashboardScreen(): ReactElement {
       {unavailable ? (
         <Loaded query={query}>{() => null}</Loaded>
       ) : (
-        <View aria-busy={!report || query.isPlaceholderData} style={styles.cards}>
+        <View aria-busy={!report} style={styles.cards}>
           <View style={[styles.cards, split && styles.pair]}>
             <View style={split && styles.major}>
               <HeroCard view={view} report={report} />

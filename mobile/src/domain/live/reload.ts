@@ -4,17 +4,25 @@ import { invalidate, queryClient } from '@/lib/api/query-client';
 
 const PAUSE_MS = 1000;
 
-const MONEY = ['dashboard', 'daily-summary', 'transactions', 'settlements'];
-
-/** The first segments of the calls whose replies a topic can change. */
-const RESOURCES: Record<Topic, string[]> = {
-  payments: [...MONEY, 'recon', 'discrepancies'],
-  refunds: [...MONEY, 'refunds'],
-  payouts: ['settlements', 'dashboard', 'transactions'],
-  checks: ['recon', 'discrepancies', 'transactions'],
+/**
+ * The only topics that can change the calls under a first segment. Any topic can change the others, so a new call is
+ * live without a line here.
+ */
+const ONLY_CHANGED_BY: Record<string, Topic[] | undefined> = {
+  me: [],
+  chat: [],
+  'menu-prefs': ['unit'],
+  unit: ['unit'],
+  branches: ['unit'],
+  users: ['unit', 'refunds'],
+  'fee-rules': ['unit'],
   'recon-files': ['recon-files'],
-  unit: ['unit', 'branches', 'fee-rules', 'users', 'dashboard'],
+  refunds: ['refunds', 'checks', 'payouts', 'unit'],
 };
+
+function canChange(topic: Topic, name: CallName): boolean {
+  return ONLY_CHANGED_BY[name.split('/')[1] ?? '']?.includes(topic) ?? true;
+}
 
 const outOfDate = new Set<CallName>();
 let isReloading = false;
@@ -46,7 +54,7 @@ async function reloadInRounds(): Promise<void> {
 export function reloadAfter(topic?: Topic): void {
   for (const { queryKey } of queryClient.getQueryCache().getAll()) {
     const name = queryKey[0] as CallName;
-    if (!topic || RESOURCES[topic].includes(name.split('/')[1] ?? '')) outOfDate.add(name);
+    if (name.startsWith('GET ') && (!topic || canChange(topic, name))) outOfDate.add(name);
   }
   if (!isReloading) void reloadInRounds();
 }

@@ -33,7 +33,7 @@ export default function PayoutsScreen(): ReactElement {
   const { scope } = params;
   const period = periodIn(params, DEFAULT_DAYS);
   const query = { ...period, scope, status: choiceIn(params.status, PAYOUT_STATUSES) };
-  const list = usePagedCall('GET /settlements', { query }, { keepPrevious: true });
+  const list = usePagedCall('GET /settlements', { query });
   // In a short window these scroll away with the rows.
   const tiles = (
     <PayoutTiles

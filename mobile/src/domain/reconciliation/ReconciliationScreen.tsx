@@ -36,8 +36,10 @@ export default function ReconciliationScreen(): ReactElement {
   const range = { ...periodIn(params, DEFAULT_DAYS), scope: params.scope };
   const filters = { kind: choiceIn(params.kind, DISCREPANCY_KINDS), resolved: params.status === 'resolved' };
   const query = { ...range, ...filters, resolved: String(filters.resolved) };
-  const list = usePagesIn('GET /recon', discrepanciesOf, { query }, { keepPrevious: true });
-  const recon = useShownData(list)?.pages[0];
+  const list = usePagesIn('GET /recon', discrepanciesOf, { query });
+  // The verdict is the same under any of the list's own filters, so it stays while one of them loads.
+  const unfiltered = usePagesIn('GET /recon', discrepanciesOf, { query: { ...range, resolved: 'false' } });
+  const recon = useShownData(unfiltered)?.pages[0];
   const cells = useDiscrepancyCells();
 
   const request = (): void => setRequesting(true);
@@ -45,7 +47,7 @@ export default function ReconciliationScreen(): ReactElement {
   const files = <FilesPane onRequest={request} />;
   const header = (
     <>
-      {recon && <Summary recon={recon} scope={range.scope} outOfDate={list.isPlaceholderData} />}
+      {recon && <Summary recon={recon} scope={range.scope} />}
       {!split && <FileButtons onRequest={request} onShowFiles={showFiles} />}
       {(recon || filters.kind || filters.resolved) && <DiscrepancyFilters recon={recon} {...filters} />}
     </>

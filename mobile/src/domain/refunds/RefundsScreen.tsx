@@ -32,7 +32,7 @@ export default function RefundsScreen(): ReactElement {
   const list = usePagedCall(
     'GET /refunds',
     { query },
-    { keepPrevious: true, pollMs: (page) => !!page?.items.some(isRefundOpen) && POLL_MS },
+    { pollMs: (page) => !!page?.items.some(isRefundOpen) && POLL_MS },
   );
   useResultsSeen();
   const icon = MENU_ICONS.refunds.outline;

@@ -24,7 +24,7 @@ export default function TransactionsScreen(): ReactElement {
   const [params, change] = useAddress();
   const selection = useSelection();
   const query = listQueryOf(params);
-  const list = usePagedCall('GET /transactions', { query }, { keepPrevious: true });
+  const list = usePagedCall('GET /transactions', { query });
   const totals = useListTotals(query);
   const statuses = optionsOf({ captured: t.captured, ...terms.paymentStatuses });
 

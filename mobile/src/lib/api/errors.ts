@@ -22,8 +22,25 @@ export function isTransient(error: unknown): boolean {
   return isAxiosError(error) && error.code !== 'ERR_CANCELED' && (error.response?.status ?? 500) >= 500;
 }
 
+type FieldKind = keyof typeof commonTexts.en.fields;
+
+const FIELD_KINDS: [RegExp, FieldKind][] = [
+  [/^(?:email|username)$/, 'email'],
+  [/^name$/, 'name'],
+  [/^(?:amount|min|max|refundLimit)$/, 'amount'],
+  [/^(?:reason|note|body|text|q)$/, 'text'],
+];
+
+/** The server words these for programmers. A malformed id can only come from an address. */
+function describeInvalid(field: string, language: Language): string {
+  if (field === 'id' || field === 'scope') return errorMessage({ code: 'not_found' }, language);
+  const { invalid, fields } = commonTexts[language];
+  return invalid(fields[FIELD_KINDS.find(([names]) => names.test(field))?.[1] ?? 'other']);
+}
+
 export function describeError(error: unknown, language: Language): string {
   const refusal = refusalOf(error);
+  if (refusal?.code === 'invalid_request') return describeInvalid(String(refusal.field), language);
   if (refusal) return errorMessage(refusal, language);
   const words = commonTexts[language];
   if (!isTransient(error)) return words.unexpectedError;

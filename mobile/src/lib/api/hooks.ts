@@ -1,7 +1,6 @@
 import type { CallName, CallReply, Page } from '@merchant-payments/core/api';
 import {
   type InfiniteData,
-  keepPreviousData,
   type QueryFunctionContext,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
@@ -10,7 +9,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { useScreenActive } from '../screen-activity';
 import { type CallOptions, type Input, type InputAnd, type RequestParts, send } from './client';
 import { invalidate } from './query-client';
@@ -19,8 +18,6 @@ interface ReadOptions<Reply> {
   enabled?: boolean;
   /** Asks again at this interval while the screen shows. A function decides from the last reply. */
   pollMs?: number | ((reply: Reply | undefined) => number | false);
-  /** While a changed input loads, goes on showing the last reply: for filters, never for another record. */
-  keepPrevious?: boolean;
   /** Even the first request is not the person's activity: for badges and the like. */
   background?: boolean;
 }
@@ -39,12 +36,8 @@ function optionsOf(
   return { signal, background: background || (state?.data !== undefined && !state.fetchMeta?.fetchMore) };
 }
 
-function useReadSettings<Reply>({ enabled, keepPrevious }: ReadOptions<Reply>) {
-  return {
-    enabled,
-    subscribed: useScreenActive(),
-    placeholderData: keepPrevious ? keepPreviousData : undefined,
-  };
+function useReadSettings<Reply>({ enabled }: ReadOptions<Reply>): { enabled?: boolean; subscribed: boolean } {
+  return { enabled, subscribed: useScreenActive() };
 }
 
 function intervalOf<Reply>({ pollMs }: ReadOptions<Reply>, reply: Reply | undefined): number | false {
@@ -129,15 +122,29 @@ export function useWholeList<Name extends 'GET /branches' | 'GET /fee-rules' | '
   return list;
 }
 
-/** A call that changes something. On success the replies of `invalidates` are reloaded. Show its `error`. */
+/**
+ * A call that changes something. Whatever is on screen reloads after it; success is reported once the replies of
+ * `invalidates` have. A second press while it runs does nothing. Show its `error`.
+ */
 export function useAction<Name extends CallName>(
   name: Name,
   invalidates: CallName[] = [],
 ): UseMutationResult<CallReply<Name>, Error, Input<Name>> {
-  return useMutation({
+  // A double tap is over before `isPending` has been drawn.
+  const isRunning = useRef(false);
+  const action = useMutation({
     mutationFn: (input: Input<Name>) => send<CallReply<Name>>(name, input as RequestParts, {}),
     onSuccess: () => invalidate(...invalidates),
+    onSettled: () => void (isRunning.current = false),
     // An input may hold a password.
     gcTime: 0,
   });
+  return {
+    ...action,
+    mutate(...press) {
+      if (isRunning.current) return;
+      isRunning.current = true;
+      action.mutate(...press);
+    },
+  };
 }

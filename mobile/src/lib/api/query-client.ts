@@ -1,6 +1,13 @@
 import { DAY_MS } from '@merchant-payments/core';
 import type { CallName } from '@merchant-payments/core/api';
-import { type InfiniteData, onlineManager, type Query, QueryCache, QueryClient } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  onlineManager,
+  type Query,
+  QueryCache,
+  QueryClient,
+  type QueryFilters,
+} from '@tanstack/react-query';
 import { formatNow } from '../format';
 import { toast } from '../toast';
 import { isTransient } from './errors';
@@ -44,9 +51,18 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** Changes cached replies without a request. They keep their age, and those out of date stay so. */
+export function amendReplies<Data>(filters: QueryFilters, amend: (data: Data) => Data): void {
+  for (const query of queryClient.getQueryCache().findAll(filters)) {
+    const { data } = query.state;
+    const amended = data === undefined ? data : amend(data as Data);
+    if (amended !== data) query.setState({ data: amended });
+  }
+}
+
 /** Reloads what is on screen. A deep list starts again from its first page. */
 export function refreshScreen(): Promise<void> {
-  queryClient.setQueriesData({ type: 'active', predicate: (query) => !isShallow(query) }, firstPageOnly);
+  amendReplies({ type: 'active', predicate: (query) => !isShallow(query) }, firstPageOnly);
   return queryClient.refetchQueries({ type: 'active' });
 }
 
@@ -62,15 +78,12 @@ export async function invalidate(...names: CallName[]): Promise<void> {
 
 /** Changes a row in every loaded page of a list, however deep, without a request. */
 export function updateListRow(name: CallName, row: { id: string }): void {
-  queryClient.setQueriesData<InfiniteData<{ items: { id: string }[] }>>(
-    { queryKey: [name, 'pages'] },
-    (list) =>
-      list && {
-        ...list,
-        pages: list.pages.map((page) => ({
-          ...page,
-          items: page.items.map((item) => (item.id === row.id ? { ...item, ...row } : item)),
-        })),
-      },
-  );
+  amendReplies<InfiniteData<{ items: { id: string }[] }>>({ queryKey: [name, 'pages'] }, (list) => {
+    if (!list.pages.some((page) => page.items.some(({ id }) => id === row.id))) return list;
+    const pages = list.pages.map((page) => ({
+      ...page,
+      items: page.items.map((item) => (item.id === row.id ? { ...item, ...row } : item)),
+    }));
+    return { ...list, pages };
+  });
 }

@@ -12,19 +12,17 @@ import { VerdictBanner } from './VerdictBanner';
 interface Props {
   recon: Recon;
   scope: string | undefined;
-  /** It is the reply to the filters before, standing in while the new one loads. */
-  outOfDate: boolean;
 }
 
 /** Four amounts of twelve digits fit side by side from here. */
 const ROOMY_WIDTH = 540;
 
-export function Summary({ recon, scope, outOfDate }: Props): ReactElement {
+export function Summary({ recon, scope }: Props): ReactElement {
   const [width, onLayout] = useWidth();
   const roomy = width >= ROOMY_WIDTH;
   const hasDaysToCompare = recon.byDay.length > 1 && recon.byDay.some((day) => day.state !== 'empty');
   return (
-    <View onLayout={onLayout} aria-busy={outOfDate} style={outOfDate && styles.faded}>
+    <View onLayout={onLayout}>
       <VerdictBanner recon={recon} roomy={roomy} />
       <OpenElsewhere scope={scope} openHere={openCountOf(recon)} />
       <View style={[styles.section, styles.counts]}>
@@ -41,6 +39,5 @@ export function Summary({ recon, scope, outOfDate }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   section: { borderBottomWidth: 1, borderColor: colors.line },
-  faded: { opacity: 0.5 },
   counts: { padding: space.lg },
 });
