@@ -32,10 +32,27 @@ describe('when the job is asked for', () => {
     await sandbox.run('bank-calls');
     expect(meanwhile.status).toBe('processing');
     expect(await read()).toMatchObject({ status: 'succeeded', bankRef: 'FT1', sentAt: meanwhile.sentAt });
-    const { gatewayRef, mid } = payment;
+    const { gatewayRef, mid, orderId } = payment;
+    const { createdAt: requestedAt, requestedBy } = meanwhile;
+    const paymentCreatedAt = new Date(payment.createdAt).toISOString();
     expect(bank.callsFor(payment)).toEqual([
-      { kind: 'refunds', id, gatewayRef, mid, method: 'qr', amount: 100_000 },
+      {
+        ...{ kind: 'refunds', id, gatewayRef, mid, method: 'qr', amount: 100_000 },
+        ...{ orderId, paymentAmount: 500_000, paymentCreatedAt, requestedAt, requestedBy },
+      },
     ]);
+  });
+
+  test.each([
+    [{ failureCode: 'ACCOUNT_CLOSED', failureReason: 'TK dong' }, 'account_closed', 'TK dong'],
+    [{ failureReason: 'Card expired' }, 'card_expired', 'Card expired'],
+    [{ failureCode: 'E77' }, null, 'E77'],
+    [{ failureCode: { odd: true } }, null, null],
+  ])('the refusal %j has the code %s', async (refusal, failureCode, failureReason) => {
+    const { payment, read } = await request(merchant);
+    bank.answer(payment, { status: 'failed', ...refusal });
+    await sandbox.run('bank-calls');
+    expect(await read()).toMatchObject({ status: 'failed', failureCode, failureReason });
   });
 
   test.each([
@@ -124,8 +141,19 @@ describe('when the job is asked for', () => {
     await sandbox.run('bank-calls');
     await sandbox.run('bank-calls');
     expect(await isReversed()).toBe(true);
-    const sent = { mid: payment.mid, method: 'qr', amount: 500_000 };
-    expect(bank.callsFor(payment, 'reversals')).toMatchObject([sent, sent]);
+    const [first, ...repeats] = bank.callsFor(payment, 'reversals');
+    expect(first).toMatchObject({
+      ...{
+        mid: payment.mid,
+        method: 'qr',
+        amount: 500_000,
+        orderId: payment.orderId,
+        paymentAmount: 500_000,
+      },
+      paymentCreatedAt: new Date(payment.createdAt).toISOString(),
+      requestedAt: expect.stringMatching(/^\d{4}-.*Z$/),
+    });
+    expect(repeats).toEqual([first]);
   });
 });
 

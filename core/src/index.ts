@@ -1,11 +1,13 @@
 // The rules. Nothing here imports zod, so the app can use all of it; the schemas are in ./api.
 export * from './checks';
 export * from './accounts';
+export * from './bank-refusals';
 export * from './chat';
 export * from './days';
 export * from './entries';
 export * from './errors';
 export * from './expected';
+export * from './failure-codes';
 export * from './fees';
 export * from './language';
 export * from './menu';

@@ -10,6 +10,7 @@ import menus from './009-menus';
 import installation from './010-installation';
 import fetchLines from './011-fetch-lines';
 import entries from './012-entries';
+import filesAndCodes from './013-files-and-codes';
 import cases from './017-cases';
 import transfers from './018-transfers';
 
@@ -27,6 +28,7 @@ export const MIGRATIONS = {
   '010-installation': installation,
   '011-fetch-lines': fetchLines,
   '012-entries': entries,
+  '013-files-and-codes': filesAndCodes,
   '017-cases': cases,
   '018-transfers': transfers,
 };

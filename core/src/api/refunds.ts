@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { BANK_REFUSAL_CODES } from '../bank-refusals';
 import { METHODS } from '../payments';
 import {
   FINAL_REFUND_STATUSES,
@@ -41,6 +42,8 @@ export const refund = z.object({
   requestedByName: z.string(),
   status: z.enum(REFUND_STATUSES),
   bankRef: z.string().nullable(),
+  /** Null unless the bank refused with a documented code. */
+  failureCode: z.enum(BANK_REFUSAL_CODES).nullable(),
   failureReason: z.string().nullable(),
   /** The day on which it succeeded, else on which it was requested. */
   date: day,

@@ -74,6 +74,7 @@ export function memoryCalls(messages: ChatMessage[]): Handlers {
         const outcome = {
           status: 'requested',
           bankRef: null,
+          failureCode: null,
           failureReason: null,
           payoutDate: null,
           sentAt: null,

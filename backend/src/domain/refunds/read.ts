@@ -18,6 +18,7 @@ export const REFUND_COLUMNS = [
   'refunds.requestedBy',
   'refunds.status',
   'refunds.bankRef',
+  'refunds.failureCode',
   'refunds.failureReason',
   'refunds.day as date',
   'refunds.createdAt',

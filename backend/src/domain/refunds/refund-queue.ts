@@ -1,11 +1,12 @@
 import { sql } from 'kysely';
-import { askForRefund, type BankOrder, type NoAnswer, type RefundAnswer } from '@/lib/bank/client';
+import { askForRefund, type NoAnswer, type RefundAnswer, type RefundOrder } from '@/lib/bank/client';
 import type { CallQueue, Claim } from '@/lib/bank/lane';
 import { claimExpiry, nextAttemptTime } from '@/lib/bank/retries';
 import type { Context } from '@/lib/context';
+import { REFUND_ORDER } from './bank-orders';
 import { settleRefund } from './settle';
 
-type RefundCall = BankOrder & { id: string; unitId: string; branchId: string; attempts: number };
+type RefundCall = { id: string; unitId: string; branchId: string; attempts: number; bankOrder: RefundOrder };
 type OpenStatus = 'requested' | 'processing';
 
 export function refundQueue(status: OpenStatus, maxParallel: number): CallQueue<RefundCall> {
@@ -34,17 +35,18 @@ async function claimRefunds(context: Context, status: OpenStatus, claim: Claim):
     with chosen as (select id from refunds ${chosen})
     update refunds
     set status = 'processing', attempts = attempts + 1, next_attempt_at = ${claimExpiry(context)},
-      sent_at = coalesce(sent_at, ${now}), updated_at = case when sent_at is null then ${now} else updated_at end
+      sent_at = coalesce(sent_at, ${now}), updated_at = case when sent_at is null then ${now} else updated_at end,
+      bank_order = ${REFUND_ORDER}
     from payments, branches
     where refunds.id = any (array(select id from chosen))
       and payments.id = refunds.payment_id and branches.id = refunds.branch_id
-    returning refunds.id, refunds.unit_id, refunds.branch_id, refunds.amount, attempts, gateway_ref, method, mid
+    returning refunds.id, refunds.unit_id, refunds.branch_id, attempts, bank_order
   `.execute(context.preparedDb);
   return rows;
 }
 
 async function sendRefund(context: Context, call: RefundCall, signal: AbortSignal): Promise<void> {
-  const answer = await askForRefund(context.config, call.id, call, signal);
+  const answer = await askForRefund(context.config, call.id, call.bankOrder, signal);
   if (answer.status === 'unanswered' || answer.status === 'processing')
     return askAgainLater(context, call, answer);
   const outcome = { ...answer, status: answer.status, id: call.id, outcomeNote: null };

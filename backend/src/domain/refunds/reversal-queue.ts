@@ -3,8 +3,16 @@ import { askForReversal, type BankOrder } from '@/lib/bank/client';
 import type { CallQueue, Claim } from '@/lib/bank/lane';
 import { claimExpiry, nextAttemptTime } from '@/lib/bank/retries';
 import type { Context } from '@/lib/context';
+import { REVERSAL_ORDER } from './bank-orders';
 
-type ReversalCall = BankOrder & { id: string; unitId: string; branchId: string; attempts: number };
+interface ReversalCall {
+  id: string;
+  unitId: string;
+  branchId: string;
+  attempts: number;
+  gatewayRef: string;
+  bankOrder: BankOrder;
+}
 
 export function reversalQueue(maxParallel: number): CallQueue<ReversalCall> {
   return { maxParallel, waitingIds, claim: claimReversals, send: sendReversal };
@@ -23,17 +31,18 @@ async function claimReversals(context: Context, claim: Claim): Promise<ReversalC
             order by next_attempt_at limit ${claim.limit} for update skip locked`;
   const { rows } = await sql<ReversalCall>`
     with chosen as (select payment_id from reversals where accepted_at is null and ${chosen})
-    update reversals set attempts = attempts + 1, next_attempt_at = ${claimExpiry(context)}
+    update reversals
+    set attempts = attempts + 1, next_attempt_at = ${claimExpiry(context)}, bank_order = ${REVERSAL_ORDER}
     from payments join branches on branches.id = payments.branch_id
     where payment_id = any (array(select payment_id from chosen)) and payments.id = payment_id
-    returning payment_id as id, payments.unit_id, branch_id, attempts, gateway_ref, mid, method, amount
+    returning payment_id as id, payments.unit_id, branch_id, attempts, gateway_ref, bank_order
   `.execute(context.preparedDb);
   return rows;
 }
 
 async function sendReversal(context: Context, call: ReversalCall, signal: AbortSignal): Promise<void> {
   const { id: paymentId, unitId, branchId, attempts } = call;
-  const answer = await askForReversal(context.config, call, signal);
+  const answer = await askForReversal(context.config, call.gatewayRef, call.bankOrder, signal);
   const reversal = context.preparedDb
     .updateTable('reversals')
     .where('paymentId', '=', paymentId)

@@ -1,5 +1,6 @@
 import {
   afterRefund,
+  type BankRefusalCode,
   currentPayoutDay,
   type Day,
   dayOf,
@@ -24,6 +25,7 @@ interface Outcome {
   id: string;
   status: FinalRefundStatus;
   bankRef: string | null;
+  failureCode: BankRefusalCode | null;
   failureReason: string | null;
   outcomeNote: string | null;
 }
@@ -32,6 +34,7 @@ const outcomeRows = rowSource<Outcome>({
   id: 'uuid',
   status: 'text',
   bankRef: 'text',
+  failureCode: 'text',
   failureReason: 'text',
   outcomeNote: 'text',
 });
@@ -126,6 +129,7 @@ async function storeOutcomes(
   await sql`
     update refunds
     set status = given.status, bank_ref = coalesce(given.bank_ref, refunds.bank_ref), outcome_note = given.outcome_note,
+      failure_code = case given.status when 'failed' then given.failure_code end,
       failure_reason = case given.status when 'failed' then given.failure_reason end,
       day = case given.status when 'succeeded' then ${day}::date else day end,
       payout_day = case given.status when 'succeeded' then ${payoutDay}::date end,
@@ -178,7 +182,14 @@ export async function recordOutcome(
   { status, bankRef, note }: ParsedInput<'POST /provider/refunds/:id/outcome'>['body'],
 ): Promise<ProviderRefund> {
   const { unitId } = await readProviderRefund(context.db, id);
-  const outcome = { id, status, bankRef: bankRef ?? null, failureReason: note, outcomeNote: note };
+  const outcome = {
+    id,
+    status,
+    bankRef: bankRef ?? null,
+    failureCode: null,
+    failureReason: note,
+    outcomeNote: note,
+  };
   if (!(await settleRefund(context, unitId, outcome))) refuse('refund_final');
   return readProviderRefund(context.db, id);
 }

@@ -1,18 +1,27 @@
 import { once } from 'node:events';
 import http, { type IncomingMessage } from 'node:http';
 import https from 'node:https';
-import type { Method } from '@merchant-payments/core';
+import { type BankRefusalCode, bankRefusalCodeOf, type Method } from '@merchant-payments/core';
 import { z } from 'zod';
 import type { Config } from '../config';
 
 const MAX_REPLY_BYTES = 64 * 1024;
 const MAX_TEXT_LENGTH = 500;
 
+/** The body of a reversal's call. */
 export interface BankOrder {
-  gatewayRef: string;
   mid: string;
   method: Method;
   amount: number;
+  orderId: string;
+  paymentAmount: number;
+  paymentCreatedAt: string;
+  requestedAt: string;
+}
+
+export interface RefundOrder extends BankOrder {
+  gatewayRef: string;
+  requestedBy: string;
 }
 
 // Only the status decides. A reference or reason in an odd form must not keep an outcome from being recorded.
@@ -27,12 +36,16 @@ const bankText = z
   )
   .catch(null);
 
-const refundAnswer = z.object({
+const refundReply = z.object({
   status: z.enum(['processing', 'succeeded', 'failed']),
   bankRef: bankText,
+  failureCode: bankText,
   failureReason: bankText,
 });
-export type RefundAnswer = z.infer<typeof refundAnswer>;
+
+export interface RefundAnswer extends z.infer<typeof refundReply> {
+  failureCode: BankRefusalCode | null;
+}
 
 /** A call that gave no answer. It says nothing about whether the bank acted. */
 export interface NoAnswer {
@@ -44,27 +57,22 @@ export interface NoAnswer {
 export async function askForRefund(
   config: Config,
   refundId: string,
-  { gatewayRef, mid, method, amount }: BankOrder,
+  order: RefundOrder,
   signal: AbortSignal,
 ): Promise<RefundAnswer | NoAnswer> {
-  return put(config, `/refunds/${refundId}`, { gatewayRef, mid, method, amount }, signal, readRefundAnswer);
+  return put(config, `/refunds/${refundId}`, order, signal, readRefundAnswer);
 }
 
 export function askForReversal(
   config: Config,
-  { gatewayRef, mid, method, amount }: BankOrder,
+  gatewayRef: string,
+  order: BankOrder,
   signal: AbortSignal,
 ): Promise<{ status: 'accepted' } | NoAnswer> {
-  return put(
-    config,
-    `/reversals/${encodeURIComponent(gatewayRef)}`,
-    { mid, method, amount },
-    signal,
-    (reply) => {
-      reply.resume();
-      return Promise.resolve({ status: 'accepted' as const });
-    },
-  );
+  return put(config, `/reversals/${encodeURIComponent(gatewayRef)}`, order, signal, (reply) => {
+    reply.resume();
+    return Promise.resolve({ status: 'accepted' as const });
+  });
 }
 
 async function readRefundAnswer(reply: IncomingMessage): Promise<RefundAnswer> {
@@ -74,7 +82,10 @@ async function readRefundAnswer(reply: IncomingMessage): Promise<RefundAnswer> {
     if (text.length > MAX_REPLY_BYTES) throw new Error('the reply is too large');
   }
   try {
-    return refundAnswer.parse(JSON.parse(text));
+    const { failureCode, failureReason, ...answer } = refundReply.parse(JSON.parse(text));
+    const knownCode = bankRefusalCodeOf(failureCode) ?? bankRefusalCodeOf(failureReason) ?? null;
+    // A code of the bank's own is still better than no reason.
+    return { ...answer, failureCode: knownCode, failureReason: failureReason ?? failureCode };
   } catch {
     throw new Error('the reply cannot be read');
   }

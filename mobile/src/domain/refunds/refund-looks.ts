@@ -1,10 +1,12 @@
 import type { RefundStatus } from '@merchant-payments/core';
 import type { Refund } from '@merchant-payments/core/api';
 import type { IconName } from '@/constants/icons';
+import { bankRefusalTexts } from '@/constants/texts/bank-refusals';
 import { refundTexts } from '@/constants/texts/refunds';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import type { Tone } from '@/themes';
+import { failureReasonOf } from './failure-reason';
 
 export const REFUND_LOOKS: Record<RefundStatus, { icon: IconName; tone: Tone }> = {
   requested: { icon: 'paper-plane-outline', tone: 'neutral' },
@@ -17,7 +19,10 @@ export const REFUND_LOOKS: Record<RefundStatus, { icon: IconName; tone: Tone }> 
 export function useWhereabouts(): (refund: Refund) => string {
   const t = useTexts(refundTexts);
   const format = useFormat();
-  return ({ status, sentAt, failureReason }) => {
+  const refusals = useTexts(bankRefusalTexts);
+  return (refund) => {
+    const { status, sentAt } = refund;
+    const failureReason = failureReasonOf(refund, refusals);
     if (status === 'processing' && sentAt) return t.atBankSince(format.when(sentAt));
     return status === 'failed' && failureReason ? t.failedBecause(failureReason) : t.statuses[status];
   };

@@ -9,6 +9,7 @@ import { notify } from '@/lib/notifications/notify';
 import { useScreenActive } from '@/lib/screen-activity';
 import { textsNow } from '@/lib/texts';
 import { toast } from '@/lib/toast';
+import { failureReasonOf } from './failure-reason';
 import { reloadAfterRefund } from './progress';
 
 /** Results that came while the user was elsewhere, and that no notification told them of. They make the badge. */
@@ -30,13 +31,15 @@ export function announceRequest({ id, amount }: Refund): void {
 
 /** Once for each refund, whether the poll or the socket brings its result first. */
 export async function announceResult(refund: Refund): Promise<void> {
-  const { id, status, orderId, failureReason } = refund;
+  const { id, status, orderId } = refund;
   if (announced.has(id)) return;
   announced.add(id);
   const t = textsNow(refundTexts);
   const amount = formatNow().money(refund.amount);
   const succeeded = status === 'succeeded';
-  const body = succeeded ? t.succeededToast(amount, orderId) : t.failedToast(amount, orderId, failureReason);
+  const body = succeeded
+    ? t.succeededToast(amount, orderId)
+    : t.failedToast(amount, orderId, failureReasonOf(refund));
   (succeeded ? toast.success : toast.error)(body);
   void reloadAfterRefund();
   if (isInSight(refund)) return;

@@ -1,4 +1,4 @@
-import type { Day, RefundStatus } from '@merchant-payments/core';
+import type { BankRefusalCode, Day, RefundStatus } from '@merchant-payments/core';
 import type { Generated } from 'kysely';
 import type { Instant } from './columns';
 
@@ -14,6 +14,7 @@ export interface RefundTables {
     idempotencyKey: string;
     status: RefundStatus;
     bankRef: string | null;
+    failureCode: BankRefusalCode | null;
     failureReason: string | null;
     day: Day;
     payoutDay: Day | null;
