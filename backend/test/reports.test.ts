@@ -31,7 +31,7 @@ test.each(['/dashboard', '/daily-summary', '/transactions'])(
 );
 
 test('a refund counts on its own day, which may end below zero', async () => {
-  const merchant = await createMerchant(sandbox);
+  const merchant = await createMerchant(sandbox, { price: { vatPercent: 10 } });
   await merchant.refund(await merchant.pay({ createdAt: sandbox.ago(2 * DAY_MS) }), 200_000);
   const { items } = await merchant.admin.get('/daily-summary', lastDays(7, sandbox.today));
   expect(items).toMatchObject([
@@ -45,7 +45,7 @@ describe('with activity in two branches', () => {
   let week;
 
   beforeAll(async () => {
-    merchant = await createMerchant(sandbox);
+    merchant = await createMerchant(sandbox, { price: { vatPercent: 10 } });
     week = lastDays(7, sandbox.today);
     const reports = Array.from({ length: 90 }, (_, index) =>
       merchant.report({
@@ -78,6 +78,7 @@ describe('with activity in two branches', () => {
     expect(totals).toMatchObject({
       gross: sum(captured, 'amount'),
       fees: sum(captured, 'fee'),
+      feeVat: sum(captured, 'feeVat'),
       net: sum(captured, 'net') - 50_000,
       successCount: captured.length,
       failedCount: (await rowsOf('failed')).length,

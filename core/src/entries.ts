@@ -41,6 +41,9 @@ export interface Entry {
   kind: EntryKind;
   /** Above zero when the merchant gains. */
   amount: number;
+  /** For a kind that restates payments: the rise in their fees, and in the VAT within those. `amount` includes it. */
+  fee: number;
+  feeVat: number;
   /** The day that it is about: for a kind in the daily net, the day whose net it changes. */
   day: Day;
   /** The day of the payout that holds it. */

@@ -3,6 +3,8 @@ import { netOf, sumMoney } from './money';
 export interface Sums {
   gross: number;
   fees: number;
+  /** The VAT within the fees. */
+  feeVat: number;
   refunds: number;
   /** Captured payments, refunded ones included. */
   successCount: number;
@@ -16,9 +18,9 @@ export interface Totals extends Sums {
 }
 
 export function totalsOf(sums: Sums): Totals {
-  const { gross, fees, refunds, successCount, failedCount, cancelledCount, pendingCount } = sums;
+  const { gross, fees, feeVat, refunds, successCount, failedCount, cancelledCount, pendingCount } = sums;
   const net = netOf(gross, fees, refunds);
-  return { gross, fees, refunds, net, successCount, failedCount, cancelledCount, pendingCount };
+  return { gross, fees, feeVat, refunds, net, successCount, failedCount, cancelledCount, pendingCount };
 }
 
 export function sumTotals(parts: readonly Sums[]): Totals {
@@ -26,6 +28,7 @@ export function sumTotals(parts: readonly Sums[]): Totals {
   return totalsOf({
     gross: sum('gross'),
     fees: sum('fees'),
+    feeVat: sum('feeVat'),
     refunds: sum('refunds'),
     successCount: sum('successCount'),
     failedCount: sum('failedCount'),

@@ -13,6 +13,7 @@ import entries from './012-entries';
 import filesAndCodes from './013-files-and-codes';
 import cases from './017-cases';
 import transfers from './018-transfers';
+import statements from './019-statements';
 
 /** Applied in the order of their names. A released migration is never edited: add another. */
 export const MIGRATIONS = {
@@ -31,4 +32,5 @@ export const MIGRATIONS = {
   '013-files-and-codes': filesAndCodes,
   '017-cases': cases,
   '018-transfers': transfers,
+  '019-statements': statements,
 };

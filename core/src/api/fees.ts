@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { isValidRate } from '../fees';
+import { isValidRate, isValidVatPercent } from '../fees';
 import { MAX_PAYMENT_AMOUNT } from '../money';
 import { METHODS } from '../payments';
 import { defineCalls } from './contract';
@@ -10,6 +10,12 @@ const newFeeRule = z.object({
   method: z.enum(METHODS),
   ratePermille: z.number().refine(isValidRate, 'must be 0 to 1000, with at most two decimals'),
   fixedFee: money.min(0).max(MAX_PAYMENT_AMOUNT),
+  /** The VAT that the fee includes. It changes no fee. */
+  vatPercent: z
+    .number()
+    .refine(isValidVatPercent, 'must be 0 to 100, with at most two decimals')
+    .nullable()
+    .default(null),
   validFrom: day,
 });
 

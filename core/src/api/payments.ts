@@ -26,6 +26,8 @@ export const transaction = z.object({
   method: z.enum(METHODS),
   amount: money,
   fee: money,
+  /** The VAT that the fee includes. Null unless it was captured at a price that states VAT. */
+  feeVat: money.nullable(),
   /** amount − fee if it was captured, else 0. A refund does not change it. */
   net: money,
   refundedAmount: money,
@@ -53,6 +55,7 @@ const transactionDetail = transaction.extend({
   /** The price that the fee was worked out with. Null unless captured. */
   ratePermille: z.number().nullable(),
   fixedFee: money.nullable(),
+  vatPercent: z.number().nullable(),
   /** From before the unit's `payoutsFrom`: another system has settled it. */
   history: z.boolean(),
   /** In the payout of a later day than its own. */

@@ -6,6 +6,7 @@ import { count, day, id, money, period, scope, validPeriod } from './fields';
 const totals = z.object({
   gross: money,
   fees: money,
+  feeVat: money,
   refunds: money,
   net: money,
   successCount: count,

@@ -65,6 +65,7 @@ export const TRANSACTIONS = numbered<Transaction>((index) => ({
   method: 'qr',
   amount: 250_000,
   fee: 6100,
+  feeVat: null,
   net: 243_900,
   refundedAmount: 0,
   status: 'success',
@@ -79,6 +80,7 @@ export const TRANSACTIONS = numbered<Transaction>((index) => ({
 export const DETAIL: Omit<TransactionDetail, keyof Transaction> = {
   ratePermille: 20,
   fixedFee: 1100,
+  vatPercent: null,
   history: false,
   late: false,
   payoutDate: null,
@@ -96,6 +98,7 @@ export const DETAIL: Omit<TransactionDetail, keyof Transaction> = {
 export const TOTALS: Totals = {
   gross: 30_000_000,
   fees: 732_000,
+  feeVat: 0,
   refunds: 0,
   net: 29_268_000,
   successCount: ROWS,

@@ -178,6 +178,7 @@ const listFeeRules = tabulating('list fee rules: past, in force and coming')
       fixed_fee: (rule) => rule.fixedFee,
       valid_from: (rule) => rule.validFrom,
       valid_to: (rule) => rule.validTo,
+      vat_percent: (rule) => rule.vatPercent,
     });
   });
 
@@ -191,16 +192,18 @@ const addFeeRules = action('add', 'price a branch’s payments from a day on')
   .requiredOption('--rate <permille>', 'per thousand of the amount: 16.5 is 1.65%', asRate)
   .requiredOption('--fixed <dong>', 'the fixed part of the fee', asAmount)
   .requiredOption('--from <day>', 'the first day that it prices', asDay)
-  .action(async ({ mid, method: chosen, rate, fixed, from, json }) => {
+  .option('--vat <percent>', 'the VAT that the fee includes', asRate)
+  .action(async ({ mid, method: chosen, rate, fixed, from, vat, json }) => {
     const provider = connect();
     const rule = {
       branchId: (await branchOf(provider, mid)).id,
       ratePermille: rate,
       fixedFee: fixed,
+      vatPercent: vat,
       validFrom: from,
     };
     // In percent too, since a rate typed in the wrong unit cannot be taken back once it has priced a payment.
-    const price = `${rate}‰ (${Number((rate / 10).toFixed(3))}%) + ${figure(fixed)}`;
+    const price = `${rate}‰ (${Number((rate / 10).toFixed(3))}%) + ${figure(fixed)}${vat === undefined ? '' : `, with ${vat}% VAT included,`}`;
     const added = [];
     for (const method of chosen === 'all' ? METHODS : [chosen]) {
       added.push(await provider.call('POST /provider/fee-rules', { body: { ...rule, method } }));

@@ -8,7 +8,7 @@ import { post, Postings } from './postings';
 
 /** Its `day` is that of its payout, unless it is given one. */
 export type NewEntry = Pick<Entry, 'branchId' | 'kind' | 'amount' | 'reason'> &
-  Partial<Pick<Entry, 'id' | 'day' | 'paymentId'>> &
+  Partial<Pick<Entry, 'id' | 'day' | 'paymentId' | 'fee' | 'feeVat'>> &
   ({ causeId: string; idempotencyKey?: string } | { causeId?: never; idempotencyKey: string });
 
 export interface Booking {
@@ -23,6 +23,8 @@ const entryRows = rowSource<Entry>({
   branchId: 'uuid',
   kind: 'text',
   amount: 'bigint',
+  fee: 'bigint',
+  feeVat: 'bigint',
   day: 'date',
   payoutDay: 'date',
   reason: 'text',
@@ -45,8 +47,20 @@ export async function book(
 ): Promise<Booking> {
   const payoutDay = currentPayoutDay(ledger, dayOf(now));
   const entries = newEntries.map(
-    ({ id, branchId, kind, amount, day, reason, paymentId, causeId, idempotencyKey }): Entry => ({
-      ...{ id: id ?? randomUUID(), unitId: ledger.unitId, branchId, kind, amount, reason },
+    ({
+      id,
+      branchId,
+      kind,
+      amount,
+      fee = 0,
+      feeVat = 0,
+      day,
+      reason,
+      paymentId,
+      causeId,
+      idempotencyKey,
+    }): Entry => ({
+      ...{ id: id ?? randomUUID(), unitId: ledger.unitId, branchId, kind, amount, fee, feeVat, reason },
       ...{ day: day ?? payoutDay, payoutDay, createdAt: now.toISOString() },
       ...{ paymentId: paymentId ?? null, causeId: causeId ?? null, idempotencyKey: idempotencyKey ?? null },
     }),

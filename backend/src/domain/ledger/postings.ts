@@ -1,10 +1,10 @@
 import {
   ACTIVITY_TERMS,
-  type ActivityTerm,
   byTerm,
   type Day,
   type Entry,
   ENTRY_RULES,
+  feeVatOf,
   isCaptured,
   type Method,
   type PaymentStatus,
@@ -34,6 +34,7 @@ interface Priced extends OnDay {
   status: PaymentStatus;
   amount: number;
   fee: number;
+  vatPercent: number | null;
   payoutDay: Day | null;
 }
 
@@ -50,9 +51,12 @@ export class Postings {
     if (!isCaptured(payment.status)) return this;
     total.gross = sumMoney([total.gross, payment.amount]);
     total.fees = sumMoney([total.fees, payment.fee]);
+    const feeVat = feeVatOf(payment.fee, payment.vatPercent);
+    if (feeVat > 0) total.feeVat = sumMoney([total.feeVat, feeVat]);
     if (payment.payoutDay === null) return this;
     this.#addToLine(payment, payment.payoutDay, 'grossSuccess', payment.amount);
     this.#addToLine(payment, payment.payoutDay, 'feeTotal', payment.fee);
+    if (feeVat > 0) this.#addToLine(payment, payment.payoutDay, 'feeVat', feeVat);
     return this;
   }
 
@@ -80,7 +84,7 @@ export class Postings {
     }));
   }
 
-  #addToLine({ unitId, branchId }: InBranch, day: Day, term: ActivityTerm, amount: number): void {
+  #addToLine({ unitId, branchId }: InBranch, day: Day, term: keyof typeof NO_ACTIVITY, amount: number): void {
     const line = getOrAdd(this.lines, branchId + day, () => ({ unitId, branchId, day, ...NO_ACTIVITY }));
     line[term] = sumMoney([line[term], amount]);
   }
@@ -89,13 +93,14 @@ export class Postings {
 const NO_SUMS: Sums = {
   gross: 0,
   fees: 0,
+  feeVat: 0,
   refunds: 0,
   successCount: 0,
   failedCount: 0,
   cancelledCount: 0,
   pendingCount: 0,
 };
-const NO_ACTIVITY = byTerm(ACTIVITY_TERMS, () => 0);
+const NO_ACTIVITY = { ...byTerm(ACTIVITY_TERMS, () => 0), feeVat: 0 };
 
 function counterOf(status: PaymentStatus): keyof Sums & `${string}Count` {
   return isCaptured(status) ? 'successCount' : `${status as 'pending' | 'failed' | 'cancelled'}Count`;
@@ -140,7 +145,7 @@ const TOTAL_STEPS = sql.raw(`
   ),
   by_method as (${rollUp('method_totals', 'method')}),
   by_branch as (${rollUp('branch_totals', 'branch_id')})`);
-const ADD_TO_LINE = sql.raw(addingUp(ACTIVITY_TERMS.map(columnName)));
+const ADD_TO_LINE = sql.raw(addingUp(Object.keys(NO_ACTIVITY).map(columnName)));
 
 /** The steps of a `with` that write the postings. An earlier step named `locked` gives the revision. */
 export function postingSteps(postings: Postings): RawBuilder<unknown> {

@@ -66,7 +66,10 @@ async function cancelBatch(context: Context, now: Date): Promise<boolean> {
       due.map(({ id }) => id),
       now,
     )) {
-      postings.addPayment({ ...payment, status: 'cancelled', fee: 0, payoutDay: null }, payment.before);
+      postings.addPayment(
+        { ...payment, status: 'cancelled', fee: 0, vatPercent: null, payoutDay: null },
+        payment.before,
+      );
     }
     await post(trx, postings);
   });

@@ -26,7 +26,8 @@ export async function knownBranches(
   const { rows } = await sql<KnownBranch>`
     select branches.id as branch_id, mid, ledgers.*, (
       select coalesce(json_object_agg(method, prices), '{}') from (
-        select method, json_agg(json_build_object('ratePermille', rate_permille, 'fixedFee', fixed_fee, 'validFrom', valid_from)) as prices
+        select method, json_agg(json_build_object('ratePermille', rate_permille, 'fixedFee', fixed_fee,
+          'vatPercent', vat_percent, 'validFrom', valid_from)) as prices
         from fee_rules where branch_id = branches.id and not superseded group by method
       ) as by_method
     ) as rules

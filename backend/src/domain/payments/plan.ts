@@ -30,6 +30,7 @@ export interface Decision {
   fee: number;
   ratePermille: number | null;
   fixedFee: number | null;
+  vatPercent: number | null;
   payoutDay: Day | null;
   failureCode: string | null;
   cardMasked: string | null;
@@ -171,6 +172,7 @@ export class IntakePlan {
       fee: captured ? feeFor(report.amount, price) : 0,
       ratePermille: captured ? price.ratePermille : null,
       fixedFee: captured ? price.fixedFee : null,
+      vatPercent: captured ? price.vatPercent : null,
       payoutDay: captured ? payoutDayOfPayment(ledger, day, this.#today) : null,
       failureCode,
       // A line failure is due for cancelling at once, by whichever server's clock.

@@ -14,6 +14,7 @@ const decisionTypes = {
   fee: 'bigint',
   ratePermille: 'numeric',
   fixedFee: 'bigint',
+  vatPercent: 'numeric',
   payoutDay: 'date',
   failureCode: 'text',
   cardMasked: 'text',

@@ -69,7 +69,7 @@ function payoutsToClose({ log }: Context, book: OpenBook, through: Day): Payout[
 
 const place = { unitId: 'uuid', branchId: 'uuid', day: 'date' } as const;
 const payoutRows = rowSource<Omit<Payout, 'lines'>>({ id: 'uuid', ...place, amountDue: 'bigint' });
-const lineRows = rowSource<Tables['payoutLines']>({
+const lineRows = rowSource<Omit<Tables['payoutLines'], 'feeVat'>>({
   payoutId: 'uuid',
   ...place,
   ...byTerm(ALL_TERMS, () => 'bigint' as const),
@@ -83,7 +83,8 @@ async function storeFinal(trx: Db, payouts: Payout[], now: Date): Promise<void> 
   await sql`
     insert into payouts (${payoutRows.columns}, closed_at)
     select given.*, ${now}::timestamptz from ${payoutRows.table(payouts)}`.execute(trx);
-  await sql`insert into payout_lines (${lineRows.columns}) select * from ${lineRows.table(lines)}`.execute(
-    trx,
-  );
+  await sql`
+    insert into payout_lines (${lineRows.columns}, fee_vat)
+    select given.*, coalesce(open_lines.fee_vat, 0)
+    from ${lineRows.table(lines)} left join open_lines using (unit_id, day, branch_id)`.execute(trx);
 }

@@ -34,7 +34,7 @@ export function transactionDetail(
   return inSnapshot(db, async (snapshot) => {
     const row = found(
       await selectTransactions(snapshot, visible, [id])
-        .select(['ratePermille', 'fixedFee'])
+        .select(['ratePermille', 'fixedFee', 'vatPercent'])
         .select(['firstStatus', 'decidedAt', 'cancelledAt'])
         .select(FURTHER_COLUMNS)
         .executeTakeFirst(),

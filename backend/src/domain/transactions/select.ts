@@ -2,6 +2,7 @@ import type { Transaction } from '@merchant-payments/core/api';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { checkStatusOf } from '@/domain/checks/check-status';
 import { ofFinalPayout, type PayoutPlace, payoutPlaceOf, withSettlementId } from '@/domain/ledger/payout-of';
+import { PAYMENT_FEE_VAT } from '@/domain/ledger/vat';
 import { PAYMENT_NET } from '@/domain/payments/captured';
 import type { Db } from '@/lib/database/connect';
 import type { Tables } from '@/lib/database/tables';
@@ -17,7 +18,14 @@ export function selectTransactions(
   return db
     .selectFrom('payments')
     .select(['id', 'branchId', 'orderId', 'gatewayRef', 'method', 'amount', 'fee', 'refundedAmount'])
-    .select(['status', 'failureCode', 'cardMasked', 'createdAt', PAYMENT_NET.as('net')])
+    .select([
+      'status',
+      'failureCode',
+      'cardMasked',
+      'createdAt',
+      PAYMENT_FEE_VAT.as('feeVat'),
+      PAYMENT_NET.as('net'),
+    ])
     .select(payoutPlaceOf('payments'))
     .select(ofFinalPayout('payments', 'paid_at').as('settledAt'))
     .select(checkStatusOf('payments').as('checkStatus'))

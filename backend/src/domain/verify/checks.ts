@@ -5,6 +5,7 @@ import { TOTAL_COLUMNS } from '@/domain/ledger/postings';
 import { isOfKind, LINE_AMOUNT_DUE, signedSum, termList } from '@/domain/ledger/terms';
 import { IS_CAPTURED } from '@/domain/payments/captured';
 import { columnName } from '@/lib/database/rows';
+import { VAT_CHECKS } from './vat';
 
 // Each query gives one sentence per difference. They recompute the figures from the raw rows in SQL. With the
 // TypeScript that wrote those figures they share only core's lists of terms and kinds.
@@ -14,8 +15,9 @@ const ALL_LINES = sql`(
   union all select unit_id, branch_id, day, ${termList(ACTIVITY_TERMS)} from open_lines)`;
 
 const fees = sql`
-  select format('Payment %s has fee %s at %s‰ + %s, but its rule gives %s at %s‰ + %s',
-    gateway_ref, fee, payments.rate_permille, payments.fixed_fee, right_fee, rule.rate_permille, rule.fixed_fee)
+  select format('Payment %s has fee %s at %s‰ + %s%s, but its rule gives %s at %s‰ + %s%s',
+    gateway_ref, fee, payments.rate_permille, payments.fixed_fee, ' with ' || payments.vat_percent || '% VAT',
+    right_fee, rule.rate_permille, rule.fixed_fee, ' with ' || rule.vat_percent || '% VAT')
   from payments
   left join (
     select *, lead(valid_from, 1, 'infinity') over (partition by branch_id, method order by valid_from) as replaced_on
@@ -23,7 +25,8 @@ const fees = sql`
   ) as rule on (rule.branch_id, rule.method) = (payments.branch_id, payments.method) and day >= valid_from and day < replaced_on,
   lateral (select round(amount * rule.rate_permille * 0.001) + rule.fixed_fee as right_fee) as computed
   where ${IS_CAPTURED}
-    and (fee, payments.rate_permille, payments.fixed_fee) is distinct from (right_fee, rule.rate_permille, rule.fixed_fee)`;
+    and (fee, payments.rate_permille, payments.fixed_fee, payments.vat_percent)
+      is distinct from (right_fee, rule.rate_permille, rule.fixed_fee, rule.vat_percent)`;
 
 const days = sql`
   select format('Payment %s of %s is filed under %s, with payout day %s', gateway_ref, created_at, day, payout_day)
@@ -164,4 +167,5 @@ export const CHECKS: RawBuilder<unknown>[] = [
   closedDays,
   netPayableIsDailyNet,
   everyDongIsDueOrHeld,
+  ...VAT_CHECKS,
 ];

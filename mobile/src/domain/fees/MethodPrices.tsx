@@ -1,4 +1,4 @@
-import { feeFor, type Method, netOf } from '@merchant-payments/core';
+import { feeFor, feeVatOf, type Method, netOf } from '@merchant-payments/core';
 import type { FeeRule } from '@merchant-payments/core/api';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -20,6 +20,12 @@ interface Props {
   amount: number | undefined;
 }
 
+function VatNote({ rule: { vatPercent } }: { rule: FeeRule }): ReactElement | null {
+  const t = useTexts(feeTexts);
+  const format = useFormat();
+  return vatPercent === null ? null : <Note>{t.includesVat(format.decimal(vatPercent))}</Note>;
+}
+
 function InForce({ rule, amount }: { rule: FeeRule; amount: number | undefined }): ReactElement {
   const t = useTexts(feeTexts);
   const format = useFormat();
@@ -31,10 +37,16 @@ function InForce({ rule, amount }: { rule: FeeRule; amount: number | undefined }
         <Note>
           {`${format.decimal(rule.ratePermille / 10, 3)}% · ${t.since(format.day(rule.validFrom))}`}
         </Note>
+        <VatNote rule={rule} />
       </View>
       {amount !== undefined && (
         <View style={[styles.lines, styles.example]}>
           <Text tabular>{feeSum(format, amount, rule, fee)}</Text>
+          {rule.vatPercent !== null && (
+            <Note>
+              {t.vatWithin(format.decimal(rule.vatPercent), format.money(feeVatOf(fee, rule.vatPercent)))}
+            </Note>
+          )}
           <Text weight="medium" color={colors.green}>
             {t.youReceive(format.money(netOf(amount, fee, 0)))}
           </Text>
@@ -55,6 +67,7 @@ function NotInForce({ rule, standing }: { rule: FeeRule; standing: 'coming' | 'p
         <Note>
           {validTo ? format.period({ from: validFrom, to: validTo }) : t.from(format.day(validFrom))}
         </Note>
+        <VatNote rule={rule} />
       </View>
       <StatusBadge label={t.standings[standing]} tone={standing === 'coming' ? 'warning' : 'neutral'} />
     </View>

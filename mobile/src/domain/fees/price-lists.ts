@@ -22,7 +22,9 @@ export function priceListsOf(branches: Branch[], allRules: FeeRule[]): PriceList
     const rules = allRules
       .filter((rule) => rule.branchId === branch.id)
       .sort((one, other) => (other.validFrom + other.method).localeCompare(one.validFrom + one.method));
-    const terms = rules.map((rule) => [rule.method, rule.validFrom, rule.ratePermille, rule.fixedFee]).join();
+    const terms = rules
+      .map((rule) => [rule.method, rule.validFrom, rule.ratePermille, rule.fixedFee, rule.vatPercent])
+      .join();
     lists.set(terms, { branches: [...(lists.get(terms)?.branches ?? []), branch], rules });
   }
   return [...lists.values()];

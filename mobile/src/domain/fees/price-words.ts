@@ -1,8 +1,8 @@
-import type { Price } from '@merchant-payments/core';
+import type { FeeTerms } from '@merchant-payments/core';
 import type { Format } from '@/lib/format';
 
 /** 20‰ + 1,100 ₫ */
-export function priceWords(format: Format, { ratePermille, fixedFee }: Price): string {
+export function priceWords(format: Format, { ratePermille, fixedFee }: FeeTerms): string {
   const rate = `${format.decimal(ratePermille)}‰`;
   return fixedFee === 0 ? rate : `${rate} + ${format.money(fixedFee)}`;
 }
@@ -11,7 +11,7 @@ export function priceWords(format: Format, { ratePermille, fixedFee }: Price): s
 export function feeSum(
   format: Format,
   amount: number,
-  { ratePermille, fixedFee }: Price,
+  { ratePermille, fixedFee }: FeeTerms,
   fee: number,
 ): string {
   const fixedPart = fixedFee === 0 ? '' : ` + ${format.number(fixedFee)}`;

@@ -20,6 +20,7 @@ export interface PaymentTables {
     cancelAfter: Instant | null;
     cancelledAt: Instant | null;
     ratePermille: number | null;
+    vatPercent: number | null;
     method: Method;
     status: PaymentStatus;
     firstStatus: ReportedStatus;

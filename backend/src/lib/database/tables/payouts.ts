@@ -5,6 +5,7 @@ interface LineActivity extends ActivityTerms {
   unitId: string;
   day: Day;
   branchId: string;
+  feeVat: number;
 }
 
 export interface PayoutTables {

@@ -31,6 +31,7 @@ export interface UnitTables {
     method: Method;
     ratePermille: number;
     fixedFee: number;
+    vatPercent: number | null;
     validFrom: Day;
     superseded: Generated<boolean>;
     createdAt: Instant;

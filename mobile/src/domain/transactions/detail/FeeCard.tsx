@@ -3,6 +3,7 @@ import type { TransactionDetail } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, KeyValue, Money, Note, Text, Touchable } from '@/components';
+import { feeTexts } from '@/constants/texts/fees';
 import { termTexts } from '@/constants/texts/terms';
 import { transactionTexts } from '@/constants/texts/transactions';
 import { feeSum } from '@/domain/fees/price-words';
@@ -17,8 +18,9 @@ interface Props {
 export function FeeCard({ payment }: Props): ReactElement {
   const t = useTexts(transactionTexts);
   const terms = useTexts(termTexts);
+  const { vatWithin } = useTexts(feeTexts);
   const format = useFormat();
-  const { amount, fee, net, refundedAmount, ratePermille, fixedFee } = payment;
+  const { amount, fee, feeVat, net, refundedAmount, ratePermille, fixedFee, vatPercent } = payment;
   return (
     <Card title={t.feeTitle} style={styles.card}>
       <KeyValue label={terms.amount}>
@@ -35,6 +37,9 @@ export function FeeCard({ payment }: Props): ReactElement {
             <Text tabular weight="medium">
               {feeSum(format, amount, { ratePermille, fixedFee }, fee)}
             </Text>
+            {feeVat !== null && vatPercent !== null && (
+              <Note>{vatWithin(format.decimal(vatPercent), format.money(feeVat))}</Note>
+            )}
             <Note>{t.feeNote}</Note>
           </View>
           <Icon name="chevron-forward" size={16} />
