@@ -26,6 +26,9 @@
         scrollbar-width: thin;
         scrollbar-color: #c9cdd2 transparent;
       }
+      input:placeholder-shown {
+        text-overflow: ellipsis;
+      }
       /* Drawn inside the element, so that a scrolling pane cannot clip it. The white line shows it on dark fills. */
       :focus-visible:not(input, textarea, div[tabindex='-1']) {
         outline: 2px solid #335627;

@@ -1,6 +1,3 @@
-import { LeagueSpartan_400Regular } from '@expo-google-fonts/league-spartan/400Regular';
-import { LeagueSpartan_500Medium } from '@expo-google-fonts/league-spartan/500Medium';
-import { LeagueSpartan_600SemiBold } from '@expo-google-fonts/league-spartan/600SemiBold';
 import { useFonts } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -22,9 +19,9 @@ startSessions();
 
 export function App(): ReactElement | null {
   const [fontsLoaded, fontError] = useFonts({
-    LeagueSpartan_400Regular,
-    LeagueSpartan_500Medium,
-    LeagueSpartan_600SemiBold,
+    LeagueSpartan_400Regular: require('../assets/fonts/LeagueSpartan_400Regular.ttf'),
+    LeagueSpartan_500Medium: require('../assets/fonts/LeagueSpartan_500Medium.ttf'),
+    LeagueSpartan_600SemiBold: require('../assets/fonts/LeagueSpartan_600SemiBold.ttf'),
   });
   const { restored, user } = useSession();
   const ready = restored && (fontsLoaded || fontError !== null);

@@ -6,11 +6,18 @@ import {
   type ViewProps,
   type ViewStyle,
 } from 'react-native';
-import { breakpoints, space } from '@/themes';
+import { breakpoints, size, space } from '@/themes';
+import { useMouse } from './pointer';
 
 export interface Layout {
   phone: boolean;
   wide: boolean;
+  /** The menu has room for labels beside its icons. */
+  sidebar: boolean;
+  /** A mouse and a PC's window: rows and controls are lower than a finger needs. */
+  dense: boolean;
+  /** The height of a chip, a search box or a small button. */
+  control: number;
   /** A list and its detail fit side by side. */
   split: boolean;
   /** Little height: a phone on its side, or a browser's window above the on-screen keyboard. */
@@ -24,9 +31,13 @@ export function useLayout(): Layout {
   const { width, height } = useWindowDimensions();
   const phone = width < breakpoints.tablet;
   const wide = width >= breakpoints.wide;
+  const dense = useMouse() && width >= breakpoints.dense;
   return {
     phone,
     wide,
+    sidebar: width >= breakpoints.sidebar,
+    dense,
+    control: dense ? size.dense : size.touch,
     split: width >= breakpoints.split,
     short: height < breakpoints.shortHeight,
     gutter: wide ? space.xl : space.lg,

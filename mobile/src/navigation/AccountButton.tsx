@@ -3,29 +3,26 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, CountBadge, Touchable, TwoLines } from '@/components';
 import { navigationTexts } from '@/constants/texts/navigation';
 import { termTexts } from '@/constants/texts/terms';
-import { useMenu } from '@/domain/menu/use-menu';
-import { useBadges } from '@/lib/badges';
 import { useLayout } from '@/lib/layout';
 import { useUser } from '@/lib/session';
 import { useTexts } from '@/lib/texts';
 import { radius, space } from '@/themes';
+import { useMenuPlaces, useWaiting } from './menu-places';
 import type { BarProps } from './MenuLink';
 import { SidePanel } from './SidePanel';
-import { TAB_COUNT } from './TabBar';
 
 interface Props extends BarProps {
   withName?: boolean;
 }
 
-/** The avatar, which opens the side panel and carries the badges of the items that are only there. */
+/** The avatar, which opens the side panel. On a phone it carries the badges of the items that are only there. */
 export function AccountButton({ state, withName }: Props): ReactElement {
   const t = useTexts(navigationTexts);
   const terms = useTexts(termTexts);
   const user = useUser();
-  const badges = useBadges();
-  const menu = useMenu().map(({ key }) => key);
-  const items = useLayout().phone ? menu.slice(TAB_COUNT) : menu.filter((key) => key === 'profile');
-  const waiting = items.reduce((sum, key) => sum + (badges[key] ?? 0), 0);
+  const { inPanel: items } = useMenuPlaces();
+  const count = useWaiting(items);
+  const waiting = useLayout().phone ? count : 0;
   const [open, setOpen] = useState(false);
   return (
     <>

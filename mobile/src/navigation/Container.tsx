@@ -1,6 +1,7 @@
 import { DefaultTheme, getPathFromState, NavigationContainer } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
 import { Platform } from 'react-native';
+import { OverlayHost } from '@/components';
 import { commonTexts } from '@/constants/texts/common';
 import { host } from '@/domain/accounts/host';
 import { navigationRef } from '@/lib/address';
@@ -49,7 +50,7 @@ export function Container({ screens, children }: Props): ReactElement {
       linking={linking}
       documentTitle={{ formatter: (options) => (options?.title ? `${options.title} · ${appName}` : appName) }}
     >
-      {children}
+      <OverlayHost>{children}</OverlayHost>
     </NavigationContainer>
   );
 }

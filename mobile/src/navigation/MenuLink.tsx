@@ -1,13 +1,14 @@
 import type { MenuKey } from '@merchant-payments/core';
 import type { NavigationState } from '@react-navigation/native';
 import { selectionAsync } from 'expo-haptics';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { CountBadge, Icon, Text, Touchable } from '@/components';
-import { MENU_ICONS } from '@/constants/icons';
+import { type IconName, MENU_ICONS } from '@/constants/icons';
 import { navigationTexts } from '@/constants/texts/navigation';
 import type { AddressParams } from '@/lib/address';
 import { useBadges } from '@/lib/badges';
+import { useLayout } from '@/lib/layout';
 import { withoutSelection } from '@/lib/selection';
 import { useTexts } from '@/lib/texts';
 import { colors, radius, size, space } from '@/themes';
@@ -23,31 +24,37 @@ interface Props extends BarProps {
   onPress?(): void;
 }
 
-/** It returns to a screen as it was left. On the screen itself, it closes the detail. */
-export function MenuLink({ state, item, shape, onPress }: Props): ReactElement {
+interface ButtonProps extends Pick<ComponentProps<typeof Touchable>, 'to' | 'onPress'> {
+  shape: Props['shape'];
+  name: string;
+  /** Under the icon, where the name may be too long. */
+  shortName?: string;
+  icons: { filled: IconName; outline: IconName };
+  current: boolean;
+  count: number | undefined;
+}
+
+export function MenuButton({
+  shape,
+  name,
+  shortName = name,
+  icons,
+  current,
+  count,
+  ...press
+}: ButtonProps): ReactElement {
   const t = useTexts(navigationTexts);
-  const count = useBadges((badges) => badges[item]);
-  const current = state.routes[state.index]?.name === item;
-  const left = state.routes.find((route) => route.name === item)?.params as AddressParams | undefined;
-  const name = t.screens[item];
+  const { control } = useLayout();
   const ink = current ? colors.deepGreen : colors.grey;
   const icon = (
-    <Icon
-      name={MENU_ICONS[item][current ? 'filled' : 'outline']}
-      size={shape === 'line' ? 20 : 22}
-      color={ink}
-    />
+    <Icon name={icons[current ? 'filled' : 'outline']} size={shape === 'line' ? 20 : 22} color={ink} />
   );
   return (
     <Touchable
-      to={{ screen: item, params: current ? withoutSelection(left) : left }}
+      {...press}
       aria-label={count ? `${name}, ${t.waiting(count)}` : name}
       aria-current={current && 'page'}
-      onPress={() => {
-        if (Platform.OS !== 'web') void selectionAsync();
-        onPress?.();
-      }}
-      style={[styles[shape], shape === 'line' && current && styles.current]}
+      style={[styles[shape], shape === 'line' && [{ minHeight: control }, current && styles.current]]}
       activeStyle={current ? null : undefined}
     >
       {shape === 'line' ? (
@@ -71,11 +78,34 @@ export function MenuLink({ state, item, shape, onPress }: Props): ReactElement {
             numberOfLines={1}
             maxFontSizeMultiplier={1.1}
           >
-            {(t.short as Partial<Record<MenuKey, string>>)[item] ?? name}
+            {shortName}
           </Text>
         </>
       )}
     </Touchable>
+  );
+}
+
+/** It returns to a screen as it was left. On the screen itself, it closes the detail. */
+export function MenuLink({ state, item, shape, onPress }: Props): ReactElement {
+  const t = useTexts(navigationTexts);
+  const count = useBadges((badges) => badges[item]);
+  const current = state.routes[state.index]?.name === item;
+  const left = state.routes.find((route) => route.name === item)?.params as AddressParams | undefined;
+  return (
+    <MenuButton
+      to={{ screen: item, params: current ? withoutSelection(left) : left }}
+      onPress={() => {
+        if (Platform.OS !== 'web') void selectionAsync();
+        onPress?.();
+      }}
+      shape={shape}
+      name={t.screens[item]}
+      shortName={(t.short as Partial<Record<MenuKey, string>>)[item]}
+      icons={MENU_ICONS[item]}
+      current={current}
+      count={count}
+    />
   );
 }
 
@@ -88,12 +118,11 @@ const stacked = {
 
 const styles = StyleSheet.create({
   tab: { ...stacked, flex: 1, minHeight: 56 },
-  rail: { ...stacked, minHeight: 56 },
+  rail: { ...stacked, flex: 1, minHeight: size.railItem, maxHeight: size.tabBar },
   line: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm + space.xxs,
-    minHeight: size.touch,
     paddingLeft: space.md,
     paddingRight: space.xs + space.xxs,
     borderRadius: radius.button,

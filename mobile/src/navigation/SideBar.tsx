@@ -1,52 +1,71 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Logo } from '@/components';
 import { navigationTexts } from '@/constants/texts/navigation';
-import { useMenu } from '@/domain/menu/use-menu';
 import { useLayout } from '@/lib/layout';
 import { useTexts } from '@/lib/texts';
-import { colors, space } from '@/themes';
+import { colors, size, space } from '@/themes';
 import { AccountButton } from './AccountButton';
-import { type BarProps, MenuLink } from './MenuLink';
+import { BAR_ENDS, useMenuPlaces, useWaiting } from './menu-places';
+import { type BarProps, MenuButton, MenuLink } from './MenuLink';
+import { SidePanel } from './SidePanel';
 
-const RAIL_WIDTH = 80;
-const SIDEBAR_WIDTH = 224;
+const MORE_ICONS = { filled: 'ellipsis-horizontal', outline: 'ellipsis-horizontal-outline' } as const;
 
-/** An icon rail on tablets and a labelled sidebar on wide screens, in the user's menu order. */
+/** An icon rail on tablets and a labelled sidebar on a PC, in the user's menu order. */
 export function SideBar({ state }: BarProps): ReactElement {
   const t = useTexts(navigationTexts);
-  const { wide } = useLayout();
+  const { sidebar } = useLayout();
   const { top, bottom, left } = useSafeAreaInsets();
-  const menu = useMenu();
-  const width = (wide ? SIDEBAR_WIDTH : RAIL_WIDTH) + left;
-  const padding = { paddingHorizontal: wide ? space.md : space.xxs };
+  const { inBar, inPanel, overflows } = useMenuPlaces();
+  const waiting = useWaiting(inPanel);
+  const [showingMore, setShowingMore] = useState(false);
+  const shape = sidebar ? 'line' : 'rail';
+  const width = (sidebar ? size.sidebar : size.rail) + left;
   return (
     <View
       role="navigation"
       aria-label={t.mainMenu}
       style={[styles.bar, { width, paddingTop: top, paddingBottom: bottom, paddingLeft: left }]}
     >
-      <View style={[styles.logo, wide && styles.wideLogo]}>
-        <Logo withName={wide} size={wide ? 28 : 36} />
+      <View style={[styles.logo, sidebar && styles.namedLogo]}>
+        <Logo withName={sidebar} size={sidebar ? 28 : 36} />
       </View>
-      <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={[styles.items, padding]}>
-        {menu.map(({ key }) => (
-          <MenuLink key={key} state={state} item={key} shape={wide ? 'line' : 'rail'} />
+      <View style={[styles.items, sidebar && styles.lines]}>
+        {inBar.map((key) => (
+          <MenuLink key={key} state={state} item={key} shape={shape} />
         ))}
-      </ScrollView>
-      <View style={[styles.account, padding, !wide && styles.centred]}>
-        <AccountButton state={state} withName={wide} />
+        {overflows && (
+          <MenuButton
+            shape={shape}
+            name={t.more}
+            icons={MORE_ICONS}
+            current={inPanel.some((key) => key === state.routes[state.index]?.name)}
+            count={waiting}
+            onPress={() => setShowingMore(true)}
+          />
+        )}
       </View>
+      <View style={[styles.account, sidebar ? styles.lines : styles.centred]}>
+        <AccountButton state={state} withName={sidebar} />
+      </View>
+      {showingMore && <SidePanel state={state} items={inPanel} onClose={() => setShowingMore(false)} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { borderRightWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
-  logo: { alignItems: 'center', paddingTop: space.xl + space.xs, paddingBottom: space.lg },
-  wideLogo: { alignItems: 'flex-start', paddingLeft: space.lg + space.xxs, paddingBottom: space.xl },
-  items: { gap: space.xxs, paddingBottom: space.sm },
-  account: { paddingVertical: space.sm, borderTopWidth: 1, borderColor: colors.line },
+  logo: { height: BAR_ENDS.logo, alignItems: 'center', justifyContent: 'center' },
+  namedLogo: { alignItems: 'flex-start', paddingLeft: space.lg + space.xxs },
+  items: { flex: 1 },
+  lines: { gap: space.xxs, paddingHorizontal: space.md },
+  account: {
+    minHeight: BAR_ENDS.account,
+    justifyContent: 'center',
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
   centred: { alignItems: 'center' },
 });

@@ -1,8 +1,8 @@
 import type { MenuKey } from '@merchant-payments/core';
 import type { ReactElement } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Avatar, IconButton, LanguagePicker, Note, Text } from '@/components';
+import { Avatar, IconButton, LanguagePicker, Note, Overlay, Text } from '@/components';
 import { commonTexts } from '@/constants/texts/common';
 import { navigationTexts } from '@/constants/texts/navigation';
 import { termTexts } from '@/constants/texts/terms';
@@ -28,13 +28,7 @@ export function SidePanel({ state, items, onClose }: Props): ReactElement {
   const { phone } = useLayout();
   const { top, bottom, left } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      aria-label={t.openPanel}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <Overlay label={t.openPanel} onClose={onClose}>
       {/* It opens on the avatar's side. */}
       <View style={[styles.scrim, { flexDirection: phone ? 'row-reverse' : 'row' }]}>
         <View
@@ -63,7 +57,7 @@ export function SidePanel({ state, items, onClose }: Props): ReactElement {
         </View>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.fill} />
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

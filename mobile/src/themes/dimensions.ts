@@ -13,10 +13,34 @@ export const space = {
 
 export const radius = { secondary: 8, button: 10, input: 13, card: 16, sheet: 24, round: 999 } as const;
 
-export const size = { touch: 44, button: 48, input: 55, row: 68, tabBar: 60, form: 640, page: 1360 } as const;
+export const size = {
+  touch: 44,
+  /** A control or a table's row, for a mouse. */
+  dense: 36,
+  button: 48,
+  input: 55,
+  row: 64,
+  tableRow: 52,
+  dayHeading: 28,
+  tabBar: 60,
+  rail: 72,
+  railItem: 52,
+  sidebar: 224,
+  /** The narrowest phone that screens are drawn for. */
+  phone: 360,
+  form: 640,
+  page: 1680,
+} as const;
 
 /** Window sizes at which the layout changes. */
-export const breakpoints = { tablet: 600, split: 760, wide: 1100, shortHeight: 500 } as const;
+export const breakpoints = {
+  tablet: 600,
+  split: 760,
+  dense: 900,
+  wide: 1100,
+  sidebar: 1340,
+  shortHeight: 500,
+} as const;
 
 export const shadows = {
   card: '0 1px 2px rgba(22, 26, 21, 0.05), 0 4px 16px rgba(22, 26, 21, 0.05)',

@@ -1,5 +1,4 @@
-import { Platform, type TextStyle } from 'react-native';
-
+/** The files in assets/fonts, which add tabular figures to the typeface. */
 export const fonts = {
   regular: 'LeagueSpartan_400Regular',
   medium: 'LeagueSpartan_500Medium',
@@ -23,10 +22,3 @@ export const ACCENT_ROOM_EM = 0.42;
 
 /** Its letters also sit this much higher than the middle of the line, in em. */
 export const BASELINE_LIFT_EM = 0.08;
-
-/** League Spartan has no tabular figures, so columns of figures use the system's font, which runs larger. */
-export const tabularFigures = {
-  fontFamily: Platform.select({ android: 'sans-serif', default: 'System' }),
-  fontVariant: ['tabular-nums'],
-} satisfies TextStyle;
-export const TABULAR_SCALE = 0.9;

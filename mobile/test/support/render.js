@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { configure, render } from '@testing-library/react-native';
+import { OverlayHost } from '@/components';
 import { ToastHost } from '@/components/feedback/ToastHost';
 import { navigationRef } from '@/lib/address';
 import { queryClient } from '@/lib/api/query-client';
@@ -22,9 +23,11 @@ export function renderScreen(Screen, { name = 'dashboard', params, user = ADMIN 
     <UserContext value={user}>
       <QueryClientProvider client={queryClient}>
         <NavigationContainer ref={navigationRef}>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
-            <Stack.Screen name={name} component={Screen} initialParams={params} />
-          </Stack.Navigator>
+          <OverlayHost>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              <Stack.Screen name={name} component={Screen} initialParams={params} />
+            </Stack.Navigator>
+          </OverlayHost>
           <ToastHost />
         </NavigationContainer>
       </QueryClientProvider>

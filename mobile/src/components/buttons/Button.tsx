@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { IconName } from '@/constants/icons';
+import { useLayout } from '@/lib/layout';
 import { colors, gradient, radius, size, space } from '@/themes';
 import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
@@ -14,6 +15,10 @@ interface Props extends Omit<TouchableProps, 'children'> {
   icon?: IconName;
   /** Shows a spinner and ignores presses, but keeps the focus. */
   busy?: boolean;
+  /** As high as a chip, to stand in a line of them or beside a title. */
+  slim?: boolean;
+  /** Keeps its label for screen readers only. */
+  iconOnly?: boolean;
 }
 
 const INKS = {
@@ -29,20 +34,31 @@ export function Button({
   kind = 'primary',
   icon,
   busy,
+  slim,
+  iconOnly,
   disabled,
   onPress,
   style,
   ...rest
 }: Props): ReactElement {
   const ink = disabled ? colors.grey : INKS[kind];
+  const { control } = useLayout();
   const dark = kind === 'primary' || kind === 'secondary';
   return (
     <Touchable
+      aria-label={iconOnly ? label : undefined}
       {...rest}
       aria-busy={busy}
       disabled={disabled}
       onPress={busy ? undefined : onPress}
-      style={[styles.button, styles[kind], disabled && kind !== 'plain' && styles.disabled, style]}
+      style={[
+        styles.button,
+        styles[kind],
+        disabled && kind !== 'plain' && styles.disabled,
+        slim && [styles.slim, { minHeight: control }],
+        iconOnly && { width: control, paddingHorizontal: 0 },
+        style,
+      ]}
       activeStyle={dark ? styles.lifted : undefined}
     >
       {kind === 'primary' && !disabled && <LinearGradient {...gradient} style={styles.fill} />}
@@ -53,9 +69,11 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={18} color={ink} />
       )}
-      <Text weight={kind === 'primary' ? 'bold' : 'medium'} color={ink} align="center" style={styles.label}>
-        {label}
-      </Text>
+      {!iconOnly && (
+        <Text weight={kind === 'primary' ? 'bold' : 'medium'} color={ink} align="center" style={styles.label}>
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -81,6 +99,7 @@ const styles = StyleSheet.create({
   outline: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.lineStrong },
   danger: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.red },
   plain: { paddingHorizontal: space.md },
+  slim: { paddingHorizontal: space.md, borderRadius: radius.button },
   disabled: { backgroundColor: colors.field, borderColor: colors.field },
   // Behind the label, and inside the focus ring.
   fill: { position: 'absolute', inset: 0, zIndex: -1, borderRadius: radius.button },

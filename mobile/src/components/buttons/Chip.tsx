@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { IconName } from '@/constants/icons';
+import { useLayout } from '@/lib/layout';
 import { colors, radius, size, space } from '@/themes';
 import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
@@ -15,14 +16,15 @@ interface Props extends Omit<TouchableProps, 'children'> {
 
 export function Chip({ label, selected, icon, trailingIcon, style, ...rest }: Props): ReactElement {
   const ink = selected ? colors.deepGreen : colors.ink;
+  const { control } = useLayout();
   return (
     <Touchable
       {...rest}
-      style={[styles.chip, selected && styles.selected, style]}
+      style={[styles.chip, { minHeight: control }, selected && styles.selected, style]}
       activeStyle={styles.active}
     >
       {icon && <Icon name={icon} size={16} color={selected ? ink : colors.grey} />}
-      <Text weight="medium" color={ink} numberOfLines={1} style={styles.label}>
+      <Text weight="medium" color={ink} numberOfLines={2} style={styles.label}>
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={14} color={selected ? ink : colors.grey} />}
@@ -36,7 +38,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs + space.xxs,
-    minHeight: size.touch,
     minWidth: size.touch,
     maxWidth: '100%',
     paddingHorizontal: space.md,

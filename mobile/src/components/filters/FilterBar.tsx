@@ -3,16 +3,17 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { commonTexts } from '@/constants/texts/common';
 import { filterTexts } from '@/constants/texts/filters';
 import { useAddress } from '@/lib/address';
-import { useLayout } from '@/lib/layout';
+import { concealed, useLayout } from '@/lib/layout';
+import { useRoom } from '@/lib/room';
 import { useTexts } from '@/lib/texts';
-import { colors, radius, space } from '@/themes';
+import { colors, space } from '@/themes';
 import { Button } from '../buttons/Button';
 import { Chip } from '../buttons/Chip';
-import { IconButton } from '../buttons/IconButton';
 import { SearchField } from '../inputs/SearchField';
 import { Sheet } from '../sheets/Sheet';
 import { CountBadge } from '../text/CountBadge';
 import { type Filter, type FilterControl, useFilterControls } from './filter-controls';
+import { useFitting } from './use-fitting';
 
 interface Props {
   /** The label of a search box for `q`. */
@@ -20,8 +21,8 @@ interface Props {
   filters: readonly Filter[];
 }
 
-/** A phone's line has room for the search or this many chips, the sheet's button counting as one. */
-const PHONE_CHIPS = 2;
+const SEARCH_WIDTH = { least: 250, most: 420 };
+const CLEAR_WIDTH = 110;
 
 function SetFilters({ controls }: { controls: FilterControl[] }): ReactElement | null {
   const t = useTexts(filterTexts);
@@ -43,19 +44,25 @@ function SetFilters({ controls }: { controls: FilterControl[] }): ReactElement |
   );
 }
 
-/** A sheet on phones, chips under the search on tablets, and beside it on wide screens. */
+/**
+ * One line at any width: the search, the chips that fit, and a button for a sheet with all of them. A filter that is
+ * set gets its place first, and if it has none it shows under the line, so that nothing narrows a list unseen.
+ */
 export function FilterBar({ search, filters }: Props): ReactElement {
   const t = useTexts(filterTexts);
   const common = useTexts(commonTexts);
-  const { phone, short, wide } = useLayout();
-  const compact = phone || short;
+  const { control: height } = useLayout();
   const [params, change] = useAddress();
   const [open, setOpen] = useState(false);
   const controls = useFilterControls(filters);
-  const fitting = phone && controls.length > PHONE_CHIPS ? PHONE_CHIPS - 1 : PHONE_CHIPS;
-  const chips = compact ? controls.slice(0, search ? 0 : fitting) : controls;
-  const tucked = controls.slice(chips.length);
   const setIn = (some: FilterControl[]): FilterControl[] => some.filter((control) => control.summary);
+  const rank = (index: number): number => (controls[index]?.summary ? 0 : 1);
+  const { fitting, roomLeft, measure } = useFitting({
+    order: [...controls.keys()].sort((one, other) => rank(one) - rank(other)),
+    room: useRoom() - (search ? SEARCH_WIDTH.least + space.sm : 0),
+    spare: height,
+  });
+  const tucked = controls.filter((_, index) => !fitting.includes(index));
   const close = (): void => setOpen(false);
   const clearAll = (): void => {
     change(Object.assign({}, ...controls.map((control) => control.cleared)));
@@ -70,33 +77,37 @@ export function FilterBar({ search, filters }: Props): ReactElement {
   );
   return (
     <View style={styles.bar}>
-      <View style={[styles.line, !compact && styles.wrapping]}>
+      <View testID="filters" style={styles.line}>
         {!!search && (
-          <View style={[styles.fill, !compact && { flexBasis: wide ? 260 : '100%' }]}>
+          <View style={[styles.fill, tucked.length === 0 && styles.search]}>
             <SearchField label={search} value={params.q ?? ''} onSearch={(q) => change({ q })} />
           </View>
         )}
-        {chips.length > 0 && (
-          <View style={[styles.line, styles.chips, !compact && styles.wrapping]}>
-            {chips.map((control, index) => (
-              <Fragment key={index}>{control.chip}</Fragment>
-            ))}
-            {!compact && setIn(controls).length > 1 && (
-              <Button kind="plain" label={t.clearAll} onPress={clearAll} />
-            )}
+        {controls.map((control, index) => (
+          // One without a place stays mounted: it is measured, and a sheet that it opened outlasts a rotation.
+          <View
+            key={index}
+            onLayout={measure(index)}
+            {...concealed(!fitting.includes(index), !fitting.includes(index) && styles.tucked)}
+          >
+            {control.chip}
           </View>
+        ))}
+        {setIn(controls).length > 1 && roomLeft >= CLEAR_WIDTH && (
+          <Button slim kind="plain" label={t.clearAll} onPress={clearAll} />
         )}
         {tucked.length > 0 && (
-          <IconButton
-            icon="options-outline"
-            label={t.filters}
-            color={colors.white}
-            onPress={() => setOpen(true)}
-            style={styles.opener}
-            activeStyle={styles.openerActive}
-          >
+          <View style={styles.opener}>
+            <Button
+              slim
+              iconOnly
+              kind="outline"
+              icon="options-outline"
+              label={t.filters}
+              onPress={() => setOpen(true)}
+            />
             <CountBadge count={setIn(tucked).length} color={colors.green} style={styles.count} />
-          </IconButton>
+          </View>
         )}
       </View>
       <SetFilters controls={setIn(tucked)} />
@@ -112,10 +123,9 @@ export function FilterBar({ search, filters }: Props): ReactElement {
 const styles = StyleSheet.create({
   bar: { gap: space.sm },
   line: { flexDirection: 'row', gap: space.sm },
-  wrapping: { flexWrap: 'wrap' },
-  chips: { flexShrink: 1 },
   fill: { flex: 1 },
-  opener: { marginLeft: 'auto', borderRadius: radius.secondary, backgroundColor: colors.ink },
-  openerActive: { backgroundColor: colors.deepGreen },
-  count: { position: 'absolute', top: -space.xs, right: -space.xs },
+  search: { maxWidth: SEARCH_WIDTH.most },
+  tucked: { position: 'absolute' },
+  opener: { marginLeft: 'auto' },
+  count: { position: 'absolute', top: -space.xs, right: -space.xs, pointerEvents: 'none' },
 });

@@ -40,4 +40,4 @@ export function MenuChip({ name, label, icon, selected, ...menu }: Props): React
   );
 }
 
-const styles = StyleSheet.create({ chip: { flexShrink: 1, maxWidth: 280 } });
+const styles = StyleSheet.create({ chip: { flexShrink: 1, maxWidth: 320 } });

@@ -1,12 +1,18 @@
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import { searchTexts } from '@/constants/texts/search';
 import { namingDialog } from '@/lib/dialog-name';
 import type { Option } from '@/lib/filters';
-import { concealed } from '@/lib/layout';
-import { colors, radius, shadows, size, space } from '@/themes';
+import { concealed, useLayout } from '@/lib/layout';
+import { matches } from '@/lib/matching';
+import { useTexts } from '@/lib/texts';
+import { colors, radius, shadows, space } from '@/themes';
+import { useOpenOverlays } from '../overlays/open-overlays';
 import { Icon } from '../text/Icon';
+import { Note } from '../text/Note';
 import { Text } from '../text/Text';
+import { SearchBox } from './SearchField';
 
 interface Props<Value extends string> {
   label: string;
@@ -19,6 +25,9 @@ interface Props<Value extends string> {
 }
 
 const MIN_WIDTH = 260;
+const MAX_HEIGHT = 420;
+/** A longer menu has a search box. */
+const SEARCH_FROM = 11;
 
 /** The library draws and places the list. Its own button has no role for screen readers, so ours stands over it. */
 export function OptionMenu<Value extends string>({
@@ -29,18 +38,39 @@ export function OptionMenu<Value extends string>({
   trigger,
   style,
 }: Props<Value>): ReactElement {
+  const t = useTexts(searchTexts);
   const anchor = useRef<View>(null);
   const dropdown = useRef<IDropdownRef>(null as never);
-  const [place, setPlace] = useState({ left: 0, width: MIN_WIDTH });
+  const isOpen = useRef(false);
+  const [{ above, ...place }, setPlace] = useState({ left: 0, width: MIN_WIDTH, above: false });
+  const [search, setSearch] = useState('');
   const window = useWindowDimensions();
+  const { dense, control } = useLayout();
+  const searchable = options.length >= SEARCH_FROM;
+  const found = options.filter((option) => matches(search, option.label));
 
-  const open = (): void => {
-    anchor.current?.measureInWindow((x, _y, anchorWidth) => {
+  const show = (): void => {
+    anchor.current?.measureInWindow((x, y, anchorWidth, anchorHeight) => {
       const width = Math.max(anchorWidth, MIN_WIDTH);
-      setPlace({ width, left: Math.min(x, window.width - width - space.sm) });
+      const below = window.height - y - anchorHeight;
+      const left = Math.max(space.sm, Math.min(x, window.width - width - space.sm));
+      setPlace({ width, left, above: below < Math.min(y, MAX_HEIGHT, options.length * control) });
     });
     dropdown.current.open();
   };
+  const choose = (option: Option<Value> | undefined): void => {
+    if (!option) return;
+    dropdown.current.close();
+    onChange(option.value);
+  };
+
+  // A rotation moves its button or takes it out of sight, so the menu closes, as the platform's own do.
+  // So it does for a sheet, which a phone would draw under it.
+  const overlays = useOpenOverlays();
+  useEffect(() => dropdown.current.close(), [window.width, overlays]);
+  // A browser's window gets shorter under the on-screen keyboard.
+  const follow = useEffectEvent(() => isOpen.current && show());
+  useEffect(() => void follow(), [window.height]);
 
   return (
     <View ref={anchor} collapsable={false} style={style}>
@@ -48,13 +78,36 @@ export function OptionMenu<Value extends string>({
         <Dropdown
           ref={dropdown}
           mode="auto"
-          data={options.map((option) => ({ ...option }))}
+          dropdownPosition={above ? 'top' : 'bottom'}
+          data={found.map((option) => ({ ...option }))}
           labelField="label"
           valueField="value"
-          onChange={(option: Option<Value>) => onChange(option.value)}
+          onChange={choose}
+          onFocus={() => (isOpen.current = true)}
+          onBlur={() => {
+            isOpen.current = false;
+            setSearch('');
+          }}
+          search={searchable}
+          renderInputSearch={() => (
+            <View style={styles.search}>
+              <SearchBox
+                label={t.search}
+                text={search}
+                onChangeText={setSearch}
+                onSubmitEditing={() => choose(found[0])}
+                autoFocus={dense}
+              />
+              {found.length === 0 && (
+                <Note role="status" align="center">
+                  {t.nothingFound}
+                </Note>
+              )}
+            </View>
+          )}
           autoScroll={false}
           inverted={false}
-          maxHeight={360}
+          maxHeight={MAX_HEIGHT}
           activeColor={colors.hover}
           style={styles.anchor}
           containerStyle={[styles.menu, place]}
@@ -65,7 +118,10 @@ export function OptionMenu<Value extends string>({
             CellRendererComponent: MenuItem,
           }}
           renderItem={(option: Option<Value>) => (
-            <View ref={namingDialog(label)} style={[styles.option, option.value === value && styles.chosen]}>
+            <View
+              ref={namingDialog(label)}
+              style={[styles.option, { minHeight: control }, option.value === value && styles.chosen]}
+            >
               <Text weight={option.value === value ? 'medium' : 'regular'} style={styles.label}>
                 {option.label}
               </Text>
@@ -74,7 +130,7 @@ export function OptionMenu<Value extends string>({
           )}
         />
       </View>
-      <Trigger render={trigger} open={open} />
+      <Trigger render={trigger} open={show} />
     </View>
   );
 }
@@ -96,13 +152,13 @@ const styles = StyleSheet.create({
     borderColor: colors.line,
     boxShadow: shadows.floating,
   },
+  search: { gap: space.md, padding: space.xs, paddingBottom: space.sm },
   option: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    minHeight: size.touch,
     paddingHorizontal: space.md,
-    paddingVertical: space.sm,
+    paddingVertical: space.xs,
     borderRadius: radius.secondary,
   },
   chosen: { backgroundColor: colors.greenTint },

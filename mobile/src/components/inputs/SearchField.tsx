@@ -2,35 +2,37 @@ import { type ReactElement, useRef } from 'react';
 import type { TextInput } from 'react-native';
 import { commonTexts } from '@/constants/texts/common';
 import { useDraft } from '@/lib/draft';
+import { useLayout } from '@/lib/layout';
 import { useShortcuts } from '@/lib/shortcuts';
 import { useTexts } from '@/lib/texts';
-import { colors, size } from '@/themes';
+import { colors } from '@/themes';
 import { IconButton } from '../buttons/IconButton';
-import { InputBox } from './InputBox';
+import { InputBox, type Props as InputProps } from './InputBox';
 
-interface Props {
+interface BoxProps extends InputProps {
   /** What can be searched for. It is the placeholder too. */
   label: string;
+  text: string;
+  onChangeText(text: string): void;
+}
+
+interface Props extends Pick<BoxProps, 'label'> {
   value: string;
   /** Called once typing pauses. */
   onSearch(text: string): void;
 }
 
-export function SearchField({ label, value, onSearch }: Props): ReactElement {
+export function SearchBox({ label, text, ...input }: BoxProps): ReactElement {
   const t = useTexts(commonTexts);
-  const input = useRef<TextInput>(null);
-  const [text, setText] = useDraft(value, onSearch);
-  useShortcuts({ '/': () => input.current?.focus() });
   return (
     <InputBox
-      ref={input}
       role="searchbox"
       aria-label={label}
       placeholder={label}
       icon="search-outline"
-      height={size.touch}
+      outlined
+      height={useLayout().control}
       value={text}
-      onChangeText={setText}
       maxLength={100}
       enterKeyHint="search"
       autoCapitalize="none"
@@ -42,10 +44,19 @@ export function SearchField({ label, value, onSearch }: Props): ReactElement {
             icon="close-circle"
             label={t.clearSearch}
             color={colors.grey}
-            onPress={() => setText('')}
+            onPress={() => input.onChangeText('')}
           />
         )
       }
+      {...input}
     />
   );
+}
+
+/** A screen's search, which the / key reaches. */
+export function SearchField({ label, value, onSearch }: Props): ReactElement {
+  const input = useRef<TextInput>(null);
+  const [text, setText] = useDraft(value, onSearch);
+  useShortcuts({ '/': () => input.current?.focus() });
+  return <SearchBox ref={input} label={label} text={text} onChangeText={setText} />;
 }

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useLayout } from '@/lib/layout';
 import { useRefresh } from '@/lib/refresh';
+import { RoomContext, useRoom } from '@/lib/room';
 import { colors, size, space } from '@/themes';
 import { type Props as HeaderProps, ScreenHeader } from './ScreenHeader';
 import { Scroller } from './Scroller';
@@ -15,7 +16,10 @@ interface Props extends HeaderProps {
 }
 
 export function Screen({ narrow, fixed, children, ...header }: Props): ReactElement {
-  const { phone, short, gutter } = useLayout();
+  const { phone, short, dense, ...layout } = useLayout();
+  const room = useRoom();
+  const gutter = room < size.phone ? space.md : layout.gutter;
+  const width = Math.min(room - 2 * gutter, narrow ? size.form : size.page);
   const compact = phone || short;
   const refresh = useRefresh();
   const page = (
@@ -24,16 +28,18 @@ export function Screen({ narrow, fixed, children, ...header }: Props): ReactElem
         styles.page,
         fixed && styles.fixed,
         {
-          maxWidth: (narrow ? size.form : size.page) + 2 * gutter,
-          gap: compact ? space.md : space.lg,
+          maxWidth: width + 2 * gutter,
+          gap: compact || dense || fixed ? space.md : space.lg,
           paddingHorizontal: gutter,
-          paddingTop: compact ? space.xs : space.xl,
-          paddingBottom: fixed && compact ? space.sm : gutter,
+          paddingTop: compact ? space.xs : space.lg,
+          paddingBottom: fixed && compact ? space.sm : space.lg,
         },
       ]}
     >
-      <ScreenHeader {...header} />
-      {children}
+      <RoomContext value={width}>
+        <ScreenHeader {...header} />
+        {children}
+      </RoomContext>
     </View>
   );
   if (fixed) return page;

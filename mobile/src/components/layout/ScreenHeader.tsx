@@ -3,6 +3,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { commonTexts } from '@/constants/texts/common';
 import { useLayout } from '@/lib/layout';
 import { useRefresh } from '@/lib/refresh';
+import { useRoom } from '@/lib/room';
 import { useTexts } from '@/lib/texts';
 import { colors, size, space } from '@/themes';
 import { IconButton } from '../buttons/IconButton';
@@ -13,7 +14,7 @@ import { Text } from '../text/Text';
 export interface Props {
   title: string;
   subtitle?: string;
-  /** At the right of the title, or under it where there is no room. */
+  /** `HeaderAction`s: at the right of the title, or under it where there is no room. */
   actions?: ReactNode;
   /** The screen's main data. It dates the offline banner, and gives the screen a way to refresh. */
   query?: Loadable;
@@ -33,25 +34,39 @@ function RefreshButton(): ReactElement {
   );
 }
 
+/** From here the subtitle follows the title on its line, where rows are dense. */
+const ONE_LINE_ROOM = 700;
+
 export function ScreenHeader({ title, subtitle, actions, query }: Props): ReactElement {
-  const { phone, short } = useLayout();
+  const { phone, short, dense } = useLayout();
+  const room = useRoom();
+  const narrow = room < size.phone + 2 * space.x5;
+  const inLine = dense && room >= ONE_LINE_ROOM;
+  const under = subtitle !== undefined && !short && (
+    <Text variant={narrow ? 'label' : 'body'} color={colors.grey} style={styles.shrinking}>
+      {subtitle || ' '}
+    </Text>
+  );
   return (
     <View style={styles.header}>
-      <View style={styles.line}>
-        <View style={styles.wrapping}>
-          <View style={styles.words}>
-            <Text variant={phone || short ? 'heading' : 'title'} heading={1}>
-              {title}
-            </Text>
-            {subtitle !== undefined && !short && (
-              <Text variant={phone ? 'label' : 'body'} color={colors.grey}>
-                {subtitle || ' '}
+      <View>
+        <View style={styles.line}>
+          <View style={styles.wrapping}>
+            <View style={styles.words}>
+              <Text
+                variant={phone || short || dense || narrow ? 'heading' : 'title'}
+                heading={1}
+                style={!inLine && styles.shrinking}
+              >
+                {title}
               </Text>
-            )}
+              {inLine && under}
+            </View>
+            {!!actions && <View style={styles.actions}>{actions}</View>}
           </View>
-          {!!actions && <View style={styles.actions}>{actions}</View>}
+          {query && Platform.OS === 'web' && <RefreshButton />}
         </View>
-        {query && Platform.OS === 'web' && <RefreshButton />}
+        {!inLine && under}
       </View>
       <OfflineBanner asOfMs={query?.dataUpdatedAt} />
     </View>
@@ -61,7 +76,16 @@ export function ScreenHeader({ title, subtitle, actions, query }: Props): ReactE
 const styles = StyleSheet.create({
   header: { gap: space.md },
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xs },
-  wrapping: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: space.md },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 160, justifyContent: 'center', minHeight: size.touch },
+  wrapping: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  words: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 130,
+    alignItems: 'center',
+    gap: space.lg,
+    minHeight: size.touch,
+  },
+  shrinking: { flexShrink: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm, maxWidth: '100%' },
 });

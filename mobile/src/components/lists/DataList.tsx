@@ -1,9 +1,11 @@
+import type { Day } from '@merchant-payments/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { isShallow, refreshScreen } from '@/lib/api/query-client';
-import { useLayout, useWidth } from '@/lib/layout';
+import { useLayout } from '@/lib/layout';
 import { useRefresh } from '@/lib/refresh';
+import { useRoom } from '@/lib/room';
 import { useScreenActive } from '@/lib/screen-activity';
 import type { Selection } from '@/lib/selection';
 import { useShortcuts } from '@/lib/shortcuts';
@@ -11,9 +13,12 @@ import { size } from '@/themes';
 import { Card } from '../cards/Card';
 import { type Loadable, Loaded, useShownData } from '../feedback/Loaded';
 import { SkeletonRows } from '../feedback/Skeleton';
+import { DayHeading } from './DayHeading';
 import { ListRow } from './ListRow';
+import { PinnedHead, type PinnedHeadRef } from './PinnedHead';
 import { type RowContent, RowParts } from './Row';
 import { type Column, fitColumns, TableCells, TableHead } from './table';
+import { useKeptPlace } from './use-kept-place';
 
 interface Props<Item> {
   query: Loadable & {
@@ -24,9 +29,11 @@ interface Props<Item> {
   };
   items: readonly Item[];
   keyOf(item: Item): string;
+  /** Groups the rows under their day, so that each needs only its time. The items must be in order of day. */
+  dayOf?(item: Item): Day;
   /** The usual parts of a row, or an element that fills it. */
   row(item: Item): RowContent | ReactElement;
-  /** On wide screens, a table of these instead of rows. */
+  /** Wherever they fit, a table of these instead of rows. */
   columns?: readonly Column<Item>[];
   /** From `useSelection`. A press or an arrow key chooses a row, and the chosen one is marked. */
   selection?: Selection;
@@ -42,14 +49,19 @@ interface Props<Item> {
 
 const NO_ITEMS: readonly never[] = [];
 
-function rowOf(content: RowContent | ReactElement): ReactElement {
-  return 'title' in content ? <RowParts {...content} /> : <View style={styles.whole}>{content}</View>;
+/** Under this width a row gives its icon's place to its words. */
+const ICON_ROOM = 320;
+
+function rowOf(content: RowContent | ReactElement, room: number): ReactElement {
+  if (!('title' in content)) return <View style={styles.fill}>{content}</View>;
+  return <RowParts {...content} {...(room < ICON_ROOM && { icon: undefined, leading: undefined })} />;
 }
 
 /** A long list on a card, with its loading, empty, error and offline states. It fills its parent and scrolls. */
 export function DataList<Item>({
   query,
   keyOf,
+  dayOf,
   row,
   selection,
   empty,
@@ -58,23 +70,23 @@ export function DataList<Item>({
   ...props
 }: Props<Item>): ReactElement {
   const list = useRef<FlashListRef<Item>>(null);
-  const [width, onLayout] = useWidth();
-  const { wide } = useLayout();
+  const pinned = useRef<PinnedHeadRef>(null);
+  const { height, fontScale } = useWindowDimensions();
+  const room = useRoom() / fontScale;
+  const { dense } = useLayout();
   const [atTop, setAtTop] = useState(true);
   const items = useShownData(query) === undefined ? NO_ITEMS : props.items;
-  const columns = wide && props.columns ? fitColumns(props.columns, width) : undefined;
+  const columns = props.columns && fitColumns(props.columns, room);
   const head = columns && items.length > 0 && <TableHead columns={columns} />;
   const onPress = selection ? (item: Item) => selection.select(keyOf(item)) : props.onPress;
-  const chosenItem = items.find((item) => keyOf(item) === selection?.selected);
+  const chosenIndex = selection?.selected
+    ? items.findIndex((item) => keyOf(item) === selection.selected)
+    : -1;
+  const notePlace = useKeptPlace({ list, items, keyOf, chosenIndex, shape: `${room} ${height} ${dense}` });
 
   const step = (by: number): void => {
-    const index = items.findIndex((item) => item === chosenItem) + by;
-    const item = items[index];
-    if (item === undefined) return;
-    selection?.select(keyOf(item));
-    const { startIndex = 0, endIndex = 0 } = list.current?.computeVisibleIndices() ?? {};
-    if (index <= startIndex) void list.current?.scrollToIndex({ index, viewPosition: 0 });
-    else if (index >= endIndex) void list.current?.scrollToIndex({ index, viewPosition: 1 });
+    const item = items[chosenIndex + by];
+    if (item !== undefined) selection?.select(keyOf(item));
   };
   useShortcuts(selection ? { ArrowDown: () => step(1), ArrowUp: () => step(-1) } : {});
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [resetKey]);
@@ -85,48 +97,74 @@ export function DataList<Item>({
     if (behind) void refreshScreen();
   }, [behind]);
 
-  const renderItem = ({ item }: { item: Item }): ReactElement => (
-    <ListRow
-      chosen={item === chosenItem}
-      tabStop={!selection || item === (chosenItem ?? items[0])}
-      onPress={onPress && (() => onPress(item))}
-    >
-      {columns ? <TableCells columns={columns} item={item} /> : rowOf(row(item))}
-    </ListRow>
-  );
+  const dayAt = (index: number): Day | undefined => {
+    const item = items[index];
+    return item && dayOf?.(item);
+  };
+  const onScroll = (offset: number): void => {
+    setAtTop(offset < size.row);
+    notePlace();
+    if (!list.current || items.length === 0) return;
+    const passed = offset > list.current.getFirstItemOffset();
+    pinned.current?.follow(passed, dayAt(list.current.getFirstVisibleIndex()));
+  };
+
+  const renderItem = ({ item, index }: { item: Item; index: number }): ReactElement => {
+    const day = dayAt(index);
+    return (
+      <>
+        {day && day !== dayAt(index - 1) && <DayHeading day={day} />}
+        <ListRow
+          form={columns ? (dense ? 'dense' : 'table') : 'row'}
+          chosen={index === chosenIndex}
+          tabStop={!selection || index === Math.max(chosenIndex, 0)}
+          onPress={
+            onPress &&
+            (() => {
+              notePlace(index);
+              onPress(item);
+            })
+          }
+        >
+          {columns ? <TableCells columns={columns} item={item} /> : rowOf(row(item), room)}
+        </ListRow>
+      </>
+    );
+  };
 
   return (
-    <Card flush fill onLayout={onLayout}>
+    <Card flush fill>
       {!header && head}
-      <FlashList
-        ref={list}
-        testID="list"
-        data={items}
-        keyExtractor={keyOf}
-        renderItem={renderItem}
-        {...useRefresh()}
-        onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage?.()}
-        onEndReachedThreshold={1.5}
-        // At the top, new rows come into sight. Further down, they must not move the rows being read.
-        maintainVisibleContentPosition={{ disabled: atTop }}
-        onScroll={({ nativeEvent }) => setAtTop(nativeEvent.contentOffset.y < size.row)}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        ListHeaderComponent={
-          header ? (
-            <>
-              {header}
-              {head}
-            </>
-          ) : null
-        }
-        ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
-        ListFooterComponent={query.isFetchingNextPage ? <SkeletonRows count={2} /> : null}
-      />
+      <View style={styles.fill}>
+        <FlashList
+          ref={list}
+          testID="list"
+          data={items}
+          keyExtractor={keyOf}
+          renderItem={renderItem}
+          {...useRefresh()}
+          onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage?.()}
+          onEndReachedThreshold={1.5}
+          // At the top, new rows come into sight. Further down, they must not move the rows being read.
+          maintainVisibleContentPosition={{ disabled: atTop }}
+          onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          ListHeaderComponent={
+            header ? (
+              <>
+                {header}
+                {head}
+              </>
+            ) : null
+          }
+          ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
+          ListFooterComponent={query.isFetchingNextPage ? <SkeletonRows count={2} /> : null}
+        />
+        {items.length > 0 && <PinnedHead ref={pinned}>{!!header && head}</PinnedHead>}
+      </View>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  whole: { flex: 1 },
-});
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonTexts } from '@/constants/texts/common';
 import { rescueFocus } from '@/lib/focus';
 import { useLayout } from '@/lib/layout';
+import { RoomContext, useRoom } from '@/lib/room';
 import { useShortcuts } from '@/lib/shortcuts';
 import { useTexts } from '@/lib/texts';
 import { colors, size, space } from '@/themes';
@@ -44,10 +45,11 @@ export function DetailPane({ title, onBack, actions, query, footer, fixed, child
   useEffect(() => {
     if (opened && !split) rescueFocus(pane.current);
   }, [opened, split]);
+  const room = Math.min(useRoom() - 2 * space.lg, size.form);
   const content = (
     <View style={[styles.column, styles.content, fixed && styles.fill]}>
       {!split && <OfflineBanner asOfMs={query?.dataUpdatedAt} />}
-      {children}
+      <RoomContext value={room}>{children}</RoomContext>
     </View>
   );
   return (
@@ -93,7 +95,7 @@ const styles = StyleSheet.create({
     paddingRight: space.sm,
   },
   headWithBack: { paddingLeft: space.xs },
-  lowerHead: { marginTop: space.xl },
+  lowerHead: { marginTop: space.lg },
   content: { flexGrow: 1, gap: space.md, paddingTop: space.sm, paddingBottom: space.lg },
   footer: { borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
   buttons: { gap: space.sm, paddingVertical: space.md },

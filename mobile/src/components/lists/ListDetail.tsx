@@ -1,6 +1,7 @@
 import { createContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { concealed, useLayout } from '@/lib/layout';
+import { RoomContext, useRoom } from '@/lib/room';
 import type { Selection } from '@/lib/selection';
 import { colors } from '@/themes';
 import { CrashBoundary } from '../feedback/CrashBoundary';
@@ -10,34 +11,39 @@ interface Props {
   selection: Selection;
   /** A `DetailPane` for the chosen row. It is mounted anew for each row. */
   detail(key: string): ReactNode;
-  /** Beside the list while nothing is chosen: a summary of the list is more use than a hint. */
-  overview: ReactNode;
+  /** Being removed: do not use. */
+  overview?: ReactNode;
   /** A fixed `Screen` with the filters and the `DataList`. */
   children: ReactNode;
 }
 
 export const CloseDetailContext = createContext<(() => void) | undefined>(undefined);
 
-const PANE = { share: 0.3, min: 362, max: 520 };
+const PANE = { share: 0.3, min: 360, max: 520 };
 
 /**
- * A list with its detail: beside it where there is room, and over it elsewhere. Both panes stay mounted in the same
- * place at every width, which is what keeps scroll positions and half-typed text through a rotation.
+ * A list, which has the whole width until a row is chosen. Its detail is then beside it where there is room, and over it
+ * elsewhere. Both panes stay mounted in the same place at every width,
+ * which is what keeps scroll positions and half-typed text through a rotation.
  */
 export function ListDetail({ selection, detail, overview, children }: Props): ReactElement {
   const { split } = useLayout();
   const { width } = useWindowDimensions();
   const { selected, close } = selection;
   const paneWidth = Math.round(Math.min(PANE.max, Math.max(PANE.min, width * PANE.share)));
+  const room = useRoom();
+  const beside = split && (!!selected || !!overview);
   return (
     <View style={styles.panes}>
       <View testID="list-pane" {...concealed(!split && !!selected, styles.list)}>
-        {children}
+        <RoomContext value={beside ? room - paneWidth : room}>{children}</RoomContext>
       </View>
-      {(split || !!selected) && (
+      {(beside || !!selected) && (
         <View testID="detail-pane" style={split ? [styles.beside, { width: paneWidth }] : styles.over}>
           <CloseDetailContext value={selected ? close : undefined}>
-            <CrashBoundary key={selected}>{selected ? detail(selected) : overview}</CrashBoundary>
+            <RoomContext value={beside ? paneWidth : room}>
+              <CrashBoundary key={selected}>{selected ? detail(selected) : overview}</CrashBoundary>
+            </RoomContext>
           </CloseDetailContext>
         </View>
       )}

@@ -1,11 +1,12 @@
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { focusIsOn, moveFocusTo } from '@/lib/focus';
-import { colors, space } from '@/themes';
+import { colors, size, space } from '@/themes';
 import { Touchable } from '../buttons/Touchable';
 import { rowLayout } from './Row';
 
 interface Props {
+  form: 'row' | 'table' | 'dense';
   chosen: boolean;
   /** A list with a selection is one stop for the Tab key, and arrows move inside it. */
   tabStop: boolean;
@@ -15,7 +16,7 @@ interface Props {
 
 const TEST_ID = 'list-row';
 
-export function ListRow({ chosen, tabStop, onPress, children }: Props): ReactElement {
+export function ListRow({ form, chosen, tabStop, onPress, children }: Props): ReactElement {
   const row = useRef<View>(null);
   useEffect(() => {
     if (chosen && focusIsOn(TEST_ID)) moveFocusTo(row.current);
@@ -23,7 +24,7 @@ export function ListRow({ chosen, tabStop, onPress, children }: Props): ReactEle
 
   if (!onPress) {
     return (
-      <View testID={TEST_ID} style={styles.row}>
+      <View testID={TEST_ID} style={[styles.row, styles[form]]}>
         {children}
       </View>
     );
@@ -35,7 +36,7 @@ export function ListRow({ chosen, tabStop, onPress, children }: Props): ReactEle
       tabIndex={tabStop || Platform.OS !== 'web' ? 0 : -1}
       aria-current={chosen}
       onPress={onPress}
-      style={[styles.row, chosen && styles.chosen]}
+      style={[styles.row, styles[form], chosen && styles.chosen]}
       activeStyle={chosen ? styles.chosen : undefined}
     >
       {chosen && <View style={styles.mark} />}
@@ -47,6 +48,8 @@ export function ListRow({ chosen, tabStop, onPress, children }: Props): ReactEle
 const styles = StyleSheet.create({
   // Rows and table lines are equally tall, so that a change of width keeps the place in the list.
   row: { ...rowLayout, borderBottomWidth: 1, borderColor: colors.line },
+  table: { minHeight: size.tableRow, paddingVertical: space.xs + space.xxs },
+  dense: { minHeight: size.dense, paddingVertical: space.xs },
   chosen: { backgroundColor: colors.greenTint },
   mark: { position: 'absolute', left: 0, top: 0, bottom: 0, width: space.xs, backgroundColor: colors.green },
 });

@@ -32,15 +32,15 @@ interface Props extends RowContent {
 
 function Quiet({ children }: { children: ReactNode }): ReactNode {
   if (typeof children !== 'string') return children;
-  return <Note numberOfLines={1}>{children}</Note>;
+  return <Note numberOfLines={3}>{children}</Note>;
 }
 
-/** A title over a quieter line: the left of a row, or a table's cell. */
+/** A title over a quieter line: the left of a row. Words wrap rather than being cut; an ID is an `Identifier`. */
 export function TwoLines({ title, subtitle }: Pick<RowContent, 'title' | 'subtitle'>): ReactElement {
   return (
     <View style={styles.lines}>
       {typeof title === 'string' ? (
-        <Text weight="medium" numberOfLines={1}>
+        <Text weight="medium" numberOfLines={3}>
           {title}
         </Text>
       ) : (

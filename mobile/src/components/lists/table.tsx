@@ -12,38 +12,56 @@ export interface Column<Item> {
   align?: 'right';
   /** Left out where the table is too narrow: the highest number first. */
   optional?: number;
-  /** Text, or any element. */
+  /** Once left out, its text goes on a second line in the column of this title. */
+  under?: string;
+  /** Text, or any element. One line keeps the table dense. */
   cell(item: Item): ReactNode;
+}
+
+export interface FittedColumn<Item> extends Column<Item> {
+  /** The columns that were left out and stand under this one. */
+  folded: readonly Column<Item>[];
+  style: ViewStyle;
+}
+
+function widthOf(columns: readonly Column<never>[]): number {
+  const padding = 2 * rowLayout.paddingHorizontal - rowLayout.gap;
+  return columns.reduce((sum, column) => sum + column.width + rowLayout.gap, padding);
+}
+
+function thoseThatFit<Item>(
+  columns: readonly Column<Item>[],
+  width: number,
+): readonly Column<Item>[] | undefined {
+  if (widthOf(columns) <= width) return columns;
+  const last = Math.max(...columns.map((column) => column.optional ?? 0));
+  const others = columns.filter((column) => column.optional !== last);
+  return last > 0 ? thoseThatFit(others, width) : undefined;
 }
 
 /** The columns that fit, or undefined if even the required ones do not. */
 export function fitColumns<Item>(
   columns: readonly Column<Item>[],
   width: number,
-): readonly Column<Item>[] | undefined {
-  const needed = columns.reduce(
-    (sum, column) => sum + column.width + rowLayout.gap,
-    2 * rowLayout.paddingHorizontal - rowLayout.gap,
-  );
-  if (needed <= width) return columns;
-  const last = Math.max(...columns.map((column) => column.optional ?? 0));
-  return last > 0
-    ? fitColumns(
-        columns.filter((column) => column.optional !== last),
-        width,
-      )
-    : undefined;
+): readonly FittedColumn<Item>[] | undefined {
+  const shown = thoseThatFit(columns, width);
+  return shown?.map((column) => ({
+    ...column,
+    folded: columns.filter((other) => other.under === column.title && !shown.includes(other)),
+    style: {
+      flexBasis: column.width,
+      flexGrow: column.width,
+      flexShrink: 1,
+      alignItems: column.align ? 'flex-end' : 'stretch',
+    },
+  }));
 }
 
-function cellStyle({ width, align }: Pick<Column<never>, 'width' | 'align'>): ViewStyle {
-  return { flexBasis: width, flexGrow: width, flexShrink: 1, alignItems: align ? 'flex-end' : 'stretch' };
-}
-
-export function TableHead<Item>({ columns }: { columns: readonly Column<Item>[] }): ReactElement {
+export function TableHead<Item>({ columns }: { columns: readonly FittedColumn<Item>[] }): ReactElement {
   return (
     <View style={[rowLayout, styles.head]}>
       {columns.map((column, index) => (
-        <View key={index} style={cellStyle(column)}>
+        <View key={index} style={column.style}>
           <Note weight="medium" align={column.align}>
             {column.title}
           </Note>
@@ -57,19 +75,28 @@ export function TableCells<Item>({
   columns,
   item,
 }: {
-  columns: readonly Column<Item>[];
+  columns: readonly FittedColumn<Item>[];
   item: Item;
 }): ReactNode {
-  return columns.map((column, index) => {
-    const content = column.cell(item);
+  return columns.map(({ cell, folded, align, style }, index) => {
+    const content = cell(item);
+    const secondLine = folded
+      .map((column) => column.cell(item))
+      .filter((words) => words && typeof words === 'string')
+      .join(' · ');
     return (
-      <View key={index} style={cellStyle(column)}>
+      <View key={index} style={style}>
         {typeof content === 'string' ? (
-          <Text numberOfLines={2} align={column.align} tabular={column.align === 'right'}>
+          <Text numberOfLines={3} align={align} tabular={align === 'right'}>
             {content}
           </Text>
         ) : (
           content
+        )}
+        {!!secondLine && (
+          <Note numberOfLines={3} align={align}>
+            {secondLine}
+          </Note>
         )}
       </View>
     );
@@ -77,5 +104,11 @@ export function TableCells<Item>({
 }
 
 const styles = StyleSheet.create({
-  head: { minHeight: space.x3, borderBottomWidth: 1, borderColor: colors.line },
+  head: {
+    minHeight: space.xxl + space.xs,
+    paddingVertical: space.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
 });

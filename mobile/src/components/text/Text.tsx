@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 import {
   ACCENT_ROOM_EM,
   BASELINE_LIFT_EM,
   colors,
   fonts,
-  TABULAR_SCALE,
-  tabularFigures,
   type TextVariant,
   typeScale,
   type Weight,
@@ -26,12 +24,11 @@ export interface Props extends TextProps {
   fontSize?: number;
 }
 
-const SYSTEM_WEIGHTS = { regular: '400', medium: '500', bold: '600' } as const;
+type Look = Required<Pick<Props, 'variant' | 'weight' | 'color'>> & Pick<Props, 'align' | 'tabular'>;
 
 /** Padding gives the accents room and margins take it back, so space texts with their parent's `gap`. */
-function spartan(fontSize: number, weight: Weight): TextStyle {
+function sized(fontSize: number): TextStyle {
   return {
-    fontFamily: fonts[weight],
     fontSize,
     paddingTop: fontSize * ACCENT_ROOM_EM,
     marginTop: fontSize * (BASELINE_LIFT_EM - ACCENT_ROOM_EM),
@@ -39,14 +36,32 @@ function spartan(fontSize: number, weight: Weight): TextStyle {
   };
 }
 
-function system(fontSize: number, weight: Weight): TextStyle {
-  return { ...tabularFigures, fontSize: fontSize * TABULAR_SCALE, fontWeight: SYSTEM_WEIGHTS[weight] };
+const styles = new Map<string, TextStyle>();
+
+/** Made once for each look. A browser then needs only class names, which keeps a list's rows cheap to draw. */
+function styleOf({ variant, weight, color, align, tabular }: Look): TextStyle {
+  const key = `${variant} ${weight} ${color} ${align} ${tabular}`;
+  const { fontSize, lineHeight } = typeScale[variant];
+  const style =
+    styles.get(key) ??
+    StyleSheet.create({
+      look: {
+        ...sized(fontSize),
+        fontFamily: fonts[weight],
+        lineHeight,
+        color,
+        ...(align && { textAlign: align }),
+        ...(tabular && { fontVariant: ['tabular-nums'] }),
+      },
+    }).look;
+  styles.set(key, style);
+  return style;
 }
 
 export function Text({
   variant = 'body',
   weight = typeScale[variant].weight,
-  fontSize = typeScale[variant].fontSize,
+  fontSize,
   color = colors.ink,
   align,
   tabular,
@@ -54,13 +69,12 @@ export function Text({
   style,
   ...rest
 }: Props): ReactElement {
-  const face = (tabular ? system : spartan)(fontSize, weight);
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}
-      style={[face, { color, textAlign: align, lineHeight: typeScale[variant].lineHeight }, style]}
+      style={[styleOf({ variant, weight, color, align, tabular }), !!fontSize && sized(fontSize), style]}
     />
   );
 }
