@@ -233,8 +233,8 @@ test('a result that comes while the user is elsewhere is announced and badged', 
 
 test.each([
   ['pc', 'en', ['Not yet sent', /At the bank since \d\d:\d\d/, 'Failed: Card closed', 'Refunded']],
-  ['tablet', 'vi', ['Chưa gửi', /Chờ ngân hàng từ \d\d:\d\d/, 'Thất bại: Card closed', 'Đã hoàn']],
-  ['phone', 'vi', ['Chưa gửi', /Chờ ngân hàng từ \d\d:\d\d/, 'Thất bại: Card closed', 'Đã hoàn']],
+  ['tablet', 'vi', ['Chưa gửi', /Chờ ngân hàng từ \d\d:\d\d/, 'Thất bại: Thẻ đã đóng', 'Đã hoàn']],
+  ['phone', 'vi', ['Chưa gửi', /Chờ ngân hàng từ \d\d:\d\d/, 'Thất bại: Thẻ đã đóng', 'Đã hoàn']],
 ])('the list tells where each refund is, on a %s in %s', async (size, language, states) => {
   const done = await merchant.refund(await merchant.pay(), 200_000);
   for (const answer of [{ status: 'failed', failureReason: 'Card closed' }, 503]) {
