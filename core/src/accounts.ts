@@ -32,7 +32,13 @@ export function passwordLengthProblem(password: string): 'too_short' | 'too_long
 /** What the activity log records, by the group that its screen filters on. */
 export const ACTIVITY_GROUPS = {
   sign_ins: ['signed_in', 'sign_in_failed', 'confirmation_failed', 'locked', 'signed_out', 'session_revoked'],
-  refunds: ['refund_requested'],
+  refunds: [
+    'refund_requested',
+    'approval_requested',
+    'refund_approved',
+    'approval_declined',
+    'approval_withdrawn',
+  ],
   users: [
     'user_invited',
     'user_changed',

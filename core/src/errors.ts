@@ -5,6 +5,7 @@ import { generalRefusals } from './refusals/general';
 import { menusRefusals } from './refusals/menus';
 import { paymentsRefusals } from './refusals/payments';
 import { payoutsRefusals } from './refusals/payouts';
+import { refundApprovalsRefusals } from './refusals/refund-approvals';
 import { refundsRefusals } from './refusals/refunds';
 import type { Wording } from './refusals/refusal';
 import { unitsRefusals } from './refusals/units';
@@ -16,6 +17,7 @@ export const ERRORS = {
   ...unitsRefusals,
   ...paymentsRefusals,
   ...refundsRefusals,
+  ...refundApprovalsRefusals,
   ...payoutsRefusals,
   ...checksRefusals,
   ...menusRefusals,

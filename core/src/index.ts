@@ -17,6 +17,7 @@ export * from './payout-carry';
 export * from './payout-terms';
 export * from './payouts';
 export * from './recon-files';
+export * from './refund-approvals';
 export * from './refunds';
 export * from './roles';
 export * from './totals';

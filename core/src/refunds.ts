@@ -6,7 +6,9 @@ import { isCaptured, type PaymentStatus } from './payments';
 export const REFUND_STATUSES = ['requested', 'processing', 'succeeded', 'failed'] as const;
 export type RefundStatus = (typeof REFUND_STATUSES)[number];
 
+/** A refund is open until the bank has given its outcome. */
 export const OPEN_REFUND_STATUSES = ['requested', 'processing'] as const;
+export type OpenRefundStatus = (typeof OPEN_REFUND_STATUSES)[number];
 export const FINAL_REFUND_STATUSES = ['succeeded', 'failed'] as const;
 export type FinalRefundStatus = (typeof FINAL_REFUND_STATUSES)[number];
 
@@ -62,9 +64,30 @@ export function refundRefusal(payment: RefundablePayment, amount: number, now: D
   return refundAmountRefusal(amount, refundableAmount(payment));
 }
 
-/** A reason is counted in characters, after trimming. */
+/** The same for a person's request, which holds only for the payment as they saw it. */
+export function requestRefusal(
+  payment: RefundablePayment,
+  { amount, refundedAmountSeen }: { amount: number; refundedAmountSeen?: number | undefined },
+  now: Date,
+): ErrorBody | undefined {
+  const { refundedAmount } = payment;
+  return refundedAmountSeen === undefined || refundedAmountSeen === refundedAmount
+    ? refundRefusal(payment, amount, now)
+    : errorBody('payment_changed', { refundedAmount });
+}
+
+/** Zero-width spaces and their like, and the blank of Braille. */
+const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\u2800]/gu;
+
+/** In characters, after trimming. Every one takes room, but only those that can be seen make a reason long enough. */
 export function reasonLength(reason: string): number {
-  return [...reason.trim()].length;
+  const stored = [...reason.trim()].length;
+  return stored > MAX_REASON_LENGTH ? stored : [...reason.replace(INVISIBLE, '').trim().normalize()].length;
+}
+
+export function reasonFits(reason: string): boolean {
+  const length = reasonLength(reason);
+  return length >= MIN_REASON_LENGTH && length <= MAX_REASON_LENGTH;
 }
 
 /** The payment once a refund of this amount has succeeded. */

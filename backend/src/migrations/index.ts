@@ -11,6 +11,7 @@ import installation from './010-installation';
 import fetchLines from './011-fetch-lines';
 import entries from './012-entries';
 import filesAndCodes from './013-files-and-codes';
+import refundApprovals from './014-refund-approvals';
 import cases from './017-cases';
 import transfers from './018-transfers';
 import statements from './019-statements';
@@ -30,6 +31,7 @@ export const MIGRATIONS = {
   '011-fetch-lines': fetchLines,
   '012-entries': entries,
   '013-files-and-codes': filesAndCodes,
+  '014-refund-approvals': refundApprovals,
   '017-cases': cases,
   '018-transfers': transfers,
   '019-statements': statements,

@@ -1,5 +1,6 @@
 import { addDays, lastClosableDay } from '@merchant-payments/core';
 import { type RawBuilder, sql } from 'kysely';
+import { IS_OPEN_REFUND } from '@/domain/refunds/open';
 import type { Clock } from '@/lib/clock';
 
 const BANK_FILE_WINDOW_DAYS = 45;
@@ -16,8 +17,7 @@ const secondsSince = (column: string, clock: Clock): RawBuilder<unknown> =>
 export const BACKLOG: Record<string, Measure> = {
   refund_oldest_unanswered_seconds: {
     help: 'Age of the oldest refund that has no outcome',
-    query: (clock) =>
-      sql`select ${secondsSince('created_at', clock)} from refunds where next_attempt_at is not null`,
+    query: (clock) => sql`select ${secondsSince('created_at', clock)} from refunds where ${IS_OPEN_REFUND}`,
   },
   reversal_oldest_unanswered_seconds: {
     help: 'Age of the oldest reversal that the bank has not accepted',

@@ -66,6 +66,7 @@ async function createRecords(cashier) {
   return {
     '/transactions': payment.id,
     '/refunds': (await merchant.refund(payment, 1000)).id,
+    '/refund-approvals': (await cashier.askForApproval(payment, 1000)).body.id,
     '/settlements': (await admin.list('/settlements'))[0].id,
     '/discrepancies': (await admin.list('/discrepancies', { from: sandbox.today, to: sandbox.today }))[0].id,
     '/recon-files': (await makeFile(cashier)).id,
@@ -103,7 +104,14 @@ function ask(person, { name, method, path }, extra = {}) {
   const kind = path.split('/:id')[0];
   if (kind !== path && !ids[kind]) throw new Error(`createRecords has no record for ${name}`);
   const fields = { from: sandbox.today, to: sandbox.today, ...extra };
-  const body = { ...fields, format: 'csv', note: 'Checked with the bank', active: true, password: PASSWORD };
+  const body = {
+    ...fields,
+    format: 'csv',
+    reason: 'Not this one',
+    note: 'Checked with the bank',
+    active: true,
+    password: PASSWORD,
+  };
   return person.send(
     method,
     `${path.replace(':id', ids[kind])}?${new URLSearchParams(fields)}`,
@@ -195,11 +203,17 @@ describe('for another branch and another unit', () => {
     },
   );
 
-  test.each(FOR_MERCHANTS.filter(({ path }) => path.includes(':')))(
+  test.each(FOR_MERCHANTS.filter(({ path }) => path.includes(':id')))(
     '$name does not find this branch’s record',
     async (route) => {
       await expectOutsidersRefused(route);
       const owner = admittedBy(route.access).includes('branch_user') ? people.branch_user : merchant.admin;
+      // A request is decided once, and by someone else than asked for it.
+      const isDecision = route.name.startsWith('POST /refund-approvals');
+      if (isDecision) {
+        const asker = route.path.endsWith('withdraw') ? owner : merchant.admin;
+        ids['/refund-approvals'] = (await asker.askForApproval(await merchant.pay(), 1000)).body.id;
+      }
       expect((await ask(owner, route)).status).toBe(200);
     },
   );

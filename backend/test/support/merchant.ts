@@ -36,14 +36,22 @@ export class Person extends Client {
   }
 
   /** Any reply to a refund request, refusals included. */
-  requestRefund(payment, amount: number, { key = randomUUID(), ...fields } = {}) {
+  requestRefund(payment, amount: number, fields = {}) {
+    return this.#request('/refunds', payment, amount, fields);
+  }
+
+  askForApproval(payment, amount: number, fields = {}) {
+    return this.#request('/refund-approvals', payment, amount, fields);
+  }
+
+  #request(path: string, payment, amount: number, { key = randomUUID(), ...fields }) {
     const body = {
       transactionId: payment.id,
       amount,
       reason: 'Customer returned the goods',
       password: PASSWORD,
     };
-    return this.send('POST', '/refunds', { ...body, ...fields }, { 'idempotency-key': key });
+    return this.send('POST', path, { ...body, ...fields }, { 'idempotency-key': key });
   }
 }
 

@@ -25,8 +25,12 @@ export const user = z.object({
 });
 export type User = z.infer<typeof user>;
 
-/** A user with the state of their sign-in. */
+/** The most that a user may request in a day without approval. Null is no limit. */
+export const refundLimit = money.min(0).nullable();
+
+/** A user with their limit and the state of their sign-in. */
 export const account = user.extend({
+  refundLimit,
   failedLogins: count,
   lockedUntil: time.nullable(),
   /** Invited, and has not chosen a password yet. */
@@ -67,9 +71,15 @@ const activityDetails = z
     name: z.string(),
     email: z.string(),
     role: z.enum(ROLES),
-    before: user.partial(),
-    after: user.partial(),
+    before: account.partial(),
+    after: account.partial(),
+    refundLimit,
     refundId: id,
+    approvalId: id,
+    /** Whose request was approved, declined or withdrawn. */
+    requestedBy: id,
+    requestedByName: z.string(),
+    declineReason: z.string(),
     transactionId: id,
     orderId: z.string(),
     amount: money,

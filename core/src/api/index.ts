@@ -8,6 +8,7 @@ import { operationsCalls } from './operations';
 import { paymentsCalls } from './payments';
 import { payoutsCalls } from './payouts';
 import { reconFilesCalls } from './recon-files';
+import { refundApprovalsCalls } from './refund-approvals';
 import { refundsCalls } from './refunds';
 import { reportsCalls } from './reports';
 import { unitsCalls } from './units';
@@ -26,6 +27,7 @@ export * from './operations';
 export * from './payments';
 export * from './payouts';
 export * from './recon-files';
+export * from './refund-approvals';
 export * from './refunds';
 export * from './reports';
 export * from './units';
@@ -42,6 +44,7 @@ export const CALLS = {
   ...paymentsCalls,
   ...payoutsCalls,
   ...reconFilesCalls,
+  ...refundApprovalsCalls,
   ...refundsCalls,
   ...reportsCalls,
   ...unitsCalls,

@@ -6,6 +6,7 @@ import {
   MAX_REASON_LENGTH,
   MIN_REASON_LENGTH,
   MIN_REFUND_AMOUNT,
+  reasonFits,
   REFUND_STATUSES,
 } from '../refunds';
 import { typedPassword } from './accounts';
@@ -40,6 +41,9 @@ export const refund = z.object({
   reason: z.string(),
   requestedBy: id,
   requestedByName: z.string(),
+  /** The second person, where it was past the requester's daily limit. */
+  approvedBy: id.nullable(),
+  approvedByName: z.string().nullable(),
   status: z.enum(REFUND_STATUSES),
   bankRef: z.string().nullable(),
   /** Null unless the bank refused with a documented code. */
@@ -71,15 +75,38 @@ const providerRefund = refund.extend({
 });
 export type ProviderRefund = z.infer<typeof providerRefund>;
 
-const newRefund = z.object({
+export const idempotencyKey = idempotencyHeader.shape['idempotency-key'];
+export const reason = typedText(MIN_REASON_LENGTH, MAX_REASON_LENGTH).refine(
+  reasonFits,
+  `must have at least ${MIN_REASON_LENGTH} characters that can be seen`,
+);
+
+export const newRefund = z.object({
   transactionId: id,
   amount: money.min(MIN_REFUND_AMOUNT, 'must be at least 1,000'),
-  reason: typedText(MIN_REASON_LENGTH, MAX_REASON_LENGTH),
+  reason,
+  /** The payment's `refundedAmount` as the person saw it. If it differs by now, the request is refused. */
+  refundedAmountSeen: money.min(0).optional(),
   password: typedPassword,
 });
 export type NewRefund = z.infer<typeof newRefund>;
 
 const listFilters = { ...optionalPeriod, status: z.enum(REFUND_STATUSES).optional(), ...paging };
+
+const refundFilters = z.object({
+  ...optionalPeriod,
+  scope,
+  /** `open` is requested or processing. */
+  status: z.enum([...REFUND_STATUSES, 'open']).optional(),
+  requestedBy: id.optional(),
+  q: z.string().trim().pipe(exactText(0, 100)).optional(),
+});
+export type RefundFilters = z.output<typeof refundFilters>;
+
+/** `count` includes failed refunds, whose amounts are in neither sum. */
+const sums = z.object({ count, refunded: money, inProgress: money });
+const refundTotals = sums.extend({ requesters: z.array(sums.extend({ id, name: z.string() })) });
+export type RefundTotals = z.infer<typeof refundTotals>;
 
 export const refundsCalls = defineCalls({
   'POST /refunds': {
@@ -91,16 +118,17 @@ export const refundsCalls = defineCalls({
     reply: refund,
   },
   'GET /refunds': {
-    summary: 'Refunds. With idempotencyKey, the one that this user requested under that key',
+    summary:
+      'Refunds. `q` finds any part of an order ID, reference or bank reference, a card’s last 4, or an amount. With idempotencyKey, the one that this user requested under that key',
     access: 'user',
-    query: z
-      .object({
-        scope,
-        idempotencyKey: idempotencyHeader.shape['idempotency-key'].optional(),
-        ...listFilters,
-      })
-      .check(validPeriod),
+    query: refundFilters.extend({ idempotencyKey: idempotencyKey.optional(), ...paging }).check(validPeriod),
     reply: pageOf(refund),
+  },
+  'GET /refunds/totals': {
+    summary: 'The sums of the refunds that the same filters list, in all and for each requester',
+    access: 'user',
+    query: refundFilters.check(validPeriod),
+    reply: refundTotals,
   },
   'GET /refunds/:id': { summary: 'A refund', access: 'user', params: idParams, reply: refund },
   'GET /provider/refunds': {

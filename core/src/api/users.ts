@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ROLES } from '../roles';
-import { account } from './accounts';
+import { account, refundLimit } from './accounts';
 import { defineCalls } from './contract';
 import { email, id, idParams, name, pageOf, paging } from './fields';
 
@@ -10,6 +10,7 @@ const userFields = z.object({
   role: z.enum(ROLES),
   branchId: id.nullable(),
   canRefund: z.boolean(),
+  refundLimit: refundLimit.optional(),
 });
 const userChange = userFields.extend({ active: z.boolean() }).partial();
 export type UserChange = z.infer<typeof userChange>;

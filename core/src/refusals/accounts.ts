@@ -1,4 +1,8 @@
+import { LOCKOUT_MS } from '../accounts';
+import { MINUTE_MS } from '../days';
 import { refusal } from './refusal';
+
+const LOCK_MINUTES = LOCKOUT_MS / MINUTE_MS;
 
 export const accountsRefusals = {
   wrong_credentials: refusal(401, 'The email or password is wrong.', 'Email hoặc mật khẩu không đúng.'),
@@ -13,7 +17,17 @@ export const accountsRefusals = {
     'The code is wrong. Enter the one that the app shows now.',
     'Mã không đúng. Hãy nhập mã đang hiện trong ứng dụng.',
   ),
-  wrong_password: refusal(403, 'The password is wrong.', 'Mật khẩu không đúng.'),
+  wrong_password: refusal<{ attemptsLeft: number }>(
+    403,
+    ({ attemptsLeft }) =>
+      attemptsLeft === 0
+        ? `The password is wrong. Your account is now locked for ${LOCK_MINUTES} minutes.`
+        : `The password is wrong. ${attemptsLeft} more wrong ${attemptsLeft === 1 ? 'try locks' : 'tries lock'} your account for ${LOCK_MINUTES} minutes.`,
+    ({ attemptsLeft }) =>
+      attemptsLeft === 0
+        ? `Mật khẩu không đúng. Tài khoản của bạn đã bị tạm khóa ${LOCK_MINUTES} phút.`
+        : `Mật khẩu không đúng. Nhập sai thêm ${attemptsLeft} lần, tài khoản sẽ bị tạm khóa ${LOCK_MINUTES} phút.`,
+  ),
   locked: refusal<{ lockedUntil: string; secondsLeft: number }>(
     423,
     ({ secondsLeft }) =>

@@ -1,4 +1,4 @@
-import { formatNumber } from '../money';
+import { formatMoney, formatNumber } from '../money';
 import { refusal } from './refusal';
 
 export const refundsRefusals = {
@@ -16,6 +16,18 @@ export const refundsRefusals = {
     409,
     'A refund of this payment is in progress. Wait for its result.',
     'Giao dịch đang có một yêu cầu hoàn tiền. Vui lòng chờ kết quả.',
+  ),
+  payment_changed: refusal<{ refundedAmount: number }>(
+    409,
+    ({ refundedAmount }) =>
+      `The payment has changed since it was reviewed: ${formatMoney(refundedAmount, 'en')} of it is now refunded.`,
+    ({ refundedAmount }) =>
+      `Giao dịch đã thay đổi sau khi được xem lại: số tiền đã hoàn hiện là ${formatMoney(refundedAmount, 'vi')}.`,
+  ),
+  request_withdrawn: refusal(
+    409,
+    'This request was withdrawn, and can no longer make a refund.',
+    'Yêu cầu này đã được rút lại và không thể tạo khoản hoàn nữa.',
   ),
   refund_final: refusal(409, 'This refund already has its outcome.', 'Yêu cầu hoàn tiền này đã có kết quả.'),
   exceeds_refundable: refusal<{ refundable: number }>(

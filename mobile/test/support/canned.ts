@@ -25,6 +25,7 @@ export const ADMIN: Account = {
   name: 'Quản trị viên',
   email: 'admin@example.com',
   canRefund: true,
+  refundLimit: null,
   active: true,
   failedLogins: 0,
   lockedUntil: null,

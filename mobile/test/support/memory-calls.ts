@@ -78,6 +78,8 @@ export function memoryCalls(messages: ChatMessage[]): Handlers {
           failureReason: null,
           payoutDate: null,
           sentAt: null,
+          approvedBy: null,
+          approvedByName: null,
         } as const;
         refunds.unshift({
           ...payment,

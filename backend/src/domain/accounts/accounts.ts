@@ -26,6 +26,7 @@ function accountRows(db: Db, unitId: string) {
     .leftJoin('authenticators', 'authenticators.userId', 'users.id')
     .select([
       ...USER_COLUMNS,
+      'users.refundLimit',
       'users.createdAt',
       sql<boolean>`password_hash is null`.as('invitationPending'),
       sql<boolean>`enabled is true`.as('twoStepEnabled'),

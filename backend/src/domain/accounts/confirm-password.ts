@@ -19,6 +19,7 @@ export async function confirmPassword(context: Context, viewer: Viewer, password
   await settleAttempt(
     context,
     { username: viewer.email, user: viewer, failure: { action: 'confirmation_failed' } },
-    () => (isRight ? { passed: undefined } : { failed: errorBody('wrong_password') }),
+    (_trx, attemptsLeft) =>
+      isRight ? { passed: undefined } : { failed: errorBody('wrong_password', { attemptsLeft }) },
   );
 }

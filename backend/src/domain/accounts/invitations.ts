@@ -10,7 +10,8 @@ import { readAccount } from './accounts';
 import { createLink } from './links';
 import { invitationMail } from './mails';
 
-export type NewUser = Pick<User, 'unitId' | 'email' | 'name' | 'role' | 'branchId' | 'canRefund'>;
+export type NewUser = Pick<User, 'unitId' | 'email' | 'name' | 'role' | 'branchId' | 'canRefund'> &
+  Partial<Pick<Account, 'refundLimit'>>;
 
 /** For `.catch` on a write to `users`. A branch of another unit is a 404. */
 export const refuseBrokenUser = refuseOn({

@@ -60,12 +60,12 @@ export type Verdict<Result> = { passed: Result } | { failed: ErrorBody };
 export async function settleAttempt<Result>(
   context: Context,
   attempt: Attempt,
-  judge: (trx: Db) => Promise<Verdict<Result>> | Verdict<Result>,
+  judge: (trx: Db, attemptsLeftIfFailed: number) => Promise<Verdict<Result>> | Verdict<Result>,
 ): Promise<Result> {
   const verdict = await context.preparedDb.transaction().execute(async (trx) => {
     await sql`select pg_advisory_xact_lock(hashtext('attempts'), hashtext(${attempt.username}))`.execute(trx);
     const failedBefore = await refuseIfLocked(context, trx, attempt.username);
-    const judged = await judge(trx);
+    const judged = await judge(trx, Math.max(0, MAX_FAILED_ATTEMPTS - failedBefore - 1));
     if ('failed' in judged) await countFailure(context, trx, attempt, failedBefore + 1);
     else if (failedBefore > 0) await clearFailures(trx, attempt.username);
     return judged;

@@ -1,12 +1,14 @@
-import { OPEN_REFUND_STATUSES, STUCK_REFUND_MS } from '@merchant-payments/core';
+import { STUCK_REFUND_MS } from '@merchant-payments/core';
 import type { Page, ParsedInput, ProviderRefund, Refund } from '@merchant-payments/core/api';
+import { sql } from 'kysely';
 import { type PayoutPlace, payoutPlaceOf, withSettlementId } from '@/domain/ledger/payout-of';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
 import { inPeriod, matching } from '@/lib/database/filters';
 import { newestFirst } from '@/lib/database/paging';
 import { found } from '@/lib/errors';
-import { type Viewer, type Visibility, within } from '@/lib/visibility';
+import { type Visibility, within } from '@/lib/visibility';
+import { IS_OPEN_REFUND } from './open';
 
 /** The part of a Refund that is in its own row. */
 export const REFUND_COLUMNS = [
@@ -16,6 +18,7 @@ export const REFUND_COLUMNS = [
   'refunds.amount',
   'refunds.reason',
   'refunds.requestedBy',
+  'refunds.approvedBy',
   'refunds.status',
   'refunds.bankRef',
   'refunds.failureCode',
@@ -35,10 +38,11 @@ function selectFromAnyUnit(db: Db) {
     .innerJoin('users', 'users.id', 'refunds.requestedBy')
     .select(REFUND_COLUMNS)
     .select(['payments.orderId', 'payments.gatewayRef', 'payments.method', 'payments.cardMasked'])
-    .select('users.name as requestedByName');
+    .select('users.name as requestedByName')
+    .select(sql<string | null>`(select name from users where id = refunds.approved_by)`.as('approvedByName'));
 }
 
-function selectRefunds(db: Db, visible: Visibility) {
+export function selectRefunds(db: Db, visible: Visibility) {
   return selectFromAnyUnit(db).where(within(visible, 'refunds'));
 }
 
@@ -48,7 +52,7 @@ function selectForProvider(db: Db) {
     .select(['branches.mid', 'attempts', 'nextAttemptAt', 'lastProblem', 'outcomeNote']);
 }
 
-function withSettlementIds<Row extends PayoutPlace>(
+export function withSettlementIds<Row extends PayoutPlace>(
   page: Page<Row>,
 ): Page<Row & Pick<Refund, 'settlementId'>> {
   return { ...page, items: page.items.map(withSettlementId) };
@@ -70,19 +74,6 @@ export async function refundsOfPayment(db: Db, visible: Visibility, paymentId: s
   return refunds.map(withSettlementId);
 }
 
-export function listRefunds(
-  db: Db,
-  viewer: Viewer,
-  visible: Visibility,
-  query: ParsedInput<'GET /refunds'>['query'],
-): Promise<Page<Refund>> {
-  const { status, idempotencyKey } = query;
-  const refunds = selectRefunds(db, visible)
-    .where(inPeriod('refunds.day', query))
-    .where(matching({ 'refunds.status': status, idempotencyKey, requestedBy: idempotencyKey && viewer.id }));
-  return newestFirst(refunds, query, 'refunds').then(withSettlementIds);
-}
-
 export async function readProviderRefund(db: Db, id: string): Promise<ProviderRefund> {
   return withSettlementId(found(await selectForProvider(db).where('refunds.id', '=', id).executeTakeFirst()));
 }
@@ -96,9 +87,7 @@ export function listProviderRefunds(
     .where(inPeriod('refunds.day', query))
     .where(matching({ 'refunds.unitId': unitId, 'refunds.status': status }))
     .$if(stuck, (all) =>
-      all
-        .where('refunds.status', 'in', OPEN_REFUND_STATUSES)
-        .where('refunds.createdAt', '<', clock.after(-STUCK_REFUND_MS).toISOString()),
+      all.where(IS_OPEN_REFUND).where('refunds.createdAt', '<', clock.after(-STUCK_REFUND_MS).toISOString()),
     );
   return newestFirst(refunds, query, 'refunds').then(withSettlementIds);
 }

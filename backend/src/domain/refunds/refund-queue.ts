@@ -1,20 +1,21 @@
+import type { OpenRefundStatus } from '@merchant-payments/core';
 import { sql } from 'kysely';
 import { askForRefund, type NoAnswer, type RefundAnswer, type RefundOrder } from '@/lib/bank/client';
 import type { CallQueue, Claim } from '@/lib/bank/lane';
 import { claimExpiry, nextAttemptTime } from '@/lib/bank/retries';
 import type { Context } from '@/lib/context';
 import { REFUND_ORDER } from './bank-orders';
+import { IS_OPEN_REFUND } from './open';
 import { settleRefund } from './settle';
 
 type RefundCall = { id: string; unitId: string; branchId: string; attempts: number; bankOrder: RefundOrder };
-type OpenStatus = 'requested' | 'processing';
 
-export function refundQueue(status: OpenStatus, maxParallel: number): CallQueue<RefundCall> {
+export function refundQueue(status: OpenRefundStatus, maxParallel: number): CallQueue<RefundCall> {
   return {
     maxParallel,
     waitingIds: async ({ db }) => {
-      const waiting = db.selectFrom('refunds').select('id').where('nextAttemptAt', 'is not', null);
-      const rows = await waiting.where('status', '=', status).orderBy('createdAt').execute();
+      const waiting = db.selectFrom('refunds').select('id').where('status', '=', status);
+      const rows = await waiting.orderBy('createdAt').execute();
       return rows.map((row) => row.id);
     },
     claim: (context, claim) => claimRefunds(context, status, claim),
@@ -22,14 +23,14 @@ export function refundQueue(status: OpenStatus, maxParallel: number): CallQueue<
   };
 }
 
-async function claimRefunds(context: Context, status: OpenStatus, claim: Claim): Promise<RefundCall[]> {
+async function claimRefunds(context: Context, status: OpenRefundStatus, claim: Claim): Promise<RefundCall[]> {
   const now = context.clock.now();
   // A new refund is due whatever its time, which a server with a faster clock may have written.
-  const isDue = status === 'requested' ? sql`is not null` : sql`<= ${now}`;
+  const isDue = status === 'requested' ? sql`true` : sql`next_attempt_at <= ${now}`;
   const chosen =
     'ids' in claim
-      ? sql`where id = any (${claim.ids}::uuid[]) and next_attempt_at is not null order by id for update`
-      : sql`where status = ${sql.lit(status)} and next_attempt_at ${isDue}
+      ? sql`where id = any (${claim.ids}::uuid[]) and ${IS_OPEN_REFUND} order by id for update`
+      : sql`where status = ${sql.lit(status)} and ${isDue}
             order by next_attempt_at limit ${claim.limit} for update skip locked`;
   const { rows } = await sql<RefundCall>`
     with chosen as (select id from refunds ${chosen})

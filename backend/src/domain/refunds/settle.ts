@@ -17,6 +17,7 @@ import { type Context, perServer } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
 import { rowSource } from '@/lib/database/rows';
 import { refuse } from '@/lib/errors';
+import { IS_OPEN_REFUND } from './open';
 import { readProviderRefund } from './read';
 
 const LIMITS = { groupItems: 200, waitingItems: 10_000 };
@@ -107,7 +108,7 @@ function lockOpenRefunds(trx: Db, ids: string[]) {
     ])
     .select(['payments.amount as paid', 'refundedAmount', 'method'])
     .where('refunds.id', '=', sql<string>`any(${ids}::uuid[])`)
-    .where('nextAttemptAt', 'is not', null)
+    .where(IS_OPEN_REFUND)
     .orderBy('refunds.id')
     .forNoKeyUpdate()
     .execute();
@@ -135,7 +136,7 @@ async function storeOutcomes(
       payout_day = case given.status when 'succeeded' then ${payoutDay}::date end,
       settled_at = ${now}, updated_at = ${now}, next_attempt_at = null
     from ${outcomeRows.table(outcomes)}
-    where refunds.id = given.id and next_attempt_at is not null`.execute(trx);
+    where refunds.id = given.id and ${IS_OPEN_REFUND}`.execute(trx);
 }
 
 async function takeMoneyOff(trx: Db, succeeded: OpenRefund[], ledger: Ledger, now: Date): Promise<void> {

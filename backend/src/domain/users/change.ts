@@ -1,5 +1,5 @@
 import { mayRefund } from '@merchant-payments/core';
-import type { Account, User, UserChange } from '@merchant-payments/core/api';
+import type { Account, UserChange } from '@merchant-payments/core/api';
 import { sql } from 'kysely';
 import { lockUser, readAccount } from '@/domain/accounts/accounts';
 import { recordActivity } from '@/domain/accounts/activity';
@@ -15,7 +15,7 @@ import { queueMail } from '@/lib/mail/queue';
 import type { Viewer } from '@/lib/visibility';
 
 const ACCESS_FIELDS = ['role', 'branchId', 'canRefund', 'active'] as const;
-const FIELDS = ['name', 'email', ...ACCESS_FIELDS] as const;
+const FIELDS = ['name', 'email', 'refundLimit', ...ACCESS_FIELDS] as const;
 
 function withChange(user: Account, change: UserChange): Account {
   const { role = user.role } = change;
@@ -43,7 +43,7 @@ export async function changeUser(
     checkBranchFitsRole(after);
     const changed = FIELDS.filter((field) => after[field] !== before[field]);
     if (changed.length === 0) return { after, changed };
-    const valuesOf = (user: User): UserChange =>
+    const valuesOf = (user: Account): UserChange =>
       Object.fromEntries(changed.map((field) => [field, user[field]]));
     await trx
       .updateTable('users')

@@ -12,11 +12,11 @@ function recordInvitation(
   context: Context,
   trx: Db,
   actor: Actor,
-  { id, name, email, role }: Account,
+  { id, name, email, role, refundLimit }: Account,
 ): Promise<void> {
   return recordActivity(trx, context, actor, {
     action: 'user_invited',
-    details: { userId: id, name, email, role },
+    details: { userId: id, name, email, role, refundLimit: refundLimit ?? undefined },
   });
 }
 

@@ -1,4 +1,4 @@
-import type { ActivityDetails, User } from '@merchant-payments/core/api';
+import type { Account, ActivityDetails } from '@merchant-payments/core/api';
 import { activityTexts } from '@/constants/texts/activity';
 import { branchTexts } from '@/constants/texts/branches';
 import { termTexts } from '@/constants/texts/terms';
@@ -18,12 +18,22 @@ export function useFacts(): (details: ActivityDetails) => { label: string; words
   const format = useFormat();
   const { branchName } = useBranches();
 
-  const ofUser = ({ name, email, role, branchId, canRefund, active }: Partial<User>): Wording => ({
+  const ofUser = ({
+    name,
+    email,
+    role,
+    branchId,
+    canRefund,
+    refundLimit,
+    active,
+  }: Partial<Account>): Wording => ({
     name,
     email,
     role: role && roles[role],
     branch: branchId === null ? terms.allBranches : branchName(branchId),
     permission: canRefund !== undefined && (canRefund ? terms.mayRefund : t.mayNotRefund),
+    refundLimit:
+      refundLimit === null ? t.noLimit : refundLimit !== undefined && t.limit(format.money(refundLimit)),
     status: active !== undefined && (active ? terms.active : terms.inactive),
   });
   const ofChange = ({ before = {}, after = {} }: ActivityDetails): Wording => {
@@ -40,7 +50,9 @@ export function useFacts(): (details: ActivityDetails) => { label: string; words
       ...ofChange(details),
       amount: amount !== undefined && format.money(amount),
       orderId: details.orderId,
+      requester: details.requestedByName,
       reason: details.reason,
+      declineReason: details.declineReason,
       account: account && accountBefore ? t.changed(accountBefore, account) : account,
       mode: mode && modes[mode],
       starts: fromDay && t.fromDay(format.day(fromDay)),

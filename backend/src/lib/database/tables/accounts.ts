@@ -12,6 +12,7 @@ export interface AccountTables {
     email: string;
     name: string;
     canRefund: boolean;
+    refundLimit: number | null;
     active: Generated<boolean>;
     passwordHash: string | null;
     createdAt: Instant;

@@ -1,17 +1,33 @@
-import type { BankRefusalCode, Day, RefundStatus } from '@merchant-payments/core';
+import type { ApprovalStatus, BankRefusalCode, Day, RefundStatus } from '@merchant-payments/core';
 import type { Generated } from 'kysely';
 import type { Instant } from './columns';
 
+interface Request {
+  id: string;
+  unitId: string;
+  branchId: string;
+  paymentId: string;
+  amount: number;
+  reason: string;
+  requestedBy: string;
+  idempotencyKey: string;
+}
+
 export interface RefundTables {
-  refunds: {
-    id: string;
-    unitId: string;
-    branchId: string;
-    paymentId: string;
-    amount: number;
-    reason: string;
-    requestedBy: string;
-    idempotencyKey: string;
+  refundKeys: { userId: string; key: string };
+  refundApprovals: Request & {
+    refundedAmountSeen: number;
+    status: Exclude<ApprovalStatus, 'lapsed'>;
+    createdAt: Instant;
+    lapsesAt: Instant;
+    decidedBy: string | null;
+    decidedAt: Instant | null;
+    declineReason: string | null;
+  };
+  refunds: Request & {
+    refundedAmountSeen: number | null;
+    approvalId: string | null;
+    approvedBy: string | null;
     status: RefundStatus;
     bankRef: string | null;
     failureCode: BankRefusalCode | null;
