@@ -8,6 +8,7 @@ import { payoutsRefusals } from './refusals/payouts';
 import { refundApprovalsRefusals } from './refusals/refund-approvals';
 import { refundsRefusals } from './refusals/refunds';
 import type { Wording } from './refusals/refusal';
+import { transfersRefusals } from './refusals/transfers';
 import { unitsRefusals } from './refusals/units';
 
 /** Every refusal of the API with its HTTP status and words, so that the server and the app say the same. */
@@ -19,6 +20,7 @@ export const ERRORS = {
   ...refundsRefusals,
   ...refundApprovalsRefusals,
   ...payoutsRefusals,
+  ...transfersRefusals,
   ...checksRefusals,
   ...menusRefusals,
 };

@@ -22,3 +22,4 @@ export * from './refunds';
 export * from './roles';
 export * from './totals';
 export * from './transfers';
+export * from './working-days';
