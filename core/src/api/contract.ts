@@ -16,6 +16,8 @@ export interface Call {
   query?: z.ZodType;
   headers?: z.ZodType;
   body?: z.ZodType;
+  /** For a JSON body that may be larger than the server's usual limit. */
+  maxBodyBytes?: number;
   /** The body is not JSON: a file as it is, or a multipart form. The handler reads it as a stream. */
   upload?: 'file' | 'multipart';
   /** Absent where the reply is not JSON, such as a download. */

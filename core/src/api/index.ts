@@ -1,4 +1,5 @@
 import { accountsCalls } from './accounts';
+import { calendarCalls } from './calendar';
 import { chatCalls } from './chat';
 import { checksCalls } from './checks';
 import { feesCalls } from './fees';
@@ -11,11 +12,13 @@ import { reconFilesCalls } from './recon-files';
 import { refundApprovalsCalls } from './refund-approvals';
 import { refundsCalls } from './refunds';
 import { reportsCalls } from './reports';
+import { transfersCalls } from './transfers';
 import { unitsCalls } from './units';
 import { usersCalls } from './users';
 import type { z } from 'zod';
 
 export * from './accounts';
+export * from './calendar';
 export * from './chat';
 export * from './checks';
 export * from './contract';
@@ -30,11 +33,13 @@ export * from './recon-files';
 export * from './refund-approvals';
 export * from './refunds';
 export * from './reports';
+export * from './transfers';
 export * from './units';
 export * from './users';
 
 export const CALLS = {
   ...accountsCalls,
+  ...calendarCalls,
   ...chatCalls,
   ...checksCalls,
   ...feesCalls,
@@ -47,6 +52,7 @@ export const CALLS = {
   ...refundApprovalsCalls,
   ...refundsCalls,
   ...reportsCalls,
+  ...transfersCalls,
   ...unitsCalls,
   ...usersCalls,
 };

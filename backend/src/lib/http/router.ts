@@ -72,6 +72,7 @@ export function createRouter(app: FastifyInstance, context: Context, authenticat
         method,
         url: `/api${path}`,
         config: { call },
+        bodyLimit: call.maxBodyBytes,
         schema: schemaOf(call),
         // Before the body is read, so that a stranger cannot make the server parse anything.
         onRequest: async (request) => {
