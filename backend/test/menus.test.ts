@@ -37,3 +37,20 @@ test("a key that is unknown, repeated or not the role's is refused", async () =>
     expect((await cashier.send('PUT', '/menu-prefs', { items })).code).toBe('invalid_request');
   }
 });
+
+test('a change of one item leaves the others, also when several come at once', async () => {
+  const { admin } = await createMerchant(sandbox);
+  const change = (body) => admin.send('PATCH', '/menu-prefs', body);
+  await change({ key: 'chat', after: null });
+  await change({ key: 'dashboard', after: 'transactions' });
+  const replies = await Promise.all(
+    menuKeysOf('hq_admin')
+      .slice(0, 7)
+      .map((key) => change({ key, pinned: true })),
+  );
+  expect(replies.filter(({ code }) => code === 'too_many_pinned')).toHaveLength(1);
+
+  const menu = await admin.get('/menu-prefs');
+  expect(keysOf(menu).slice(0, 4)).toEqual(['chat', 'transactions', 'dashboard', 'payouts']);
+  expect(menu.items.filter(({ pinned }) => pinned)).toHaveLength(6);
+});

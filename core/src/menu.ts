@@ -40,3 +40,24 @@ export function completeMenu(saved: MenuItem[], role: Role): MenuItem[] {
   const rest = keys.filter((key) => !kept.some((item) => item.key === key));
   return [...kept, ...rest.map((key, index) => ({ key, order: nextOrder + index, pinned: false }))];
 }
+
+/** A pin or a move of one item. `after` is the item that it follows, or null for the top. */
+export interface MenuChange {
+  key: MenuKey;
+  pinned?: boolean;
+  after?: MenuKey | null;
+}
+
+/** Every other item keeps its pin and its place, so a change from a device that is behind undoes nothing. */
+export function changeMenu(menu: MenuItem[], { key, pinned, after }: MenuChange): MenuItem[] {
+  const item = menu.find((each) => each.key === key);
+  if (!item) return menu;
+  const others = menu.filter((each) => each !== item);
+  const followed = others.findIndex((each) => each.key === after);
+  const place = after === null || followed >= 0 ? followed + 1 : menu.indexOf(item);
+  const changed = { ...item, pinned: pinned ?? item.pinned };
+  return [...others.slice(0, place), changed, ...others.slice(place)].map((each, order) => ({
+    ...each,
+    order,
+  }));
+}

@@ -75,7 +75,7 @@ export interface EventsToServer {
   read: (mark: z.input<typeof readMark>) => void;
 }
 
-export type Topic = 'payments' | 'refunds' | 'payouts' | 'checks' | 'recon-files' | 'unit';
+export type Topic = 'payments' | 'refunds' | 'payouts' | 'checks' | 'recon-files' | 'unit' | 'menu';
 
 export interface SettledRefund {
   id: string;

@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { MENU_KEYS } from '../menu';
 import { defineCalls } from './contract';
 
-const menuItem = z.object({ key: z.enum(MENU_KEYS), order: z.int(), pinned: z.boolean() });
+const menuKey = z.enum(MENU_KEYS);
+const menuItem = z.object({ key: menuKey, order: z.int(), pinned: z.boolean() });
 
 const menuPrefs = z.object({ items: z.array(menuItem) });
 
@@ -23,6 +24,13 @@ export const menusCalls = defineCalls({
     summary: 'Save the order and pins. Items that are left out follow, unpinned',
     access: 'user',
     body: chosenPrefs,
+    reply: menuPrefs,
+  },
+  'PATCH /menu-prefs': {
+    summary:
+      'Pin, unpin or move one item, and leave the rest. `after` is the item that it follows, or null for the top',
+    access: 'user',
+    body: z.object({ key: menuKey, pinned: z.boolean().optional(), after: menuKey.nullish() }),
     reply: menuPrefs,
   },
 });

@@ -2,6 +2,11 @@ import { refusal } from './refusal';
 
 export const unitsRefusals = {
   mid_taken: refusal(409, 'Another branch has this merchant ID.', 'Mã MID này đã thuộc về chi nhánh khác.'),
+  branch_name_taken: refusal(
+    409,
+    'Another branch has this name. Choose one that tells them apart.',
+    'Đã có chi nhánh khác mang tên này. Hãy chọn tên khác để dễ phân biệt.',
+  ),
   head_office_taken: refusal(409, 'The unit already has a head office.', 'Đơn vị đã có trụ sở chính.'),
   no_head_office: refusal(
     409,

@@ -1,4 +1,5 @@
 import type { Branch } from '@merchant-payments/core/api';
+import { useMemo } from 'react';
 import { termTexts } from '@/constants/texts/terms';
 import { useWholeList } from './api/hooks';
 import { useTexts } from './texts';
@@ -15,9 +16,19 @@ interface Branches {
   scopeName(id: BranchId): string;
 }
 
+/** A unit may still have two branches of one name. Their merchant IDs tell them apart. */
+function withDistinctNames(branches: Branch[]): Branch[] {
+  const counts = new Map<string, number>();
+  for (const { name } of branches) counts.set(name, (counts.get(name) ?? 0) + 1);
+  return branches.map((branch) =>
+    counts.get(branch.name) === 1 ? branch : { ...branch, name: `${branch.name} (${branch.mid})` },
+  );
+}
+
 export function useBranches(): Branches {
   const { allBranches } = useTexts(termTexts);
-  const { items: branches } = useWholeList('GET /branches');
+  const { items } = useWholeList('GET /branches');
+  const branches = useMemo(() => withDistinctNames(items), [items]);
   const branchOf = (id: BranchId): Branch | undefined => branches.find((branch) => branch.id === id);
   const branchName = (id: BranchId): string => branchOf(id)?.name ?? '';
   return { branches, branchOf, branchName, scopeName: (id) => (id ? branchName(id) : allBranches) };

@@ -55,7 +55,7 @@ export async function resetPassword(
   const { id, email } = await ownerOfLink(context, context.db, token);
   await refuseCommonPassword(password, email);
   const passwordHash = await hashPassword(password);
-  const closeSockets = await context.db.transaction().execute(async (trx) => {
+  const { user, closeSockets } = await context.db.transaction().execute(async (trx) => {
     const user = await lockUser(trx, id);
     // Again under the lock: of two requests with one link, only the first finds it.
     await ownerOfLink(context, trx, token);
@@ -64,9 +64,10 @@ export async function resetPassword(
     await recordActivity(trx, context, user, {
       action: user.passwordHash ? 'password_reset' : 'invitation_accepted',
     });
-    return endSessions(context, trx, id);
+    return { user, closeSockets: await endSessions(context, trx, id) };
   });
   closeSockets();
+  context.events.emit('changed', { topic: 'unit', unitId: user.unitId, branchId: user.branchId });
 }
 
 export async function changePassword(

@@ -9,6 +9,7 @@ import { newestFirst, type Paging } from '@/lib/database/paging';
 import type { Tables } from '@/lib/database/tables';
 import { found } from '@/lib/errors';
 import { type Viewer, type Visibility, within } from '@/lib/visibility';
+import { requireOwnName } from './branch-names';
 
 /** Only the provider's list has `bankAccount` in its reply's schema, so only that one passes it on. */
 type BranchWithAccount = Branch & { bankAccount: string };
@@ -39,14 +40,18 @@ export async function addBranch(
   context: Context,
   fields: ParsedInput<'POST /provider/branches'>['body'],
 ): Promise<Branch> {
-  const branch = await context.db
-    .insertInto('branches')
-    .values({ id: randomUUID(), ...fields, createdAt: context.clock.now() })
-    .returningAll()
-    .executeTakeFirstOrThrow()
-    .catch(
-      refuseOn({ branch_mid: 'mid_taken', one_head_office: 'head_office_taken', branch_unit: 'not_found' }),
-    );
+  const branch = await context.db.transaction().execute(async (trx) => {
+    const added = await trx
+      .insertInto('branches')
+      .values({ id: randomUUID(), ...fields, createdAt: context.clock.now() })
+      .returningAll()
+      .executeTakeFirstOrThrow()
+      .catch(
+        refuseOn({ branch_mid: 'mid_taken', one_head_office: 'head_office_taken', branch_unit: 'not_found' }),
+      );
+    await requireOwnName(trx, added);
+    return added;
+  });
   return announced(context, branch);
 }
 
@@ -57,19 +62,22 @@ export async function changeBranch(
   changes: ParsedInput<'PATCH /branches/:id'>['body'],
 ): Promise<Branch> {
   const branch = await context.db.transaction().execute(async (trx) => {
-    const changed = await trx
+    const before = await trx.selectFrom('branches').select('name').where('id', '=', id).executeTakeFirst();
+    const updated = await trx
       .updateTable('branches')
       .set((row) => ({ name: changes.name ?? row.ref('name'), active: changes.active ?? row.ref('active') }))
       .where(within(visible, 'branches', 'id'))
       .where('id', '=', id)
       .returningAll()
       .executeTakeFirst();
-    const { name, active } = found(changed);
+    const changed = found(updated);
+    const { name, active } = changed;
+    if (name !== before?.name) await requireOwnName(trx, changed);
     await recordActivity(trx, context, viewer, {
       action: 'branch_changed',
       details: { branchId: id, name, active },
     });
-    return changed!;
+    return changed;
   });
   return announced(context, branch);
 }

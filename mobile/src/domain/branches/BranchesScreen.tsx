@@ -1,4 +1,3 @@
-import type { Branch } from '@merchant-payments/core/api';
 import { type ReactElement, useState } from 'react';
 import { Card, EmptyState, FilterBar, Loaded, Screen } from '@/components';
 import { branchTexts } from '@/constants/texts/branches';
@@ -21,7 +20,8 @@ export default function BranchesScreen(): ReactElement {
   const revenue = useCall('GET /dashboard', { query: period });
   const list = useWholeList('GET /branches');
   const branches = list.items;
-  const [opened, setOpened] = useState<Branch>();
+  const [openedId, setOpenedId] = useState<string>();
+  const opened = branches.find(({ id }) => id === openedId);
   return (
     <Screen title={screens.branches} subtitle={t.subtitle} query={revenue}>
       <FilterBar filters={[{ kind: 'period', defaultDays: DEFAULT_DAYS }]} />
@@ -32,14 +32,16 @@ export default function BranchesScreen(): ReactElement {
               <EmptyState icon="storefront-outline" title={t.emptyTitle} hint={t.emptyHint} />
             ) : (
               <Loaded query={revenue}>
-                {(data) => <BranchTable branches={branches} revenue={data} onOpen={setOpened} />}
+                {(data) => (
+                  <BranchTable branches={branches} revenue={data} onOpen={({ id }) => setOpenedId(id)} />
+                )}
               </Loaded>
             )
           }
         </Loaded>
       </Card>
       <PayoutModeCard />
-      {opened && <BranchSheet branch={opened} period={period} onClose={() => setOpened(undefined)} />}
+      {opened && <BranchSheet branch={opened} period={period} onClose={() => setOpenedId(undefined)} />}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { isAxiosError } from 'axios';
 import { useEffect } from 'react';
 import { http } from '@/lib/api/client';
+import { useCall } from '@/lib/api/hooks';
 import { useOnline } from '@/lib/connection';
 import { useLive, useLiveEvent } from '@/lib/live/events';
 import { stayConnected } from './connection';
@@ -33,6 +34,8 @@ function reloadAfterOwnChanges(): () => void {
 export function LiveUpdates(): null {
   const connected = useLive((live) => live.connected);
   const online = useOnline();
+  // Its reply brings a change of the user's name or rights to the whole app.
+  useCall('GET /me', {}, { background: true });
   useEffect(() => stayConnected(), []);
   useEffect(() => reloadAfterOwnChanges(), []);
   useEffect(() => {

@@ -9,9 +9,9 @@ const PAUSE_MS = 1000;
  * live without a line here.
  */
 const ONLY_CHANGED_BY: Record<string, Topic[] | undefined> = {
-  me: [],
+  me: ['unit'],
   chat: [],
-  'menu-prefs': ['unit'],
+  'menu-prefs': ['menu'],
   unit: ['unit'],
   branches: ['unit'],
   users: ['unit', 'refunds'],

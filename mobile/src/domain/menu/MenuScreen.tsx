@@ -12,11 +12,6 @@ import { MenuRow } from './MenuRow';
 import { useMenu } from './use-menu';
 import { useSaveMenu } from './use-save-menu';
 
-function moved(menu: MenuItem[], item: MenuItem, to: number): MenuItem[] {
-  const others = menu.filter(({ key }) => key !== item.key);
-  return [...others.slice(0, to), item, ...others.slice(to)];
-}
-
 export default function MenuScreen(): ReactElement {
   const t = useTexts(menuTexts);
   const { screens } = useTexts(navigationTexts);
@@ -30,7 +25,12 @@ export default function MenuScreen(): ReactElement {
   const togglePin = ({ key, pinned }: MenuItem): void => {
     if (!pinned && pinnedCount >= MAX_PINNED)
       toast.error(errorMessage({ code: 'too_many_pinned' }, language));
-    else save(menu.map((item) => (item.key === key ? { ...item, pinned: !pinned } : item)));
+    else save({ key, pinned: !pinned });
+  };
+  const move = (from: number, to: number): void => {
+    const key = menu[from]?.key;
+    const others = menu.filter((item) => item.key !== key);
+    if (key && from !== to) save({ key, after: others[to - 1]?.key ?? null });
   };
 
   return (
@@ -49,7 +49,7 @@ export default function MenuScreen(): ReactElement {
               data={menu}
               keyExtractor={({ key }) => key}
               initialNumToRender={menu.length}
-              onDragEnd={({ data, from, to }) => from !== to && save(data)}
+              onDragEnd={({ from, to }) => move(from, to)}
               renderItem={({ item, drag, isActive }) => {
                 const index = menu.findIndex(({ key }) => key === item.key);
                 return (
@@ -59,10 +59,8 @@ export default function MenuScreen(): ReactElement {
                     isDragged={isActive}
                     onDrag={drag}
                     onPin={() => togglePin(item)}
-                    onMoveUp={index > 0 ? () => save(moved(menu, item, index - 1)) : undefined}
-                    onMoveDown={
-                      index < menu.length - 1 ? () => save(moved(menu, item, index + 1)) : undefined
-                    }
+                    onMoveUp={index > 0 ? () => move(index, index - 1) : undefined}
+                    onMoveDown={index < menu.length - 1 ? () => move(index, index + 1) : undefined}
                   />
                 );
               }}

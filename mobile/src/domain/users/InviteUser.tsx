@@ -19,9 +19,9 @@ export function InviteUser({ onInvited }: { onInvited(id: string): void }): Reac
     <UserForm
       title={t.inviteTitle}
       submitLabel={t.sendInvitation}
-      initial={BLANK}
+      current={BLANK}
       saving={invite}
-      onSubmit={(body) => invite.mutate({ body }, { onSuccess })}
+      onSubmit={(changes) => invite.mutate({ body: { ...BLANK, ...changes } }, { onSuccess })}
     />
   );
 }

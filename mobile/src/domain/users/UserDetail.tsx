@@ -33,7 +33,7 @@ function EditUser({ user, onDone }: Props & { onDone(): void }): ReactElement {
     <UserForm
       title={t.edit}
       submitLabel={useTexts(commonTexts).save}
-      initial={{ name, email, role, branchId, canRefund }}
+      current={{ name, email, role, branchId, canRefund }}
       saving={change}
       onSubmit={(body) => change.mutate({ params: { id }, body }, { onSuccess })}
       onBack={onDone}

@@ -7,6 +7,7 @@ import { userTexts } from '@/constants/texts/users';
 import { EmailField } from '@/domain/accounts/EmailField';
 import { isRefusal, refusalOf } from '@/lib/api/errors';
 import { useBranches } from '@/lib/branches';
+import { useEdits } from '@/lib/edits';
 import { ALL, optionsOf } from '@/lib/filters';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
@@ -16,20 +17,20 @@ export type UserFields = Pick<User, 'name' | 'email' | 'role' | 'branchId' | 'ca
 interface Props {
   title: string;
   submitLabel: string;
-  initial: UserFields;
+  /** The user as they are now. The fields that have not been touched follow it. */
+  current: UserFields;
   saving: { isPending: boolean; error: Error | null };
-  onSubmit(fields: UserFields): void;
+  onSubmit(changes: Partial<UserFields>): void;
   onBack?(): void;
 }
 
-export function UserForm({ title, submitLabel, initial, saving, onSubmit, onBack }: Props): ReactElement {
+export function UserForm({ title, submitLabel, current, saving, onSubmit, onBack }: Props): ReactElement {
   const t = useTexts(userTexts);
   const terms = useTexts(termTexts);
   const format = useFormat();
   const { branches } = useBranches();
-  const [fields, setFields] = useState(initial);
-  const [submitted, setSubmitted] = useState<UserFields>();
-  const set = (changes: Partial<UserFields>): void => setFields({ ...fields, ...changes });
+  const { fields, edits, edit: set } = useEdits(current);
+  const [submitted, setSubmitted] = useState<typeof edits>();
   const { role, branchId } = fields;
 
   const problems = {
@@ -38,13 +39,14 @@ export function UserForm({ title, submitLabel, initial, saving, onSubmit, onBack
     branch: role === 'branch_user' && !branchId ? t.branchMissing : undefined,
   };
   const shown: Partial<typeof problems> = submitted ? problems : {};
-  const refusal = saving.error && fields === submitted ? format.error(saving.error) : undefined;
+  const refusal = saving.error && edits === submitted ? format.error(saving.error) : undefined;
   const isAboutEmail = isRefusal(saving.error, 'email_taken') || refusalOf(saving.error)?.field === 'email';
 
   const submit = (): void => {
-    setSubmitted(fields);
-    if (!saving.isPending && !Object.values(problems).some(Boolean))
-      onSubmit({ ...fields, canRefund: mayRefund(fields) });
+    setSubmitted(edits);
+    if (Object.values(problems).some(Boolean)) return;
+    // A new role starts without the refund permission unless it is sent.
+    onSubmit(edits.role ? { ...edits, canRefund: mayRefund(fields) } : edits);
   };
   const chooseRole = (chosen: Role): void => {
     if (chosen !== role)
