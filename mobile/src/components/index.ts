@@ -30,6 +30,7 @@ export { Grid } from './layout/Grid';
 export { HeaderAction } from './layout/HeaderAction';
 export { KeyboardAvoidingView } from './layout/keyboard';
 export { Screen } from './layout/Screen';
+export { dayCreated, useTimeColumn } from './lists/by-day';
 export { DataList } from './lists/DataList';
 export { DetailPane } from './lists/DetailPane';
 export { ListDetail } from './lists/ListDetail';

@@ -4,7 +4,7 @@ export const colors = {
   field: '#E6E6E6',
   line: '#E8EAED',
   lineStrong: '#D2D6DB',
-  band: '#F6F7F8',
+  band: '#F3F5F6',
   hover: '#F1F3F4',
   scrim: 'rgba(16, 22, 14, 0.4)',
 

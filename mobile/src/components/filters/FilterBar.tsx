@@ -106,7 +106,7 @@ export function FilterBar({ search, filters }: Props): ReactElement {
               label={t.filters}
               onPress={() => setOpen(true)}
             />
-            <CountBadge count={setIn(tucked).length} color={colors.green} style={styles.count} />
+            <CountBadge count={setIn(tucked).length} color={colors.green} onCorner />
           </View>
         )}
       </View>
@@ -127,5 +127,4 @@ const styles = StyleSheet.create({
   search: { maxWidth: SEARCH_WIDTH.most },
   tucked: { position: 'absolute' },
   opener: { marginLeft: 'auto' },
-  count: { position: 'absolute', top: -space.xs, right: -space.xs, pointerEvents: 'none' },
 });

@@ -30,7 +30,7 @@ interface Props<Item> {
   items: readonly Item[];
   keyOf(item: Item): string;
   /** Groups the rows under their day, so that each needs only its time. The items must be in order of day. */
-  dayOf?(item: Item): Day;
+  dayOf?(item: NoInfer<Item>): Day;
   /** The usual parts of a row, or an element that fills it. */
   row(item: Item): RowContent | ReactElement;
   /** Wherever they fit, a table of these instead of rows. */

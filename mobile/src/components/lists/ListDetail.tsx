@@ -11,8 +11,6 @@ interface Props {
   selection: Selection;
   /** A `DetailPane` for the chosen row. It is mounted anew for each row. */
   detail(key: string): ReactNode;
-  /** Being removed: do not use. */
-  overview?: ReactNode;
   /** A fixed `Screen` with the filters and the `DataList`. */
   children: ReactNode;
 }
@@ -26,23 +24,23 @@ const PANE = { share: 0.3, min: 360, max: 520 };
  * elsewhere. Both panes stay mounted in the same place at every width,
  * which is what keeps scroll positions and half-typed text through a rotation.
  */
-export function ListDetail({ selection, detail, overview, children }: Props): ReactElement {
+export function ListDetail({ selection, detail, children }: Props): ReactElement {
   const { split } = useLayout();
   const { width } = useWindowDimensions();
   const { selected, close } = selection;
   const paneWidth = Math.round(Math.min(PANE.max, Math.max(PANE.min, width * PANE.share)));
   const room = useRoom();
-  const beside = split && (!!selected || !!overview);
+  const beside = split && !!selected;
   return (
     <View style={styles.panes}>
       <View testID="list-pane" {...concealed(!split && !!selected, styles.list)}>
         <RoomContext value={beside ? room - paneWidth : room}>{children}</RoomContext>
       </View>
-      {(beside || !!selected) && (
+      {!!selected && (
         <View testID="detail-pane" style={split ? [styles.beside, { width: paneWidth }] : styles.over}>
-          <CloseDetailContext value={selected ? close : undefined}>
+          <CloseDetailContext value={close}>
             <RoomContext value={beside ? paneWidth : room}>
-              <CrashBoundary key={selected}>{selected ? detail(selected) : overview}</CrashBoundary>
+              <CrashBoundary key={selected}>{detail(selected)}</CrashBoundary>
             </RoomContext>
           </CloseDetailContext>
         </View>

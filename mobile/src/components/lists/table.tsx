@@ -45,16 +45,16 @@ export function fitColumns<Item>(
   width: number,
 ): readonly FittedColumn<Item>[] | undefined {
   const shown = thoseThatFit(columns, width);
-  return shown?.map((column) => ({
-    ...column,
-    folded: columns.filter((other) => other.under === column.title && !shown.includes(other)),
-    style: {
+  return shown?.map((column) => {
+    const folded = columns.filter((other) => other.under === column.title && !shown.includes(other));
+    const style: ViewStyle = {
       flexBasis: column.width,
-      flexGrow: column.width,
+      flexGrow: folded.reduce((share, other) => share + other.width, column.width),
       flexShrink: 1,
       alignItems: column.align ? 'flex-end' : 'stretch',
-    },
-  }));
+    };
+    return { ...column, folded, style };
+  });
 }
 
 export function TableHead<Item>({ columns }: { columns: readonly FittedColumn<Item>[] }): ReactElement {

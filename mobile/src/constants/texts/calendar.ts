@@ -6,12 +6,14 @@ const dayAndMonth = (date: Date): string => `${date.getDate()}\u00a0${MONTHS[dat
 
 export const calendarTexts = defineTexts({
   en: {
+    time: 'Time',
     decimalMark: '.',
     shortDay: dayAndMonth,
     day: (date: Date) => `${dayAndMonth(date)}\u00a0${date.getFullYear()}`,
     weekdays: ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'],
   },
   vi: {
+    time: 'Giờ',
     decimalMark: ',',
     shortDay: (date) => lightFormat(date, 'dd/MM'),
     day: (date) => lightFormat(date, 'dd/MM/yyyy'),

@@ -43,7 +43,6 @@ export const commonTexts = defineTexts({
     crashTitle: 'This screen stopped working',
     crashHint: 'Your data is safe on the server. Try again, or go back to the dashboard.',
     toDashboard: 'Go to dashboard',
-    keyboardHint: 'Arrow keys move through the list, and Esc closes.',
   },
   vi: {
     appName: 'Merchant Payments',
@@ -87,6 +86,5 @@ export const commonTexts = defineTexts({
     crashTitle: 'Màn hình này gặp sự cố',
     crashHint: 'Dữ liệu của bạn vẫn an toàn trên máy chủ. Hãy thử lại hoặc quay về Tổng quan.',
     toDashboard: 'Về Tổng quan',
-    keyboardHint: 'Dùng phím mũi tên để chọn, phím Esc để đóng.',
   },
 });

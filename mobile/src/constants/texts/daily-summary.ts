@@ -7,6 +7,7 @@ export const dailySummaryTexts = defineTexts({
     emptyHint: 'Choose another period. Only days with activity are listed.',
     emptyDay: 'Nothing happened on this day',
     onlyRefunds: 'This day has refunds alone',
+    weekday: 'Weekday',
     periodTotal: 'Period total',
     byMethod: 'By method',
     howCounted:
@@ -22,6 +23,7 @@ export const dailySummaryTexts = defineTexts({
     emptyHint: 'Hãy chọn khoảng thời gian khác. Chỉ những ngày có phát sinh mới được liệt kê.',
     emptyDay: 'Ngày này không có phát sinh',
     onlyRefunds: 'Ngày này chỉ có khoản hoàn',
+    weekday: 'Thứ',
     periodTotal: 'Tổng cả kỳ',
     byMethod: 'Theo phương thức',
     howCounted:

@@ -7,6 +7,7 @@ export const payoutTexts = defineTexts({
     paidTo: 'For',
     partOfAggregate: 'Part of the head office’s payout',
     running: 'Adding up',
+    other: 'Other',
     amountDue: 'Amount due',
     empty: 'No payouts in this period',
     emptyHint: 'A payout appears with the day’s first successful payment. Try other dates or filters.',
@@ -55,6 +56,7 @@ export const payoutTexts = defineTexts({
     paidTo: 'Phạm vi',
     partOfAggregate: 'Thuộc kỳ quyết toán của trụ sở',
     running: 'Tạm tính',
+    other: 'Khoản khác',
     amountDue: 'Số tiền được nhận',
     empty: 'Không có kỳ quyết toán nào',
     emptyHint:

@@ -16,7 +16,6 @@ export const transactionTexts = defineTexts({
     noSearchMatchHint:
       'Type the start of an order ID or gateway reference, or the last 4 digits of the card.',
     searchEverywhere: 'Search without filters',
-    choose: 'Choose a payment to see what happened to it.',
 
     title: 'Payment',
     notFoundTitle: 'Payment not found',
@@ -91,7 +90,6 @@ export const transactionTexts = defineTexts({
     noMatchHint: 'Hãy chọn khoảng thời gian dài hơn hoặc bớt bộ lọc.',
     noSearchMatchHint: 'Hãy nhập phần đầu của mã đơn hàng, mã giao dịch, hoặc 4 số cuối của thẻ.',
     searchEverywhere: 'Tìm không dùng bộ lọc',
-    choose: 'Chọn một giao dịch để xem diễn biến.',
 
     title: 'Chi tiết giao dịch',
     notFoundTitle: 'Không tìm thấy giao dịch',

@@ -1,8 +1,17 @@
 import { ACTIVITY_GROUPS, type ActivityGroup } from '@merchant-payments/core';
 import type { Activity } from '@merchant-payments/core/api';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { CircledIcon, type Column, DataList, EmptyState, FilterBar, Note, Screen, Text } from '@/components';
+import {
+  type Column,
+  DataList,
+  dayCreated,
+  EmptyState,
+  FilterBar,
+  Note,
+  Screen,
+  Text,
+  useTimeColumn,
+} from '@/components';
 import { activityTexts } from '@/constants/texts/activity';
 import { navigationTexts } from '@/constants/texts/navigation';
 import { termTexts } from '@/constants/texts/terms';
@@ -11,7 +20,7 @@ import { usePagedCall, useWholeList } from '@/lib/api/hooks';
 import { choiceIn, optionsOf } from '@/lib/filters';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
-import { space } from '@/themes';
+import { colors } from '@/themes';
 import { EntrySheet } from './EntrySheet';
 import { LOOKS } from './activity-looks';
 import { useFacts } from './use-facts';
@@ -34,10 +43,24 @@ export default function ActivityScreen(): ReactElement {
   const whoDid = (entry: Activity): string => entry.userName ?? t.provider;
   const wordsOf = (entry: Activity): string[] => factsOf(entry.details).map((fact) => fact.words);
   const columns: Column<Activity>[] = [
-    { title: t.event, width: 220, cell: (entry) => <EventCell entry={entry} /> },
-    { title: terms.user, width: 130, cell: whoDid },
-    { title: t.details, width: 270, cell: (entry) => wordsOf(entry).join(' · ') },
-    { title: terms.time, width: 140, align: 'right', cell: (entry) => format.dateTime(entry.createdAt) },
+    useTimeColumn(),
+    {
+      title: t.event,
+      width: 320,
+      cell: ({ action }) => (
+        <Text weight="medium" color={LOOKS[action].tone === 'negative' ? colors.red : colors.ink}>
+          {t.actions[action]}
+        </Text>
+      ),
+    },
+    { title: terms.user, width: 140, cell: whoDid },
+    {
+      title: t.details,
+      width: 480,
+      optional: 1,
+      under: t.event,
+      cell: (entry) => wordsOf(entry).join(' · '),
+    },
   ];
 
   return (
@@ -64,6 +87,7 @@ export default function ActivityScreen(): ReactElement {
         query={log}
         items={log.items}
         keyOf={(entry) => entry.id}
+        dayOf={dayCreated}
         resetKey={JSON.stringify(query)}
         onPress={(entry) => setOpened(entry)}
         columns={columns}
@@ -71,7 +95,7 @@ export default function ActivityScreen(): ReactElement {
           ...LOOKS[entry.action],
           title: t.actions[entry.action],
           subtitle: <Note>{[whoDid(entry), ...wordsOf(entry)].join(' · ')}</Note>,
-          note: format.when(entry.createdAt),
+          note: format.time(entry.createdAt),
         })}
         empty={<EmptyState icon="time-outline" title={t.empty} hint={t.emptyHint} />}
       />
@@ -79,20 +103,3 @@ export default function ActivityScreen(): ReactElement {
     </Screen>
   );
 }
-
-function EventCell({ entry }: { entry: Activity }): ReactElement {
-  const { icon, tone } = LOOKS[entry.action];
-  return (
-    <View style={styles.event}>
-      <CircledIcon name={icon} tone={tone} size={32} />
-      <Text weight="medium" style={styles.name}>
-        {useTexts(activityTexts).actions[entry.action]}
-      </Text>
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  event: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  name: { flex: 1 },
-});

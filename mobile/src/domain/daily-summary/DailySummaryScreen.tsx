@@ -7,11 +7,12 @@ import {
   DetailPane,
   EmptyState,
   FilterBar,
+  HeaderAction,
   ListDetail,
   Loaded,
   Money,
   Screen,
-  TwoLines,
+  Text,
   useShownData,
 } from '@/components';
 import { dailySummaryTexts } from '@/constants/texts/daily-summary';
@@ -21,7 +22,6 @@ import { useAddress } from '@/lib/address';
 import { useCall } from '@/lib/api/hooks';
 import { dayIn, periodIn } from '@/lib/filters';
 import { useFormat } from '@/lib/format';
-import { useLayout } from '@/lib/layout';
 import { useSelection } from '@/lib/selection';
 import { useTexts } from '@/lib/texts';
 import { Breakdown } from './Breakdown';
@@ -30,6 +30,8 @@ import { FourFigures } from './FourFigures';
 import { TotalBand } from './TotalBand';
 
 const DEFAULT_DAYS = 30;
+/** In the place of a day: /daily-summary/total. */
+const TOTAL = 'total';
 
 function useColumns(): Column<DaySummary>[] {
   const t = useTexts(dailySummaryTexts);
@@ -42,16 +44,13 @@ function useColumns(): Column<DaySummary>[] {
     cell: (day) => <Money amount={day[name]} weight={name === 'net' ? 'bold' : 'regular'} />,
   });
   return [
-    {
-      title: terms.day,
-      width: 95,
-      cell: ({ date }) => <TwoLines title={format.day(date)} subtitle={format.weekday(date)} />,
-    },
-    { title: t.paid, width: 50, align: 'right', optional: 1, cell: (day) => format.number(day.successCount) },
-    figure('gross', 125),
-    figure('fees', 105),
-    figure('refunds', 105),
-    figure('net', 130),
+    { title: terms.day, width: 90, cell: ({ date }) => <Text weight="medium">{format.day(date)}</Text> },
+    { title: t.weekday, width: 80, optional: 2, under: terms.day, cell: ({ date }) => format.weekday(date) },
+    { title: t.paid, width: 46, align: 'right', optional: 1, cell: (day) => format.number(day.successCount) },
+    figure('gross', 115),
+    figure('fees', 95),
+    figure('refunds', 100),
+    figure('net', 120),
   ];
 }
 
@@ -65,38 +64,48 @@ export default function DailySummaryScreen(): ReactElement {
   const terms = useTexts(termTexts);
   const { screens } = useTexts(navigationTexts);
   const format = useFormat();
-  const { split } = useLayout();
   const [params] = useAddress();
-  const selection = { ...useSelection('date'), selected: dayIn(params.date) };
+  const selection = { ...useSelection('date'), selected: params.date === TOTAL ? TOTAL : dayIn(params.date) };
   const query = { ...periodIn(params, DEFAULT_DAYS), scope: params.scope };
   const summary = useCall('GET /daily-summary', { query });
   const days = useShownData(summary)?.items ?? [];
   const totals = sumTotals(days);
 
   const overview = (
-    <DetailPane title={format.period(query)}>
+    <DetailPane title={format.period(query)} query={summary}>
       <Loaded query={summary}>
         {() => <Breakdown label={terms.net} totals={totals} byMethod={totalsByMethod(days)} rows={query} />}
       </Loaded>
     </DetailPane>
   );
-  const periodTotal = !split && days.length > 1 && (
+  const periodTotal = days.length > 1 && (
     <TotalBand title={t.periodTotal} subtitle={format.period(query)} totals={totals} />
   );
 
   return (
     <ListDetail
       selection={selection}
-      overview={overview}
-      detail={(day) => (
-        <DayPane
-          day={day}
-          scope={query.scope}
-          listed={day >= query.from && day <= query.to ? summary : undefined}
-        />
-      )}
+      detail={(day) =>
+        day === TOTAL ? (
+          overview
+        ) : (
+          <DayPane
+            day={day}
+            scope={query.scope}
+            listed={day >= query.from && day <= query.to ? summary : undefined}
+          />
+        )
+      }
     >
-      <Screen fixed title={screens['daily-summary']} subtitle={t.subtitle} query={summary}>
+      <Screen
+        fixed
+        title={screens['daily-summary']}
+        subtitle={t.subtitle}
+        query={summary}
+        actions={
+          <HeaderAction icon="pie-chart-outline" label={t.byMethod} onPress={() => selection.select(TOTAL)} />
+        }
+      >
         <FilterBar filters={[{ kind: 'period', defaultDays: DEFAULT_DAYS }, { kind: 'scope' }]} />
         <DataList
           query={summary}

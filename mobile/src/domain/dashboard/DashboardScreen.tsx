@@ -5,6 +5,7 @@ import { Card, EmptyState, FilterBar, Loaded, Screen, useShownData } from '@/com
 import { dashboardTexts } from '@/constants/texts/dashboard';
 import { navigationTexts } from '@/constants/texts/navigation';
 import { termTexts } from '@/constants/texts/terms';
+import { useMenu } from '@/domain/menu/use-menu';
 import { useAddress } from '@/lib/address';
 import { useCall } from '@/lib/api/hooks';
 import { useBranches } from '@/lib/branches';
@@ -21,7 +22,7 @@ import { HeroCard } from './HeroCard';
 import { MethodsCard } from './MethodsCard';
 import { OutcomesCard } from './OutcomesCard';
 import { RevenueCard } from './RevenueCard';
-import { ShortcutsCard } from './ShortcutsCard';
+import { Shortcuts } from './Shortcuts';
 import { TotalTiles } from './TotalTiles';
 import { POLL_MS } from './view';
 
@@ -41,6 +42,7 @@ export default function DashboardScreen(): ReactElement {
   const query = useCall('GET /dashboard', { query: view }, { pollMs: POLL_MS });
   const unit = useCall('GET /unit');
   const report = useShownData(query);
+  const hasPins = useMenu().some((item) => item.pinned);
   const online = useOnline();
   const unavailable = !report && (!online || query.isError);
   const filters = <FilterBar filters={FILTERS} />;
@@ -50,8 +52,9 @@ export default function DashboardScreen(): ReactElement {
     .join(' · ');
 
   return (
-    <Screen title={screens.dashboard} subtitle={subtitle} query={query} actions={split && filters}>
-      {!split && filters}
+    <Screen title={screens.dashboard} subtitle={subtitle} query={query} actions={wide && filters}>
+      {!wide && filters}
+      {hasPins && <Shortcuts />}
       {unavailable ? (
         <Loaded query={query}>{() => null}</Loaded>
       ) : (
@@ -79,16 +82,10 @@ export default function DashboardScreen(): ReactElement {
               </View>
             </View>
           )}
-          <View style={[styles.cards, wide && styles.pair]}>
-            {report && report.totals.gross > 0 && report.byBranch.length > 1 && (
-              <View style={wide && styles.major}>
-                <BranchesCard view={view} branches={report.byBranch} />
-              </View>
-            )}
-            <View style={wide && styles.minor}>
-              <ShortcutsCard />
-            </View>
-          </View>
+          {report && report.totals.gross > 0 && report.byBranch.length > 1 && (
+            <BranchesCard view={view} branches={report.byBranch} />
+          )}
+          {!hasPins && <Shortcuts />}
         </View>
       )}
     </Screen>

@@ -6,6 +6,7 @@ import { termTexts } from '@/constants/texts/terms';
 import { useCall } from '@/lib/api/hooks';
 import { useBranches } from '@/lib/branches';
 import { useFormat } from '@/lib/format';
+import { useRoom } from '@/lib/room';
 import { useTexts } from '@/lib/texts';
 import { SumLine } from './SumLine';
 import { usePayoutLink } from './use-payout-link';
@@ -13,8 +14,31 @@ import { usePayoutLink } from './use-payout-link';
 interface Props {
   period: Period;
   scope: string | undefined;
-  /** Makes the tiles open the statement, where it is not in sight. */
-  onPress?(): void;
+  /** Opens the statement. */
+  onPress(): void;
+}
+
+const THREE_TILES_ROOM = 600;
+
+function NextPayout({ scope, peers }: Pick<Props, 'scope'> & { peers?: string[] }): ReactElement {
+  const t = useTexts(payoutTexts);
+  const terms = useTexts(termTexts);
+  const format = useFormat();
+  const linkTo = usePayoutLink();
+  const { data, isFetching } = useCall('GET /settlements/outlook', { query: { scope } });
+  const tile = { icon: 'wallet-outline', label: terms.nextPayout, peers } as const;
+  if (!data?.next) return <Tile {...tile} value={!data && isFetching ? undefined : '–'} />;
+  const { amountDue, periodDate, ids, final } = data.next;
+  const [only] = ids.length === 1 ? ids : [];
+  const ofThatDay = { scope, from: periodDate, to: periodDate, status: 'expected' };
+  return (
+    <Tile
+      {...tile}
+      value={format.money(amountDue)}
+      note={t.nextNote(format.shortDay(periodDate), ids.length) + (final ? '' : ` · ${t.running}`)}
+      to={only ? linkTo(only) : { screen: 'payouts', params: ofThatDay }}
+    />
+  );
 }
 
 /** What is coming and what was paid in the period. */
@@ -24,15 +48,18 @@ export function PayoutTiles({ period, scope, onPress }: Props): ReactElement {
   const { data, isFetching } = useCall('GET /settlements/statement', { query: { ...period, scope } });
   const figure = (amount: number | undefined): string | undefined =>
     amount === undefined ? (isFetching ? undefined : '–') : format.money(amount);
+  const roomy = useRoom() >= THREE_TILES_ROOM;
   const peers = data && [data.expected, data.paid].map(format.money);
   return (
-    <Grid columns={2}>
+    <Grid columns={roomy ? 3 : 2}>
+      {roomy && <NextPayout scope={scope} peers={peers} />}
       <Tile
         testID="coming"
         icon="time-outline"
         tone="warning"
         label={statuses.expected}
         value={figure(data?.expected)}
+        note={roomy && format.period(period)}
         peers={peers}
         onPress={onPress}
       />
@@ -41,6 +68,7 @@ export function PayoutTiles({ period, scope, onPress }: Props): ReactElement {
         icon="checkmark-outline"
         label={statuses.paid}
         value={figure(data?.paid)}
+        note={roomy && format.period(period)}
         peers={peers}
         onPress={onPress}
       />
@@ -62,23 +90,7 @@ export function Outlook({ scope }: Pick<Props, 'scope'>): ReactElement | null {
     <>
       {next && (
         <Grid columns={1}>
-          <Tile
-            icon="wallet-outline"
-            label={terms.nextPayout}
-            value={format.money(next.amountDue)}
-            note={
-              t.nextNote(format.shortDay(next.periodDate), next.ids.length) +
-              (next.final ? '' : ` · ${t.running}`)
-            }
-            to={
-              next.ids.length === 1
-                ? linkTo(next.ids[0]!)
-                : {
-                    screen: 'payouts',
-                    params: { scope, from: next.periodDate, to: next.periodDate, status: 'expected' },
-                  }
-            }
-          />
+          <NextPayout scope={scope} />
         </Grid>
       )}
       {held.length > 0 && (

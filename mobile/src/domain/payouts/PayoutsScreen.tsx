@@ -1,7 +1,7 @@
 import { PAYOUT_STATUSES } from '@merchant-payments/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DataList, DetailPane, EmptyState, FilterBar, ListDetail, Screen } from '@/components';
+import { DataList, DetailPane, EmptyState, FilterBar, HeaderAction, ListDetail, Screen } from '@/components';
 import { MENU_ICONS } from '@/constants/icons';
 import { navigationTexts } from '@/constants/texts/navigation';
 import { payoutTexts } from '@/constants/texts/payouts';
@@ -13,35 +13,31 @@ import { useLayout } from '@/lib/layout';
 import { useSelection } from '@/lib/selection';
 import { useTexts } from '@/lib/texts';
 import { space } from '@/themes';
-import { usePayoutColumns, usePayoutRow } from './payout-rows';
+import { usePayoutCells } from './payout-rows';
 import { PayoutDetail } from './PayoutDetail';
 import { Outlook, PayoutTiles } from './PayoutsOverview';
 import { Statement } from './Statement';
 
 const DEFAULT_DAYS = 30;
 
-/** Where the overview has no room beside the list, it opens like a payout, at /payouts/overview. */
+/** In the place of a payout's id: /payouts/overview. */
 const OVERVIEW = 'overview';
 
 export default function PayoutsScreen(): ReactElement {
   const t = useTexts(payoutTexts);
   const terms = useTexts(termTexts);
   const { screens } = useTexts(navigationTexts);
-  const { split, short } = useLayout();
+  const { short } = useLayout();
   const [params] = useAddress();
   const selection = useSelection();
   const { scope } = params;
   const period = periodIn(params, DEFAULT_DAYS);
   const query = { ...period, scope, status: choiceIn(params.status, PAYOUT_STATUSES) };
   const list = usePagedCall('GET /settlements', { query });
+  const cells = usePayoutCells(list.items);
+  const showOverview = (): void => selection.select(OVERVIEW);
   // In a short window these scroll away with the rows.
-  const tiles = (
-    <PayoutTiles
-      period={period}
-      scope={scope}
-      onPress={split ? undefined : () => selection.select(OVERVIEW)}
-    />
-  );
+  const tiles = <PayoutTiles period={period} scope={scope} onPress={showOverview} />;
   const overview = (
     <DetailPane title={t.overview} query={list}>
       <Outlook scope={scope} />
@@ -52,9 +48,14 @@ export default function PayoutsScreen(): ReactElement {
     <ListDetail
       selection={selection}
       detail={(id) => (id === OVERVIEW ? overview : <PayoutDetail id={id} scope={scope} />)}
-      overview={overview}
     >
-      <Screen fixed title={screens.payouts} subtitle={t.subtitle} query={list}>
+      <Screen
+        fixed
+        title={screens.payouts}
+        subtitle={t.subtitle}
+        query={list}
+        actions={<HeaderAction icon="reader-outline" label={t.overview} onPress={showOverview} />}
+      >
         <FilterBar
           filters={[
             { kind: 'period', defaultDays: DEFAULT_DAYS },
@@ -69,13 +70,12 @@ export default function PayoutsScreen(): ReactElement {
         />
         {!short && tiles}
         <DataList
+          {...cells}
           query={list}
           items={list.items}
           keyOf={(payout) => payout.id}
           selection={selection}
           resetKey={JSON.stringify(query)}
-          row={usePayoutRow()}
-          columns={usePayoutColumns()}
           header={short && <View style={styles.header}>{tiles}</View>}
           empty={<EmptyState icon={MENU_ICONS.payouts.outline} title={t.empty} hint={t.emptyHint} />}
         />

@@ -1,13 +1,14 @@
-import type { PayoutStatus } from '@merchant-payments/core';
+import { type Day, type PayoutStatus, sumMoney } from '@merchant-payments/core';
 import type { Settlement } from '@merchant-payments/core/api';
-import { type Column, Money, type RowContent, StatusBadge, Text, TwoLines } from '@/components';
+import { type Column, Identifier, Money, Note, type RowContent, StatusBadge, Text } from '@/components';
 import type { IconName } from '@/constants/icons';
 import { payoutTexts } from '@/constants/texts/payouts';
 import { termTexts } from '@/constants/texts/terms';
 import { useBranches } from '@/lib/branches';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
-import { type Tone, tones } from '@/themes';
+import { colors, type Tone, tones } from '@/themes';
+import { signedTerms } from './terms';
 
 const LOOKS: Record<PayoutStatus, { icon: IconName; tone: Tone }> = {
   expected: { icon: 'time-outline', tone: 'warning' },
@@ -34,47 +35,95 @@ export function usePayoutWords(): (payout: Settlement) => PayoutWords {
   });
 }
 
-export function usePayoutRow(): (payout: Settlement) => RowContent {
-  const t = useTexts(payoutTexts);
-  const format = useFormat();
-  const wordsOf = usePayoutWords();
-  return (payout) => {
-    const { icon, tone, status, owner } = wordsOf(payout);
-    return {
-      icon,
-      tone,
-      title: format.day(payout.periodDate),
-      subtitle: owner,
-      value: <Money amount={payout.amountDue} />,
-      note: (
-        <Text variant="label" weight="medium" color={tones[tone].text}>
-          {payout.final ? status : `${status} · ${t.running}`}
-        </Text>
-      ),
-    };
-  };
+/** Whatever is in a payout beside its gross, fees and refunds: adjustments, say, or a balance carried in. */
+function otherOf(payout: Settlement): number {
+  const { gross, fees, refunds } = signedTerms(payout);
+  return sumMoney([payout.amountDue, -gross, -fees, -refunds]);
 }
 
-export function usePayoutColumns(): Column<Settlement>[] {
+interface Cells {
+  dayOf: ((payout: Settlement) => Day) | undefined;
+  row(payout: Settlement): RowContent;
+  columns: Column<Settlement>[];
+}
+
+/** Payouts stand under their day where a day has several, and otherwise each is known by its day. */
+export function usePayoutCells(payouts: readonly Settlement[]): Cells {
   const t = useTexts(payoutTexts);
   const terms = useTexts(termTexts);
   const format = useFormat();
   const wordsOf = usePayoutWords();
-  return [
-    {
-      title: terms.day,
-      width: 100,
-      cell: ({ periodDate, final }) => (
-        <TwoLines title={format.day(periodDate)} subtitle={final ? format.weekday(periodDate) : t.running} />
-      ),
+  const grouped = new Set(payouts.map(({ periodDate }) => periodDate)).size < payouts.length;
+  const stateOf = (payout: Settlement): string =>
+    payout.final ? wordsOf(payout).status : `${wordsOf(payout).status} · ${t.running}`;
+  const day: Column<Settlement> = {
+    title: terms.day,
+    width: 95,
+    cell: ({ periodDate }) => <Text weight="medium">{format.day(periodDate)}</Text>,
+  };
+  const term = (name: 'gross' | 'fees' | 'refunds', width: number): Column<Settlement> => ({
+    title: terms[name],
+    width,
+    align: 'right',
+    optional: 2,
+    cell: (payout) => format.money(signedTerms(payout)[name]),
+  });
+  return {
+    dayOf: grouped ? ({ periodDate }) => periodDate : undefined,
+    row: (payout) => {
+      const { icon, tone, owner } = wordsOf(payout);
+      return {
+        icon,
+        tone,
+        title: grouped ? owner : format.day(payout.periodDate),
+        subtitle: (
+          <Text variant="label" color={tones[tone].text}>
+            {stateOf(payout)}
+            {!grouped && <Note>{` · ${owner}`}</Note>}
+          </Text>
+        ),
+        value: <Money amount={payout.amountDue} />,
+      };
     },
-    { title: t.paidTo, width: 130, cell: (payout) => wordsOf(payout).owner },
-    {
-      title: terms.status,
-      width: 100,
-      cell: (payout) => <StatusBadge label={wordsOf(payout).status} tone={wordsOf(payout).tone} />,
-    },
-    { title: terms.bankRef, width: 140, optional: 1, cell: (payout) => payout.bankRef ?? '–' },
-    { title: t.amountDue, width: 140, align: 'right', cell: (payout) => <Money amount={payout.amountDue} /> },
-  ];
+    columns: [
+      ...(grouped ? [] : [day]),
+      {
+        title: t.paidTo,
+        width: 150,
+        cell: (payout) => <Text weight={grouped ? 'medium' : 'regular'}>{wordsOf(payout).owner}</Text>,
+      },
+      {
+        title: terms.status,
+        width: 160,
+        cell: (payout) => <StatusBadge label={stateOf(payout)} tone={wordsOf(payout).tone} />,
+      },
+      {
+        title: terms.bankRef,
+        width: 140,
+        optional: 1,
+        cell: ({ bankRef }) => (
+          <Identifier weight="regular" color={colors.grey}>
+            {bankRef ?? '–'}
+          </Identifier>
+        ),
+      },
+      term('gross', 120),
+      term('fees', 100),
+      term('refunds', 110),
+      // With this, a row adds up to its amount due.
+      {
+        title: t.other,
+        width: 110,
+        align: 'right',
+        optional: 2,
+        cell: (payout) => format.money(otherOf(payout)),
+      },
+      {
+        title: t.amountDue,
+        width: 125,
+        align: 'right',
+        cell: (payout) => <Money amount={payout.amountDue} />,
+      },
+    ],
+  };
 }

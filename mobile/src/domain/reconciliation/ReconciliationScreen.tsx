@@ -1,20 +1,20 @@
 import { DISCREPANCY_KINDS } from '@merchant-payments/core';
 import type { Discrepancy, Page, Recon } from '@merchant-payments/core/api';
 import { type ReactElement, useState } from 'react';
-import { DataList, FilterBar, ListDetail, Screen, useShownData } from '@/components';
+import { DataList, FilterBar, HeaderAction, ListDetail, Screen, useShownData } from '@/components';
 import { navigationTexts } from '@/constants/texts/navigation';
+import { fileTexts } from '@/constants/texts/recon-files';
 import { reconTexts } from '@/constants/texts/reconciliation';
 import { useAddress } from '@/lib/address';
 import { usePagesIn } from '@/lib/api/hooks';
+import { useOnline } from '@/lib/connection';
 import { choiceIn, periodIn } from '@/lib/filters';
-import { useLayout } from '@/lib/layout';
 import { useSelection } from '@/lib/selection';
 import { useTexts } from '@/lib/texts';
 import { useDiscrepancyCells } from './discrepancies/discrepancy-rows';
 import { DiscrepancyDetail } from './discrepancies/DiscrepancyDetail';
 import { DiscrepancyFilters } from './discrepancies/DiscrepancyFilters';
 import { NoDiscrepancies } from './discrepancies/NoDiscrepancies';
-import { FileButtons } from './files/FileButtons';
 import { FilesPane } from './files/FilesPane';
 import { RequestFileSheet } from './files/RequestFileSheet';
 import { Summary } from './summary/Summary';
@@ -28,7 +28,8 @@ const discrepanciesOf = (recon: Recon): Page<Discrepancy> => recon.discrepancies
 export default function ReconciliationScreen(): ReactElement {
   const t = useTexts(reconTexts);
   const { screens } = useTexts(navigationTexts);
-  const { split } = useLayout();
+  const fileWords = useTexts(fileTexts);
+  const online = useOnline();
   const [params] = useAddress();
   const selection = useSelection();
   const [requesting, setRequesting] = useState(false);
@@ -45,21 +46,30 @@ export default function ReconciliationScreen(): ReactElement {
   const request = (): void => setRequesting(true);
   const showFiles = (): void => selection.select(FILES);
   const files = <FilesPane onRequest={request} />;
+  const actions = (
+    <>
+      <HeaderAction icon="folder-outline" label={fileWords.files} onPress={showFiles} />
+      {selection.selected !== FILES && (
+        <HeaderAction
+          kind={selection.selected ? 'outline' : 'primary'}
+          icon="add"
+          label={fileWords.request}
+          disabled={!online}
+          onPress={request}
+        />
+      )}
+    </>
+  );
   const header = (
     <>
       {recon && <Summary recon={recon} scope={range.scope} />}
-      {!split && <FileButtons onRequest={request} onShowFiles={showFiles} />}
       {(recon || filters.kind || filters.resolved) && <DiscrepancyFilters recon={recon} {...filters} />}
     </>
   );
 
   return (
-    <ListDetail
-      selection={selection}
-      detail={(id) => (id === FILES ? files : <DiscrepancyDetail id={id} />)}
-      overview={files}
-    >
-      <Screen fixed title={screens.reconciliation} subtitle={t.subtitle} query={list}>
+    <ListDetail selection={selection} detail={(id) => (id === FILES ? files : <DiscrepancyDetail id={id} />)}>
+      <Screen fixed title={screens.reconciliation} subtitle={t.subtitle} query={list} actions={actions}>
         <FilterBar filters={[{ kind: 'period', defaultDays: DEFAULT_DAYS }, { kind: 'scope' }]} />
         <DataList
           {...cells}
@@ -73,11 +83,7 @@ export default function ReconciliationScreen(): ReactElement {
         />
       </Screen>
       {requesting && (
-        <RequestFileSheet
-          {...range}
-          onClose={() => setRequesting(false)}
-          onQueued={split ? undefined : showFiles}
-        />
+        <RequestFileSheet {...range} onClose={() => setRequesting(false)} onQueued={showFiles} />
       )}
     </ListDetail>
   );

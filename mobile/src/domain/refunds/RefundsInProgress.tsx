@@ -1,29 +1,40 @@
+import type { Refund } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
-import { Card, DetailPane, EmptyState, Loaded, Row } from '@/components';
+import { Card, DetailPane, EmptyState, type Loadable, Loaded, Row } from '@/components';
 import { refundTexts } from '@/constants/texts/refunds';
 import { useCall } from '@/lib/api/hooks';
 import { useTexts } from '@/lib/texts';
 import { useRefundRow } from './refund-rows';
 
-interface Props {
-  scope: string | undefined;
-  onSelect(id: string): void;
+interface InProgress {
+  query: Loadable;
+  refunds: Refund[];
 }
 
-/** Beside the list: the refunds that still wait for the bank, whatever the list's period and status. */
-export function RefundsInProgress({ scope, onSelect }: Props): ReactElement {
-  const t = useTexts(refundTexts);
-  const rowOf = useRefundRow();
+/** The refunds that still wait for the bank, whatever the list's period and status. */
+export function useRefundsInProgress(scope: string | undefined): InProgress {
   const unsent = useCall('GET /refunds', { query: { scope, status: 'requested' } });
   const atBank = useCall('GET /refunds', { query: { scope, status: 'processing' } });
-  const refunds = [...(unsent.data?.items ?? []), ...(atBank.data?.items ?? [])];
-  // One that reached the bank between the two replies is in both.
-  const waiting = [...new Map(refunds.map((refund) => [refund.id, refund])).values()];
+  const both = [...(unsent.data?.items ?? []), ...(atBank.data?.items ?? [])];
+  return {
+    query: unsent.data ? atBank : unsent,
+    // One that reached the bank between the two replies is in both.
+    refunds: [...new Map(both.map((refund) => [refund.id, refund])).values()],
+  };
+}
+
+export function RefundsInProgress({
+  query,
+  refunds,
+  onSelect,
+}: InProgress & { onSelect(id: string): void }): ReactElement {
+  const t = useTexts(refundTexts);
+  const rowOf = useRefundRow();
   return (
-    <DetailPane title={t.overview}>
-      <Loaded query={unsent.data ? atBank : unsent}>
+    <DetailPane title={t.overview} query={query}>
+      <Loaded query={query}>
         {() =>
-          waiting.length === 0 ? (
+          refunds.length === 0 ? (
             <EmptyState
               icon="checkmark-done-outline"
               title={t.nothingInProgress}
@@ -31,7 +42,7 @@ export function RefundsInProgress({ scope, onSelect }: Props): ReactElement {
             />
           ) : (
             <Card flush>
-              {waiting.map((refund) => (
+              {refunds.map((refund) => (
                 <Row
                   key={refund.id}
                   {...rowOf(refund)}

@@ -1,10 +1,10 @@
 import type { Refund } from '@merchant-payments/core/api';
-import { type Column, type RowContent, Text, TwoLines } from '@/components';
+import { type Column, Identifier, type RowContent, Text, useTimeColumn } from '@/components';
 import { refundTexts } from '@/constants/texts/refunds';
 import { termTexts } from '@/constants/texts/terms';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
-import { tones } from '@/themes';
+import { colors, tones } from '@/themes';
 import { REFUND_LOOKS, useWhereabouts } from './refund-looks';
 import { RefundAmount } from './RefundAmount';
 
@@ -13,48 +13,51 @@ export function useRefundRow(): (refund: Refund) => RowContent {
   const whereabouts = useWhereabouts();
   return (refund) => ({
     ...REFUND_LOOKS[refund.status],
-    title: refund.orderId,
+    title: <Identifier>{refund.orderId}</Identifier>,
     subtitle: (
-      <Text variant="label" color={tones[REFUND_LOOKS[refund.status].tone].text} numberOfLines={2}>
+      <Text variant="label" color={tones[REFUND_LOOKS[refund.status].tone].text}>
         {whereabouts(refund)}
       </Text>
     ),
     value: <RefundAmount refund={refund} />,
-    note: format.when(refund.createdAt),
+    note: format.time(refund.createdAt),
   });
 }
 
 export function useRefundColumns(): Column<Refund>[] {
   const t = useTexts(refundTexts);
   const terms = useTexts(termTexts);
-  const format = useFormat();
   const whereabouts = useWhereabouts();
   return [
-    {
-      title: terms.orderId,
-      width: 180,
-      cell: (refund) => <TwoLines title={refund.orderId} subtitle={refund.reason} />,
-    },
+    useTimeColumn(),
+    { title: terms.orderId, width: 175, cell: (refund) => <Identifier>{refund.orderId}</Identifier> },
+    { title: t.reason, width: 275, optional: 1, under: terms.orderId, cell: (refund) => refund.reason },
     {
       title: t.requestedBy,
       width: 130,
-      optional: 1,
-      cell: (refund) => <TwoLines title={refund.requestedByName} subtitle={format.when(refund.createdAt)} />,
+      optional: 2,
+      under: terms.status,
+      cell: (refund) => refund.requestedByName,
     },
     {
       title: terms.status,
-      width: 165,
+      width: 150,
       cell: (refund) => (
-        <TwoLines
-          title={
-            <Text weight="medium" color={tones[REFUND_LOOKS[refund.status].tone].text} numberOfLines={2}>
-              {whereabouts(refund)}
-            </Text>
-          }
-          subtitle={refund.bankRef}
-        />
+        <Text weight="medium" color={tones[REFUND_LOOKS[refund.status].tone].text}>
+          {whereabouts(refund)}
+        </Text>
       ),
     },
-    { title: terms.amount, width: 130, align: 'right', cell: (refund) => <RefundAmount refund={refund} /> },
+    {
+      title: terms.bankRef,
+      width: 140,
+      optional: 3,
+      cell: ({ bankRef }) => (
+        <Identifier weight="regular" color={colors.grey}>
+          {bankRef ?? '–'}
+        </Identifier>
+      ),
+    },
+    { title: terms.amount, width: 110, align: 'right', cell: (refund) => <RefundAmount refund={refund} /> },
   ];
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, DataList, FilterBar, ListDetail, Note, Screen } from '@/components';
+import { Button, DataList, dayCreated, FilterBar, ListDetail, Note, Screen } from '@/components';
 import { navigationTexts } from '@/constants/texts/navigation';
 import { termTexts } from '@/constants/texts/terms';
 import { transactionTexts } from '@/constants/texts/transactions';
@@ -12,7 +12,6 @@ import { useTexts } from '@/lib/texts';
 import { colors, space } from '@/themes';
 import { TransactionPane } from './detail/TransactionPane';
 import { listQueryOf } from './list-query';
-import { ListOverview } from './ListOverview';
 import { NoTransactions } from './NoTransactions';
 import { useListTotals } from './use-list-totals';
 import { usePaymentColumns, usePaymentRow } from './payment-rows';
@@ -36,12 +35,8 @@ export default function TransactionsScreen(): ReactElement {
   );
 
   return (
-    <ListDetail
-      selection={selection}
-      detail={(id) => <TransactionPane id={id} />}
-      overview={<ListOverview totals={totals} method={query.method} />}
-    >
-      <Screen fixed title={screens.transactions} subtitle={totals.sentence ?? t.subtitle} query={list}>
+    <ListDetail selection={selection} detail={(id) => <TransactionPane id={id} />}>
+      <Screen fixed title={screens.transactions} subtitle={totals ?? t.subtitle} query={list}>
         <FilterBar
           search={t.search}
           filters={[
@@ -56,6 +51,7 @@ export default function TransactionsScreen(): ReactElement {
           query={list}
           items={list.items}
           keyOf={(payment) => payment.id}
+          dayOf={dayCreated}
           row={usePaymentRow()}
           columns={usePaymentColumns()}
           selection={selection}

@@ -1,12 +1,13 @@
-import { dayOf, isCaptured } from '@merchant-payments/core';
+import { isCaptured } from '@merchant-payments/core';
 import type { Transaction } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
-import { type Column, Money, Note, type RowContent, Text, TwoLines } from '@/components';
+import { type Column, Identifier, Money, Note, type RowContent, Text, useTimeColumn } from '@/components';
 import { METHOD_ICONS, PAYMENT_STATUS_TONES } from '@/constants/icons';
 import { termTexts } from '@/constants/texts/terms';
 import { transactionTexts } from '@/constants/texts/transactions';
 import { useBranches } from '@/lib/branches';
 import { useFormat } from '@/lib/format';
+import { useLayout } from '@/lib/layout';
 import { useTexts } from '@/lib/texts';
 import { colors, tones } from '@/themes';
 import { PaymentStatusBadge } from './PaymentStatusBadge';
@@ -24,6 +25,7 @@ function amountOf({ amount, status }: Transaction): ReactElement {
   );
 }
 
+/** For a list that is grouped by day, so it gives only the time. */
 export function usePaymentRow(): (payment: Transaction) => RowContent {
   const terms = useTexts(termTexts);
   const format = useFormat();
@@ -32,15 +34,15 @@ export function usePaymentRow(): (payment: Transaction) => RowContent {
     return {
       icon: METHOD_ICONS[payment.method],
       tone,
-      title: payment.orderId,
+      title: <Identifier>{payment.orderId}</Identifier>,
       subtitle: (
-        <Text variant="label" color={tones[tone].text} numberOfLines={1}>
+        <Text variant="label" color={tones[tone].text}>
           {terms.paymentStatuses[payment.status]}
           <Note>{` · ${cardEnding(payment) ?? terms.methods[payment.method]}`}</Note>
         </Text>
       ),
       value: amountOf(payment),
-      note: format.when(payment.createdAt),
+      note: format.time(payment.createdAt),
     };
   };
 }
@@ -49,47 +51,42 @@ export function usePaymentColumns(): Column<Transaction>[] {
   const t = useTexts(transactionTexts);
   const terms = useTexts(termTexts);
   const format = useFormat();
+  const { dense } = useLayout();
   const { branches, branchName } = useBranches();
-  const whereAndHow = (payment: Transaction): string =>
-    [cardEnding(payment), branches.length > 1 && branchName(payment.branchId)].filter(Boolean).join(' · ');
-  const amountOverFee = (payment: Transaction): ReactElement => (
-    <>
-      {amountOf(payment)}
-      {isCaptured(payment.status) && <Note tabular>{`${terms.fee} ${format.money(payment.fee)}`}</Note>}
-    </>
-  );
+  const branch: Column<Transaction> = {
+    title: terms.branch,
+    width: 150,
+    optional: 2,
+    // A finger's rows have the height for a second line anyway.
+    under: dense ? undefined : t.order,
+    cell: (payment) => branchName(payment.branchId),
+  };
+  const ifTaken = (field: 'fee' | 'net', width: number, optional: number): Column<Transaction> => ({
+    title: terms[field],
+    width,
+    align: 'right',
+    optional,
+    cell: (payment) => (isCaptured(payment.status) ? format.money(payment[field]) : '–'),
+  });
   return [
+    useTimeColumn(),
+    { title: t.order, width: 135, cell: (payment) => <Identifier>{payment.orderId}</Identifier> },
     {
-      title: terms.time,
-      width: 88,
-      cell: ({ createdAt }) => (
-        <TwoLines title={format.time(createdAt)} subtitle={format.day(dayOf(createdAt))} />
-      ),
-    },
-    {
-      title: t.order,
+      title: terms.gatewayRef,
       width: 135,
-      cell: (payment) => <TwoLines title={payment.orderId} subtitle={payment.gatewayRef} />,
-    },
-    {
-      title: terms.method,
-      width: 160,
-      optional: 1,
+      optional: 4,
       cell: (payment) => (
-        <TwoLines
-          title={<Text numberOfLines={1}>{terms.methods[payment.method]}</Text>}
-          subtitle={whereAndHow(payment) || undefined}
-        />
+        <Identifier weight="regular" color={colors.grey}>
+          {payment.gatewayRef}
+        </Identifier>
       ),
     },
-    { title: terms.status, width: 122, cell: (payment) => <PaymentStatusBadge status={payment.status} /> },
-    { title: terms.amount, width: 128, align: 'right', cell: amountOverFee },
-    {
-      title: terms.net,
-      width: 120,
-      align: 'right',
-      optional: 2,
-      cell: ({ status, net }) => (isCaptured(status) ? <Money amount={net} weight="regular" /> : '–'),
-    },
+    ...(branches.length > 1 ? [branch] : []),
+    { title: terms.method, width: 120, cell: (payment) => terms.methods[payment.method] },
+    { title: t.card, width: 50, optional: 1, under: terms.method, cell: cardEnding },
+    { title: terms.status, width: 125, cell: (payment) => <PaymentStatusBadge status={payment.status} /> },
+    { title: terms.amount, width: 110, align: 'right', cell: amountOf },
+    ifTaken('fee', 80, 3),
+    ifTaken('net', 110, 3),
   ];
 }

@@ -3,29 +3,31 @@ import type { Account } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import {
   Avatar,
-  Button,
   type Column,
   DataList,
   DetailPane,
   EmptyState,
+  FilterBar,
+  HeaderAction,
   ListDetail,
   Loaded,
   Screen,
-  TwoLines,
+  Text,
 } from '@/components';
 import { commonTexts } from '@/constants/texts/common';
 import { navigationTexts } from '@/constants/texts/navigation';
 import { termTexts } from '@/constants/texts/terms';
 import { userTexts } from '@/constants/texts/users';
+import { useAddress } from '@/lib/address';
 import { useWholeList } from '@/lib/api/hooks';
 import { useBranches } from '@/lib/branches';
+import { matches } from '@/lib/matching';
 import { useSelection } from '@/lib/selection';
 import { useUser } from '@/lib/session';
 import { useTexts } from '@/lib/texts';
 import { InviteUser } from './InviteUser';
-import { RolesPane } from './RolesPane';
 import { UserDetail } from './UserDetail';
-import { UserState } from './UserState';
+import { stateOf, UserState } from './UserState';
 
 /** In the address, in place of a user's id. */
 const NEW = 'new';
@@ -42,16 +44,21 @@ export default function UsersScreen(): ReactElement {
 
   const nameOf = ({ id, name }: Account): string => (id === me.id ? t.you(name) : name);
 
+  const [{ q = '' }] = useAddress();
+  const found = users.items.filter((user) =>
+    matches(q, user.name, user.email, terms.roles[user.role], scopeName(user.branchId)),
+  );
+
   const columns: Column<Account>[] = [
+    { title: terms.user, width: 230, cell: (user) => <Text weight="medium">{nameOf(user)}</Text> },
+    { title: t.email, width: 230, optional: 2, under: terms.user, cell: (user) => user.email },
+    { title: terms.role, width: 150, cell: (user) => terms.roles[user.role] },
     {
-      title: terms.user,
-      width: 200,
-      cell: (user) => <TwoLines title={nameOf(user)} subtitle={user.email} />,
-    },
-    {
-      title: terms.role,
-      width: 155,
-      cell: (user) => <TwoLines title={terms.roles[user.role]} subtitle={scopeName(user.branchId)} />,
+      title: terms.branch,
+      width: 150,
+      optional: 2,
+      under: terms.role,
+      cell: (user) => scopeName(user.branchId),
     },
     {
       title: terms.refunds,
@@ -76,19 +83,21 @@ export default function UsersScreen(): ReactElement {
   };
 
   const invite = (
-    <Button
-      kind="secondary"
+    <HeaderAction
+      kind="primary"
       icon="person-add-outline"
       label={t.invite}
       onPress={() => selection.select(NEW)}
     />
   );
   return (
-    <ListDetail selection={selection} detail={detail} overview={<RolesPane />}>
+    <ListDetail selection={selection} detail={detail}>
       <Screen fixed title={screens.users} subtitle={t.subtitle} query={users} actions={invite}>
+        <FilterBar search={t.search} filters={[]} />
         <DataList
+          resetKey={q}
           query={users}
-          items={users.items}
+          items={found}
           keyOf={({ id }) => id}
           selection={selection}
           columns={columns}
@@ -96,9 +105,9 @@ export default function UsersScreen(): ReactElement {
             leading: <Avatar name={user.name} size={40} />,
             title: nameOf(user),
             subtitle: user.role === 'branch_user' ? scopeName(user.branchId) : terms.roles[user.role],
-            value: <UserState user={user} />,
+            value: stateOf(user) !== 'active' && <UserState user={user} />,
           })}
-          empty={<EmptyState icon="people-outline" title={t.emptyTitle} />}
+          empty={<EmptyState icon="search-outline" tone="neutral" title={t.noMatch} />}
         />
       </Screen>
     </ListDetail>

@@ -64,6 +64,6 @@ export function DiscrepancyFilters({ recon, kind, resolved }: Props): ReactEleme
 const wrappingLine = { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm } as const;
 
 const styles = StyleSheet.create({
-  bar: { ...wrappingLine, paddingHorizontal: space.lg, paddingTop: space.lg, paddingBottom: space.sm },
+  bar: { ...wrappingLine, paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
   heading: { ...wrappingLine, flexGrow: 1, flexShrink: 1, justifyContent: 'space-between' },
 });

@@ -1,7 +1,7 @@
 import { dayOf, type DiscrepancyKind, type PaymentStatus, periodLength } from '@merchant-payments/core';
 import type { Discrepancy } from '@merchant-payments/core/api';
 import type { ReactNode } from 'react';
-import { type Column, Money, Note, type RowContent, Text, TwoLines } from '@/components';
+import { type Column, Money, type RowContent, Text } from '@/components';
 import type { IconName } from '@/constants/icons';
 import { discrepancyTexts } from '@/constants/texts/discrepancies';
 import { termTexts } from '@/constants/texts/terms';
@@ -41,12 +41,7 @@ export function useDiscrepancyCells(): Cells {
   );
   const side = (item: Discrepancy, amount: number | null, status: PaymentStatus | null): ReactNode => {
     if (amount === null) return <Text color={colors.grey}>{t.noRecord}</Text>;
-    return (
-      <>
-        <Money amount={amount} weight="regular" />
-        {item.kind === 'status_mismatch' && status && <Note>{terms.paymentStatuses[status]}</Note>}
-      </>
-    );
+    return item.kind === 'status_mismatch' && status ? terms.paymentStatuses[status] : format.money(amount);
   };
   return {
     row: (item) => ({
@@ -58,31 +53,29 @@ export function useDiscrepancyCells(): Cells {
       note: stateWords(item),
     }),
     columns: [
+      { title: terms.day, width: 90, cell: (item) => format.day(item.day) },
       {
         title: t.title,
-        width: 180,
-        cell: (item) => <TwoLines title={t.causes[item.cause].title} subtitle={item.gatewayRef} />,
+        width: 230,
+        cell: (item) => <Text weight="medium">{t.causes[item.cause].title}</Text>,
       },
-      {
-        title: terms.day,
-        width: 100,
-        cell: (item) => <TwoLines title={format.shortDay(item.day)} subtitle={stateWords(item)} />,
-      },
+      { title: terms.gatewayRef, width: 145, optional: 1, under: t.title, cell: (item) => item.gatewayRef },
+      { title: terms.status, width: 110, optional: 1, under: terms.day, cell: stateWords },
       {
         title: t.ours,
         width: 115,
         align: 'right',
-        optional: 1,
+        optional: 2,
         cell: (item) => side(item, item.unitAmount, item.unitStatus),
       },
       {
         title: t.bank,
         width: 115,
         align: 'right',
-        optional: 1,
+        optional: 2,
         cell: (item) => side(item, item.bankAmount, item.bankStatus),
       },
-      { title: t.atStake, width: 115, align: 'right', cell: atStake },
+      { title: t.atStake, width: 110, align: 'right', cell: atStake },
     ],
   };
 }

@@ -14,7 +14,7 @@ interface Props {
 }
 
 const MAX_DAYS_ON_A_LINE = 62;
-const LINE_HEIGHT = 26;
+const LINE_HEIGHT = 20;
 
 /** Shape tells the states apart as well as colour: problems stand tall, and a waiting day is hollow. */
 const BARS: Record<CheckDayState, ViewStyle> = {
@@ -47,7 +47,21 @@ export function DayStrip({ days }: Props): ReactElement {
     <>
       <Touchable onPress={() => setOpen(true)} style={styles.strip}>
         <View style={styles.spread}>
-          <Text weight="medium">{t.dayByDay}</Text>
+          <View style={styles.legend}>
+            <Text weight="medium" style={styles.title}>
+              {t.dayByDay}
+            </Text>
+            {legend.map(({ state, count }) => (
+              <View key={state} style={styles.key}>
+                <View style={styles.swatch}>
+                  <View style={[styles.bar, BARS[state]]} />
+                </View>
+                <Note>
+                  {t.dayStates[state]}: {count}
+                </Note>
+              </View>
+            ))}
+          </View>
           <Icon name="chevron-forward" size={16} />
         </View>
         {linesOf(days).map((line, index) => (
@@ -66,18 +80,6 @@ export function DayStrip({ days }: Props): ReactElement {
             </View>
           </View>
         ))}
-        <View style={styles.legend}>
-          {legend.map(({ state, count }) => (
-            <View key={state} style={styles.key}>
-              <View style={styles.swatch}>
-                <View style={[styles.bar, BARS[state]]} />
-              </View>
-              <Note>
-                {t.dayStates[state]}: {count}
-              </Note>
-            </View>
-          ))}
-        </View>
       </Touchable>
       {open && <DaysSheet days={days} onClose={() => setOpen(false)} />}
     </>
@@ -90,7 +92,16 @@ const styles = StyleSheet.create({
   labelledLine: { gap: space.xs },
   line: { flexDirection: 'row', alignItems: 'flex-end', gap: space.xxs, height: LINE_HEIGHT },
   bar: { flex: 1, borderRadius: space.xxs },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, rowGap: space.xs },
+  title: { flexGrow: 1 },
+  legend: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingRight: space.sm,
+    columnGap: space.lg,
+    rowGap: space.xs,
+  },
   key: { flexDirection: 'row', alignItems: 'center', gap: space.xs + space.xxs },
   swatch: { flexDirection: 'row', alignItems: 'center', width: space.sm, height: space.lg },
 });

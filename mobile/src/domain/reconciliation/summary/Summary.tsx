@@ -1,7 +1,7 @@
 import type { Recon } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useWidth } from '@/lib/layout';
+import { useRoom } from '@/lib/room';
 import { colors, space } from '@/themes';
 import { Counts } from './Counts';
 import { DayStrip } from './DayStrip';
@@ -17,27 +17,36 @@ interface Props {
 /** Four amounts of twelve digits fit side by side from here. */
 const ROOMY_WIDTH = 540;
 
+/** And from here beside the verdict, which leaves the height to the list. */
+const WIDE_WIDTH = 960;
+
 export function Summary({ recon, scope }: Props): ReactElement {
-  const [width, onLayout] = useWidth();
-  const roomy = width >= ROOMY_WIDTH;
+  const room = useRoom();
+  const [roomy, wide] = [room >= ROOMY_WIDTH, room >= WIDE_WIDTH];
   const hasDaysToCompare = recon.byDay.length > 1 && recon.byDay.some((day) => day.state !== 'empty');
   return (
-    <View onLayout={onLayout}>
-      <VerdictBanner recon={recon} roomy={roomy} />
-      <OpenElsewhere scope={scope} openHere={openCountOf(recon)} />
-      <View style={[styles.section, styles.counts]}>
-        <Counts recon={recon} columns={roomy ? 4 : 2} />
+    <>
+      <View style={[styles.section, wide && styles.beside]}>
+        <View style={wide && styles.half}>
+          <VerdictBanner recon={recon} roomy={roomy} />
+        </View>
+        <View style={[styles.counts, wide && styles.half]}>
+          <Counts recon={recon} columns={roomy ? 4 : 2} />
+        </View>
       </View>
+      <OpenElsewhere scope={scope} openHere={openCountOf(recon)} />
       {hasDaysToCompare && (
         <View style={styles.section}>
           <DayStrip days={recon.byDay} />
         </View>
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   section: { borderBottomWidth: 1, borderColor: colors.line },
-  counts: { padding: space.lg },
+  beside: { flexDirection: 'row' },
+  half: { flex: 1 },
+  counts: { justifyContent: 'center', padding: space.lg },
 });

@@ -74,6 +74,6 @@ export function VerdictBanner({ recon, roomy }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', gap: space.md, padding: space.lg },
+  banner: { flexGrow: 1, flexDirection: 'row', gap: space.md, padding: space.lg },
   words: { flex: 1, gap: space.xs },
 });

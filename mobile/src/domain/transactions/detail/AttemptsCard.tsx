@@ -1,9 +1,10 @@
 import type { TransactionDetail } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Notice, Row, Text } from '@/components';
+import { Card, Identifier, Notice, Row, Text } from '@/components';
 import { transactionTexts } from '@/constants/texts/transactions';
 import { useAddress } from '@/lib/address';
+import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { colors, space } from '@/themes';
 import { usePaymentRow } from '../payment-rows';
@@ -16,6 +17,7 @@ interface Props {
 /** Answers "I was charged twice". */
 export function AttemptsCard({ payment }: Props): ReactElement | null {
   const t = useTexts(transactionTexts);
+  const format = useFormat();
   const [params] = useAddress();
   const rowOf = usePaymentRow();
   if (payment.otherAttempts.length === 0) return null;
@@ -34,7 +36,8 @@ export function AttemptsCard({ payment }: Props): ReactElement | null {
           key={attempt.id}
           {...rowOf(attempt)}
           icon={undefined}
-          title={attempt.gatewayRef}
+          title={<Identifier>{attempt.gatewayRef}</Identifier>}
+          note={format.when(attempt.createdAt)}
           to={{ screen: 'transactions', params: { ...params, id: attempt.id } }}
         />
       ))}

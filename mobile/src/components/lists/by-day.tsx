@@ -1,0 +1,31 @@
+import { type Day, dayOf } from '@merchant-payments/core';
+import { calendarTexts } from '@/constants/texts/calendar';
+import { useFormat } from '@/lib/format';
+import { useTexts } from '@/lib/texts';
+import { colors } from '@/themes';
+import { Text } from '../text/Text';
+import type { Column } from './table';
+
+interface Dated {
+  createdAt: string;
+}
+
+/** The `dayOf` of a list that is in order of creation. */
+export function dayCreated({ createdAt }: Dated): Day {
+  return dayOf(createdAt);
+}
+
+/** That list's first column. */
+export function useTimeColumn(): Column<Dated> {
+  const { time } = useTexts(calendarTexts);
+  const format = useFormat();
+  return {
+    title: time,
+    width: 44,
+    cell: ({ createdAt }) => (
+      <Text tabular color={colors.grey}>
+        {format.time(createdAt)}
+      </Text>
+    ),
+  };
+}
