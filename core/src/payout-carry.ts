@@ -22,6 +22,8 @@ export interface Payout {
   branchId: string | null;
   day: Day;
   amountDue: number;
+  /** The working days that it takes to arrive. */
+  delayDays: number;
   lines: PayoutLine[];
 }
 
@@ -41,6 +43,7 @@ export interface ModeChange {
 export interface OpenBook {
   unitId: string;
   closedThrough: Day | null;
+  delayDays: number;
   /** Oldest first. */
   modes: ModeChange[];
   balances: Balance[];
@@ -114,6 +117,7 @@ function payoutsOfDay(
         branchId: isAggregate ? null : branchId,
         day,
         amountDue: payoutFigures(group).amountDue,
+        delayDays: book.delayDays,
         lines: group,
       };
     });

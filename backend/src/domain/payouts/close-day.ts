@@ -41,19 +41,21 @@ async function unitsWithOpenDays(db: Db, through: Day): Promise<string[]> {
 }
 
 async function closeUnits(context: Context, unitIds: string[], through: Day): Promise<void> {
-  const { db, clock, events } = context;
-  await db.transaction().execute(async (trx) => {
-    await lockLedgers(trx, unitIds);
-    const books = await readOpenBooks(trx, unitIds);
-    const payouts = books.flatMap((book) => payoutsToClose(context, book, through));
-    const isClosing = sql`unit_id = any(${[...new Set(payouts.map(({ unitId }) => unitId))]}::uuid[])`;
-    await storeFinal(trx, payouts, clock.now());
-    await sql`delete from open_lines where ${isClosing} and day <= ${through}`.execute(trx);
-    await sql`
+  const { db, events } = context;
+  await db.transaction().execute((trx) => closeBooks(context, trx, unitIds, through));
+  for (const unitId of unitIds) events.emit('changed', { topic: 'payouts', unitId, branchId: null });
+}
+
+export async function closeBooks(context: Context, trx: Db, unitIds: string[], through: Day): Promise<void> {
+  await lockLedgers(trx, unitIds);
+  const books = await readOpenBooks(trx, unitIds);
+  const payouts = books.flatMap((book) => payoutsToClose(context, book, through));
+  const isClosing = sql`unit_id = any(${[...new Set(payouts.map(({ unitId }) => unitId))]}::uuid[])`;
+  await storeFinal(trx, payouts, context.clock.now());
+  await sql`delete from open_lines where ${isClosing} and day <= ${through}`.execute(trx);
+  await sql`
       update ledgers set version = version + 1, closed_through = (select max(day) from payouts where unit_id = ledgers.unit_id)
       where ${isClosing}`.execute(trx);
-  });
-  for (const unitId of unitIds) events.emit('changed', { topic: 'payouts', unitId, branchId: null });
 }
 
 /** A unit whose figures cannot be stated stays open, and keeps no other unit from closing. */
@@ -68,7 +70,12 @@ function payoutsToClose({ log }: Context, book: OpenBook, through: Day): Payout[
 }
 
 const place = { unitId: 'uuid', branchId: 'uuid', day: 'date' } as const;
-const payoutRows = rowSource<Omit<Payout, 'lines'>>({ id: 'uuid', ...place, amountDue: 'bigint' });
+const payoutRows = rowSource<Omit<Payout, 'lines'>>({
+  id: 'uuid',
+  ...place,
+  amountDue: 'bigint',
+  delayDays: 'integer',
+});
 const lineRows = rowSource<Omit<Tables['payoutLines'], 'feeVat'>>({
   payoutId: 'uuid',
   ...place,

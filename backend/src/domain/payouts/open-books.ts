@@ -21,7 +21,7 @@ export async function readOpenBooks(
   balancesBefore: Day = 'infinity',
 ): Promise<OpenBook[]> {
   const { rows } = await sql<OpenBook>`
-    select unit_id, closed_through,
+    select unit_id, closed_through, (select payout_delay_days from units where id = ledgers.unit_id) as delay_days,
       (select json_agg(json_build_object('fromDay', from_day, 'mode', mode) order by from_day)
         from payout_modes where unit_id = ledgers.unit_id) as modes,
       (select coalesce(json_agg(json_build_object(
