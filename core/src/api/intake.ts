@@ -3,6 +3,9 @@ import { MAX_PAYMENT_AMOUNT } from '../money';
 import { maskCard, METHODS, REPORTED_STATUSES } from '../payments';
 import { defineCalls } from './contract';
 import { done, exactText, foreignTime, id, money } from './fields';
+import { filesInCalls } from './files-in';
+
+export * from './files-in';
 
 export const MAX_REPORTS_PER_CALL = 1000;
 
@@ -39,6 +42,7 @@ export const reportResult = z.object({
 export type ReportResult = z.infer<typeof reportResult>;
 
 export const intakeCalls = defineCalls({
+  ...filesInCalls,
   'POST /provider/payments': {
     summary: 'Report payments, in order. The reply comes once they are stored durably',
     access: 'gateway',
