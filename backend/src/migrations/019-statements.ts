@@ -12,4 +12,6 @@ alter table payout_lines add column fee_vat bigint not null default 0;
 
 -- By how much an entry that restates payments changed their fees, and the VAT within those.
 alter table entries add column fee bigint not null default 0, add column fee_vat bigint not null default 0;
+
+alter table recon_files add column language text not null default 'en';
 `;

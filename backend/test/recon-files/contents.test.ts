@@ -4,7 +4,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
+import fc from 'fast-check';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
+import { csvLine } from '@/lib/spreadsheets/csv';
 import { createMerchant } from '../support/merchant';
 import { csvRecords, download, makeFile, total, workbookRecords } from '../support/recon-files';
 import { useSandbox, vietnamInstant } from '../support/sandbox';
@@ -17,7 +19,7 @@ let merchant, days, period;
 
 /** Day one is paid out. Day two holds a refund alone, so it is held. Day three takes that balance up. */
 beforeAll(async () => {
-  merchant = await createMerchant(sandbox);
+  merchant = await createMerchant(sandbox, { price: { vatPercent: 10 } });
   await (await createMerchant(sandbox)).pay();
   days = [sandbox.today];
   const at = (time) => vietnamInstant(days[0], time);
@@ -54,7 +56,7 @@ beforeAll(async () => {
 });
 
 test('a CSV has every payment and each succeeded refund, in order, adding up to the net', async () => {
-  const bytes = await download(await makeFile(merchant.admin, period));
+  const bytes = await download(await makeFile(merchant.admin, { ...period, language: 'vi' }));
   expect([...bytes.subarray(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
   const rows = csvRecords(bytes);
   expect(rows).toMatchObject([
@@ -69,6 +71,7 @@ test('a CSV has every payment and each succeeded refund, in order, adding up to 
       status: 'partially_refunded',
       amount: '500000',
       fee: '11100',
+      fee_vat: '1009',
       net: '488900',
       check_status: 'matched',
       payout_date: days[0],
@@ -111,33 +114,59 @@ test('a workbook ties rows, totals, discrepancies and payouts together', async (
     await download(await makeFile(merchant.admin, { ...period, format: 'xlsx' })),
   );
   const { net } = await merchant.admin.totals(period.from, period.to);
-  expect(Object.keys(book)).toEqual(['Transactions', 'Totals', 'Discrepancies', 'Payouts', 'About']);
+  expect(Object.keys(book)).toEqual([
+    'Transactions',
+    'Totals',
+    'Branches',
+    'Discrepancies',
+    'Payouts',
+    'About',
+  ]);
   expect(book.Transactions[0]).toMatchObject({
-    date: asDate(days[0]),
-    order_id: '=1+1',
-    gateway_ref: LONG_REFERENCE,
-    net: 488_900,
+    Date: asDate(days[0]),
+    'Order ID': '=1+1',
+    'Gateway reference': LONG_REFERENCE,
+    Net: 488_900,
   });
   expect([
-    total(book.Transactions, 'net'),
-    total(book.Totals, 'net'),
-    total(book.Payouts, 'net_payable'),
+    total(book.Transactions, 'Net'),
+    total(book.Totals, 'Net'),
+    total(book.Payouts, 'Net payable'),
   ]).toEqual([net, net, net]);
   expect(book.Discrepancies).toMatchObject([
     {
-      kind: 'missing_in_bank',
-      state: 'open',
-      order_id: 'Đơn hàng số 7',
-      our_amount: 250_000,
-      bank_file: 'sao-ke.csv',
+      Kind: 'Missing at the bank',
+      State: 'Open',
+      'Order ID': 'Đơn hàng số 7',
+      'Our amount': 250_000,
+      'Bank file': 'sao-ke.csv',
     },
   ]);
-  expect(book.Payouts.filter((line) => line.branch !== 'Cầu Giấy')).toMatchObject([
-    { type: 'opening_balance', balance: 0 },
-    { status: 'paid', transfer: 488_900, bank_ref: 'FT26061', paid_date: asDate(days[1]) },
-    { status: 'held', amount_due: -200_000, transfer: 0, balance: -200_000 },
-    { status: 'expected', final: 'no', carried_in: -200_000, transfer: 778_900, balance: 0 },
-    { type: 'closing_balance', balance: 0 },
+  expect(book.Payouts.filter((line) => line.Branch !== 'Cầu Giấy')).toMatchObject([
+    { Type: 'Opening balance', Balance: 0 },
+    { Status: 'Paid', Transferred: 488_900, 'Bank reference': 'FT26061', 'Paid on': asDate(days[1]) },
+    { Status: 'Held', 'Amount due': -200_000, Transferred: 0, Balance: -200_000 },
+    { Status: 'Expected', Final: 'No', 'Carried in': -200_000, Transferred: 778_900, Balance: 0 },
+    { Type: 'Closing balance', Balance: 0 },
+  ]);
+});
+
+test('a workbook speaks the requester’s language, and totals each branch with its VAT', async () => {
+  const book = await workbookRecords(
+    await download(await makeFile(merchant.admin, { ...period, format: 'xlsx', language: 'vi' })),
+  );
+  expect(book['Giao dịch'][0]).toMatchObject({
+    Loại: 'Thanh toán',
+    'Phương thức': 'Mã QR',
+    'Trạng thái': 'Hoàn một phần',
+    'Thuế GTGT trong phí': 1009,
+  });
+  expect(
+    book['Chi nhánh'].map((row) => [row['Chi nhánh'], row['Thuế GTGT trong phí'], row['Thực nhận']]),
+  ).toEqual([
+    ['Quận 1', 1009 + 1918, 1_267_800],
+    ['Cầu Giấy', 555, 243_900],
+    ['Tổng cộng', 3482, 1_511_700],
   ]);
 });
 
@@ -146,12 +175,12 @@ test('a held balance closes one period and opens the next', async () => {
     (await workbookRecords(await download(await makeFile(merchant.admin, { from, to, format: 'xlsx' }))))
       .Payouts;
   expect((await payoutsOf(days[0], days[1])).at(-1)).toMatchObject({
-    type: 'closing_balance',
-    balance: -200_000,
+    Type: 'Closing balance',
+    Balance: -200_000,
   });
   expect((await payoutsOf(days[2], days[2]))[0]).toMatchObject({
-    type: 'opening_balance',
-    balance: -200_000,
+    Type: 'Opening balance',
+    Balance: -200_000,
   });
 });
 
@@ -160,9 +189,9 @@ test('a branch user’s workbook holds that branch alone, on every sheet', async
   const book = await workbookRecords(await download(file));
   expect(file.branchId).toBe(merchant.branches[1].id);
   expect([
-    total(book.Transactions, 'net'),
-    total(book.Totals, 'net'),
-    total(book.Payouts, 'transfer'),
+    total(book.Transactions, 'Net'),
+    total(book.Totals, 'Net'),
+    total(book.Payouts, 'Transferred'),
   ]).toEqual([243_900, 243_900, 243_900]);
   expect(JSON.stringify(book)).not.toContain(merchant.branches[0].mid);
   const other = await makeFile(merchant.admin, { ...period, scope: merchant.branches[0].id, format: 'xlsx' });
@@ -186,18 +215,34 @@ test.skipIf(spawnSync('soffice', ['--version']).error)('LibreOffice opens the wo
   const shown = (sheet) => readFileSync(join(folder, `book-${sheet}.csv`));
   const netOf = (sheet) =>
     total(
-      csvRecords(shown(sheet)).map((row) => ({ net: row.net.replaceAll(',', '') })),
-      'net',
+      csvRecords(shown(sheet)).map((row) => ({ Net: row.Net.replaceAll(',', '') })),
+      'Net',
     );
   const rows = csvRecords(shown('Transactions'));
   expect(rows[0]).toMatchObject({
-    date: days[0].split('-').reverse().join('/'),
-    order_id: '=1+1',
-    gateway_ref: LONG_REFERENCE,
-    net: '488,900',
+    Date: days[0].split('-').reverse().join('/'),
+    'Order ID': '=1+1',
+    'Gateway reference': LONG_REFERENCE,
+    Net: '488,900',
   });
-  expect(rows[2]).toMatchObject({ time: '08:59:58', branch: 'Cầu Giấy', order_id: 'Đơn hàng số 7' });
-  expect(rows[3].refund_reason).toBe(REASON);
+  expect(rows[2]).toMatchObject({ Time: '08:59:58', Branch: 'Cầu Giấy', 'Order ID': 'Đơn hàng số 7' });
+  expect(rows[3]['Refund reason']).toBe(REASON);
   const { net } = await merchant.admin.totals(period.from, period.to);
   expect([netOf('Transactions'), netOf('Totals')]).toEqual([net, net]);
+});
+
+test('the database writes any text into its own cell, marked as the command line marks it', async () => {
+  const other = await createMerchant(sandbox, { branchNames: ['-Kho "A"; 1'] });
+  const unit = fc.constantFrom(...'aế1",;%s\\ \u00a0\u3000=+-@＝\'');
+  const orders = fc
+    .sample(fc.string({ unit, maxLength: 4 }), { numRuns: 300, seed: 19 })
+    .map((text) => `${text}x`);
+  await sandbox.report(...orders.map((orderId) => other.report({ orderId })));
+  const stored = await other.admin.list('/transactions');
+  const rows = csvRecords(await download(await makeFile(other.admin)));
+  const marked = (text) => csvRecords(Buffer.from(`cell,end\r\n${csvLine([text, 0])}`))[0].cell;
+  expect(rows.length).toBeGreaterThan(250);
+  expect(new Map(rows.map((row) => [row.gateway_ref, [row.branch, row.order_id, row.net]]))).toEqual(
+    new Map(stored.map((row) => [row.gatewayRef, [`'-Kho "A"; 1`, marked(row.orderId), '488900']])),
+  );
 });

@@ -92,9 +92,9 @@ describe('a file that takes a while', () => {
     const book = await workbookRecords(await download(await making));
     const before = PAYMENTS * 488_900;
     expect([
-      total(book.Transactions, 'net'),
-      total(book.Totals, 'net'),
-      total(book.Payouts, 'net_payable'),
+      total(book.Transactions, 'Net'),
+      total(book.Totals, 'Net'),
+      total(book.Payouts, 'Net payable'),
     ]).toEqual([before, before, before]);
   });
 });

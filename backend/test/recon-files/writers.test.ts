@@ -1,5 +1,6 @@
-import { PassThrough } from 'node:stream';
-import { buffer, text } from 'node:stream/consumers';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 import fc from 'fast-check';
 import Papa from 'papaparse';
@@ -7,12 +8,15 @@ import { expect, test } from 'vitest';
 import yauzl from 'yauzl';
 import { csvLine } from '@/lib/spreadsheets/csv';
 import { writeXlsx } from '@/lib/spreadsheets/xlsx';
+import { useFolder } from '../support/folder';
 import { workbookRecords } from '../support/recon-files';
 
+const folder = useFolder();
+
 async function workbookOf(...sheets) {
-  const output = new PassThrough();
-  const [bytes] = await Promise.all([buffer(output), writeXlsx(sheets, output)]);
-  return bytes;
+  const path = join(folder.path, 'book.xlsx');
+  await writeXlsx(path, sheets);
+  return readFileSync(path);
 }
 
 async function unzip(bytes: Buffer) {
@@ -24,7 +28,7 @@ async function unzip(bytes: Buffer) {
   return Object.fromEntries(await Promise.all(parts));
 }
 
-const column = (name, kind = 'text') => ({ name, kind, width: 10 });
+const column = (heading, kind = 'text') => ({ heading, kind, width: 10 });
 
 test.each(['=1+1', '+84', '-2', '@SUM(A1)', ' =1', '\tx', '\rx', '＝1'])('CSV marks %j as text', (cell) => {
   expect(Papa.parse(csvLine([cell]), { delimiter: ',', newline: '\r\n' }).data[0]).toEqual([`'${cell}`]);
@@ -50,9 +54,22 @@ test('XLSX keeps text as it is, and never as a formula or a number', async () =>
   expect((await workbookRecords(bytes)).A.map((row) => row.t)).toEqual(texts);
 });
 
+test('XLSX has all its text in shared strings, which is the only text that iOS’s preview shows', async () => {
+  const rows = Array.from({ length: 9000 }, (_, index) => [
+    `Đơn ${index % 3000}`,
+    index % 2 ? 'qr' : 'other',
+  ]);
+  const columns = [column('t'), { ...column('w', 'word'), words: { qr: 'Mã QR' } }];
+  const bytes = await workbookOf({ name: 'A', columns, batches: [rows.slice(0, 5000), rows.slice(5000)] });
+  expect((await unzip(bytes))['xl/worksheets/sheet1.xml']).not.toContain('inlineStr');
+  expect((await workbookRecords(bytes)).A).toEqual(
+    rows.map(([t, w]) => ({ t, w: w === 'qr' ? 'Mã QR' : w })),
+  );
+});
+
 test('XLSX escapes what XML cannot hold, and text that looks like such an escape', async () => {
   const bytes = await workbookOf({ name: 'A', columns: [column('t')], batches: [[['a\uffff\x01_x0041_']]] });
-  expect((await unzip(bytes))['xl/worksheets/sheet1.xml']).toContain('<t>a_xFFFF__x0001__x005F_x0041_</t>');
+  expect((await unzip(bytes))['xl/sharedStrings.xml']).toContain('<t>a_xFFFF__x0001__x005F_x0041_</t>');
 });
 
 test('XLSX has real numbers, days and times, and leaves empty cells out', async () => {
@@ -85,8 +102,10 @@ test.each([
     names,
   );
   expect(sheets.map((xml) => parseInt(xml.slice(xml.lastIndexOf('<row r="') + 8)))).toEqual(lastRows);
-  expect(sheets.every((xml) => xml.includes('<t>n</t>'))).toBe(true);
-  const values = sheets.flatMap((xml) => [...xml.matchAll(/<v>(\d+)/g)].map(([, value]) => Number(value)));
+  expect(sheets.every((xml) => xml.includes('<row r="1"><c r="A1"'))).toBe(true);
+  const values = sheets.flatMap((xml) =>
+    [...xml.matchAll(/s="1"><v>(\d+)/g)].map(([, value]) => Number(value)),
+  );
   expect(values.length).toBe(rows);
   expect(values.every((value, index) => value === index + 1)).toBe(true);
 });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LANGUAGES } from '../language';
 import { FILE_FAILURES, FILE_FORMATS } from '../recon-files';
 import { defineCalls } from './contract';
 import { count, day, flag, id, idParams, pageOf, paging, period, scope, time, validPeriod } from './fields';
@@ -24,7 +25,15 @@ export const reconFile = z.object({
 });
 export type ReconFile = z.infer<typeof reconFile>;
 
-const newReconFile = z.object({ scope, ...period, format: z.enum(FILE_FORMATS) }).check(validPeriod);
+const newReconFile = z
+  .object({
+    scope,
+    ...period,
+    format: z.enum(FILE_FORMATS),
+    /** Of a workbook. A CSV's column names and codes are the same in any. */
+    language: z.enum(LANGUAGES).default('en'),
+  })
+  .check(validPeriod);
 export type NewReconFile = z.infer<typeof newReconFile>;
 
 export const reconFilesCalls = defineCalls({

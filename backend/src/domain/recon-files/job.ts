@@ -5,9 +5,9 @@ import { inSnapshot } from '@/lib/database/snapshot';
 import type { Tables } from '@/lib/database/tables';
 import { exclusively } from '@/lib/jobs/exclusively';
 import type { Job } from '@/lib/jobs/job';
-import { writeSpreadsheet } from '@/lib/spreadsheets/write';
 import { visibleTo } from '@/lib/visibility';
-import { sheetsOf } from './contents';
+import { writeContents } from './contents';
+import { FILE_TEXTS } from './contents/texts';
 import { removeStored, storageFailure, store, storedNames } from './storage';
 
 type QueuedFile = Selectable<Tables['reconFiles']>;
@@ -78,13 +78,9 @@ function claimOldest({ db }: Context): Promise<QueuedFile | undefined> {
 function write({ db, clock }: Context, file: QueuedFile, path: string, signal: AbortSignal): Promise<void> {
   return inSnapshot(db, async (snapshot) => {
     const visible = await visibleTo(snapshot, file);
-    const sheets = sheetsOf({
-      snapshot,
-      visible,
-      period: { from: file.fromDay, to: file.toDay },
-      now: clock.now(),
-    });
-    await writeSpreadsheet({ path, format: file.format }, sheets, signal);
+    const period = { from: file.fromDay, to: file.toDay };
+    const source = { snapshot, visible, period, now: clock.now(), texts: FILE_TEXTS[file.language] };
+    await writeContents(source, file.format, path, signal);
   });
 }
 

@@ -14,7 +14,7 @@ export async function requestFile(
   context: Context,
   visible: Visibility,
   viewer: Viewer,
-  { from, to, format }: NewReconFile,
+  { from, to, format, language }: NewReconFile,
 ): Promise<ReconFile> {
   const { unitId, branchId } = visible;
   const id = uuid();
@@ -29,6 +29,7 @@ export async function requestFile(
         fromDay: from,
         toDay: to,
         format,
+        language,
         status: 'queued',
         linkKey: randomToken(),
         requestedBy: viewer.id,

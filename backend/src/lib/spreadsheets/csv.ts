@@ -1,26 +1,51 @@
-import type { Cell, Sheet } from './sheet';
+import { createWriteStream } from 'node:fs';
+import { pipeline } from 'node:stream/promises';
+import { sql } from 'kysely';
+import type { RowFormat } from './row-format';
+import type { Cell } from './sheet';
 
 /** Without it, Excel reads UTF-8 as the computer's old code page and garbles Vietnamese. */
 export const CSV_BOM = '\ufeff';
+const LINE_END = '\r\n';
 
-// Spreadsheets also run the full-width signs, and some trim spaces first.
-const RUNS_AS_FORMULA = /^(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/;
+// Spreadsheets also run the full-width signs, and some trim spaces first. The spaces are spelled out, because
+// the database reads this pattern too, and what it takes for \s depends on its locale.
+const RUNS_AS_FORMULA =
+  /^(?:[\t\r\n]|[ \t\r\n\u00a0\u1680\u2000-\u200a\u2028\u2029\u202f\u205f\u3000\ufeff]*[=+@＝＋－＠-])/;
 const NEEDS_QUOTES = /[",;\t\r\n]/;
-const NEEDS_CARE = new RegExp(`${RUNS_AS_FORMULA.source}|${NEEDS_QUOTES.source}`);
 
 function csvCell(cell: Cell): string {
   if (typeof cell !== 'string') return String(cell ?? '');
-  if (!NEEDS_CARE.test(cell)) return cell;
   const text = RUNS_AS_FORMULA.test(cell) ? `'${cell}` : cell;
   return NEEDS_QUOTES.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
 }
 
 /** One row with its line ending. Text that a spreadsheet would run gets a leading `'`; numbers stay numbers. */
 export function csvLine(cells: Cell[]): string {
-  return `${cells.map(csvCell).join(',')}\r\n`;
+  return cells.map(csvCell).join(',') + LINE_END;
 }
 
-export async function* csvText({ columns, batches }: Sheet): AsyncGenerator<string> {
-  yield CSV_BOM + csvLine(columns.map((column) => column.name));
-  for await (const rows of batches) yield rows.map(csvLine).join('');
+/** The same in the database. There it is quicker to quote all text than to ask which needs it. */
+export const CSV_ROWS: RowFormat = {
+  // Most text starts with a letter or a digit, and is spared the pattern.
+  text: (value) => sql`case
+    when ascii(${value}) not between 65 and 122 and ascii(${value}) not between 48 and 57
+      and ${value} ~ ${sql.lit(RUNS_AS_FORMULA.source)} then '"''' else '"'
+    end || replace(${value}, '"', '""') || '"'`,
+  betweenCells: ',',
+  betweenRows: LINE_END,
+};
+
+/** Each batch is rows in the format of `CSV_ROWS`. Settles once the file is on disk. */
+export function writeCsv(
+  path: string,
+  header: string[],
+  batches: AsyncIterable<string>,
+  signal: AbortSignal,
+): Promise<void> {
+  async function* text(): AsyncGenerator<string> {
+    yield CSV_BOM + csvLine(header);
+    for await (const rows of batches) yield rows + LINE_END;
+  }
+  return pipeline(text, createWriteStream(path, { mode: 0o600, flush: true }), { signal });
 }

@@ -1,13 +1,18 @@
 export type Cell = string | number | null;
 
-/** A `day` cell is written 2027-03-01 and a `time` cell 14:05:09. A `number` is whole. */
-export type ColumnKind = 'text' | 'number' | 'day' | 'time';
+/**
+ * A `day` cell is written 2027-03-01 and a `time` cell 14:05:09. A `number` is whole.
+ * A `word` is one of the product's own codes, and `text` is whatever somebody has typed.
+ */
+export type ColumnKind = 'text' | 'word' | 'number' | 'day' | 'time';
 
 export interface Column {
-  name: string;
+  heading: string;
   kind: ColumnKind;
   /** In characters. */
   width: number;
+  /** What a workbook shows in place of each code of a `word` column. */
+  words?: Record<string, string> | undefined;
 }
 
 export interface Layout {
@@ -18,9 +23,4 @@ export interface Layout {
 /** Rows come in batches, so that a sheet of any length takes the memory of one batch. */
 export interface Sheet<Batch = Cell[][]> extends Layout {
   batches: AsyncIterable<Batch> | Iterable<Batch>;
-}
-
-/** Drops whatever else a column's definition carries. */
-export function layoutOf({ name, columns }: Layout): Layout {
-  return { name, columns: columns.map(({ name, kind, width }) => ({ name, kind, width })) };
 }

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@merchant-payments/core';
-import type { Cell, Column, ColumnKind } from './sheet';
+import type { Cell, Column } from './sheet';
 
 const DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
 const SCHEMAS = 'http://schemas.openxmlformats.org';
@@ -41,18 +41,35 @@ function escaped(text: string): string {
   );
 }
 
-function inlineText(text: string): string {
-  const keepSpaces = text.trim() === text ? '' : ' xml:space="preserve"';
-  return `t="inlineStr"><is><t${keepSpaces}>${escaped(text)}</t></is></c>`;
+export const SHARED_STRINGS_PATH = 'sharedStrings.xml';
+export const SHARED_STRINGS_END = '</sst>';
+
+export function sharedStringsStart(count: number): string {
+  return `${DECLARATION}<sst xmlns="${MAIN}" uniqueCount="${count}">`;
 }
 
-/** Each gives the rest of a cell, after its address. */
-const CELL_XML: Record<ColumnKind, (cell: NonNullable<Cell>) => string> = {
-  text: (cell) => inlineText(String(cell)),
-  number: (cell) => `s="${STYLE.number}"><v>${cell}</v></c>`,
-  day: (cell) => `s="${STYLE.day}"><v>${(Date.parse(String(cell)) - DAY_ZERO_MS) / DAY_MS}</v></c>`,
-  time: (cell) => `s="${STYLE.time}"><v>${Date.parse(`1970-01-01T${cell}Z`) / DAY_MS}</v></c>`,
-};
+export function stringItem(text: string): string {
+  const keepSpaces = text.trim() === text ? '' : ' xml:space="preserve"';
+  return `<si><t${keepSpaces}>${escaped(text)}</t></si>`;
+}
+
+/** Gives a text's place among the shared strings. */
+type PlaceOf = (text: string) => number;
+
+/** Gives a function that writes the rest of a cell, after its address. */
+function cellWriter({ kind, words }: Column, placeOf: PlaceOf): (cell: NonNullable<Cell>) => string {
+  switch (kind) {
+    case 'text':
+    case 'word':
+      return (cell) => `t="s"><v>${placeOf(words?.[cell] ?? String(cell))}</v></c>`;
+    case 'number':
+      return (cell) => `s="${STYLE.number}"><v>${cell}</v></c>`;
+    case 'day':
+      return (cell) => `s="${STYLE.day}"><v>${(Date.parse(String(cell)) - DAY_ZERO_MS) / DAY_MS}</v></c>`;
+    case 'time':
+      return (cell) => `s="${STYLE.time}"><v>${Date.parse(`1970-01-01T${cell}Z`) / DAY_MS}</v></c>`;
+  }
+}
 
 function columnLetters(index: number): string {
   const last = String.fromCharCode(65 + (index % 26));
@@ -60,10 +77,13 @@ function columnLetters(index: number): string {
 }
 
 /** Gives a function that writes one row. Rows are numbered from 1. */
-export function rowWriter(columns: Column[]): (cells: Cell[], rowNumber: number) => string {
+export function rowWriter(
+  columns: Column[],
+  stringsOfColumn: () => PlaceOf,
+): (cells: Cell[], rowNumber: number) => string {
   const writers = columns.map((column, index) => ({
     start: `<c r="${columnLetters(index)}`,
-    rest: rememberingLast(CELL_XML[column.kind]),
+    rest: rememberingLast(cellWriter(column, stringsOfColumn())),
   }));
   return (cells, rowNumber) => {
     const addressEnd = `${rowNumber}" `;
@@ -87,13 +107,14 @@ function rememberingLast<Value>(write: (value: Value) => string): (value: Value)
 }
 
 /** Column widths and a bold header row that stays in view. */
-export function worksheetStart(columns: Column[]): string {
+export function worksheetStart(columns: Column[], placeOf: PlaceOf): string {
   const widths = columns.map(
-    ({ width }, index) => `<col min="${index + 1}" max="${index + 1}" width="${width}" customWidth="1"/>`,
+    ({ heading, width }, index) =>
+      `<col min="${index + 1}" max="${index + 1}" width="${Math.max(width, heading.length + 2)}" customWidth="1"/>`,
   );
-  const header = columns.map(({ name, kind }, index) => {
+  const header = columns.map(({ heading, kind }, index) => {
     const style = kind === 'number' ? STYLE.numberHeader : STYLE.header;
-    return `<c r="${columnLetters(index)}1" s="${style}" ${inlineText(name)}`;
+    return `<c r="${columnLetters(index)}1" s="${style}" t="s"><v>${placeOf(heading)}</v></c>`;
   });
   return (
     `${DECLARATION}<worksheet xmlns="${MAIN}"><sheetViews><sheetView workbookViewId="0">` +
@@ -116,11 +137,12 @@ function relationships(targets: { type: string; path: string }[]): string {
   return `${DECLARATION}<Relationships xmlns="${SCHEMAS}/package/2006/relationships">${items.join('')}</Relationships>`;
 }
 
-/** Every part of a workbook but its worksheets, by path. */
+/** Every part of a workbook but its worksheets and shared strings, by path. */
 export function workbookParts(sheetNames: string[]): Record<string, string> {
   const parts = [
     ...sheetNames.map((_, index) => ({ type: 'worksheet', path: worksheetPath(index) })),
     { type: 'styles', path: 'styles.xml' },
+    { type: 'sharedStrings', path: SHARED_STRINGS_PATH },
   ];
   const types = [{ type: 'sheet.main', path: 'workbook.xml' }, ...parts].map(
     ({ type, path }) => `<Override PartName="/xl/${path}" ContentType="${PART_TYPE}.${type}+xml"/>`,

@@ -1,4 +1,4 @@
-import { formatNumber, type Method, type PaymentStatus, type Role } from '@merchant-payments/core';
+import { formatNumber, type Role, WORDS } from '@merchant-payments/core';
 import { counted, defineTexts } from '@/lib/texts';
 
 /** The trade's words, the same on every screen. */
@@ -36,21 +36,9 @@ export const termTexts = defineTexts({
     open: 'Open',
     resolved: 'Resolved',
     payments: (count: number) => counted(count, 'payment', 'payments'),
-    methods: {
-      card_intl: 'International card',
-      atm_domestic: 'Domestic ATM',
-      qr: 'QR',
-      ewallet: 'E-wallet',
-    } satisfies Record<Method, string>,
-    paymentStatuses: {
-      pending: 'Pending',
-      success: 'Success',
-      failed: 'Failed',
-      cancelled: 'Cancelled',
-      partially_refunded: 'Partly refunded',
-      refunded: 'Refunded',
-    } satisfies Record<PaymentStatus, string>,
-    payoutStatuses: { expected: 'Expected', paid: 'Paid', held: 'Held' },
+    methods: WORDS.en.methods,
+    paymentStatuses: WORDS.en.paymentStatuses,
+    payoutStatuses: WORDS.en.payoutStatuses,
     roles: {
       hq_admin: 'Head-office admin',
       branch_user: 'Branch user',
@@ -90,21 +78,9 @@ export const termTexts = defineTexts({
     open: 'Chưa xử lý',
     resolved: 'Đã xử lý',
     payments: (count) => `${formatNumber(count, 'vi')} giao dịch`,
-    methods: {
-      card_intl: 'Thẻ quốc tế',
-      atm_domestic: 'Thẻ ATM nội địa',
-      qr: 'Mã QR',
-      ewallet: 'Ví điện tử',
-    },
-    paymentStatuses: {
-      pending: 'Đang chờ',
-      success: 'Thành công',
-      failed: 'Thất bại',
-      cancelled: 'Đã hủy',
-      partially_refunded: 'Hoàn một phần',
-      refunded: 'Đã hoàn tiền',
-    },
-    payoutStatuses: { expected: 'Chờ nhận', paid: 'Đã nhận', held: 'Tạm giữ' },
+    methods: WORDS.vi.methods,
+    paymentStatuses: WORDS.vi.paymentStatuses,
+    payoutStatuses: WORDS.vi.payoutStatuses,
     roles: { hq_admin: 'Quản trị trụ sở', branch_user: 'Nhân viên chi nhánh', accountant: 'Kế toán' },
   },
 });

@@ -1,16 +1,17 @@
 import { vietnamTime } from '@merchant-payments/core';
-import { type PackedRows, type RecordColumn, sheetOfRecords } from '@/lib/spreadsheets/packed-rows';
+import type { PackedRows } from '@/lib/spreadsheets/packed-rows';
 import type { Sheet } from '@/lib/spreadsheets/sheet';
+import { type RecordColumn, sheetOfRecords } from './columns';
 import type { Source } from './source';
 
 type Fact = [name: string, value: string];
 
 const COLUMNS: RecordColumn<Fact>[] = [
-  { name: 'field', kind: 'text', width: 14, cell: ([name]) => name },
+  { name: 'field', kind: { words: 'facts' }, width: 14, cell: ([name]) => name },
   { name: 'value', kind: 'text', width: 60, cell: ([, value]) => value },
 ];
 
-async function* facts({ snapshot, visible, period, now }: Source): AsyncGenerator<Fact[]> {
+async function* facts({ snapshot, visible, period, now, texts }: Source): AsyncGenerator<Fact[]> {
   const { unit, taxCode, branch } = await snapshot
     .selectFrom('units')
     .leftJoin('branches', (join) => join.on('branches.id', '=', visible.branchId))
@@ -20,7 +21,7 @@ async function* facts({ snapshot, visible, period, now }: Source): AsyncGenerato
   yield Object.entries({
     unit,
     tax_code: taxCode,
-    branch: branch ?? 'all',
+    branch: branch ?? texts.allBranches,
     from: period.from,
     to: period.to,
     as_of: vietnamTime(now),
@@ -31,5 +32,5 @@ async function* facts({ snapshot, visible, period, now }: Source): AsyncGenerato
 
 /** Whose figures these are, and as of when, for a workbook that is filed away. */
 export function aboutSheet(source: Source): Sheet<PackedRows> {
-  return sheetOfRecords('About', COLUMNS, () => facts(source));
+  return sheetOfRecords(source.texts, 'about', COLUMNS, () => facts(source));
 }

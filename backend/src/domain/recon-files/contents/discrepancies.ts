@@ -1,8 +1,9 @@
 import { dayOf } from '@merchant-payments/core';
 import type { Discrepancy } from '@merchant-payments/core/api';
 import { streamDiscrepancies } from '@/domain/checks/discrepancies';
-import { type PackedRows, type RecordColumn, sheetOfRecords } from '@/lib/spreadsheets/packed-rows';
+import type { PackedRows } from '@/lib/spreadsheets/packed-rows';
 import type { Sheet } from '@/lib/spreadsheets/sheet';
+import { type RecordColumn, sheetOfRecords } from './columns';
 import type { Source } from './source';
 
 const COLUMNS: RecordColumn<Discrepancy>[] = [
@@ -10,23 +11,30 @@ const COLUMNS: RecordColumn<Discrepancy>[] = [
   { name: 'mid', kind: 'text', width: 17, cell: (row) => row.mid },
   { name: 'order_id', kind: 'text', width: 24, cell: (row) => row.orderId },
   { name: 'gateway_ref', kind: 'text', width: 26, cell: (row) => row.gatewayRef },
-  { name: 'kind', kind: 'text', width: 18, cell: (row) => row.kind },
-  { name: 'state', kind: 'text', width: 10, cell: (row) => (row.resolved ? 'resolved' : 'open') },
+  { name: 'kind', kind: { words: 'discrepancyKinds' }, width: 22, cell: (row) => row.kind },
+  {
+    name: 'state',
+    kind: { words: 'states' },
+    width: 12,
+    cell: (row) => (row.resolved ? 'resolved' : 'open'),
+  },
   { name: 'our_amount', kind: 'number', width: 16, cell: (row) => row.unitAmount },
   { name: 'bank_amount', kind: 'number', width: 16, cell: (row) => row.bankAmount },
   { name: 'at_stake', kind: 'number', width: 16, cell: (row) => row.amountAtStake },
-  { name: 'our_status', kind: 'text', width: 19, cell: (row) => row.unitStatus },
-  { name: 'bank_status', kind: 'text', width: 13, cell: (row) => row.bankStatus },
+  { name: 'our_status', kind: { words: 'statuses' }, width: 19, cell: (row) => row.unitStatus },
+  { name: 'bank_status', kind: { words: 'statuses' }, width: 13, cell: (row) => row.bankStatus },
   { name: 'detail', kind: 'text', width: 70, cell: (row) => row.detail },
   { name: 'bank_file', kind: 'text', width: 28, cell: (row) => row.bankFile?.name ?? null },
   { name: 'bank_row', kind: 'number', width: 11, cell: (row) => row.row },
   { name: 'found_date', kind: 'day', width: 12, cell: (row) => dayOf(row.detectedAt) },
   { name: 'resolved_date', kind: 'day', width: 14, cell: (row) => row.resolvedAt && dayOf(row.resolvedAt) },
-  { name: 'resolution', kind: 'text', width: 15, cell: (row) => row.resolution },
+  { name: 'resolution', kind: { words: 'resolutions' }, width: 26, cell: (row) => row.resolution },
   { name: 'resolved_by', kind: 'text', width: 24, cell: (row) => row.resolvedBy?.name ?? null },
   { name: 'note', kind: 'text', width: 50, cell: (row) => row.note },
 ];
 
-export function discrepanciesSheet({ snapshot, visible, period }: Source): Sheet<PackedRows> {
-  return sheetOfRecords('Discrepancies', COLUMNS, () => streamDiscrepancies(snapshot, visible, period));
+export function discrepanciesSheet({ snapshot, visible, period, texts }: Source): Sheet<PackedRows> {
+  return sheetOfRecords(texts, 'discrepancies', COLUMNS, () =>
+    streamDiscrepancies(snapshot, visible, period),
+  );
 }

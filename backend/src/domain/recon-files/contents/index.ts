@@ -1,15 +1,26 @@
-import type { PackedRows } from '@/lib/spreadsheets/packed-rows';
-import type { Sheet } from '@/lib/spreadsheets/sheet';
+import type { FileFormat } from '@merchant-payments/core';
+import { CSV_ROWS, writeCsv } from '@/lib/spreadsheets/csv';
+import { writeWorkbook } from '@/lib/spreadsheets/workbook';
 import { aboutSheet } from './about';
 import { discrepanciesSheet } from './discrepancies';
 import { payoutsSheet } from './payouts';
 import type { Source } from './source';
-import { totalsSheet } from './totals';
-import { transactionsSheet } from './transactions';
+import { branchesSheet, totalsSheet } from './totals';
+import { TRANSACTION_HEADER, transactionRows, transactionsSheet } from './transactions';
 
-/** A sheet reads nothing until its rows are asked for. A CSV is the first alone. */
-export function sheetsOf(source: Source): Sheet<PackedRows>[] {
-  return [transactionsSheet, totalsSheet, discrepanciesSheet, payoutsSheet, aboutSheet].map((sheet) =>
-    sheet(source),
+/** A sheet reads nothing until its rows are asked for. */
+const SHEETS = [transactionsSheet, totalsSheet, branchesSheet, discrepanciesSheet, payoutsSheet, aboutSheet];
+
+export function writeContents(
+  source: Source,
+  format: FileFormat,
+  path: string,
+  signal: AbortSignal,
+): Promise<void> {
+  if (format === 'csv') return writeCsv(path, TRANSACTION_HEADER, transactionRows(source, CSV_ROWS), signal);
+  return writeWorkbook(
+    path,
+    SHEETS.map((sheet) => sheet(source)),
+    signal,
   );
 }

@@ -9,9 +9,10 @@ import {
 import type { Settlement } from '@merchant-payments/core/api';
 import { listPayouts } from '@/domain/payouts/list';
 import { payoutStatement } from '@/domain/payouts/statement';
-import { type PackedRows, type RecordColumn, sheetOfRecords } from '@/lib/spreadsheets/packed-rows';
+import type { PackedRows } from '@/lib/spreadsheets/packed-rows';
 import type { Sheet } from '@/lib/spreadsheets/sheet';
 import { within } from '@/lib/visibility';
+import { type FileColumn, type RecordColumn, sheetOfRecords } from './columns';
 import type { Source } from './source';
 
 /** A line of a statement: the balance before it + netPayable + adjustments − transfer = balance. */
@@ -25,7 +26,7 @@ interface Line extends Partial<Omit<Settlement, 'periodDate'>> {
 
 const PAGE_SIZE = 1000;
 
-const FIGURE_NAMES: Record<keyof PayoutFigures, string> = {
+const FIGURE_NAMES: Record<keyof PayoutFigures, FileColumn['name']> = {
   grossSuccess: 'gross',
   feeTotal: 'fees',
   refundTotal: 'refunds',
@@ -43,12 +44,12 @@ const FIGURE_COLUMNS = Object.entries(FIGURE_NAMES).map(([figure, name]): Record
 }));
 
 const COLUMNS: RecordColumn<Line>[] = [
-  { name: 'type', kind: 'text', width: 17, cell: (line) => line.type },
+  { name: 'type', kind: { words: 'lineTypes' }, width: 17, cell: (line) => line.type },
   { name: 'date', kind: 'day', width: 12, cell: (line) => line.periodDate },
   {
     name: 'scope',
-    kind: 'text',
-    width: 11,
+    kind: { words: 'scopes' },
+    width: 14,
     cell: (line) => (line.partOfAggregate ? 'part_of_hq' : line.scope),
   },
   { name: 'mid', kind: 'text', width: 17, cell: (line) => line.branch?.mid },
@@ -56,8 +57,13 @@ const COLUMNS: RecordColumn<Line>[] = [
   ...FIGURE_COLUMNS,
   { name: 'transfer', kind: 'number', width: 18, cell: (line) => line.transfer },
   { name: 'balance', kind: 'number', width: 16, cell: (line) => line.balance },
-  { name: 'status', kind: 'text', width: 10, cell: (line) => line.status },
-  { name: 'final', kind: 'text', width: 7, cell: (line) => line.status && (line.final ? 'yes' : 'no') },
+  { name: 'status', kind: { words: 'payoutStatuses' }, width: 10, cell: (line) => line.status },
+  {
+    name: 'final',
+    kind: { words: 'answers' },
+    width: 7,
+    cell: (line) => line.status && (line.final ? 'yes' : 'no'),
+  },
   { name: 'paid_date', kind: 'day', width: 12, cell: (line) => line.paidAt && dayOf(line.paidAt) },
   { name: 'bank_ref', kind: 'text', width: 24, cell: (line) => line.bankRef },
 ];
@@ -94,5 +100,5 @@ async function* statementLines(source: Source): AsyncGenerator<Line[]> {
 }
 
 export function payoutsSheet(source: Source): Sheet<PackedRows> {
-  return sheetOfRecords('Payouts', COLUMNS, () => statementLines(source));
+  return sheetOfRecords(source.texts, 'payouts', COLUMNS, () => statementLines(source));
 }

@@ -1,6 +1,7 @@
 import type { Period } from '@merchant-payments/core';
 import type { Db } from '@/lib/database/connect';
 import type { Visibility } from '@/lib/visibility';
+import type { FileTexts } from './texts';
 
 /** What a file's sheets are read from. */
 export interface Source {
@@ -8,4 +9,5 @@ export interface Source {
   visible: Visibility;
   period: Period;
   now: Date;
+  texts: FileTexts;
 }

@@ -1,4 +1,4 @@
-import type { Day, FileFailure, FileFormat } from '@merchant-payments/core';
+import type { Day, FileFailure, FileFormat, Language } from '@merchant-payments/core';
 import type { Generated } from 'kysely';
 import type { Instant } from './columns';
 
@@ -10,6 +10,7 @@ export interface ReconFileTables {
     fromDay: Day;
     toDay: Day;
     format: FileFormat;
+    language: Language;
     status: 'queued' | 'ready' | 'failed';
     failure: FileFailure | null;
     attempts: Generated<number>;

@@ -10,6 +10,7 @@ import { useAction } from '@/lib/api/hooks';
 import { invalidate } from '@/lib/api/query-client';
 import { useOnline } from '@/lib/connection';
 import { formatNow } from '@/lib/format';
+import { useLanguage } from '@/lib/language';
 import { textsNow, useTexts } from '@/lib/texts';
 import { toast } from '@/lib/toast';
 import { deliverFile } from './deliver-file';
@@ -51,7 +52,14 @@ export function RequestAgainButton({ file }: Props): ReactElement {
   const { retry } = useTexts(commonTexts);
   const online = useOnline();
   const request = useAction('POST /recon-files', ['GET /recon-files']);
-  const body = { scope: file.branchId ?? undefined, from: file.from, to: file.to, format: file.format };
+  const language = useLanguage();
+  const body = {
+    scope: file.branchId ?? undefined,
+    from: file.from,
+    to: file.to,
+    format: file.format,
+    language,
+  };
   return (
     <Button
       kind="outline"

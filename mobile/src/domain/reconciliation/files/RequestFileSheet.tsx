@@ -6,6 +6,7 @@ import { useAction } from '@/lib/api/hooks';
 import { useOnline } from '@/lib/connection';
 import { optionsOf } from '@/lib/filters';
 import { useFormat } from '@/lib/format';
+import { useLanguage } from '@/lib/language';
 import { useTexts } from '@/lib/texts';
 
 /** The form starts from the screen's period and scope. */
@@ -18,6 +19,7 @@ interface Props extends Period {
 export function RequestFileSheet({ onClose, onQueued, ...start }: Props): ReactElement {
   const t = useTexts(fileTexts);
   const format = useFormat();
+  const language = useLanguage();
   const online = useOnline();
   const [body, setBody] = useState({ ...start, format: 'xlsx' as FileFormat });
   const request = useAction('POST /recon-files', ['GET /recon-files']);
@@ -34,7 +36,7 @@ export function RequestFileSheet({ onClose, onQueued, ...start }: Props): ReactE
         label={t.requestFor(format.period(body))}
         disabled={!online}
         busy={request.isPending}
-        onPress={() => request.mutate({ body }, { onSuccess })}
+        onPress={() => request.mutate({ body: { ...body, language } }, { onSuccess })}
       />
     </>
   );

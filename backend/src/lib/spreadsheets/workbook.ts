@@ -1,11 +1,10 @@
 import { on } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import type { PackedRows } from './packed-rows';
-import { type Layout, layoutOf, type Sheet } from './sheet';
+import type { Layout, Sheet } from './sheet';
 
 export interface WriterTask {
   path: string;
-  format: 'csv' | 'xlsx';
   layouts: Layout[];
 }
 /** Null ends a sheet. */
@@ -15,18 +14,14 @@ export type FromWriter = 'more' | 'written';
 /** Far more than a batch needs. Without a limit, the heap would grow before it is swept. */
 const WRITER_LIMITS = { maxOldGenerationSizeMb: 128, maxYoungGenerationSizeMb: 32 };
 
-/**
- * Writes the sheets, of which a CSV holds the first, and settles once the file is on disk.
- * A thread of its own does the work, so that requests are not held up.
- */
-export async function writeSpreadsheet(
-  { path, format }: Omit<WriterTask, 'layouts'>,
+/** Settles once the file is on disk. A thread of its own does the work, so that requests are not held up. */
+export async function writeWorkbook(
+  path: string,
   sheets: Sheet<PackedRows>[],
   signal: AbortSignal,
 ): Promise<void> {
-  const included = format === 'csv' ? sheets.slice(0, 1) : sheets;
-  const task: WriterTask = { path, format, layouts: included.map(layoutOf) };
-  const writer = new Worker(new URL('./spreadsheet.worker.js', import.meta.url), {
+  const task: WriterTask = { path, layouts: sheets.map(({ name, columns }) => ({ name, columns })) };
+  const writer = new Worker(new URL('./workbook.worker.js', import.meta.url), {
     workerData: task,
     resourceLimits: WRITER_LIMITS,
   });
@@ -40,7 +35,7 @@ export async function writeSpreadsheet(
     writer.postMessage(message);
   };
   try {
-    for (const sheet of included) {
+    for (const sheet of sheets) {
       for await (const packed of sheet.batches) await send(packed);
       await send(null);
     }
