@@ -39,6 +39,20 @@ export const ACTIVITY_GROUPS = {
     'approval_declined',
     'approval_withdrawn',
   ],
+  corrections: [
+    'payment_amount_corrected',
+    'payment_voided',
+    'payment_captured',
+    'repriced',
+    'refund_returned',
+  ],
+  chargebacks: [
+    'chargeback_received',
+    'chargeback_accepted',
+    'chargeback_contested',
+    'chargeback_won',
+    'chargeback_lost',
+  ],
   users: [
     'user_invited',
     'user_changed',

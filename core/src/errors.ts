@@ -1,6 +1,7 @@
 import type { Language } from './language';
 import { accountsRefusals } from './refusals/accounts';
 import { checksRefusals } from './refusals/checks';
+import { correctionsRefusals } from './refusals/corrections';
 import { generalRefusals } from './refusals/general';
 import { menusRefusals } from './refusals/menus';
 import { paymentsRefusals } from './refusals/payments';
@@ -22,6 +23,7 @@ export const ERRORS = {
   ...payoutsRefusals,
   ...transfersRefusals,
   ...checksRefusals,
+  ...correctionsRefusals,
   ...menusRefusals,
 };
 

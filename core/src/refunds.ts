@@ -1,3 +1,4 @@
+import { chargedBackAmount, type Dispute, isUndecided } from './chargebacks';
 import { DAY_MS, MINUTE_MS } from './days';
 import { type ErrorBody, errorBody } from './errors';
 import { sumMoney } from './money';
@@ -24,10 +25,12 @@ export interface RefundablePayment {
   refundedAmount: number;
   createdAt: string;
   refunds: readonly { status: RefundStatus }[];
+  chargebacks: readonly Dispute[];
 }
 
 /** Why no refund of any amount can be made now. */
-export type RefundObstacle = 'not_refundable' | 'too_old' | 'refund_in_progress' | 'too_little_left';
+export type RefundObstacle =
+  'under_dispute' | 'not_refundable' | 'too_old' | 'refund_in_progress' | 'too_little_left';
 
 export function isRefundOpen(refund: { status: RefundStatus }): boolean {
   return OPEN_REFUND_STATUSES.some((status) => status === refund.status);
@@ -35,9 +38,11 @@ export function isRefundOpen(refund: { status: RefundStatus }): boolean {
 
 /** What is left to refund: nothing, unless the payment was captured. */
 export function refundableAmount(
-  payment: Pick<RefundablePayment, 'status' | 'amount' | 'refundedAmount'>,
+  payment: Pick<RefundablePayment, 'status' | 'amount' | 'refundedAmount' | 'chargebacks'>,
 ): number {
-  return isCaptured(payment.status) ? sumMoney([payment.amount, -payment.refundedAmount]) : 0;
+  if (!isCaptured(payment.status)) return 0;
+  const left = sumMoney([payment.amount, -payment.refundedAmount, -chargedBackAmount(payment.chargebacks)]);
+  return Math.max(left, 0);
 }
 
 /** The first instant at which the payment is too old to refund. */
@@ -46,6 +51,7 @@ export function refundDeadline(payment: { createdAt: string }): Date {
 }
 
 export function refundObstacle(payment: RefundablePayment, now: Date): RefundObstacle | undefined {
+  if (payment.chargebacks.some(isUndecided)) return 'under_dispute';
   const refundable = refundableAmount(payment);
   if (refundable === 0) return 'not_refundable';
   if (now >= refundDeadline(payment)) return 'too_old';
@@ -90,13 +96,19 @@ export function reasonFits(reason: string): boolean {
   return length >= MIN_REASON_LENGTH && length <= MAX_REASON_LENGTH;
 }
 
+/** The status of a captured payment of which this much is refunded. */
+export function capturedStatus(amount: number, refundedAmount: number): PaymentStatus {
+  if (refundedAmount === 0) return 'success';
+  return refundedAmount === amount ? 'refunded' : 'partially_refunded';
+}
+
 /** The payment once a refund of this amount has succeeded. */
 export function afterRefund(
   payment: { amount: number; refundedAmount: number },
   amount: number,
 ): { status: PaymentStatus; refundedAmount: number } {
   const refundedAmount = sumMoney([payment.refundedAmount, amount]);
-  return { status: refundedAmount === payment.amount ? 'refunded' : 'partially_refunded', refundedAmount };
+  return { status: capturedStatus(payment.amount, refundedAmount), refundedAmount };
 }
 
 /** A refund with no outcome this long after its request needs someone's attention. */

@@ -10,7 +10,14 @@ import {
 } from '../src';
 
 const createdAt = '2027-03-01T03:00:00.000Z';
-const paid = { status: 'success', amount: 500_000, refundedAmount: 0, createdAt, refunds: [] };
+const paid = {
+  status: 'success',
+  amount: 500_000,
+  refundedAmount: 0,
+  createdAt,
+  refunds: [],
+  chargebacks: [],
+};
 const after = (durationMs) => new Date(Date.parse(createdAt) + durationMs);
 
 test('a payment can be refunded until the last millisecond of its 180th day', () => {

@@ -2,13 +2,15 @@ import { Command } from '@commander-js/extra-typings';
 import { OperatorError } from '@/lib/config';
 import { Refusal } from '@/lib/errors';
 import { version } from '../../../package.json';
+import { chargebacks } from './commands/chargebacks';
 import { chat } from './commands/chat';
 import { bankFiles, discrepancies } from './commands/checks';
 import { demo } from './commands/demo';
 import { importFile } from './commands/import';
 import { jobs, mail, serve } from './commands/operations';
+import { payments } from './commands/payments';
 import { adjustments, payouts } from './commands/payouts';
-import { payments, refunds } from './commands/refunds';
+import { refunds } from './commands/refunds';
 import { branches, feeRules, units } from './commands/units';
 import { verify } from './commands/verify';
 import { plain } from './output';
@@ -16,7 +18,7 @@ import { plain } from './output';
 const SECTIONS = {
   'Run:': [demo, serve],
   'Merchants:': [units, branches, feeRules, chat],
-  'Money:': [payouts, adjustments, refunds, payments],
+  'Money:': [payouts, adjustments, refunds, payments, chargebacks],
   'Files and checks:': [importFile, bankFiles, discrepancies, verify],
   'Server:': [jobs, mail],
 };

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import http, { type IncomingMessage } from 'node:http';
 import https from 'node:https';
 import { Readable } from 'node:stream';
-import { text } from 'node:stream/consumers';
+import { buffer } from 'node:stream/consumers';
 import { OperatorError, readConfig } from '@/lib/config';
 import { Refusal } from '@/lib/errors';
 import { Caller, type Transport } from '@/lib/http/calls';
@@ -30,10 +30,10 @@ function overHttp(baseUrl: string): Transport<Readable> {
     request.on('error', () => undefined);
     if (body instanceof Readable) body.on('error', (error) => request.destroy(error)).pipe(request);
     else request.end(body);
-    let reply: IncomingMessage, content: string;
+    let reply: IncomingMessage, content: Buffer;
     try {
       [reply] = (await once(request, 'response')) as [IncomingMessage];
-      content = await text(reply);
+      content = await buffer(reply);
     } catch (error) {
       const { message, code } = error as NodeJS.ErrnoException;
       throw new OperatorError(`No reply from ${baseUrl} (${message || code}). Is the server running?`);
@@ -45,7 +45,7 @@ function overHttp(baseUrl: string): Transport<Readable> {
     if (status === 401) throw new OperatorError(`${baseUrl} does not accept this key. Check PROVIDER_KEY.`);
     if (status >= 300 && !isJson)
       throw new OperatorError(`${baseUrl} answered ${status} ${reply.statusMessage}. Check PUBLIC_URL.`);
-    return { status, text: content, isJson };
+    return { status, content, isJson };
   };
 }
 
@@ -60,4 +60,8 @@ export function notFoundMeans(message: string): (error: unknown) => never {
   return (error) => {
     throw error instanceof Refusal && error.status === 404 ? new Refusal({ ...error.body, message }) : error;
   };
+}
+
+export function noSuchPayment(gatewayRef: string): (error: unknown) => never {
+  return notFoundMeans(`No payment has the reference ${gatewayRef}.`);
 }

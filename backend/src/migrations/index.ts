@@ -12,6 +12,8 @@ import fetchLines from './011-fetch-lines';
 import entries from './012-entries';
 import filesAndCodes from './013-files-and-codes';
 import refundApprovals from './014-refund-approvals';
+import corrections from './015-corrections';
+import chargebacks from './016-chargebacks';
 import cases from './017-cases';
 import transfers from './018-transfers';
 import statements from './019-statements';
@@ -32,6 +34,8 @@ export const MIGRATIONS = {
   '012-entries': entries,
   '013-files-and-codes': filesAndCodes,
   '014-refund-approvals': refundApprovals,
+  '015-corrections': corrections,
+  '016-chargebacks': chargebacks,
   '017-cases': cases,
   '018-transfers': transfers,
   '019-statements': statements,

@@ -1,6 +1,8 @@
 import { accounts } from '@/domain/accounts';
+import { chargebacks } from '@/domain/chargebacks';
 import { chat } from '@/domain/chat';
 import { checks } from '@/domain/checks';
+import { corrections } from '@/domain/corrections';
 import { paymentFiles } from '@/domain/payment-files';
 import { live } from '@/domain/live';
 import { menus } from '@/domain/menus';
@@ -43,6 +45,8 @@ export const FEATURES: Feature[] = [
   paymentFiles,
   checks,
   refunds,
+  corrections,
+  chargebacks,
   payouts,
   verify,
   reconFiles,

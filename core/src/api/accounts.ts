@@ -6,6 +6,7 @@ import {
   MIN_PASSWORD_LENGTH,
   passwordLengthProblem,
 } from '../accounts';
+import { METHODS } from '../payments';
 import { PAYOUT_MODES } from '../payouts';
 import { ROLES } from '../roles';
 import { defineCalls } from './contract';
@@ -83,6 +84,13 @@ const activityDetails = z
     transactionId: id,
     orderId: z.string(),
     amount: money,
+    amountBefore: money,
+    /** What a correction or a repricing booked. */
+    difference: money,
+    repricingId: id,
+    repriced: count,
+    method: z.enum(METHODS),
+    chargebackId: id,
     reason: z.string(),
     mode: z.enum(PAYOUT_MODES),
     fromDay: day,

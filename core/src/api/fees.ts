@@ -3,7 +3,8 @@ import { isValidRate, isValidVatPercent } from '../fees';
 import { MAX_PAYMENT_AMOUNT } from '../money';
 import { METHODS } from '../payments';
 import { defineCalls } from './contract';
-import { day, id, money, pageOf, paging, scope } from './fields';
+import { providerReason } from './corrections';
+import { count, day, id, money, pageOf, paging, scope } from './fields';
 
 const newFeeRule = z.object({
   branchId: id,
@@ -34,10 +35,20 @@ export const feesCalls = defineCalls({
     reply: pageOf(feeRule),
   },
   'POST /provider/fee-rules': {
-    summary: 'Add a fee rule',
+    summary: 'Add a fee rule. With `reprice` it may start in the past, and gives captured payments its price',
     access: 'provider',
-    body: newFeeRule,
-    reply: feeRule,
+    body: newFeeRule.extend({
+      reprice: z.object({ reason: providerReason }).nullish(),
+      dryRun: z.boolean().default(false),
+    }),
+    reply: feeRule.extend({
+      /** Null in a dry run. */
+      id: id.nullable(),
+      repriced: count,
+      /** What payouts gain by it. That of payments from before `payoutsFrom` changes reports alone. */
+      difference: money,
+      historyDifference: money,
+    }),
   },
   'GET /provider/fee-rules': {
     summary: 'Fee rules of any unit',

@@ -1,7 +1,9 @@
 import { accountsCalls } from './accounts';
 import { calendarCalls } from './calendar';
+import { chargebacksCalls } from './chargebacks';
 import { chatCalls } from './chat';
 import { checksCalls } from './checks';
+import { correctionsCalls } from './corrections';
 import { feesCalls } from './fees';
 import { intakeCalls } from './intake';
 import { menusCalls } from './menus';
@@ -19,9 +21,11 @@ import type { z } from 'zod';
 
 export * from './accounts';
 export * from './calendar';
+export * from './chargebacks';
 export * from './chat';
 export * from './checks';
 export * from './contract';
+export * from './corrections';
 export * from './fees';
 export * from './fields';
 export * from './intake';
@@ -40,8 +44,10 @@ export * from './users';
 export const CALLS = {
   ...accountsCalls,
   ...calendarCalls,
+  ...chargebacksCalls,
   ...chatCalls,
   ...checksCalls,
+  ...correctionsCalls,
   ...feesCalls,
   ...intakeCalls,
   ...menusCalls,

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { CHECK_STATUSES } from '../checks';
 import { METHODS, PAYMENT_STATUSES, STATUS_FILTERS } from '../payments';
+import { chargeback } from './chargebacks';
 import { discrepancy } from './checks';
 import { defineCalls } from './contract';
+import { correction, feeChange } from './corrections';
 import {
   day,
   exactText,
@@ -16,6 +18,7 @@ import {
   time,
   validPeriod,
 } from './fields';
+import { paymentReport } from './intake';
 import { refund } from './refunds';
 
 export const transaction = z.object({
@@ -41,6 +44,18 @@ export const transaction = z.object({
 });
 export type Transaction = z.infer<typeof transaction>;
 
+const timelineEvent = z.enum([
+  'amount_corrected',
+  'voided',
+  'captured',
+  'repriced',
+  'refund_returned',
+  'charged_back',
+  'chargeback_won',
+  'chargeback_lost',
+]);
+export type TimelineEvent = z.infer<typeof timelineEvent>;
+
 const timelineEntry = z.object({
   status: z.enum([...PAYMENT_STATUSES, 'reversed']),
   at: time,
@@ -48,6 +63,10 @@ const timelineEntry = z.object({
   amount: money.optional(),
   /** A report that disagreed with the final status, and was not applied. */
   conflict: z.literal(true).optional(),
+  /** What the provider or a bank did to it, why, and what the merchant gained by that. `status` is the one that it left. */
+  event: timelineEvent.optional(),
+  reason: z.string().optional(),
+  difference: money.optional(),
 });
 export type TimelineEntry = z.infer<typeof timelineEntry>;
 
@@ -68,10 +87,21 @@ const transactionDetail = transaction.extend({
   canRefund: z.boolean(),
   /** Why `canRefund` is false. */
   refundObstacle: z
-    .enum(['forbidden', 'not_refundable', 'too_old', 'refund_in_progress', 'too_little_left'])
+    .enum([
+      'forbidden',
+      'under_dispute',
+      'not_refundable',
+      'too_old',
+      'refund_in_progress',
+      'too_little_left',
+    ])
     .nullable(),
   timeline: z.array(timelineEntry),
   refunds: z.array(refund),
+  /** These three are oldest first. */
+  corrections: z.array(correction),
+  feeChanges: z.array(feeChange),
+  chargebacks: z.array(chargeback),
   discrepancies: z.array(discrepancy),
   /** Other payments with the same order ID, the nearest in time, newest first. */
   otherAttempts: z.array(transaction),
@@ -94,6 +124,8 @@ const transactionFilters = z.object({
 });
 export type TransactionFilters = z.output<typeof transactionFilters>;
 
+const owner = { unitId: id, mid: z.string() };
+
 export const paymentsCalls = defineCalls({
   'GET /transactions': {
     summary: "Payments, newest first. `q` finds the start of an order ID or reference, or a card's last 4",
@@ -106,5 +138,20 @@ export const paymentsCalls = defineCalls({
     access: 'user',
     params: idParams,
     reply: transactionDetail,
+  },
+  'GET /provider/payments': {
+    summary: 'The payments of the unit `unitId` or the branch `mid`, with the filters of GET /transactions',
+    access: 'provider',
+    query: transactionFilters
+      .omit({ branch: true })
+      .extend({ unitId: id.optional(), mid: paymentReport.shape.mid.optional(), ...paging })
+      .check(validPeriod),
+    reply: pageOf(transaction.extend(owner)),
+  },
+  'GET /provider/payments/:gatewayRef': {
+    summary: 'A payment of any unit, as its merchant sees it',
+    access: 'provider',
+    params: paymentReport.pick({ gatewayRef: true }),
+    reply: transactionDetail.extend(owner),
   },
 });

@@ -11,6 +11,7 @@ import {
 } from '../refunds';
 import { typedPassword } from './accounts';
 import { defineCalls } from './contract';
+import { providerReason } from './corrections';
 import {
   count,
   day,
@@ -60,6 +61,10 @@ export const refund = z.object({
   sentAt: time.nullable(),
   /** When it succeeded or failed. */
   settledAt: time.nullable(),
+  /** When the customer's bank sent it back after it had succeeded, and the payout that gave the merchant the amount again. */
+  returnedAt: time.nullable(),
+  returnSettlementId: id.nullable(),
+  returnPayoutDate: day.nullable(),
 });
 export type Refund = z.infer<typeof refund>;
 
@@ -136,6 +141,14 @@ export const refundsCalls = defineCalls({
     access: 'provider',
     query: z.object({ unitId: id.optional(), stuck: flag.default(false), ...listFilters }).check(validPeriod),
     reply: pageOf(providerRefund),
+  },
+  'POST /provider/refunds/:id/return': {
+    summary:
+      'Record that the customer’s bank sent a succeeded refund back, and give the merchant the amount again',
+    access: 'provider',
+    params: idParams,
+    body: z.object({ reason: providerReason }),
+    reply: providerRefund,
   },
   'POST /provider/refunds/:id/outcome': {
     summary: 'Record an outcome that was learned from the bank by other means',

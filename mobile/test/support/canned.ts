@@ -92,6 +92,9 @@ export const DETAIL: Omit<TransactionDetail, keyof Transaction> = {
   refundObstacle: null,
   timeline: [{ status: 'success', at: NOW }],
   refunds: [],
+  corrections: [],
+  feeChanges: [],
+  chargebacks: [],
   discrepancies: [],
   otherAttempts: [],
 };

@@ -80,6 +80,9 @@ export function memoryCalls(messages: ChatMessage[]): Handlers {
           sentAt: null,
           approvedBy: null,
           approvedByName: null,
+          returnedAt: null,
+          returnSettlementId: null,
+          returnPayoutDate: null,
         } as const;
         refunds.unshift({
           ...payment,

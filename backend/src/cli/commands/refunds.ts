@@ -18,7 +18,7 @@ const list = datedListing('list refunds')
         mid: (refund) => refund.mid,
         gateway_ref: (refund) => refund.gatewayRef,
         amount: (refund) => refund.amount,
-        status: (refund) => refund.status,
+        status: (refund) => (refund.returnedAt ? 'returned' : refund.status),
         attempts: (refund) => refund.attempts,
         bank_ref: (refund) => refund.bankRef,
         problem: (refund) => refund.failureReason ?? refund.lastProblem,
@@ -47,15 +47,24 @@ const outcome = action(
     );
   });
 
-export const refunds = group('refunds', 'list refunds, and settle those that are stuck', list, outcome);
-
-const reverse = action('reverse', 'ask the bank to give back a failed or cancelled payment')
-  .argument('<reference>', 'the payment’s gateway reference')
-  .action(async (gatewayRef, format) => {
-    const reply = await connect()
-      .call('POST /provider/payments/:gatewayRef/reversal', { params: { gatewayRef } })
-      .catch(notFoundMeans(`No payment has the reference ${gatewayRef}.`));
-    printResult(format, reply, `A reversal of ${gatewayRef} is ordered. The bank is asked until it accepts.`);
+const sentBack = action('return', 'record that the customer’s bank sent a succeeded refund back')
+  .argument('<id>', 'the refund’s id')
+  .requiredOption('--reason <text>', 'why, as the merchant will read it')
+  .action(async (id, { reason, ...format }) => {
+    const refund = await connect()
+      .call('POST /provider/refunds/:id/return', { params: { id }, body: { reason } })
+      .catch(notFoundMeans(`No refund has the id ${id}.`));
+    printResult(
+      format,
+      refund,
+      `The refund of ${figure(refund.amount)} for ${refund.gatewayRef} is returned, and given back in the payout of ${refund.returnPayoutDate}.`,
+    );
   });
 
-export const payments = group('payments', 'reverse a payment', reverse);
+export const refunds = group(
+  'refunds',
+  'list refunds, settle those that are stuck, and record those that came back',
+  list,
+  outcome,
+  sentBack,
+);

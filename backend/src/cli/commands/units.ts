@@ -1,5 +1,6 @@
 import { Option } from '@commander-js/extra-typings';
 import { METHODS, PAYOUT_MODES } from '@merchant-payments/core';
+import type { CallReply } from '@merchant-payments/core/api';
 import { action, asAmount, asCount, asDay, asRate, group, readList, showList, tabulating } from '../options';
 import { figure, printList, printResult, yesOrNo } from '../output';
 import { branchOf, connect, notFoundMeans } from '../provider';
@@ -182,6 +183,17 @@ const listFeeRules = tabulating('list fee rules: past, in force and coming')
     });
   });
 
+function repricingWords({
+  id,
+  repriced,
+  difference,
+  historyDifference,
+}: CallReply<'POST /provider/fee-rules'>): string {
+  const [are, changes] = id === null ? ['would be', 'would change'] : ['are', 'changes'];
+  const history = historyDifference === 0 ? '' : ` Reports of history gain ${figure(historyDifference)}.`;
+  return `  Payments that ${are} repriced: ${figure(repriced)}. Today’s payout ${changes} by ${figure(difference)}.${history}`;
+}
+
 const addFeeRules = action('add', 'price a branch’s payments from a day on')
   .requiredOption('--mid <mid>', 'the branch’s merchant ID')
   .addOption(
@@ -193,7 +205,12 @@ const addFeeRules = action('add', 'price a branch’s payments from a day on')
   .requiredOption('--fixed <dong>', 'the fixed part of the fee', asAmount)
   .requiredOption('--from <day>', 'the first day that it prices', asDay)
   .option('--vat <percent>', 'the VAT that the fee includes', asRate)
-  .action(async ({ mid, method: chosen, rate, fixed, from, vat, json }) => {
+  .option(
+    '--reprice <reason>',
+    'let it start in the past, and give its price to payments that are already captured',
+  )
+  .option('--dry-run', 'say what it would do, and change nothing')
+  .action(async ({ mid, method: chosen, rate, fixed, from, vat, reprice, dryRun, json }) => {
     const provider = connect();
     const rule = {
       branchId: (await branchOf(provider, mid)).id,
@@ -201,14 +218,18 @@ const addFeeRules = action('add', 'price a branch’s payments from a day on')
       fixedFee: fixed,
       vatPercent: vat,
       validFrom: from,
+      reprice: reprice === undefined ? null : { reason: reprice },
+      dryRun,
     };
-    // In percent too, since a rate typed in the wrong unit cannot be taken back once it has priced a payment.
+    // In percent too, since a rate is easily typed in the wrong unit.
     const price = `${rate}‰ (${Number((rate / 10).toFixed(3))}%) + ${figure(fixed)}${vat === undefined ? '' : `, with ${vat}% VAT included,`}`;
     const added = [];
     for (const method of chosen === 'all' ? METHODS : [chosen]) {
-      added.push(await provider.call('POST /provider/fee-rules', { body: { ...rule, method } }));
+      const reply = await provider.call('POST /provider/fee-rules', { body: { ...rule, method } });
+      added.push(reply);
       // As it goes, since a later method may be refused.
-      if (!json) console.log(`${mid} pays ${price} for ${method} from ${from}.`);
+      if (!json) console.log(`${mid} ${dryRun ? 'would pay' : 'pays'} ${price} for ${method} from ${from}.`);
+      if (!json && reprice !== undefined) console.log(repricingWords(reply));
     }
     if (json) printResult({ json }, added);
   });

@@ -1,12 +1,8 @@
 import { DAY_MS, LINK_LIFETIME_MS } from '@merchant-payments/core';
-import type { Mail } from '@/lib/mail/queue';
+import { type Mail, paragraphs } from '@/lib/mail/queue';
 
 // Each mail is in both languages, since its reader may never have opened the app to choose one.
 // They are plain text and hold nothing that a merchant typed, so none can be made to carry another's message.
-
-function paragraphs(...texts: string[]): string {
-  return `${texts.join('\n\n')}\n`;
-}
 
 export function invitationMail(url: string, unitName: string): Mail {
   return {

@@ -1,12 +1,7 @@
-import { randomUUID } from 'node:crypto';
-import { createReadStream } from 'node:fs';
-import { mkdir, rm, writeFile } from 'node:fs/promises';
-import { dirname, join, parse } from 'node:path';
-import { unescape } from 'node:querystring';
-import { ATTACHMENT_TYPES, DAY_MS, HOUR_MS, MAX_ATTACHMENT_BYTES } from '@merchant-payments/core';
+import { DAY_MS, HOUR_MS, MAX_ATTACHMENT_BYTES } from '@merchant-payments/core';
 import { id as idField, type UploadedAttachment } from '@merchant-payments/core/api';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { fileTypeFromBuffer } from 'file-type';
+import { AttachmentFolder } from '@/lib/attachments';
 import type { Config } from '@/lib/config';
 import type { Context } from '@/lib/context';
 import { found, refuse } from '@/lib/errors';
@@ -14,40 +9,15 @@ import type { Viewer } from '@/lib/visibility';
 import { type Thread, threadId } from './threads';
 
 const MAX_UPLOADS_AN_HOUR = 100;
-const MAX_NAME_CHARACTERS = 100;
 /** Long enough for a message that waits on a device which is offline. */
 const UNSENT_KEPT_MS = 30 * DAY_MS;
 
 export const UPLOAD_LIMITS = { fileSize: MAX_ATTACHMENT_BYTES, files: 1, fields: 10, fieldSize: 1024 };
 
-const pathOf = (config: Config, id: string): string => join(config.DATA_DIR, 'chat', id);
+const folderOf = (config: Config): AttachmentFolder => new AttachmentFolder(config, 'chat');
 
 export const attachmentUrl = (config: Config, id: string): string =>
   `${config.PUBLIC_URL}/api/chat/attachments/${id}`;
-
-function refuseFile(problem: string): never {
-  refuse('invalid_request', { field: 'file', problem });
-}
-
-async function receiveFile(request: FastifyRequest): Promise<{ filename: string; content: Buffer }> {
-  const part = request.isMultipart() ? await request.file().catch(() => undefined) : undefined;
-  if (part?.fieldname !== 'file') refuseFile('must be sent as a multipart field of that name');
-  const content = await part.toBuffer().catch(() => undefined);
-  // `toBuffer` does not fail when the limit is passed after its last chunk, and gives the file cut short.
-  if (part.file.truncated) refuse('too_large');
-  if (!content) refuseFile('was not sent whole');
-  // React Native sends the name percent-encoded. A percent sign by itself is part of the name.
-  return {
-    filename: (part.filename ?? '').replace(/(?:%[\da-f]{2})+/gi, (bytes) => unescape(bytes)),
-    content,
-  };
-}
-
-/** The sender's name for the file, with the extension of what it really is. */
-function safeName(filename: string, extension: string): string {
-  const stem = [...parse(filename).name.replace(/[\p{C}\\]/gu, '')].slice(0, MAX_NAME_CHARACTERS).join('');
-  return `${stem || 'attachment'}.${extension}`;
-}
 
 async function requireUploadAllowance({ db, clock }: Context, thread: Thread): Promise<void> {
   const { count } = await db
@@ -65,20 +35,7 @@ export async function storeAttachment(
   request: FastifyRequest,
 ): Promise<UploadedAttachment> {
   await requireUploadAllowance(context, thread);
-  const { filename, content } = await receiveFile(request);
-  const type = await fileTypeFromBuffer(content);
-  if (!type || !ATTACHMENT_TYPES.includes(type.mime)) {
-    refuseFile('must be a JPEG, PNG, GIF or WebP image or a PDF, and its content is none of these');
-  }
-  const id = randomUUID();
-  const path = pathOf(context.config, id);
-  await mkdir(dirname(path), { recursive: true, mode: 0o700 });
-  await writeFile(path, content, { mode: 0o600, flush: true });
-  const attachment = {
-    name: safeName(filename, type.ext),
-    contentType: type.mime,
-    sizeBytes: content.length,
-  };
+  const { id, ...attachment } = await folderOf(context.config).receive(request);
   await context.db
     .insertInto('chatAttachments')
     .values({ id, threadId: threadId(thread), createdAt: context.clock.now(), ...attachment })
@@ -113,16 +70,7 @@ export async function sendAttachment(
     await db.selectFrom('chatAttachments').selectAll().where('id', '=', id).executeTakeFirst(),
   );
   if (viewer && threadId(viewer) !== attachment.threadId) refuse('not_found');
-  const encodedName = encodeURIComponent(attachment.name).replace(/['()*]/g, '_');
-  return reply
-    .headers({
-      'content-type': attachment.contentType,
-      'content-length': attachment.sizeBytes,
-      'content-disposition': `attachment; filename*=UTF-8''${encodedName}`,
-      'cache-control': 'no-store',
-      'x-content-type-options': 'nosniff',
-    })
-    .send(createReadStream(pathOf(config, id)));
+  return folderOf(config).send(attachment, reply);
 }
 
 /** Deletes the uploads that no message came to carry. */
@@ -137,5 +85,5 @@ export async function deleteUnsentAttachments({ db, clock, config }: Context): P
     )
     .returning('id')
     .execute();
-  for (const { id } of deleted) await rm(pathOf(config, id), { force: true });
+  for (const { id } of deleted) await folderOf(config).remove(id);
 }

@@ -43,7 +43,7 @@ export class Postings {
   readonly totals = new Map<string, DailyTotal>();
   readonly lines = new Map<string, OpenLine>();
 
-  /** A payment that is new, or that had the uncaptured status `before`. */
+  /** A payment that is new, or that had the status `before` and counts for no money. */
   addPayment(payment: Priced, before?: PaymentStatus): this {
     const total = this.#total(payment);
     if (before) total[counterOf(before)] -= 1;
@@ -60,7 +60,25 @@ export class Postings {
     return this;
   }
 
-  /** What reports show of a refund that has succeeded on `day`. Its entry takes it off the payout. */
+  /** What reports show of a corrected payment. Its payout stays as it is, and an entry books the difference. */
+  restatePayment(before: Priced, after: Priced): this {
+    const total = this.#total(before);
+    if (isCaptured(before.status)) {
+      total.gross = sumMoney([total.gross, -before.amount]);
+      this.changeFees(before, -before.fee, -feeVatOf(before.fee, before.vatPercent));
+    }
+    return this.addPayment({ ...after, payoutDay: null }, before.status);
+  }
+
+  /** What reports show of a day's fees rising, and the VAT within them. */
+  changeFees(place: OnDay, fees: number, feeVat: number): this {
+    const total = this.#total(place);
+    total.fees = sumMoney([total.fees, fees]);
+    total.feeVat = sumMoney([total.feeVat, feeVat]);
+    return this;
+  }
+
+  /** What reports show of a refund that has succeeded on `day`, or below zero of its return. An entry moves the money. */
   addRefund(refund: OnDay & { amount: number }): this {
     const total = this.#total(refund);
     total.refunds = sumMoney([total.refunds, refund.amount]);

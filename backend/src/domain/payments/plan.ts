@@ -94,7 +94,7 @@ export class IntakePlan {
     const field = differingField(payment, report, branch);
     if (field) return rejection(gatewayRef, errorBody('conflicting_payment', { field }));
 
-    const outcome = effectOfReport(payment.status, report.status);
+    const outcome = effectOn(payment, report);
     if (outcome === 'updated') this.#decidePending(payment, report, branch);
     if (outcome === 'conflict') this.#noteConflict(payment, report, branch);
     return { gatewayRef, outcome, id: payment.id };
@@ -181,6 +181,15 @@ export class IntakePlan {
   }
 }
 
+/** A report that a correction has overruled may come again, and is no news. */
+function effectOn(
+  { status, uncorrected }: KnownPayment,
+  report: PaymentReport,
+): ReturnType<typeof effectOfReport> {
+  const isOverruled = !!uncorrected && effectOfReport(uncorrected.status, report.status) === 'duplicate';
+  return isOverruled ? 'duplicate' : effectOfReport(status, report.status);
+}
+
 function differingField(
   payment: KnownPayment,
   report: PaymentReport,
@@ -188,7 +197,9 @@ function differingField(
 ): string | undefined {
   if (payment.branchId !== branch.branchId) return 'mid';
   if (payment.method !== report.method) return 'method';
-  return payment.amount === report.amount ? undefined : 'amount';
+  return payment.amount === report.amount || payment.uncorrected?.amount === report.amount
+    ? undefined
+    : 'amount';
 }
 
 function failureCodeOf(report: PaymentReport): string | null {

@@ -2,6 +2,7 @@ import { type Day, dayEnd, dayStart, entryKindsOfItem, PAYOUT_ITEM_TYPES } from 
 import type { Page, SettlementItem } from '@merchant-payments/core/api';
 import { type RawBuilder, sql } from 'kysely';
 import { isOfKind } from '@/domain/ledger/terms';
+import { BOOKED_AMOUNT, BOOKED_FEE } from '@/domain/payments/captured';
 import type { Db } from '@/lib/database/connect';
 import { type Paging, readCursor, timeAndId, toPage } from '@/lib/database/paging';
 import { inSnapshot } from '@/lib/database/snapshot';
@@ -17,8 +18,8 @@ interface Source {
 function payments(condition: RawBuilder<boolean>): Source {
   const rows = sql`
     select id, null as kind, unit_id, branch_id, payout_day, id as transaction_id, gateway_ref, order_id, null as reason,
-      created_at as at, amount, fee, payout_day > day as late
-    from payments where ${condition}`;
+      created_at as at, ${BOOKED_AMOUNT} as amount, ${BOOKED_FEE} as fee, payout_day > day as late
+    from payments where ${condition} and booked_amount is distinct from 0`;
   return { type: 'payment', rows };
 }
 

@@ -7,6 +7,7 @@ import { bankCalls, stopBankCalls } from './bank-calls';
 import { listRefunds, totalRefunds } from './list';
 import { listProviderRefunds, readRefund } from './read';
 import { requestRefund } from './request';
+import { returnRefund } from './return';
 import { recordOutcome } from './settle';
 import { withdrawKey } from './withdraw-key';
 
@@ -42,6 +43,9 @@ export const refunds: Feature = {
     route('POST /refund-approvals/:id/withdraw', (input) => withdraw(context, input, input.params.id));
 
     route('GET /provider/refunds', ({ query }) => listProviderRefunds(context, query));
+    route('POST /provider/refunds/:id/return', ({ params, body }) =>
+      returnRefund(context, params.id, body.reason),
+    );
     route('POST /provider/refunds/:id/outcome', ({ params, body }) =>
       recordOutcome(context, params.id, body),
     );

@@ -1,6 +1,7 @@
 import type { RefundablePayment } from '@merchant-payments/core';
 import type { Refund } from '@merchant-payments/core/api';
 import { sql } from 'kysely';
+import { DISPUTES } from '@/domain/chargebacks/disputes';
 import type { Db } from '@/lib/database/connect';
 import { found } from '@/lib/errors';
 import { type Visibility, within } from '@/lib/visibility';
@@ -20,6 +21,7 @@ export async function readPaymentToRefund(db: Db, visible: Visibility, id: strin
         from refunds where payment_id = payments.id and ${IS_OPEN_REFUND}
       )`.as('refunds'),
     )
+    .select(DISPUTES)
     .where(within(visible, 'payments'))
     .where('id', '=', id)
     .executeTakeFirst();

@@ -1,7 +1,7 @@
-import { STUCK_REFUND_MS } from '@merchant-payments/core';
+import { type Day, type PayoutMode, STUCK_REFUND_MS } from '@merchant-payments/core';
 import type { Page, ParsedInput, ProviderRefund, Refund } from '@merchant-payments/core/api';
 import { sql } from 'kysely';
-import { type PayoutPlace, payoutPlaceOf, withSettlementId } from '@/domain/ledger/payout-of';
+import { modeOnDay, type PayoutPlace, payoutPlaceOf, withSettlementId } from '@/domain/ledger/payout-of';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
 import { inPeriod, matching } from '@/lib/database/filters';
@@ -28,6 +28,8 @@ export const REFUND_COLUMNS = [
   'refunds.updatedAt',
   'refunds.sentAt',
   'refunds.settledAt',
+  'refunds.returnedAt',
+  'refunds.returnPayoutDay as returnPayoutDate',
   ...payoutPlaceOf('refunds'),
 ] as const;
 
@@ -39,6 +41,7 @@ function selectFromAnyUnit(db: Db) {
     .select(REFUND_COLUMNS)
     .select(['payments.orderId', 'payments.gatewayRef', 'payments.method', 'payments.cardMasked'])
     .select('users.name as requestedByName')
+    .select(modeOnDay(sql.ref('refunds.unitId'), sql.ref('returnPayoutDay')).as('returnPayoutMode'))
     .select(sql<string | null>`(select name from users where id = refunds.approved_by)`.as('approvedByName'));
 }
 
@@ -52,14 +55,27 @@ function selectForProvider(db: Db) {
     .select(['branches.mid', 'attempts', 'nextAttemptAt', 'lastProblem', 'outcomeNote']);
 }
 
-export function withSettlementIds<Row extends PayoutPlace>(
-  page: Page<Row>,
-): Page<Row & Pick<Refund, 'settlementId'>> {
-  return { ...page, items: page.items.map(withSettlementId) };
+interface RefundPlaces extends PayoutPlace {
+  returnPayoutDate: Day | null;
+  returnPayoutMode: PayoutMode | null;
+}
+type PayoutIds = Pick<Refund, 'settlementId' | 'returnSettlementId'>;
+
+function withPayoutIds<Row extends RefundPlaces>(row: Row): Row & PayoutIds {
+  const returned = withSettlementId({
+    ...row,
+    payoutDate: row.returnPayoutDate,
+    payoutMode: row.returnPayoutMode,
+  });
+  return { ...withSettlementId(row), returnSettlementId: returned.settlementId };
+}
+
+export function withSettlementIds<Row extends RefundPlaces>(page: Page<Row>): Page<Row & PayoutIds> {
+  return { ...page, items: page.items.map(withPayoutIds) };
 }
 
 export async function readRefund(db: Db, visible: Visibility, id: string): Promise<Refund> {
-  return withSettlementId(
+  return withPayoutIds(
     found(await selectRefunds(db, visible).where('refunds.id', '=', id).executeTakeFirst()),
   );
 }
@@ -71,11 +87,11 @@ export async function refundsOfPayment(db: Db, visible: Visibility, paymentId: s
     .orderBy('refunds.createdAt', 'desc')
     .orderBy('refunds.id', 'desc')
     .execute();
-  return refunds.map(withSettlementId);
+  return refunds.map(withPayoutIds);
 }
 
 export async function readProviderRefund(db: Db, id: string): Promise<ProviderRefund> {
-  return withSettlementId(found(await selectForProvider(db).where('refunds.id', '=', id).executeTakeFirst()));
+  return withPayoutIds(found(await selectForProvider(db).where('refunds.id', '=', id).executeTakeFirst()));
 }
 
 export function listProviderRefunds(

@@ -61,7 +61,16 @@ async function save(
       .returning(REFUND_COLUMNS)
       .executeTakeFirstOrThrow();
     const names = { requestedByName: viewer.name, approvedByName: null };
-    return { ...row, ...names, orderId, gatewayRef, method, cardMasked, settlementId: null };
+    return {
+      ...row,
+      ...names,
+      orderId,
+      gatewayRef,
+      method,
+      cardMasked,
+      settlementId: null,
+      returnSettlementId: null,
+    };
   } catch (error) {
     if (LIMITS.includes(brokenConstraint(error) ?? '')) return undefined;
     throw error;

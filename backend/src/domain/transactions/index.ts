@@ -1,10 +1,13 @@
 import type { Feature } from '@/lib/feature';
 import { transactionDetail } from './detail';
+import { listProviderPayments, lookUpPayment } from './for-provider';
 import { listTransactions } from './list';
 
 export const transactions: Feature = {
   routes: (route, context) => {
     route('GET /transactions', ({ visible, query }) => listTransactions(context, visible, query));
     route('GET /transactions/:id', (input) => transactionDetail(context, input, input.params.id));
+    route('GET /provider/payments', ({ query }) => listProviderPayments(context, query));
+    route('GET /provider/payments/:gatewayRef', ({ params }) => lookUpPayment(context, params.gatewayRef));
   },
 };

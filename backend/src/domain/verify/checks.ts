@@ -3,8 +3,9 @@ import { type RawBuilder, sql } from 'kysely';
 import { modeOnDay } from '@/domain/ledger/payout-of';
 import { TOTAL_COLUMNS } from '@/domain/ledger/postings';
 import { isOfKind, LINE_AMOUNT_DUE, signedSum, termList } from '@/domain/ledger/terms';
-import { IS_CAPTURED } from '@/domain/payments/captured';
+import { BOOKED_AMOUNT, BOOKED_FEE, IS_CAPTURED } from '@/domain/payments/captured';
 import { columnName } from '@/lib/database/rows';
+import { AWAITS_REPRICING, CORRECTION_CHECKS, UNFINISHED_REPRICINGS } from './corrections';
 import { VAT_CHECKS } from './vat';
 
 // Each query gives one sentence per difference. They recompute the figures from the raw rows in SQL. With the
@@ -26,13 +27,14 @@ const fees = sql`
   lateral (select round(amount * rule.rate_permille * 0.001) + rule.fixed_fee as right_fee) as computed
   where ${IS_CAPTURED}
     and (fee, payments.rate_permille, payments.fixed_fee, payments.vat_percent)
-      is distinct from (right_fee, rule.rate_permille, rule.fixed_fee, rule.vat_percent)`;
+      is distinct from (right_fee, rule.rate_permille, rule.fixed_fee, rule.vat_percent)
+    and not ${AWAITS_REPRICING}`;
 
 const days = sql`
   select format('Payment %s of %s is filed under %s, with payout day %s', gateway_ref, created_at, day, payout_day)
   from payments join ledgers using (unit_id)
   where day <> (created_at at time zone interval '+07:00')::date
-    or (payout_day is not null) <> (${IS_CAPTURED} and day >= payouts_from)`;
+    or (payout_day is not null) <> ((${IS_CAPTURED} or booked_amount is not null) and day >= payouts_from)`;
 
 const refundedAmounts = sql`
   select format('Payment %s shows %s refunded, but its succeeded refunds add up to %s', gateway_ref, refunded_amount, coalesce(total, 0))
@@ -84,7 +86,7 @@ const ITEMS_BY_TERM = [
   sql`
     select branch_id, day, term, amount
     from (
-      select branch_id, payout_day as day, sum(amount) as gross, sum(fee) as fees
+      select branch_id, payout_day as day, sum(${BOOKED_AMOUNT}) as gross, sum(${BOOKED_FEE}) as fees
       from payments where payout_day is not null group by 1, 2
     ) as captured, lateral (values ('gross_success', gross), ('fee_total', fees)) as terms (term, amount)`,
   ...ACTIVITY_TERMS.map(
@@ -134,6 +136,7 @@ const netPayableIsDailyNet = sql`
   from (
     select unit_id, ${signedSum(NET_PAYABLE_TERMS)} as net from ${ALL_LINES} as lines
     union all select unit_id, amount from entries where ${isOfKind(RESTATING_KINDS)}
+    union all select unit_id, difference from ${UNFINISHED_REPRICINGS}
     union all
     select unit_id, refunds - case when day >= payouts_from then gross - fees else 0 end from daily_totals join ledgers using (unit_id)
   ) as payable_less_daily join units on units.id = unit_id
@@ -168,4 +171,5 @@ export const CHECKS: RawBuilder<unknown>[] = [
   netPayableIsDailyNet,
   everyDongIsDueOrHeld,
   ...VAT_CHECKS,
+  ...CORRECTION_CHECKS,
 ];

@@ -1,5 +1,6 @@
 import { type RawBuilder, sql } from 'kysely';
 import { PAYMENT_FEE_VAT } from '@/domain/ledger/vat';
+import { UNFINISHED_REPRICINGS } from './corrections';
 
 const vatOfDays = sql`
   select format('The VAT of %s for %s on %s differs from that of its payments by %s', mid, method, day, sum(fee_vat))
@@ -16,6 +17,7 @@ const vatOfPayouts = sql`
     select branch_id, fee_total as fees, fee_vat from payout_lines
     union all select branch_id, fee_total, fee_vat from open_lines
     union all select branch_id, fee, fee_vat from entries
+    union all select branch_id, -difference, vat_change from ${UNFINISHED_REPRICINGS}
     union all select branch_id, -fees, -fee_vat from branch_totals join ledgers using (unit_id) where day >= payouts_from
   ) as booked_less_daily join branches on branches.id = branch_id
   group by mid having (sum(fees), sum(fee_vat)) <> (0, 0)`;

@@ -18,7 +18,7 @@ export interface Outgoing<File> {
 
 export type Transport<File> = (
   request: Outgoing<File>,
-) => Promise<{ status: number; text: string; isJson: boolean }>;
+) => Promise<{ status: number; content: Buffer; isJson: boolean }>;
 
 export type ListName = { [Name in CallName]: CallReply<Name> extends Page<unknown> ? Name : never }[CallName];
 export type ItemOf<Name extends ListName> = CallReply<Name> extends Page<infer Item> ? Item : never;
@@ -42,19 +42,32 @@ export class Caller<File> {
     input: CallInput<Name>,
     file?: File,
   ): Promise<CallReply<Name>> {
-    const { params = {}, query = {}, headers, body } = input as Parts;
+    const { content, isJson } = await this.#send(name, input as Parts, file);
+    return (isJson ? JSON.parse(content.toString()) : content.toString()) as CallReply<Name>;
+  }
+
+  /** The bytes of a reply that is a file. */
+  async download<Name extends CallName>(name: Name, input: CallInput<Name>): Promise<Buffer> {
+    return (await this.#send(name, input as Parts)).content;
+  }
+
+  async #send(
+    name: CallName,
+    { params = {}, query = {}, headers, body }: Parts,
+    file?: File,
+  ): ReturnType<Transport<File>> {
     const [method, pattern] = name.split(' ') as [string, string];
     const path = pattern.replace(/:(\w+)/g, (_, key: string) => encodeURIComponent(params[key]!));
     const type = file ? 'application/octet-stream' : body !== undefined && 'application/json';
-    const { status, text, isJson } = await this.transport({
+    const reply = await this.transport({
       method,
       path: `/api${path}?${queryText(query)}`,
       headers: { authorization: `Bearer ${this.token}`, ...(type && { 'content-type': type }), ...headers },
       body: file ?? JSON.stringify(body),
     });
-    const reply: unknown = isJson ? JSON.parse(text) : text;
-    if (status >= 300) throw new Refusal((reply as { error: ErrorBody }).error);
-    return reply as CallReply<Name>;
+    if (reply.status >= 300)
+      throw new Refusal((JSON.parse(reply.content.toString()) as { error: ErrorBody }).error);
+    return reply;
   }
 
   /** A list's items through as many pages as it takes. */

@@ -10,6 +10,10 @@ export interface Mail {
   usefulForMs: number;
 }
 
+export function paragraphs(...texts: string[]): string {
+  return `${texts.join('\n\n')}\n`;
+}
+
 /** Call it in the transaction of the change that the mail tells of: then both happen, or neither. */
 export async function queueMail(context: Context, db: Db, recipient: string, mail: Mail): Promise<void> {
   const now = context.clock.now();

@@ -37,6 +37,7 @@ export const refundTexts = defineTexts({
 
     obstacleTitle: 'This payment cannot be refunded now',
     obstacles: {
+      under_dispute: 'It has a chargeback that the bank has not decided yet.',
       too_old: 'It is more than 180 days old.',
       refund_in_progress: 'A refund is in progress. Another can be made once the bank has answered.',
       too_little_left: 'Less than 1,000 ₫ is left, which is the smallest refund.',
@@ -119,6 +120,7 @@ export const refundTexts = defineTexts({
 
     obstacleTitle: 'Hiện không thể hoàn giao dịch này',
     obstacles: {
+      under_dispute: 'Giao dịch đang bị đòi bồi hoàn và ngân hàng chưa có kết quả.',
       too_old: 'Giao dịch đã quá 180 ngày.',
       refund_in_progress: 'Đang có một khoản hoàn chờ xử lý. Bạn có thể hoàn tiếp khi ngân hàng trả lời.',
       too_little_left: 'Số tiền còn lại dưới mức hoàn tối thiểu 1.000 ₫.',

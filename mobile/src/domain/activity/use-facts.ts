@@ -45,11 +45,20 @@ export function useFacts(): (details: ActivityDetails) => { label: string; words
 
   return (details) => {
     const { amount, mode, fromDay, from, to, account, accountBefore } = details;
+    const { amountBefore, difference, repriced, method } = details;
+    const money = amount !== undefined && format.money(amount);
     return stated({
       ...ofUser({ ...details, branchId: undefined }),
       ...ofChange(details),
-      amount: amount !== undefined && format.money(amount),
+      amount: money && amountBefore !== undefined ? t.changed(format.money(amountBefore), money) : money,
+      payments:
+        repriced !== undefined &&
+        method &&
+        [terms.payments(repriced), terms.methods[method], branchName(details.branchId ?? undefined)]
+          .filter(Boolean)
+          .join(' · '),
       orderId: details.orderId,
+      difference: !!difference && format.money(difference),
       requester: details.requestedByName,
       reason: details.reason,
       declineReason: details.declineReason,

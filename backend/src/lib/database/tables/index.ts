@@ -1,6 +1,7 @@
 import type { AccountTables } from './accounts';
 import type { ChatTables, MenuTables } from './chat';
 import type { CheckTables } from './checks';
+import type { CorrectionTables } from './corrections';
 import type { PaymentTables } from './payments';
 import type { PayoutTables } from './payouts';
 import type { ReconFileTables } from './recon-files';
@@ -14,6 +15,7 @@ export interface Tables
     AccountTables,
     ChatTables,
     CheckTables,
+    CorrectionTables,
     MenuTables,
     PaymentTables,
     PayoutTables,

@@ -15,6 +15,8 @@ export interface PaymentTables {
     revision: number;
     day: Day;
     payoutDay: Day | null;
+    bookedAmount: number | null;
+    bookedFee: number | null;
     fixedFee: number | null;
     decidedAt: Instant | null;
     cancelAfter: Instant | null;

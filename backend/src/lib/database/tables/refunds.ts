@@ -38,6 +38,8 @@ export interface RefundTables {
     updatedAt: Instant;
     sentAt: Instant | null;
     settledAt: Instant | null;
+    returnedAt: Instant | null;
+    returnPayoutDay: Day | null;
     attempts: Generated<number>;
     nextAttemptAt: Instant | null;
     lastProblem: string | null;

@@ -1,8 +1,9 @@
-import type { TimelineEntry, TransactionDetail } from '@merchant-payments/core/api';
+import type { TimelineEntry, TimelineEvent, TransactionDetail } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, CircledIcon, Note, Text } from '@/components';
 import type { IconName } from '@/constants/icons';
+import { correctionTexts } from '@/constants/texts/corrections';
 import { outcomeTexts } from '@/constants/texts/payment-outcomes';
 import { transactionTexts } from '@/constants/texts/transactions';
 import { useFormat } from '@/lib/format';
@@ -32,17 +33,37 @@ const MARKS: Record<TimelineEntry['status'], Pick<Step, 'icon' | 'tone'>> = {
   reversed: { icon: 'swap-horizontal', tone: 'positive' },
 };
 
+const EVENT_MARKS: Record<TimelineEvent, Pick<Step, 'icon' | 'tone'>> = {
+  amount_corrected: { icon: 'create', tone: 'warning' },
+  voided: { icon: 'ban', tone: 'negative' },
+  captured: { icon: 'checkmark', tone: 'positive' },
+  repriced: { icon: 'pricetag', tone: 'neutral' },
+  refund_returned: { icon: 'arrow-redo', tone: 'warning' },
+  charged_back: { icon: 'flag', tone: 'negative' },
+  chargeback_won: { icon: 'trophy', tone: 'positive' },
+  chargeback_lost: { icon: 'flag', tone: 'neutral' },
+};
+
 /** What has happened, and last what is still awaited. */
 function useSteps(payment: TransactionDetail): Step[] {
   const t = useTexts(transactionTexts);
   const { causes } = useTexts(outcomeTexts);
+  const { events } = useTexts(correctionTexts);
   const format = useFormat();
   const notes: Partial<Record<TimelineEntry['status'], string>> = {
-    failed: causes[causeOf(payment)],
+    failed: payment.corrections.length === 0 ? causes[causeOf(payment)] : undefined,
     reversed: t.reversalNote,
   };
-  const steps = payment.timeline.map(({ status, at, amount, conflict }): Step => {
+  const steps = payment.timeline.map(({ status, at, amount, conflict, event, reason, difference }): Step => {
     const time = format.exactTime(at);
+    if (event) {
+      const money = difference && `${difference > 0 ? '+' : ''}${format.money(difference)}`;
+      return {
+        ...EVENT_MARKS[event],
+        title: [events[event], money].filter(Boolean).join(' · '),
+        lines: [reason, time],
+      };
+    }
     if (conflict) {
       const lines = [t.conflictNotes[status === 'success' ? 'success' : 'failed'], time];
       return { icon: 'warning', tone: 'warning', title: t.conflict, lines };
