@@ -3,6 +3,7 @@ import type { TransactionDetail } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Note, Row, type RowContent } from '@/components';
+import { correctionTexts } from '@/constants/texts/corrections';
 import { discrepancyTexts } from '@/constants/texts/discrepancies';
 import { termTexts } from '@/constants/texts/terms';
 import { transactionTexts } from '@/constants/texts/transactions';
@@ -29,7 +30,10 @@ function PayoutRow({ payment }: Props): ReactElement {
   const t = useTexts(transactionTexts);
   const terms = useTexts(termTexts);
   const format = useFormat();
-  const { settlementId, settledAt, payoutDate, payoutBankRef, late } = payment;
+  const { settlementId, settledAt, payoutDate, payoutBankRef, late, corrections, feeChanges } = payment;
+  const { restatedSince } = useTexts(correctionTexts);
+  // One that a correction captured is paid by that correction, and no payout holds its first report.
+  const isRestated = corrections[0] ? isCaptured(corrections[0].before.status) : feeChanges.length > 0;
   if (!settlementId || !payoutDate)
     return <Row icon="archive-outline" tone="neutral" title={t.history} subtitle={noteOf(t.historyNote)} />;
   return (
@@ -41,6 +45,7 @@ function PayoutRow({ payment }: Props): ReactElement {
         settledAt ? t.payoutPaid(format.dateTime(settledAt)) : t.payoutUnpaid,
         payoutBankRef && t.bankRef(payoutBankRef),
         late && t.payoutLate,
+        isRestated && restatedSince,
       )}
       to={{ screen: 'payouts', params: { id: settlementId } }}
     />
@@ -55,7 +60,7 @@ export function PayoutAndCheckCard({ payment }: Props): ReactElement {
   const { checkStatus } = payment;
   return (
     <Card flush title={t.payoutAndCheck} style={styles.card}>
-      {isCaptured(payment.status) && <PayoutRow payment={payment} />}
+      {(isCaptured(payment.status) || !!payment.settlementId) && <PayoutRow payment={payment} />}
       <Row
         {...CHECK_MARKS[checkStatus]}
         title={t.checks[checkStatus]}
