@@ -50,6 +50,8 @@ export function useBrowser(sandbox: Sandbox) {
       locale: LOCALES[language],
       timezoneId: 'America/Los_Angeles',
       reducedMotion: 'reduce',
+      // It would copy the whole app for each device. e2e/app-files.test.ts has it on.
+      serviceWorkers: 'block',
       ...options,
     });
     context.setDefaultTimeout(30_000);

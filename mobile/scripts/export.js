@@ -1,6 +1,7 @@
 // Runs `expo export` with no network calls, on any operating system.
 const { spawnSync } = require('node:child_process');
 const { writeIconFont } = require('./icon-font');
+const { writeServiceWorker } = require('./service-worker');
 
 const TARGETS = {
   web: ['--platform', 'web', '--output-dir', 'dist'],
@@ -13,6 +14,7 @@ async function exportApp(target, ...options) {
   if (target === 'web') env.ICON_FONT = await writeIconFont();
   const command = [require.resolve('expo/bin/cli'), 'export', ...TARGETS[target], ...options];
   process.exitCode = spawnSync(process.execPath, command, { stdio: 'inherit', env }).status ?? 1;
+  if (target === 'web' && process.exitCode === 0) writeServiceWorker('dist');
 }
 
 exportApp(...process.argv.slice(2));

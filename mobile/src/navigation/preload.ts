@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import { loadGestures } from '@/components/gestures/load';
+import { keepAppFiles } from '@/lib/app-files';
 import { SIGNED_IN_SCREENS, SIGNED_OUT_SCREENS } from './screens';
 
 /** Long enough for the first screen to have the connection to itself. */
@@ -7,7 +8,7 @@ const WAIT_MS = 2000;
 
 function fetchAll(): void {
   const screens = Object.values({ ...SIGNED_IN_SCREENS, ...SIGNED_OUT_SCREENS });
-  void Promise.allSettled([loadGestures(), ...screens.map((screen) => screen.preload())]);
+  void Promise.allSettled([loadGestures(), ...screens.map((screen) => screen.preload())]).then(keepAppFiles);
 }
 
 /** Fetches the code of every screen ahead of need, so that each opens at once, and offline. A phone has it already. */
