@@ -1,4 +1,4 @@
-import { defineTexts } from '@/lib/texts';
+import { counted, defineTexts } from '@/lib/texts';
 
 export const chatTexts = defineTexts({
   en: {
@@ -33,7 +33,11 @@ export const chatTexts = defineTexts({
     noPayments: 'No payment matches.',
     reference: (reference: string) => `Reference ${reference}`,
     unknownPayment: 'That payment was not found, so it is not attached.',
-    uploading: 'Uploading…',
+    attaching: 'Attaching…',
+    sendingWithFile: 'Sending once the file is attached…',
+    oneOfEach: 'A message takes one file and one payment. Send this one, then attach the next.',
+    toNewest: 'Newest messages',
+    newReplies: (count: number) => counted(count, 'new reply', 'new replies'),
     remove: (what: string) => `Remove ${what}`,
     open: (name: string) => `Open ${name}`,
     fileTooLarge: 'This file is over 5 MB. Choose a smaller one.',
@@ -70,7 +74,11 @@ export const chatTexts = defineTexts({
     noPayments: 'Không có giao dịch phù hợp.',
     reference: (reference) => `Mã giao dịch ${reference}`,
     unknownPayment: 'Không tìm thấy giao dịch đó, nên chưa đính kèm được.',
-    uploading: 'Đang tải lên…',
+    attaching: 'Đang đính kèm…',
+    sendingWithFile: 'Sẽ gửi ngay khi đính kèm xong…',
+    oneOfEach: 'Mỗi tin nhắn kèm được một tệp và một giao dịch. Hãy gửi tin này rồi đính kèm tiếp.',
+    toNewest: 'Tin mới nhất',
+    newReplies: (count) => `${count} tin trả lời mới`,
     remove: (what) => `Bỏ ${what}`,
     open: (name) => `Mở ${name}`,
     fileTooLarge: 'Tệp này lớn hơn 5 MB. Hãy chọn tệp nhỏ hơn.',

@@ -1,9 +1,17 @@
 import { dayOf } from '@merchant-payments/core';
-import type { ChatMessage } from '@merchant-payments/core/api';
 import { focusManager } from '@tanstack/react-query';
-import { type ReactElement, useEffect, useRef, useSyncExternalStore } from 'react';
+import { type ReactElement, useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { FlatList, Platform, StyleSheet, View } from 'react-native';
-import { Card, EmptyState, KeyboardAvoidingView, Loaded, Note, Screen, SkeletonRows } from '@/components';
+import {
+  Card,
+  Chip,
+  EmptyState,
+  KeyboardAvoidingView,
+  Loaded,
+  Note,
+  Screen,
+  SkeletonRows,
+} from '@/components';
 import { chatTexts } from '@/constants/texts/chat';
 import { commonTexts } from '@/constants/texts/common';
 import { navigationTexts } from '@/constants/texts/navigation';
@@ -14,7 +22,7 @@ import { sendLive, useLive } from '@/lib/live/events';
 import { useScreenActive } from '@/lib/screen-activity';
 import { useUser } from '@/lib/session';
 import { useTexts } from '@/lib/texts';
-import { space } from '@/themes';
+import { shadows, space } from '@/themes';
 import { Composer } from './Composer';
 import { isStored, Message, type ThreadEntry } from './Message';
 import { useOutbox } from './outbox';
@@ -22,12 +30,14 @@ import { ThreadStatus } from './ThreadStatus';
 
 const onFocusChange = (notify: () => void): (() => void) => focusManager.subscribe(notify);
 
-/** Replies count as read only while the thread is in front of the user. */
-function useReadReceipts(messages: ChatMessage[]): void {
+/** The list is upside down, so this is how far it can be scrolled back with the newest message still in sight. */
+const NEWEST_IN_SIGHT = 24;
+
+/** Replies count as read only while the end of the thread is in front of the user. */
+function useReadReceipts(position: number | undefined, isAtNewest: boolean): void {
   const isInFront = useSyncExternalStore(onFocusChange, () => focusManager.isFocused());
-  const isSeen = useScreenActive() && isInFront;
+  const isSeen = useScreenActive() && isInFront && isAtNewest;
   const connected = useLive((live) => live.connected);
-  const position = messages.find(({ senderKind, readAt }) => senderKind === 'provider' && !readAt)?.position;
   useEffect(() => {
     if (isSeen && connected && position) sendLive('read', { position });
   }, [isSeen, connected, position]);
@@ -52,7 +62,10 @@ export default function ChatScreen(): ReactElement {
   const branch = useBranches().branchName(user.branchId);
   const list = useRef<FlatList<ThreadEntry>>(null);
   const thread = usePagedCall('GET /chat/messages');
-  useReadReceipts(thread.items);
+  const [isAtNewest, setAtNewest] = useState(true);
+  const unread = thread.items.filter(({ senderKind, readAt }) => senderKind === 'provider' && !readAt);
+  useReadReceipts(unread[0]?.position, isAtNewest);
+  const showNewest = (): void => list.current?.scrollToOffset({ offset: 0, animated: false });
 
   const storedIds = new Set(
     thread.items.filter(({ senderUserId }) => senderUserId === user.id).map(({ clientId }) => clientId),
@@ -90,22 +103,38 @@ export default function ChatScreen(): ReactElement {
               </Loaded>
             </View>
           ) : (
-            <FlatList
-              ref={list}
-              inverted
-              role="log"
-              aria-label={t.thread}
-              tabIndex={0}
-              data={newestFirst}
-              keyExtractor={(message) => (isStored(message) ? message.id : message.clientId)}
-              renderItem={renderItem}
-              onEndReached={() => thread.hasNextPage && !thread.isFetching && thread.fetchNextPage()}
-              ListFooterComponent={thread.isFetchingNextPage ? <SkeletonRows count={1} /> : null}
-              keyboardShouldPersistTaps="handled"
-            />
+            <View style={styles.fill}>
+              <FlatList
+                ref={list}
+                inverted
+                role="log"
+                aria-label={t.thread}
+                tabIndex={0}
+                data={newestFirst}
+                keyExtractor={(message) => (isStored(message) ? message.id : message.clientId)}
+                renderItem={renderItem}
+                onEndReached={() => thread.hasNextPage && !thread.isFetching && thread.fetchNextPage()}
+                ListFooterComponent={thread.isFetchingNextPage ? <SkeletonRows count={1} /> : null}
+                keyboardShouldPersistTaps="handled"
+                onScroll={({ nativeEvent }) => setAtNewest(nativeEvent.contentOffset.y <= NEWEST_IN_SIGHT)}
+                maintainVisibleContentPosition={{
+                  minIndexForVisible: 0,
+                  autoscrollToTopThreshold: NEWEST_IN_SIGHT,
+                }}
+              />
+              {!isAtNewest && (
+                <Chip
+                  icon="arrow-down"
+                  label={unread.length > 0 ? t.newReplies(unread.length) : t.toNewest}
+                  selected={unread.length > 0}
+                  onPress={showNewest}
+                  style={styles.jump}
+                />
+              )}
+            </View>
           )}
           <ThreadStatus />
-          <Composer onSent={() => list.current?.scrollToOffset({ offset: 0 })} />
+          <Composer onSent={showNewest} />
         </Card>
       </Screen>
     </KeyboardAvoidingView>
@@ -115,5 +144,6 @@ export default function ChatScreen(): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   empty: { flex: 1, overflow: 'hidden' },
+  jump: { position: 'absolute', bottom: space.sm, alignSelf: 'center', boxShadow: shadows.floating },
   day: { paddingTop: space.lg, paddingBottom: space.sm },
 });

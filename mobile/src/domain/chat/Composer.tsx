@@ -1,5 +1,5 @@
 import { MAX_MESSAGE_CHARACTERS } from '@merchant-payments/core';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip, IconButton, Notice, Sheet } from '@/components';
 import type { IconName } from '@/constants/icons';
@@ -17,6 +17,7 @@ import { MessageInput } from './MessageInput';
 import { outbox } from './outbox';
 import { PaymentPicker } from './PaymentPicker';
 import { useAttachment } from './use-attachment';
+import { useMessageDraft } from './use-draft';
 import { useLinkedPayment } from './use-linked-payment';
 
 interface Props {
@@ -49,9 +50,14 @@ export function Composer({ onSent }: Props): ReactElement {
   const t = useTexts(chatTexts);
   const format = useFormat();
   const userId = useUser().id;
-  const [text, setText] = useState('');
+  const [{ text, attachment = null }, changeDraft] = useMessageDraft();
+  const [sendsWithFile, setSendsWithFile] = useState(false);
   const [showing, setShowing] = useState<'tray' | 'payments'>();
-  const { attachment = null, ...file } = useAttachment();
+  const file = useAttachment((uploaded) => {
+    changeDraft({ attachment: uploaded });
+    if (!uploaded) setSendsWithFile(false);
+  });
+  const hasFile = !!attachment || file.isAttaching;
   const { transactionId, transaction, ...payment } = useLinkedPayment();
   // A reference that no payment has cannot be linked, so it goes in the text.
   const [{ reference }, change] = useAddress();
@@ -59,25 +65,32 @@ export function Composer({ onSent }: Props): ReactElement {
 
   const body = [subject, text.trim()].filter(Boolean).join('\n');
   const isTooLong = body.length > MAX_MESSAGE_CHARACTERS;
-  const canSend = !!(body || attachment || transactionId) && !isTooLong && !file.isUploading;
+  const canSend = !!(body || hasFile || transactionId) && !isTooLong;
   const problem = isTooLong
     ? t.tooLong(format.number(body.length), format.number(MAX_MESSAGE_CHARACTERS))
     : (file.problem ?? (payment.isUnknown ? t.unknownPayment : undefined));
 
   const send = async (): Promise<void> => {
-    if (!canSend) return;
+    setSendsWithFile(canSend && file.isAttaching);
+    if (!canSend || file.isAttaching) return;
     const content = { body, transactionId, transaction, attachment, attachmentUrl: attachment?.url ?? null };
-    setText('');
-    file.clear();
+    changeDraft({ text: '' });
+    file.cancel();
     change({ transaction: undefined, reference: undefined });
     try {
       await outbox.add(userId, { ...content, clientId: randomKey(), sentAt: new Date().toISOString() });
       onSent();
     } catch {
-      setText(text);
+      changeDraft({ text, attachment: attachment ?? undefined });
       toast.error(t.notQueued);
     }
   };
+
+  // Send was pressed while the file was still on its way.
+  const sendNow = useEffectEvent(send);
+  useEffect(() => {
+    if (sendsWithFile && attachment) void sendNow();
+  }, [sendsWithFile, attachment]);
 
   const attach = (kind: AttachKind): void => {
     setShowing(kind === 'payment' ? 'payments' : undefined);
@@ -87,7 +100,7 @@ export function Composer({ onSent }: Props): ReactElement {
   return (
     <View style={styles.composer}>
       {!!problem && <Notice tone="negative" text={problem} />}
-      {!!(subject || transactionId || attachment || file.isUploading) && (
+      {!!(subject || transactionId || hasFile) && (
         <View style={styles.attached}>
           {!!subject && (
             <Attached
@@ -103,25 +116,24 @@ export function Composer({ onSent }: Props): ReactElement {
               onRemove={() => payment.link(undefined)}
             />
           )}
-          {(attachment || file.isUploading) && (
+          {hasFile && (
             <Attached
               icon="attach"
-              label={file.isUploading ? t.uploading : (attachment?.name ?? '')}
-              onRemove={file.clear}
+              label={attachment?.name ?? (sendsWithFile ? t.sendingWithFile : t.attaching)}
+              onRemove={file.cancel}
             />
           )}
         </View>
       )}
-      {showing === 'tray' && <AttachTray onChoose={attach} />}
+      {showing === 'tray' && <AttachTray hasFile={hasFile} hasPayment={!!transactionId} onChoose={attach} />}
       <View style={styles.line}>
         <IconButton
           icon={showing === 'tray' ? 'close' : 'add'}
           label={t.attach}
           aria-expanded={showing === 'tray'}
-          disabled={file.isUploading}
           onPress={() => setShowing(showing ? undefined : 'tray')}
         />
-        <MessageInput value={text} onChange={setText} onSend={send} />
+        <MessageInput value={text} onChange={(typed) => changeDraft({ text: typed })} onSend={send} />
         <IconButton
           icon="arrow-up"
           label={t.send}

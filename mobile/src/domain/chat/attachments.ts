@@ -13,8 +13,8 @@ export interface PickedFile {
   name: string;
 }
 
-/** At this size and quality even a picture of pure noise is under the limit, and a receipt stays readable. */
-const SHRUNK = { longSidePixels: 2048, quality: 0.8 };
+/** The short side is what keeps text readable, however long a screenshot is. Safari draws no larger area. */
+const SHRUNK = { shortSidePixels: 2048, areaPixels: 16_000_000, quality: 0.8 };
 const UPLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
 
 /** A fault of the file itself, which sending again cannot mend. */
@@ -24,12 +24,22 @@ export class BadFile extends Error {
   }
 }
 
-async function shrink({ uri, width, height }: ImagePickerAsset): Promise<string> {
-  const side = Math.min(SHRUNK.longSidePixels, Math.max(width, height));
+async function asJpeg(uri: string, width: number): Promise<string> {
   const image = await ImageManipulator.manipulate(uri)
-    .resize(width > height ? { width: side } : { height: side })
+    .resize({ width: Math.floor(width) })
     .renderAsync();
-  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: SHRUNK.quality })).uri;
+  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: SHRUNK.quality, base64: true });
+  const excess = (0.75 * (saved.base64?.length ?? 0)) / MAX_ATTACHMENT_BYTES;
+  return excess > 1 ? asJpeg(uri, (0.95 * width) / Math.sqrt(excess)) : saved.uri;
+}
+
+function shrink({ uri, width, height }: ImagePickerAsset): Promise<string> {
+  const scale = Math.min(
+    1,
+    SHRUNK.shortSidePixels / Math.min(width, height),
+    Math.sqrt(SHRUNK.areaPixels / (width * height)),
+  );
+  return asJpeg(uri, scale * width);
 }
 
 /** Undefined if the user chose nothing. A picture that is too large, or in a phone's own format, becomes a JPEG. */

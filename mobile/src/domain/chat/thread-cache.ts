@@ -1,6 +1,6 @@
 import type { ChatMessage, EventsFromServer, Page } from '@merchant-payments/core/api';
 import type { InfiniteData, QueryFilters } from '@tanstack/react-query';
-import { queryClient } from '@/lib/api/query-client';
+import { amendReplies, queryClient } from '@/lib/api/query-client';
 
 type Thread = InfiniteData<Page<ChatMessage>>;
 
@@ -23,14 +23,10 @@ function currentMessages(): ChatMessage[] | undefined {
 }
 
 function changePages(apply: (items: ChatMessage[], index: number) => ChatMessage[]): void {
-  queryClient.setQueriesData<Thread>(
-    THREAD,
-    (thread) =>
-      thread && {
-        ...thread,
-        pages: thread.pages.map((page, index) => ({ ...page, items: apply(page.items, index) })),
-      },
-  );
+  amendReplies<Thread>(THREAD, (thread) => ({
+    ...thread,
+    pages: thread.pages.map((page, index) => ({ ...page, items: apply(page.items, index) })),
+  }));
 }
 
 export function addToThread(message: ChatMessage): void {

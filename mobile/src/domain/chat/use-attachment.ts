@@ -6,43 +6,48 @@ import { useTexts } from '@/lib/texts';
 import { BadFile, type PickedFile, upload } from './attachments';
 
 interface Attaching {
-  attachment: UploadedAttachment | undefined;
-  isUploading: boolean;
+  /** From the moment that the picker opens, since reading and shrinking a picture take a while too. */
+  isAttaching: boolean;
   problem: string | undefined;
   choose(pick: () => Promise<PickedFile | undefined>): Promise<void>;
-  clear(): void;
+  cancel(): void;
 }
 
-/** The file of the message being written. It is uploaded when chosen, so a bad one is refused before anything is sent. */
-export function useAttachment(): Attaching {
+/**
+ * Gets the file of the message being written. It is uploaded when chosen, so a bad one is refused before anything is
+ * sent. `onEnd` is given nothing if no file came of it.
+ */
+export function useAttachment(onEnd: (attachment: UploadedAttachment | undefined) => void): Attaching {
   const t = useTexts(chatTexts);
   const format = useFormat();
-  const [attachment, setAttachment] = useState<UploadedAttachment>();
-  const [isUploading, setUploading] = useState(false);
+  const [isAttaching, setAttaching] = useState(false);
   const [error, setError] = useState<unknown>();
   const current = useRef<AbortController>(undefined);
+
+  const end = (attachment?: UploadedAttachment, failure?: unknown): void => {
+    setAttaching(false);
+    setError(failure);
+    onEnd(attachment);
+  };
 
   const choose: Attaching['choose'] = async (pick) => {
     const { signal } = (current.current = new AbortController());
     setError(undefined);
+    setAttaching(true);
     try {
       const file = await pick();
-      if (!file) return;
-      setUploading(true);
-      setAttachment(await upload(file, signal));
+      const attachment = file && (await upload(file, signal));
+      if (!signal.aborted) end(attachment);
     } catch (failure) {
-      if (!signal.aborted) setError(failure);
-    } finally {
-      setUploading(false);
+      if (!signal.aborted) end(undefined, failure);
     }
   };
 
-  const clear = (): void => {
+  const cancel = (): void => {
     current.current?.abort();
-    setAttachment(undefined);
-    setError(undefined);
+    end();
   };
 
   const problem = error instanceof BadFile ? t[error.problem] : error ? format.error(error) : undefined;
-  return { attachment, isUploading, problem, choose, clear };
+  return { isAttaching, problem, choose, cancel };
 }
