@@ -5,6 +5,7 @@ import {
   detailPane,
   expectAccessible,
   rows,
+  screenshot,
   see,
   text,
   useBrowser,
@@ -121,6 +122,20 @@ describe('at the counter', () => {
     await see(page, 'This order was paid 2 times');
     await merchant.refund(extra, extra.amount);
     await see(page, /refunds have put that right/);
+  });
+
+  test('an order ID that is used again, or a bill paid in parts, is not taken for this purchase', async () => {
+    const merchant = await createMerchant(sandbox);
+    const atTable = (fields) => merchant.pay({ orderId: 'BAN-05', amount: 310_000, ...fields });
+    await atTable({ createdAt: sandbox.ago(180 * MINUTE_MS) });
+    await atTable({ amount: 45_000 });
+    await atTable({ amount: 60_000, status: 'pending' });
+    const failed = await atTable({ status: 'failed', failureCode: '51' });
+    const page = await open(`/transactions/${failed.id}`, { as: merchant.admin });
+    await see(page, /Please top up, or pay another way/);
+    await see(page, 'Other payments with this order ID');
+    expect(await page.getByText(/do not pay again|This order was paid/).count()).toBe(0);
+    await screenshot(page, 'same-order-id');
   });
 
   test("a receipt is shared and printed without the fee, and an order's text stays text", async () => {

@@ -42,6 +42,7 @@ export const outcomeTexts = defineTexts({
       reversed: 'If this attempt took money, the bank has agreed to give it back.',
       inDoubt: 'If this attempt took money, we will ask for it to be given back.',
     },
+    unlessSplit: 'If the bill is being split into equal shares, this share is still to be paid.',
     askForReversal: 'The customer may have been charged. If so, ask support to reverse this payment.',
   },
   vi: {
@@ -87,6 +88,7 @@ export const outcomeTexts = defineTexts({
       reversed: 'Nếu lần này đã bị trừ tiền, ngân hàng đã chấp nhận trả lại tiền.',
       inDoubt: 'Nếu lần này đã bị trừ tiền, bên em sẽ yêu cầu trả lại tiền.',
     },
+    unlessSplit: 'Nếu hóa đơn đang được chia đều, phần này vẫn chưa được thanh toán.',
     askForReversal: 'Khách có thể đã bị trừ tiền. Nếu đúng vậy, hãy nhờ bộ phận hỗ trợ đảo giao dịch này.',
   },
 });

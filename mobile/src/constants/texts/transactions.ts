@@ -53,6 +53,9 @@ export const transactionTexts = defineTexts({
     awaitingReversal: 'Asking the bank to reverse it',
 
     attempts: 'Other attempts on this order',
+    sameOrderId: 'Other payments with this order ID',
+    sameOrderIdHint:
+      'They differ in amount or time, so they may be other purchases or other parts of the bill.',
     paidOnce: 'This order was paid once.',
     paidNever: 'No attempt on this order has succeeded.',
     paidRepeatedly: (count: number) => `This order was paid ${count} times`,
@@ -127,6 +130,9 @@ export const transactionTexts = defineTexts({
     awaitingReversal: 'Đang gửi lệnh đảo tới ngân hàng',
 
     attempts: 'Các lần thanh toán khác của đơn',
+    sameOrderId: 'Giao dịch khác cùng mã đơn hàng',
+    sameOrderIdHint:
+      'Các giao dịch này khác số tiền hoặc thời điểm, nên có thể là lần mua khác hoặc phần khác của hóa đơn.',
     paidOnce: 'Đơn này được thanh toán một lần.',
     paidNever: 'Đơn này chưa có lần thanh toán nào thành công.',
     paidRepeatedly: (count) => `Đơn này đã được thanh toán ${count} lần`,

@@ -1,4 +1,4 @@
-import { isCaptured, isLineFailure } from '@merchant-payments/core';
+import { isCaptured, isLineFailure, MINUTE_MS } from '@merchant-payments/core';
 import type { Transaction, TransactionDetail } from '@merchant-payments/core/api';
 import type { outcomeTexts } from '@/constants/texts/payment-outcomes';
 
@@ -28,9 +28,19 @@ export function causeOf({ status, failureCode }: Transaction): Cause {
   );
 }
 
-/** A customer is never told to pay again while another attempt on the order is paid, or may yet be. */
+/** Twice the time for which a payment can stay pending, so that a try after its cancellation is still the same purchase. */
+const SAME_PURCHASE_MS = 30 * MINUTE_MS;
+
+/** An order ID alone does not say so: it may be a table's number, or a bill that is paid in parts. */
+export function otherTriesOf({ otherAttempts, amount, createdAt }: TransactionDetail): Transaction[] {
+  return otherAttempts.filter(
+    (other) => other.amount === amount && Math.abs(Date.parse(other.createdAt) - Date.parse(createdAt)) <= SAME_PURCHASE_MS,
+  );
+}
+
+/** A customer is never told to pay again while another try at the purchase is paid, or may yet be. */
 export function adviceOf(payment: TransactionDetail): Advice {
-  const attempts = [payment, ...payment.otherAttempts];
+  const attempts = [payment, ...otherTriesOf(payment)];
   if (payment.status !== 'pending' && chargesOf(payment).kept > 0) return 'paidOtherwise';
   return attempts.some(({ status }) => status === 'pending') ? 'waiting' : causeOf(payment);
 }
@@ -51,8 +61,8 @@ export function moneyStateOf(payment: TransactionDetail): MoneyState {
   return payment.history ? 'inDoubt' : 'beingReversed';
 }
 
-/** How many attempts on the order took money, and how many of those have not been refunded in full. */
+/** How many tries at the purchase took money, and how many of those have not been refunded in full. */
 export function chargesOf(payment: TransactionDetail): { taken: number; kept: number } {
-  const taken = [payment, ...payment.otherAttempts].filter((attempt) => isCaptured(attempt.status));
+  const taken = [payment, ...otherTriesOf(payment)].filter((attempt) => isCaptured(attempt.status));
   return { taken: taken.length, kept: taken.filter((attempt) => attempt.status !== 'refunded').length };
 }
