@@ -3,17 +3,20 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { TapShield } from '@/components/feedback/TapShield';
 import { ToastHost } from '@/components/feedback/ToastHost';
 import { KeyboardProvider } from '@/components/layout/keyboard';
 import { startSessions } from '@/domain/accounts/start';
 import { activity } from '@/lib/activity';
 import { OfflineCache } from '@/lib/api/OfflineCache';
+import { reloadIfFilesAreGone } from '@/lib/app-files';
 import { watchConnection } from '@/lib/connection';
 import { UserContext, useSession } from '@/lib/session';
 import { SignedIn } from '@/navigation/SignedIn';
 import { SignedOut } from '@/navigation/SignedOut';
 
 void preventAutoHideAsync();
+reloadIfFilesAreGone();
 watchConnection();
 startSessions();
 
@@ -42,6 +45,7 @@ export function App(): ReactElement | null {
         ) : (
           <SignedOut />
         )}
+        <TapShield />
         <ToastHost />
       </KeyboardProvider>
     </SafeAreaProvider>

@@ -22,8 +22,8 @@ interface Props<Data> {
 }
 
 /** Undefined if there is nothing to show, as when the server no longer lets this user see it. */
-export function useShownData<Data>(query: Loadable<Data>): Data | undefined {
-  return isRefusal(query.error, 'not_found', 'forbidden') ? undefined : query.data;
+export function useShownData<Data>(query: Loadable<Data> | undefined): Data | undefined {
+  return isRefusal(query?.error, 'not_found', 'forbidden') ? undefined : query?.data;
 }
 
 /** The data, or else the loading, offline or error state. */

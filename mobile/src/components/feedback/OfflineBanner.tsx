@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { MINUTE_MS } from '@merchant-payments/core';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { commonTexts } from '@/constants/texts/common';
 import { useOnline } from '@/lib/connection';
@@ -7,21 +8,44 @@ import { useTexts } from '@/lib/texts';
 import { colors, radius, space } from '@/themes';
 import { Icon } from '../text/Icon';
 import { Text } from '../text/Text';
+import { type Loadable, useShownData } from './Loaded';
 
 interface Props {
-  /** When the data on screen was fetched. 0 if there is none. */
-  asOfMs?: number;
+  /** The data on screen. */
+  query?: Loadable;
 }
 
-export function OfflineBanner({ asOfMs }: Props): ReactElement | null {
+const OLD_MS = MINUTE_MS;
+const SLOW_MS = 1000;
+
+/** Whether data from some time ago has been standing in for its reload long enough to be taken for current. */
+function useIsSlowToUpdate(query: Loadable | undefined): boolean {
+  const [slowForMs, setSlowForMs] = useState<number>();
+  const asOfMs = query?.isFetching ? query.dataUpdatedAt : 0;
+  useEffect(() => {
+    if (!asOfMs || Date.now() - asOfMs < OLD_MS) return;
+    const timer = setTimeout(() => setSlowForMs(asOfMs), SLOW_MS);
+    return () => clearTimeout(timer);
+  }, [asOfMs]);
+  return slowForMs === asOfMs;
+}
+
+/** Dates what is on screen whenever it may not be current: offline, after a failed reload, and during a slow one. */
+export function OfflineBanner({ query }: Props): ReactElement | null {
   const t = useTexts(commonTexts);
   const format = useFormat();
-  if (useOnline()) return null;
+  const online = useOnline();
+  const isSlow = useIsSlowToUpdate(query);
+  const hasData = useShownData(query) !== undefined;
+  const asOf = query && hasData && format.when(query.dataUpdatedAt);
+  const whileOnline = asOf && (query.error ? t.behindAsOf(asOf) : isSlow && t.updatingAsOf(asOf));
+  const words = online ? whileOnline : asOf ? t.offlineAsOf(asOf) : t.offline;
+  if (!words) return null;
   return (
     <View role="status" style={styles.banner}>
-      <Icon name="cloud-offline-outline" size={18} color={colors.amber} />
+      <Icon name={online ? 'time-outline' : 'cloud-offline-outline'} size={18} color={colors.amber} />
       <Text weight="medium" color={colors.amber} style={styles.text}>
-        {asOfMs ? t.offlineAsOf(format.when(asOfMs)) : t.offline}
+        {words}
       </Text>
     </View>
   );

@@ -8,6 +8,7 @@ import { namingDialog } from '@/lib/dialog-name';
 import { moveFocusTo } from '@/lib/focus';
 import { useLayout } from '@/lib/layout';
 import { colors, radius, shadows, space } from '@/themes';
+import { swallowNextTap } from '../feedback/TapShield';
 import { Overlay } from '../overlays/Overlay';
 import { SheetBody, type SheetProps } from '../sheets/SheetBody';
 
@@ -69,6 +70,7 @@ function RisingSheet(props: Props): ReactElement {
 
 /** On a phone it rises from the bottom edge. On larger screens it rises to the middle, as a card. */
 export function BottomSheet(props: Props): ReactElement {
+  useLayoutEffect(() => swallowNextTap, []);
   if (IN_BROWSER) return <RisingSheet {...props} />;
   return (
     <Overlay label={props.title} onClose={props.onClose}>

@@ -68,7 +68,7 @@ export function ScreenHeader({ title, subtitle, actions, query }: Props): ReactE
         </View>
         {!inLine && under}
       </View>
-      <OfflineBanner asOfMs={query?.dataUpdatedAt} />
+      <OfflineBanner query={query} />
     </View>
   );
 }

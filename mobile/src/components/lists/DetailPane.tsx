@@ -48,7 +48,7 @@ export function DetailPane({ title, onBack, actions, query, footer, fixed, child
   const room = Math.min(useRoom() - 2 * space.lg, size.form);
   const content = (
     <View style={[styles.column, styles.content, fixed && styles.fill]}>
-      {!split && <OfflineBanner asOfMs={query?.dataUpdatedAt} />}
+      {!split && <OfflineBanner query={query} />}
       <RoomContext value={room}>{children}</RoomContext>
     </View>
   );

@@ -1,9 +1,10 @@
-import { lastDays } from '@merchant-payments/core';
+import { type Day, lastDays } from '@merchant-payments/core';
 import type { Dashboard } from '@merchant-payments/core/api';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button, Card, Icon, Money, Skeleton, Text, Touchable } from '@/components';
 import { dashboardTexts } from '@/constants/texts/dashboard';
+import { type Address, go } from '@/lib/address';
 import { useCall } from '@/lib/api/hooks';
 import { today, useFormat } from '@/lib/format';
 import { useWidth } from '@/lib/layout';
@@ -21,16 +22,15 @@ interface Props {
 
 const BODY_HEIGHT = size.touch + space.xs + CHART_HEIGHT;
 
+const paymentsOn = (view: DashboardView, day: Day): Address =>
+  paymentsOf(view, { from: day, to: day, status: 'captured' });
+
 /** A day's revenue, which opens the payments that add up to it. */
 function DayLine({ view, day }: { view: DashboardView; day: Days[number] }): ReactElement {
   const t = useTexts(dashboardTexts);
   const format = useFormat();
   return (
-    <Touchable
-      testID="day-revenue"
-      to={paymentsOf(view, { from: day.date, to: day.date, status: 'captured' })}
-      style={styles.day}
-    >
+    <Touchable testID="day-revenue" to={paymentsOn(view, day.date)} style={styles.day}>
       <Text color={colors.grey} style={styles.date}>
         {day.date === today() ? t.todaySoFar : `${format.weekday(day.date)}, ${format.shortDay(day.date)}`}
       </Text>
@@ -45,6 +45,10 @@ function Chart({ view, days }: { view: DashboardView; days: Days }): ReactElemen
   const [pointedDay, setPointedDay] = useState<string>();
   const found = days.findIndex(({ date }) => date === pointedDay);
   const pointed = found < 0 ? days.length - 1 : found;
+  const open = (index: number): void => {
+    const { screen, params } = paymentsOn(view, days[index]?.date ?? view.to);
+    go(screen, params);
+  };
   return (
     <View onLayout={onLayout} style={styles.chart}>
       {days[pointed] && <DayLine view={view} day={days[pointed]} />}
@@ -54,6 +58,7 @@ function Chart({ view, days }: { view: DashboardView; days: Days }): ReactElemen
           width={width}
           pointed={pointed}
           onPoint={(index) => setPointedDay(days[index]?.date)}
+          onOpen={open}
         />
       )}
     </View>

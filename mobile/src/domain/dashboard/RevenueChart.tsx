@@ -18,6 +18,8 @@ interface Props {
   /** The day whose figure the card shows. */
   pointed: number;
   onPoint(index: number): void;
+  /** A click. A finger only points, since it has no other way to. */
+  onOpen(index: number): void;
 }
 
 const PLOT_HEIGHT = 176;
@@ -69,7 +71,7 @@ const Line = memo(function Line({
 });
 
 /** The library draws the line. Its axis labels get cut and it knows no mouse, so those are laid over it here. */
-export function RevenueChart({ days, width, pointed, onPoint }: Props): ReactElement {
+export function RevenueChart({ days, width, pointed, onPoint, onOpen }: Props): ReactElement {
   const t = useTexts(dashboardTexts);
   const format = useFormat();
   const best = days.reduce((top, day) => (day.gross > top.gross ? day : top));
@@ -78,9 +80,12 @@ export function RevenueChart({ days, width, pointed, onPoint }: Props): ReactEle
   const spacing = (plotWidth - space.xs - EDGE) / (days.length - 1);
   const xOf = (index: number): number => AXIS_WIDTH + space.xs + index * spacing;
   const yOf = (amount: number): number => HEADROOM + PLOT_HEIGHT * (1 - amount / (step * SECTIONS));
-  const pointAt = (x: number): void =>
-    onPoint(Math.max(0, Math.min(days.length - 1, Math.round((x - xOf(0)) / spacing))));
-  const onTouch = (event: GestureResponderEvent): void => pointAt(event.nativeEvent.locationX);
+  const indexAt = (x: number): number =>
+    Math.max(0, Math.min(days.length - 1, Math.round((x - xOf(0)) / spacing)));
+  const onTouch = (event: GestureResponderEvent): void => onPoint(indexAt(event.nativeEvent.locationX));
+  const onClick = ({ nativeEvent: { pointerType, button, offsetX } }: PointerEvent): void => {
+    if (pointerType === 'mouse' && button === 0) onOpen(indexAt(offsetX));
+  };
   const axisLabel = (amount: number): string => {
     const { value, magnitude } = inMagnitudes(amount, t.magnitudes.length - 1);
     return `${format.decimal(value)}${t.magnitudes[magnitude]}`;
@@ -116,8 +121,9 @@ export function RevenueChart({ days, width, pointed, onPoint }: Props): ReactEle
       />
       <View
         testID="revenue-chart"
-        style={StyleSheet.absoluteFill}
-        onPointerMove={(event: PointerEvent) => pointAt(event.nativeEvent.offsetX)}
+        style={styles.surface}
+        onPointerMove={(event: PointerEvent) => onPoint(indexAt(event.nativeEvent.offsetX))}
+        onPointerUp={onClick}
         onStartShouldSetResponder={() => true}
         onResponderGrant={onTouch}
         onResponderMove={onTouch}
@@ -131,6 +137,7 @@ const styles = StyleSheet.create({
   plot: { position: 'absolute', top: 0, bottom: 0, left: AXIS_WIDTH, right: 0, overflow: 'hidden' },
   amount: { position: 'absolute', left: -space.lg, width: AXIS_WIDTH + space.sm, alignItems: 'flex-end' },
   day: { position: 'absolute', bottom: 0, width: DAY_LABEL_WIDTH, alignItems: 'center' },
+  surface: { position: 'absolute', inset: 0, cursor: 'pointer' },
   marker: {
     position: 'absolute',
     top: HEADROOM,

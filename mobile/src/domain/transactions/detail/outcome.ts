@@ -34,7 +34,9 @@ const SAME_PURCHASE_MS = 30 * MINUTE_MS;
 /** An order ID alone does not say so: it may be a table's number, or a bill that is paid in parts. */
 export function otherTriesOf({ otherAttempts, amount, createdAt }: TransactionDetail): Transaction[] {
   return otherAttempts.filter(
-    (other) => other.amount === amount && Math.abs(Date.parse(other.createdAt) - Date.parse(createdAt)) <= SAME_PURCHASE_MS,
+    (other) =>
+      other.amount === amount &&
+      Math.abs(Date.parse(other.createdAt) - Date.parse(createdAt)) <= SAME_PURCHASE_MS,
   );
 }
 
