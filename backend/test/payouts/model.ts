@@ -7,6 +7,10 @@ const total = (rows, field) => rows.reduce((sum, row) => sum + row[field], 0n);
  */
 export class PayoutModel {
   entries = [];
+  /** As they really happened, which is what reports show. A voided one has a gross of 0. */
+  payments = [];
+  refunds = [];
+  rates = [];
   closedThrough = '';
 
   constructor(firstDay, mode, branchIds) {
@@ -15,13 +19,67 @@ export class PayoutModel {
 
   /** `landedOn` is given only for a capture that raced the close, where either outcome is right. */
   capture(branchId, amount, day, today, landedOn = day <= this.closedThrough ? today : day) {
-    const gross = BigInt(amount);
-    const fee = (gross * 165n + 5000n) / 10_000n + 1100n;
-    if (day >= this.firstDay) this.#add({ branchId, day: landedOn, gross, fee });
+    const payment = { branchId, day, gross: BigInt(amount) };
+    this.payments.push(payment);
+    if (day >= this.firstDay) this.#add({ ...payment, day: landedOn, fee: this.#feeOf(payment) });
+    return payment;
+  }
+
+  decline(branchId, day) {
+    this.payments.push({ branchId, day, gross: 0n });
+    return this.payments.at(-1);
   }
 
   refund(branchId, amount, today) {
     this.#add({ branchId, day: today, refund: BigInt(amount) });
+    this.refunds.push({ branchId, day: today, amount: BigInt(amount) });
+    return this.refunds.at(-1);
+  }
+
+  giveBack(refund, today) {
+    this.adjust(refund.branchId, refund.amount, today);
+    refund.amount = 0n;
+  }
+
+  correct(payment, amount, today) {
+    const before = this.#netOf(payment);
+    payment.gross = BigInt(amount);
+    if (payment.day >= this.firstDay) this.adjust(payment.branchId, this.#netOf(payment) - before, today);
+  }
+
+  /** `tenths` is the rate in tenths of a permille. Gives what the merchant gains. */
+  reprice(branchId, from, tenths, today) {
+    const payable = this.payments.filter(
+      (payment) => payment.branchId === branchId && payment.day >= this.firstDay,
+    );
+    const net = () => payable.reduce((sum, payment) => sum + this.#netOf(payment), 0n);
+    const before = net();
+    this.rates.push({ branchId, from, tenths: BigInt(tenths) });
+    if (net() !== before) this.adjust(branchId, net() - before, today);
+    return Number(net() - before);
+  }
+
+  dailyNet(day) {
+    const sales = this.payments
+      .filter((payment) => payment.day === day)
+      .map((payment) => ({ net: this.#netOf(payment) }));
+    return Number(
+      total(sales, 'net') -
+        total(
+          this.refunds.filter((refund) => refund.day === day),
+          'amount',
+        ),
+    );
+  }
+
+  #feeOf({ branchId, day, gross }) {
+    const rates = this.rates.filter((rate) => rate.branchId === branchId && rate.from <= day);
+    const tenths = rates.toSorted((a, b) => a.from.localeCompare(b.from)).at(-1)?.tenths ?? 165n;
+    return (gross * tenths + 5000n) / 10_000n + 1100n;
+  }
+
+  #netOf(payment) {
+    return payment.gross === 0n ? 0n : payment.gross - this.#feeOf(payment);
   }
 
   adjust(branchId, amount, today) {

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, PAYOUT_MODES } from '@merchant-payments/core';
+import { addDays, ENTRY_KINDS, lastDays, PAYOUT_MODES } from '@merchant-payments/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { bodyOf, providerOf } from '../corrections/helpers';
 import { createMerchant } from '../support/merchant';
 import { useSandbox, vietnamInstant } from '../support/sandbox';
 import { PayoutModel } from './model';
@@ -10,6 +11,7 @@ const SEED = Number(process.env.SEED ?? 5);
 const DAYS = Number(process.env.SIMULATION_DAYS ?? 70);
 
 const sandbox = useSandbox();
+const provider = providerOf(sandbox);
 
 const branch = fc.nat(2);
 const event = fc.oneof(
@@ -39,15 +41,37 @@ const event = fc.oneof(
     weight: 2,
     arbitrary: fc.record({ kind: fc.constant('changeMode'), mode: fc.constantFrom(...PAYOUT_MODES) }),
   },
+  {
+    weight: 2,
+    arbitrary: fc.record({
+      kind: fc.constant('correct'),
+      pick: fc.nat(),
+      amount: fc.constantFrom(0, 999, 250_001, 3e6),
+    }),
+  },
+  ...[
+    { kind: fc.constant('lateSuccess'), branch, daysAgo: fc.constantFrom(0, 2, 9) },
+    {
+      kind: fc.constant('reprice'),
+      branch,
+      daysAgo: fc.constantFrom(0, 3, 12),
+      tenths: fc.integer({ min: 0, max: 400 }),
+    },
+    { kind: fc.constant('giveBack'), pick: fc.nat() },
+    { kind: fc.constant('chargeBack'), pick: fc.nat(), share: fc.constantFrom(1, 2) },
+    { kind: fc.constant('decide'), outcome: fc.constantFrom('won', 'lost') },
+  ].map((fields) => ({ weight: 1, arbitrary: fc.record(fields) })),
 );
 const businessDay = fc.record({
-  events: fc.array(event, { maxLength: 6 }),
+  events: fc.array(event, { maxLength: 8 }),
   close: fc.constantFrom('on time', 'on time', 'raced', 'missed'),
 });
 
 /** Does each event to the server and to the model. */
 class Business {
   payments = [];
+  refunds = [];
+  undecided = [];
 
   constructor(merchant) {
     this.merchant = merchant;
@@ -68,10 +92,77 @@ class Business {
       createdAt: vietnamInstant(day, '08:00:00'),
     });
     await Promise.all([alongside?.(), sandbox.report({ ...report, status: 'success' })]);
-    this.payments.push({ report, branchId, left: amount });
     const landedOn = alongside && (await this.#payoutDayOf(report));
     if (landedOn) expect([day, sandbox.today]).toContain(landedOn);
-    this.model.capture(branchId, amount, day, sandbox.today, landedOn);
+    this.#remember(report, this.model.capture(branchId, amount, day, sandbox.today, landedOn));
+  }
+
+  #remember(report, modelled) {
+    this.payments.push({ report, modelled, branchId: modelled.branchId, refunded: 0, chargedBack: 0 });
+  }
+
+  #recent(pick) {
+    const payment = this.payments.slice(-20)[pick % Math.min(this.payments.length, 20)];
+    return { payment, paid: Number(payment.modelled.gross) };
+  }
+
+  /** An amount of 0 voids it. */
+  async correct({ pick, amount }) {
+    const { payment, paid } = this.#recent(pick);
+    const reply = await provider.correct(
+      payment.report,
+      amount ? { status: 'success', amount } : { status: 'cancelled' },
+    );
+    const isAllowed = amount > paid || (amount < paid && amount >= payment.refunded + payment.chargedBack);
+    expect(reply.status, reply.text).toBe(isAllowed ? 200 : 409);
+    if (isAllowed) this.model.correct(payment.modelled, amount, sandbox.today);
+  }
+
+  async lateSuccess({ branch, daysAgo }) {
+    const { id: branchId, mid } = this.merchant.branches[branch];
+    const day = addDays(sandbox.today, -daysAgo);
+    const report = await this.merchant.pay({
+      mid,
+      status: 'failed',
+      createdAt: vietnamInstant(day, '08:00:00'),
+    });
+    await bodyOf(provider.correct(report, { status: 'success' }));
+    const modelled = this.model.decline(branchId, day);
+    this.model.correct(modelled, report.amount, sandbox.today);
+    this.#remember(report, modelled);
+  }
+
+  async reprice({ branch, daysAgo, tenths }) {
+    const [branchId, validFrom] = [this.merchant.branches[branch].id, addDays(sandbox.today, -daysAgo)];
+    const rule = { branchId, validFrom, ratePermille: tenths / 10, fixedFee: 1100 };
+    const { difference } = await bodyOf(provider.reprice(this.merchant, rule));
+    expect(difference).toBe(this.model.reprice(branchId, validFrom, tenths, sandbox.today));
+  }
+
+  async giveBack({ pick }) {
+    const [returned] = this.refunds.splice(pick % this.refunds.length, 1);
+    if (!returned) return;
+    await bodyOf(provider.giveBack(returned.refund));
+    returned.payment.refunded -= returned.refund.amount;
+    this.model.giveBack(returned.modelled, sandbox.today);
+  }
+
+  async chargeBack({ pick, share }) {
+    const { payment, paid } = this.#recent(pick);
+    const amount = Math.floor((paid - payment.chargedBack) / share);
+    if (amount === 0) return;
+    this.undecided.push({ payment, ...(await bodyOf(provider.chargeBack(payment.report, { amount }))) });
+    payment.chargedBack += amount;
+    this.model.adjust(payment.branchId, -amount - 50_000, sandbox.today);
+  }
+
+  async decide({ outcome }) {
+    const chargeback = this.undecided.shift();
+    if (!chargeback) return;
+    await bodyOf(provider.decide(chargeback, outcome));
+    if (outcome === 'lost') return;
+    chargeback.payment.chargedBack -= chargeback.amount;
+    this.model.adjust(chargeback.branchId, chargeback.amount, sandbox.today);
   }
 
   async repeat({ pick }) {
@@ -80,8 +171,9 @@ class Business {
   }
 
   async refund({ pick, share }) {
-    const payment = this.payments.slice(-20)[pick % Math.min(this.payments.length, 20)];
-    const amount = Math.floor(payment.left / share);
+    const { payment, paid } = this.#recent(pick);
+    const amount = Math.floor((paid - payment.refunded - payment.chargedBack) / share);
+    if (this.undecided.some((chargeback) => chargeback.payment === payment)) return;
     if (amount < 1000 || payment.report.createdAt < sandbox.ago(170 * 86_400_000)) return;
     const refund = await this.merchant.refund(payment.report, amount);
     if (refund.status !== 'succeeded')
@@ -89,8 +181,12 @@ class Business {
         status: 'succeeded',
         note: 'Confirmed by the bank',
       });
-    payment.left -= amount;
-    this.model.refund(payment.branchId, amount, sandbox.today);
+    payment.refunded += amount;
+    this.refunds.push({
+      refund,
+      payment,
+      modelled: this.model.refund(payment.branchId, amount, sandbox.today),
+    });
   }
 
   async adjust({ branch, amount }) {
@@ -161,10 +257,15 @@ test(
     const payouts = await admin.list('/settlements');
     expect(payouts.map(({ id }) => id)).toEqual(expect.arrayContaining([...idsSeen]));
     expect(new Set(payouts.map((payout) => `${payout.scope} ${payout.status}`)).size).toBe(4);
+    const kinds = new Set();
     for (const payout of payouts) {
       const items = await admin.list(`/settlements/${payout.id}/items`, { limit: 3 });
       expect(items.reduce((sum, item) => sum + item.net, 0)).toBe(payout.netPayable + payout.adjustments);
+      for (const { kind } of items) kinds.add(kind);
     }
+    expect([...kinds]).toEqual(expect.arrayContaining(ENTRY_KINDS));
+    const { byDay } = await admin.get('/dashboard', lastDays(Math.min(DAYS + 10, 366), sandbox.today));
+    expect(byDay.map(({ net }) => net)).toEqual(byDay.map(({ date }) => model.dailyNet(date)));
     expect((await sandbox.provider.post('/provider/verify')).differences).toEqual([]);
   },
 );
