@@ -16,9 +16,13 @@ groups:
       - alert: DayNotClosed
         expr: max(merchant_payments_days_not_closed) > 0
         for: 30m
-      # Friday's file may come on Monday.
+      - alert: PayoutOverdue
+        expr: max(merchant_payments_payouts_overdue) > 0
+      - alert: TetNotConfirmed
+        expr: max(merchant_payments_tet_unconfirmed) > 0
+      # In working days: a day's file may come on the next one.
       - alert: BankFileMissing
-        expr: max(merchant_payments_bank_file_oldest_missing_days) > 3
+        expr: max(merchant_payments_bank_file_oldest_missing_days) > 1
       - alert: MailFailing
         expr: max(merchant_payments_mail_failing) > 0
         for: 10m

@@ -3,14 +3,17 @@ import { OperatorError } from '@/lib/config';
 import { Refusal } from '@/lib/errors';
 import { version } from '../../../package.json';
 import { chargebacks } from './commands/chargebacks';
+import { calendar } from './commands/calendar';
 import { chat } from './commands/chat';
 import { bankFiles, discrepancies } from './commands/checks';
 import { demo } from './commands/demo';
 import { importFile } from './commands/import';
 import { jobs, mail, serve } from './commands/operations';
 import { payments } from './commands/payments';
+import { payoutRuns } from './commands/payout-runs';
 import { adjustments, payouts } from './commands/payouts';
 import { refunds } from './commands/refunds';
+import { transfers } from './commands/transfers';
 import { branches, feeRules, units } from './commands/units';
 import { verify } from './commands/verify';
 import { plain } from './output';
@@ -19,6 +22,7 @@ const SECTIONS = {
   'Run:': [demo, serve],
   'Merchants:': [units, branches, feeRules, chat],
   'Money:': [payouts, adjustments, refunds, payments, chargebacks],
+  'Paying:': [payoutRuns, transfers, calendar],
   'Files and checks:': [importFile, bankFiles, discrepancies, verify],
   'Server:': [jobs, mail],
 };

@@ -1,47 +1,169 @@
-import { open } from 'node:fs/promises';
-import { OperatorError } from '@/lib/config';
-import { type Cell, type SheetRow, textOf, wordKey } from '@/lib/file-reader/cells';
-import { csvSheet } from '@/lib/file-reader/csv';
+import type { Day } from '@merchant-payments/core';
+import type { ResultRow } from '@merchant-payments/core/api';
+import { codeIn } from '@/domain/transfers/memo';
+import { textOf, wordKey } from '@/lib/file-reader/cells';
+import type { DateOrder } from '@/lib/file-reader/date-order';
 import { quoted, unreadable } from '@/lib/file-reader/problems';
-import { SCIENTIFIC } from '@/lib/file-reader/table-row';
+import { readSmallTable, type SmallRow } from '@/lib/file-reader/small-table';
 
-export interface Transfer {
-  row: number;
-  payoutId: string;
-  bankRef: string;
+const HEADINGS = {
+  memo: [
+    ...['Description', 'Narrative', 'Remark', 'Remarks', 'Payment details', 'Details'],
+    ...[
+      'Nội dung',
+      'Nội dung chuyển khoản',
+      'Nội dung chuyển tiền',
+      'Nội dung thanh toán',
+      'Diễn giải',
+      'Mô tả',
+    ],
+  ],
+  account: [
+    ...['Bank account', 'Account number', 'Account no', 'Beneficiary account', 'Beneficiary account number'],
+    ...[
+      'Tài khoản',
+      'Số tài khoản',
+      'STK',
+      'Số TK',
+      'Tài khoản nhận',
+      'Số tài khoản nhận',
+      'Tài khoản đối ứng',
+    ],
+    ...['Tài khoản thụ hưởng', 'Số tài khoản thụ hưởng', 'TK thụ hưởng'],
+  ],
+  amount: [
+    ...['Amount (VND)', 'Transfer amount', 'Debit'],
+    ...['Số tiền', 'Số tiền (VND)', 'Số tiền chuyển', 'Ghi nợ', 'Số tiền ghi nợ'],
+  ],
+  bank_ref: [
+    ...['Bank reference', 'Reference', 'Reference number', 'Ref no', 'Transaction ID'],
+    ...['Số tham chiếu', 'Mã tham chiếu', 'Mã giao dịch', 'Số giao dịch', 'Mã GD', 'Số bút toán'],
+  ],
+  paid_on: [
+    ...['Date', 'Paid date', 'Value date', 'Transaction date'],
+    ...['Ngày', 'Ngày giao dịch', 'Ngày GD', 'Ngày chuyển', 'Ngày hiệu lực', 'Ngày hạch toán'],
+  ],
+  status: [
+    'Result',
+    'Transaction status',
+    'Trạng thái',
+    'Trạng thái giao dịch',
+    'Trạng thái GD',
+    'Kết quả',
+    'Tình trạng',
+  ],
+  reason: ['Error', 'Failure reason', 'Lý do', 'Lý do lỗi', 'Mô tả lỗi', 'Nguyên nhân'],
+};
+type Column = keyof typeof HEADINGS;
+type Row = SmallRow<Column>;
+type Status = ResultRow['result']['status'];
+
+export const RESULT_COLUMNS = Object.keys(HEADINGS) as Column[];
+
+/** A failure makes payouts due again, so only words that leave no doubt count as one. A time-out is not among them. */
+const STATUS_WORDS: Record<Status, string[]> = {
+  paid: [
+    'Success',
+    'Successful',
+    'Succeeded',
+    'Paid',
+    'Completed',
+    'Thành công',
+    'Giao dịch thành công',
+    'Đã chuyển',
+    'Hoàn thành',
+  ],
+  returned: [
+    'Failed',
+    'Rejected',
+    'Returned',
+    'Cancelled',
+    'Thất bại',
+    'Không thành công',
+    'Giao dịch thất bại',
+    'Từ chối',
+    'Bị từ chối',
+    'Bị trả lại',
+    'Đã hủy',
+  ],
+  in_transit: ['Pending', 'Processing', 'In transit', 'Đang xử lý', 'Chờ xử lý', 'Chờ duyệt'],
+};
+const STATUS_OF_WORD = new Map(
+  Object.entries(STATUS_WORDS).flatMap(([status, words]) =>
+    words.map((word) => [wordKey(word), status as Status]),
+  ),
+);
+
+export interface ResultsReading {
+  /** Headings that replace a column's usual ones. */
+  headings?: Partial<Record<Column, string>>;
+  dates?: DateOrder | undefined;
+  /** For a file that gives no date. */
+  paidOn?: Day | undefined;
+  /** For a file that gives no status: every row with a reference was paid. */
+  allPaid?: boolean | undefined;
 }
 
-const COLUMNS = ['payout_id', 'bank_ref'];
-
-function indexesIn(cells: Cell[]): number[] {
-  const keys = cells.map((cell) => wordKey(textOf(cell)));
-  return COLUMNS.map((column) => keys.indexOf(wordKey(column)));
+/** The bank's results for a run, or its statement's rows. Any doubt about a row refuses the whole file. */
+export async function readResults(path: string, reading: ResultsReading = {}): Promise<ResultRow[]> {
+  const named = Object.entries(reading.headings ?? {}).map(([column, heading]) => [column, [heading]]);
+  const headings = { ...HEADINGS, ...Object.fromEntries(named) } as Record<Column, string[]>;
+  const table = await readSmallTable(
+    path,
+    headings,
+    ['memo', 'account', 'amount', 'bank_ref'],
+    reading.dates,
+  );
+  const rows = table.filter(isTransfer).map((row) => ({
+    row: row.number,
+    memo: oneLine(row.text('memo')),
+    amount: row.amount('amount'),
+    bankAccount: oneLine(row.code('account')),
+    result: resultOf(row, reading),
+  }));
+  if (rows.length === 0) throw unreadable('The file has no transfers under its header.');
+  return rows;
 }
 
-const countHeadings = (cells: Cell[]): number => indexesIn(cells).filter((index) => index >= 0).length;
+const oneLine = (text: string): string => text.replace(/\s+/g, ' ');
 
-/** The rows that have a reference. Being paid cannot be undone, so any doubt refuses the whole file. */
-export async function readTransfers(path: string): Promise<Transfer[]> {
-  const file = await open(path).catch(() => {
-    throw new OperatorError(`${path} cannot be read.`);
-  });
-  const rows: SheetRow[] = [];
-  await csvSheet(file.fd, countHeadings)
-    .read((row) => rows.push(row))
-    .finally(() => file.close());
-  const header = rows.find(({ cells }) => countHeadings(cells) === COLUMNS.length);
-  if (!header)
-    throw unreadable('The file needs a header row with the column payout_id and the column bank_ref.');
-  const indexes = indexesIn(header.cells);
-  return rows.slice(rows.indexOf(header) + 1).flatMap(({ number: row, cells }) => {
-    const [payoutId = '', bankRef] = indexes.map((index) => textOf(cells[index]));
-    if (!bankRef) return [];
-    if (cells.length > header.cells.length)
-      throw unreadable('It has more cells than the header, so some may have shifted.', { row });
-    if (SCIENTIFIC.test(bankRef)) {
-      const problem = `A spreadsheet has made it the number ${quoted(bankRef)}. Format the column as text, and fill it again.`;
-      throw unreadable(problem, { row, column: 'bank_ref' });
-    }
-    return [{ row, payoutId, bankRef }];
-  });
+/** A total, a signature or a repeated header has neither an account nor a memo with a code. */
+function isTransfer(row: Row): boolean {
+  return (
+    /\d{5}/.test(row.text('account').replace(/\W/g, '')) || row.cells.some((cell) => codeIn(textOf(cell)))
+  );
+}
+
+function resultOf(row: Row, reading: ResultsReading): ResultRow['result'] {
+  const status = statusOf(row, reading);
+  if (status === 'in_transit') return { status };
+  if (status === 'returned') return { status, reason: oneLine(row.text('reason') || row.text('status')) };
+  const bankRef =
+    row.code('bank_ref') || row.refuse('bank_ref', 'A paid transfer needs the bank’s reference.');
+  const paidOn = row.has('paid_on') ? row.day('paid_on') : reading.paidOn;
+  if (!paidOn)
+    throw unreadable('The file has no column for the day paid. Name it with --column, or add --paid-on.');
+  return { status, bankRef, paidOn };
+}
+
+/** Banks give a failed transfer a reference too, so a reference alone proves nothing. */
+function statusOf(row: Row, { allPaid }: ResultsReading): Status {
+  if (!row.has('status')) {
+    const missing = 'The file has no status column. Name it with --column';
+    if (!allPaid) throw unreadable(`${missing} or, if every row with a reference was paid, add --all-paid.`);
+    const doubt = row.cells
+      .map(textOf)
+      .find((text) => (STATUS_OF_WORD.get(wordKey(text)) ?? 'paid') !== 'paid');
+    if (doubt) throw unreadable(`${missing}, since this row says ${quoted(doubt)}.`, { row: row.number });
+    return row.text('bank_ref') ? 'paid' : 'in_transit';
+  }
+  const word = row.text('status');
+  if (!word && !row.text('bank_ref')) return 'in_transit';
+  return (
+    STATUS_OF_WORD.get(wordKey(word)) ??
+    row.refuse(
+      'status',
+      `${quoted(word)} does not say whether the money left. Write paid, failed or pending.`,
+    )
+  );
 }

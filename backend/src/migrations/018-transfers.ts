@@ -82,8 +82,9 @@ create index corrections_of_transfer on reference_corrections (transfer_id);
 alter table payouts
   -- The unit's delay when the day closed.
   add column delay_days integer not null default 1,
-  -- Its live transfer. Being one column, it cannot name two.
-  add column transfer_id uuid references transfers;
+  -- Its live transfer. Being one column, it cannot name two. paid_at, paid_on and bank_ref are copies from there.
+  add column transfer_id uuid references transfers,
+  add column paid_on date;
 
 -- Each payout that was marked paid becomes a transfer of its own, under the same id.
 insert into transfers
@@ -92,6 +93,27 @@ select id, unit_id, branch_id, amount_due, paid_to_account, paid_at, bank_ref,
   (paid_at at time zone 'UTC' + interval '7 hours')::date, paid_at
 from payouts where paid_at is not null;
 insert into transfer_payouts select id, id from transfers;
+drop trigger only_paid_once on payouts;
+update payouts set transfer_id = transfers.id, paid_on = transfers.paid_on from transfers where transfers.id = payouts.id;
+alter table payouts drop column paid_to_account;
+
+create function require_own_transfer() returns trigger language plpgsql as $$
+declare
+  live transfers;
+begin
+  select * into live from transfers where id = new.transfer_id and returned_at is null;
+  if (new.id, new.unit_id, new.branch_id, new.day, new.amount_due, new.closed_at, new.delay_days)
+      is distinct from (old.id, old.unit_id, old.branch_id, old.day, old.amount_due, old.closed_at, old.delay_days)
+    or (new.transfer_id is distinct from old.transfer_id
+      and exists (select from transfers where id = old.transfer_id and returned_at is null))
+    or (new.transfer_id, new.paid_at, new.paid_on, new.bank_ref)
+      is distinct from (live.id, live.paid_recorded_at, live.paid_on, live.bank_ref)
+  then
+    raise exception 'a final payout never changes, apart from following its live transfer' using errcode = 'restrict_violation';
+  end if;
+  return new;
+end $$;
+create trigger follows_its_transfer before update on payouts for each row execute function require_own_transfer();
 
 create trigger frozen before update on transfers for each row
   when (

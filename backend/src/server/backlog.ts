@@ -1,5 +1,7 @@
-import { addDays, lastClosableDay } from '@merchant-payments/core';
+import { addDays, lastClosableDay, latestWorkingDays } from '@merchant-payments/core';
 import { type RawBuilder, sql } from 'kysely';
+import type { Calendar } from '@/domain/calendar/calendar';
+import { Arrivals } from '@/domain/payouts/arrival';
 import { IS_OPEN_REFUND } from '@/domain/refunds/open';
 import type { Clock } from '@/lib/clock';
 
@@ -7,7 +9,7 @@ const BANK_FILE_WINDOW_DAYS = 45;
 
 interface Measure {
   help: string;
-  query: (clock: Clock) => RawBuilder<unknown>;
+  query: (clock: Clock, calendar: Calendar) => RawBuilder<unknown>;
 }
 
 const secondsSince = (column: string, clock: Clock): RawBuilder<unknown> =>
@@ -29,21 +31,32 @@ export const BACKLOG: Record<string, Measure> = {
     query: (clock) =>
       sql`select count(distinct day) from open_lines where day <= ${lastClosableDay(clock.now())}`,
   },
+  payouts_overdue: {
+    help: 'Final payouts that are unpaid after the working day on which they should have arrived',
+    query: (clock, calendar) =>
+      sql`select count(*) from payouts where ${new Arrivals(calendar, clock.today()).isOverdue}`,
+  },
+  tet_unconfirmed: {
+    help: 'Whether Tết is near and its days off have not been confirmed',
+    query: (clock, calendar) => sql`select ${sql.lit(Number(calendar.tetNeedsConfirming(clock.today())))}`,
+  },
   bank_file_oldest_missing_days: {
-    help: `Age of the oldest of the last ${BANK_FILE_WINDOW_DAYS} days with captured payments that no bank file covers`,
-    query: (clock) => sql`
-      select ${clock.today()}::date - min(totals.day)
-      from ledgers
-      join daily_totals as totals on totals.unit_id = ledgers.unit_id and totals.day >= ledgers.payouts_from
-      join branches on branches.id = totals.branch_id
-      where totals.day between ${addDays(clock.today(), -BANK_FILE_WINDOW_DAYS)} and ${clock.today()}
-        and totals.success_count > 0
-        and not exists (
-          select from bank_files
-          where in_force and to_day >= ${addDays(clock.today(), -BANK_FILE_WINDOW_DAYS)}
-            and totals.day between from_day and to_day
-            and (bank_files.mid is null or bank_files.mid = branches.mid)
-            and (methods is null or totals.method = any(methods)))`,
+    help: `Working days since the oldest of the last ${BANK_FILE_WINDOW_DAYS} days with captured payments that no bank file covers`,
+    query: (clock, { isWorking }) => sql`
+      select count(*) from unnest(${latestWorkingDays(isWorking, clock.today(), BANK_FILE_WINDOW_DAYS)}::date[]) as worked
+      where worked > (
+        select min(totals.day)
+        from ledgers
+        join daily_totals as totals on totals.unit_id = ledgers.unit_id and totals.day >= ledgers.payouts_from
+        join branches on branches.id = totals.branch_id
+        where totals.day between ${addDays(clock.today(), -BANK_FILE_WINDOW_DAYS)} and ${clock.today()}
+          and totals.success_count > 0
+          and not exists (
+            select from bank_files
+            where in_force and to_day >= ${addDays(clock.today(), -BANK_FILE_WINDOW_DAYS)}
+              and totals.day between from_day and to_day
+              and (bank_files.mid is null or bank_files.mid = branches.mid)
+              and (methods is null or totals.method = any(methods))))`,
   },
   mail_failing: {
     help: 'Mails that the mail server has refused or not taken, and that are being tried again',

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from 'prom-client';
+import { Calendar } from '@/domain/calendar/calendar';
 import { type Context, perServer } from '@/lib/context';
 import { isOutage } from '@/lib/database/failures';
 import type { Feature } from '@/lib/feature';
@@ -42,10 +43,11 @@ async function readDatabaseMetrics({ db, clock }: Context): Promise<Registry> {
     new Gauge({ name: PREFIX + name, help, registers: [registry] }).set(value);
   let isUp = true;
   try {
+    const calendar = await Calendar.read(db);
     for (const [name, { help, query }] of Object.entries(BACKLOG)) {
-      const { rows } = await sql<{ value: number }>`select greatest((${query(clock)}), 0) as value`.execute(
-        db,
-      );
+      const { rows } = await sql<{
+        value: number;
+      }>`select greatest((${query(clock, calendar)}), 0) as value`.execute(db);
       report(name, help, rows[0]!.value);
     }
   } catch (error) {

@@ -140,6 +140,10 @@ test('metrics need the key, show work that is overdue, and fall when it is done'
   await merchant.refund(payment, 5000);
   expect(await metricsOf(sandbox)).toMatchObject({ days_not_closed: 0, bank_file_oldest_missing_days: 0 });
 
+  for (const days of [1, 2])
+    await sandbox.provider.call('PUT', `/provider/calendar/${addDays(sandbox.today, days)}`, {
+      working: true,
+    });
   await sandbox.advance(48 * 60 * MINUTE_MS);
   const overdue = await metricsOf(sandbox);
   expect(overdue).toMatchObject({ days_not_closed: 1, bank_file_oldest_missing_days: 2, database_up: 1 });

@@ -7,7 +7,7 @@ import { defineCalls } from './contract';
 import {
   count,
   day,
-  exactText,
+  flag,
   id,
   idempotencyHeader,
   idParams,
@@ -35,7 +35,15 @@ export const settlement = z.object({
   final: z.boolean(),
   /** The figures are one branch's line of the head office's payout, whose status this is. */
   partOfAggregate: z.boolean(),
+  /** The working day on which it arrives. Null for a payout of zero or less, which needs no transfer. */
+  expectedOn: day.nullable(),
+  /** Unpaid after that day. */
+  overdue: z.boolean(),
+  /** Its live transfer, in transit or paid. */
+  transferId: id.nullable(),
+  /** When its transfer was recorded as paid, and the day that the bank made it. */
   paidAt: time.nullable(),
+  paidOn: day.nullable(),
   bankRef: z.string().nullable(),
 });
 export type Settlement = z.infer<typeof settlement>;
@@ -46,6 +54,8 @@ export const settlementDetail = settlement.extend({
   lines: z.array(z.object({ branchId: id, ...figures })),
   /** The account that it was paid to or, until then, will be. Null while a unit has no head office. */
   bankAccountMasked: z.string().nullable(),
+  /** Earlier transfers for it that failed or came back, oldest first. */
+  returnedTransfers: z.array(z.object({ id, returnedAt: time, returnReason: z.string() })),
   /** The held payouts whose balances this one took up, and the payouts that took up this one's, by branch. */
   carriedFrom: z.array(carry),
   carriedTo: z.array(carry),
@@ -85,8 +95,19 @@ export const payoutStatement = z.object({
 export type PayoutStatement = z.infer<typeof payoutStatement>;
 
 export const payoutOutlook = z.object({
-  /** The earliest day with payouts still to be paid, and their sum. */
-  next: z.object({ periodDate: day, amountDue: money, final: z.boolean(), ids: z.array(id) }).nullable(),
+  /** The unpaid payouts that arrive first, with the first and last day that they cover. */
+  next: z
+    .object({
+      periodDate: day,
+      lastPeriodDate: day,
+      expectedOn: day,
+      overdue: z.boolean(),
+      amountDue: money,
+      final: z.boolean(),
+      ids: z.array(id),
+    })
+    .nullable(),
+  overdue: z.object({ count, amountDue: money }),
   /** Held balances that no payout has taken up yet, by branch. */
   held: z.array(carry),
 });
@@ -108,7 +129,12 @@ const newAdjustment = z.object({
   reason: typedText(1, 500),
 });
 
-const listFilters = { ...optionalPeriod, status: z.enum(PAYOUT_STATUSES).optional(), ...paging };
+const listFilters = {
+  ...optionalPeriod,
+  status: z.enum(PAYOUT_STATUSES).optional(),
+  overdue: flag.optional(),
+  ...paging,
+};
 
 export const payoutsCalls = defineCalls({
   'GET /settlements': {
@@ -124,7 +150,7 @@ export const payoutsCalls = defineCalls({
     reply: payoutStatement,
   },
   'GET /settlements/outlook': {
-    summary: 'The next expected payout, and balances that are held',
+    summary: 'What arrives next, what is overdue, and balances that are held',
     access: 'user',
     query: z.object({ scope }),
     reply: payoutOutlook,
@@ -148,18 +174,6 @@ export const payoutsCalls = defineCalls({
     access: 'provider',
     query: z.object({ unitId: id.optional(), ...listFilters }).check(validPeriod),
     reply: pageOf(payableSettlement),
-  },
-  'GET /provider/settlements/due.csv': {
-    summary: 'Every final payout that is still to be paid, as CSV',
-    access: 'provider',
-    query: z.object({ unitId: id.optional() }),
-  },
-  'POST /provider/settlements/:id/paid': {
-    summary: 'Record the bank transfer that paid a payout',
-    access: 'provider',
-    params: idParams,
-    body: z.object({ bankRef: z.string().trim().pipe(exactText(1, 100)) }),
-    reply: settlement,
   },
   'POST /provider/adjustments': {
     summary: 'Correct a mistake with a signed amount in today’s payout',

@@ -127,7 +127,11 @@ export const SETTLEMENTS = numbered<Settlement>((index) => ({
   status: 'expected',
   final: index > 0,
   partOfAggregate: false,
+  expectedOn: null,
+  overdue: false,
+  transferId: null,
   paidAt: null,
+  paidOn: null,
   bankRef: null,
 }));
 

@@ -104,7 +104,12 @@ export function memoryCalls(messages: ChatMessage[]): Handlers {
     'GET /settlements': ({ query }) => pageOf(SETTLEMENTS, query),
     'GET /settlements/:id': ({ params }) => {
       const payout = byId(SETTLEMENTS, params.id);
-      const rest = { bankAccountMasked: BRANCH.bankAccountMasked, carriedFrom: [], carriedTo: [] };
+      const rest = {
+        bankAccountMasked: BRANCH.bankAccountMasked,
+        returnedTransfers: [],
+        carriedFrom: [],
+        carriedTo: [],
+      };
       return payout && { ...payout, ...rest, lines: [{ ...payout, branchId: BRANCH.id }] };
     },
 

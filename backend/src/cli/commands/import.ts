@@ -8,7 +8,7 @@ import { Refusal } from '@/lib/errors';
 import { action, asDay, collect, group } from '../options';
 import { figure, printResult, Progress } from '../output';
 import { connect } from '../provider';
-import { transfers } from './transfers';
+import { importTransfers } from './import-transfers';
 
 const SHOWN_ERRORS = 20;
 
@@ -107,8 +107,8 @@ const bank = fileCommand('bank', 'load the bank’s settlement file, and state w
 
 export const importFile = group(
   'import',
-  'load a file of payments, of the bank’s settlement, or of transfers made',
+  'load a file of payments, of the bank’s settlement, or of a payout run’s results',
   payments,
   bank,
-  transfers,
+  importTransfers,
 );

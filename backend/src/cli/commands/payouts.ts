@@ -1,18 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { Command, Option } from '@commander-js/extra-typings';
+import { Option } from '@commander-js/extra-typings';
 import { PAYOUT_STATUSES } from '@merchant-payments/core';
 import { OperatorError } from '@/lib/config';
-import { action, asAmount, datedListing, group, showList } from '../options';
+import { action, asAmount, asDay, datedListing, group, showList } from '../options';
 import { figure, printResult, yesOrNo } from '../output';
 import { branchOf, connect, notFoundMeans } from '../provider';
 
 const list = datedListing('list payouts, with the account to pay')
   .addOption(new Option('--status <status>', 'with this status alone').choices(PAYOUT_STATUSES))
-  .action(({ unit, from, to, status, ...options }) =>
+  .option('--overdue', 'those that are unpaid after their day')
+  .action(({ unit, from, to, status, overdue, ...options }) =>
     showList(
       options,
       'GET /provider/settlements',
-      { query: { unitId: unit, from, to, status } },
+      { query: { unitId: unit, from, to, status, overdue: overdue && 'true' } },
       {
         id: (payout) => payout.id,
         day: (payout) => payout.periodDate,
@@ -23,31 +24,20 @@ const list = datedListing('list payouts, with the account to pay')
         final: (payout) => yesOrNo(payout.final),
         bank_account: (payout) => payout.bankAccount,
         bank_ref: (payout) => payout.bankRef,
+        expected_on: (payout) => payout.expectedOn,
+        overdue: (payout) => yesOrNo(payout.overdue),
       },
     ),
   );
 
-const due = new Command('due')
-  .description('print every final payout that is still to be paid, as CSV')
-  .option('--unit <id>', 'of this unit alone')
-  .action(async ({ unit }) => {
-    const csv = (await connect().call('GET /provider/settlements/due.csv', {
-      query: { unitId: unit },
-    })) as string;
-    process.stdout.write(csv);
-    const hasRows = csv.trim().includes('\n');
-    if (!hasRows)
-      console.error(
-        'Nothing is due. A past day that is not final closes at 00:30, or with "jobs run close-day".',
-      );
-  });
-
-const markPaid = action('mark-paid', 'record the bank transfer that paid a payout')
+const markPaid = action('mark-paid', 'record a transfer that was made outside any run, for one payout')
   .argument('<id>', 'the payout’s id')
   .requiredOption('--bank-ref <reference>', 'the transfer’s reference')
-  .action(async (id, { bankRef, ...format }) => {
+  .option('--amount <dong>', 'what the bank sent, which must be the amount due', asAmount)
+  .option('--paid-on <day>', 'the day that it sent it (default: today)', asDay)
+  .action(async (id, { bankRef, amount, paidOn, ...format }) => {
     const payout = await connect()
-      .call('POST /provider/settlements/:id/paid', { params: { id }, body: { bankRef } })
+      .call('POST /provider/settlements/:id/paid', { params: { id }, body: { bankRef, amount, paidOn } })
       .catch(notFoundMeans(`No payout has the id ${id}.`));
     printResult(
       format,
@@ -56,7 +46,7 @@ const markPaid = action('mark-paid', 'record the bank transfer that paid a payou
     );
   });
 
-export const payouts = group('payouts', 'list payouts and mark them paid', list, due, markPaid);
+export const payouts = group('payouts', 'list payouts, and mark one paid by hand', list, markPaid);
 
 const add = action('add', 'put a signed amount in a branch’s payout for today')
   .requiredOption('--mid <mid>', 'the branch’s merchant ID')

@@ -1,30 +1,86 @@
-import { Refusal } from '@/lib/errors';
-import { action } from '../options';
+import { Option } from '@commander-js/extra-typings';
+import { TRANSFER_STATUSES } from '@merchant-payments/core';
+import { action, asAmount, asDay, datedListing, group, showList } from '../options';
 import { figure, printResult } from '../output';
 import { connect, notFoundMeans } from '../provider';
-import { readTransfers } from '../transfers-file';
 
-export const transfers = action('transfers', 'mark many payouts paid. Loading a file again changes nothing')
-  .argument('<file>', 'the CSV of "payouts due", with a bank_ref column added')
-  .action(async (path, format) => {
-    const provider = connect();
-    const made = await readTransfers(path);
-    const errors: { row: number; message: string }[] = [];
-    for (const { row, payoutId: id, bankRef } of made) {
-      await provider
-        .call('POST /provider/settlements/:id/paid', { params: { id }, body: { bankRef } })
-        .catch(notFoundMeans(`No payout has the id ${id}.`))
-        .catch((error: unknown) => {
-          if (!(error instanceof Refusal) || error.status >= 500) throw error;
-          errors.push({ row, message: error.message });
-        });
-    }
-    const paid = made.length - errors.length;
+const noSuchTransfer = (id: string) =>
+  notFoundMeans(`No transfer has the id ${id}. "transfers list" shows them.`);
+
+const list = datedListing('list bank transfers, by the day that they arrived or were ordered')
+  .addOption(new Option('--status <status>', 'with this status alone').choices(TRANSFER_STATUSES))
+  .option('--run <id>', 'of this payout run alone')
+  .option('--find <text>', 'by any part of a reference or memo, or by an amount')
+  .action(({ unit, from, to, status, run, find, ...options }) =>
+    showList(
+      options,
+      'GET /provider/transfers',
+      { query: { unitId: unit, from, to, status, runId: run, q: find } },
+      {
+        id: (transfer) => transfer.id,
+        day: (transfer) => transfer.day,
+        unit: (transfer) => transfer.unitName,
+        amount: (transfer) => transfer.amount,
+        status: (transfer) => transfer.status,
+        account: (transfer) => transfer.bankAccount,
+        memo: (transfer) => transfer.memo,
+        bank_ref: (transfer) => transfer.bankRef,
+      },
+    ),
+  );
+
+const paid = action('paid', 'record that the bank made a transfer')
+  .argument('<id>', 'the transfer’s id')
+  .requiredOption('--bank-ref <reference>', 'the bank’s reference')
+  .requiredOption('--amount <dong>', 'what the bank sent', asAmount)
+  .requiredOption('--paid-on <day>', 'the day that it sent it', asDay)
+  .action(async (id, { bankRef, amount, paidOn, ...format }) => {
+    const transfer = await connect()
+      .call('POST /provider/transfers/:id/paid', { params: { id }, body: { bankRef, amount, paidOn } })
+      .catch(noSuchTransfer(id));
+    const since = transfer.status === 'returned' ? ' It has since been returned.' : '';
     printResult(
       format,
-      { paid, errors },
-      `${path}: ${figure(paid)} paid, ${figure(errors.length)} refused`,
-      ...errors.map(({ row, message }) => `Row ${row}: ${message}`),
+      transfer,
+      `${figure(amount)} was paid to ${transfer.unitName} by ${transfer.bankRef}.${since}`,
     );
-    if (errors.length > 0) process.exitCode = 1;
   });
+
+const returned = action('returned', 'record that a transfer failed, came back, or will not be sent')
+  .argument('<id>', 'the transfer’s id')
+  .requiredOption('--reason <text>', 'why, as the merchant will read it')
+  .action(async (id, { reason, ...format }) => {
+    const transfer = await connect()
+      .call('POST /provider/transfers/:id/returned', { params: { id }, body: { reason } })
+      .catch(noSuchTransfer(id));
+    printResult(
+      format,
+      transfer,
+      `The transfer of ${figure(transfer.amount)} to ${transfer.unitName} is returned.`,
+      'The next run takes its payouts. If the account was wrong, change that first.',
+    );
+  });
+
+const correctReference = action('correct-reference', 'put a mistyped bank reference right, on record')
+  .argument('<id>', 'the transfer’s id')
+  .requiredOption('--bank-ref <reference>', 'the right reference')
+  .requiredOption('--reason <text>', 'why, as the merchant will read it')
+  .action(async (id, { bankRef, reason, ...format }) => {
+    const transfer = await connect()
+      .call('POST /provider/transfers/:id/reference', { params: { id }, body: { bankRef, reason } })
+      .catch(noSuchTransfer(id));
+    printResult(
+      format,
+      transfer,
+      `The transfer of ${figure(transfer.amount)} now has the reference ${bankRef}.`,
+    );
+  });
+
+export const transfers = group(
+  'transfers',
+  'list bank transfers, and record what became of one',
+  list,
+  paid,
+  returned,
+  correctReference,
+);

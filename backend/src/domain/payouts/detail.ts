@@ -5,6 +5,7 @@ import type { Db } from '@/lib/database/connect';
 import { inSnapshot } from '@/lib/database/snapshot';
 import { found } from '@/lib/errors';
 import { type Visibility, within } from '@/lib/visibility';
+import { Arrivals } from './arrival';
 import { type AnyPayout, finalPayouts, hasVisibleLine } from './final-payouts';
 import { readOpenBook, runningPayouts } from './open-books';
 import { payeeOf } from './payees';
@@ -29,18 +30,22 @@ export async function findPayout(
 export function readPayout(db: Db, visible: Visibility, id: string, today: Day): Promise<SettlementDetail> {
   return inSnapshot(db, async (snapshot) => {
     const { payout, book } = await findPayout(snapshot, visible, id, today);
-    const settlement = present(payout, visible);
+    const settlement = present(payout, await Arrivals.read(snapshot, today), visible);
     const lines = visibleLines(payout, visible);
+    const transfers = settlement.final ? await transfersOf(snapshot, id) : [];
+    const payee =
+      transfers.find((transfer) => transfer.id === payout.transferId) ?? (await payeeOf(snapshot, payout));
     // The head office's account is no part of a branch's view.
-    const account = settlement.partOfAggregate
-      ? null
-      : (payout.paidToAccount ?? (await payeeOf(snapshot, payout))?.bankAccount);
+    const account = settlement.partOfAggregate ? null : payee?.bankAccount;
     const takers =
       settlement.status === 'held' ? await linesCarriedFrom(snapshot, visible, book, payout.day, today) : [];
     return {
       ...settlement,
       lines: lines.map((line) => ({ branchId: line.branchId, ...payoutFigures([line]) })),
       bankAccountMasked: account ? maskAccount(account) : null,
+      returnedTransfers: transfers.flatMap(({ id, returnedAt, returnReason }) =>
+        returnedAt && returnReason ? [{ id, returnedAt, returnReason }] : [],
+      ),
       carriedFrom: lines.flatMap((line) =>
         line.carriedFromDay ? [carryOf(book, line.branchId, line.carriedFromDay, line.carriedIn)] : [],
       ),
@@ -49,6 +54,16 @@ export function readPayout(db: Db, visible: Visibility, id: string, today: Day):
         .map((taker) => carryOf(book, taker.branchId, taker.day, taker.carriedIn)),
     };
   });
+}
+
+function transfersOf(db: Db, payoutId: string) {
+  return db
+    .selectFrom('transferPayouts')
+    .innerJoin('transfers', 'transfers.id', 'transferId')
+    .select(['id', 'bankAccount', 'returnedAt', 'returnReason'])
+    .where('payoutId', '=', payoutId)
+    .orderBy('createdAt')
+    .execute();
 }
 
 export function carryOf(book: OpenBook, branchId: string, day: Day, amount: number): Carry {

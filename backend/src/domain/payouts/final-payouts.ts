@@ -1,4 +1,10 @@
-import { ALL_TERMS, type Payout, type PayoutLine, type PayoutStatus } from '@merchant-payments/core';
+import {
+  ALL_TERMS,
+  type Day,
+  type Payout,
+  type PayoutLine,
+  type PayoutStatus,
+} from '@merchant-payments/core';
 import { type RawBuilder, sql } from 'kysely';
 import { termFields } from '@/domain/ledger/terms';
 import type { Db } from '@/lib/database/connect';
@@ -7,9 +13,11 @@ import { type Visibility, within } from '@/lib/visibility';
 /** A running payout has none of the optional fields. */
 export interface AnyPayout extends Payout {
   closedAt?: string;
+  /** Its live transfer, of which the rest are copies. */
+  transferId?: string | null;
   paidAt?: string | null;
+  paidOn?: Day | null;
   bankRef?: string | null;
-  paidToAccount?: string | null;
 }
 
 export function statusOf(payout: AnyPayout): PayoutStatus {

@@ -5,7 +5,7 @@ import { readPayout } from './detail';
 import { listPayoutItems } from './items';
 import { listPayouts } from './list';
 import { payoutOutlook } from './outlook';
-import { duePayoutsCsv, listPayable, markPaid } from './paying';
+import { listPayable } from './payable';
 import { payoutStatement } from './statement';
 
 export const payouts: Feature = {
@@ -24,12 +24,6 @@ export const payouts: Feature = {
 
     route('GET /provider/settlements', ({ visible, query }) =>
       listPayable(db, visible, query, clock.today()),
-    );
-    route('GET /provider/settlements/due.csv', async ({ visible, reply }) =>
-      reply.type('text/csv; charset=utf-8').send(await duePayoutsCsv(db, visible)),
-    );
-    route('POST /provider/settlements/:id/paid', ({ params, body }) =>
-      markPaid(context, params.id, body.bankRef),
     );
     route('POST /provider/adjustments', ({ headers, body }) =>
       addAdjustment(context, headers['idempotency-key'], body),

@@ -1,33 +1,53 @@
-import { type Day, projectPayouts, sumMoney } from '@merchant-payments/core';
+import { type Day, payoutFigures, projectPayouts, sumMoney } from '@merchant-payments/core';
 import type { PayoutOutlook } from '@merchant-payments/core/api';
+import { sql } from 'kysely';
+import { LINE_AMOUNT_DUE } from '@/domain/ledger/terms';
 import type { Db } from '@/lib/database/connect';
 import { inSnapshot } from '@/lib/database/snapshot';
-import { sees, type Visibility } from '@/lib/visibility';
+import { sees, type Visibility, within } from '@/lib/visibility';
+import { Arrivals, IS_OWED } from './arrival';
 import { carryOf } from './detail';
-import { type AnyPayout, finalPayouts, HAS_STATUS, hasVisibleLine, statusOf } from './final-payouts';
 import { horizonOf, readOpenBook } from './open-books';
-import { isVisible, present } from './present';
+import { isVisible, visibleLines } from './present';
+
+/** Unpaid payouts of one day that are above zero. `amountDue` is that of their visible lines. */
+interface Owed {
+  ids: string[];
+  day: Day;
+  delayDays: number;
+  amountDue: number;
+  final: boolean;
+}
 
 export function payoutOutlook(db: Db, visible: Visibility, today: Day): Promise<PayoutOutlook> {
   return inSnapshot(db, async (snapshot) => {
     const book = await readOpenBook(snapshot, visible.unitId);
-    const { payouts: running, balances } = projectPayouts(book, horizonOf(book, today));
-    const expected = [
-      ...(await earliestUnpaid(snapshot, visible)),
-      ...running.filter((payout) => statusOf(payout) === 'expected' && isVisible(payout, visible)),
-    ];
-    const next = expected
-      .filter((payout) => payout.day === expected[0]?.day)
-      .map((payout) => present(payout, visible));
+    const arrivals = await Arrivals.read(snapshot, today);
+    const { payouts, balances } = projectPayouts(book, horizonOf(book, today));
+    const running = payouts
+      .filter((payout) => payout.amountDue > 0 && isVisible(payout, visible))
+      .map((payout): Owed => {
+        const { amountDue } = payoutFigures(visibleLines(payout, visible));
+        return { ...payout, ids: [payout.id], amountDue, final: false };
+      });
+    const owed = [...(await finalOwed(snapshot, visible)), ...running]
+      .map((group) => ({ ...group, expectedOn: arrivals.expectedOn(group) }))
+      .sort((a, b) => a.expectedOn.localeCompare(b.expectedOn));
+    const [first] = owed;
+    const next = owed.filter(({ expectedOn }) => expectedOn === first?.expectedOn);
+    const overdue = owed.filter(({ expectedOn }) => expectedOn < today);
     return {
-      next: next[0]
+      next: first
         ? {
-            periodDate: next[0].periodDate,
-            final: next[0].final,
-            amountDue: sumMoney(next.map((payout) => payout.amountDue)),
-            ids: next.map((payout) => payout.id),
+            periodDate: first.day,
+            lastPeriodDate: (next.at(-1) ?? first).day,
+            expectedOn: first.expectedOn,
+            overdue: overdue.length > 0,
+            final: next.every((group) => group.final),
+            ...totalOf(next),
           }
         : null,
+      overdue: { amountDue: totalOf(overdue).amountDue, count: totalOf(overdue).ids.length },
       held: balances
         .filter(({ branchId }) => sees(visible, branchId))
         .map(({ branchId, day, amount }) => carryOf(book, branchId, day, amount)),
@@ -35,7 +55,22 @@ export function payoutOutlook(db: Db, visible: Visibility, today: Day): Promise<
   });
 }
 
-function earliestUnpaid(db: Db, visible: Visibility): Promise<AnyPayout[]> {
-  const unpaid = finalPayouts(db).where(hasVisibleLine(visible)).where(HAS_STATUS.expected);
-  return unpaid.where('day', '=', unpaid.clearSelect().select('day').orderBy('day').limit(1)).execute();
+function totalOf(groups: Owed[]): { amountDue: number; ids: string[] } {
+  return {
+    amountDue: sumMoney(groups.map((group) => group.amountDue)),
+    ids: groups.flatMap((group) => group.ids),
+  };
+}
+
+async function finalOwed(db: Db, visible: Visibility): Promise<Owed[]> {
+  const amountDue =
+    visible.branchId === null
+      ? sql`amount_due`
+      : sql`(select ${LINE_AMOUNT_DUE} from payout_lines
+          where payout_id = payouts.id and day = payouts.day and ${within(visible, 'payout_lines')})`;
+  const { rows } = await sql<Owed>`
+    select json_agg(id) as ids, day, delay_days, sum(amount) as amount_due, true as final
+    from (select id, day, delay_days, ${amountDue} as amount from payouts where unit_id = ${visible.unitId} and ${IS_OWED}) as owed
+    where amount is not null group by day, delay_days order by day`.execute(db);
+  return rows;
 }

@@ -1,30 +1,22 @@
+import { type RawBuilder, type Selectable, sql } from 'kysely';
 import type { Db } from '@/lib/database/connect';
+import type { Tables } from '@/lib/database/tables';
 
-interface Owner {
-  unitId: string;
-  branchId: string | null;
+/**
+ * The branch whose account is paid, for a row with a payout's `unit_id` and `branch_id`: that branch, or for an
+ * aggregate the head office. Null while the unit has none.
+ */
+export function payeeIdOf(table: string): RawBuilder<string | null> {
+  return sql`coalesce(${sql.id(table, 'branch_id')}, (
+    select id from branches as head where head.unit_id = ${sql.id(table, 'unit_id')} and head.is_head_office))`;
 }
 
-export interface Payee {
-  mid: string;
-  bankAccount: string;
-}
-
-/** A branch's payout goes to its own account, and an aggregate to the head office's. */
-export async function readPayees(
+export async function payeeOf(
   db: Db,
-  owners: readonly Owner[],
-): Promise<(owner: Owner) => Payee | undefined> {
-  const branches = await db
-    .selectFrom('branches')
-    .select(['id', 'unitId', 'isHeadOffice', 'mid', 'bankAccount'])
-    .where((where) => where('unitId', '=', where.fn.any(where.val(owners.map((owner) => owner.unitId)))))
-    .execute();
-  const byOwner = new Map(branches.map((branch) => [branch.id, branch]));
-  for (const branch of branches) if (branch.isHeadOffice) byOwner.set(branch.unitId, branch);
-  return (owner) => byOwner.get(owner.branchId ?? owner.unitId);
-}
-
-export async function payeeOf(db: Db, owner: Owner): Promise<Payee | undefined> {
-  return (await readPayees(db, [owner]))(owner);
+  { unitId, branchId }: { unitId: string; branchId: string | null },
+): Promise<Selectable<Tables['branches']> | undefined> {
+  const { rows } = await sql<Selectable<Tables['branches']>>`
+    select branches.* from (values (${unitId}::uuid, ${branchId}::uuid)) as owner (unit_id, branch_id)
+    join branches on branches.id = ${payeeIdOf('owner')}`.execute(db);
+  return rows[0];
 }

@@ -18,9 +18,9 @@ import { termSums } from '@/domain/ledger/terms';
 import type { Db } from '@/lib/database/connect';
 import { inSnapshot } from '@/lib/database/snapshot';
 import { sees, type Visibility, within } from '@/lib/visibility';
-import { HAS_STATUS } from './final-payouts';
+import { HAS_STATUS, statusOf } from './final-payouts';
 import { horizonOf, readOpenBook, runningPayouts } from './open-books';
-import { isVisible, present } from './present';
+import { isVisible, visibleLines } from './present';
 
 interface Group extends PayoutTerms {
   status: PayoutStatus;
@@ -73,7 +73,11 @@ async function runningGroups(
 ): Promise<Group[]> {
   return runningPayouts(await readOpenBook(db, visible.unitId), today)
     .filter((payout) => payout.day >= from && payout.day <= to && isVisible(payout, visible))
-    .map((payout) => ({ ...present(payout, visible), payouts: 1 }));
+    .map((payout) => ({
+      ...payoutFigures(visibleLines(payout, visible)),
+      status: statusOf(payout),
+      payouts: 1,
+    }));
 }
 
 async function balanceBefore(db: Db, visible: Visibility, day: Day, today: Day): Promise<number> {

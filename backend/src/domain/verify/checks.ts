@@ -6,6 +6,7 @@ import { isOfKind, LINE_AMOUNT_DUE, signedSum, termList } from '@/domain/ledger/
 import { BOOKED_AMOUNT, BOOKED_FEE, IS_CAPTURED } from '@/domain/payments/captured';
 import { columnName } from '@/lib/database/rows';
 import { AWAITS_REPRICING, CORRECTION_CHECKS, UNFINISHED_REPRICINGS } from './corrections';
+import { TRANSFER_CHECKS } from './transfers';
 import { VAT_CHECKS } from './vat';
 
 // Each query gives one sentence per difference. They recompute the figures from the raw rows in SQL. With the
@@ -172,4 +173,5 @@ export const CHECKS: RawBuilder<unknown>[] = [
   everyDongIsDueOrHeld,
   ...VAT_CHECKS,
   ...CORRECTION_CHECKS,
+  ...TRANSFER_CHECKS,
 ];

@@ -20,8 +20,8 @@ export interface PayoutTables {
     delayDays: number;
     transferId: string | null;
     paidAt: Instant | null;
+    paidOn: Day | null;
     bankRef: string | null;
-    paidToAccount: string | null;
   };
   payoutLines: LineActivity & { payoutId: string; carriedIn: number; carriedFromDay: Day | null };
   entries: Entry;

@@ -1,0 +1,85 @@
+import type { Day } from '@merchant-payments/core';
+import type { Page, Transfer, TransferDetail } from '@merchant-payments/core/api';
+import { type RawBuilder, sql } from 'kysely';
+import { LINE_AMOUNT_DUE } from '@/domain/ledger/terms';
+import { Arrivals } from '@/domain/payouts/arrival';
+import { finalPayouts, hasVisibleLine } from '@/domain/payouts/final-payouts';
+import { present } from '@/domain/payouts/present';
+import { maskAccount } from '@/domain/units/branches';
+import type { Db } from '@/lib/database/connect';
+import { inSnapshot } from '@/lib/database/snapshot';
+import { found } from '@/lib/errors';
+import { type Visibility, within } from '@/lib/visibility';
+import {
+  BANK_AMOUNT,
+  CORRECTED_REFERENCES,
+  pageOfTransfers,
+  selectTransfers,
+  type TransferFilter,
+  withStatus,
+} from './select';
+
+/** Null where the reader has no part in the transfer. A branch sees only its own lines of an aggregate. */
+function visibleAmount(visible: Visibility): RawBuilder<number> {
+  if (visible.branchId === null) return BANK_AMOUNT;
+  return sql`case
+    when transfers.branch_id = ${visible.branchId} then ${BANK_AMOUNT}
+    when transfers.branch_id is null then (
+      select sum(${LINE_AMOUNT_DUE}) from transfer_payouts join payout_lines using (payout_id)
+      where transfer_id = transfers.id and ${within(visible, 'payout_lines')}) end`;
+}
+
+function visibleTransfers(db: Db, visible: Visibility) {
+  return selectTransfers(db)
+    .select(visibleAmount(visible).as('amount'))
+    .where('unitId', '=', visible.unitId)
+    .where(visibleAmount(visible), 'is not', null);
+}
+
+type TransferRow = Awaited<ReturnType<ReturnType<typeof visibleTransfers>['executeTakeFirstOrThrow']>>;
+
+function presentTransfer({ bankAccount, ...row }: TransferRow, visible: Visibility): Transfer {
+  const partOfAggregate = row.branchId === null && visible.branchId !== null;
+  // The head office's account is no part of a branch's view.
+  const account = partOfAggregate
+    ? { bankName: null, bankAccountMasked: null, accountHolder: null }
+    : { bankAccountMasked: bankAccount && maskAccount(bankAccount) };
+  return { ...withStatus(row), ...account, partOfAggregate };
+}
+
+export async function listTransfers(
+  db: Db,
+  visible: Visibility,
+  filter: TransferFilter,
+): Promise<Page<Transfer>> {
+  // A payout of zero could once be marked paid, and no bank statement shows that.
+  const real = visibleTransfers(db, visible).where(BANK_AMOUNT, '>', 0);
+  const page = await pageOfTransfers(real, visibleAmount(visible), filter);
+  return { ...page, items: page.items.map((row) => presentTransfer(row, visible)) };
+}
+
+export function readTransfer(db: Db, visible: Visibility, id: string, today: Day): Promise<TransferDetail> {
+  return inSnapshot(db, async (snapshot) => {
+    const { correctedReferences, ...row } = found(
+      await visibleTransfers(snapshot, visible)
+        .select(CORRECTED_REFERENCES)
+        .where('id', '=', id)
+        .executeTakeFirst(),
+    );
+    const payouts = await finalPayouts(snapshot)
+      .where(
+        'id',
+        'in',
+        snapshot.selectFrom('transferPayouts').select('payoutId').where('transferId', '=', id),
+      )
+      .where(hasVisibleLine(visible))
+      .orderBy('day')
+      .execute();
+    const arrivals = await Arrivals.read(snapshot, today);
+    return {
+      ...presentTransfer(row, visible),
+      correctedReferences,
+      settlements: payouts.map((payout) => present(payout, arrivals, visible)),
+    };
+  });
+}
