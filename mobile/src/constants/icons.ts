@@ -21,6 +21,8 @@ export const MENU_ICONS: Record<MenuKey, { outline: IconName; filled: IconName }
   profile: { outline: 'person-circle-outline', filled: 'person-circle' },
 };
 
+export const CHARGEBACK_ICON: IconName = 'flag-outline';
+
 export const METHOD_ICONS: Record<Method, IconName> = {
   card_intl: 'globe-outline',
   atm_domestic: 'card-outline',

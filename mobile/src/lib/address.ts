@@ -40,7 +40,12 @@ export interface AddressParams {
 }
 
 export type SignedOutScreen = 'sign-in' | 'forgot-password' | 'reset-password' | 'accept-invitation';
-export type ScreenName = MenuKey | SignedOutScreen;
+
+/** Screens that have no item in the menu, each with the item that leads to it. */
+export const INNER_SCREENS = { chargebacks: 'refunds' } as const satisfies Record<string, MenuKey>;
+export type InnerScreen = keyof typeof INNER_SCREENS;
+
+export type ScreenName = MenuKey | InnerScreen | SignedOutScreen;
 export type Screens = Record<ScreenName, AddressParams | undefined>;
 
 export interface Address {

@@ -6,7 +6,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { CountBadge, Icon, Text, Touchable } from '@/components';
 import { type IconName, MENU_ICONS } from '@/constants/icons';
 import { navigationTexts } from '@/constants/texts/navigation';
-import type { AddressParams } from '@/lib/address';
+import { type AddressParams, INNER_SCREENS, type InnerScreen } from '@/lib/address';
 import { useBadges } from '@/lib/badges';
 import { useLayout } from '@/lib/layout';
 import { withoutSelection } from '@/lib/selection';
@@ -90,7 +90,8 @@ export function MenuButton({
 export function MenuLink({ state, item, shape, onPress }: Props): ReactElement {
   const t = useTexts(navigationTexts);
   const count = useBadges((badges) => badges[item]);
-  const current = state.routes[state.index]?.name === item;
+  const shown = state.routes[state.index]?.name;
+  const current = shown === item || INNER_SCREENS[shown as InnerScreen] === item;
   const left = state.routes.find((route) => route.name === item)?.params as AddressParams | undefined;
   return (
     <MenuButton

@@ -4,6 +4,7 @@ import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { navigationTexts } from '@/constants/texts/navigation';
+import { INNER_SCREENS, type InnerScreen } from '@/lib/address';
 import { useLayout } from '@/lib/layout';
 import { useUser } from '@/lib/session';
 import { useTexts } from '@/lib/texts';
@@ -59,7 +60,7 @@ export function SignedIn(): ReactElement | null {
           },
         }}
       >
-        {menuKeysOf(role).map((key) => (
+        {[...menuKeysOf(role), ...(Object.keys(INNER_SCREENS) as InnerScreen[])].map((key) => (
           <Tabs.Screen
             key={key}
             name={key}

@@ -1,17 +1,18 @@
 import type { MenuKey } from '@merchant-payments/core';
-import type { SignedOutScreen } from '@/lib/address';
+import type { InnerScreen, SignedOutScreen } from '@/lib/address';
 import { lazyScreen, type ScreenEntry } from './lazy-screen';
 
-export const SIGNED_IN_SCREENS: Record<MenuKey, ScreenEntry> = {
+export const SIGNED_IN_SCREENS: Record<MenuKey | InnerScreen, ScreenEntry> = {
   dashboard: lazyScreen('dashboard', () => import('@/domain/dashboard/DashboardScreen')),
   transactions: lazyScreen('transactions/:id?', () => import('@/domain/transactions/TransactionsScreen')),
   refunds: lazyScreen('refunds/:id?', () => import('@/domain/refunds/RefundsScreen')),
+  chargebacks: lazyScreen('chargebacks/:id?', () => import('@/domain/chargebacks/ChargebacksScreen')),
   'daily-summary': lazyScreen(
     'daily-summary/:date?',
     () => import('@/domain/daily-summary/DailySummaryScreen'),
   ),
   payouts: lazyScreen('payouts/:id?', () => import('@/domain/payouts/PayoutsScreen')),
-  fees: lazyScreen('fees', () => import('@/domain/fees/FeesScreen')),
+  fees: lazyScreen('fees/:id?', () => import('@/domain/fees/FeesScreen')),
   reconciliation: lazyScreen(
     'reconciliation/:id?',
     () => import('@/domain/reconciliation/ReconciliationScreen'),

@@ -1,4 +1,4 @@
-import { type ChargebackStatus, formatNumber } from '@merchant-payments/core';
+import type { ChargebackStatus } from '@merchant-payments/core';
 import { counted, defineTexts } from '@/lib/texts';
 
 export const chargebackTexts = defineTexts({
@@ -34,7 +34,6 @@ export const chargebackTexts = defineTexts({
     decided: 'Decided',
     reason: 'Reason given',
     fee: 'Chargeback fee',
-    paymentAmount: 'Payment',
     order: (id: string) => `Order ${id}`,
     takenHint: (amount: string) => `${amount} was taken from this payout.`,
     wonHint: (amount: string) => `${amount} was given back in this payout.`,
@@ -70,16 +69,6 @@ export const chargebackTexts = defineTexts({
     wasContested: 'Your answer has been sent.',
     answeredBy: (name: string, when: string) => `${name}, ${when}`,
     unsent: 'What you wrote here was not sent',
-
-    toAnswer: (count: number) => `${counted(count, 'chargeback', 'chargebacks')} to answer`,
-    toAnswerHint: (amount: string, day: string, count: number) =>
-      `${amount} · ${count > 1 ? 'the first by' : 'by'} ${day}`,
-    inPeriod: (count: number) => `${counted(count, 'chargeback', 'chargebacks')} in this period`,
-    apart: 'Taken from payouts, and not counted in the figures above.',
-    parts: (amount: string, fees: string, won: string) =>
-      `Disputed ${amount} · fees ${fees} · won back ${won}`,
-    chargedBackOn: (day: string) => `Charged back ${day}`,
-    paidAfterChargebacks: 'Paid in the end',
   },
   vi: {
     chargeback: 'Đòi bồi hoàn',
@@ -114,7 +103,6 @@ export const chargebackTexts = defineTexts({
     decided: 'Ngày có kết quả',
     reason: 'Lý do khiếu nại',
     fee: 'Phí đòi bồi hoàn',
-    paymentAmount: 'Giao dịch',
     order: (id) => `Đơn ${id}`,
     takenHint: (amount) => `${amount} đã được trừ vào khoản quyết toán này.`,
     wonHint: (amount) => `${amount} đã được cộng lại trong khoản quyết toán này.`,
@@ -150,13 +138,5 @@ export const chargebackTexts = defineTexts({
     wasContested: 'Đã gửi phản hồi.',
     answeredBy: (name, when) => `${name}, ${when}`,
     unsent: 'Nội dung bạn viết ở đây chưa được gửi',
-
-    toAnswer: (count) => `${formatNumber(count, 'vi')} khoản đòi bồi hoàn cần phản hồi`,
-    toAnswerHint: (amount, day, count) => `${amount} · ${count > 1 ? 'hạn gần nhất' : 'hạn'} ${day}`,
-    inPeriod: (count) => `${formatNumber(count, 'vi')} khoản đòi bồi hoàn trong kỳ`,
-    apart: 'Được trừ vào quyết toán, không tính trong các số liệu ở trên.',
-    parts: (amount, fees, won) => `Bị đòi ${amount} · phí ${fees} · đã thắng lại ${won}`,
-    chargedBackOn: (day) => `Bồi hoàn ${day}`,
-    paidAfterChargebacks: 'Thực trả',
   },
 });

@@ -1,4 +1,5 @@
 import type { MenuKey } from '@merchant-payments/core';
+import type { InnerScreen } from '@/lib/address';
 import { defineTexts } from '@/lib/texts';
 
 export const navigationTexts = defineTexts({
@@ -10,6 +11,7 @@ export const navigationTexts = defineTexts({
       reconciliation: 'Reconciliation',
       chat: 'Live chat',
       refunds: 'Refunds',
+      chargebacks: 'Chargebacks',
       'daily-summary': 'Daily summary',
       fees: 'Fee rules',
       branches: 'Branches',
@@ -17,7 +19,7 @@ export const navigationTexts = defineTexts({
       activity: 'Activity log',
       menu: 'Menu settings',
       profile: 'Profile',
-    } satisfies Record<MenuKey, string>,
+    } satisfies Record<MenuKey | InnerScreen, string>,
     /** Where a name is too long for a tab. */
     short: {
       reconciliation: 'Reconcile',
@@ -40,6 +42,7 @@ export const navigationTexts = defineTexts({
       reconciliation: 'Đối soát',
       chat: 'Hỗ trợ trực tuyến',
       refunds: 'Hoàn tiền',
+      chargebacks: 'Đòi bồi hoàn',
       'daily-summary': 'Tổng hợp ngày',
       fees: 'Biểu phí',
       branches: 'Chi nhánh',

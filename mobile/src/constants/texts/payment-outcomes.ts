@@ -17,6 +17,7 @@ export const outcomeTexts = defineTexts({
       blocked: 'The card is blocked',
       notAllowed: 'The card is not enabled for this kind of payment',
       abandoned: 'The customer cancelled it',
+      voided: 'The provider voided it, because the bank never settled it',
       unknown: 'The payment did not go through',
     },
     advice: {
@@ -33,11 +34,13 @@ export const outcomeTexts = defineTexts({
       blocked: 'This card cannot be used. Please contact your bank, and pay another way.',
       notAllowed: 'Please turn on online payments in your bank’s app, or pay another way.',
       abandoned: 'The payment was stopped before it finished. You can pay again.',
+      voided: 'Your bank did not complete this payment, so the order is still to be paid.',
       unknown: 'This payment did not go through. Please try again, or pay another way.',
     },
     money: {
       cancelledSoon: 'Without an answer in 15 minutes, it is cancelled automatically.',
       notCharged: 'This attempt took no money.',
+      notSettled: 'If your statement shows it all the same, please tell us.',
       beingReversed: 'If this attempt took money, the bank is being told to give it back.',
       reversed: 'If this attempt took money, the bank has agreed to give it back.',
       inDoubt: 'If this attempt took money, we will ask for it to be given back.',
@@ -60,6 +63,7 @@ export const outcomeTexts = defineTexts({
       blocked: 'Thẻ đang bị khóa',
       notAllowed: 'Thẻ chưa được phép thanh toán loại này',
       abandoned: 'Khách đã hủy thanh toán',
+      voided: 'Nhà cung cấp đã hủy giao dịch vì ngân hàng không quyết toán',
       unknown: 'Thanh toán không thành công',
     },
     advice: {
@@ -79,11 +83,13 @@ export const outcomeTexts = defineTexts({
       notAllowed:
         'Anh/chị vui lòng bật thanh toán trực tuyến trong ứng dụng ngân hàng hoặc thanh toán cách khác.',
       abandoned: 'Giao dịch đã dừng giữa chừng. Anh/chị có thể thanh toán lại.',
+      voided: 'Ngân hàng không hoàn tất giao dịch này nên đơn hàng chưa được thanh toán.',
       unknown: 'Giao dịch chưa thành công. Anh/chị vui lòng thử lại hoặc thanh toán cách khác.',
     },
     money: {
       cancelledSoon: 'Sau 15 phút không có kết quả, giao dịch sẽ tự hủy.',
       notCharged: 'Lần thanh toán này không bị trừ tiền.',
+      notSettled: 'Nếu sao kê vẫn có giao dịch này, anh/chị vui lòng báo cho cửa hàng.',
       beingReversed: 'Nếu lần này đã bị trừ tiền, ngân hàng đang được yêu cầu trả lại tiền.',
       reversed: 'Nếu lần này đã bị trừ tiền, ngân hàng đã chấp nhận trả lại tiền.',
       inDoubt: 'Nếu lần này đã bị trừ tiền, bên em sẽ yêu cầu trả lại tiền.',

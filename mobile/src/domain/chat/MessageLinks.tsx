@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { CircledIcon, Touchable, TwoLines } from '@/components';
 import type { IconName } from '@/constants/icons';
 import { chatTexts } from '@/constants/texts/chat';
+import { API_URL } from '@/lib/api/server';
 import { tokens } from '@/lib/api/tokens';
 import { download } from '@/lib/download';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { toast } from '@/lib/toast';
 import { colors, radius, space } from '@/themes';
-import { addressOf } from './attachments';
 
 const WIDTH = 220;
 
@@ -99,6 +99,11 @@ export function AttachmentLink({ url, attachment }: AttachmentProps): ReactEleme
       subtitle={format.fileSize(attachment.sizeBytes)}
     />
   );
+}
+
+/** The attachment on the server that the app talks to, so that the token never goes to another host. */
+function addressOf(attachmentUrl: string): string {
+  return `${API_URL}/chat/attachments/${attachmentUrl.split('/').at(-1)}`;
 }
 
 const styles = StyleSheet.create({

@@ -1,9 +1,6 @@
 import type { UploadedAttachment } from '@merchant-payments/core/api';
 import { useRef, useState } from 'react';
-import { chatTexts } from '@/constants/texts/chat';
-import { useFormat } from '@/lib/format';
-import { useTexts } from '@/lib/texts';
-import { BadFile, type PickedFile, upload } from './attachments';
+import { type PickedFile, upload, useUploadProblem } from '@/lib/attachments';
 
 interface Attaching {
   /** From the moment that the picker opens, since reading and shrinking a picture take a while too. */
@@ -18,8 +15,6 @@ interface Attaching {
  * sent. `onEnd` is given nothing if no file came of it.
  */
 export function useAttachment(onEnd: (attachment: UploadedAttachment | undefined) => void): Attaching {
-  const t = useTexts(chatTexts);
-  const format = useFormat();
   const [isAttaching, setAttaching] = useState(false);
   const [error, setError] = useState<unknown>();
   const current = useRef<AbortController>(undefined);
@@ -36,7 +31,7 @@ export function useAttachment(onEnd: (attachment: UploadedAttachment | undefined
     setAttaching(true);
     try {
       const file = await pick();
-      const attachment = file && (await upload(file, signal));
+      const attachment = file && (await upload<UploadedAttachment>('/chat/attachments', file, signal));
       if (!signal.aborted) end(attachment);
     } catch (failure) {
       if (!signal.aborted) end(undefined, failure);
@@ -48,6 +43,5 @@ export function useAttachment(onEnd: (attachment: UploadedAttachment | undefined
     end();
   };
 
-  const problem = error instanceof BadFile ? t[error.problem] : error ? format.error(error) : undefined;
-  return { isAttaching, problem, choose, cancel };
+  return { isAttaching, problem: useUploadProblem(error), choose, cancel };
 }

@@ -18,6 +18,7 @@ import { useTexts } from '@/lib/texts';
 import { space } from '@/themes';
 import { AttentionCard } from './AttentionCard';
 import { BranchesCard } from './BranchesCard';
+import { ChargebacksCard } from './ChargebacksCard';
 import { HeroCard } from './HeroCard';
 import { MethodsCard } from './MethodsCard';
 import { OutcomesCard } from './OutcomesCard';
@@ -67,6 +68,7 @@ export default function DashboardScreen(): ReactElement {
           </View>
           <TotalTiles view={view} report={report} columns={split ? 4 : 2} />
           <OutcomesCard view={view} totals={report?.totals} />
+          <ChargebacksCard view={view} />
           {!split && attention}
           {report && !hasActivity(report.totals) ? (
             <Card>

@@ -1,7 +1,17 @@
 import { MAX_PAYMENT_AMOUNT, METHODS } from '@merchant-payments/core';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AmountField, EmptyState, FilterBar, Grid, Loaded, Note, Screen, Text } from '@/components';
+import {
+  AmountField,
+  EmptyState,
+  FilterBar,
+  Grid,
+  ListDetail,
+  Loaded,
+  Note,
+  Screen,
+  Text,
+} from '@/components';
 import { feeTexts } from '@/constants/texts/fees';
 import { filterTexts } from '@/constants/texts/filters';
 import { navigationTexts } from '@/constants/texts/navigation';
@@ -10,10 +20,12 @@ import { useWholeList } from '@/lib/api/hooks';
 import { useBranches } from '@/lib/branches';
 import { amountIn } from '@/lib/filters';
 import { useWidth } from '@/lib/layout';
+import { useSelection } from '@/lib/selection';
 import { useTexts } from '@/lib/texts';
 import { size, space } from '@/themes';
 import { MethodPrices } from './MethodPrices';
 import { type PriceList, priceListsOf } from './price-lists';
+import { RepricingPane, RepricingsCard } from './Repricings';
 
 const CARD_WIDTH = 270;
 
@@ -51,6 +63,7 @@ export default function FeesScreen(): ReactElement {
   const filters = useTexts(filterTexts);
   const { screens } = useTexts(navigationTexts);
   const [{ scope }] = useAddress();
+  const selection = useSelection();
   const [typed, setTyped] = useState('');
   const rules = useWholeList('GET /fee-rules', { scope });
   const branches = useBranches().branches.filter((branch) => !scope || branch.id === scope);
@@ -76,16 +89,19 @@ export default function FeesScreen(): ReactElement {
         <PriceListSection key={list.branches[0]?.id} list={list} title={titleOf(list)} amount={tried} />
       ))}
       <Note style={styles.note}>{t.howCharged}</Note>
+      <RepricingsCard scope={scope} onSelect={selection.select} />
     </>
   );
   const empty = <EmptyState icon="pricetag-outline" title={t.emptyTitle} hint={t.emptyHint} />;
   return (
-    <Screen title={screens.fees} subtitle={t.subtitle} query={rules}>
-      <FilterBar filters={[{ kind: 'scope' }]} />
-      <Loaded query={{ ...rules, data: rules.hasNextPage ? undefined : rules.data }}>
-        {() => (rules.items.length > 0 ? content : empty)}
-      </Loaded>
-    </Screen>
+    <ListDetail selection={selection} detail={(id) => <RepricingPane id={id} />}>
+      <Screen title={screens.fees} subtitle={t.subtitle} query={rules}>
+        <FilterBar filters={[{ kind: 'scope' }]} />
+        <Loaded query={{ ...rules, data: rules.hasNextPage ? undefined : rules.data }}>
+          {() => (rules.items.length > 0 ? content : empty)}
+        </Loaded>
+      </Screen>
+    </ListDetail>
   );
 }
 

@@ -19,8 +19,9 @@ const CODES: Partial<Record<Cause, string[]>> = {
   abandoned: ['17'],
 };
 
-export function causeOf({ status, failureCode }: Transaction): Cause {
+export function causeOf({ status, failureCode, corrections }: TransactionDetail): Cause {
   if (status === 'pending') return 'waiting';
+  if (corrections.length > 0) return 'voided';
   if (isLineFailure(failureCode)) return 'line';
   if (status === 'cancelled') return 'noAnswer';
   return (
@@ -57,6 +58,7 @@ export function moneyStateOf(payment: TransactionDetail): MoneyState {
   if (isReversed(payment)) return 'reversed';
   if (payment.reversalOrderedAt) return 'beingReversed';
   const disputed = payment.timeline.some((entry) => entry.conflict) || payment.checkStatus === 'mismatched';
+  if (causeOf(payment) === 'voided') return payment.checkStatus === 'mismatched' ? 'inDoubt' : 'notSettled';
   if (payment.status === 'failed' && !isLineFailure(payment.failureCode))
     return disputed ? 'inDoubt' : 'notCharged';
   // Auto-cancel orders the reversal of a line failure within a minute, but never for history.

@@ -1,4 +1,4 @@
-import { dayOf, sumMoney } from '@merchant-payments/core';
+import { chargedBackAmount, dayOf, sumMoney } from '@merchant-payments/core';
 import type { Branch, TransactionDetail, Unit } from '@merchant-payments/core/api';
 import { receiptTexts } from '@/constants/texts/receipt';
 import { termTexts } from '@/constants/texts/terms';
@@ -18,6 +18,34 @@ export interface Receipt {
   smallPrint: string;
 }
 
+/** What has changed for the customer since they paid. A refund that came back, or a chargeback that was won, has not. */
+function laterFacts({
+  amount,
+  refundedAmount,
+  corrections,
+  refunds,
+  chargebacks,
+}: TransactionDetail): Receipt['facts'] {
+  const t = textsNow(receiptTexts);
+  const format = formatNow();
+  const facts: Receipt['facts'] = [];
+  const on = (instant: string): string => format.day(dayOf(instant));
+  for (const { before, after, createdAt } of corrections)
+    if (before.amount !== after.amount)
+      facts.push([t.correctedOn(on(createdAt)), t.was(format.money(before.amount))]);
+  for (const refund of [...refunds].reverse())
+    if (refund.status === 'succeeded')
+      facts.push([t.refundedOn(format.day(refund.date)), format.money(-refund.amount)]);
+  for (const chargeback of chargebacks)
+    if (chargeback.outcome !== 'won')
+      facts.push([t.chargedBackOn(on(chargeback.createdAt)), format.money(-chargeback.amount)]);
+  const chargedBack = chargedBackAmount(chargebacks);
+  const paid = format.money(sumMoney([amount, -refundedAmount, -chargedBack]));
+  if (refundedAmount + chargedBack > 0)
+    facts.push([chargedBack > 0 ? t.paidInTheEnd : t.paidAfterRefunds, paid]);
+  return facts;
+}
+
 export function receiptOf(payment: TransactionDetail, unit: Unit, branch: Branch | undefined): Receipt {
   const t = textsNow(receiptTexts);
   const terms = textsNow(termTexts);
@@ -31,11 +59,7 @@ export function receiptOf(payment: TransactionDetail, unit: Unit, branch: Branch
   ];
   if (payment.cardMasked) facts.push([labels.card, payment.cardMasked]);
   if (branch) facts.push([terms.mid, branch.mid]);
-  for (const { amount, at } of payment.timeline) {
-    if (amount) facts.push([t.refundedOn(format.day(dayOf(at))), format.money(-amount)]);
-  }
-  if (payment.refundedAmount > 0)
-    facts.push([t.paidAfterRefunds, format.money(sumMoney([payment.amount, -payment.refundedAmount]))]);
+  facts.push(...laterFacts(payment));
   return {
     fileName: `receipt-${payment.gatewayRef.replace(/[^\w-]/g, '_')}`,
     merchant: unit.name,

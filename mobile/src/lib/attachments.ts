@@ -1,12 +1,13 @@
 import { ATTACHMENT_TYPES, MAX_ATTACHMENT_BYTES, MINUTE_MS } from '@merchant-payments/core';
-import type { UploadedAttachment } from '@merchant-payments/core/api';
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { type ImagePickerAsset, launchImageLibraryAsync } from 'expo-image-picker';
 import { Platform } from 'react-native';
-import { http } from '@/lib/api/client';
-import { isRefusal } from '@/lib/api/errors';
-import { API_URL } from '@/lib/api/server';
+import { chatTexts } from '@/constants/texts/chat';
+import { http } from './api/client';
+import { isRefusal } from './api/errors';
+import { useFormat } from './format';
+import { useTexts } from './texts';
 
 export interface PickedFile {
   uri: string;
@@ -18,7 +19,7 @@ const SHRUNK = { shortSidePixels: 2048, areaPixels: 16_000_000, quality: 0.8 };
 const UPLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
 
 /** A fault of the file itself, which sending again cannot mend. */
-export class BadFile extends Error {
+class BadFile extends Error {
   constructor(readonly problem: 'fileTooLarge' | 'fileWrongType') {
     super(problem);
   }
@@ -67,12 +68,12 @@ async function asFormPart(file: PickedFile): Promise<Blob> {
   return { ...file, type: 'application/octet-stream' } as unknown as Blob;
 }
 
-export async function upload(file: PickedFile, signal: AbortSignal): Promise<UploadedAttachment> {
+export async function upload<Reply>(path: string, file: PickedFile, signal?: AbortSignal): Promise<Reply> {
   const form = new FormData();
   form.append('file', await asFormPart(file), file.name);
   try {
     return (
-      await http.postForm<UploadedAttachment>('/chat/attachments', form, {
+      await http.postForm<Reply>(path, form, {
         timeout: UPLOAD_TIMEOUT_MS,
         signal,
       })
@@ -83,7 +84,9 @@ export async function upload(file: PickedFile, signal: AbortSignal): Promise<Upl
   }
 }
 
-/** The attachment on the server that the app talks to, so that the token never goes to another host. */
-export function addressOf(attachmentUrl: string): string {
-  return `${API_URL}/chat/attachments/${attachmentUrl.split('/').at(-1)}`;
+/** Why choosing or uploading a file failed, in words for the user. */
+export function useUploadProblem(error: unknown): string | undefined {
+  const t = useTexts(chatTexts);
+  const format = useFormat();
+  return error instanceof BadFile ? t[error.problem] : error ? format.error(error) : undefined;
 }
