@@ -98,7 +98,10 @@ test.each(['America/Los_Angeles', 'Pacific/Kiritimati'])(
       await row.click();
       await detailPane(page).getByRole('link', { name: 'See transactions' }).click();
       await see(page, `2 payments · Gross ${gross}`);
-      for (const time of ['23:59', '00:00']) await see(rows(page).filter({ hasText: written(day) }), time);
+      for (const time of ['23:59', '00:00']) await see(rows(page), time);
+      expect(await page.getByTestId('day-heading').filter({ visible: true }).allInnerTexts()).toEqual([
+        expect.stringContaining(written(day)),
+      ]);
       expect(await rows(page).count()).toBe(2);
       await page.goto(`/dashboard?from=${day}&to=${day}`);
       await see(page.getByRole('link', { name: /^Gross/ }), gross);

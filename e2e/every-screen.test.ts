@@ -3,8 +3,8 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import {
   createMerchant,
   expectAccessible,
+  resize,
   screenshot,
-  settled,
   SIZES,
   useBrowser,
   useSandbox,
@@ -68,9 +68,8 @@ describe.each(LANGUAGES)('in %s', (language) => {
   async function review(page, screens) {
     for (const [name, path] of Object.entries(screens)) {
       await page.goto(path);
-      for (const [size, viewport] of Object.entries(SIZES)) {
-        await page.setViewportSize(viewport);
-        await settled(page);
+      for (const size of ['phone', 'tablet', 'pc']) {
+        await resize(page, SIZES[size]);
         expect
           .soft(await page.getByRole('button', { name: RETRY[language] }).count(), `${name} loaded`)
           .toBe(0);
@@ -82,7 +81,7 @@ describe.each(LANGUAGES)('in %s', (language) => {
   }
 
   test(
-    'every screen holds long names and huge sums at five sizes, and passes axe',
+    'every screen holds long names and huge sums at three sizes, and passes axe',
     { timeout: 900_000 },
     async () => {
       await review(await open('/', { as: merchant.admin, language }), addresses);

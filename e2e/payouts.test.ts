@@ -96,7 +96,7 @@ test('refunding part of a payment lowers today’s payout by that amount', async
 });
 
 test('a unit with no payments has an empty list and a statement of zeros', async () => {
-  const page = await open('/payouts', { as: (await createMerchant(sandbox)).admin });
+  const page = await open('/payouts/overview', { as: (await createMerchant(sandbox)).admin });
   await see(page, 'No payouts in this period');
   await see(page.getByTestId('statement'), 'Closing balance');
   expect((await linesOf(page, 'statement')()).filter((line) => !line.endsWith(' 0 ₫'))).toEqual([]);
@@ -174,6 +174,7 @@ describe('a paid day, a held day, and the day that takes up its balance', () => 
 
   test('the statement ties the period’s balances to what was paid, whose reference shows', async () => {
     const page = await open(`/payouts?from=${paid.periodDate}&to=${held.periodDate}`, { as: merchant.admin });
+    await page.getByRole('button', { name: 'Overview' }).click();
     await expectLines(page, 'statement', [
       'Opening balance 0 ₫',
       'Gross +500,000 ₫',

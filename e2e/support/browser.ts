@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
-import type { Locator, Page } from 'playwright-core';
+import type { CDPSession, Locator, Page } from 'playwright-core';
 import { afterAll, afterEach, beforeAll, expect } from 'vitest';
 import { PASSWORD } from '../../backend/test/support/merchant';
 import type { Sandbox } from '../../backend/test/support/sandbox';
@@ -8,6 +8,7 @@ import { launchChromium, settled, signIn as signInWith, SIZES } from './chromium
 
 export { createMerchant, PASSWORD } from '../../backend/test/support/merchant';
 export { useSandbox } from '../../backend/test/support/sandbox';
+export { rotated, TABLETS } from './chromium.js';
 export { settled, SIZES };
 
 const LOCALES = { en: 'en-US', vi: 'vi-VN' };
@@ -23,7 +24,7 @@ export function signIn(page: Page, person: { email: string }, password = PASSWOR
  * Opens pages on the sandbox, each a device of its own, in a time zone that is neither Vietnam's nor the server's
  * and with its clock at the sandbox's. A test fails if a page logs an error that it does not remove from `errors`.
  */
-export function useBrowser(sandbox: Sandbox) {
+export function useBrowser(sandbox: Pick<Sandbox, 'url' | 'now'>) {
   let browser;
   const errors: string[] = [];
   beforeAll(async () => {
@@ -70,6 +71,16 @@ export function useBrowser(sandbox: Sandbox) {
   }
 
   return { open, errors };
+}
+
+const devTools = new WeakMap<Page, CDPSession>();
+
+/** Makes the page a PC with a mouse at the PC's size, and a touch screen at any other. */
+export async function resize(page: Page, viewport: { width: number; height: number }) {
+  if (!devTools.has(page)) devTools.set(page, await page.context().newCDPSession(page));
+  await devTools.get(page).send('Emulation.setTouchEmulationEnabled', { enabled: viewport !== SIZES.pc });
+  await page.setViewportSize(viewport);
+  await settled(page);
 }
 
 /** Text on show. Screens visited earlier stay in the page, hidden. */

@@ -14,6 +14,18 @@ export const SIZES = {
   pc: { width: 1440, height: 900 },
 };
 
+/** The tablets that the app is drawn for, upright. */
+export const TABLETS = [
+  [600, 960],
+  [744, 1133],
+  [768, 1024],
+  [800, 1280],
+  [820, 1180],
+  [1024, 1366],
+].map(([width, height]) => ({ width, height }));
+
+export const rotated = ({ width, height }) => ({ width: height, height: width });
+
 export function launchChromium() {
   const executablePath = NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (!executablePath) throw new Error(`No browser was found on PATH. Install one of: ${NAMES.join(', ')}.`);

@@ -76,7 +76,7 @@ export function DataList<Item>({
   const { dense } = useLayout();
   const [atTop, setAtTop] = useState(true);
   const items = useShownData(query) === undefined ? NO_ITEMS : props.items;
-  const columns = props.columns && fitColumns(props.columns, room);
+  const columns = props.columns && fitColumns(props.columns, room, items);
   const head = columns && items.length > 0 && <TableHead columns={columns} />;
   const onPress = selection ? (item: Item) => selection.select(keyOf(item)) : props.onPress;
   const chosenIndex = selection?.selected

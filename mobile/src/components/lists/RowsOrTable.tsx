@@ -18,7 +18,7 @@ interface Props<Item> {
 export function RowsOrTable<Item>({ items, row, linkOf, ...props }: Props<Item>): ReactElement {
   const [width, onLayout] = useWidth();
   const { dense } = useLayout();
-  const columns = fitColumns(props.columns, width);
+  const columns = fitColumns(props.columns, width, items);
   return (
     <View onLayout={onLayout}>
       {columns && <TableHead columns={columns} />}

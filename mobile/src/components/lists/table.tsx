@@ -10,6 +10,8 @@ export interface Column<Item> {
   /** The least width that its content needs. Spare room is shared out in proportion. */
   width: number;
   align?: 'right';
+  /** For a column of money, which then widens to hold the largest amount whole. */
+  amountOf?(item: Item): number;
   /** Left out where the table is too narrow: the highest number first. */
   optional?: number;
   /** Once left out, its text goes on a second line in the column of this title. */
@@ -22,6 +24,18 @@ export interface FittedColumn<Item> extends Column<Item> {
   /** The columns that were left out and stand under this one. */
   folded: readonly Column<Item>[];
   style: ViewStyle;
+}
+
+/** In body type: a digit, a separator, and the sign, space and ₫ together. */
+const MONEY_WIDTHS = { digit: 9, separator: 5, rest: 26 };
+
+function widened<Item>(column: Column<Item>, items: readonly Item[]): Column<Item> {
+  const { amountOf } = column;
+  if (!amountOf) return column;
+  const digits = String(items.reduce((most, item) => Math.max(most, Math.abs(amountOf(item))), 0)).length;
+  const separators = Math.floor((digits - 1) / 3);
+  const needed = digits * MONEY_WIDTHS.digit + separators * MONEY_WIDTHS.separator + MONEY_WIDTHS.rest;
+  return { ...column, width: Math.max(column.width, needed) };
 }
 
 function widthOf(columns: readonly Column<never>[]): number {
@@ -41,9 +55,11 @@ function thoseThatFit<Item>(
 
 /** The columns that fit, or undefined if even the required ones do not. */
 export function fitColumns<Item>(
-  columns: readonly Column<Item>[],
+  all: readonly Column<Item>[],
   width: number,
+  items: readonly Item[] = [],
 ): readonly FittedColumn<Item>[] | undefined {
+  const columns = all.map((column) => widened(column, items));
   const shown = thoseThatFit(columns, width);
   return shown?.map((column) => {
     const folded = columns.filter((other) => other.under === column.title && !shown.includes(other));

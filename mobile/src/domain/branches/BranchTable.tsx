@@ -1,6 +1,6 @@
-import { NO_TOTALS, successRate, type Totals } from '@merchant-payments/core';
+import { NO_TOTALS, successRate, sumTotals, type Totals } from '@merchant-payments/core';
 import type { Branch, Dashboard } from '@merchant-payments/core/api';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   type Column,
@@ -14,19 +14,23 @@ import {
   TableHead,
   Text,
   Touchable,
-  TwoLines,
 } from '@/components';
 import { branchTexts } from '@/constants/texts/branches';
 import { termTexts } from '@/constants/texts/terms';
+import { useBranches } from '@/lib/branches';
 import { useFormat } from '@/lib/format';
-import { useWidth } from '@/lib/layout';
+import { useLayout } from '@/lib/layout';
+import { useRoom } from '@/lib/room';
 import { useTexts } from '@/lib/texts';
-import { colors, space } from '@/themes';
+import { colors, size, space } from '@/themes';
 
 interface Props {
-  branches: Branch[];
-  revenue: Dashboard;
-  onOpen(branch: Branch): void;
+  byBranch: Dashboard['byBranch'];
+  /** Lists only so many, over the sum of all. */
+  limit?: number;
+  /** Says of each whether it is active. */
+  withState?: boolean;
+  pressOf(branch: Branch): Pick<ComponentProps<typeof Touchable>, 'to' | 'onPress' | 'testID'>;
 }
 
 /** Without a branch, the line of all of them together. */
@@ -35,10 +39,10 @@ interface Line extends Totals {
 }
 
 const FIGURES = [
-  { field: 'gross', width: 140 },
-  { field: 'fees', width: 115, optional: 1 },
-  { field: 'refunds', width: 115, optional: 1 },
-  { field: 'net', width: 140 },
+  { field: 'gross' },
+  { field: 'fees', optional: 2 },
+  { field: 'refunds', optional: 2 },
+  { field: 'net' },
 ] as const;
 
 function BranchName({ branch }: { branch: Branch | undefined }): ReactElement {
@@ -46,10 +50,10 @@ function BranchName({ branch }: { branch: Branch | undefined }): ReactElement {
   const terms = useTexts(termTexts);
   if (!branch) return <Text weight="bold">{terms.allBranches}</Text>;
   return (
-    <TwoLines
-      title={<Text weight="medium">{branch.name}</Text>}
-      subtitle={branch.isHeadOffice ? `${branch.mid} · ${t.headOffice}` : branch.mid}
-    />
+    <View style={styles.names}>
+      <Text weight="medium">{branch.name}</Text>
+      <Note>{branch.isHeadOffice ? `${branch.mid} · ${t.headOffice}` : branch.mid}</Note>
+    </View>
   );
 }
 
@@ -66,7 +70,15 @@ function ActiveFlag({ branch }: { branch: Branch | undefined }): ReactElement | 
 }
 
 /** Where the table does not fit. */
-function Stacked({ line, bestGross }: { line: Line; bestGross: number }): ReactElement {
+function Stacked({
+  line,
+  bestGross,
+  withState,
+}: {
+  line: Line;
+  bestGross: number;
+  withState?: boolean;
+}): ReactElement {
   const t = useTexts(branchTexts);
   const terms = useTexts(termTexts);
   const format = useFormat();
@@ -85,7 +97,7 @@ function Stacked({ line, bestGross }: { line: Line; bestGross: number }): ReactE
       </View>
       {line.branch && <ShareBar share={line.gross / bestGross} />}
       <View style={[styles.spread, styles.wrapping]}>
-        <ActiveFlag branch={line.branch} />
+        {withState && <ActiveFlag branch={line.branch} />}
         <Note align="right" style={styles.net}>
           {facts.filter(Boolean).join(' · ')}
         </Note>
@@ -95,20 +107,24 @@ function Stacked({ line, bestGross }: { line: Line; bestGross: number }): ReactE
 }
 
 /** The branches by their gross, with a bar for each and their sum below. */
-export function BranchTable({ branches, revenue, onOpen }: Props): ReactElement {
+export function BranchTable({ byBranch, limit, withState, pressOf }: Props): ReactElement {
   const terms = useTexts(termTexts);
   const format = useFormat();
-  const [width, onLayout] = useWidth();
-  const totalsOf = new Map(revenue.byBranch.map((totals) => [totals.branchId, totals]));
+  const width = useRoom();
+  const { branches } = useBranches();
+  const { dense } = useLayout();
+  const total = sumTotals(byBranch);
+  const totalsOf = new Map(byBranch.map((totals) => [totals.branchId, totals]));
   const lines = branches
     .map((branch) => ({ ...(totalsOf.get(branch.id) ?? NO_TOTALS), branch }))
-    .sort((one, other) => other.gross - one.gross);
+    .sort((one, other) => other.gross - one.gross)
+    .slice(0, limit);
   const bestGross = lines[0]?.gross || 1;
 
   const allColumns: Column<Line>[] = [
     {
       title: terms.branch,
-      width: 215,
+      width: 160,
       cell: ({ branch, gross }) => (
         <View style={styles.named}>
           <BranchName branch={branch} />
@@ -116,45 +132,53 @@ export function BranchTable({ branches, revenue, onOpen }: Props): ReactElement 
         </View>
       ),
     },
-    { title: terms.status, width: 110, cell: ({ branch }) => <ActiveFlag branch={branch} /> },
+    ...(withState
+      ? [{ title: terms.status, width: 100, cell: ({ branch }: Line) => <ActiveFlag branch={branch} /> }]
+      : []),
     {
       title: terms.paymentStatuses.success,
-      width: 90,
+      width: 75,
       align: 'right',
-      optional: 2,
       cell: (line) => format.percent(successRate(line)),
     },
     ...FIGURES.map(({ field, ...fit }): Column<Line> => ({
       ...fit,
       title: terms[field],
+      width: 90,
+      amountOf: (line) => line[field],
       align: 'right',
       cell: (line) => <Money amount={line[field]} weight={line.branch ? 'medium' : 'bold'} />,
     })),
   ];
-  const columns = fitColumns(allColumns, width);
+  const columns = fitColumns(allColumns, width, [total, ...lines]);
   const contentOf = (line: Line): ReactElement =>
-    columns ? <TableCells columns={columns} item={line} /> : <Stacked line={line} bestGross={bestGross} />;
+    columns ? (
+      <TableCells columns={columns} item={line} />
+    ) : (
+      <Stacked line={line} bestGross={bestGross} withState={withState} />
+    );
 
   return (
-    <View onLayout={onLayout}>
+    <View>
       {columns && <TableHead columns={columns} />}
       {lines.map((line) => (
         <Touchable
           key={line.branch.id}
-          testID="list-row"
-          onPress={() => onOpen(line.branch)}
-          style={[styles.row, styles.ruled]}
+          {...pressOf(line.branch)}
+          style={[styles.row, styles.ruled, columns && dense && styles.dense]}
         >
           {contentOf(line)}
         </Touchable>
       ))}
-      <View style={styles.row}>{contentOf(revenue.totals)}</View>
+      <View style={[styles.row, columns && dense && styles.dense]}>{contentOf(total)}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { ...rowLayout, paddingVertical: space.md },
+  row: { ...rowLayout, paddingVertical: space.sm + space.xxs },
+  dense: { minHeight: size.touch, paddingVertical: space.xs + space.xxs },
+  names: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
   ruled: { borderBottomWidth: 1, borderColor: colors.line },
   named: { gap: space.xs + space.xxs, paddingRight: space.md },
   stack: { flex: 1, gap: space.sm },

@@ -33,7 +33,11 @@ export default function BranchesScreen(): ReactElement {
             ) : (
               <Loaded query={revenue}>
                 {(data) => (
-                  <BranchTable branches={branches} revenue={data} onOpen={({ id }) => setOpenedId(id)} />
+                  <BranchTable
+                    withState
+                    byBranch={data.byBranch}
+                    pressOf={({ id }) => ({ testID: 'list-row', onPress: () => setOpenedId(id) })}
+                  />
                 )}
               </Loaded>
             )

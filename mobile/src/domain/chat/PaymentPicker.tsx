@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Loaded, Money, Row, SearchField, SkeletonRows, Text } from '@/components';
+import { Identifier, Loaded, Money, Row, SearchField, SkeletonRows, Text } from '@/components';
 import { METHOD_ICONS, PAYMENT_STATUS_TONES } from '@/constants/icons';
 import { chatTexts } from '@/constants/texts/chat';
 import { termTexts } from '@/constants/texts/terms';
@@ -39,7 +39,7 @@ export function PaymentPicker({ onPick }: Props): ReactElement {
                   key={payment.id}
                   icon={METHOD_ICONS[payment.method]}
                   tone={PAYMENT_STATUS_TONES[payment.status]}
-                  title={payment.orderId}
+                  title={<Identifier>{payment.orderId}</Identifier>}
                   subtitle={terms.paymentStatuses[payment.status]}
                   value={<Money amount={payment.amount} />}
                   note={format.when(payment.createdAt)}

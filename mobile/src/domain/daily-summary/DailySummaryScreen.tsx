@@ -41,16 +41,17 @@ function useColumns(): Column<DaySummary>[] {
     title: terms[name],
     width,
     align: 'right',
+    amountOf: (day) => day[name],
     cell: (day) => <Money amount={day[name]} weight={name === 'net' ? 'bold' : 'regular'} />,
   });
   return [
     { title: terms.day, width: 90, cell: ({ date }) => <Text weight="medium">{format.day(date)}</Text> },
     { title: t.weekday, width: 80, optional: 2, under: terms.day, cell: ({ date }) => format.weekday(date) },
     { title: t.paid, width: 46, align: 'right', optional: 1, cell: (day) => format.number(day.successCount) },
-    figure('gross', 115),
-    figure('fees', 95),
-    figure('refunds', 100),
-    figure('net', 120),
+    figure('gross', 100),
+    figure('fees', 80),
+    figure('refunds', 80),
+    figure('net', 100),
   ];
 }
 

@@ -1,11 +1,10 @@
 import type { Dashboard } from '@merchant-payments/core/api';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Card, Money, ShareBar, Text, Touchable } from '@/components';
+import { type ReactElement, useState } from 'react';
+import { Button, Card } from '@/components';
+import { branchTexts } from '@/constants/texts/branches';
 import { dashboardTexts } from '@/constants/texts/dashboard';
-import { useBranches } from '@/lib/branches';
+import { BranchTable } from '@/domain/branches/BranchTable';
 import { useTexts } from '@/lib/texts';
-import { space } from '@/themes';
 import { type DashboardView, paymentsOf } from './view';
 
 interface Props {
@@ -13,37 +12,27 @@ interface Props {
   branches: Dashboard['byBranch'];
 }
 
-const MAX_SHOWN = 5;
+const FIRST_FEW = 5;
 
+/** The branches side by side, for everyone who sees more than one: the largest first, and the rest on request. */
 export function BranchesCard({ view, branches }: Props): ReactElement {
   const t = useTexts(dashboardTexts);
-  const { branchName } = useBranches();
-  const top = [...branches].sort((one, other) => other.gross - one.gross).slice(0, MAX_SHOWN);
-  const best = top[0]?.gross || 1;
+  const { showAll, showFewer } = useTexts(branchTexts);
+  const [whole, setWhole] = useState(false);
   return (
-    <Card flush title={t.byBranch} style={styles.card}>
-      {top.map(({ branchId, gross }) => (
-        <Touchable
-          key={branchId}
-          to={paymentsOf(view, { scope: branchId, status: 'captured' })}
-          style={styles.branch}
-        >
-          <View style={styles.line}>
-            <Text weight="medium" numberOfLines={2} style={styles.name}>
-              {branchName(branchId)}
-            </Text>
-            <Money amount={gross} />
-          </View>
-          <ShareBar share={gross / best} />
-        </Touchable>
-      ))}
+    <Card flush testID="branches" title={t.byBranch}>
+      <BranchTable
+        byBranch={branches}
+        limit={whole ? undefined : FIRST_FEW}
+        pressOf={({ id }) => ({ to: paymentsOf(view, { scope: id, status: 'captured' }) })}
+      />
+      {branches.length > FIRST_FEW && (
+        <Button
+          kind="plain"
+          label={whole ? showFewer : showAll(branches.length)}
+          onPress={() => setWhole(!whole)}
+        />
+      )}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexGrow: 1, paddingBottom: space.sm },
-  branch: { gap: space.xs + space.xxs, paddingHorizontal: space.lg, paddingVertical: space.sm },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  name: { flex: 1 },
-});

@@ -66,6 +66,7 @@ export function usePayoutCells(payouts: readonly Settlement[]): Cells {
     width,
     align: 'right',
     optional: 2,
+    amountOf: (payout) => signedTerms(payout)[name],
     cell: (payout) => format.money(signedTerms(payout)[name]),
   });
   return {
@@ -99,7 +100,7 @@ export function usePayoutCells(payouts: readonly Settlement[]): Cells {
       },
       {
         title: terms.bankRef,
-        width: 140,
+        width: 125,
         optional: 1,
         cell: ({ bankRef }) => (
           <Identifier weight="regular" color={colors.grey}>
@@ -107,21 +108,23 @@ export function usePayoutCells(payouts: readonly Settlement[]): Cells {
           </Identifier>
         ),
       },
-      term('gross', 120),
-      term('fees', 100),
-      term('refunds', 110),
+      term('gross', 100),
+      term('fees', 80),
+      term('refunds', 90),
       // With this, a row adds up to its amount due.
       {
         title: t.other,
-        width: 110,
+        width: 90,
         align: 'right',
         optional: 2,
+        amountOf: otherOf,
         cell: (payout) => format.money(otherOf(payout)),
       },
       {
         title: t.amountDue,
         width: 125,
         align: 'right',
+        amountOf: (payout) => payout.amountDue,
         cell: (payout) => <Money amount={payout.amountDue} />,
       },
     ],

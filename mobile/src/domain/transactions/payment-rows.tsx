@@ -65,6 +65,7 @@ export function usePaymentColumns(): Column<Transaction>[] {
     title: terms[field],
     width,
     align: 'right',
+    amountOf: (payment) => payment[field],
     optional,
     cell: (payment) => (isCaptured(payment.status) ? format.money(payment[field]) : '–'),
   });
@@ -85,7 +86,7 @@ export function usePaymentColumns(): Column<Transaction>[] {
     { title: terms.method, width: 120, cell: (payment) => terms.methods[payment.method] },
     { title: t.card, width: 50, optional: 1, under: terms.method, cell: cardEnding },
     { title: terms.status, width: 125, cell: (payment) => <PaymentStatusBadge status={payment.status} /> },
-    { title: terms.amount, width: 110, align: 'right', cell: amountOf },
+    { title: terms.amount, width: 110, align: 'right', amountOf: ({ amount }) => amount, cell: amountOf },
     ifTaken('fee', 80, 3),
     ifTaken('net', 110, 3),
   ];
