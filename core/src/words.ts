@@ -1,4 +1,4 @@
-import type { DiscrepancyKind } from './checks';
+import type { DiscrepancyCause, DiscrepancyKind } from './checks';
 import type { Language } from './language';
 import type { Method, PaymentStatus } from './payments';
 import type { PayoutStatus } from './payouts';
@@ -8,6 +8,7 @@ interface Words {
   paymentStatuses: Record<PaymentStatus, string>;
   payoutStatuses: Record<PayoutStatus, string>;
   discrepancyKinds: Record<DiscrepancyKind, string>;
+  discrepancyCauses: Record<DiscrepancyCause, string>;
 }
 
 /** What the API's codes are called, both on screen and in the files that the server writes. */
@@ -28,6 +29,24 @@ export const WORDS: Record<Language, Words> = {
       status_mismatch: 'Status mismatch',
       missing_in_bank: 'Missing at the bank',
       missing_in_unit: 'Missing in our records',
+    },
+    discrepancyCauses: {
+      amount_differs: 'Amounts differ',
+      settled_repeatedly: 'Settled more than once',
+      refund_unpaired: 'Unknown refund',
+      failed_at_bank: 'Failed at the bank',
+      charged_at_bank: 'Customer was charged',
+      gateway_conflict: 'Conflicting reports',
+      payment_not_listed: 'Not in the bank’s file',
+      refund_not_listed: 'Refund not at the bank',
+      refund_uncharged: 'Refunded but never charged',
+      refund_differs: 'Refund amounts differ',
+      refund_came_back: 'Refund came back',
+      return_unpaired: 'Unknown returned refund',
+      chargeback_unpaired: 'Unknown chargeback',
+      chargeback_won_unpaired: 'Chargeback given back',
+      unknown_payment: 'Not in our records',
+      unknown_refund: 'Refund of unknown payment',
     },
   },
   vi: {
@@ -51,6 +70,24 @@ export const WORDS: Record<Language, Words> = {
       status_mismatch: 'Lệch trạng thái',
       missing_in_bank: 'Thiếu ở ngân hàng',
       missing_in_unit: 'Thiếu ở hệ thống',
+    },
+    discrepancyCauses: {
+      amount_differs: 'Lệch số tiền',
+      settled_repeatedly: 'Quyết toán trùng',
+      refund_unpaired: 'Khoản hoàn không rõ',
+      failed_at_bank: 'Ngân hàng báo thất bại',
+      charged_at_bank: 'Khách đã bị trừ tiền',
+      gateway_conflict: 'Kết quả mâu thuẫn',
+      payment_not_listed: 'Ngân hàng không có',
+      refund_not_listed: 'Ngân hàng thiếu khoản hoàn',
+      refund_uncharged: 'Hoàn khi chưa trừ tiền',
+      refund_differs: 'Lệch số tiền hoàn',
+      refund_came_back: 'Khoản hoàn bị trả lại',
+      return_unpaired: 'Khoản trả lại không rõ',
+      chargeback_unpaired: 'Đòi bồi hoàn không rõ',
+      chargeback_won_unpaired: 'Đòi bồi hoàn được trả lại',
+      unknown_payment: 'Hệ thống không có',
+      unknown_refund: 'Hoàn cho giao dịch lạ',
     },
   },
 };

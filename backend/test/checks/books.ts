@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { addDays } from '@merchant-payments/core';
 import { loadBankRows } from '../support/bank-files';
 import { createMerchant } from '../support/merchant';
 
@@ -26,6 +28,8 @@ export async function openBooks(sandbox) {
     open: () => admin.list('/discrepancies'),
     resolved: () => admin.list('/discrepancies', { resolved: true }),
     resolve: ({ id }) => admin.post(`/discrepancies/${id}/resolve`, { note: 'Đã hỏi ngân hàng' }),
+    forProvider: (query = {}) =>
+      sandbox.provider.list('/provider/discrepancies', { unitId: merchant.id, ...query }),
     /** The payment's checkStatus, followed by the cause of each open discrepancy. */
     resultOf: async (payment) => {
       const { checkStatus, discrepancies } = await admin.get(`/transactions/${payment.id}`);
@@ -38,3 +42,19 @@ export async function openBooks(sandbox) {
 export const charge = ({ gatewayRef }, amount = 500_000) => ({ gatewayRef, amount });
 export const failure = (payment) => ({ ...charge(payment), status: 'failed' });
 export const refundRow = (payment, amount) => ({ ...charge(payment, amount), type: 'refund' });
+
+export const newKey = () => ({ 'idempotency-key': randomUUID() });
+const reason = 'Đã xác nhận với ngân hàng';
+
+export const tryToCorrect = ({ provider }, { gatewayRef }, change) =>
+  provider.send('POST', `/provider/payments/${gatewayRef}/corrections`, { reason, ...change }, newKey());
+export const returnRefund = ({ provider }, { id }) =>
+  provider.post(`/provider/refunds/${id}/return`, { reason });
+export const addChargeback = ({ provider, today }, { gatewayRef }, amount) =>
+  provider.post(
+    '/provider/chargebacks',
+    { gatewayRef, amount, fee: 0, reason, respondBy: addDays(today, 7) },
+    newKey(),
+  );
+export const winChargeback = ({ provider }, { id }) =>
+  provider.post(`/provider/chargebacks/${id}/outcome`, { outcome: 'won' });

@@ -1,8 +1,9 @@
 import { DAY_MS } from '@merchant-payments/core';
-import { expect, test, vi } from 'vitest';
+import pg from 'pg';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { loadBankRows } from '../support/bank-files';
-import { useSandbox } from '../support/sandbox';
-import { charge, openBooks } from './books';
+import { POSTGRES_URL, useSandbox } from '../support/sandbox';
+import { charge, failure, newKey, openBooks, returnRefund, tryToCorrect } from './books';
 
 const sandbox = useSandbox();
 
@@ -35,6 +36,48 @@ test('checks that race payments, conflicts and resolutions lose none of them', a
   expect(await books.recon()).toMatchObject({ matched: 90, unchecked: 0, mismatched: 0, missing: 0 });
   expect((await books.resolved()).filter(({ resolution }) => resolution === 'note')).toHaveLength(30);
 });
+
+test.runIf(POSTGRES_URL)(
+  'nobody waits for a running check, and the next one merges what both opened',
+  async () => {
+    const { merchant, admin, ...books } = await openBooks(sandbox);
+    const reports = Array.from({ length: 200 }, () => merchant.report());
+    await sandbox.report(...reports);
+    const refunded = await merchant.pay();
+    const refund = await merchant.refund(refunded, 1000);
+    await books.load([...reports.slice(0, 100).map(failure), charge(refunded)]);
+    const ids = (await books.open()).map(({ id }) => id);
+    await loadBankRows(sandbox, reports.map(failure), { mid: refunded.mid, refunds: true });
+
+    // The check stops at the counting, when it has written its findings and not committed them.
+    const blocker = new pg.Client({ connectionString: sandbox.env.DATABASE_URL });
+    await blocker.connect();
+    onTestFinished(() => blocker.end());
+    await blocker.query('begin; lock checked_days in exclusive mode');
+    const running = books.check();
+    const waiting = () =>
+      sandbox.sql("select from pg_locks where relation = 'checked_days'::regclass and not granted");
+    await vi.waitFor(async () => expect(await waiting()).toHaveLength(1), { timeout: 60_000 });
+
+    const results = await sandbox.report(
+      ...reports.map((report) => ({ ...report, status: 'failed' })).reverse(),
+    );
+    expect(results.filter(({ outcome }) => outcome === 'conflict')).toHaveLength(200);
+    await admin.post('/discrepancies/comments', { ids, body: 'Nhờ kiểm tra' }, newKey());
+    await admin.post('/discrepancies/resolve', { ids: ids.slice(0, 10), note: 'Đã rõ' });
+    await returnRefund(sandbox, refund);
+    expect((await tryToCorrect(sandbox, refunded, { amount: 400_000 })).status).toBe(200);
+    await blocker.query('commit');
+    await running;
+    await books.check();
+
+    const standing = await books.forProvider({ limit: 200, kind: 'status_mismatch' });
+    expect(standing.map(({ gatewayRef, cause }) => `${gatewayRef} ${cause}`).sort()).toEqual(
+      reports.map(({ gatewayRef }) => `${gatewayRef} failed_at_bank`).sort(),
+    );
+    expect(await books.resultOf(refunded)).toBe('mismatched amount_differs');
+  },
+);
 
 test('a load that a crash cut short counts for nothing, and is cleared away', async () => {
   const books = await openBooks(sandbox);

@@ -16,6 +16,8 @@ const BANK_RECORDS = {
   'failed, then success': (payment) => [failure(payment), charge(payment)],
   'success and a whole refund': (payment) => [charge(payment), refundRow(payment, 500_000)],
   'success and a negative row': (payment) => [charge(payment), charge(payment, -500_000)],
+  'a refund alone': (payment) => [refundRow(payment, 9_000_000)],
+  'twice and a whole refund': (payment) => [charge(payment), charge(payment), refundRow(payment, 500_000)],
   'success and a part refund': (payment) => [charge(payment), refundRow(payment, 200_000)],
 };
 
@@ -26,6 +28,7 @@ describe('the table of the rules', () => {
     [status, 'success and a whole refund', 'matched'],
     [status, 'success and a negative row', 'matched'],
     [status, 'success and a part refund', 'mismatched charged_at_bank'],
+    [status, 'a refund alone', 'mismatched refund_uncharged'],
     [status, 'none', 'matched'],
   ];
   test.each([
@@ -33,6 +36,7 @@ describe('the table of the rules', () => {
     ['success', 'failed, then success', 'matched'],
     ['success', 'another amount', 'mismatched amount_differs'],
     ['success', 'twice', 'mismatched settled_repeatedly'],
+    ['success', 'twice and a whole refund', 'matched'],
     ['success', 'failed', 'mismatched failed_at_bank'],
     ['success', 'none', 'mismatched payment_not_listed'],
     ['success', 'success and a negative row', 'mismatched refund_unpaired'],
@@ -102,8 +106,22 @@ describe('what a file covers', () => {
       'unchecked',
       'matched',
     ]);
-    expect((await books.recon()).checkedThrough).toBe(books.day);
-    expect((await books.recon({ scope: merchant.branches[1].id })).checkedThrough).toBeNull();
+  });
+
+  test('"checked through" is a day on which the unit’s own payments were all checked', async () => {
+    const { merchant, day, ...books } = await openBooks(sandbox);
+    const through = async (scope = 'all') => (await books.recon({ scope })).checkedThrough;
+    const payOn = (offset, fields = {}) =>
+      merchant.pay({ createdAt: vietnamInstant(addDays(day, offset), '08:00:00'), ...fields });
+    await books.load([], { from: addDays(day, -9) });
+    expect(await through()).toBeNull();
+
+    const [first, second] = [await payOn(-5), await payOn(-2, { method: 'ewallet' })];
+    await books.load([charge(first)], { from: addDays(day, -5), to: addDays(day, 20), method: 'qr' });
+    expect(await through()).toBe(addDays(day, -3));
+    expect(await through(merchant.branches[1].id)).toBeNull();
+    await books.load([charge(second)], { from: addDays(day, -2) });
+    expect(await through()).toBe(day);
   });
 
   test('a payment that arrives or is decided after the file waits for the next check', async () => {
@@ -185,18 +203,30 @@ describe('refunds', () => {
     expect(await books.resultOf(payment)).toBe('matched');
   });
 
-  test('a refund is missing only from a file that is stated to list refunds, however old its payment', async () => {
+  test('a refund is checked on its own day, and is missing only from a file that lists refunds', async () => {
     const books = await openBooks(sandbox);
     const oldDay = addDays(books.day, -100);
     const payment = await books.merchant.pay({ createdAt: vietnamInstant(oldDay, '10:00:00') });
     await books.load([charge(payment)], { from: oldDay });
-    await books.merchant.refund(payment, 200_000);
+    const { id } = await books.merchant.refund(payment, 200_000);
+    const result = async () => {
+      const { refunds, byDay } = await books.recon({ from: oldDay });
+      const { checkStatus } = await books.admin.get(`/refunds/${id}`);
+      expect(refunds).toEqual({ matched: 0, mismatched: 0, unchecked: 0, [checkStatus]: 1 });
+      expect(byDay[0].state).toBe('clean');
+      return `${checkStatus} ${byDay.at(-1).state}`;
+    };
+    expect(await result()).toBe('unchecked waiting');
     await books.load([]);
-    expect(await books.resultOf(payment)).toBe('matched');
+    expect(await result()).toBe('unchecked waiting');
     await books.load([], { refunds: true });
-    expect(await books.resultOf(payment)).toBe('mismatched refund_not_listed');
-    expect(await books.open()).toMatchObject([{ kind: 'missing_in_bank', day: oldDay, unitAmount: 200_000 }]);
+    expect(await result()).toBe('mismatched problems');
+    expect(await books.resultOf(payment)).toBe('matched refund_not_listed');
+    expect(await books.open()).toMatchObject([
+      { kind: 'missing_in_bank', day: books.day, refundId: id, unitAmount: 200_000 },
+    ]);
     await books.load([refundRow(payment, 200_000)], { from: addDays(books.day, 1) });
-    expect(await books.resultOf(payment)).toBe('matched');
+    expect(await result()).toBe('matched clean');
+    expect(await books.resolved()).toMatchObject([{ resolution: 'bank_agrees' }]);
   });
 });

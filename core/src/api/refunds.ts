@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { BANK_REFUSAL_CODES } from '../bank-refusals';
+import { CHECK_STATUSES } from '../checks';
 import { METHODS } from '../payments';
 import {
   FINAL_REFUND_STATUSES,
@@ -50,6 +51,8 @@ export const refund = z.object({
   /** Null unless the bank refused with a documented code. */
   failureCode: z.enum(BANK_REFUSAL_CODES).nullable(),
   failureReason: z.string().nullable(),
+  /** Against the bank's files, apart from its payment. It is unchecked until it has succeeded. */
+  checkStatus: z.enum(CHECK_STATUSES),
   /** The day on which it succeeded, else on which it was requested. */
   date: day,
   /** The payout that it was taken from, once it has succeeded. */

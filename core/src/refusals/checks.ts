@@ -1,3 +1,4 @@
+import { MAX_COMMENTS_OF_CASE } from '../checks';
 import { MAX_QUEUED_FILES } from '../recon-files';
 import { refusal } from './refusal';
 
@@ -13,6 +14,11 @@ export const checksRefusals = {
     'Tệp này đã hết hạn. Hãy yêu cầu lại.',
   ),
   already_resolved: refusal(409, 'This discrepancy is already resolved.', 'Sai lệch này đã được xử lý.'),
+  too_many_comments: refusal(
+    409,
+    `A discrepancy takes at most ${MAX_COMMENTS_OF_CASE} comments. Go on in the chat.`,
+    `Mỗi sai lệch có tối đa ${MAX_COMMENTS_OF_CASE} bình luận. Hãy trao đổi tiếp qua trò chuyện.`,
+  ),
   unreadable_file: refusal<{ problem: string; row?: number; column?: string }>(
     422,
     ({ problem, row, column }) =>

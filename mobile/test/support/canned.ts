@@ -135,8 +135,18 @@ export const SETTLEMENTS = numbered<Settlement>((index) => ({
   bankRef: null,
 }));
 
+const NONE = { count: 0, amount: 0 };
+const NO_TALLY = { matched: NONE, mismatched: NONE, missing: NONE, accepted: NONE, unchecked: NONE };
+
 export const RECON: Recon = {
   matched: 0,
+  accepted: 0,
+  refunds: { matched: 0, mismatched: 0, unchecked: 0 },
+  tally: {
+    payments: { ...NO_TALLY, unchecked: { count: ROWS, amount: TOTALS.gross } },
+    refunds: NO_TALLY,
+    bankOnly: NONE,
+  },
   unchecked: ROWS,
   matchedAmount: 0,
   uncheckedAmount: TOTALS.gross,

@@ -80,6 +80,7 @@ export function memoryCalls(messages: ChatMessage[]): Handlers {
           sentAt: null,
           approvedBy: null,
           approvedByName: null,
+          checkStatus: 'unchecked',
           returnedAt: null,
           returnSettlementId: null,
           returnPayoutDate: null,

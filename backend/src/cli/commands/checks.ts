@@ -1,4 +1,4 @@
-import { action, datedListing, group, showList, tabulating } from '../options';
+import { action, group, showList, tabulating } from '../options';
 import { printResult, yesOrNo } from '../output';
 import { connect, notFoundMeans } from '../provider';
 
@@ -35,28 +35,3 @@ const withdraw = action('withdraw', 'withdraw a bank file, as if it had never be
   });
 
 export const bankFiles = group('bank-files', 'list and withdraw the bank’s files', listFiles, withdraw);
-
-const listDiscrepancies = datedListing('list open discrepancies, those that belong to no unit included')
-  .option('--resolved', 'the resolved ones instead')
-  .action(({ unit, from, to, resolved = false, ...options }) =>
-    showList(
-      options,
-      'GET /provider/discrepancies',
-      { query: { unitId: unit, from, to, resolved: String(resolved) } },
-      {
-        day: (found) => found.day,
-        mid: (found) => found.mid,
-        gateway_ref: (found) => found.gatewayRef,
-        kind: (found) => found.kind,
-        our_amount: (found) => found.unitAmount,
-        bank_amount: (found) => found.bankAmount,
-        detail: (found) => found.detail,
-      },
-    ),
-  );
-
-export const discrepancies = group(
-  'discrepancies',
-  'see where the bank’s records differ from ours',
-  listDiscrepancies,
-);

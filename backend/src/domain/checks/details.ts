@@ -10,7 +10,16 @@ const SENTENCES: Record<DiscrepancyCause, (sides: Sides) => string> = {
   amount_differs: ({ ours, theirs }) => `We captured ${ours}, but the bank settled ${theirs}.`,
   settled_repeatedly: ({ ours, theirs }) =>
     `We captured ${ours} once, but the bank settled it more than once, ${theirs} in all.`,
-  refund_unpaired: ({ theirs }) => `The bank refunded ${theirs}, which pairs with no succeeded refund.`,
+  refund_unpaired: ({ theirs }) =>
+    `The bank refunded ${theirs}, which pairs with no refund or chargeback of ours.`,
+  refund_uncharged: ({ theirs }) =>
+    `The payment did not succeed here, but the bank refunded ${theirs}, which is more than it charged.`,
+  refund_differs: ({ ours, theirs }) => `We refunded ${ours}, but the bank refunded ${theirs}.`,
+  refund_came_back: ({ ours }) => `We refunded ${ours}, but the bank lists that refund as having come back.`,
+  return_unpaired: ({ theirs }) => `The bank lists a returned refund of ${theirs} that we have no record of.`,
+  chargeback_unpaired: ({ theirs }) => `The bank lists a chargeback of ${theirs} that we have no record of.`,
+  chargeback_won_unpaired: ({ theirs }) =>
+    `The bank gave back a chargeback of ${theirs} that we have not recorded as won.`,
   failed_at_bank: ({ ours }) => `We captured ${ours}, but the bank lists the payment as failed.`,
   charged_at_bank: ({ theirs }) => `The payment did not succeed here, but the bank settled ${theirs}.`,
   gateway_conflict: ({ ours, bankStatus }) =>

@@ -1,23 +1,58 @@
-import type { DiscrepancyKind, Period } from '@merchant-payments/core';
-import type { Discrepancy, Page } from '@merchant-payments/core/api';
-import type { InferResult } from 'kysely';
-import { recordActivity } from '@/domain/accounts/activity';
+import {
+  dayOf,
+  type DiscrepancyKind,
+  expected,
+  type Period,
+  periodLength,
+  type Side,
+} from '@merchant-payments/core';
+import type {
+  CallReply,
+  Discrepancy,
+  DiscrepancyCase,
+  DiscrepancyComment,
+  Page,
+  ProviderCase,
+  ProviderDiscrepancy,
+} from '@merchant-payments/core/api';
+import { type InferResult, sql } from 'kysely';
 import type { Context } from '@/lib/context';
-import type { Db } from '@/lib/database/connect';
 import { inBatches } from '@/lib/database/batches';
+import type { Db } from '@/lib/database/connect';
 import { inPeriod, type OpenPeriod } from '@/lib/database/filters';
 import { newestFirst, type Paging } from '@/lib/database/paging';
-import { found, refuse } from '@/lib/errors';
-import { type Viewer, type Visibility, within } from '@/lib/visibility';
+import { inSnapshot } from '@/lib/database/snapshot';
+import { found } from '@/lib/errors';
+import { type ProviderVisibility, type Visibility, within } from '@/lib/visibility';
 import { detailOf } from './details';
+import { REMEDY, toCorrection } from './remedies';
+import { suggestionFor } from './suggestions';
 
 export interface DiscrepancyFilters extends Paging, OpenPeriod {
   kind?: DiscrepancyKind[] | undefined;
+  turn?: Side | undefined;
   resolved: boolean;
 }
 
-/** Without `visible`, every unit's and those of no unit. */
-function selectDiscrepancies(db: Db, visible: Visibility | undefined) {
+/** A merchant's note closes the merchant's side alone. */
+export const IS_OPEN_FOR = {
+  merchant: sql<boolean>`(discrepancies.resolved_at is null)`,
+  provider: sql<boolean>`(discrepancies.ended_at is null and discrepancies.closed_at is null)`,
+} satisfies Record<Side, unknown>;
+
+/** As the last comment left it. Before any, it is for the merchant to look at, if it has one. */
+const TURN = sql<Side | null>`case
+  when not ${IS_OPEN_FOR.provider} then null
+  when discrepancies.unit_id is null then 'provider'
+  else coalesce(
+    (select turn from discrepancy_comments where discrepancy_id = discrepancies.id order by number desc limit 1),
+    'merchant')
+end`;
+
+export const COMMENT_COUNT = sql<number>`(
+  select count(*) from discrepancy_comments where discrepancy_id = discrepancies.id)`;
+
+function selectDiscrepancies(db: Db, visible: ProviderVisibility) {
   return db
     .selectFrom('discrepancies')
     .leftJoin('payments', 'payments.id', 'discrepancies.paymentId')
@@ -27,36 +62,98 @@ function selectDiscrepancies(db: Db, visible: Visibility | undefined) {
     .select(['payments.orderId', 'payments.method', 'payments.status as unitStatus'])
     .select(['bankFiles.id as fileId', 'bankFiles.name as fileName', 'fromDay', 'toDay', 'loadedAt'])
     .select('users.name as resolverName')
-    .$if(visible !== undefined, (query) => query.where(within(visible!, 'discrepancies')));
+    .select([TURN.as('turn'), COMMENT_COUNT.as('commentCount'), REMEDY.as('remedy')])
+    .where(within(visible, 'discrepancies'));
 }
 
-function toDiscrepancy(row: InferResult<ReturnType<typeof selectDiscrepancies>>[number]): Discrepancy {
-  const { fileId, fileName, fromDay, toDay, loadedAt, resolvedBy, resolverName } = row;
+type Row = InferResult<ReturnType<typeof selectDiscrepancies>>[number];
+
+function bankFileOf({ fileId, fileName, fromDay, toDay, loadedAt }: Row): Discrepancy['bankFile'] {
+  if (!fileId || !fromDay || !toDay || !loadedAt) return null;
+  return { id: fileId, name: fileName, from: fromDay, to: toDay, loadedAt };
+}
+
+function personOf(id: string | null, name: string | null): { id: string; name: string } | null {
+  return id === null ? null : { id, name: expected(name, 'the name of a user') };
+}
+
+function toDiscrepancy(row: Row): Discrepancy {
   return {
     ...row,
     transactionId: row.paymentId,
     detail: detailOf(row),
-    bankFile: fileId ? { id: fileId, name: fileName, from: fromDay!, to: toDay!, loadedAt: loadedAt! } : null,
+    bankFile: bankFileOf(row),
     row: row.rowNumber,
+    state: row.endedAt ? 'ended' : row.resolvedAt ? 'accepted' : 'open',
     resolved: row.resolvedAt !== null,
-    resolvedBy: resolvedBy ? { id: resolvedBy, name: resolverName! } : null,
+    resolvedBy: personOf(row.resolvedBy, row.resolverName),
+    correction: toCorrection(row),
   };
 }
 
-export async function listDiscrepancies(
+async function listFor(
+  side: Side,
   db: Db,
-  visible: Visibility | undefined,
-  { from, to, kind, resolved, ...paging }: DiscrepancyFilters,
+  visible: ProviderVisibility,
+  { from, to, kind, turn, resolved, ...paging }: DiscrepancyFilters,
 ): Promise<Page<Discrepancy>> {
   let query = selectDiscrepancies(db, visible)
     .where(inPeriod('discrepancies.day', { from, to }))
-    .where('resolvedAt', resolved ? 'is not' : 'is', null);
+    .where(resolved ? sql<boolean>`not ${IS_OPEN_FOR[side]}` : IS_OPEN_FOR[side]);
   if (kind) query = query.where('kind', 'in', kind);
+  if (turn) query = query.where(TURN, '=', turn);
   const page = await newestFirst(query, paging, 'discrepancies', 'detectedAt');
   return { ...page, items: page.items.map(toDiscrepancy) };
 }
 
-/** A period's discrepancies, open and resolved, oldest day first and a batch at a time. */
+export function listDiscrepancies(
+  db: Db,
+  visible: Visibility,
+  filters: DiscrepancyFilters,
+): Promise<Page<Discrepancy>> {
+  return listFor('merchant', db, visible, filters);
+}
+
+export async function listForProvider(
+  context: Context,
+  visible: ProviderVisibility,
+  filters: DiscrepancyFilters,
+): Promise<Page<ProviderDiscrepancy>> {
+  const page = await listFor('provider', context.db, visible, filters);
+  return { ...page, items: page.items.map(await advisor(context, page.items)) };
+}
+
+export async function getCaseForProvider(
+  context: Context,
+  visible: ProviderVisibility,
+  id: string,
+): Promise<ProviderCase> {
+  const theCase = await getCase(context.db, visible, id);
+  return { ...theCase, ...(await advisor(context, [theCase]))(theCase) };
+}
+
+/** Gives the function that adds to any of these what the provider sees besides. */
+async function advisor(
+  { db, clock }: Context,
+  discrepancies: Discrepancy[],
+): Promise<(discrepancy: Discrepancy) => ProviderDiscrepancy> {
+  const reversals = await db
+    .selectFrom('reversals')
+    .select('paymentId')
+    .where('paymentId', '=', sql<string>`any(${discrepancies.map((one) => one.transactionId)}::uuid[])`)
+    .execute();
+  const reversed = new Set<string | null>(reversals.map(({ paymentId }) => paymentId));
+  return (discrepancy) => {
+    const lifetime = { from: dayOf(discrepancy.detectedAt), to: dayOf(discrepancy.endedAt ?? clock.now()) };
+    return {
+      ...discrepancy,
+      ageDays: Math.max(0, periodLength(lifetime) - 1),
+      suggestion: suggestionFor(discrepancy, reversed.has(discrepancy.transactionId)),
+    };
+  };
+}
+
+/** A period's discrepancies in every state, oldest day first and a batch at a time. */
 export async function* streamDiscrepancies(
   db: Db,
   visible: Visibility,
@@ -70,7 +167,7 @@ export async function* streamDiscrepancies(
   for await (const batch of inBatches(db, rows)) yield batch.map(toDiscrepancy);
 }
 
-/** Open and resolved, newest first. */
+/** In every state, those of its refunds included, newest first. */
 export async function discrepanciesOfPayment(
   db: Db,
   visible: Visibility,
@@ -84,36 +181,42 @@ export async function discrepanciesOfPayment(
   return rows.map(toDiscrepancy);
 }
 
-export async function getDiscrepancy(db: Db, visible: Visibility, id: string): Promise<Discrepancy> {
-  const row = await selectDiscrepancies(db, visible).where('discrepancies.id', '=', id).executeTakeFirst();
-  return toDiscrepancy(found(row));
+export function getCase(db: Db, visible: ProviderVisibility, id: string): Promise<DiscrepancyCase> {
+  return inSnapshot(db, async (snapshot) => {
+    const row = await selectDiscrepancies(snapshot, visible)
+      .where('discrepancies.id', '=', id)
+      .executeTakeFirst();
+    return { ...toDiscrepancy(found(row)), comments: await commentsOf(snapshot, id) };
+  });
 }
 
-/** The same note from the same person again is harmless, so that a lost reply can be retried. */
-export async function resolveDiscrepancy(
-  context: Context,
-  { viewer, visible }: { viewer: Viewer; visible: Visibility },
-  id: string,
-  note: string,
-): Promise<Discrepancy> {
-  const resolved = await context.db.transaction().execute(async (trx) => {
-    const changed = await trx
-      .updateTable('discrepancies')
-      .set({ resolution: 'note', resolvedAt: context.clock.now(), resolvedBy: viewer.id, note })
-      .where(within(visible, 'discrepancies'))
-      .where('id', '=', id)
-      .where('resolvedAt', 'is', null)
-      .returning('gatewayRef')
-      .executeTakeFirst();
-    if (changed) {
-      await recordActivity(trx, context, viewer, {
-        action: 'discrepancy_resolved',
-        details: { ...changed, note },
-      });
-    }
-    return getDiscrepancy(trx, visible, id);
-  });
-  if (resolved.resolvedBy?.id !== viewer.id || resolved.note !== note) refuse('already_resolved');
-  context.events.emit('changed', { topic: 'checks', unitId: visible.unitId, branchId: resolved.branchId });
-  return resolved;
+async function commentsOf(db: Db, discrepancyId: string): Promise<DiscrepancyComment[]> {
+  const rows = await db
+    .selectFrom('discrepancyComments')
+    .leftJoin('users', 'users.id', 'authorId')
+    .select([
+      'discrepancyComments.id',
+      'kind',
+      'body',
+      'discrepancyComments.createdAt',
+      'authorId',
+      'users.name',
+    ])
+    .where('discrepancyId', '=', discrepancyId)
+    .orderBy('number')
+    .execute();
+  return rows.map(({ authorId, name, ...comment }) => ({ ...comment, author: personOf(authorId, name) }));
+}
+
+type OpenSummary = CallReply<'GET /discrepancies/open'>;
+
+export async function summarizeOpen(db: Db, visible: Visibility): Promise<OpenSummary> {
+  const { rows } = await sql<OpenSummary>`
+    select count(*), coalesce(sum(amount_at_stake), 0) as amount_at_stake, min(day) as "from", max(day) as "to",
+      count(*) filter (
+        where exists (select from discrepancy_comments where discrepancy_id = discrepancies.id) and ${TURN} = 'merchant'
+      ) as answered
+    from discrepancies where ${within(visible, 'discrepancies')} and ${IS_OPEN_FOR.merchant}
+  `.execute(db);
+  return expected(rows[0], 'one row of sums');
 }

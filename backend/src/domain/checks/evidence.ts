@@ -1,63 +1,83 @@
-import type { Day, DiscrepancyKind, Method } from '@merchant-payments/core';
+import type { DiscrepancyCause, Method } from '@merchant-payments/core';
+import type { BankRow, Debit, OurRecord, Remedy } from '@merchant-payments/core/check-rule';
 import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '@/lib/database/connect';
-import type { BankRow, OurRecord, SucceededRefund } from './verdict';
 
 /** Bounds memory when a file's reference column holds something else, such as one MID in every row. */
 const MAX_ROWS_OF_REFERENCE = 1000;
+
+/** Whose it is. The first two are null for a bank row whose MID is no branch's. */
+export interface Owner {
+  unitId: string | null;
+  branchId: string | null;
+  mid: string | null;
+}
+
+export type OwnedRow = BankRow & Owner;
 
 export interface CheckedPayment extends OurRecord {
   id: string;
   unitId: string;
   branchId: string;
   mid: string;
-  day: Day;
   method: Method;
+  revision: number;
 }
 
-/** One that is open, or that a person has resolved. */
+/** One that stands, or that a person has closed with a note. */
 export interface KnownDiscrepancy {
   id: string;
   unitId: string | null;
-  kind: DiscrepancyKind;
+  cause: DiscrepancyCause;
+  subject: string;
+  refundId: string | null;
   facts: string;
-  isOpen: boolean;
+  isAccepted: boolean;
+  hasEnded: boolean;
   isFileWithdrawn: boolean;
 }
 
 /** All that both sides, and earlier checks, say of one reference. */
 export interface Evidence {
   gatewayRef: string;
-  payment: CheckedPayment | undefined;
-  rows: BankRow[];
+  ours: CheckedPayment | undefined;
+  rows: OwnedRow[];
+  remedies: Remedy[];
+  /** Standing ones first, and then the oldest. */
   discrepancies: KnownDiscrepancy[];
 }
 
 export async function gatherEvidence(trx: Db, references: string[]): Promise<Evidence[]> {
   const isWanted = sql`gateway_ref = any (${references}::text[])`;
-  const payments = await byReference<Omit<CheckedPayment, 'refunds'>>(
+  const payments = await byReference<Omit<CheckedPayment, 'debits'>>(
     trx,
-    sql`select p.gateway_ref, p.id, p.unit_id, p.branch_id, b.mid, p.day, p.method, p.status, p.amount,
+    sql`select p.gateway_ref, p.id, p.unit_id, p.branch_id, b.mid, p.day, p.method, p.status, p.amount, p.revision,
         covering_file(p.day, b.mid, p.method, false) as covering_file, c.reported_status as conflicting_status
       from payments p
       join branches b on b.id = p.branch_id
       left join payment_conflicts c on c.payment_id = p.id
       where ${isWanted}`,
   );
-  const refunds = await byReference<SucceededRefund>(
+  const debits = await byReference<Debit>(
     trx,
-    sql`select p.gateway_ref, r.id, r.amount, r.day, covering_file(r.day, b.mid, p.method, true) as covering_file
+    sql`select p.gateway_ref, e.cause_id as id, e.kind, -e.amount as amount, coalesce(r.day, e.day) as day,
+        (r.created_at at time zone interval '+07:00')::date as requested_on,
+        case e.kind when 'refund' then covering_file(r.day, b.mid, p.method, true) end as covering_file,
+        exists (
+          select from entries back where back.cause_id = e.cause_id and back.kind in ('refund_returned', 'chargeback_won')
+        ) as came_back
       from payments p
-      join refunds r on r.payment_id = p.id and r.status = 'succeeded'
+      join entries e on e.payment_id = p.id and e.kind in ('refund', 'chargeback')
       join branches b on b.id = p.branch_id
+      left join refunds r on r.id = e.cause_id
       where ${isWanted}
-      order by r.settled_at, r.id`,
+      order by e.created_at, e.id`,
   );
-  const rows = await byReference<BankRow>(
+  const rows = await byReference<OwnedRow>(
     trx,
     sql`select r.*, b.unit_id, b.id as branch_id
       from unnest(${references}::text[]) as wanted (reference), lateral (
-        select gateway_ref, file_number, row_number, from_day as file_from, to_day as file_to, amount, kind <> 'payment' as is_refund,
+        select gateway_ref, file_number, row_number, from_day as file_from, to_day as file_to, amount, kind,
           succeeded, coalesce(day, from_day) as day, coalesce(bank_rows.mid, f.mid) as mid
         from bank_rows
         join bank_files f on f.number = file_number and f.in_force
@@ -68,20 +88,32 @@ export async function gatherEvidence(trx: Db, references: string[]): Promise<Evi
       left join branches b using (mid)
       order by file_number, row_number`,
   );
+  const remedies = await byReference<Remedy>(
+    trx,
+    sql`select gateway_ref, event as kind, coalesce(c.id, cause_id) as id, c.status_before, c.amount_before
+      from queued q
+      left join lateral (
+        select * from corrections where payment_id = q.payment_id and q.event = 'correction' order by number desc limit 1
+      ) c on true
+      where ${isWanted} and event <> 'refund' and coalesce(c.id, cause_id) is not null
+      order by event = 'chargeback'`,
+  );
   const discrepancies = await byReference<KnownDiscrepancy>(
     trx,
-    sql`select gateway_ref, d.id, unit_id, kind, facts, resolved_at is null as is_open,
-        f.withdrawn_at is not null as is_file_withdrawn
+    sql`select gateway_ref, d.id, unit_id, cause, subject, refund_id, facts, note is not null as is_accepted,
+        ended_at is not null as has_ended, f.withdrawn_at is not null as is_file_withdrawn
       from discrepancies d
       left join bank_files f on f.number = d.file_number
-      where ${isWanted} and (resolved_at is null or resolution = 'note')`,
+      where ${isWanted} and (ended_at is null or note is not null)
+      order by has_ended, detected_at, d.id`,
   );
   return references.map((gatewayRef) => {
     const [payment] = payments(gatewayRef);
     return {
       gatewayRef,
-      payment: payment && { ...payment, refunds: refunds(gatewayRef) },
+      ours: payment && { ...payment, debits: debits(gatewayRef) },
       rows: rows(gatewayRef),
+      remedies: remedies(gatewayRef),
       discrepancies: discrepancies(gatewayRef),
     };
   });

@@ -1,33 +1,39 @@
-import type { ReportedStatus } from '@merchant-payments/core';
+import type { Day } from '@merchant-payments/core';
+import { ofConflict } from '@merchant-payments/core/check-rule';
 import { sql } from 'kysely';
 import type { Db } from '@/lib/database/connect';
-import { rowSource } from '@/lib/database/rows';
+import type { Owner } from './evidence';
+import { openDiscrepancies, toStored } from './findings';
 
-export interface GatewayConflict {
-  paymentId: string;
-  reportedStatus: ReportedStatus;
+interface Contested extends Owner {
+  id: string;
+  gatewayRef: string;
+  amount: number;
+  day: Day;
+  conflictingStatus: 'success' | 'failed';
 }
 
-/** A payment has one conflict at most, so there is nothing more to tell one from another by. */
-export const CONFLICT_FACT = 'gateway_conflict';
-
-const conflictRows = rowSource<GatewayConflict>({ paymentId: 'uuid', reportedStatus: 'text' });
-
-/** Opens each payment's status_mismatch, or joins the one that a bank file has opened already. */
+/**
+ * Opens a discrepancy for each newly stored conflict, unless the payment's status is in question already.
+ * It only adds rows, so it never waits for a running check. The next one merges what both have opened.
+ */
 export async function openConflictDiscrepancies(
   trx: Db,
-  conflicts: readonly GatewayConflict[],
+  conflicts: readonly { paymentId: string }[],
   now: Date,
 ): Promise<void> {
-  await sql`
-    insert into discrepancies (unit_id, branch_id, mid, payment_id, gateway_ref, kind, cause, facts, day,
-      unit_amount, bank_amount, amount_at_stake, bank_status, detected_at, needs_check)
-    select p.unit_id, p.branch_id, b.mid, p.id, p.gateway_ref, 'status_mismatch', 'gateway_conflict',
-      ${CONFLICT_FACT}, p.day, p.amount, p.amount, p.amount, given.reported_status, ${now}, true
-    from ${conflictRows.table(conflicts)}
-    join payments p on p.id = given.payment_id
-    join branches b on b.id = p.branch_id
-    on conflict (gateway_ref, kind) where resolved_at is null
-      do update set facts = discrepancies.facts || ' ' || excluded.facts, needs_check = true
+  const { rows } = await sql<Contested>`
+    with contested as (
+      select p.id, p.unit_id, p.branch_id, b.mid, p.gateway_ref, p.amount, p.day, reported_status as conflicting_status
+      from payments p join payment_conflicts c on c.payment_id = p.id join branches b on b.id = p.branch_id
+      where p.id = any (${conflicts.map(({ paymentId }) => paymentId)}::uuid[])
+    ), queued as (
+      insert into check_queue (gateway_ref, event) select gateway_ref, 'conflict' from contested
+    )
+    select * from contested where not exists (
+      select from discrepancies where payment_id = contested.id and subject = 'status_mismatch' and ended_at is null
+    )
   `.execute(trx);
+  const findings = rows.map((payment) => toStored(ofConflict(payment), payment.gatewayRef, payment));
+  await openDiscrepancies(trx, findings, now);
 }

@@ -1,155 +1,144 @@
-import {
-  type CheckStatus,
-  type Day,
-  DISCREPANCY_KINDS,
-  type DiscrepancyKind,
-  isCaptured,
-  KIND_OF_CAUSE,
-  type Resolution,
-} from '@merchant-payments/core';
+import { type CheckStatus, type Day, isCaptured } from '@merchant-payments/core';
+import { checkReference, type CheckResult, presumedStatus } from '@merchant-payments/core/check-rule';
 import { sql } from 'kysely';
 import type { Db } from '@/lib/database/connect';
 import { rowSource } from '@/lib/database/rows';
-import type { Evidence } from './evidence';
-import { type Finding, judge, type Verdict } from './verdict';
+import type { CheckedPayment, Evidence } from './evidence';
+import { openDiscrepancies, planDiscrepancies, setRevisionsAside } from './findings';
 
-interface OpenDiscrepancy extends Omit<Finding, 'facts' | 'row'> {
-  gatewayRef: string;
-  kind: DiscrepancyKind;
-  unitId: string | null;
-  branchId: string | null;
-  mid: string | null;
-  paymentId: string | null;
-  day: Day;
-  facts: string;
-  rowNumber: number | null;
-}
-
-interface Closing {
-  id: string;
-  resolution: Resolution;
-}
-
-interface PaymentOutcome {
-  paymentId: string;
+interface OnDay {
   unitId: string;
   day: Day;
   branchId: string;
+}
+
+interface PaymentOutcome extends OnDay {
+  paymentId: string;
   method: string;
   capturedAmount: number;
-  /** Null where the status follows from the payment's day being covered or not. */
+  revision: number;
+  /** Null where it is the presumed one. */
   status: CheckStatus | null;
 }
 
-const openRows = rowSource<OpenDiscrepancy>({
-  gatewayRef: 'text',
-  kind: 'text',
-  unitId: 'uuid',
-  branchId: 'uuid',
-  mid: 'text',
+interface RefundOutcome extends OnDay {
+  refundId: string;
+  amount: number;
+  isReturned: boolean;
+  status: CheckStatus;
+}
+
+const onDay = { unitId: 'uuid', day: 'date', branchId: 'uuid' } as const;
+const paymentRows = rowSource<PaymentOutcome>({
+  ...onDay,
   paymentId: 'uuid',
-  day: 'date',
-  cause: 'text',
-  facts: 'text',
-  unitAmount: 'bigint',
-  bankAmount: 'bigint',
-  amountAtStake: 'bigint',
-  bankStatus: 'text',
-  fileNumber: 'integer',
-  rowNumber: 'integer',
-});
-const closingRows = rowSource<Closing>({ id: 'uuid', resolution: 'text' });
-const outcomeRows = rowSource<PaymentOutcome>({
-  paymentId: 'uuid',
-  unitId: 'uuid',
-  day: 'date',
-  branchId: 'uuid',
   method: 'text',
   capturedAmount: 'bigint',
+  revision: 'bigint',
+  status: 'text',
+});
+const refundRows = rowSource<RefundOutcome>({
+  ...onDay,
+  refundId: 'uuid',
+  amount: 'bigint',
+  isReturned: 'boolean',
   status: 'text',
 });
 
-/** Judges each reference and stores what follows. Gives the units whose discrepancies this may have changed. */
-export async function recordOutcomes(trx: Db, cases: Evidence[], now: Date): Promise<string[]> {
-  const open: OpenDiscrepancy[] = [];
-  const closings: Closing[] = [];
-  const outcomes: PaymentOutcome[] = [];
-  for (const evidence of cases) {
-    const verdict = judge(evidence.payment, evidence.rows);
-    const stillOpen = DISCREPANCY_KINDS.flatMap((kind) => openOfKind(kind, evidence, verdict) ?? []);
-    open.push(...stillOpen);
-    closings.push(...closingsOf(evidence, verdict, stillOpen));
-    outcomes.push(...outcomeOf(evidence, verdict));
-  }
-  await storeDiscrepancies(trx, open, closings, now);
-  await storeExceptions(trx, outcomes);
-  const known = cases.flatMap((evidence) => evidence.discrepancies);
-  return [...open, ...known].flatMap(({ unitId }) => unitId ?? []);
+/** Applies the rule to each reference and stores what follows. Gives the units that have new discrepancies. */
+export async function recordOutcomes(trx: Db, references: Evidence[], now: Date): Promise<string[]> {
+  const checked = references.map((evidence) => {
+    const result = checkReference(evidence.ours, evidence.rows);
+    return { ours: evidence.ours, result, ...planDiscrepancies(evidence, result) };
+  });
+  const opened = checked.flatMap((reference) => reference.opened);
+  await openDiscrepancies(trx, opened, now);
+  await setRevisionsAside(
+    trx,
+    checked.flatMap(({ continued }) => continued),
+    checked.flatMap(({ ended }) => ended),
+  );
+  await storeStatuses(
+    trx,
+    checked.flatMap(({ ours, result }) => (ours ? outcomeOfPayment(ours, result) : [])),
+    checked.flatMap(({ ours, result }) => (ours ? outcomesOfRefunds(ours, result) : [])),
+  );
+  return opened.flatMap(({ unitId }) => unitId ?? []);
 }
 
-/** A finding stays resolved while a person has accepted every one of its facts. */
-function openOfKind(
-  kind: DiscrepancyKind,
-  { gatewayRef, payment, discrepancies }: Evidence,
-  verdict: Verdict,
-): OpenDiscrepancy | undefined {
-  const findings = verdict.findings.filter(({ cause }) => KIND_OF_CAUSE[cause] === kind);
-  if (findings.length === 0) return undefined;
-  const accepted = new Set(discrepancies.flatMap(({ isOpen, facts }) => (isOpen ? [] : facts.split(' '))));
-  const shown = findings.find(({ facts }) => !facts.every((fact) => accepted.has(fact)));
-  if (!shown) return undefined;
-  const { unitId, branchId, mid, day } = payment ?? shown.row!;
-  const facts = findings.flatMap((finding) => finding.facts).join(' ');
-  const place = { unitId, branchId, mid, day, paymentId: payment?.id ?? null };
-  return { ...shown, ...place, gatewayRef, kind, facts, rowNumber: shown.row?.rowNumber ?? null };
+function outcomeOfPayment(payment: CheckedPayment, { status }: CheckResult): PaymentOutcome {
+  return {
+    ...payment,
+    paymentId: payment.id,
+    capturedAmount: isCaptured(payment.status) ? payment.amount : 0,
+    status: status === presumedStatus(payment) ? null : status,
+  };
 }
 
-function closingsOf({ discrepancies }: Evidence, verdict: Verdict, stillOpen: OpenDiscrepancy[]): Closing[] {
-  return discrepancies
-    .filter(({ isOpen, kind }) => isOpen && !stillOpen.some((open) => open.kind === kind))
-    .map(({ id, isFileWithdrawn }) => {
-      if (verdict.status === 'matched') return { id, resolution: 'bank_agrees' };
-      return { id, resolution: isFileWithdrawn ? 'file_withdrawn' : 'facts_changed' };
-    });
+function outcomesOfRefunds({ unitId, branchId }: CheckedPayment, { refunds }: CheckResult): RefundOutcome[] {
+  return refunds.map(({ refund: { id, day, amount, cameBack }, status }) => ({
+    ...{ unitId, day, branchId, refundId: id },
+    ...{ amount, isReturned: cameBack, status },
+  }));
 }
 
-function outcomeOf({ payment }: Evidence, { status }: Verdict): PaymentOutcome[] {
-  if (!payment) return [];
-  const isException = status === 'mismatched' || (status === 'matched' && payment.coveringFile === null);
-  const capturedAmount = isCaptured(payment.status) ? payment.amount : 0;
-  return [{ ...payment, paymentId: payment.id, capturedAmount, status: isException ? status : null }];
-}
-
-async function storeDiscrepancies(
-  trx: Db,
-  open: OpenDiscrepancy[],
-  closings: Closing[],
-  now: Date,
-): Promise<void> {
+/** Also adds their days to changed_days, to be counted again. */
+async function storeStatuses(trx: Db, payments: PaymentOutcome[], refunds: RefundOutcome[]): Promise<void> {
   await sql`
-    update discrepancies set resolution = given.resolution, resolved_at = ${now}
-    from ${closingRows.table(closings)} where discrepancies.id = given.id
-  `.execute(trx);
-  await sql`
-    insert into discrepancies (${openRows.columns}, detected_at)
-    select given.*, ${now} from ${openRows.table(open)}
-    on conflict (gateway_ref, kind) where resolved_at is null do update
-    set (${openRows.columns}) = (select ${openRows.columns} from (select excluded.*) latest)
-  `.execute(trx);
-}
-
-/** Also adds the payments' totals to changed_totals, to be counted again. */
-async function storeExceptions(trx: Db, outcomes: PaymentOutcome[]): Promise<void> {
-  await sql`
-    with outcomes as (select * from ${outcomeRows.table(outcomes)}),
+    with of_payments as (select * from ${paymentRows.table(payments)}),
     removed as (
-      delete from check_exceptions where payment_id in (select payment_id from outcomes where status is null)
+      delete from check_exceptions where payment_id in (select payment_id from of_payments where status is null)
     ),
     added as (
-      insert into check_exceptions (${outcomeRows.columns}) select * from outcomes where status is not null
-      on conflict (payment_id) do update set status = excluded.status
+      insert into check_exceptions (${paymentRows.columns}) select * from of_payments where status is not null
+      on conflict (payment_id) do update
+      set status = excluded.status, captured_amount = excluded.captured_amount, revision = excluded.revision
+    ),
+    of_refunds as (
+      insert into checked_refunds (${refundRows.columns}) select * from ${refundRows.table(refunds)}
+      on conflict (refund_id) do update set status = excluded.status, is_returned = excluded.is_returned
+      returning unit_id, day
     )
-    insert into changed_totals (unit_id, day, branch_id, method)
-    select distinct unit_id, day, branch_id, method from outcomes
+    insert into changed_days select unit_id, day from of_payments union select unit_id, day from of_refunds
   `.execute(trx);
+}
+
+/** From the days' totals and their exceptions: no payment is read. Gives the units that were counted. */
+export async function countDaysAgain(trx: Db): Promise<string[]> {
+  await sql`analyze changed_days`.execute(trx);
+  const { rows } = await sql<{ unitId: string }>`
+    with days as materialized (select distinct unit_id, day from changed_days),
+    removed_of_units as (
+      delete from checked_days where branch_id is null and (unit_id, day) in (table days)
+    ),
+    removed_of_branches as (
+      delete from checked_days where branch_id is not null and (unit_id, day) in (table days)
+    ),
+    exceptions as (
+      select unit_id, day, branch_id, status, covered, count(*), sum(captured_amount) as amount
+      from days join check_exceptions using (unit_id, day) join checked_totals using (unit_id, day, branch_id, method)
+      group by 1, 2, 3, 4, 5
+    ),
+    added as (
+      insert into checked_days
+      select unit_id, day, branch_id, subject, status, sum(count), sum(amount)
+      from (
+        select unit_id, day, branch_id, 'payments' as subject, 'matched' as status,
+          success_count + failed_count + cancelled_count as count, gross as amount
+        from days join daily_totals using (unit_id, day) join checked_totals using (unit_id, day, branch_id, method)
+        where covered
+        union all
+        select unit_id, day, branch_id, 'payments', 'matched', -count, -amount from exceptions where covered
+        union all
+        select unit_id, day, branch_id, 'payments', status, count, amount from exceptions where status <> 'unchecked'
+        union all
+        select unit_id, day, branch_id, 'refunds', status, 1, amount
+        from days join checked_refunds using (unit_id, day) where not is_returned
+      ) counted
+      group by unit_id, day, subject, status, rollup (branch_id)
+      having sum(count) > 0
+    )
+    select distinct unit_id from days
+  `.execute(trx);
+  return rows.map(({ unitId }) => unitId);
 }

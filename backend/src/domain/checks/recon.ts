@@ -1,166 +1,136 @@
 import {
+  CAUSE_RULES,
   type CheckDayState,
   type Day,
+  dayOf,
   daysOf,
   DISCREPANCY_KINDS,
   type DiscrepancyKind,
   type Period,
   sumMoney,
 } from '@merchant-payments/core';
-import type { CallReply, CheckDay, Recon } from '@merchant-payments/core/api';
-import { sql } from 'kysely';
-import { methodTotals } from '@/domain/reports/daily-totals';
-import type { Db } from '@/lib/database/connect';
+import type { CheckDay, Counted, Recon, Tally } from '@merchant-payments/core/api';
+import type { Context } from '@/lib/context';
 import { inSnapshot } from '@/lib/database/snapshot';
-import { type Visibility, within } from '@/lib/visibility';
-import { CHECK_JOB } from './bank-files';
+import type { Visibility } from '@/lib/visibility';
+import {
+  countByDay,
+  countDiscrepancies,
+  type DayCount,
+  type DiscrepancyCount,
+  type Measure,
+  type Subject,
+} from './day-counts';
 import { type DiscrepancyFilters, listDiscrepancies } from './discrepancies';
-
-interface PaymentCounts {
-  day: Day;
-  payments: number;
-  pending: number;
-  gross: number;
-  matched: number;
-  matchedAmount: number;
-  mismatched: number;
-  mismatchedAmount: number;
-}
-
-interface DiscrepancyCounts {
-  day: Day;
-  kind: DiscrepancyKind;
-  open: number;
-  resolved: number;
-  amountAtStake: number;
-}
-
-function sumOf<Field extends string>(rows: readonly Record<Field, number>[], field: Field): number {
-  return sumMoney(rows.map((row) => row[field]));
-}
+import { progressOfCheck } from './progress';
 
 /** Read from one snapshot, so that the counts, the days and the list agree while a check commits. */
-export function getRecon(db: Db, visible: Visibility, query: Period & DiscrepancyFilters): Promise<Recon> {
+export function getRecon(
+  { db, clock }: Context,
+  visible: Visibility,
+  query: Period & DiscrepancyFilters,
+): Promise<Recon> {
   return inSnapshot(db, async (snapshot) => {
-    const payments = await countPayments(snapshot, visible, query);
+    const counts = await countByDay(snapshot, visible, query);
     const discrepancies = await countDiscrepancies(snapshot, visible, query);
+    const [payments, refunds] = [tallyOf(counts, 'payments'), tallyOf(counts, 'refunds')];
+    const bankOnly = discrepancies.filter(({ cause }) => CAUSE_RULES[cause].about === 'row');
     return {
-      ...paymentFigures(payments),
+      matched: payments.matched.count,
+      accepted: payments.accepted.count,
+      unchecked: payments.unchecked.count,
+      matchedAmount: payments.matched.amount,
+      uncheckedAmount: payments.unchecked.amount,
+      pending: countOf(counts, 'payments', 'pending'),
+      refunds: {
+        matched: refunds.matched.count,
+        mismatched: countOf(counts, 'refunds', 'mismatched'),
+        unchecked: refunds.unchecked.count,
+      },
+      tally: { payments, refunds, bankOnly: openAmong(bankOnly) },
       ...discrepancyFigures(discrepancies),
-      ...(await progressOfCheck(snapshot, visible)),
-      byDay: stripOfDays(query, payments, discrepancies),
+      ...(await progressOfCheck(snapshot, visible, dayOf(clock.now()))),
+      byDay: stripOfDays(query, counts, discrepancies),
       discrepancies: await listDiscrepancies(snapshot, visible, query),
     };
   });
 }
 
-function paymentFigures(
-  days: PaymentCounts[],
-): Pick<Recon, 'matched' | 'unchecked' | 'pending' | 'matchedAmount' | 'uncheckedAmount'> {
-  const [matched, matchedAmount] = [sumOf(days, 'matched'), sumOf(days, 'matchedAmount')];
+function sumOf<Field extends string>(rows: readonly Record<Field, number>[], field: Field): number {
+  return rows.reduce((sum, row) => sum + row[field], 0);
+}
+
+function rowsOf(counts: DayCount[], subject: Subject, ...measures: Measure[]): DayCount[] {
+  return counts.filter((row) => row.subject === subject && measures.includes(row.measure));
+}
+
+function countOf(counts: DayCount[], subject: Subject, ...measures: Measure[]): number {
+  return sumOf(rowsOf(counts, subject, ...measures), 'count');
+}
+
+function tallyOf(counts: DayCount[], subject: Subject): Tally {
+  const line = (measure: Measure, ...less: Measure[]): Counted => {
+    const [added, taken] = [rowsOf(counts, subject, measure), rowsOf(counts, subject, ...less)];
+    return {
+      count: sumOf(added, 'count') - sumOf(taken, 'count'),
+      amount: sumMoney([...added.map(({ amount }) => amount), ...taken.map(({ amount }) => -amount)]),
+    };
+  };
   return {
-    matched,
-    matchedAmount,
-    unchecked: sumOf(days, 'payments') - matched - sumOf(days, 'mismatched'),
-    uncheckedAmount: sumMoney([sumOf(days, 'gross'), -matchedAmount, -sumOf(days, 'mismatchedAmount')]),
-    pending: sumOf(days, 'pending'),
+    matched: line('matched'),
+    mismatched: line('open'),
+    missing: line('missing'),
+    accepted: line('mismatched', 'open', 'missing'),
+    unchecked: subject === 'payments' ? line('all', 'matched', 'mismatched') : line('unchecked'),
   };
 }
 
+function openAmong(counts: DiscrepancyCount[]): Counted {
+  return { count: sumOf(counts, 'open'), amount: sumMoney(counts.map(({ amountAtStake }) => amountAtStake)) };
+}
+
 function discrepancyFigures(
-  counts: DiscrepancyCounts[],
+  counts: DiscrepancyCount[],
 ): Pick<Recon, 'mismatched' | 'missing' | 'mismatchedAmount' | 'missingAmount' | 'openByKind' | 'resolved'> {
-  const ofKinds = (...kinds: DiscrepancyKind[]): DiscrepancyCounts[] =>
-    counts.filter(({ kind }) => kinds.includes(kind));
-  const mismatched = ofKinds('amount_mismatch', 'status_mismatch');
-  const missing = ofKinds('missing_in_bank', 'missing_in_unit');
-  const openByKind = Object.fromEntries(
-    DISCREPANCY_KINDS.map((kind) => [kind, sumOf(ofKinds(kind), 'open')]),
-  );
+  const openOf = (...kinds: DiscrepancyKind[]): Counted =>
+    openAmong(counts.filter(({ cause }) => kinds.includes(CAUSE_RULES[cause].kind)));
+  const mismatched = openOf('amount_mismatch', 'status_mismatch');
+  const missing = openOf('missing_in_bank', 'missing_in_unit');
+  const openByKind = Object.fromEntries(DISCREPANCY_KINDS.map((kind) => [kind, openOf(kind).count]));
   return {
-    mismatched: sumOf(mismatched, 'open'),
-    missing: sumOf(missing, 'open'),
-    mismatchedAmount: sumOf(mismatched, 'amountAtStake'),
-    missingAmount: sumOf(missing, 'amountAtStake'),
+    mismatched: mismatched.count,
+    missing: missing.count,
+    mismatchedAmount: mismatched.amount,
+    missingAmount: missing.amount,
     openByKind: openByKind as Recon['openByKind'],
     resolved: sumOf(counts, 'resolved'),
   };
 }
 
-function stripOfDays(
-  period: Period,
-  payments: PaymentCounts[],
-  discrepancies: DiscrepancyCounts[],
-): CheckDay[] {
-  const paymentsByDay = new Map(payments.map((counts) => [counts.day, counts]));
-  const openByDay = new Map<Day, number>();
-  for (const { day, open } of discrepancies) openByDay.set(day, (openByDay.get(day) ?? 0) + open);
+function byDay<Row extends { day: Day }>(rows: Row[]): (day: Day) => Row[] {
+  const groups = new Map<Day, Row[]>();
+  for (const row of rows) groups.set(row.day, [...(groups.get(row.day) ?? []), row]);
+  return (day) => groups.get(day) ?? [];
+}
+
+function stripOfDays(period: Period, counts: DayCount[], discrepancies: DiscrepancyCount[]): CheckDay[] {
+  const [countsOn, discrepanciesOn] = [byDay(counts), byDay(discrepancies)];
   return daysOf(period).map((date) => {
-    const { payments: all = 0, matched = 0, mismatched = 0 } = paymentsByDay.get(date) ?? {};
-    const counts = { matched, unchecked: all - matched - mismatched, open: openByDay.get(date) ?? 0 };
-    return { date, state: stateOfDay(all, counts), ...counts };
+    const ofDay = countsOn(date);
+    const figures = {
+      matched: countOf(ofDay, 'payments', 'matched'),
+      unchecked: countOf(ofDay, 'payments', 'all') - countOf(ofDay, 'payments', 'matched', 'mismatched'),
+      uncheckedRefunds: countOf(ofDay, 'refunds', 'unchecked'),
+      open: sumOf(discrepanciesOn(date), 'open'),
+      accepted: sumOf(discrepanciesOn(date), 'accepted'),
+    };
+    return { date, state: stateOfDay(figures, countOf(ofDay, 'refunds', 'matched')), ...figures };
   });
 }
 
-function stateOfDay(
-  payments: number,
-  { unchecked, open }: { unchecked: number; open: number },
-): CheckDayState {
-  if (open > 0) return 'problems';
-  if (unchecked > 0) return 'waiting';
-  return payments > 0 ? 'clean' : 'empty';
-}
-
-async function countPayments(db: Db, visible: Visibility, { from, to }: Period): Promise<PaymentCounts[]> {
-  const { rows } = await sql<PaymentCounts>`
-    select day, payments, pending, gross, coalesce(matched, 0) as matched, coalesce(mismatched, 0) as mismatched,
-      coalesce(matched_amount, 0) as matched_amount, coalesce(mismatched_amount, 0) as mismatched_amount
-    from (
-      select day, sum(success_count + failed_count + cancelled_count + pending_count) as payments,
-        sum(pending_count) as pending, sum(gross) as gross
-      from ${methodTotals(visible, { from, to })} group by day
-    ) totals
-    left join (
-      select day, sum(matched_count) as matched, sum(matched_amount) as matched_amount,
-        sum(mismatched_count) as mismatched, sum(mismatched_amount) as mismatched_amount
-      from checked_totals where ${within(visible, 'checked_totals')} and day between ${from} and ${to} group by day
-    ) seen using (day)
-  `.execute(db);
-  return rows;
-}
-
-async function countDiscrepancies(
-  db: Db,
-  visible: Visibility,
-  { from, to }: Period,
-): Promise<DiscrepancyCounts[]> {
-  const { rows } = await sql<DiscrepancyCounts>`
-    select day, kind, count(*) - count(resolved_at) as open, count(resolved_at) as resolved,
-      coalesce(sum(amount_at_stake) filter (where resolved_at is null), 0) as amount_at_stake
-    from discrepancies where ${within(visible, 'discrepancies')} and day between ${from} and ${to}
-    group by day, kind
-  `.execute(db);
-  return rows;
-}
-
-type Progress = Pick<Recon, 'checkedThrough' | 'lastRunAt'>;
-
-async function progressOfCheck(db: Db, visible: Visibility): Promise<Progress> {
-  const { rows } = await sql<Progress>`
-    select max(to_day) as checked_through, (select last_run_at from job_runs where name = ${CHECK_JOB}) as last_run_at
-    from bank_files
-    where counted and in_force
-      and (mid is null or mid in (select mid from branches where ${within(visible, 'branches', 'id')}))
-  `.execute(db);
-  return rows[0]!;
-}
-
-type OpenSummary = CallReply<'GET /discrepancies/open'>;
-
-export async function summarizeOpen(db: Db, visible: Visibility): Promise<OpenSummary> {
-  const { rows } = await sql<OpenSummary>`
-    select count(*), coalesce(sum(amount_at_stake), 0) as amount_at_stake, min(day) as "from", max(day) as "to"
-    from discrepancies where ${within(visible, 'discrepancies')} and resolved_at is null
-  `.execute(db);
-  return rows[0]!;
+function stateOfDay(day: Omit<CheckDay, 'date' | 'state'>, matchedRefunds: number): CheckDayState {
+  if (day.open > 0) return 'problems';
+  if (day.unchecked + day.uncheckedRefunds > 0) return 'waiting';
+  if (day.accepted > 0) return 'accepted';
+  return day.matched + matchedRefunds > 0 ? 'clean' : 'empty';
 }

@@ -1,6 +1,7 @@
 import { type Day, type PayoutMode, STUCK_REFUND_MS } from '@merchant-payments/core';
 import type { Page, ParsedInput, ProviderRefund, Refund } from '@merchant-payments/core/api';
 import { sql } from 'kysely';
+import { REFUND_CHECK_STATUS } from '@/domain/checks/check-status';
 import { modeOnDay, type PayoutPlace, payoutPlaceOf, withSettlementId } from '@/domain/ledger/payout-of';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
@@ -40,7 +41,7 @@ function selectFromAnyUnit(db: Db) {
     .innerJoin('users', 'users.id', 'refunds.requestedBy')
     .select(REFUND_COLUMNS)
     .select(['payments.orderId', 'payments.gatewayRef', 'payments.method', 'payments.cardMasked'])
-    .select('users.name as requestedByName')
+    .select(['users.name as requestedByName', REFUND_CHECK_STATUS.as('checkStatus')])
     .select(modeOnDay(sql.ref('refunds.unitId'), sql.ref('returnPayoutDay')).as('returnPayoutMode'))
     .select(sql<string | null>`(select name from users where id = refunds.approved_by)`.as('approvedByName'));
 }

@@ -70,6 +70,7 @@ async function save(
       cardMasked,
       settlementId: null,
       returnSettlementId: null,
+      checkStatus: 'unchecked',
     };
   } catch (error) {
     if (LIMITS.includes(brokenConstraint(error) ?? '')) return undefined;

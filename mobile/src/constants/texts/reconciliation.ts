@@ -1,7 +1,8 @@
-import { type CheckDayState, formatNumber } from '@merchant-payments/core';
+import { type CheckDayState, formatNumber, type TallyLine } from '@merchant-payments/core';
 import { counted, defineTexts } from '@/lib/texts';
 
 const payments = (count: number): string => counted(count, 'payment', 'payments');
+const refunds = (count: number): string => counted(count, 'refund', 'refunds');
 const vi = (count: number): string => formatNumber(count, 'vi');
 
 export const reconTexts = defineTexts({
@@ -14,22 +15,37 @@ export const reconTexts = defineTexts({
     nothingOpen: 'No open discrepancies',
     through: (verdict: string, day: string) => `${verdict} through ${day}`,
     agree: (count: number) => `${counted(count, 'payment agrees', 'payments agree')} with the bank’s files.`,
-    wereResolved: (count: number) => `${counted(count, 'discrepancy was', 'discrepancies were')} resolved.`,
+    refundsAgree: (count: number) =>
+      `${counted(count, 'refund agrees', 'refunds agree')} with the bank’s files.`,
+    wereAccepted: (count: number) =>
+      `${counted(count, 'difference was', 'differences were')} accepted with a note, so the books do not match in full.`,
+    refundsWaiting: (count: number) => `${refunds(count)} not checked yet.`,
+    refundsWaitForBank: (count: number) =>
+      `${refunds(count)} will be checked once a bank file lists that day’s refunds.`,
     notChecked: 'Not checked yet',
     partlyChecked: 'Only partly checked',
     stillWaiting: (count: number) => `${payments(count)} not checked yet.`,
     waitForBank: (count: number) => `${payments(count)} will be checked once the bank’s file is in.`,
     nothingToCheck: 'Nothing to check',
-    noPayments: 'There are no payments in this period.',
+    noPayments: 'There are no payments or refunds in this period.',
     lastRun: (time: string) => `last run ${time}`,
     outside: (count: number) =>
       `${counted(count, 'open discrepancy', 'open discrepancies')} outside this period`,
-    matched: 'Matched',
-    mismatched: 'Mismatched',
-    missing: 'Missing',
+    lines: {
+      matched: 'Matched',
+      mismatched: 'Mismatched',
+      missing: 'Missing at the bank',
+      accepted: 'Accepted',
+      unchecked: 'Not checked yet',
+    } satisfies Record<TallyLine, string>,
+    payments,
+    refunds,
+    bankOnly: (count: number, amount: string) =>
+      `Missing in our records: ${counted(count, 'entry', 'entries')} in the bank’s files, ${amount}`,
     dayByDay: 'Day by day',
     dayStates: {
       clean: 'Clean',
+      accepted: 'Differences accepted',
       problems: 'Problems',
       waiting: 'Waiting',
       empty: 'No payments',
@@ -37,7 +53,11 @@ export const reconTexts = defineTexts({
     matchedCount: (count: number) => `${formatNumber(count, 'en')} matched`,
     openCount: (count: number) => `${formatNumber(count, 'en')} open`,
     uncheckedCount: (count: number) => `${formatNumber(count, 'en')} not checked`,
+    uncheckedRefunds: (count: number) => `${refunds(count)} not checked`,
+    acceptedCount: (count: number) => `${formatNumber(count, 'en')} accepted`,
     discrepancies: 'Discrepancies',
+    anyTurn: 'Anyone’s turn',
+    turn: 'Whose turn',
     kind: 'Kind',
     allKinds: 'All kinds',
     noneOpen: 'Nothing to resolve',
@@ -45,8 +65,8 @@ export const reconTexts = defineTexts({
     noneYet: 'No findings yet',
     noneYetHint: 'Payments that are not checked yet may still turn out to differ.',
     noneResolved: 'Nothing was resolved in this period',
-    noneOfKind: 'None of this kind',
-    noneOfKindHint: 'Choose another kind or period.',
+    noneOfKind: 'None fit these filters',
+    noneOfKindHint: 'Choose another kind, turn or period.',
   },
   vi: {
     subtitle: 'So khớp số liệu với ngân hàng',
@@ -56,24 +76,46 @@ export const reconTexts = defineTexts({
     nothingOpen: 'Không còn sai lệch cần xử lý',
     through: (verdict, day) => `${verdict} đến hết ${day}`,
     agree: (count) => `${vi(count)} giao dịch khớp với tệp của ngân hàng.`,
-    wereResolved: (count) => `${vi(count)} sai lệch đã được xử lý.`,
+    refundsAgree: (count) => `${vi(count)} khoản hoàn khớp với tệp của ngân hàng.`,
+    wereAccepted: (count) =>
+      `${vi(count)} sai lệch đã được chấp nhận kèm ghi chú, nên số liệu chưa khớp hoàn toàn.`,
+    refundsWaiting: (count) => `${vi(count)} khoản hoàn chưa đối soát.`,
+    refundsWaitForBank: (count) =>
+      `${vi(count)} khoản hoàn sẽ được đối soát khi có tệp ngân hàng liệt kê các khoản hoàn của ngày đó.`,
     notChecked: 'Chưa đối soát',
     partlyChecked: 'Mới đối soát một phần',
     stillWaiting: (count) => `${vi(count)} giao dịch chưa đối soát.`,
     waitForBank: (count) => `${vi(count)} giao dịch sẽ được đối soát khi có tệp của ngân hàng.`,
     nothingToCheck: 'Không có gì để đối soát',
-    noPayments: 'Không có giao dịch nào trong khoảng thời gian này.',
+    noPayments: 'Không có giao dịch hay khoản hoàn nào trong khoảng thời gian này.',
     lastRun: (time) => `chạy lúc ${time}`,
     outside: (count) => `Còn ${vi(count)} sai lệch ngoài khoảng thời gian này`,
-    matched: 'Khớp',
-    mismatched: 'Lệch',
-    missing: 'Thiếu',
+    lines: {
+      matched: 'Khớp',
+      mismatched: 'Lệch',
+      missing: 'Thiếu ở ngân hàng',
+      accepted: 'Đã chấp nhận',
+      unchecked: 'Chưa đối soát',
+    },
+    payments: (count) => `${vi(count)} giao dịch`,
+    refunds: (count) => `${vi(count)} khoản hoàn`,
+    bankOnly: (count, amount) => `Thiếu ở hệ thống: ${vi(count)} khoản trong tệp ngân hàng, ${amount}`,
     dayByDay: 'Theo từng ngày',
-    dayStates: { clean: 'Khớp', problems: 'Có sai lệch', waiting: 'Đang chờ', empty: 'Không phát sinh' },
+    dayStates: {
+      clean: 'Khớp',
+      accepted: 'Đã chấp nhận sai lệch',
+      problems: 'Có sai lệch',
+      waiting: 'Đang chờ',
+      empty: 'Không phát sinh',
+    },
     matchedCount: (count) => `${vi(count)} khớp`,
     openCount: (count) => `${vi(count)} sai lệch`,
     uncheckedCount: (count) => `${vi(count)} chưa đối soát`,
+    uncheckedRefunds: (count) => `${vi(count)} khoản hoàn chưa đối soát`,
+    acceptedCount: (count) => `${vi(count)} đã chấp nhận`,
     discrepancies: 'Sai lệch',
+    anyTurn: 'Mọi bên',
+    turn: 'Bên cần xử lý',
     kind: 'Loại',
     allKinds: 'Mọi loại',
     noneOpen: 'Không có gì cần xử lý',
@@ -81,7 +123,7 @@ export const reconTexts = defineTexts({
     noneYet: 'Chưa phát hiện sai lệch',
     noneYetHint: 'Các giao dịch chưa đối soát vẫn có thể bị lệch.',
     noneResolved: 'Chưa có sai lệch nào được xử lý',
-    noneOfKind: 'Không có sai lệch loại này',
-    noneOfKindHint: 'Hãy chọn loại hoặc khoảng thời gian khác.',
+    noneOfKind: 'Không có sai lệch nào khớp bộ lọc',
+    noneOfKindHint: 'Hãy chọn loại, bên xử lý hoặc khoảng thời gian khác.',
   },
 });

@@ -1,4 +1,4 @@
-import { DISCREPANCY_KINDS } from '@merchant-payments/core';
+import { DISCREPANCY_KINDS, SIDES } from '@merchant-payments/core';
 import type { Discrepancy, Page, Recon } from '@merchant-payments/core/api';
 import { type ReactElement, useState } from 'react';
 import { DataList, FilterBar, HeaderAction, ListDetail, Screen, useShownData } from '@/components';
@@ -11,10 +11,12 @@ import { useOnline } from '@/lib/connection';
 import { choiceIn, periodIn } from '@/lib/filters';
 import { useSelection } from '@/lib/selection';
 import { useTexts } from '@/lib/texts';
+import { ChoiceBar } from './discrepancies/ChoiceBar';
 import { useDiscrepancyCells } from './discrepancies/discrepancy-rows';
 import { DiscrepancyDetail } from './discrepancies/DiscrepancyDetail';
 import { DiscrepancyFilters } from './discrepancies/DiscrepancyFilters';
 import { NoDiscrepancies } from './discrepancies/NoDiscrepancies';
+import { useChoice } from './discrepancies/use-choice';
 import { FilesPane } from './files/FilesPane';
 import { RequestFileSheet } from './files/RequestFileSheet';
 import { Summary } from './summary/Summary';
@@ -35,13 +37,23 @@ export default function ReconciliationScreen(): ReactElement {
   const [requesting, setRequesting] = useState(false);
 
   const range = { ...periodIn(params, DEFAULT_DAYS), scope: params.scope };
-  const filters = { kind: choiceIn(params.kind, DISCREPANCY_KINDS), resolved: params.status === 'resolved' };
+  const filters = {
+    kind: choiceIn(params.kind, DISCREPANCY_KINDS),
+    turn: choiceIn(params.turn, SIDES),
+    resolved: params.status === 'resolved',
+  };
   const query = { ...range, ...filters, resolved: String(filters.resolved) };
   const list = usePagesIn('GET /recon', discrepanciesOf, { query });
   // The verdict is the same under any of the list's own filters, so it stays while one of them loads.
   const unfiltered = usePagesIn('GET /recon', discrepanciesOf, { query: { ...range, resolved: 'false' } });
   const recon = useShownData(unfiltered)?.pages[0];
-  const cells = useDiscrepancyCells();
+  const choice = useChoice(JSON.stringify(query));
+  const cells = useDiscrepancyCells(choice);
+  const mayChoose = !filters.resolved && list.items.length > 1 && !choice.isChoosing;
+  const beginChoice = (): void => {
+    if (selection.selected) selection.close();
+    choice.begin();
+  };
 
   const request = (): void => setRequesting(true);
   const showFiles = (): void => selection.select(FILES);
@@ -63,7 +75,9 @@ export default function ReconciliationScreen(): ReactElement {
   const header = (
     <>
       {recon && <Summary recon={recon} scope={range.scope} />}
-      {(recon || filters.kind || filters.resolved) && <DiscrepancyFilters recon={recon} {...filters} />}
+      {(recon || Object.values(filters).some(Boolean)) && (
+        <DiscrepancyFilters recon={recon} {...filters} onChoose={mayChoose ? beginChoice : undefined} />
+      )}
     </>
   );
 
@@ -76,11 +90,12 @@ export default function ReconciliationScreen(): ReactElement {
           query={list}
           items={list.items}
           keyOf={(discrepancy) => discrepancy.id}
-          selection={selection}
+          {...(choice.isChoosing ? { onPress: choice.toggle } : { selection })}
           resetKey={JSON.stringify(range)}
           header={header}
           empty={recon && <NoDiscrepancies recon={recon} {...filters} />}
         />
+        {choice.isChoosing && <ChoiceBar choice={choice} query={query} />}
       </Screen>
       {requesting && (
         <RequestFileSheet {...range} onClose={() => setRequesting(false)} onQueued={showFiles} />

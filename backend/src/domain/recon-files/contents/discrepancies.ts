@@ -1,10 +1,12 @@
-import { dayOf } from '@merchant-payments/core';
+import { type Day, dayOf } from '@merchant-payments/core';
 import type { Discrepancy } from '@merchant-payments/core/api';
 import { streamDiscrepancies } from '@/domain/checks/discrepancies';
 import type { PackedRows } from '@/lib/spreadsheets/packed-rows';
 import type { Sheet } from '@/lib/spreadsheets/sheet';
 import { type RecordColumn, sheetOfRecords } from './columns';
 import type { Source } from './source';
+
+const dayOrNone = (instant: string | null): Day | null => instant && dayOf(instant);
 
 const COLUMNS: RecordColumn<Discrepancy>[] = [
   { name: 'date', kind: 'day', width: 12, cell: (row) => row.day },
@@ -16,7 +18,7 @@ const COLUMNS: RecordColumn<Discrepancy>[] = [
     name: 'state',
     kind: { words: 'states' },
     width: 12,
-    cell: (row) => (row.resolved ? 'resolved' : 'open'),
+    cell: (row) => (row.state === 'ended' ? 'resolved' : row.state),
   },
   { name: 'our_amount', kind: 'number', width: 16, cell: (row) => row.unitAmount },
   { name: 'bank_amount', kind: 'number', width: 16, cell: (row) => row.bankAmount },
@@ -27,10 +29,20 @@ const COLUMNS: RecordColumn<Discrepancy>[] = [
   { name: 'bank_file', kind: 'text', width: 28, cell: (row) => row.bankFile?.name ?? null },
   { name: 'bank_row', kind: 'number', width: 11, cell: (row) => row.row },
   { name: 'found_date', kind: 'day', width: 12, cell: (row) => dayOf(row.detectedAt) },
-  { name: 'resolved_date', kind: 'day', width: 14, cell: (row) => row.resolvedAt && dayOf(row.resolvedAt) },
-  { name: 'resolution', kind: { words: 'resolutions' }, width: 26, cell: (row) => row.resolution },
+  { name: 'resolved_date', kind: 'day', width: 14, cell: (row) => dayOrNone(row.endedAt ?? row.resolvedAt) },
+  {
+    name: 'resolution',
+    kind: { words: 'resolutions' },
+    width: 26,
+    cell: (row) => row.ending ?? row.resolution,
+  },
   { name: 'resolved_by', kind: 'text', width: 24, cell: (row) => row.resolvedBy?.name ?? null },
   { name: 'note', kind: 'text', width: 50, cell: (row) => row.note },
+  { name: 'cause', kind: { words: 'discrepancyCauses' }, width: 28, cell: (row) => row.cause },
+  { name: 'turn', kind: { words: 'sides' }, width: 16, cell: (row) => row.turn },
+  { name: 'correction', kind: 'number', width: 16, cell: (row) => row.correction?.difference ?? null },
+  { name: 'payout_date', kind: 'day', width: 14, cell: (row) => row.correction?.payoutDate ?? null },
+  { name: 'correction_reason', kind: 'text', width: 36, cell: (row) => row.correction?.reason ?? null },
 ];
 
 export function discrepanciesSheet({ snapshot, visible, period, texts }: Source): Sheet<PackedRows> {

@@ -1,6 +1,6 @@
 import { dayEnd, dayStart } from '@merchant-payments/core';
 import { type RawBuilder, sql } from 'kysely';
-import { checkStatusOf, seenOf } from '@/domain/checks/check-status';
+import { checkStatusOf, REFUND_CHECK_STATUS, seenOf } from '@/domain/checks/check-status';
 import { PAYMENT_FEE_VAT } from '@/domain/ledger/vat';
 import { PAYMENT_NET } from '@/domain/payments/captured';
 import { inJoinedBatches } from '@/lib/database/batches';
@@ -40,7 +40,7 @@ const COLUMNS: RowColumn[] = [
   { name: 'amount', kind: 'number', width: 16, payment: sql`payments.amount`, refund: sql`-refunds.amount` },
   { name: 'fee', kind: 'number', width: 14, payment: sql`payments.fee`, refund: '0' },
   { name: 'net', kind: 'number', width: 16, payment: PAYMENT_NET, refund: sql`-refunds.amount` },
-  { name: 'check_status', kind: { words: 'checkStatuses' }, width: 16, ...both(CHECK_STATUS) },
+  { name: 'check_status', kind: { words: 'checkStatuses' }, width: 16, payment: CHECK_STATUS, refund: REFUND_CHECK_STATUS },
   { name: 'payout_date', kind: 'day', width: 13, shared: true, payment: sql`payments.payout_day`, refund: sql`refunds.payout_day` },
   { name: 'payout_bank_ref', kind: 'text', width: 22, shared: true, ...both(sql`payouts.bank_ref`) },
   { name: 'requested_by', kind: 'text', width: 28, payment: '', refund: emailOf(sql`refunds.requested_by`) },

@@ -1,5 +1,16 @@
-import type { Day, DiscrepancyCause, DiscrepancyKind, Method, Resolution } from '@merchant-payments/core';
-import type { Discrepancy, UsedColumns } from '@merchant-payments/core/api';
+import type {
+  BankStatus,
+  CommentKind,
+  Day,
+  DiscrepancyCause,
+  DiscrepancyKind,
+  Ending,
+  Method,
+  RemedyKind,
+  Resolution,
+  Side,
+} from '@merchant-payments/core';
+import type { UsedColumns } from '@merchant-payments/core/api';
 import type { Generated, GeneratedAlways } from 'kysely';
 import type { Instant } from './columns';
 
@@ -28,10 +39,6 @@ export interface CheckTables {
     method: Method;
     revision: number;
     covered: boolean;
-    matchedCount: number;
-    matchedAmount: number;
-    mismatchedCount: number;
-    mismatchedAmount: number;
   };
   discrepancies: {
     id: Generated<string>;
@@ -47,14 +54,31 @@ export interface CheckTables {
     unitAmount: number | null;
     bankAmount: number | null;
     amountAtStake: number;
-    bankStatus: Discrepancy['bankStatus'];
+    bankStatus: BankStatus | null;
     fileNumber: number | null;
     rowNumber: number | null;
     detectedAt: Instant;
-    needsCheck: Generated<boolean>;
     resolution: Resolution | null;
     resolvedAt: Instant | null;
     resolvedBy: string | null;
     note: string | null;
+    subject: string;
+    refundId: string | null;
+    closedAt: Instant | null;
+    endedAt: Instant | null;
+    ending: Ending | null;
+    remedyKind: RemedyKind | null;
+    remedyId: string | null;
+  };
+  discrepancyComments: {
+    id: Generated<string>;
+    number: GeneratedAlways<number>;
+    discrepancyId: string;
+    authorId: string | null;
+    kind: CommentKind;
+    body: string;
+    turn: Side;
+    idempotencyKey: string | null;
+    createdAt: Instant;
   };
 }

@@ -21,7 +21,27 @@ interface PairProps {
   tabular?: boolean;
 }
 
-const ABOUT_A_REFUND: DiscrepancyCause[] = ['refund_unpaired', 'refund_not_listed', 'unknown_refund'];
+/** What the two amounts are of. */
+const COMPARED: Record<DiscrepancyCause, 'payment' | 'refund' | 'chargeback'> = {
+  amount_differs: 'payment',
+  settled_repeatedly: 'payment',
+  failed_at_bank: 'payment',
+  charged_at_bank: 'payment',
+  refund_uncharged: 'payment',
+  gateway_conflict: 'payment',
+  payment_not_listed: 'payment',
+  unknown_payment: 'payment',
+  refund_differs: 'refund',
+  refund_came_back: 'refund',
+  refund_not_listed: 'refund',
+  refund_unpaired: 'refund',
+  return_unpaired: 'refund',
+  unknown_refund: 'refund',
+  chargeback_unpaired: 'chargeback',
+  chargeback_won_unpaired: 'chargeback',
+};
+
+const HAS_DIFFERENCE: DiscrepancyCause[] = ['amount_differs', 'settled_repeatedly', 'refund_differs'];
 
 function Pair({ label, sides, differs, tabular }: PairProps): ReactElement {
   const t = useTexts(discrepancyTexts);
@@ -50,34 +70,40 @@ export function Comparison({ discrepancy }: Props): ReactElement {
   const t = useTexts(discrepancyTexts);
   const terms = useTexts(termTexts);
   const format = useFormat();
-  const { cause, kind, unitAmount, bankAmount, unitStatus, bankStatus, amountAtStake } = discrepancy;
+  const { cause, kind, unitAmount, bankAmount, bankStatus, amountAtStake, ending, correction } = discrepancy;
+  const unitStatus = correction?.before?.status ?? discrepancy.unitStatus;
   const money = (amount: number | null): string | null => (amount === null ? null : format.money(amount));
-  const isRefund = ABOUT_A_REFUND.includes(cause);
+  const compared = COMPARED[cause];
   return (
-    <Card testID="comparison">
+    <Card testID="comparison" title={ending ? t.asFound : undefined}>
       <View style={styles.sides}>
-        <Text variant="subheading">{t.ours}</Text>
-        <Text variant="subheading">{cause === 'gateway_conflict' ? t.gateway : t.bank}</Text>
+        <Text variant={ending ? 'body' : 'subheading'}>{t.ours}</Text>
+        <Text variant={ending ? 'body' : 'subheading'}>
+          {cause === 'gateway_conflict' ? t.gateway : t.bank}
+        </Text>
       </View>
       <View style={styles.pairs}>
         <Pair
           tabular
-          label={isRefund ? t.refund : terms.amount}
+          label={compared === 'payment' ? terms.amount : t[compared]}
           sides={[money(unitAmount), money(bankAmount)]}
           differs={unitAmount !== bankAmount}
         />
-        {!isRefund && (
+        {cause === 'refund_came_back' && (
+          <Pair differs label={terms.status} sides={[t.paidOut, t.cameBack]} />
+        )}
+        {compared === 'payment' && (
           <Pair
             label={terms.status}
             sides={[
               unitStatus && terms.paymentStatuses[unitStatus],
               bankStatus && terms.paymentStatuses[bankStatus],
             ]}
-            differs={kind === 'status_mismatch'}
+            differs={kind === 'status_mismatch' || cause === 'refund_uncharged'}
           />
         )}
       </View>
-      {kind === 'amount_mismatch' && !isRefund ? (
+      {HAS_DIFFERENCE.includes(cause) ? (
         <KeyValue total label={t.difference}>
           <Money
             signed

@@ -1,74 +1,54 @@
-import { RESOLVING_ROLES } from '@merchant-payments/core';
 import type { Discrepancy } from '@merchant-payments/core/api';
-import type { ReactElement } from 'react';
-import {
-  Button,
-  Card,
-  DetailPane,
-  Loaded,
-  Note,
-  Notice,
-  StatusBadge,
-  Text,
-  useShownData,
-} from '@/components';
+import { type ReactElement, useState } from 'react';
+import { Button, Card, DetailPane, Loaded, Text, useShownData } from '@/components';
+import { MENU_ICONS } from '@/constants/icons';
 import { discrepancyTexts } from '@/constants/texts/discrepancies';
+import { causeTexts } from '@/constants/texts/discrepancy-causes';
 import { useCall } from '@/lib/api/hooks';
-import { useFormat } from '@/lib/format';
-import { useUser } from '@/lib/session';
 import { useTexts } from '@/lib/texts';
 import { colors } from '@/themes';
-import { useStateWords } from './discrepancy-rows';
+import { CaseState } from './CaseState';
+import { Comments } from './Comments';
 import { Comparison } from './Comparison';
 import { Facts } from './Facts';
-import { ResolveButton } from './ResolveButton';
+import { RemarkButtons, useMayResolve } from './RemarkButtons';
+import { type RemarkPurpose, RemarkSheet } from './RemarkSheet';
+import { RemedyCard } from './RemedyCard';
 
 interface Props {
   id: string;
 }
 
-interface PartProps {
-  discrepancy: Discrepancy;
-}
-
-function State({ discrepancy }: PartProps): ReactElement {
+function NextStep({ discrepancy }: { discrepancy: Discrepancy }): ReactElement {
   const t = useTexts(discrepancyTexts);
-  const format = useFormat();
-  const stateWords = useStateWords();
-  const { resolution, resolvedAt, resolvedBy, note } = discrepancy;
-  if (!resolution || !resolvedAt) {
-    return <StatusBadge tone="negative" label={stateWords(discrepancy)} />;
-  }
+  const causes = useTexts(causeTexts);
+  const mayResolve = useMayResolve();
+  const { cause, resolved, turn, transactionId, refundId, gatewayRef } = discrepancy;
+  const isOurTurn = !resolved && turn === 'merchant';
   return (
-    <Notice
-      tone="positive"
-      title={resolvedBy ? t.resolvedBy(resolvedBy.name) : t.resolvedItself}
-      text={resolution === 'note' ? (note ?? '') : t.resolutions[resolution]}
-    >
-      <Note>{format.dateTime(resolvedAt)}</Note>
-    </Notice>
-  );
-}
-
-function NextStep({ discrepancy, mayResolve }: PartProps & { mayResolve: boolean }): ReactElement {
-  const t = useTexts(discrepancyTexts);
-  const { cause, resolved, transactionId, gatewayRef } = discrepancy;
-  return (
-    <Card title={resolved ? undefined : t.nextStep}>
-      {!resolved && <Text>{t.causes[cause].next}</Text>}
+    <Card title={isOurTurn ? t.nextStep : undefined}>
+      {isOurTurn && <Text>{causes[cause].next}</Text>}
       {!resolved && !mayResolve && <Text color={colors.grey}>{t.whoResolves}</Text>}
+      {refundId !== null && (
+        <Button
+          kind="outline"
+          icon={MENU_ICONS.refunds.outline}
+          label={t.openRefund}
+          to={{ screen: 'refunds', params: { id: refundId } }}
+        />
+      )}
       {transactionId !== null && (
         <Button
           kind="outline"
-          icon="receipt-outline"
+          icon={MENU_ICONS.transactions.outline}
           label={t.openPayment}
           to={{ screen: 'transactions', params: { id: transactionId } }}
         />
       )}
       <Button
-        kind="outline"
-        icon="chatbubbles-outline"
-        label={t.askProvider}
+        kind="plain"
+        icon={MENU_ICONS.chat.outline}
+        label={t.askInChat}
         to={{
           screen: 'chat',
           params: transactionId ? { transaction: transactionId } : { reference: gatewayRef },
@@ -80,27 +60,38 @@ function NextStep({ discrepancy, mayResolve }: PartProps & { mayResolve: boolean
 
 export function DiscrepancyDetail({ id }: Props): ReactElement {
   const t = useTexts(discrepancyTexts);
-  const { role } = useUser();
+  const causes = useTexts(causeTexts);
   const query = useCall('GET /discrepancies/:id', { params: { id } });
   const shown = useShownData(query);
-  const mayResolve = RESOLVING_ROLES.includes(role);
+  const [purpose, setPurpose] = useState<RemarkPurpose>();
   return (
-    <DetailPane
-      title={shown ? t.causes[shown.cause].title : t.title}
-      query={query}
-      footer={shown && !shown.resolved && mayResolve && <ResolveButton id={id} />}
-    >
-      <Loaded query={query}>
-        {(discrepancy) => (
-          <>
-            <State discrepancy={discrepancy} />
-            <Text>{t.causes[discrepancy.cause].meaning}</Text>
-            <Comparison discrepancy={discrepancy} />
-            <NextStep discrepancy={discrepancy} mayResolve={mayResolve} />
-            <Facts discrepancy={discrepancy} />
-          </>
-        )}
-      </Loaded>
-    </DetailPane>
+    <>
+      <DetailPane
+        title={shown ? t.causes[shown.cause] : t.title}
+        query={query}
+        footer={shown && <RemarkButtons isResolved={shown.resolved} onPress={setPurpose} />}
+      >
+        <Loaded query={query}>
+          {(discrepancy) => (
+            <>
+              <CaseState discrepancy={discrepancy} />
+              {discrepancy.correction && <RemedyCard correction={discrepancy.correction} />}
+              {!discrepancy.ending && <Text>{causes[discrepancy.cause].meaning}</Text>}
+              <Comparison discrepancy={discrepancy} />
+              {discrepancy.comments.length > 0 && <Comments comments={discrepancy.comments} />}
+              <NextStep discrepancy={discrepancy} />
+              <Facts discrepancy={discrepancy} />
+            </>
+          )}
+        </Loaded>
+      </DetailPane>
+      <RemarkSheet
+        purpose={purpose}
+        ids={[id]}
+        isResolved={shown?.resolved}
+        effect={shown?.ending ? 'ended' : shown?.closedAt ? 'reopens' : 'sends'}
+        onClose={() => setPurpose(undefined)}
+      />
+    </>
   );
 }

@@ -1,13 +1,17 @@
-import { dayOf, type DiscrepancyKind, type PaymentStatus, periodLength } from '@merchant-payments/core';
+import type { DiscrepancyKind, PaymentStatus } from '@merchant-payments/core';
 import type { Discrepancy } from '@merchant-payments/core/api';
-import type { ReactNode } from 'react';
-import { type Column, Money, type RowContent, Text } from '@/components';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type Column, Icon, Money, type RowContent, StatusBadge, Text } from '@/components';
 import type { IconName } from '@/constants/icons';
 import { discrepancyTexts } from '@/constants/texts/discrepancies';
+import { caseTexts } from '@/constants/texts/discrepancy-cases';
 import { termTexts } from '@/constants/texts/terms';
-import { today, useFormat } from '@/lib/format';
+import { useCaseWords } from '@/lib/case-words';
+import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
-import { colors } from '@/themes';
+import { colors, space } from '@/themes';
+import type { Choice } from './use-choice';
 
 const KIND_ICONS: Record<DiscrepancyKind, IconName> = {
   amount_mismatch: 'swap-horizontal-outline',
@@ -16,14 +20,17 @@ const KIND_ICONS: Record<DiscrepancyKind, IconName> = {
   missing_in_unit: 'help-outline',
 };
 
-/** Its age while it is open, and then how it was resolved. */
-export function useStateWords(): (discrepancy: Discrepancy) => string {
-  const t = useTexts(discrepancyTexts);
-  const terms = useTexts(termTexts);
-  return ({ resolution, detectedAt }) => {
-    if (resolution) return resolution === 'note' ? terms.resolved : t.resolvedItself;
-    return t.age(periodLength({ from: dayOf(detectedAt), to: today() }) - 1);
-  };
+function Tick({ chosen }: { chosen: boolean }): ReactElement {
+  const t = useTexts(caseTexts);
+  return (
+    <View role="img" aria-label={chosen ? t.chosen : t.notChosen}>
+      <Icon
+        name={chosen ? 'checkbox' : 'square-outline'}
+        size={22}
+        color={chosen ? colors.green : colors.grey}
+      />
+    </View>
+  );
 }
 
 interface Cells {
@@ -31,51 +38,69 @@ interface Cells {
   columns: Column<Discrepancy>[];
 }
 
-export function useDiscrepancyCells(): Cells {
+export function useDiscrepancyCells(choice: Choice): Cells {
   const t = useTexts(discrepancyTexts);
   const terms = useTexts(termTexts);
   const format = useFormat();
-  const stateWords = useStateWords();
+  const words = useCaseWords();
+  const withTick = (item: Discrepancy, text: ReactElement): ReactElement =>
+    choice.isChoosing ? (
+      <View style={styles.ticked}>
+        <Tick chosen={choice.chosen.has(item.id)} />
+        {text}
+      </View>
+    ) : (
+      text
+    );
+  const ageOf = (item: Discrepancy): string => (item.resolved ? '' : words.age(item));
   const atStake = ({ amountAtStake, resolved }: Discrepancy): ReactNode => (
     <Money amount={amountAtStake} color={resolved ? colors.ink : colors.red} />
   );
   const side = (item: Discrepancy, amount: number | null, status: PaymentStatus | null): ReactNode => {
     if (amount === null) return <Text color={colors.grey}>{t.noRecord}</Text>;
-    return item.kind === 'status_mismatch' && status ? terms.paymentStatuses[status] : format.money(amount);
+    const isOfOutcome = item.kind === 'status_mismatch' && item.refundId === null;
+    return isOfOutcome && status ? terms.paymentStatuses[status] : format.money(amount);
   };
+  const titleOf = ({ cause }: Discrepancy): ReactElement => (
+    <Text weight="medium" style={styles.words}>
+      {t.causes[cause]}
+    </Text>
+  );
   return {
     row: (item) => ({
-      icon: item.resolved ? 'checkmark' : KIND_ICONS[item.kind],
-      tone: item.resolved ? 'neutral' : 'negative',
-      title: <Text weight="medium">{t.causes[item.cause].title}</Text>,
-      subtitle: `${format.shortDay(item.day)} · ${item.gatewayRef}`,
+      icon: choice.isChoosing ? undefined : item.ending ? 'checkmark' : KIND_ICONS[item.kind],
+      tone: words.state(item).tone,
+      title: withTick(item, titleOf(item)),
+      subtitle: `${format.shortDay(item.day)} · ${item.gatewayRef}\n${words.state(item).label}`,
       value: atStake(item),
-      note: stateWords(item),
+      note: ageOf(item),
     }),
     columns: [
-      { title: terms.day, width: 90, cell: (item) => format.day(item.day) },
-      {
-        title: t.title,
-        width: 230,
-        cell: (item) => <Text weight="medium">{t.causes[item.cause].title}</Text>,
-      },
-      { title: terms.gatewayRef, width: 145, optional: 1, under: t.title, cell: (item) => item.gatewayRef },
-      { title: terms.status, width: 110, optional: 1, under: terms.day, cell: stateWords },
+      { title: t.title, width: 215, cell: (item) => withTick(item, titleOf(item)) },
+      { title: terms.day, width: 90, optional: 1, under: t.title, cell: (item) => format.day(item.day) },
+      { title: terms.gatewayRef, width: 145, optional: 2, under: t.title, cell: (item) => item.gatewayRef },
+      { title: t.state, width: 165, cell: (item) => <StatusBadge {...words.state(item)} /> },
+      { title: t.ageTitle, width: 100, optional: 2, under: t.state, cell: ageOf },
       {
         title: t.ours,
         width: 115,
         align: 'right',
-        optional: 2,
-        cell: (item) => side(item, item.unitAmount, item.unitStatus),
+        optional: 3,
+        cell: (item) => side(item, item.unitAmount, item.correction?.before?.status ?? item.unitStatus),
       },
       {
         title: t.bank,
         width: 115,
         align: 'right',
-        optional: 2,
+        optional: 3,
         cell: (item) => side(item, item.bankAmount, item.bankStatus),
       },
       { title: t.atStake, width: 110, align: 'right', cell: atStake },
     ],
   };
 }
+
+const styles = StyleSheet.create({
+  ticked: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  words: { flexShrink: 1 },
+});

@@ -19,6 +19,7 @@ const LINE_HEIGHT = 20;
 /** Shape tells the states apart as well as colour: problems stand tall, and a waiting day is hollow. */
 const BARS: Record<CheckDayState, ViewStyle> = {
   clean: { height: '62%', backgroundColor: colors.leaf },
+  accepted: { height: '80%', backgroundColor: colors.grey },
   problems: { height: '100%', backgroundColor: colors.red },
   waiting: { height: '62%', borderWidth: 1, borderColor: colors.amber, backgroundColor: colors.amberTint },
   empty: { height: '16%', backgroundColor: colors.lineStrong },

@@ -16,18 +16,25 @@ interface Props {
 
 const TONES: Record<CheckDayState, Tone> = {
   clean: 'positive',
+  accepted: 'neutral',
   problems: 'negative',
   waiting: 'warning',
   empty: 'neutral',
 };
 
-/** The days that have payments, newest first. Choosing one narrows the screen to it. */
+/** The days that have something to check, newest first. Choosing one narrows the screen to it. */
 export function DaysSheet({ days, onClose }: Props): ReactElement {
   const t = useTexts(reconTexts);
   const format = useFormat();
   const [, change] = useAddress();
-  const countsOf = ({ open, unchecked, matched }: CheckDay): string =>
-    [open && t.openCount(open), unchecked && t.uncheckedCount(unchecked), matched && t.matchedCount(matched)]
+  const countsOf = ({ open, accepted, unchecked, uncheckedRefunds, matched }: CheckDay): string =>
+    [
+      open && t.openCount(open),
+      accepted && t.acceptedCount(accepted),
+      unchecked && t.uncheckedCount(unchecked),
+      uncheckedRefunds && t.uncheckedRefunds(uncheckedRefunds),
+      matched && t.matchedCount(matched),
+    ]
       .filter(Boolean)
       .join(' · ');
   const choose = ({ date }: CheckDay): void => {

@@ -23,7 +23,15 @@ export function OpenElsewhere({ scope, openHere }: Props): ReactElement | null {
   const furthest = addDays(from, MAX_PERIOD_DAYS - 1);
   return (
     <Touchable
-      onPress={() => change({ from, to: to < furthest ? to : furthest, kind: undefined, status: undefined })}
+      onPress={() =>
+        change({
+          from,
+          to: to < furthest ? to : furthest,
+          kind: undefined,
+          turn: undefined,
+          status: undefined,
+        })
+      }
       style={styles.line}
     >
       <Icon name="alert-circle-outline" color={colors.red} />

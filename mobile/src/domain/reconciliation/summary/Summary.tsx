@@ -6,7 +6,7 @@ import { colors, space } from '@/themes';
 import { Counts } from './Counts';
 import { DayStrip } from './DayStrip';
 import { OpenElsewhere } from './OpenElsewhere';
-import { openCountOf } from './verdict';
+import { openCountOf } from './standing';
 import { VerdictBanner } from './VerdictBanner';
 
 interface Props {
@@ -14,8 +14,8 @@ interface Props {
   scope: string | undefined;
 }
 
-/** Four amounts of twelve digits fit side by side from here. */
-const ROOMY_WIDTH = 540;
+/** Five amounts of twelve digits fit side by side from here. */
+const ROOMY_WIDTH = 600;
 
 /** And from here beside the verdict, which leaves the height to the list. */
 const WIDE_WIDTH = 960;
@@ -27,11 +27,11 @@ export function Summary({ recon, scope }: Props): ReactElement {
   return (
     <>
       <View style={[styles.section, wide && styles.beside]}>
-        <View style={wide && styles.half}>
+        <View style={wide && styles.smaller}>
           <VerdictBanner recon={recon} roomy={roomy} />
         </View>
-        <View style={[styles.counts, wide && styles.half]}>
-          <Counts recon={recon} columns={roomy ? 4 : 2} />
+        <View style={[styles.counts, wide && styles.larger]}>
+          <Counts recon={recon} roomy={roomy} />
         </View>
       </View>
       <OpenElsewhere scope={scope} openHere={openCountOf(recon)} />
@@ -47,6 +47,7 @@ export function Summary({ recon, scope }: Props): ReactElement {
 const styles = StyleSheet.create({
   section: { borderBottomWidth: 1, borderColor: colors.line },
   beside: { flexDirection: 'row' },
-  half: { flex: 1 },
+  smaller: { flex: 2 },
+  larger: { flex: 3 },
   counts: { justifyContent: 'center', padding: space.lg },
 });

@@ -9,38 +9,56 @@ import { termTexts } from '@/constants/texts/terms';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { space, type Tone, tones } from '@/themes';
-import { openCountOf, type Verdict, verdictOf } from './verdict';
+import { acceptedCountOf, openCountOf, type PeriodStanding, standingOf } from './standing';
 
 interface Props {
   recon: Recon;
   roomy: boolean;
 }
 
-const LOOKS: Record<Verdict, { tone: Tone; icon: IconName }> = {
+const LOOKS: Record<PeriodStanding, { tone: Tone; icon: IconName }> = {
   problems: { tone: 'negative', icon: 'alert-circle' },
   clean: { tone: 'positive', icon: 'checkmark-circle' },
   clean_so_far: { tone: 'positive', icon: 'checkmark-circle' },
+  accepted: { tone: 'neutral', icon: 'document-text-outline' },
   partly_checked: { tone: 'warning', icon: 'hourglass-outline' },
   not_checked: { tone: 'warning', icon: 'hourglass-outline' },
   empty: { tone: 'neutral', icon: 'remove-circle-outline' },
 };
 
-function useWords(recon: Recon): Record<Verdict, [headline: string, detail: string]> {
+const sentences = (...parts: (string | false)[]): string => parts.filter(Boolean).join(' ');
+
+function useWords(recon: Recon): Record<PeriodStanding, [headline: string, detail: string]> {
   const t = useTexts(reconTexts);
   const format = useFormat();
-  const { matched, unchecked, resolved, checkedThrough } = recon;
-  // A discrepancy that a person resolved is explained, but the two sides still differ.
-  const good = resolved > 0 ? t.nothingOpen : t.booksMatch;
-  const soFar = [matched > 0 && t.agree(matched), resolved > 0 && t.wereResolved(resolved)]
-    .filter(Boolean)
-    .join(' ');
+  const { matched, unchecked, refunds, checkedThrough } = recon;
+  const accepted = acceptedCountOf(recon);
+  const soFar = sentences(
+    accepted > 0 && t.wereAccepted(accepted),
+    matched > 0 && t.agree(matched),
+    refunds.matched > 0 && t.refundsAgree(refunds.matched),
+  );
+  const waiting = sentences(
+    unchecked > 0 && t.stillWaiting(unchecked),
+    refunds.unchecked > 0 && t.refundsWaiting(refunds.unchecked),
+  );
   const atStake = format.money(sumMoney([recon.mismatchedAmount, recon.missingAmount]));
   return {
     problems: [t.needAttention(openCountOf(recon)), t.atStake(atStake)],
-    clean: [good, soFar],
-    clean_so_far: [checkedThrough ? t.through(good, format.shortDay(checkedThrough)) : good, soFar],
-    partly_checked: [t.partlyChecked, `${t.stillWaiting(unchecked)} ${soFar}`],
-    not_checked: [t.notChecked, t.waitForBank(unchecked)],
+    clean: [t.booksMatch, soFar],
+    clean_so_far: [
+      checkedThrough ? t.through(t.booksMatch, format.shortDay(checkedThrough)) : t.nothingOpen,
+      soFar,
+    ],
+    accepted: [t.nothingOpen, soFar],
+    partly_checked: [t.partlyChecked, sentences(waiting, soFar)],
+    not_checked: [
+      t.notChecked,
+      sentences(
+        unchecked > 0 && t.waitForBank(unchecked),
+        refunds.unchecked > 0 && t.refundsWaitForBank(refunds.unchecked),
+      ),
+    ],
     empty: [t.nothingToCheck, t.noPayments],
   };
 }
@@ -49,9 +67,9 @@ export function VerdictBanner({ recon, roomy }: Props): ReactElement {
   const t = useTexts(reconTexts);
   const terms = useTexts(termTexts);
   const format = useFormat();
-  const verdict = verdictOf(recon);
-  const [headline, detail] = useWords(recon)[verdict];
-  const { tone, icon } = LOOKS[verdict];
+  const standing = standingOf(recon);
+  const [headline, detail] = useWords(recon)[standing];
+  const { tone, icon } = LOOKS[standing];
   const coverage = [
     recon.checkedThrough ? terms.checkedThrough(format.day(recon.checkedThrough)) : terms.neverChecked,
     recon.lastRunAt && t.lastRun(format.when(recon.lastRunAt)),
@@ -64,7 +82,7 @@ export function VerdictBanner({ recon, roomy }: Props): ReactElement {
           {headline}
         </Text>
         <Text>{detail}</Text>
-        {verdict === 'clean_so_far' && (
+        {(standing === 'clean_so_far' || standing === 'accepted') && recon.unchecked > 0 && (
           <StatusBadge tone="warning" icon="hourglass-outline" label={t.stillWaiting(recon.unchecked)} />
         )}
         <Note>{coverage.filter(Boolean).join(' · ')}</Note>

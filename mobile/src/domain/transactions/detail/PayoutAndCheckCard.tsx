@@ -1,5 +1,5 @@
-import { type CheckStatus, isCaptured } from '@merchant-payments/core';
-import type { TransactionDetail } from '@merchant-payments/core/api';
+import { type CheckStatus, dayOf, isCaptured } from '@merchant-payments/core';
+import type { Discrepancy, TransactionDetail } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Note, Row, type RowContent } from '@/components';
@@ -7,6 +7,7 @@ import { correctionTexts } from '@/constants/texts/corrections';
 import { discrepancyTexts } from '@/constants/texts/discrepancies';
 import { termTexts } from '@/constants/texts/terms';
 import { transactionTexts } from '@/constants/texts/transactions';
+import { useCaseWords } from '@/lib/case-words';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { space } from '@/themes';
@@ -54,26 +55,33 @@ function PayoutRow({ payment }: Props): ReactElement {
 
 export function PayoutAndCheckCard({ payment }: Props): ReactElement {
   const t = useTexts(transactionTexts);
-  const terms = useTexts(termTexts);
   const format = useFormat();
-  const { causes } = useTexts(discrepancyTexts);
-  const { checkStatus } = payment;
+  const { causes, differenceAccepted, stillDiffers } = useTexts(discrepancyTexts);
+  const words = useCaseWords();
+  const { checkStatus, discrepancies } = payment;
+  const isOpenAboutIt = ({ state, refundId, day }: Discrepancy): boolean =>
+    state === 'open' && refundId === null && day === dayOf(payment.createdAt);
+  const isAccepted = checkStatus === 'mismatched' && !discrepancies.some(isOpenAboutIt);
   return (
     <Card flush title={t.payoutAndCheck} style={styles.card}>
       {(isCaptured(payment.status) || !!payment.settlementId) && <PayoutRow payment={payment} />}
-      <Row
-        {...CHECK_MARKS[checkStatus]}
-        title={t.checks[checkStatus]}
-        subtitle={noteOf(t.checkNotes[checkStatus])}
-      />
-      {payment.discrepancies.map(({ id, cause, day, resolved, amountAtStake }) => (
+      {isAccepted ? (
+        <Row icon="document-text-outline" tone="neutral" title={differenceAccepted} subtitle={stillDiffers} />
+      ) : (
         <Row
-          key={id}
+          {...CHECK_MARKS[checkStatus]}
+          title={t.checks[checkStatus]}
+          subtitle={noteOf(t.checkNotes[checkStatus])}
+        />
+      )}
+      {discrepancies.map((found) => (
+        <Row
+          key={found.id}
           icon="git-compare-outline"
-          tone={resolved ? 'neutral' : 'negative'}
-          title={causes[cause].title}
-          subtitle={`${resolved ? terms.resolved : terms.open} · ${format.money(amountAtStake)}`}
-          to={{ screen: 'reconciliation', params: { id, from: day, to: day } }}
+          tone={words.state(found).tone}
+          title={causes[found.cause]}
+          subtitle={`${words.state(found).label} · ${format.money(found.amountAtStake)}`}
+          to={{ screen: 'reconciliation', params: { id: found.id, from: found.day, to: found.day } }}
         />
       ))}
     </Card>
