@@ -40,12 +40,11 @@ export async function wipeUserStorage(userId: string, shelf: Shelf): Promise<voi
 let lastChange: Promise<unknown> = Promise.resolve();
 
 /** Changes follow one another, and each starts from the device's copy, which another tab may have written. */
-export function changeKeptList<Item>(
-  userId: string,
+export function changeStoredList<Item>(
+  storage: UserStorage,
   key: string,
   change: (stored: Item[]) => Item[],
 ): Promise<Item[]> {
-  const storage = userStorage(userId, 'kept');
   const done = lastChange.then(async () => {
     const items = change(JSON.parse((await storage.getItem(key)) ?? '[]'));
     await (items.length > 0 ? storage.setItem(key, JSON.stringify(items)) : storage.removeItem(key));
@@ -53,6 +52,14 @@ export function changeKeptList<Item>(
   });
   lastChange = done.catch(() => undefined);
   return done;
+}
+
+export function changeKeptList<Item>(
+  userId: string,
+  key: string,
+  change: (stored: Item[]) => Item[],
+): Promise<Item[]> {
+  return changeStoredList(userStorage(userId, 'kept'), key, change);
 }
 
 /** Whether signing out would discard anything. */

@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

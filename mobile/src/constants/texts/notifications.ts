@@ -6,7 +6,7 @@ export const notificationTexts = defineTexts({
     chatReply: 'Support has replied',
     kinds: { refunds: 'Refund results', chat: 'Chat replies' },
     hints: {
-      refunds: 'When the bank answers a refund that you requested',
+      refunds: 'When a refund needs your approval, or one of yours is decided or answered by the bank',
       chat: 'When support writes to you',
     },
     whileOpen: 'They arrive on this device only, and only while the app is open.',
@@ -17,7 +17,7 @@ export const notificationTexts = defineTexts({
     chatReply: 'Bộ phận hỗ trợ đã trả lời',
     kinds: { refunds: 'Kết quả hoàn tiền', chat: 'Tin nhắn hỗ trợ' },
     hints: {
-      refunds: 'Khi ngân hàng trả lời yêu cầu hoàn tiền của bạn',
+      refunds: 'Khi có khoản hoàn chờ bạn duyệt, hoặc yêu cầu hoàn tiền của bạn có kết quả',
       chat: 'Khi bộ phận hỗ trợ nhắn cho bạn',
     },
     whileOpen: 'Thông báo chỉ đến trên thiết bị này, và chỉ khi ứng dụng đang mở.',

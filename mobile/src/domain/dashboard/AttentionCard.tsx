@@ -4,7 +4,13 @@ import { Card, Note, Row, Skeleton, Text } from '@/components';
 import { dashboardTexts } from '@/constants/texts/dashboard';
 import { useTexts } from '@/lib/texts';
 import { space } from '@/themes';
-import { type Matter, useBankCheck, useHeldPayouts, useStuckRefunds } from './use-matters';
+import {
+  type Matter,
+  useApprovalsMatter,
+  useBankCheck,
+  useHeldPayouts,
+  useStuckRefunds,
+} from './use-matters';
 import type { DashboardView } from './view';
 
 const isUrgent = (matter?: Matter): boolean => matter?.tone === 'negative' || matter?.tone === 'warning';
@@ -31,10 +37,12 @@ function MatterRow({ matter }: { matter: Matter | undefined }): ReactElement {
   );
 }
 
-/** Always the same three lines in the same order, so that a glance is enough. */
+/** Always the same three lines in the same order, so that a glance is enough. Approvals follow while any wait. */
 export function AttentionCard({ scope }: Pick<DashboardView, 'scope'>): ReactElement {
   const t = useTexts(dashboardTexts);
   const matters = [useBankCheck(scope), useHeldPayouts(scope), useStuckRefunds(scope)];
+  const approvals = useApprovalsMatter();
+  if (approvals) matters.push(approvals);
   return (
     <Card flush title={matters.some(isUrgent) ? t.attention : t.watchList} style={styles.card}>
       {matters.map((matter, index) => (

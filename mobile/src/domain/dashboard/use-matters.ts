@@ -3,7 +3,9 @@ import type { Loadable } from '@/components';
 import type { IconName } from '@/constants/icons';
 import { commonTexts } from '@/constants/texts/common';
 import { dashboardTexts } from '@/constants/texts/dashboard';
+import { refundNewsTexts } from '@/constants/texts/refund-news';
 import { termTexts } from '@/constants/texts/terms';
+import { addressOfApprovals, useApprovalsToDecide } from '@/domain/refunds/approvals/news';
 import type { Address } from '@/lib/address';
 import { useCall } from '@/lib/api/hooks';
 import { today, useFormat } from '@/lib/format';
@@ -63,7 +65,7 @@ export function useBankCheck(scope: Scope): Matter | undefined {
 export function useStuckRefunds(scope: Scope): Matter | undefined {
   const t = useTexts(dashboardTexts);
   const format = useFormat();
-  const atBank = useCall('GET /refunds', { query: { scope, status: 'processing', limit: 200 } }, POLLED);
+  const atBank = useCall('GET /refunds', { query: { scope, status: 'open', limit: 200 } }, POLLED);
   const to: Address = { screen: 'refunds', params: { scope } };
   const unknown = useUnknown(t.refundsAtBank, to, atBank);
   if (!atBank.data) return unknown;
@@ -79,8 +81,29 @@ export function useStuckRefunds(scope: Scope): Matter | undefined {
     tone: 'warning',
     title: t.stuckRefunds(stuck.length),
     subtitle: t.stuckSince(format.when(oldest.createdAt)),
-    to: { ...to, params: { scope, status: 'processing', id: oldest.id } },
+    to: { ...to, params: { scope, status: 'open', id: oldest.id } },
   };
+}
+
+/** Only while a colleague's refund waits for this user, whichever branch is on show. */
+export function useApprovalsMatter(): Matter | undefined {
+  const t = useTexts(dashboardTexts);
+  const { toApprove } = useTexts(refundNewsTexts);
+  const format = useFormat();
+  const waiting = useApprovalsToDecide();
+  const oldest = waiting.at(-1);
+  return (
+    oldest && {
+      icon: 'people-outline',
+      tone: 'warning',
+      title: toApprove(waiting.length),
+      subtitle: t.toApproveHint(
+        format.money(sumMoney(waiting.map(({ amount }) => amount))),
+        format.when(oldest.createdAt),
+      ),
+      to: addressOfApprovals(waiting),
+    }
+  );
 }
 
 export function useHeldPayouts(scope: Scope): Matter | undefined {

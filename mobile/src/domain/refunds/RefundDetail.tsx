@@ -3,6 +3,7 @@ import type { Refund } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import { Button, Card, DetailPane, Figure, KeyValue, Loaded, Row, StatusBadge, Text } from '@/components';
 import { MENU_ICONS, METHOD_ICONS } from '@/constants/icons';
+import { approvalTexts } from '@/constants/texts/approvals';
 import { refundTexts } from '@/constants/texts/refunds';
 import { termTexts } from '@/constants/texts/terms';
 import { useCall } from '@/lib/api/hooks';
@@ -64,12 +65,14 @@ function Facts({ refund }: { refund: Refund }): ReactElement {
   const t = useTexts(refundTexts);
   const terms = useTexts(termTexts);
   const format = useFormat();
+  const { approvedBy } = useTexts(approvalTexts);
   const branch = useBranches().branchName(refund.branchId);
   const { createdAt, sentAt, settledAt, bankRef } = refund;
   return (
     <Card>
       <KeyValue label={t.reason}>{refund.reason}</KeyValue>
       <KeyValue label={t.requestedBy}>{refund.requestedByName}</KeyValue>
+      {!!refund.approvedByName && <KeyValue label={approvedBy}>{refund.approvedByName}</KeyValue>}
       {!!branch && <KeyValue label={terms.branch}>{branch}</KeyValue>}
       <KeyValue label={t.steps.requested}>{format.dateTime(createdAt)}</KeyValue>
       {!!sentAt && <KeyValue label={t.steps.sent}>{format.dateTime(sentAt)}</KeyValue>}

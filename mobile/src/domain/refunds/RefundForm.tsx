@@ -1,6 +1,6 @@
 import { MAX_REASON_LENGTH, MIN_REFUND_AMOUNT, reasonLength } from '@merchant-payments/core';
 import type { TransactionDetail } from '@merchant-payments/core/api';
-import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 import {
   AmountField,
@@ -14,29 +14,36 @@ import {
   Text,
   TextField,
 } from '@/components';
+import { approvalTexts } from '@/constants/texts/approvals';
+import { refundFormTexts } from '@/constants/texts/refund-form';
+import { refundRequestTexts } from '@/constants/texts/refund-requests';
 import { refundTexts } from '@/constants/texts/refunds';
 import { useOnline } from '@/lib/connection';
 import { today, useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { colors } from '@/themes';
-import { ConfirmRefund } from './ConfirmRefund';
-import { RefundObstacleNote } from './RefundObstacleNote';
-import { useRequests } from './requests';
-import { UnconfirmedRequests } from './UnconfirmedRequests';
-import { useRefundForm } from './use-refund-form';
+import { ConfirmRefund } from './form/ConfirmRefund';
+import { FormFooter } from './form/FormFooter';
+import { type RefundFormState, useRefundForm } from './form/use-refund-form';
+import { BankDenial, EarlierRefunds } from './PaymentSoFar';
+import { RefundsOfPayment } from './RefundsOfPayment';
+import { useDrafts } from './requests/drafts';
+import { isPasswordWrong } from './requests/life';
+import { useRequests } from './requests/store';
 
 interface Props {
   payment: TransactionDetail;
-  /** The server has the refund. Its result is announced wherever the user is by then. */
+  /** The server has the request. Its result is announced wherever the user is by then. */
   onDone(): void;
   onCancel(): void;
 }
 
 /** A whole `DetailPane`, to show in place of the payment's. */
 export function RefundForm(props: Props): ReactElement {
-  const t = useTexts(refundTexts).form;
-  const isLoaded = useRequests((state) => state.requests !== undefined);
-  if (isLoaded) return <Form {...props} />;
+  const t = useTexts(refundFormTexts);
+  const hasRequests = useRequests(({ userId }) => userId !== undefined);
+  const hasDrafts = useDrafts(({ drafts }) => drafts !== undefined);
+  if (hasRequests && hasDrafts) return <Form {...props} />;
   return (
     <DetailPane title={t.title} onBack={props.onCancel}>
       <SkeletonRows />
@@ -45,49 +52,49 @@ export function RefundForm(props: Props): ReactElement {
 }
 
 function Form({ payment, onDone, onCancel }: Props): ReactElement {
-  const t = useTexts(refundTexts).form;
+  const t = useTexts(refundFormTexts);
+  const { effect, reason, password } = useTexts(refundRequestTexts);
   const format = useFormat();
   const online = useOnline();
-  const form = useRefundForm(payment);
-  const { values, errors } = form;
+  const form = useRefundForm(payment, onDone);
+  const { values, errors, allowance, request } = form;
   const amountInput = useRef<TextInput>(null);
   const reasonInput = useRef<TextInput>(null);
   const passwordInput = useRef<TextInput>(null);
-  const canSend = online && payment.canRefund;
 
-  const isRecovered = useRequests((state) => state.recoveredFor === payment.id);
-  const isDone = form.step === 'sent' || isRecovered;
-  const leave = useEffectEvent(onDone);
+  const asksAgain = !!request && isPasswordWrong(request) && !form.confirming;
   useEffect(() => {
-    if (isDone) leave();
-  }, [isDone]);
+    if (asksAgain) passwordInput.current?.focus();
+  }, [asksAgain]);
+
+  const obstacle = payment.refundObstacle;
+  if (obstacle && obstacle !== 'refund_in_progress')
+    return <NoRefundPossible payment={payment} obstacle={obstacle} onBack={onCancel} />;
 
   const review = (): void => {
-    if (!canSend) return;
+    if (!online || form.hindrance) return;
     const wrong = form.review();
     if (wrong)
       ({ amount: amountInput, reason: reasonInput, password: passwordInput })[wrong].current?.focus();
     else Keyboard.dismiss();
   };
-
-  const footer = (
-    <>
-      {!online && <Notice icon="cloud-offline-outline" text={t.offline} />}
-      {form.step === 'editing' && <RefundObstacleNote payment={payment} />}
-      {!!form.failure && <Notice tone="negative" text={form.failure} />}
-      <UnconfirmedRequests transactionId={payment.id} inForm />
-      <Button label={t.review} disabled={!canSend} onPress={review} />
-    </>
-  );
+  const range = t.amountHint(format.money(MIN_REFUND_AMOUNT), format.money(payment.refundable));
+  const showsLimit = allowance.left !== null && !form.needsApproval;
 
   return (
-    <DetailPane title={t.title} onBack={onCancel} footer={footer}>
+    <DetailPane
+      title={t.title}
+      onBack={onCancel}
+      footer={<FormFooter payment={payment} form={form} onReview={review} />}
+    >
       <PaymentSummary payment={payment} />
+      <BankDenial payment={payment} />
+      {!form.hindrance && <EarlierRefunds payment={payment} />}
       <Card>
         <AmountField
           ref={amountInput}
           label={t.amount}
-          hint={t.amountHint(format.money(MIN_REFUND_AMOUNT), format.money(payment.refundable))}
+          hint={showsLimit ? `${range}. ${t.limitLeft(format.money(allowance.left ?? 0))}` : range}
           error={errors.amount}
           value={values.amount}
           onChangeText={(text) => form.change('amount', text)}
@@ -95,9 +102,10 @@ function Form({ payment, onDone, onCancel }: Props): ReactElement {
           returnKeyType="next"
           selectTextOnFocus
         />
+        {form.needsApproval && <ApprovalNeeded form={form} />}
         <TextField
           ref={reasonInput}
-          label={t.reason}
+          label={reason}
           icon="create-outline"
           aside={`${reasonLength(values.reason)}/${MAX_REASON_LENGTH}`}
           error={errors.reason}
@@ -109,13 +117,13 @@ function Form({ payment, onDone, onCancel }: Props): ReactElement {
         />
         <ChoiceChips
           label={t.commonChoices}
-          options={t.reasons.map((reason) => ({ value: reason, label: reason }))}
+          options={t.reasons.map((choice) => ({ value: choice, label: choice }))}
           value={values.reason}
-          onChange={(reason) => form.change('reason', reason)}
+          onChange={(choice) => form.change('reason', choice)}
         />
         <PasswordField
           ref={passwordInput}
-          label={t.password}
+          label={password}
           error={errors.password}
           value={values.password}
           onChangeText={(text) => form.change('password', text)}
@@ -123,17 +131,45 @@ function Form({ payment, onDone, onCancel }: Props): ReactElement {
           returnKeyType="done"
         />
       </Card>
-      <Notice text={t.effect(format.shortDay(today()), format.money(payment.fee))} />
+      {!form.needsApproval && <Notice text={effect(format.shortDay(today()), format.money(payment.fee))} />}
       <ConfirmRefund payment={payment} form={form} />
     </DetailPane>
   );
 }
 
-function PaymentSummary({ payment }: Pick<Props, 'payment'>): ReactElement {
-  const t = useTexts(refundTexts);
-  const format = useFormat();
-  const { orderId, amount, refundedAmount } = payment;
-  const facts = [t.order(orderId), t.form.paid(format.money(amount))];
-  if (refundedAmount > 0) facts.push(t.form.alreadyRefunded(format.money(refundedAmount)));
-  return <Text color={colors.grey}>{facts.join(' · ')}</Text>;
+function PaymentSummary({ payment: { orderId, amount } }: Pick<Props, 'payment'>): ReactElement {
+  const { order } = useTexts(refundTexts);
+  const { paid } = useTexts(refundFormTexts);
+  return <Text color={colors.grey}>{`${order(orderId)} · ${paid(useFormat().money(amount))}`}</Text>;
+}
+
+function ApprovalNeeded({ form: { allowance } }: { form: RefundFormState }): ReactElement {
+  const t = useTexts(refundFormTexts);
+  const { whoCanApprove } = useTexts(approvalTexts);
+  const left = useFormat().money(allowance.left ?? 0);
+  const text = `${t.limitLeft(left)} ${whoCanApprove(allowance.approvers ?? [])}`;
+  return <Notice tone="warning" icon="people-outline" title={t.needsApproval} text={text} />;
+}
+
+interface NoRefundProps extends Pick<Props, 'payment'> {
+  obstacle: Exclude<TransactionDetail['refundObstacle'], null>;
+  onBack(): void;
+}
+
+/** In place of the fields, so that a form which can no longer be sent never looks as if it had been. */
+function NoRefundPossible({ payment, obstacle, onBack }: NoRefundProps): ReactElement {
+  const t = useTexts(refundFormTexts);
+  const { obstacleTitle, obstacles } = useTexts(refundTexts);
+  const why = { ...obstacles, forbidden: t.forbidden, not_refundable: t.nothingLeft }[obstacle];
+  return (
+    <DetailPane
+      title={t.title}
+      onBack={onBack}
+      footer={<Button kind="outline" label={t.backToPayment} onPress={onBack} />}
+    >
+      <PaymentSummary payment={payment} />
+      <Notice tone="warning" title={obstacleTitle} text={why} />
+      <RefundsOfPayment payment={payment} />
+    </DetailPane>
+  );
 }

@@ -1,6 +1,6 @@
 import { isRefundOpen, MINUTE_MS } from '@merchant-payments/core';
 import type { Refund } from '@merchant-payments/core/api';
-import { invalidate } from '@/lib/api/query-client';
+import { reloadAfter } from '@/domain/live/reload';
 
 const FRESH_POLL_MS = 1500;
 const LATER_POLL_MS = 10_000;
@@ -11,6 +11,7 @@ export function pollIntervalMs(refund: Refund | undefined): number | false {
   return refund && Date.now() - Date.parse(refund.createdAt) > MINUTE_MS ? LATER_POLL_MS : FRESH_POLL_MS;
 }
 
-export function reloadAfterRefund(): Promise<void> {
-  return invalidate('GET /transactions/:id', 'GET /refunds');
+/** For news that a poll has brought, which the socket may not. */
+export function reloadAfterRefund(): void {
+  reloadAfter('refunds');
 }

@@ -8,7 +8,8 @@ import { colors, tones } from '@/themes';
 import { REFUND_LOOKS, useWhereabouts } from './refund-looks';
 import { RefundAmount } from './RefundAmount';
 
-export function useRefundRow(): (refund: Refund) => RowContent {
+/** `isByDay`: the rows stand under their day, so each needs only its time. */
+export function useRefundRow(isByDay: boolean): (refund: Refund) => RowContent {
   const format = useFormat();
   const whereabouts = useWhereabouts();
   return (refund) => ({
@@ -20,16 +21,18 @@ export function useRefundRow(): (refund: Refund) => RowContent {
       </Text>
     ),
     value: <RefundAmount refund={refund} />,
-    note: format.time(refund.createdAt),
+    note: (isByDay ? format.time : format.when)(refund.createdAt),
   });
 }
 
-export function useRefundColumns(): Column<Refund>[] {
+export function useRefundColumns(isByDay: boolean): Column<Refund>[] {
   const t = useTexts(refundTexts);
   const terms = useTexts(termTexts);
   const whereabouts = useWhereabouts();
+  const format = useFormat();
+  const time = useTimeColumn();
   return [
-    useTimeColumn(),
+    isByDay ? time : { ...time, width: 100, cell: (refund) => format.when(refund.createdAt) },
     { title: terms.orderId, width: 175, cell: (refund) => <Identifier>{refund.orderId}</Identifier> },
     { title: t.reason, width: 275, optional: 1, under: terms.orderId, cell: (refund) => refund.reason },
     {

@@ -2,7 +2,7 @@ import type { Refund } from '@merchant-payments/core/api';
 import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { create } from 'zustand';
-import { refundTexts } from '@/constants/texts/refunds';
+import { refundNewsTexts } from '@/constants/texts/refund-news';
 import { type AddressParams, navigationRef } from '@/lib/address';
 import { formatNow } from '@/lib/format';
 import { notify } from '@/lib/notifications/notify';
@@ -17,16 +17,19 @@ export const useUnseenResults = create<{ unseen: Refund[] }>(() => ({ unseen: []
 
 const announced = new Set<string>();
 
-function isInSight({ transactionId }: Refund): boolean {
+export function showsPayment(transactionId: string): boolean {
   const route = navigationRef.getCurrentRoute();
-  const showsPayment =
-    route?.name === 'transactions' && (route.params as AddressParams)?.id === transactionId;
-  return focusManager.isFocused() && (showsPayment || route?.name === 'refunds');
+  return route?.name === 'transactions' && (route.params as AddressParams)?.id === transactionId;
+}
+
+function isInSight({ transactionId }: Refund): boolean {
+  const showsRefunds = navigationRef.getCurrentRoute()?.name === 'refunds';
+  return focusManager.isFocused() && (showsPayment(transactionId) || showsRefunds);
 }
 
 /** A quick bank's result can overtake the reply to the request, and must not be covered by it. */
 export function announceRequest({ id, amount }: Refund): void {
-  if (!announced.has(id)) toast.info(textsNow(refundTexts).requestedToast(formatNow().money(amount)));
+  if (!announced.has(id)) toast.info(textsNow(refundNewsTexts).requested(formatNow().money(amount)));
 }
 
 /** Once for each refund, whether the poll or the socket brings its result first. */
@@ -34,14 +37,12 @@ export async function announceResult(refund: Refund): Promise<void> {
   const { id, status, orderId } = refund;
   if (announced.has(id)) return;
   announced.add(id);
-  const t = textsNow(refundTexts);
+  const t = textsNow(refundNewsTexts);
   const amount = formatNow().money(refund.amount);
   const succeeded = status === 'succeeded';
-  const body = succeeded
-    ? t.succeededToast(amount, orderId)
-    : t.failedToast(amount, orderId, failureReasonOf(refund));
+  const body = succeeded ? t.succeeded(amount, orderId) : t.failed(amount, orderId, failureReasonOf(refund));
   (succeeded ? toast.success : toast.error)(body);
-  void reloadAfterRefund();
+  reloadAfterRefund();
   if (isInSight(refund)) return;
   const title = succeeded ? t.succeededTitle : t.failedTitle;
   if (await notify('refunds', { title, body, to: { screen: 'refunds', params: { id } } })) return;

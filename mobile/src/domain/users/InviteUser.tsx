@@ -6,7 +6,14 @@ import { useTexts } from '@/lib/texts';
 import { toast } from '@/lib/toast';
 import { type UserFields, UserForm } from './UserForm';
 
-const BLANK: UserFields = { name: '', email: '', role: 'branch_user', branchId: null, canRefund: false };
+const BLANK: UserFields = {
+  name: '',
+  email: '',
+  role: 'branch_user',
+  branchId: null,
+  canRefund: false,
+  refundLimit: null,
+};
 
 export function InviteUser({ onInvited }: { onInvited(id: string): void }): ReactElement {
   const t = useTexts(userTexts);

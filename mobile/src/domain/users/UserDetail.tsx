@@ -24,7 +24,7 @@ interface Props {
 function EditUser({ user, onDone }: Props & { onDone(): void }): ReactElement {
   const t = useTexts(userTexts);
   const change = useAction('PATCH /users/:id', ['GET /users']);
-  const { id, name, email, role, branchId, canRefund } = user;
+  const { id, name, email, role, branchId, canRefund, refundLimit } = user;
   const onSuccess = (): void => {
     toast.success(t.saved);
     onDone();
@@ -33,7 +33,7 @@ function EditUser({ user, onDone }: Props & { onDone(): void }): ReactElement {
     <UserForm
       title={t.edit}
       submitLabel={useTexts(commonTexts).save}
-      current={{ name, email, role, branchId, canRefund }}
+      current={{ name, email, role, branchId, canRefund, refundLimit }}
       saving={change}
       onSubmit={(body) => change.mutate({ params: { id }, body }, { onSuccess })}
       onBack={onDone}
@@ -70,6 +70,11 @@ export function UserDetail({ user, query }: Props & { query: Loadable }): ReactE
         <KeyValue label={terms.role}>{terms.roles[user.role]}</KeyValue>
         <KeyValue label={terms.branch}>{scopeName(user.branchId)}</KeyValue>
         <KeyValue label={terms.mayRefund}>{mayRefund(user) ? common.yes : common.no}</KeyValue>
+        {mayRefund(user) && (
+          <KeyValue label={t.refundLimit}>
+            {user.refundLimit === null ? t.noLimit : format.money(user.refundLimit)}
+          </KeyValue>
+        )}
         <KeyValue label={terms.twoStep}>{user.twoStepEnabled ? common.on : common.off}</KeyValue>
       </Card>
       {!!note && <Notice text={note} />}

@@ -1,18 +1,27 @@
 import { looksLikeEmail, MAX_NAME_CHARACTERS, mayRefund, type Role } from '@merchant-payments/core';
-import type { User } from '@merchant-payments/core/api';
+import type { Account } from '@merchant-payments/core/api';
 import { type ReactElement, useState } from 'react';
-import { Button, Card, DetailPane, Notice, SelectField, SwitchField, TextField } from '@/components';
+import {
+  AmountField,
+  Button,
+  Card,
+  DetailPane,
+  Notice,
+  SelectField,
+  SwitchField,
+  TextField,
+} from '@/components';
 import { termTexts } from '@/constants/texts/terms';
 import { userTexts } from '@/constants/texts/users';
 import { EmailField } from '@/domain/accounts/EmailField';
 import { isRefusal, refusalOf } from '@/lib/api/errors';
 import { useBranches } from '@/lib/branches';
 import { useEdits } from '@/lib/edits';
-import { ALL, optionsOf } from '@/lib/filters';
+import { ALL, amountIn, optionsOf } from '@/lib/filters';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 
-export type UserFields = Pick<User, 'name' | 'email' | 'role' | 'branchId' | 'canRefund'>;
+export type UserFields = Pick<Account, 'name' | 'email' | 'role' | 'branchId' | 'canRefund' | 'refundLimit'>;
 
 interface Props {
   title: string;
@@ -31,12 +40,15 @@ export function UserForm({ title, submitLabel, current, saving, onSubmit, onBack
   const { branches } = useBranches();
   const { fields, edits, edit: set } = useEdits(current);
   const [submitted, setSubmitted] = useState<typeof edits>();
-  const { role, branchId } = fields;
+  const { role, branchId, refundLimit } = fields;
+  const [typedLimit, setTypedLimit] = useState<string>();
+  const isLimitUnreadable = !!typedLimit?.trim() && amountIn(typedLimit) === undefined;
 
   const problems = {
     name: fields.name.trim() ? undefined : t.nameMissing,
     email: looksLikeEmail(fields.email) ? undefined : t.emailWrong,
     branch: role === 'branch_user' && !branchId ? t.branchMissing : undefined,
+    limit: mayRefund(fields) && isLimitUnreadable ? t.limitUnreadable : undefined,
   };
   const shown: Partial<typeof problems> = submitted ? problems : {};
   const refusal = saving.error && edits === submitted ? format.error(saving.error) : undefined;
@@ -51,6 +63,11 @@ export function UserForm({ title, submitLabel, current, saving, onSubmit, onBack
   const chooseRole = (chosen: Role): void => {
     if (chosen !== role)
       set({ role: chosen, canRefund: false, branchId: chosen === 'hq_admin' ? null : branchId });
+  };
+  const typeLimit = (text: string): void => {
+    setTypedLimit(text);
+    // A slip of the finger must never stand for no limit.
+    set({ refundLimit: text.trim() ? (amountIn(text) ?? current.refundLimit) : null });
   };
 
   const branchOptions = [
@@ -108,6 +125,17 @@ export function UserForm({ title, submitLabel, current, saving, onSubmit, onBack
             hint={t.canRefundHint}
             value={fields.canRefund}
             onChange={(canRefund) => set({ canRefund })}
+          />
+        )}
+        {mayRefund(fields) && (
+          <AmountField
+            label={t.refundLimit}
+            placeholder={t.noLimit}
+            hint={t.refundLimitHint}
+            value={typedLimit ?? (refundLimit === null ? '' : format.number(refundLimit))}
+            error={shown.limit}
+            onChangeText={typeLimit}
+            onSubmitEditing={submit}
           />
         )}
       </Card>

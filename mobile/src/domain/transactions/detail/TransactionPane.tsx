@@ -1,4 +1,4 @@
-import { isCaptured } from '@merchant-payments/core';
+import { isCaptured, isRefundOpen } from '@merchant-payments/core';
 import type { TransactionDetail } from '@merchant-payments/core/api';
 import { type ReactElement, useEffect } from 'react';
 import { Button, ButtonRow, DetailPane, EmptyState, IconButton, Loaded, useShownData } from '@/components';
@@ -26,7 +26,7 @@ interface Props {
   id: string;
 }
 
-/** A customer may be waiting at the counter, so a pending payment does not rely on the socket alone. */
+/** A customer may be waiting at the counter, so a pending payment or an open refund does not rely on the socket alone. */
 const PENDING_POLL_MS = 4000;
 
 function Actions({ payment }: { payment: TransactionDetail }): ReactElement {
@@ -55,7 +55,10 @@ export function TransactionPane({ id }: Props): ReactElement {
   const query = useCall(
     'GET /transactions/:id',
     { params: { id } },
-    { pollMs: (reply) => reply?.status === 'pending' && PENDING_POLL_MS },
+    {
+      pollMs: (reply) =>
+        (reply?.status === 'pending' || !!reply?.refunds.some(isRefundOpen)) && PENDING_POLL_MS,
+    },
   );
   const payment = useShownData(query);
   const captured = payment && isCaptured(payment.status);
@@ -70,7 +73,7 @@ export function TransactionPane({ id }: Props): ReactElement {
     );
   }
   if (captured && receipt.selected) return <ReceiptPane payment={payment} onBack={receipt.close} />;
-  if (captured && refund.selected && payment.refundObstacle !== 'forbidden')
+  if (captured && refund.selected)
     return <RefundForm payment={payment} onDone={refund.close} onCancel={refund.close} />;
 
   return (
