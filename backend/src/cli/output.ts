@@ -28,7 +28,7 @@ export function printList<Item>(format: Format, items: Item[], columns: Columns<
   else printResult(format, items, items.length > 0 ? table(headings, rows) : 'Nothing to list.');
 }
 
-function table(headings: string[], rows: Cell[][]): string {
+export function table(headings: string[], rows: Cell[][]): string {
   const shown = (cell: Cell): string =>
     typeof cell === 'number' ? figure(cell) : (cell ?? '').replace(/\s+/g, ' ');
   const lines = [headings.map((heading) => heading.toUpperCase()), ...rows.map((row) => row.map(shown))];
