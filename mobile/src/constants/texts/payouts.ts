@@ -7,13 +7,14 @@ export const payoutTexts = defineTexts({
     paidTo: 'For',
     partOfAggregate: 'Part of the head office’s payout',
     running: 'Adding up',
+    offset: 'Offset',
+    arrival: 'Arrival',
     other: 'Other',
     amountDue: 'Amount due',
     empty: 'No payouts in this period',
     emptyHint: 'A payout appears with the day’s first successful payment. Try other dates or filters.',
 
     overview: 'Overview',
-    nextNote: (day: string, count: number) => (count > 1 ? `${count} payouts for ${day}` : `For ${day}`),
     heldBalance: (amount: string) => `A balance of ${amount} is held`,
     statement: 'Statement',
     opening: 'Opening balance',
@@ -28,6 +29,12 @@ export const payoutTexts = defineTexts({
     takenUpBy: (day: string) => `Taken up by the payout of ${day}`,
     runningHint: (day: string) => `A running figure. It becomes final at 00:30 on ${day}.`,
     expectedHint: 'This amount is final, and waits for the provider’s bank transfer.',
+    orderedHint: 'This amount is final, and the provider has ordered its bank transfer.',
+    overdueHint:
+      'This amount should have arrived, and is not recorded as paid. Ask the provider in the live chat.',
+    nothingToPayHint: 'The payout comes to zero, so no transfer is needed.',
+    offsetHint: (amount: string) =>
+      `This branch’s refunds and other deductions are ${amount} more than it took in. That is taken off the other branches’ money in the same payout, so the branch has nothing to pay back or carry forward.`,
     heldTitle: 'Why this is held',
     heldBecause: (out: string, taken: string) =>
       `Refunds, fees and other deductions of ${out} are more than the ${taken} that came in, so there is nothing to pay.`,
@@ -38,7 +45,6 @@ export const payoutTexts = defineTexts({
     seeWhole: 'See the whole payout',
     lines: 'By branch',
     account: 'To account',
-    paidAt: 'Paid at',
 
     items: 'Included',
     allItems: 'Show all',
@@ -56,6 +62,8 @@ export const payoutTexts = defineTexts({
     paidTo: 'Phạm vi',
     partOfAggregate: 'Thuộc kỳ quyết toán của trụ sở',
     running: 'Tạm tính',
+    offset: 'Bù trừ',
+    arrival: 'Ngày tiền về',
     other: 'Khoản khác',
     amountDue: 'Số tiền được nhận',
     empty: 'Không có kỳ quyết toán nào',
@@ -63,7 +71,6 @@ export const payoutTexts = defineTexts({
       'Kỳ quyết toán xuất hiện khi có giao dịch thành công đầu tiên trong ngày. Hãy thử ngày hoặc bộ lọc khác.',
 
     overview: 'Tổng hợp',
-    nextNote: (day, count) => (count > 1 ? `${count} khoản cho ngày ${day}` : `Cho ngày ${day}`),
     heldBalance: (amount) => `Số dư ${amount} đang tạm giữ`,
     statement: 'Sao kê',
     opening: 'Số dư đầu kỳ',
@@ -78,6 +85,12 @@ export const payoutTexts = defineTexts({
     takenUpBy: (day) => `Đã chuyển vào kỳ ${day}`,
     runningHint: (day) => `Số liệu tạm tính, sẽ được chốt lúc 00:30 ngày ${day}.`,
     expectedHint: 'Số tiền đã chốt và đang chờ nhà cung cấp chuyển khoản.',
+    orderedHint: 'Số tiền đã chốt và nhà cung cấp đã lập lệnh chuyển khoản.',
+    overdueHint:
+      'Khoản này đã quá ngày dự kiến mà chưa được ghi nhận là đã chuyển. Hãy nhắn cho bộ phận hỗ trợ.',
+    nothingToPayHint: 'Kỳ quyết toán này bằng 0 nên không cần chuyển khoản.',
+    offsetHint: (amount) =>
+      `Hoàn tiền và các khoản trừ khác của chi nhánh này nhiều hơn số thu vào ${amount}. Phần đó được trừ vào tiền của các chi nhánh khác trong cùng kỳ, nên chi nhánh không phải nộp lại hay chuyển sang kỳ sau.`,
     heldTitle: 'Vì sao tạm giữ',
     heldBecause: (out, taken) =>
       `Hoàn tiền, phí và các khoản trừ khác là ${out}, nhiều hơn ${taken} thu vào, nên kỳ này không có tiền để chuyển.`,
@@ -88,7 +101,6 @@ export const payoutTexts = defineTexts({
     seeWhole: 'Xem toàn bộ kỳ',
     lines: 'Theo chi nhánh',
     account: 'Tài khoản nhận',
-    paidAt: 'Thời điểm chuyển',
 
     items: 'Các khoản trong kỳ',
     allItems: 'Xem tất cả',

@@ -7,6 +7,7 @@ import { cardSurface, Figure, Icon, Skeleton, Text, Touchable } from '@/componen
 import { dashboardTexts } from '@/constants/texts/dashboard';
 import { termTexts } from '@/constants/texts/terms';
 import { useCall } from '@/lib/api/hooks';
+import { nextPayoutAddress, useNextPayoutWords } from '@/lib/arrival';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { colors, gradient, radius, space, typeScale } from '@/themes';
@@ -23,13 +24,12 @@ function NextPayout({ scope }: Pick<DashboardView, 'scope'>): ReactElement {
   const terms = useTexts(termTexts);
   const format = useFormat();
   const next = useCall('GET /settlements/outlook', { query: { scope } }, { pollMs: POLL_MS }).data?.next;
-  const days = next && { from: next.periodDate, to: next.periodDate, status: 'expected' };
-  const params = { scope, ...(next?.ids.length === 1 ? { id: next.ids[0] } : days) };
-  const when = next && (next.final ? t.payoutFor : t.payoutRunning)(format.shortDay(next.periodDate));
+  const whenOf = useNextPayoutWords();
+  const when = next && whenOf(next);
   return (
     <Touchable
       testID="next-payout"
-      to={{ screen: 'payouts', params }}
+      to={next ? nextPayoutAddress(next, scope) : { screen: 'payouts', params: { scope } }}
       style={styles.payout}
       activeStyle={styles.payoutActive}
     >

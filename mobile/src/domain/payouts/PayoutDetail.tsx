@@ -1,8 +1,7 @@
 import { nextCloseDay } from '@merchant-payments/core';
 import type { SettlementDetail } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, Card, DetailPane, Figure, KeyValue, Loaded, Notice, StatusBadge, Text } from '@/components';
+import { Button, Card, DetailPane, KeyValue, Loaded, Notice, Text } from '@/components';
 import { payoutTexts } from '@/constants/texts/payouts';
 import { termTexts } from '@/constants/texts/terms';
 import { useAddress } from '@/lib/address';
@@ -14,11 +13,12 @@ import { useFormat } from '@/lib/format';
 import { useStep } from '@/lib/selection';
 import { useUser } from '@/lib/session';
 import { useTexts } from '@/lib/texts';
-import { colors, space } from '@/themes';
+import { AmountCard } from './AmountCard';
 import { HeldExplanation } from './HeldExplanation';
-import { usePayoutWords } from './payout-rows';
+import { type PayoutState, stateOf, usePayoutWords } from './payout-rows';
 import { PayoutItems, PayoutItemsPreview } from './PayoutItems';
 import { PayoutSum } from './PayoutSum';
+import { PayoutTransfers } from './PayoutTransfers';
 import { SumLine } from './SumLine';
 import { TERMS } from './terms';
 
@@ -49,7 +49,8 @@ export function PayoutDetail({ id, scope }: Props): ReactElement {
           <>
             <Headline payout={payout} />
             {payout.status === 'held' && <HeldExplanation payout={payout} />}
-            {payout.partOfAggregate && <PartOfAggregate />}
+            {payout.partOfAggregate && <PartOfAggregate payout={payout} />}
+            <PayoutTransfers payout={payout} />
             <PayoutSum payout={payout} onOpen={items.select} />
             {payout.scope === 'hq' && !payout.partOfAggregate && <Lines payout={payout} />}
             <PayoutItemsPreview payout={payout} scope={scope} onShowAll={() => items.select(ALL)} />
@@ -60,47 +61,49 @@ export function PayoutDetail({ id, scope }: Props): ReactElement {
   );
 }
 
-/** What to look for on the bank statement: the amount, the account, the reference and the time. */
+/** What to look for on the bank statement: the amount, the day, the account and the reference. */
 function Headline({ payout }: Part): ReactElement {
   const t = useTexts(payoutTexts);
   const terms = useTexts(termTexts);
   const format = useFormat();
   const { branchName } = useBranches();
-  const { status, tone, owner } = usePayoutWords()(payout);
-  const { amountDue, final, periodDate, bankAccountMasked, bankRef, paidAt } = payout;
-  const waiting = payout.status === 'expected' ? t.expectedHint : undefined;
-  const hint = final ? waiting : t.runningHint(format.shortDay(nextCloseDay(periodDate, new Date())));
+  const { status, tone, owner, arrival } = usePayoutWords()(payout);
+  const { amountDue, final, periodDate, bankAccountMasked, bankRef, transferId } = payout;
+  const hints: Partial<Record<PayoutState, string>> = {
+    expected: transferId ? t.orderedHint : t.expectedHint,
+    overdue: t.overdueHint,
+    nothingToPay: t.nothingToPayHint,
+  };
+  const hint = final
+    ? hints[stateOf(payout)]
+    : t.runningHint(format.shortDay(nextCloseDay(periodDate, new Date())));
   return (
-    <Card testID="payout-headline">
-      <View style={styles.head}>
-        <Text weight="medium" color={colors.grey} style={styles.owner}>
-          {payout.partOfAggregate ? branchName(payout.lines[0]?.branchId) : owner}
-        </Text>
-        <StatusBadge label={status} tone={tone} />
-      </View>
-      <Figure variant="title" color={amountDue < 0 ? colors.red : colors.ink}>
-        {format.money(amountDue)}
-      </Figure>
-      {!!hint && <Text color={colors.grey}>{hint}</Text>}
-      {!!bankAccountMasked && payout.status !== 'held' && (
-        <KeyValue label={t.account}>{bankAccountMasked}</KeyValue>
-      )}
-      {!!paidAt && <KeyValue label={t.paidAt}>{format.dateTime(paidAt)}</KeyValue>}
+    <AmountCard
+      testID="payout-headline"
+      owner={payout.partOfAggregate ? branchName(payout.lines[0]?.branchId) : owner}
+      {...{ status, tone, hint, arrival }}
+      amount={amountDue}
+    >
+      {!!bankAccountMasked && !!arrival && <KeyValue label={t.account}>{bankAccountMasked}</KeyValue>}
       {!!bankRef && (
         <KeyValue label={terms.bankRef} copyable>
           {bankRef}
         </KeyValue>
       )}
-    </Card>
+    </AmountCard>
   );
 }
 
-function PartOfAggregate(): ReactElement {
+function PartOfAggregate({ payout }: Part): ReactElement {
   const t = useTexts(payoutTexts);
+  const format = useFormat();
   const [params] = useAddress();
   const seesWhole = useUser().branchId === null;
   return (
-    <Notice title={t.partOfAggregate} text={t.partHint}>
+    <Notice
+      title={t.partOfAggregate}
+      text={stateOf(payout) === 'offset' ? t.offsetHint(format.money(-payout.amountDue)) : t.partHint}
+    >
       {seesWhole && (
         <Button
           kind="outline"
@@ -131,8 +134,3 @@ function Lines({ payout }: Part): ReactElement {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  head: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  owner: { flex: 1 },
-});

@@ -4,11 +4,13 @@ import { Card, Grid, Tile } from '@/components';
 import { payoutTexts } from '@/constants/texts/payouts';
 import { termTexts } from '@/constants/texts/terms';
 import { useCall } from '@/lib/api/hooks';
+import { nextPayoutAddress, useNextPayoutWords } from '@/lib/arrival';
 import { useBranches } from '@/lib/branches';
 import { useFormat } from '@/lib/format';
 import { useRoom } from '@/lib/room';
 import { useTexts } from '@/lib/texts';
 import { SumLine } from './SumLine';
+import { transfersAddress } from './transfers/address';
 import { usePayoutLink } from './use-payout-link';
 
 interface Props {
@@ -21,22 +23,19 @@ interface Props {
 const THREE_TILES_ROOM = 600;
 
 function NextPayout({ scope, peers }: Pick<Props, 'scope'> & { peers?: string[] }): ReactElement {
-  const t = useTexts(payoutTexts);
   const terms = useTexts(termTexts);
   const format = useFormat();
-  const linkTo = usePayoutLink();
+  const whenOf = useNextPayoutWords();
   const { data, isFetching } = useCall('GET /settlements/outlook', { query: { scope } });
   const tile = { icon: 'wallet-outline', label: terms.nextPayout, peers } as const;
   if (!data?.next) return <Tile {...tile} value={!data && isFetching ? undefined : '–'} />;
-  const { amountDue, periodDate, ids, final } = data.next;
-  const [only] = ids.length === 1 ? ids : [];
-  const ofThatDay = { scope, from: periodDate, to: periodDate, status: 'expected' };
+  const { next } = data;
   return (
     <Tile
       {...tile}
-      value={format.money(amountDue)}
-      note={t.nextNote(format.shortDay(periodDate), ids.length) + (final ? '' : ` · ${t.running}`)}
-      to={only ? linkTo(only) : { screen: 'payouts', params: ofThatDay }}
+      value={format.money(next.amountDue)}
+      note={whenOf(next)}
+      to={nextPayoutAddress(next, scope)}
     />
   );
 }
@@ -70,7 +69,7 @@ export function PayoutTiles({ period, scope, onPress }: Props): ReactElement {
         value={figure(data?.paid)}
         note={roomy && format.period(period)}
         peers={peers}
-        onPress={onPress}
+        to={transfersAddress({ ...period, scope })}
       />
     </Grid>
   );

@@ -3,9 +3,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DataList, DetailPane, EmptyState, FilterBar, HeaderAction, ListDetail, Screen } from '@/components';
 import { MENU_ICONS } from '@/constants/icons';
+import { arrivalTexts } from '@/constants/texts/arrival';
 import { navigationTexts } from '@/constants/texts/navigation';
 import { payoutTexts } from '@/constants/texts/payouts';
 import { termTexts } from '@/constants/texts/terms';
+import { transferTexts } from '@/constants/texts/transfers';
 import { useAddress } from '@/lib/address';
 import { usePagedCall } from '@/lib/api/hooks';
 import { choiceIn, optionsOf, periodIn } from '@/lib/filters';
@@ -17,6 +19,8 @@ import { usePayoutCells } from './payout-rows';
 import { PayoutDetail } from './PayoutDetail';
 import { Outlook, PayoutTiles } from './PayoutsOverview';
 import { Statement } from './Statement';
+import { TRANSFERS_VIEW, transfersAddress } from './transfers/address';
+import { TransferList } from './transfers/TransferList';
 
 const DEFAULT_DAYS = 30;
 
@@ -24,15 +28,27 @@ const DEFAULT_DAYS = 30;
 const OVERVIEW = 'overview';
 
 export default function PayoutsScreen(): ReactElement {
+  const [{ view }] = useAddress();
+  return view === TRANSFERS_VIEW ? <TransferList /> : <PayoutList />;
+}
+
+function PayoutList(): ReactElement {
   const t = useTexts(payoutTexts);
   const terms = useTexts(termTexts);
   const { screens } = useTexts(navigationTexts);
+  const transfers = useTexts(transferTexts);
+  const { overdue } = useTexts(arrivalTexts);
   const { short } = useLayout();
   const [params] = useAddress();
   const selection = useSelection();
   const { scope } = params;
   const period = periodIn(params, DEFAULT_DAYS);
-  const query = { ...period, scope, status: choiceIn(params.status, PAYOUT_STATUSES) };
+  const query = {
+    ...period,
+    scope,
+    status: choiceIn(params.status, PAYOUT_STATUSES),
+    overdue: params.status === 'overdue' ? 'true' : undefined,
+  };
   const list = usePagedCall('GET /settlements', { query });
   const cells = usePayoutCells(list.items);
   const showOverview = (): void => selection.select(OVERVIEW);
@@ -54,7 +70,16 @@ export default function PayoutsScreen(): ReactElement {
         title={screens.payouts}
         subtitle={t.subtitle}
         query={list}
-        actions={<HeaderAction icon="reader-outline" label={t.overview} onPress={showOverview} />}
+        actions={
+          <>
+            <HeaderAction
+              icon="swap-horizontal-outline"
+              label={transfers.title}
+              to={transfersAddress({ scope })}
+            />
+            <HeaderAction icon="reader-outline" label={t.overview} onPress={showOverview} />
+          </>
+        }
       >
         <FilterBar
           filters={[
@@ -64,7 +89,7 @@ export default function PayoutsScreen(): ReactElement {
               kind: 'choice',
               param: 'status',
               label: terms.status,
-              options: optionsOf(terms.payoutStatuses),
+              options: optionsOf({ ...terms.payoutStatuses, overdue }),
             },
           ]}
         />

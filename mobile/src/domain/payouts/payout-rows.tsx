@@ -2,18 +2,34 @@ import { type Day, type PayoutStatus, sumMoney } from '@merchant-payments/core';
 import type { Settlement } from '@merchant-payments/core/api';
 import { type Column, Identifier, Money, Note, type RowContent, StatusBadge, Text } from '@/components';
 import type { IconName } from '@/constants/icons';
+import { arrivalTexts } from '@/constants/texts/arrival';
 import { payoutTexts } from '@/constants/texts/payouts';
 import { termTexts } from '@/constants/texts/terms';
+import { useArrivalWords } from '@/lib/arrival';
 import { useBranches } from '@/lib/branches';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { colors, type Tone, tones } from '@/themes';
 import { signedTerms } from './terms';
 
-const LOOKS: Record<PayoutStatus, { icon: IconName; tone: Tone }> = {
+/** The status, told apart where its word alone would mislead. */
+export type PayoutState = PayoutStatus | 'overdue' | 'nothingToPay' | 'offset';
+
+export function stateOf({ status, expectedOn, amountDue, overdue }: Settlement): PayoutState {
+  if (status === 'held') return status;
+  // Only a branch's line of an aggregate can be below zero and not held.
+  if (amountDue < 0) return 'offset';
+  if (status === 'expected' && !expectedOn) return 'nothingToPay';
+  return overdue ? 'overdue' : status;
+}
+
+const LOOKS: Record<PayoutState, { icon: IconName; tone: Tone }> = {
   expected: { icon: 'time-outline', tone: 'warning' },
   paid: { icon: 'checkmark-outline', tone: 'positive' },
   held: { icon: 'pause-outline', tone: 'negative' },
+  overdue: { icon: 'alert-outline', tone: 'negative' },
+  nothingToPay: { icon: 'remove-outline', tone: 'neutral' },
+  offset: { icon: 'git-merge-outline', tone: 'neutral' },
 };
 
 interface PayoutWords {
@@ -22,17 +38,30 @@ interface PayoutWords {
   status: string;
   /** Whose payout it is. */
   owner: string;
+  arrival: string | undefined;
 }
 
 export function usePayoutWords(): (payout: Settlement) => PayoutWords {
   const t = useTexts(payoutTexts);
   const terms = useTexts(termTexts);
   const { scopeName } = useBranches();
-  return ({ status, branchId, partOfAggregate }) => ({
-    ...LOOKS[status],
-    status: terms.payoutStatuses[status],
-    owner: partOfAggregate ? t.partOfAggregate : scopeName(branchId),
-  });
+  const { overdue, nothingToPay } = useTexts(arrivalTexts);
+  const arrivalOf = useArrivalWords();
+  const names: Record<PayoutState, string> = {
+    ...terms.payoutStatuses,
+    overdue,
+    nothingToPay,
+    offset: t.offset,
+  };
+  return (payout) => {
+    const state = stateOf(payout);
+    return {
+      ...LOOKS[state],
+      status: names[state],
+      owner: payout.partOfAggregate ? t.partOfAggregate : scopeName(payout.branchId),
+      arrival: state === 'offset' ? undefined : arrivalOf(payout),
+    };
+  };
 }
 
 /** Whatever is in a payout beside its gross, fees and refunds: adjustments, say, or a balance carried in. */
@@ -54,7 +83,7 @@ export function usePayoutCells(payouts: readonly Settlement[]): Cells {
   const format = useFormat();
   const wordsOf = usePayoutWords();
   const grouped = new Set(payouts.map(({ periodDate }) => periodDate)).size < payouts.length;
-  const stateOf = (payout: Settlement): string =>
+  const statusOf = (payout: Settlement): string =>
     payout.final ? wordsOf(payout).status : `${wordsOf(payout).status} · ${t.running}`;
   const day: Column<Settlement> = {
     title: terms.day,
@@ -72,18 +101,19 @@ export function usePayoutCells(payouts: readonly Settlement[]): Cells {
   return {
     dayOf: grouped ? ({ periodDate }) => periodDate : undefined,
     row: (payout) => {
-      const { icon, tone, owner } = wordsOf(payout);
+      const { icon, tone, owner, arrival } = wordsOf(payout);
       return {
         icon,
         tone,
         title: grouped ? owner : format.day(payout.periodDate),
         subtitle: (
           <Text variant="label" color={tones[tone].text}>
-            {stateOf(payout)}
+            {statusOf(payout)}
             {!grouped && <Note>{` · ${owner}`}</Note>}
           </Text>
         ),
         value: <Money amount={payout.amountDue} />,
+        note: arrival,
       };
     },
     columns: [
@@ -96,7 +126,14 @@ export function usePayoutCells(payouts: readonly Settlement[]): Cells {
       {
         title: terms.status,
         width: 160,
-        cell: (payout) => <StatusBadge label={stateOf(payout)} tone={wordsOf(payout).tone} />,
+        cell: (payout) => <StatusBadge label={statusOf(payout)} tone={wordsOf(payout).tone} />,
+      },
+      {
+        title: t.arrival,
+        width: 160,
+        optional: 1,
+        under: terms.status,
+        cell: (payout) => wordsOf(payout).arrival ?? '',
       },
       {
         title: terms.bankRef,
