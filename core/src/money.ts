@@ -17,7 +17,14 @@ export function exactMoney(value: BigInteger): number {
 }
 
 export function sumMoney(amounts: readonly number[]): number {
-  return exactMoney(amounts.reduce((total, amount) => total.add(amount), bigInt.zero));
+  let total = 0;
+  for (const amount of amounts) {
+    total += amount;
+    // Below that bound a number adds exactly, and many times faster.
+    if (!Number.isSafeInteger(total))
+      return exactMoney(amounts.reduce((sum, each) => sum.add(each), bigInt.zero));
+  }
+  return total;
 }
 
 /** What a period earned, and equally what a payout line owes before adjustments and carried balances. */

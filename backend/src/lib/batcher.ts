@@ -1,3 +1,4 @@
+import { isOutage } from './database/failures';
 import { refuse } from './errors';
 
 /** Fewer than this are not worth a statement of their own while another group is still being written. */
@@ -25,6 +26,8 @@ export class Batcher<Item, Result> {
   constructor(
     private readonly work: (items: Item[]) => Promise<Result[]>,
     private readonly limits: Limits,
+    /** Called when nothing is left to do, unless the last group failed. */
+    private readonly onDone?: () => void,
   ) {}
 
   add(items: readonly Item[]): Promise<Result[]> {
@@ -39,17 +42,21 @@ export class Batcher<Item, Result> {
 
   async #drain(): Promise<void> {
     this.#workers++;
+    let hasFailed = false;
     while (this.#waiting.length > 0 && this.#workers <= this.#workersWanted()) {
-      const group = this.#nextGroup();
+      const group = this.#take(this.limits.groupItems);
       try {
         const results = await this.work(group.flatMap(({ items }) => items));
         let start = 0;
         for (const { items, resolve } of group) resolve(results.slice(start, (start += items.length)));
+        hasFailed = false;
       } catch (error) {
-        for (const { reject } of group) reject(error);
+        // Those behind it would each wait out the same time-out in turn.
+        for (const { reject } of isOutage(error) ? [...group, ...this.#take(Infinity)] : group) reject(error);
+        hasFailed = true;
       }
     }
-    this.#workers--;
+    if (--this.#workers === 0 && !hasFailed) this.onDone?.();
   }
 
   /** With two, one group is prepared here while the database writes the other. */
@@ -57,11 +64,14 @@ export class Batcher<Item, Result> {
     return this.#waitingItems >= ITEMS_FOR_SECOND_GROUP ? 2 : 1;
   }
 
-  #nextGroup(): Waiting<Item, Result>[] {
+  #take(wanted: number): Waiting<Item, Result>[] {
     let callers = 0;
     let items = 0;
-    while (callers < this.#waiting.length && items < this.limits.groupItems)
-      items += this.#waiting[callers++]!.items.length;
+    for (const caller of this.#waiting) {
+      if (items >= wanted) break;
+      items += caller.items.length;
+      callers++;
+    }
     this.#waitingItems -= items;
     return this.#waiting.splice(0, callers);
   }

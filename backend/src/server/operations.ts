@@ -1,9 +1,12 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import swagger from '@fastify/swagger';
 import { DONE } from '@merchant-payments/core/api';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { isSchemaCurrent } from '@/lib/database/migrate';
 import { refuse } from '@/lib/errors';
 import type { Feature } from '@/lib/feature';
+
+const HEALTH_WITHIN_MS = 2000;
 
 export const operations: Feature = {
   setUp: async (app) => {
@@ -21,7 +24,8 @@ export const operations: Feature = {
       // The embedded database is up whenever the process is, and no other server can change its schema.
       if (!context.config.DATABASE_URL) return DONE;
       // Callers share one query, because anybody may ask.
-      const isCurrent = await (reading ??= isSchemaCurrent(context.db).finally(() => (reading = undefined)));
+      reading ??= isSchemaCurrent(context.db).finally(() => (reading = undefined));
+      const isCurrent = await Promise.race([reading, sleep(HEALTH_WITHIN_MS, false, { ref: false })]);
       return isCurrent ? DONE : refuse('unavailable');
     });
     route('GET /health/live', () => DONE);

@@ -5,6 +5,7 @@ import { Clock } from '@/lib/clock';
 import { type Config, OperatorError, requireServerSettings } from '@/lib/config';
 import type { Context } from '@/lib/context';
 import { openDatabase } from '@/lib/database/connect';
+import { requireWritable } from '@/lib/disk';
 import type { Feature } from '@/lib/feature';
 import { createApp } from '@/lib/http/app';
 import { createRouter } from '@/lib/http/router';
@@ -34,6 +35,7 @@ export async function createServer(
   { clock = new Clock(), extraFeatures = [] }: Options = {},
 ): Promise<Server> {
   requireServerSettings(config);
+  await requireWritable(config.DATA_DIR);
   const log = createLog(config);
   const { close: closeDatabase, ...database } = await openDatabase(config, log);
   const jobs = new Scheduler();

@@ -12,6 +12,8 @@ export const BIN = fileURLToPath(new URL('../../../bin/merchant-payments.js', im
 export class ServerProcess {
   output = '';
   bin = BIN;
+  /** A command that sets the scene, and then becomes the server. */
+  launcher: string[] = [];
   port;
   #child;
 
@@ -31,7 +33,8 @@ export class ServerProcess {
 
   async start() {
     this.port ??= await freePort();
-    const child = spawn(process.execPath, [this.bin, 'serve'], {
+    const [program, ...args] = [...this.launcher, process.execPath, this.bin, 'serve'];
+    const child = spawn(program, args, {
       env: { ...this.env, PORT: String(this.port) },
       stdio: ['ignore', this.logTo, 'pipe'],
     });

@@ -1,9 +1,10 @@
-import { afterAll, beforeAll } from 'vitest';
+import { afterAll, beforeAll, onTestFinished } from 'vitest';
 import { PostgresCluster } from '../../../scripts/postgres.js';
 import { ScriptedBank } from '../support/bank';
 import { Client } from '../support/client';
 import { useMailbox } from '../support/mailbox';
 import { Sandbox } from '../support/sandbox';
+import { ServerProcess } from '../support/server-process';
 
 /** Servers set up as for real money, with scheduled jobs, on a PostgreSQL, a bank and a mail server of their own. */
 export class Installation extends Sandbox {
@@ -30,6 +31,14 @@ export class Installation extends Sandbox {
     await this.cluster.remove();
     this.bank.stop();
     await super.stop();
+  }
+
+  /** One more server, with these settings changed, until the test ends. */
+  async serve(env = {}, launcher: string[] = []) {
+    const server = Object.assign(new ServerProcess({ ...this.env, ...env }), { launcher });
+    onTestFinished(() => server.stop());
+    await server.start();
+    return server;
   }
 
   /** The same person or key, at another address. */

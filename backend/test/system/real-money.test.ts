@@ -1,21 +1,13 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { runCommand } from '../support/command';
 import { createMerchant } from '../support/merchant';
 import { metricsOf } from '../support/metrics';
 import { queryOnce } from '../support/sandbox';
-import { ServerProcess } from '../support/server-process';
 import { connect } from '../support/socket';
 import { useInstallation } from './installation';
 
 const real = await useInstallation();
 const refusal = (words: string) => ({ code: 1, stderr: expect.stringContaining(words) });
-
-async function serve(env) {
-  const server = new ServerProcess({ ...real.env, ...env });
-  onTestFinished(() => server.stop());
-  await server.start();
-  return server;
-}
 
 test('a real server has no sandbox call and no sample account', async () => {
   expect((await real.provider.send('POST', '/sandbox/clock', { now: real.ago(0) })).status).toBe(404);
@@ -27,7 +19,7 @@ test('a real server has no sandbox call and no sample account', async () => {
 test("a sandbox's database and a real one each refuse to start as the other", async () => {
   expect(await runCommand({ ...real.env, SANDBOX: '1' }, 'serve')).toMatchObject(refusal('holds real money'));
   const DATABASE_URL = await real.cluster.createDatabase('sandbox');
-  await serve({ DATABASE_URL, SANDBOX: '1' });
+  await real.serve({ DATABASE_URL, SANDBOX: '1' });
   expect(await runCommand({ ...real.env, DATABASE_URL }, 'serve')).toMatchObject(
     refusal("a sandbox's database"),
   );
@@ -35,7 +27,7 @@ test("a sandbox's database and a real one each refuse to start as the other", as
 
 test('servers that start together migrate once, and refuse a newer schema', async () => {
   const DATABASE_URL = await real.cluster.createDatabase('fresh');
-  await Promise.all([1, 2, 3].map(() => serve({ DATABASE_URL })));
+  await Promise.all([1, 2, 3].map(() => real.serve({ DATABASE_URL })));
   await queryOnce(
     DATABASE_URL,
     "insert into kysely_migration values ('999-future', '2999-01-01T00:00:00.000Z')",

@@ -30,6 +30,11 @@ export const generalRefusals = {
     'The service is busy or down. Try again shortly.',
     'Hệ thống đang bận. Vui lòng thử lại sau.',
   ),
+  storage_full: refusal(
+    503,
+    'The server has no room left for files, so this one was not stored. Try again later.',
+    'Máy chủ đã hết dung lượng lưu tệp nên tệp này chưa được lưu. Vui lòng thử lại sau.',
+  ),
   idempotency_key_reused: refusal(
     422,
     'This Idempotency-Key was already used with other values.',

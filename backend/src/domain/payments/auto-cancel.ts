@@ -1,10 +1,12 @@
 import { type Day, type Method, MINUTE_MS } from '@merchant-payments/core';
 import { sql } from 'kysely';
 import { announce } from '@/domain/ledger/announce';
-import { lockLedgers } from '@/domain/ledger/lock';
+import { withLedgers } from '@/domain/ledger/lock';
 import { post, Postings } from '@/domain/ledger/postings';
+import { confirmedNow } from '@/lib/confirmed-clock';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
+import { arrayOf } from '@/lib/database/rows';
 import type { Job } from '@/lib/jobs/job';
 
 const NAME = 'auto-cancel';
@@ -17,9 +19,11 @@ export const autoCancel: Job = {
   cron: '* * * * *',
   run: async (context, { forced, previousRunAt, signal }) => {
     if (!forced && (await isWaitingForGateway(context, previousRunAt))) return;
-    const now = context.clock.now();
+    const now = await confirmedNow(context);
+    // A unit whose ledger is blocked waits for the next minute.
+    const blocked: string[] = [];
     let hasMore = true;
-    while (hasMore && !signal.aborted) hasMore = await cancelBatch(context, now);
+    while (hasMore && !signal.aborted) hasMore = await cancelBatch(context, now, blocked);
   },
 };
 
@@ -42,38 +46,36 @@ async function isWaitingForGateway(
     .select('name')
     .where('name', '=', NAME)
     .where('waitUntil', '>', clock.now().toISOString())
+    // Any later time came from a clock that was wrong.
+    .where('waitUntil', '<=', clock.after(2 * WAIT_AFTER_OUTAGE_MS).toISOString())
     .executeTakeFirst();
   return waiting !== undefined;
 }
 
-async function cancelBatch(context: Context, now: Date): Promise<boolean> {
+async function cancelBatch(context: Context, now: Date, blocked: string[]): Promise<boolean> {
   const due = await context.db
     .selectFrom('payments')
     .select(['id', 'unitId'])
     .where('cancelAfter', '<', now.toISOString())
+    .where(sql<boolean>`unit_id <> all(${arrayOf('uuid', blocked)})`)
     .orderBy('cancelAfter')
     .limit(BATCH_SIZE)
     .execute();
   if (due.length === 0) return false;
-  const postings = new Postings();
-  await context.db.transaction().execute(async (trx) => {
-    await lockLedgers(
-      trx,
-      due.map((payment) => payment.unitId),
-    );
-    for (const payment of await cancelAndOrderReversals(
-      trx,
-      due.map(({ id }) => id),
-      now,
-    )) {
+  const dueUnits = [...new Set(due.map((payment) => payment.unitId))];
+  const stillBlocked = await withLedgers(context.db, dueUnits, async (trx, unitIds) => {
+    const ids = due.filter(({ unitId }) => unitIds.includes(unitId)).map(({ id }) => id);
+    const postings = new Postings();
+    for (const payment of await cancelAndOrderReversals(trx, ids, now)) {
       postings.addPayment(
         { ...payment, status: 'cancelled', fee: 0, vatPercent: null, payoutDay: null },
         payment.before,
       );
     }
     await post(trx, postings);
+    return () => announce(context, postings);
   });
-  announce(context, postings);
+  blocked.push(...stillBlocked);
   context.jobs.wake('bank-calls');
   return true;
 }

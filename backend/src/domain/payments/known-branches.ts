@@ -11,6 +11,11 @@ export interface KnownBranch extends Ledger {
 
 const rememberedBy = perServer(() => new Map<string, KnownBranch>());
 
+/** Undefined until this server has read the branch. A branch never moves to another unit. */
+export function rememberedUnitOf(context: Context, mid: string): string | undefined {
+  return rememberedBy(context).get(mid)?.unitId;
+}
+
 /**
  * Branches by MID, with their ledgers and fee rules. Unless `fresh`, they may be as this server last read them:
  * a write checks the ledger's version, so an outdated one costs a second attempt and never a wrong figure.

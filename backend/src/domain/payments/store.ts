@@ -39,13 +39,13 @@ const newPayments = rowSource<NewPayment>({
   firstStatus: 'text',
 });
 
-export async function storePlan(context: Context, plan: IntakePlan): Promise<void> {
+export async function storePlan(context: Context, plan: IntakePlan, lockWaitMs: number): Promise<void> {
   if (plan.ledgers.size === 0) return;
   if (plan.conflicts.size === 0) {
-    await statementOf(plan).execute(context.preparedDb);
+    await statementOf(plan, lockWaitMs).execute(context.preparedDb);
   } else {
     await context.db.transaction().execute(async (trx) => {
-      await statementOf(plan).execute(trx);
+      await statementOf(plan, lockWaitMs).execute(trx);
       await storeConflicts(trx, plan);
     });
     for (const { unitId } of plan.ledgers.values())
@@ -54,9 +54,9 @@ export async function storePlan(context: Context, plan: IntakePlan): Promise<voi
   announce(context, plan.postings);
 }
 
-function statementOf(plan: IntakePlan): RawBuilder<unknown> {
+function statementOf(plan: IntakePlan, lockWaitMs: number): RawBuilder<unknown> {
   const steps = [
-    sql`locked as (${lockUnchangedLedgers([...plan.ledgers.values()])})`,
+    sql`locked as (${lockUnchangedLedgers([...plan.ledgers.values()], lockWaitMs)})`,
     postingSteps(plan.postings),
   ];
   if (plan.created.size > 0) steps.push(sql`created as (${insertPayments(plan)})`);

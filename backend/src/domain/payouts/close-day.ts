@@ -9,46 +9,42 @@ import {
   SumTooLarge,
 } from '@merchant-payments/core';
 import { sql } from 'kysely';
-import { lockLedgers } from '@/domain/ledger/lock';
+import { lockLedgers, withLedgers } from '@/domain/ledger/lock';
+import { confirmedNow } from '@/lib/confirmed-clock';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
 import { rowSource } from '@/lib/database/rows';
 import type { Tables } from '@/lib/database/tables';
+import { refuse } from '@/lib/errors';
 import type { Job } from '@/lib/jobs/job';
+import { closingSteps } from './closing-steps';
 import { readOpenBooks } from './open-books';
-
-/** Intake waits for a unit while it closes, so a transaction takes only this many. */
-const UNITS_AT_ONCE = 50;
 
 export const closeDay: Job = {
   name: 'close-day',
   cron: '30 0 * * *',
   run: async (context, { signal }) => {
-    const through = lastClosableDay(context.clock.now());
-    const unitIds = await unitsWithOpenDays(context.db, through);
-    while (unitIds.length > 0 && !signal.aborted)
-      await closeUnits(context, unitIds.splice(0, UNITS_AT_ONCE), through);
+    const { db, events, log } = context;
+    const blocked = new Set<string>();
+    for (const step of await closingSteps(db, lastClosableDay(await confirmedNow(context)))) {
+      if (signal.aborted) return;
+      const wanted = step.unitIds.filter((unitId) => !blocked.has(unitId));
+      const passedBy = await withLedgers(db, wanted, async (trx, unitIds) => {
+        await closeBooks(context, trx, unitIds, step.through);
+        return () =>
+          unitIds.forEach((unitId) => events.emit('changed', { topic: 'payouts', unitId, branchId: null }));
+      });
+      for (const unitId of passedBy) blocked.add(unitId);
+    }
+    if (blocked.size === 0) return;
+    log.warn({ unitIds: [...blocked] }, 'days were not closed, because their ledgers are held');
+    refuse('unavailable');
   },
 };
 
-async function unitsWithOpenDays(db: Db, through: Day): Promise<string[]> {
-  const { rows } = await sql<{ unitId: string }>`
-    select unit_id from open_lines where day <= ${through}
-    union
-    select unit_id from payout_modes join ledgers using (unit_id)
-    where from_day > closed_through and from_day <= ${through}`.execute(db);
-  return rows.map((row) => row.unitId);
-}
-
-async function closeUnits(context: Context, unitIds: string[], through: Day): Promise<void> {
-  const { db, events } = context;
-  await db.transaction().execute((trx) => closeBooks(context, trx, unitIds, through));
-  for (const unitId of unitIds) events.emit('changed', { topic: 'payouts', unitId, branchId: null });
-}
-
 export async function closeBooks(context: Context, trx: Db, unitIds: string[], through: Day): Promise<void> {
   await lockLedgers(trx, unitIds);
-  const books = await readOpenBooks(trx, unitIds);
+  const books = await readOpenBooks(trx, unitIds, { activityThrough: through });
   const payouts = books.flatMap((book) => payoutsToClose(context, book, through));
   const isClosing = sql`unit_id = any(${[...new Set(payouts.map(({ unitId }) => unitId))]}::uuid[])`;
   await storeFinal(trx, payouts, context.clock.now());

@@ -18,7 +18,10 @@ import { EVERY_UNIT } from '@/lib/visibility';
 export async function readOpenBooks(
   db: Db,
   unitIds: readonly string[] | typeof EVERY_UNIT,
-  balancesBefore: Day = 'infinity',
+  {
+    balancesBefore = 'infinity',
+    activityThrough = 'infinity',
+  }: { balancesBefore?: Day; activityThrough?: Day } = {},
 ): Promise<OpenBook[]> {
   const { rows } = await sql<OpenBook>`
     select unit_id, closed_through, (select payout_delay_days from units where id = ledgers.unit_id) as delay_days,
@@ -26,7 +29,7 @@ export async function readOpenBooks(
         from payout_modes where unit_id = ledgers.unit_id) as modes,
       (select coalesce(json_agg(json_build_object(
           'branchId', branch_id, 'day', day, ${termFields(ACTIVITY_TERMS)}) order by branch_id), '[]')
-        from open_lines where unit_id = ledgers.unit_id) as activity,
+        from open_lines where unit_id = ledgers.unit_id and day <= ${activityThrough}) as activity,
       (select coalesce(json_agg(json_build_object('branchId', branches.id, 'day', latest.day, 'amount', latest.amount)), '[]')
         from branches, lateral (
           select payout_id, day, ${LINE_AMOUNT_DUE} as amount from payout_lines
@@ -40,7 +43,7 @@ export async function readOpenBooks(
 }
 
 export async function readOpenBook(db: Db, unitId: string, balancesBefore?: Day): Promise<OpenBook> {
-  const [book] = await readOpenBooks(db, [unitId], balancesBefore);
+  const [book] = await readOpenBooks(db, [unitId], { balancesBefore });
   return expected(book, 'a ledger for every unit');
 }
 

@@ -1,9 +1,10 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { FILE_LIFE_MS } from '@merchant-payments/core';
-import type { Selectable, Updateable } from 'kysely';
+import { type Selectable, sql, type Updateable } from 'kysely';
 import type { Context } from '@/lib/context';
 import { inSnapshot } from '@/lib/database/snapshot';
 import type { Tables } from '@/lib/database/tables';
-import { exclusively } from '@/lib/jobs/exclusively';
+import { unlessTaken } from '@/lib/jobs/exclusively';
 import type { Job } from '@/lib/jobs/job';
 import { visibleTo } from '@/lib/visibility';
 import { writeContents } from './contents';
@@ -14,38 +15,74 @@ type QueuedFile = Selectable<Tables['reconFiles']>;
 
 const NAME = 'recon-files';
 const MAX_ATTEMPTS = 5;
+/** On each server, and never two of one unit, so that a unit with large files holds up nobody's small one. */
+const FILES_AT_ONCE = 2;
+const LOOK_AGAIN_MS = 250;
 
-/** One file at a time among all servers, so that files never take more than one core of the database. */
 export const reconFilesJob: Job = {
   name: NAME,
   pollMs: 10_000,
   run: async (context, { signal }) => {
-    await exclusively(context, NAME, () => deleteExpired(context));
-    while (!signal.aborted && (await exclusively(context, NAME, () => makeOldest(context, signal))));
+    await deleteExpired(context);
+    const busyUnits = new Set<string>();
+    const workers = Array.from({ length: FILES_AT_ONCE }, () => workThroughQueue(context, busyUnits, signal));
+    await Promise.allSettled(workers);
+    await Promise.all(workers);
+    await deleteExpired(context);
   },
 };
 
-/** Nothing is being written while this runs, so whatever is not a live file can go. */
+/** The names are read first, so a draft among them belongs to a file that is still queued, or else to nothing. */
 async function deleteExpired({ config, clock, db }: Context): Promise<void> {
   const names = await storedNames(config);
   if (names.length === 0) return;
-  const live = await db
+  const files = await db
     .selectFrom('reconFiles')
-    .select('id')
-    .where('expiresAt', '>', clock.now().toISOString())
+    .select(['id', 'status'])
+    .where(({ or, eb }) => or([eb('expiresAt', '>', clock.now().toISOString()), eb('status', '=', 'queued')]))
     .execute();
-  const kept = new Set(live.map((file) => file.id));
-  for (const name of names) if (!kept.has(name)) await removeStored(config, name);
+  const live = new Set(files.map((file) => file.id));
+  const queued = files.filter((file) => file.status === 'queued');
+  for (const name of names)
+    if (!live.has(name) && !queued.some(({ id }) => name.startsWith(id))) await removeStored(config, name);
 }
 
-/** False if the queue was empty. A file stays queued until it is finished, so a crash loses nothing. */
-async function makeOldest(context: Context, signal: AbortSignal): Promise<boolean> {
-  const file = await claimOldest(context);
-  if (!file) return false;
-  if (file.attempts > MAX_ATTEMPTS) {
-    await finish(context, file, { status: 'failed', failure: 'interrupted' });
-    return true;
+async function workThroughQueue(
+  context: Context,
+  busyUnits: Set<string>,
+  signal: AbortSignal,
+): Promise<void> {
+  const makeOneOf = (unitId: string): Promise<boolean> => {
+    busyUnits.add(unitId);
+    return unlessTaken(context, `${NAME} ${unitId}`, () => makeOldest(context, unitId, signal)).finally(() =>
+      busyUnits.delete(unitId),
+    );
+  };
+  while (!signal.aborted) {
+    const unitIds = await unitsInLine(context);
+    if (unitIds.length === 0) return;
+    let hasMadeOne = false;
+    for (const unitId of unitIds) hasMadeOne ||= !busyUnits.has(unitId) && (await makeOneOf(unitId));
+    if (!hasMadeOne) await sleep(LOOK_AGAIN_MS);
   }
+}
+
+/** Units with a file queued. The one that has gone longest without being given a file is first. */
+async function unitsInLine({ db }: Context): Promise<string[]> {
+  const { rows } = await sql<{ unitId: string }>`
+    select unit_id from recon_files as queued where status = 'queued' group by unit_id
+    order by (select max(expires_at) from recon_files where unit_id = queued.unit_id) nulls first, min(created_at)`.execute(
+    db,
+  );
+  return rows.map((row) => row.unitId);
+}
+
+/** A file stays queued until it is finished, so a crash loses nothing. */
+async function makeOldest(context: Context, unitId: string, signal: AbortSignal): Promise<void> {
+  const file = await claimOldest(context, unitId);
+  if (!file) return;
+  if (file.attempts > MAX_ATTEMPTS)
+    return finish(context, file, { status: 'failed', failure: 'interrupted' });
   try {
     const sizeBytes = await store(context.config, file.id, (path) => write(context, file, path, signal));
     await finish(context, file, { status: 'ready', sizeBytes, expiresAt: context.clock.after(FILE_LIFE_MS) });
@@ -55,13 +92,13 @@ async function makeOldest(context: Context, signal: AbortSignal): Promise<boolea
     const failure = storageFailure(error);
     if (failure) await finish(context, file, { status: 'failed', failure });
   }
-  return true;
 }
 
-function claimOldest({ db }: Context): Promise<QueuedFile | undefined> {
+function claimOldest({ db }: Context, unitId: string): Promise<QueuedFile | undefined> {
   const oldest = db
     .selectFrom('reconFiles')
     .select('id')
+    .where('unitId', '=', unitId)
     .where('status', '=', 'queued')
     .orderBy('createdAt')
     .orderBy('id')

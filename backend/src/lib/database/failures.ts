@@ -17,13 +17,17 @@ export function isStaleWrite(error: unknown): boolean {
   return (error as DatabaseFailure).code === '40001';
 }
 
-/** The network's codes, then PostgreSQL's: connection, resources, shutdown, and a primary that became a standby. */
+export function isLockTimeout(error: unknown): boolean {
+  return (error as DatabaseFailure).code === '55P03';
+}
+
+/** The network's codes, then PostgreSQL's: connection, resources, shutdown, a standby, a deadlock, and its time-outs. */
 const OUTAGE_CODE =
-  /^(?:E(?:CONN\w+|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|(?:HOST|NET)UNREACH)|08(?!P01)\w{3}|53\w{3}|57P0\d|25006)$/;
+  /^(?:E(?:CONN\w+|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|(?:HOST|NET)UNREACH)|08(?!P01)\w{3}|53\w{3}|57P0\d|25006|40P01|55P03|57014|25P03)$/;
 /** The driver gives these no code. */
 const OUTAGE_MESSAGE = /^Connection terminated|^timeout exceeded when trying to connect|is not queryable$/;
 
-/** The database is down, unreachable or too busy to give a connection: the same request may work later. */
+/** The database is down, unreachable, or too busy to give a connection or a lock: the same request may work later. */
 export function isOutage(error: unknown): boolean {
   const { code = '', message = '', syscall } = error as NodeJS.ErrnoException;
   return syscall === 'connect' || OUTAGE_CODE.test(code) || OUTAGE_MESSAGE.test(message);

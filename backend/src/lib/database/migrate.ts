@@ -13,8 +13,20 @@ export async function migrate(db: Db, { isShared }: { isShared: boolean }): Prom
       return [name, { up: async (transaction) => void (await sql.raw(guarded).execute(transaction)) }];
     }),
   );
-  const migrator = new Migrator({ db, provider: { getMigrations: () => Promise.resolve(migrations) } });
-  const { error } = await migrator.migrateToLatest();
+  const { error } = await db.connection().execute(async (connection) => {
+    // Another server's migration, or this one's, may take longer than any limit that suits a request.
+    const { rows } = await sql<{ name: string; setting: string }>`
+      select name, setting from pg_settings where name in ('lock_timeout', 'statement_timeout')`.execute(
+      connection,
+    );
+    for (const { name } of rows) await sql`select set_config(${name}, '0', false)`.execute(connection);
+    const provider = { getMigrations: () => Promise.resolve(migrations) };
+    const result = await new Migrator({ db: connection, provider }).migrateToLatest();
+    if (!result.error)
+      for (const { name, setting } of rows)
+        await sql`select set_config(${name}, ${setting}, false)`.execute(connection);
+    return result;
+  });
   if (error instanceof Error && error.message.startsWith('corrupted migrations')) {
     throw new OperatorError(
       `The database has a newer schema than this server knows (${error.message}). Upgrade this server.`,

@@ -1,11 +1,13 @@
 import { type ErrorBody, errorBody, ERRORS, SumTooLarge } from '@merchant-payments/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isOutage } from '../database/failures';
+import { isDiskFull } from '../disk';
 import { Refusal } from '../errors';
 
 function bodyOf(error: FastifyError): ErrorBody {
   if (error instanceof Refusal) return error.body;
   if (error instanceof SumTooLarge) return errorBody('sum_too_large');
+  if (isDiskFull(error)) return errorBody('storage_full');
   if (isOutage(error)) return errorBody('unavailable');
   const status = error.statusCode ?? 500;
   if (status === 404) return errorBody('not_found');
@@ -20,7 +22,8 @@ function bodyOf(error: FastifyError): ErrorBody {
 export function replyWithFailure(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const body = bodyOf(error);
   const { status } = ERRORS[body.code];
-  if (body.code === 'internal') request.log.error({ err: error }, 'request failed');
+  if (body.code === 'internal' || body.code === 'storage_full')
+    request.log.error({ err: error }, 'request failed');
   else if (isOutage(error)) request.log.warn({ cause: error.message || error.code }, 'database unavailable');
   if ((status === 429 || status === 503) && !reply.hasHeader('retry-after')) reply.header('retry-after', 2);
   void reply.status(status).type('application/json').send({ error: body });

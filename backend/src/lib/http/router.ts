@@ -8,6 +8,7 @@ import {
   type ParsedInput,
 } from '@merchant-payments/core/api';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema, HTTPMethods } from 'fastify';
+import { confirmedNow, isClockConfirmed } from '../confirmed-clock';
 import type { Context } from '../context';
 import {
   EVERY_UNIT,
@@ -18,6 +19,7 @@ import {
   wholeUnit,
 } from '../visibility';
 import { admit, type Authenticate, type KeyAccess } from './access';
+import { inShareOfUnit } from './shares';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -77,12 +79,16 @@ export function createRouter(app: FastifyInstance, context: Context, authenticat
         // Before the body is read, so that a stranger cannot make the server parse anything.
         onRequest: async (request) => {
           if (!hasBody(request)) delete request.raw.headers['content-type'];
+          if (name !== 'GET /health/live' && !isClockConfirmed(context)) await confirmedNow(context);
           request.viewer = await admit(context, authenticate, call.access, request);
         },
-        handler: async (request, reply) => {
+        handler: (request, reply) => {
           const { params, query, headers, body, viewer } = request;
-          const visible = await visibilityOf(context, call, request);
-          return handler({ params, query, headers, body, request, reply, viewer, visible } as never);
+          const handle = async (): Promise<unknown> => {
+            const visible = await visibilityOf(context, call, request);
+            return handler({ params, query, headers, body, request, reply, viewer, visible } as never);
+          };
+          return viewer ? inShareOfUnit(context, { call, method, viewer }, handle) : handle();
         },
       });
     });

@@ -1,4 +1,6 @@
+import { MINUTE_MS } from '@merchant-payments/core';
 import { Cron } from 'croner';
+import { confirmedNow } from '../confirmed-clock';
 import type { Context, Jobs } from '../context';
 import { found } from '../errors';
 import { exclusively } from './exclusively';
@@ -6,6 +8,8 @@ import type { Job } from './job';
 
 const TICK_MS = 250;
 const RETRY_MS = 10_000;
+/** A time further ahead than this was read from a clock that was wrong. */
+const CLOCK_SLACK_MS = 2 * MINUTE_MS;
 
 type Trigger = 'timer' | 'woken' | 'forced';
 
@@ -13,6 +17,8 @@ interface ScheduledJob {
   job: Job;
   cron: Cron | undefined;
   dueAtMs: number;
+  /** The time from which `dueAtMs` was worked out. */
+  plannedAtMs: number;
   /** Runs of one job follow one another in this chain. */
   last: Promise<unknown>;
   unfinished: number;
@@ -34,6 +40,7 @@ export class Scheduler implements Jobs {
         job,
         cron,
         dueAtMs: 0,
+        plannedAtMs: 0,
         last: Promise.resolve(),
         unfinished: 0,
         wakeWaiting: false,
@@ -78,7 +85,8 @@ export class Scheduler implements Jobs {
   #tick(): void {
     const nowMs = this.#context.clock.now().getTime();
     for (const entry of this.#entries.values()) {
-      if (entry.unfinished === 0 && entry.dueAtMs <= nowMs) void this.#enqueue(entry, 'timer');
+      const isDue = entry.dueAtMs <= nowMs || entry.plannedAtMs > nowMs + CLOCK_SLACK_MS;
+      if (entry.unfinished === 0 && isDue) void this.#enqueue(entry, 'timer');
     }
   }
 
@@ -96,30 +104,39 @@ export class Scheduler implements Jobs {
     const context = this.#context;
     if (trigger === 'woken') entry.wakeWaiting = false;
     const run = { forced: trigger === 'forced', previousRunAt: undefined, signal: this.#stopping.signal };
-    const nextPollMs = context.clock.now().getTime() + (job.pollMs ?? Infinity);
+    const now = await confirmedNow(context);
+    const nextPollMs = now.getTime() + (job.pollMs ?? Infinity);
     if (!cron) {
-      entry.dueAtMs = nextPollMs;
+      plan(entry, now, nextPollMs);
       return job.run(context, run);
     }
-    await exclusively(context, job.name, async () => {
+    const nextRunMs = (after: Date): number => cron.nextRun(after)?.getTime() ?? Infinity;
+    await exclusively(context, job.name, run.signal, async () => {
       const previousRunAt = await lastRunAt(context, job.name);
-      const startedAt = context.clock.now();
+      const startedAt = await confirmedNow(context);
       const isDue =
         trigger !== 'timer' ||
         !previousRunAt ||
-        cron.nextRun(previousRunAt)! <= startedAt ||
+        previousRunAt.getTime() > startedAt.getTime() + CLOCK_SLACK_MS ||
+        nextRunMs(previousRunAt) <= startedAt.getTime() ||
         (await job.hasWork?.(context));
       if (isDue) await job.run(context, { ...run, previousRunAt });
       if (isDue && !run.signal.aborted) await recordRun(context, job.name, startedAt);
-      entry.dueAtMs = Math.min(cron.nextRun(startedAt)!.getTime(), nextPollMs);
+      plan(entry, startedAt, Math.min(nextRunMs(startedAt), nextPollMs));
     });
   }
 
   #noteFailure(entry: ScheduledJob, error: unknown): void {
-    entry.dueAtMs = this.#context.clock.after(Math.min(entry.job.pollMs ?? RETRY_MS, RETRY_MS)).getTime();
+    const now = this.#context.clock.now();
+    plan(entry, now, now.getTime() + Math.min(entry.job.pollMs ?? RETRY_MS, RETRY_MS));
     this.#context.log.error({ err: error, job: entry.job.name }, 'job failed');
     this.#context.events.emit('jobFailed', entry.job.name);
   }
+}
+
+function plan(entry: ScheduledJob, now: Date, dueAtMs: number): void {
+  entry.plannedAtMs = now.getTime();
+  entry.dueAtMs = dueAtMs;
 }
 
 async function lastRunAt({ db }: Context, name: string): Promise<Date | undefined> {

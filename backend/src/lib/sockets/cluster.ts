@@ -1,6 +1,7 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type pg from 'pg';
 import type { Context } from '../context';
+import { keepTalking } from '../database/watchdog';
 
 export interface Cluster {
   adapter: ReturnType<typeof createAdapter>;
@@ -9,6 +10,8 @@ export interface Cluster {
 
 /** Long enough for the adapter to have sent LISTEN on a connection that it has just been given. */
 const LISTEN_DELAY_MS = 500;
+/** PostgreSQL's limit. The adapter's own is one byte too high. A longer event goes through a table. */
+const MAX_NOTIFY_BYTES = 7999;
 
 /**
  * Carries events between servers by LISTEN and NOTIFY. `onGap` is called once a lost connection is back.
@@ -25,8 +28,10 @@ export function joinCluster({ pool, log }: Context, onGap: () => void): Cluster 
     if (isClosed) return new Promise(() => undefined);
     const client = await pool.connect();
     const destroy = client.release.bind(client, true);
+    const stopTalking = keepTalking(client);
     let isReleased = false;
     client.release = release = () => {
+      stopTalking();
       if (!isReleased) destroy();
       isReleased = true;
     };
@@ -42,6 +47,7 @@ export function joinCluster({ pool, log }: Context, onGap: () => void): Cluster 
 
   return {
     adapter: createAdapter({ connect, query: pool.query.bind(pool) } as pg.Pool, {
+      payloadThreshold: MAX_NOTIFY_BYTES,
       errorHandler: (error) => log.warn({ cause: error.message }, 'an event did not reach the other servers'),
     }),
     close: () => {

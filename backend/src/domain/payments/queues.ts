@@ -1,0 +1,98 @@
+import { expected } from '@merchant-payments/core';
+import type { PaymentReport, ReportResult } from '@merchant-payments/core/api';
+import { busyLedgers } from '@/domain/ledger/lock';
+import { Batcher } from '@/lib/batcher';
+import type { Context } from '@/lib/context';
+import { isLockTimeout, isOutage } from '@/lib/database/failures';
+import { LOCK_TIMEOUT_MS } from '@/lib/database/postgres';
+import { refuse } from '@/lib/errors';
+import { Turns } from '@/lib/turns';
+import { applyReports } from './apply';
+import { rememberedUnitOf } from './known-branches';
+
+const LIMITS = { groupItems: 1000, waitingItems: 100_000 };
+/** The longest that one unit's ledger can hold up the reports of others, once. */
+const SHARED_LOCK_WAIT_MS = 50;
+/** This many reports of one unit in a call would make a shared group slow. */
+const MANY = 100;
+/** Each further round means that another unit of the same group was busy. */
+const MAX_ROUNDS = 20;
+
+/** Undefined for a report that was not taken, and must be queued again. */
+type Queue = Batcher<PaymentReport, ReportResult | undefined>;
+
+/**
+ * Reports that arrive together share a statement and a commit, whatever their units. A unit that is blocked, that
+ * sends in bulk or whose reports fail gets a queue of its own until that has emptied, so that it alone waits.
+ */
+export class ReportQueues {
+  readonly #shared: Queue = new Batcher((reports) => this.#applyShared(reports), LIMITS);
+  readonly #own = new Map<string, Queue>();
+  /** Half of the connections stay free, however many units are blocked. */
+  readonly #connections: Turns;
+
+  constructor(private readonly context: Context) {
+    const atOnce = Math.floor(context.config.DATABASE_POOL_SIZE / 2);
+    this.#connections = new Turns({ atOnce, waiting: Infinity, waitMs: LOCK_TIMEOUT_MS }, 'unavailable');
+  }
+
+  /** The results are in the order of the reports. */
+  async add(reports: readonly PaymentReport[]): Promise<ReportResult[]> {
+    const results = new Map<PaymentReport, ReportResult | undefined>();
+    let left = reports;
+    for (let round = 0; left.length > 0; round++) {
+      if (round === MAX_ROUNDS) refuse('unavailable');
+      await Promise.all(
+        [...this.#byQueue(left)].map(async ([queue, queued]) => {
+          const taken = await queue.add(queued);
+          queued.forEach((report, index) => results.set(report, taken[index]));
+        }),
+      );
+      left = left.filter((report) => !results.get(report));
+    }
+    return reports.map((report) => expected(results.get(report), 'a result for each report'));
+  }
+
+  #unitOf = ({ mid }: PaymentReport): string => rememberedUnitOf(this.context, mid) ?? '';
+
+  #byQueue(reports: readonly PaymentReport[]): Map<Queue, PaymentReport[]> {
+    for (const [unitId, ofUnit] of groupBy(reports, this.#unitOf))
+      if (ofUnit.length >= MANY) this.#setApart(unitId);
+    return groupBy(reports, (report) => this.#own.get(this.#unitOf(report)) ?? this.#shared);
+  }
+
+  async #applyShared(queued: PaymentReport[]): Promise<(ReportResult | undefined)[]> {
+    const isShared = queued.map((report) => !this.#own.has(this.#unitOf(report)));
+    const reports = queued.filter((_, index) => isShared[index]);
+    try {
+      const results = (await applyReports(this.context, reports, SHARED_LOCK_WAIT_MS)).values();
+      return isShared.map((wasApplied) => (wasApplied ? results.next().value : undefined));
+    } catch (error) {
+      if (isOutage(error) && !isLockTimeout(error)) throw error;
+      const unitIds = [...new Set(reports.map(this.#unitOf))];
+      const busy = isLockTimeout(error) ? await busyLedgers(this.context.db, unitIds.filter(Boolean)) : [];
+      for (const unitId of busy.length > 0 ? busy : unitIds) this.#setApart(unitId);
+      return [];
+    }
+  }
+
+  #setApart(unitId: string): void {
+    if (this.#own.has(unitId)) return;
+    const apply = (reports: PaymentReport[]): Promise<ReportResult[]> =>
+      this.#connections.take(unitId, () => applyReports(this.context, reports, LOCK_TIMEOUT_MS));
+    const queue = new Batcher<PaymentReport, ReportResult | undefined>(apply, LIMITS, () =>
+      this.#own.delete(unitId),
+    );
+    this.#own.set(unitId, queue);
+  }
+}
+
+function groupBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const group = groups.get(keyOf(item));
+    if (group) group.push(item);
+    else groups.set(keyOf(item), [item]);
+  }
+  return groups;
+}

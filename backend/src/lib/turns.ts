@@ -1,0 +1,56 @@
+import { refuse } from './errors';
+
+interface Limits {
+  atOnce: number;
+  /** For each caller. Past either, the caller is told to come back. */
+  waiting: number;
+  waitMs: number;
+}
+
+/** Runs a few tasks at once. Callers with tasks waiting take turns, so one with many holds up nobody for long. */
+export class Turns {
+  /** In the order of their turns. */
+  readonly #waiting = new Map<string, Set<(isTurn: boolean) => void>>();
+  #running = 0;
+
+  constructor(
+    private readonly limits: Limits,
+    private readonly refusal: 'rate_limited' | 'unavailable',
+  ) {}
+
+  async take<Result>(caller: string, task: () => Promise<Result> | Result): Promise<Result> {
+    if (this.#running < this.limits.atOnce) this.#running++;
+    else if (!(await this.#wait(caller))) refuse(this.refusal);
+    try {
+      return await task();
+    } finally {
+      this.#passOn();
+    }
+  }
+
+  #wait(caller: string): Promise<boolean> | boolean {
+    const line = this.#waiting.get(caller) ?? new Set();
+    if (line.size >= this.limits.waiting) return false;
+    this.#waiting.set(caller, line);
+    return new Promise((resolve) => {
+      const leave = (isTurn: boolean): void => {
+        clearTimeout(timer);
+        line.delete(leave);
+        if (line.size === 0) this.#waiting.delete(caller);
+        resolve(isTurn);
+      };
+      const timer = setTimeout(() => leave(false), this.limits.waitMs);
+      line.add(leave);
+    });
+  }
+
+  #passOn(): void {
+    const [next] = this.#waiting;
+    if (!next) return void this.#running--;
+    const [caller, line] = next;
+    this.#waiting.delete(caller);
+    this.#waiting.set(caller, line);
+    const [leave] = line;
+    leave?.(true);
+  }
+}
