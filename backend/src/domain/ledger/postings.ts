@@ -60,6 +60,12 @@ export class Postings {
     return this;
   }
 
+  /** For a pending payment that is about to be added again as decided, perhaps under another method. */
+  removePending(payment: OnDay): this {
+    this.#total(payment).pendingCount -= 1;
+    return this;
+  }
+
   /** What reports show of a corrected payment. Its payout stays as it is, and an entry books the difference. */
   restatePayment(before: Priced, after: Priced): this {
     const total = this.#total(before);
