@@ -17,12 +17,14 @@ describe('a server that is killed', () => {
     const { id } = (await merchant.admin.requestRefund(payment, 200_000)).body;
     await interrupt(payment);
     await sandbox.server.stop('SIGKILL');
+    const wasCalled = bank.callsFor(payment).length > 0;
 
     // Nobody asks for the job after the restart: the server has to take the refund up by itself.
     bank.answer(payment);
     sandbox.server.env.JOBS = 'scheduled';
     await sandbox.launch();
-    await sandbox.advance(60_000);
+    // A call that was under way is not repeated until its time has run out.
+    if (wasCalled) await sandbox.advance(60_000);
     await vi.waitUntil(
       async () => (await merchant.admin.get(`/refunds/${id}`)).status === 'succeeded',
       PATIENCE,

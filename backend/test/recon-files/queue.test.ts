@@ -84,6 +84,19 @@ describe('a file that takes a while', () => {
     expect(drafts()).toEqual([]);
   });
 
+  test('holds up another unit’s file for no more than its own turn', async () => {
+    const [{ admin }, other] = [await busyMerchant(), await createMerchant(sandbox)];
+    const large = [];
+    for (let count = 0; count < 3; count++) large.push(await admin.post('/recon-files', fields()));
+    const small = await makeFile(other.admin);
+    const second = await admin.get(`/recon-files/${large[1].id}`);
+    expect([small.status, second.status, small.expiresAt < second.expiresAt]).toEqual([
+      'ready',
+      'ready',
+      true,
+    ]);
+  });
+
   test('shows one moment on every sheet, whatever arrives meanwhile', async () => {
     const merchant = await busyMerchant();
     const making = makeFile(merchant.admin, { format: 'xlsx' });
