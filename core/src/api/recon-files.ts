@@ -14,8 +14,8 @@ export const reconFile = z.object({
   status: z.enum(['queued', 'ready', 'failed']),
   url: z.string().nullable(),
   expiresAt: time.nullable(),
-  /** Why a ready file has no link: its time is up, or its requester may no longer see what it holds. */
-  unavailable: z.enum(['expired', 'access_ended']).nullable(),
+  /** Why a ready file has no link: its time is up, its requester may no longer see what it holds, or the disk has lost it. */
+  unavailable: z.enum(['expired', 'access_ended', 'missing']).nullable(),
   failure: z.enum(FILE_FAILURES).nullable(),
   fileName: z.string(),
   sizeBytes: count.nullable(),

@@ -1,10 +1,13 @@
+import { access } from 'node:fs/promises';
 import type { Page, ReconFile } from '@merchant-payments/core/api';
+import type { Config } from '@/lib/config';
 import type { Context } from '@/lib/context';
 import { newestFirst, type Paging } from '@/lib/database/paging';
 import { found } from '@/lib/errors';
 import { type Viewer, type Visibility, within } from '@/lib/visibility';
 import { signedLink, whyUnavailable } from './links';
 import { fileNameOf, type FileRecord, fileRecords } from './records';
+import { storedPath } from './storage';
 
 /** Without a `linksFor`, the files come without their links. */
 export async function listFiles(
@@ -15,7 +18,10 @@ export async function listFiles(
 ): Promise<Page<ReconFile>> {
   const files = fileRecords(context.db).where(within(visible, 'reconFiles'));
   const page = await newestFirst(files, paging, 'reconFiles');
-  return { ...page, items: page.items.map((file) => toReconFile(context, file, linksFor)) };
+  return {
+    ...page,
+    items: await Promise.all(page.items.map((file) => toReconFile(context, file, linksFor))),
+  };
 }
 
 export async function readFile(
@@ -31,8 +37,21 @@ export async function readFile(
   return toReconFile(context, found(file), viewer);
 }
 
-function toReconFile({ clock, config }: Context, file: FileRecord, linksFor: Viewer | undefined): ReconFile {
-  const unavailable = whyUnavailable(file, clock.now());
+/** A database that was restored from a backup can name files that are gone. */
+async function whetherMissing(config: Config, file: FileRecord): Promise<'missing' | null> {
+  if (file.status !== 'ready') return null;
+  return access(storedPath(config, file.id)).then(
+    () => null,
+    () => 'missing',
+  );
+}
+
+async function toReconFile(
+  { clock, config }: Context,
+  file: FileRecord,
+  linksFor: Viewer | undefined,
+): Promise<ReconFile> {
+  const unavailable = whyUnavailable(file, clock.now()) ?? (await whetherMissing(config, file));
   const hasLink = linksFor && file.status === 'ready' && !unavailable;
   return {
     ...file,

@@ -22,7 +22,7 @@ interface Props {
   onBack?(): void;
   /** Icon buttons at the right of the title. */
   actions?: ReactNode;
-  /** Dates the offline banner, which shows here when the pane covers the list. */
+  /** Dates the pane's banner: its data may be older than the list's. */
   query?: Loadable;
   /** Stays in sight under the content: the pane's main button. */
   footer?: ReactNode;
@@ -48,7 +48,7 @@ export function DetailPane({ title, onBack, actions, query, footer, fixed, child
   const room = Math.min(useRoom() - 2 * space.lg, size.form);
   const content = (
     <View style={[styles.column, styles.content, fixed && styles.fill]}>
-      {!split && <OfflineBanner query={query} />}
+      {(!split || query) && <OfflineBanner query={query} />}
       <RoomContext value={room}>{children}</RoomContext>
     </View>
   );

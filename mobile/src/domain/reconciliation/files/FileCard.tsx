@@ -21,6 +21,7 @@ const TONES: Record<FileState, Tone> = {
   failed: 'negative',
   expired: 'neutral',
   access_ended: 'neutral',
+  missing: 'neutral',
 };
 
 export function FileCard({ file }: Props): ReactElement {
@@ -39,6 +40,7 @@ export function FileCard({ file }: Props): ReactElement {
     failed: file.failure && t.failures[file.failure],
     expired: t.expired,
     access_ended: t.accessEnded,
+    missing: t.missing,
   };
   return (
     <Card testID="recon-file">
