@@ -1,4 +1,6 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { addDays } from '@merchant-payments/core';
+import pg from 'pg';
 import { expect, test, vi } from 'vitest';
 import { Dice } from '@/sandbox/demo/dice';
 import { outputOf } from '../support/command';
@@ -7,6 +9,7 @@ import { queryOnce } from '../support/sandbox';
 import { FaultyBank } from './faulty-bank';
 import { useInstallation } from './installation';
 import { Traffic } from './traffic';
+import { Treasury } from './treasury';
 
 const SEED = process.env.FAULT_SEED ?? '1';
 const ROUNDS = process.env.FAULT_RUN === 'full' ? 25 : 5;
@@ -123,4 +126,55 @@ test(`seed ${SEED}: ${ROUNDS} rounds of killed servers, database restarts and a 
     retries: traffic.retries,
     bank: bank.faultCounts,
   });
+}, 3_600_000);
+
+/** Holds up every write to payouts, and strikes once a server has been caught halfway through a transaction. */
+async function strikeHalfway(fault: () => Promise<void>, work: () => Promise<unknown>) {
+  const blocker = new pg.Client(real.env.DATABASE_URL).on('error', () => undefined);
+  await blocker.connect();
+  await blocker.query('begin; lock table payouts in share mode');
+  const working = work();
+  const waiting = `select from pg_locks where not granted and relation = 'payouts'::regclass`;
+  await vi.waitUntil(async () => (await rowsOf(waiting)).length > 0, PATIENCE);
+  await fault();
+  await blocker.end();
+  await working;
+}
+
+test(`seed ${SEED}: payout runs that are killed at any point pay every account once`, async () => {
+  if (real.servers.length < 2) await real.addServer();
+  const traffic = new Traffic(real, [], new Dice(SEED));
+  const treasury = new Treasury(traffic);
+
+  for (let round = 0; round < ROUNDS; round++) {
+    const aggregated = round % 3 === 2;
+    const payoutMode = aggregated ? 'hq_aggregate' : 'per_branch';
+    const merchant = await createMerchant(real, { payoutMode, branchNames: [...'ABCDEF'] });
+    await treasury.owe(merchant, aggregated);
+    const twoOperators = (bounceChance) =>
+      Promise.all([1, 2].map(() => treasury.payOnce(merchant, bounceChance)));
+
+    // When a run, or the bank's results, have written to the transfers and not yet to their payouts.
+    const fault = round % 2 ? () => restartDatabase('immediate') : () => crash(...real.servers);
+    if (round < 2) await strikeHalfway(fault, () => twoOperators(0.7));
+    else if (round < 4) await treasury.payOnce(merchant, 0.7, (record) => strikeHalfway(fault, record));
+
+    // At any other point: transfers bounce and are ordered again until the fault has passed.
+    let hasPassed = false;
+    const strike = sleep(traffic.dice.between(0, 300))
+      .then(FAULTS[round % FAULTS.length])
+      .finally(() => (hasPassed = true));
+    while (!hasPassed) await twoOperators(0.97);
+    await strike;
+    await twoOperators(0);
+
+    expect(await treasury.payOnce(merchant, 0)).toBe(0);
+    const payouts = await real.provider.list('/provider/settlements', { unitId: merchant.id });
+    expect(new Set(payouts.map(({ status }) => status))).toEqual(new Set(['paid']));
+  }
+
+  expect(treasury.sent).toEqual(treasury.earned);
+  expect(await outputOf({ DATABASE_URL: real.env.DATABASE_URL }, 'verify')).toContain('Differences: 0');
+  expect(Math.min(traffic.retries, treasury.bounced)).toBeGreaterThan(0);
+  console.log({ accounts: treasury.sent.size, bounced: treasury.bounced, retries: traffic.retries });
 }, 3_600_000);

@@ -97,7 +97,7 @@ export class Traffic {
         .send('POST', path, body, headers)
         .catch(() => undefined);
       if (!reply || reply.status === 503) continue;
-      if (reply.status === 200) return reply.body;
+      if (reply.status === 200) return reply.body ?? reply.text;
       throw new Error(`${path}: ${reply.text} ${server.output.slice(-3000)}`);
     }
   }
