@@ -7,6 +7,7 @@ import {
   rows,
   screenshot,
   see,
+  SIZES,
   useBrowser,
   useSandbox,
 } from './support/browser';
@@ -141,8 +142,12 @@ describe('a paid day, a held day, and the day that takes up its balance', () => 
       expect.stringMatching(/^Carried in from .* −300,000 ₫$/),
       'Amount due 780,800 ₫',
     ]);
+    const taker = page.url();
+    await page.setViewportSize(SIZES.phone);
     await term(page, 'Carried in').click();
     await page.waitForURL(`**/payouts/${held.id}`);
+    await page.getByRole('button', { name: 'Back' }).click();
+    await page.waitForURL(taker);
   });
 
   test('each term opens its rows', async () => {

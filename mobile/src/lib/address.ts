@@ -104,6 +104,8 @@ function noteChoice({ key, name }: RouteProp<Screens>, changed: string[], next: 
   linkedFilters.set(key, linkedFilters.get(key)?.filter((filter) => !changed.includes(filter)) ?? []);
   const lasting = changed.filter((filter) => filter === 'scope' || filter in NO_PERIOD);
   if (lasting.length === 0) return;
+  // A period that is chosen offline still counts from today.
+  if (changed.includes('period')) noteView(name, { loadedOn: today() });
   const chosen = Object.fromEntries(lasting.map((filter) => [filter, next[filter]]));
   noteView(name, { filters: { ...useLastViews.getState()[name]?.filters, ...chosen } });
 }

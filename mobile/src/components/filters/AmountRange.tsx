@@ -29,10 +29,11 @@ export function AmountRangeFields(): ReactElement {
     amountIn(text) === undefined ? '' : format.number(amountIn(text) ?? 0);
   const [typed, setTyped] = useState({ min: shown(params.min), max: shown(params.max) });
   const [editing, setEditing] = useState<'min' | 'max'>();
+  const [lastTyped, setLastTyped] = useState<'min' | 'max'>('max');
 
   const problemOf = (end: 'min' | 'max', range = typed): string | undefined => {
     if (range[end].trim() && amountIn(range[end]) === undefined) return t.notAnAmount;
-    return end === 'max' && (amountIn(range.max) ?? Infinity) < (amountIn(range.min) ?? 0)
+    return end === lastTyped && (amountIn(range.max) ?? Infinity) < (amountIn(range.min) ?? 0)
       ? t.rangeReversed
       : undefined;
   };
@@ -55,7 +56,10 @@ export function AmountRangeFields(): ReactElement {
           error={editing === end ? undefined : problemOf(end)}
           onFocus={() => setEditing(end)}
           onBlur={() => setEditing(undefined)}
-          onChangeText={(text) => type({ ...typed, [end]: text })}
+          onChangeText={(text) => {
+            setLastTyped(end);
+            type({ ...typed, [end]: text });
+          }}
         />
       ))}
     </>

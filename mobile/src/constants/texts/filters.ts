@@ -22,7 +22,7 @@ export const filterTexts = defineTexts({
     atLeast: (amount: string) => `From ${amount}`,
     atMost: (amount: string) => `Up to ${amount}`,
     notAnAmount: 'Enter a whole amount, such as 200,000.',
-    rangeReversed: 'This is below the lower amount.',
+    rangeReversed: 'From is above To, so no amount filter applies.',
   },
   vi: {
     filters: 'Bộ lọc',
@@ -44,6 +44,6 @@ export const filterTexts = defineTexts({
     atLeast: (amount) => `Từ ${amount}`,
     atMost: (amount) => `Đến ${amount}`,
     notAnAmount: 'Nhập số tiền nguyên, ví dụ 200.000.',
-    rangeReversed: 'Số tiền này nhỏ hơn mức bắt đầu.',
+    rangeReversed: 'Mức “Từ” lớn hơn mức “Đến” nên chưa lọc theo số tiền.',
   },
 });
