@@ -24,6 +24,7 @@ export type EntryKind = keyof typeof ENTRY_RULES;
 export type AdjustmentKind = Exclude<EntryKind, 'refund'>;
 
 export const ENTRY_KINDS = Object.keys(ENTRY_RULES) as EntryKind[];
+export const ADJUSTMENT_KINDS = ENTRY_KINDS.filter((kind): kind is AdjustmentKind => kind !== 'refund');
 
 export function entryKindsWhere(holds: (rule: EntryRule) => boolean): EntryKind[] {
   return ENTRY_KINDS.filter((kind) => holds(ENTRY_RULES[kind]));

@@ -1,4 +1,5 @@
 import type { DiscrepancyCause, DiscrepancyKind } from './checks';
+import type { AdjustmentKind } from './entries';
 import type { Language } from './language';
 import type { Method, PaymentStatus } from './payments';
 import type { PayoutStatus } from './payouts';
@@ -7,6 +8,7 @@ interface Words {
   methods: Record<Method, string>;
   paymentStatuses: Record<PaymentStatus, string>;
   payoutStatuses: Record<PayoutStatus, string>;
+  adjustmentKinds: Record<AdjustmentKind, string>;
   discrepancyKinds: Record<DiscrepancyKind, string>;
   discrepancyCauses: Record<DiscrepancyCause, string>;
 }
@@ -24,6 +26,15 @@ export const WORDS: Record<Language, Words> = {
       refunded: 'Refunded',
     },
     payoutStatuses: { expected: 'Expected', paid: 'Paid', held: 'Held' },
+    adjustmentKinds: {
+      manual: 'Adjustment',
+      correction: 'Correction',
+      repricing: 'Repricing',
+      refund_returned: 'Returned refund',
+      chargeback: 'Chargeback',
+      chargeback_fee: 'Chargeback fee',
+      chargeback_won: 'Chargeback won',
+    },
     discrepancyKinds: {
       amount_mismatch: 'Amount mismatch',
       status_mismatch: 'Status mismatch',
@@ -65,6 +76,15 @@ export const WORDS: Record<Language, Words> = {
       refunded: 'Đã hoàn tiền',
     },
     payoutStatuses: { expected: 'Chờ nhận', paid: 'Đã nhận', held: 'Tạm giữ' },
+    adjustmentKinds: {
+      manual: 'Điều chỉnh',
+      correction: 'Đính chính',
+      repricing: 'Tính lại phí',
+      refund_returned: 'Khoản hoàn bị trả lại',
+      chargeback: 'Đòi bồi hoàn',
+      chargeback_fee: 'Phí đòi bồi hoàn',
+      chargeback_won: 'Thắng đòi bồi hoàn',
+    },
     discrepancyKinds: {
       amount_mismatch: 'Lệch số tiền',
       status_mismatch: 'Lệch trạng thái',

@@ -68,6 +68,18 @@ describe.skipIf(POSTGRES_URL)('a demo whose first start was killed twice', () =>
     expect((await admin.list('/chat/messages')).map((message) => message.automatic)).toEqual([false, false]);
   });
 
+  test('has each kind of correction, and chargebacks at each stage', async () => {
+    const logged = (await admin.list('/activity', { group: 'corrections' })).map(({ action }) => action);
+    expect(logged).toEqual(
+      expect.arrayContaining(['payment_voided', 'payment_captured', 'repriced', 'refund_returned']),
+    );
+    const chargebacks = await admin.list('/chargebacks');
+    expect(new Set(chargebacks.map(({ status }) => status))).toEqual(
+      new Set(['open', 'contested', 'accepted', 'won', 'lost']),
+    );
+    expect(chargebacks[0]).toMatchObject({ status: 'open', refundedAmount: chargebacks[0].amount });
+  });
+
   test('answers a chat message with a reply that is labelled as automatic', async () => {
     const socket = await connect(admin);
     await socket.send({ body: 'Xin chào' });

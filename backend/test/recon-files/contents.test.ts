@@ -72,6 +72,8 @@ test('a CSV has every payment and each succeeded refund, in order, adding up to 
       amount: '500000',
       fee: '11100',
       fee_vat: '1009',
+      booked_amount: '',
+      booked_fee: '',
       net: '488900',
       check_status: 'matched',
       payout_date: days[0],

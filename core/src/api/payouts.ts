@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ENTRY_KINDS } from '../entries';
+import { ADJUSTMENT_KINDS, ENTRY_KINDS } from '../entries';
 import { MAX_PAYMENT_AMOUNT } from '../money';
 import { ACTIVITY_TERMS, ALL_TERMS, byTerm, PAYOUT_ITEM_TYPES } from '../payout-terms';
 import { PAYOUT_STATUSES } from '../payouts';
@@ -52,6 +52,8 @@ const carry = z.object({ id, periodDate: day, branchId: id, amount: money });
 
 export const settlementDetail = settlement.extend({
   lines: z.array(z.object({ branchId: id, ...figures })),
+  /** What `adjustments` is made of: each kind that has any item. */
+  adjustmentsByKind: z.array(z.object({ kind: z.enum(ADJUSTMENT_KINDS), amount: money })),
   /** The account that it was paid to or, until then, will be. Null while a unit has no head office. */
   bankAccountMasked: z.string().nullable(),
   /** Earlier transfers for it that failed or came back, oldest first. */
@@ -69,6 +71,8 @@ export const settlementItem = z.object({
   type: itemType,
   /** Null for a payment. */
   kind: z.enum(ENTRY_KINDS).nullable(),
+  /** The refund, correction, repricing or chargeback that it is for. */
+  causeId: id.nullable(),
   branchId: id,
   transactionId: id.nullable(),
   gatewayRef: z.string().nullable(),
@@ -166,7 +170,7 @@ export const payoutsCalls = defineCalls({
     summary: 'The payments, refunds and adjustments of a payout',
     access: 'user',
     params: idParams,
-    query: z.object({ scope, type: itemType.optional(), ...paging }),
+    query: z.object({ scope, type: itemType.optional(), kind: z.enum(ENTRY_KINDS).optional(), ...paging }),
     reply: pageOf(settlementItem),
   },
   'GET /provider/settlements': {

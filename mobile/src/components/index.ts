@@ -35,6 +35,7 @@ export { DataList } from './lists/DataList';
 export { DetailPane } from './lists/DetailPane';
 export { ListDetail } from './lists/ListDetail';
 export { ReorderList } from './lists/ReorderList';
+export { PayoutLink } from './lists/PayoutLink';
 export { Row, type RowContent, rowLayout, TwoLines } from './lists/Row';
 export { RowsOrTable } from './lists/RowsOrTable';
 export { type Column, fitColumns, TableCells, TableHead } from './lists/table';

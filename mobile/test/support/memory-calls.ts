@@ -110,6 +110,7 @@ export function memoryCalls(messages: ChatMessage[]): Handlers {
         returnedTransfers: [],
         carriedFrom: [],
         carriedTo: [],
+        adjustmentsByKind: [],
       };
       return payout && { ...payout, ...rest, lines: [{ ...payout, branchId: BRANCH.id }] };
     },

@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { Option } from '@commander-js/extra-typings';
 import { PAYOUT_STATUSES } from '@merchant-payments/core';
-import { OperatorError } from '@/lib/config';
+import { KEY_OPTION, underKey } from '../once';
 import { action, asAmount, asDay, datedListing, group, showList } from '../options';
 import { figure, printResult, yesOrNo } from '../output';
 import { branchOf, connect, notFoundMeans } from '../provider';
@@ -52,21 +51,13 @@ const add = action('add', 'put a signed amount in a branch’s payout for today'
   .requiredOption('--mid <mid>', 'the branch’s merchant ID')
   .requiredOption('--amount <dong>', 'above zero pays the merchant more, below zero less', asAmount)
   .requiredOption('--reason <text>', 'why, as the merchant will read it')
-  .option('--key <key>', 'any text, such as a ticket number: the same key never adjusts twice')
-  .action(async ({ mid, amount, reason, key = randomUUID(), ...format }) => {
+  .option(...KEY_OPTION)
+  .action(async ({ mid, amount, reason, key, ...format }) => {
     const provider = connect();
     const body = { branchId: (await branchOf(provider, mid)).id, amount, reason };
-    const headers = { 'idempotency-key': encodeURIComponent(key) };
-    const adjustment = await provider
-      .call('POST /provider/adjustments', { headers, body })
-      .catch((error: Error) => {
-        const mayHaveWorked = !('status' in error) || Number(error.status) >= 500;
-        throw mayHaveWorked
-          ? new OperatorError(
-              `${error.message}\nIt may have been stored. To try again safely, add --key ${key}`,
-            )
-          : error;
-      });
+    const adjustment = await underKey(key, (headers) =>
+      provider.call('POST /provider/adjustments', { headers, body }),
+    );
     printResult(
       format,
       adjustment,
@@ -74,4 +65,8 @@ const add = action('add', 'put a signed amount in a branch’s payout for today'
     );
   });
 
-export const adjustments = group('adjustments', 'correct a mistake in what a merchant is paid', add);
+export const adjustments = group(
+  'adjustments',
+  'pay a merchant more or less, for a reason that is no single payment’s',
+  add,
+);

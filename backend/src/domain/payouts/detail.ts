@@ -1,7 +1,15 @@
-import { type Day, type OpenBook, payoutFigures, payoutIdOn, type PayoutLine } from '@merchant-payments/core';
+import {
+  ADJUSTMENT_KINDS,
+  type Day,
+  type OpenBook,
+  payoutFigures,
+  payoutIdOn,
+  type PayoutLine,
+} from '@merchant-payments/core';
 import type { SettlementDetail } from '@merchant-payments/core/api';
 import { maskAccount } from '@/domain/units/branches';
 import type { Db } from '@/lib/database/connect';
+import { matching } from '@/lib/database/filters';
 import { inSnapshot } from '@/lib/database/snapshot';
 import { found } from '@/lib/errors';
 import { type Visibility, within } from '@/lib/visibility';
@@ -42,6 +50,7 @@ export function readPayout(db: Db, visible: Visibility, id: string, today: Day):
     return {
       ...settlement,
       lines: lines.map((line) => ({ branchId: line.branchId, ...payoutFigures([line]) })),
+      adjustmentsByKind: await adjustmentsByKind(snapshot, visible, payout),
       bankAccountMasked: account ? maskAccount(account) : null,
       returnedTransfers: transfers.flatMap(({ id, returnedAt, returnReason }) =>
         returnedAt && returnReason ? [{ id, returnedAt, returnReason }] : [],
@@ -64,6 +73,23 @@ function transfersOf(db: Db, payoutId: string) {
     .where('payoutId', '=', payoutId)
     .orderBy('createdAt')
     .execute();
+}
+
+async function adjustmentsByKind(
+  db: Db,
+  visible: Visibility,
+  { day, branchId }: AnyPayout,
+): Promise<SettlementDetail['adjustmentsByKind']> {
+  const sums = await db
+    .selectFrom('entries')
+    .select(({ fn }) => ['kind', fn.sum<number>('amount').as('amount')])
+    .where(within(visible, 'entries'))
+    .where(matching({ payoutDay: day, branchId: branchId ?? undefined }))
+    .groupBy('kind')
+    .execute();
+  return ADJUSTMENT_KINDS.flatMap((kind) =>
+    sums.filter((sum) => sum.kind === kind).map(({ amount }) => ({ kind, amount })),
+  );
 }
 
 export function carryOf(book: OpenBook, branchId: string, day: Day, amount: number): Carry {

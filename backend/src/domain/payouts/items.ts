@@ -1,10 +1,10 @@
 import { type Day, dayEnd, dayStart, entryKindsOfItem, PAYOUT_ITEM_TYPES } from '@merchant-payments/core';
-import type { Page, SettlementItem } from '@merchant-payments/core/api';
+import type { Page, ParsedInput, SettlementItem } from '@merchant-payments/core/api';
 import { type RawBuilder, sql } from 'kysely';
 import { isOfKind } from '@/domain/ledger/terms';
 import { BOOKED_AMOUNT, BOOKED_FEE } from '@/domain/payments/captured';
 import type { Db } from '@/lib/database/connect';
-import { type Paging, readCursor, timeAndId, toPage } from '@/lib/database/paging';
+import { readCursor, timeAndId, toPage } from '@/lib/database/paging';
 import { inSnapshot } from '@/lib/database/snapshot';
 import { type Visibility, within } from '@/lib/visibility';
 import { findPayout } from './detail';
@@ -17,7 +17,7 @@ interface Source {
 
 function payments(condition: RawBuilder<boolean>): Source {
   const rows = sql`
-    select id, null as kind, unit_id, branch_id, payout_day, id as transaction_id, gateway_ref, order_id, null as reason,
+    select id, null as kind, null::uuid as cause_id, unit_id, branch_id, payout_day, id as transaction_id, gateway_ref, order_id, null as reason,
       created_at as at, ${BOOKED_AMOUNT} as amount, ${BOOKED_FEE} as fee, payout_day > day as late
     from payments where ${condition} and booked_amount is distinct from 0`;
   return { type: 'payment', rows };
@@ -25,7 +25,7 @@ function payments(condition: RawBuilder<boolean>): Source {
 
 function entries(type: SettlementItem['type']): Source {
   const rows = sql`
-    select entries.id, kind, entries.unit_id, entries.branch_id, entries.payout_day, payment_id as transaction_id,
+    select entries.id, kind, cause_id, entries.unit_id, entries.branch_id, entries.payout_day, payment_id as transaction_id,
       gateway_ref, order_id, reason, entries.created_at as at, entries.amount, 0 as fee, false as late
     from entries left join payments on payments.id = payment_id where ${isOfKind(entryKindsOfItem(type))}`;
   return { type, rows };
@@ -44,7 +44,7 @@ export function listPayoutItems(
   db: Db,
   visible: Visibility,
   id: string,
-  { type, cursor, limit }: Paging & { type?: SettlementItem['type'] | undefined },
+  { type, kind, cursor, limit }: ParsedInput<'GET /settlements/:id/items'>['query'],
   today: Day,
 ): Promise<Page<SettlementItem>> {
   const after = readCursor(cursor, timeAndId);
@@ -53,6 +53,7 @@ export function listPayoutItems(
     const { payout } = await findPayout(snapshot, visible, id, today);
     const conditions = [within(visible, 'item'), sql`payout_day = ${payout.day}`];
     if (payout.branchId) conditions.push(sql`branch_id = ${payout.branchId}`);
+    if (kind) conditions.push(sql`kind = ${kind}`);
     if (after) conditions.push(sql`(at, id) < (${new Date(after[0])}::timestamptz, ${after[1]}::uuid)`);
     const parts = sourcesOf(payout.day)
       .filter((source) => !type || source.type === type)

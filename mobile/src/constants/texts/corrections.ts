@@ -14,16 +14,6 @@ export const correctionTexts = defineTexts({
       chargeback_fee: 'Chargeback fees',
       chargeback_won: 'Chargebacks won',
     } satisfies Record<AdjustmentKind, string>,
-    /** As one item of a payout. */
-    kind: {
-      manual: 'Adjustment',
-      correction: 'Correction',
-      repricing: 'Repricing',
-      refund_returned: 'Returned refund',
-      chargeback: 'Chargeback',
-      chargeback_fee: 'Chargeback fee',
-      chargeback_won: 'Chargeback won',
-    } satisfies Record<AdjustmentKind, string>,
     events: {
       amount_corrected: 'Amount corrected',
       voided: 'Voided by the provider',
@@ -45,7 +35,6 @@ export const correctionTexts = defineTexts({
     reportsOnly: 'It is from before payouts began here, so only the reports change.',
     notBookedYet: 'Payments are still being repriced. The difference joins a payout at the end.',
     restatedSince: 'This payout holds it as it was first reported.',
-    restatedItem: 'Corrected since',
 
     repricing: 'Repricing',
     repricings: 'Repricings',
@@ -80,15 +69,6 @@ export const correctionTexts = defineTexts({
       chargeback_fee: 'Phí đòi bồi hoàn',
       chargeback_won: 'Thắng đòi bồi hoàn',
     },
-    kind: {
-      manual: 'Điều chỉnh',
-      correction: 'Đính chính',
-      repricing: 'Tính lại phí',
-      refund_returned: 'Khoản hoàn bị trả lại',
-      chargeback: 'Đòi bồi hoàn',
-      chargeback_fee: 'Phí đòi bồi hoàn',
-      chargeback_won: 'Thắng đòi bồi hoàn',
-    },
     events: {
       amount_corrected: 'Đã đính chính số tiền',
       voided: 'Nhà cung cấp đã hủy giao dịch',
@@ -110,7 +90,6 @@ export const correctionTexts = defineTexts({
     reportsOnly: 'Giao dịch có trước khi bắt đầu quyết toán tại đây nên chỉ báo cáo thay đổi.',
     notBookedYet: 'Các giao dịch vẫn đang được tính lại phí. Phần chênh lệch sẽ vào quyết toán khi hoàn tất.',
     restatedSince: 'Khoản quyết toán này giữ số liệu được báo ban đầu.',
-    restatedItem: 'Sau đó được đính chính',
 
     repricing: 'Tính lại phí',
     repricings: 'Các lần tính lại phí',

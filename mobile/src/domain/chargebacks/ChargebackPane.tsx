@@ -10,12 +10,13 @@ import {
   Money,
   Note,
   Notice,
+  PayoutLink,
   Row,
   StatusBadge,
   Text,
   useShownData,
 } from '@/components';
-import { MENU_ICONS, METHOD_ICONS } from '@/constants/icons';
+import { METHOD_ICONS } from '@/constants/icons';
 import { chargebackTexts } from '@/constants/texts/chargebacks';
 import { termTexts } from '@/constants/texts/terms';
 import { useCall } from '@/lib/api/hooks';
@@ -141,14 +142,6 @@ function Links({ chargeback }: Part): ReactElement {
   const terms = useTexts(termTexts);
   const format = useFormat();
   const { amount, fee, method, wonSettlementId, wonPayoutDate } = chargeback;
-  const payoutRow = (id: string, day: string, hint: string): ReactElement => (
-    <Row
-      icon={MENU_ICONS.payouts.outline}
-      title={terms.payoutOf(format.day(day))}
-      subtitle={<Note>{hint}</Note>}
-      to={{ screen: 'payouts', params: { id } }}
-    />
-  );
   const taken = t.takenHint(format.money(sumMoney([amount, fee])));
   return (
     <Card flush>
@@ -158,10 +151,8 @@ function Links({ chargeback }: Part): ReactElement {
         subtitle={`${format.money(chargeback.paymentAmount)} · ${chargeback.cardMasked ?? terms.methods[method]}`}
         to={{ screen: 'transactions', params: { id: chargeback.transactionId } }}
       />
-      {payoutRow(chargeback.settlementId, chargeback.payoutDate, taken)}
-      {wonSettlementId &&
-        wonPayoutDate &&
-        payoutRow(wonSettlementId, wonPayoutDate, t.wonHint(format.money(amount)))}
+      <PayoutLink id={chargeback.settlementId} day={chargeback.payoutDate} hint={taken} />
+      <PayoutLink id={wonSettlementId} day={wonPayoutDate} hint={t.wonHint(format.money(amount))} />
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { Card, Note, Row, Skeleton, Text } from '@/components';
 import { dashboardTexts } from '@/constants/texts/dashboard';
 import { useTexts } from '@/lib/texts';
 import { space } from '@/themes';
+import { useChargebacksMatter } from './use-chargebacks';
 import {
   type Matter,
   useApprovalsMatter,
@@ -37,12 +38,12 @@ function MatterRow({ matter }: { matter: Matter | undefined }): ReactElement {
   );
 }
 
-/** Always the same three lines in the same order, so that a glance is enough. Approvals follow while any wait. */
-export function AttentionCard({ scope }: Pick<DashboardView, 'scope'>): ReactElement {
+/** Always the same three lines in the same order, so that a glance is enough. Chargebacks and approvals follow while any wait. */
+export function AttentionCard({ view }: { view: DashboardView }): ReactElement {
   const t = useTexts(dashboardTexts);
+  const { scope } = view;
   const matters = [useBankCheck(scope), useHeldPayouts(scope), useStuckRefunds(scope)];
-  const approvals = useApprovalsMatter();
-  if (approvals) matters.push(approvals);
+  matters.push(...[useChargebacksMatter(view), useApprovalsMatter()].filter(Boolean));
   return (
     <Card flush title={matters.some(isUrgent) ? t.attention : t.watchList} style={styles.card}>
       {matters.map((matter, index) => (

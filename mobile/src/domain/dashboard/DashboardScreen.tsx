@@ -47,7 +47,7 @@ export default function DashboardScreen(): ReactElement {
   const online = useOnline();
   const unavailable = !report && (!online || query.isError);
   const filters = <FilterBar filters={FILTERS} />;
-  const attention = <AttentionCard scope={view.scope} />;
+  const attention = <AttentionCard view={view} />;
   const subtitle = [branchId ? branchName(branchId) : unit.data?.name, format.period(view)]
     .filter(Boolean)
     .join(' · ');

@@ -1,10 +1,7 @@
 import type { Day } from '@merchant-payments/core';
 import type { ReactElement } from 'react';
-import { Note, Row } from '@/components';
-import { MENU_ICONS } from '@/constants/icons';
+import { Note, PayoutLink, Row } from '@/components';
 import { correctionTexts } from '@/constants/texts/corrections';
-import { termTexts } from '@/constants/texts/terms';
-import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 
 interface Props {
@@ -19,15 +16,7 @@ export function BookedIn({
   otherwise,
 }: Props): ReactElement {
   const t = useTexts(correctionTexts);
-  const terms = useTexts(termTexts);
-  const format = useFormat();
   if (!settlementId || !payoutDate) return <Row dense title={<Note>{otherwise}</Note>} />;
-  return (
-    <Row
-      icon={MENU_ICONS.payouts.outline}
-      title={terms.payoutOf(format.day(payoutDate))}
-      subtitle={<Note>{difference === 0 ? t.unmoved : difference > 0 ? t.added : t.taken}</Note>}
-      to={{ screen: 'payouts', params: { id: settlementId } }}
-    />
-  );
+  const hint = difference === 0 ? t.unmoved : difference > 0 ? t.added : t.taken;
+  return <PayoutLink id={settlementId} day={payoutDate} hint={hint} />;
 }

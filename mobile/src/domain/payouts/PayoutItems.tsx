@@ -1,5 +1,5 @@
-import { ACTIVITY_TERMS, sumOfTerms } from '@merchant-payments/core';
-import type { Settlement, SettlementItem } from '@merchant-payments/core/api';
+import { ACTIVITY_TERMS, type EntryKind, sumOfTerms, WORDS } from '@merchant-payments/core';
+import type { SettlementDetail, SettlementItem } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import {
   Button,
@@ -13,17 +13,18 @@ import {
   type RowContent,
   Text,
 } from '@/components';
+import { correctionTexts } from '@/constants/texts/corrections';
 import { payoutTexts } from '@/constants/texts/payouts';
 import { termTexts } from '@/constants/texts/terms';
-import { go } from '@/lib/address';
+import { go, type ScreenName } from '@/lib/address';
 import { useCall, usePagedCall } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { SumLine } from './SumLine';
-import { ITEMS_OF_TERM, signedTerms, type Term } from './terms';
+import { isKind, ITEMS_OF_TERM, signedTerms, type SumPart } from './terms';
 
 interface Props {
-  payout: Settlement;
+  payout: SettlementDetail;
   scope: string | undefined;
 }
 
@@ -37,13 +38,15 @@ interface ItemLine {
   signed: boolean;
 }
 
-function useItemLine(term?: Term): (item: SettlementItem) => ItemLine {
+function useItemLine(term?: SumPart): (item: SettlementItem) => ItemLine {
   const t = useTexts(payoutTexts);
+  const { adjustmentKinds } = useTexts(WORDS);
   const format = useFormat();
-  return ({ type, orderId, reason, at, amount, fee, net, late }) => {
+  return ({ type, kind, orderId, reason, at, amount, fee, net, late }) => {
     const label = { payment: orderId, refund: t.refundOf(orderId ?? ''), adjustment: reason }[type];
     const facts = [
-      type === 'adjustment' && t.adjustment,
+      kind && kind !== 'refund' && adjustmentKinds[kind],
+      type === 'adjustment' && orderId,
       late && t.late,
       format.when(at),
       type === 'payment' && !term && t.fee(format.money(fee)),
@@ -66,9 +69,28 @@ function rowOf({ label, note, amount, signed }: ItemLine): RowContent {
   };
 }
 
-function openItem({ type, id, transactionId }: SettlementItem): void {
-  if (type === 'refund') go('refunds', { id });
+/** Where each kind's cause is shown. A correction is shown on its payment, and a manual adjustment has no cause. */
+const SCREEN_OF_CAUSE: Record<EntryKind, ScreenName | undefined> = {
+  refund: 'refunds',
+  refund_returned: 'refunds',
+  repricing: 'fees',
+  chargeback: 'chargebacks',
+  chargeback_fee: 'chargebacks',
+  chargeback_won: 'chargebacks',
+  correction: undefined,
+  manual: undefined,
+};
+
+function openItem({ kind, causeId, transactionId }: SettlementItem): void {
+  const screen = kind && SCREEN_OF_CAUSE[kind];
+  if (screen && causeId) go(screen, { id: causeId });
   else if (transactionId) go('transactions', { id: transactionId });
+}
+
+function totalOf(payout: SettlementDetail, part?: SumPart): number {
+  if (!part) return sumOfTerms(payout, ACTIVITY_TERMS);
+  if (!isKind(part)) return signedTerms(payout)[part];
+  return payout.adjustmentsByKind.find(({ kind }) => kind === part)?.amount ?? 0;
 }
 
 /** The latest few items, on the payout's own page. */
@@ -93,7 +115,7 @@ export function PayoutItemsPreview({
               <SumLine
                 key={item.id}
                 {...lineOf(item)}
-                onPress={item.transactionId ? () => openItem(item) : undefined}
+                onPress={item.kind !== 'manual' ? () => openItem(item) : undefined}
               />
             ))}
             {!!nextCursor && <Button kind="plain" label={t.allItems} onPress={onShowAll} />}
@@ -110,23 +132,26 @@ export function PayoutItems({
   scope,
   term,
   onBack,
-}: Props & { term?: Term; onBack(): void }): ReactElement {
+}: Props & { term?: SumPart; onBack(): void }): ReactElement {
   const t = useTexts(payoutTexts);
   const terms = useTexts(termTexts);
   const lineOf = useItemLine(term);
   const format = useFormat();
   const list = usePagedCall('GET /settlements/:id/items', {
     params: { id: payout.id },
-    query: { scope, type: term && ITEMS_OF_TERM[term] },
+    query: {
+      scope,
+      ...(term && (isKind(term) ? { type: 'adjustment', kind: term } : { type: ITEMS_OF_TERM[term] })),
+    },
   });
-  const total = term ? signedTerms(payout)[term] : sumOfTerms(payout, ACTIVITY_TERMS);
+  const titles = { ...terms, ...useTexts(correctionTexts).kinds };
   return (
-    <DetailPane fixed title={term ? terms[term] : t.items} onBack={onBack} query={list}>
+    <DetailPane fixed title={term ? titles[term] : t.items} onBack={onBack} query={list}>
       <Card flush>
         <SumLine
           label={t.total}
           note={terms.payoutOf(format.day(payout.periodDate))}
-          amount={total}
+          amount={totalOf(payout, term)}
           result="total"
         />
       </Card>
@@ -135,7 +160,7 @@ export function PayoutItems({
         items={list.items}
         keyOf={(item) => item.id}
         row={(item) => rowOf(lineOf(item))}
-        onPress={term === 'adjustments' ? undefined : openItem}
+        onPress={term === 'manual' ? undefined : openItem}
         empty={<EmptyState icon="receipt-outline" tone="neutral" title={t.noItems} />}
       />
     </DetailPane>

@@ -1,6 +1,8 @@
 import {
   type ActivityTerm,
   type ActivityTerms,
+  ADJUSTMENT_KINDS,
+  type AdjustmentKind,
   PAYOUT_TERMS,
   type PayoutItemType,
   withSignOf,
@@ -15,7 +17,14 @@ const NAMES = {
 } as const satisfies Record<ActivityTerm, string>;
 
 export type Term = (typeof NAMES)[ActivityTerm];
-export const TERMS: readonly Term[] = Object.values(NAMES);
+
+/** A line of a payout's sum that opens into its items: a term, or one kind of its adjustments. */
+export type SumPart = Term | AdjustmentKind;
+export const TERMS: readonly SumPart[] = [...Object.values(NAMES), ...ADJUSTMENT_KINDS];
+
+export function isKind(part: SumPart): part is AdjustmentKind {
+  return ADJUSTMENT_KINDS.some((kind) => kind === part);
+}
 
 function byName<Value>(valueOf: (term: ActivityTerm) => Value): Record<Term, Value> {
   const values = Object.entries(NAMES).map(([term, name]) => [name, valueOf(term as ActivityTerm)]);

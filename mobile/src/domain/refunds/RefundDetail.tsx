@@ -1,9 +1,21 @@
 import { isRefundOpen } from '@merchant-payments/core';
 import type { Refund } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
-import { Button, Card, DetailPane, Figure, KeyValue, Loaded, Row, StatusBadge, Text } from '@/components';
+import {
+  Button,
+  Card,
+  DetailPane,
+  Figure,
+  KeyValue,
+  Loaded,
+  PayoutLink,
+  Row,
+  StatusBadge,
+  Text,
+} from '@/components';
 import { MENU_ICONS, METHOD_ICONS } from '@/constants/icons';
 import { approvalTexts } from '@/constants/texts/approvals';
+import { correctionTexts } from '@/constants/texts/corrections';
 import { refundTexts } from '@/constants/texts/refunds';
 import { termTexts } from '@/constants/texts/terms';
 import { useCall } from '@/lib/api/hooks';
@@ -43,12 +55,13 @@ export function RefundDetail({ id }: Props): ReactElement {
 function Outcome({ refund }: { refund: Refund }): ReactElement {
   const t = useTexts(refundTexts);
   const format = useFormat();
+  const { returnedMeaning } = useTexts(correctionTexts);
   const whereabouts = useWhereabouts();
   return (
     <Card>
       <Figure variant="title">{format.money(refund.amount)}</Figure>
       <StatusBadge label={whereabouts(refund)} {...REFUND_LOOKS[refund.status]} />
-      <Text color={colors.grey}>{t.meanings[refund.status]}</Text>
+      <Text color={colors.grey}>{refund.returnedAt ? returnedMeaning : t.meanings[refund.status]}</Text>
       {(isRefundOpen(refund) || refund.status === 'failed') && (
         <Button
           kind="outline"
@@ -67,7 +80,8 @@ function Facts({ refund }: { refund: Refund }): ReactElement {
   const format = useFormat();
   const { approvedBy } = useTexts(approvalTexts);
   const branch = useBranches().branchName(refund.branchId);
-  const { createdAt, sentAt, settledAt, bankRef } = refund;
+  const { createdAt, sentAt, settledAt, returnedAt, bankRef } = refund;
+  const { returned } = useTexts(correctionTexts);
   return (
     <Card>
       <KeyValue label={t.reason}>{refund.reason}</KeyValue>
@@ -76,7 +90,12 @@ function Facts({ refund }: { refund: Refund }): ReactElement {
       {!!branch && <KeyValue label={terms.branch}>{branch}</KeyValue>}
       <KeyValue label={t.steps.requested}>{format.dateTime(createdAt)}</KeyValue>
       {!!sentAt && <KeyValue label={t.steps.sent}>{format.dateTime(sentAt)}</KeyValue>}
-      {!!settledAt && <KeyValue label={t.statuses[refund.status]}>{format.dateTime(settledAt)}</KeyValue>}
+      {!!settledAt && (
+        <KeyValue label={t.statuses[returnedAt ? 'succeeded' : refund.status]}>
+          {format.dateTime(settledAt)}
+        </KeyValue>
+      )}
+      {!!returnedAt && <KeyValue label={returned}>{format.dateTime(returnedAt)}</KeyValue>}
       {!!bankRef && (
         <KeyValue label={terms.bankRef} copyable>
           {bankRef}
@@ -89,7 +108,7 @@ function Facts({ refund }: { refund: Refund }): ReactElement {
 function Links({ refund }: { refund: Refund }): ReactElement {
   const t = useTexts(refundTexts);
   const terms = useTexts(termTexts);
-  const format = useFormat();
+  const { returnedHint } = useTexts(correctionTexts);
   return (
     <Card flush>
       <Row
@@ -98,14 +117,8 @@ function Links({ refund }: { refund: Refund }): ReactElement {
         subtitle={refund.cardMasked ?? terms.methods[refund.method]}
         to={{ screen: 'transactions', params: { id: refund.transactionId } }}
       />
-      {!!refund.settlementId && !!refund.payoutDate && (
-        <Row
-          icon={MENU_ICONS.payouts.outline}
-          title={terms.payoutOf(format.day(refund.payoutDate))}
-          subtitle={t.takenFromPayoutHint}
-          to={{ screen: 'payouts', params: { id: refund.settlementId } }}
-        />
-      )}
+      <PayoutLink id={refund.settlementId} day={refund.payoutDate} hint={t.takenFromPayoutHint} />
+      <PayoutLink id={refund.returnSettlementId} day={refund.returnPayoutDate} hint={returnedHint} />
     </Card>
   );
 }

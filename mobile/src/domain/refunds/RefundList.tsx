@@ -13,7 +13,7 @@ import {
   Screen,
   Text,
 } from '@/components';
-import { MENU_ICONS } from '@/constants/icons';
+import { CHARGEBACK_ICON, MENU_ICONS } from '@/constants/icons';
 import { approvalTexts } from '@/constants/texts/approvals';
 import { navigationTexts } from '@/constants/texts/navigation';
 import { refundListTexts } from '@/constants/texts/refund-list';
@@ -81,6 +81,11 @@ export function RefundList(): ReactElement {
   const actions = (
     <>
       <ApprovalsAction />
+      <HeaderAction
+        icon={CHARGEBACK_ICON}
+        label={screens.chargebacks}
+        to={{ screen: 'chargebacks', params: { scope: params.scope } }}
+      />
       {options.length > 0 && (
         <HeaderAction
           icon="podium-outline"

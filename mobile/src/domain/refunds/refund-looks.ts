@@ -2,6 +2,7 @@ import type { RefundStatus } from '@merchant-payments/core';
 import type { Refund } from '@merchant-payments/core/api';
 import type { IconName } from '@/constants/icons';
 import { bankRefusalTexts } from '@/constants/texts/bank-refusals';
+import { correctionTexts } from '@/constants/texts/corrections';
 import { refundTexts } from '@/constants/texts/refunds';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
@@ -20,9 +21,11 @@ export function useWhereabouts(): (refund: Refund) => string {
   const t = useTexts(refundTexts);
   const format = useFormat();
   const refusals = useTexts(bankRefusalTexts);
+  const { returnedBecause } = useTexts(correctionTexts);
   return (refund) => {
     const { status, sentAt } = refund;
     const failureReason = failureReasonOf(refund, refusals);
+    if (refund.returnedAt) return returnedBecause(failureReason ?? '');
     if (status === 'processing' && sentAt) return t.atBankSince(format.when(sentAt));
     return status === 'failed' && failureReason ? t.failedBecause(failureReason) : t.statuses[status];
   };

@@ -23,6 +23,7 @@ interface RowColumn extends FileColumn, Record<RowType, Sql | string> {
 const both = (cell: Sql): Record<RowType, Sql> => ({ payment: cell, refund: cell });
 const clockTime = (instant: Sql): Sql =>
   sql`date_trunc('second', ${instant} at time zone interval '7 hours')::time`;
+const ifInPayout = (cell: Sql): Sql => sql`case when payments.payout_day is not null then ${cell} end`;
 const emailOf = (userId: Sql): Sql => sql`(select email from users where id = ${userId})`;
 const CHECK_STATUS = checkStatusOf('payments', sql`shared.seen_revision`);
 
@@ -48,6 +49,8 @@ const COLUMNS: RowColumn[] = [
   { name: 'refund_reason', kind: 'text', width: 36, payment: '', refund: sql`refunds.reason` },
   { name: 'approved_by', kind: 'text', width: 28, payment: '', refund: emailOf(sql`refunds.approved_by`) },
   { name: 'fee_vat', kind: 'number', width: 14, payment: PAYMENT_FEE_VAT, refund: '' },
+  { name: 'booked_amount', kind: 'number', width: 22, payment: ifInPayout(sql`payments.booked_amount`), refund: '' },
+  { name: 'booked_fee', kind: 'number', width: 20, payment: ifInPayout(sql`payments.booked_fee`), refund: '' },
 ];
 
 export const TRANSACTION_HEADER = COLUMNS.map(({ name }) => name);

@@ -7,6 +7,14 @@ import { colors, space } from '@/themes';
 
 export type Compared = [label: string, before: string, after: string];
 
+export function compared<Side>(
+  label: string,
+  { before, after }: Record<'before' | 'after', Side>,
+  words: (side: Side) => string,
+): Compared {
+  return [label, words(before), words(after)];
+}
+
 /** A small table of what a change did. A line that stayed the same is left out. */
 export function BeforeAndAfter({ lines }: { lines: Compared[] }): ReactElement {
   const t = useTexts(correctionTexts);

@@ -4,6 +4,7 @@ import { type ReactElement, useEffect } from 'react';
 import { Button, ButtonRow, DetailPane, EmptyState, IconButton, Loaded, useShownData } from '@/components';
 import { receiptTexts } from '@/constants/texts/receipt';
 import { transactionTexts } from '@/constants/texts/transactions';
+import { ChargebacksOfPayment } from '@/domain/chargebacks/ChargebacksOfPayment';
 import { RefundForm } from '@/domain/refunds/RefundForm';
 import { RefundObstacleNote } from '@/domain/refunds/RefundObstacleNote';
 import { RefundsOfPayment } from '@/domain/refunds/RefundsOfPayment';
@@ -16,6 +17,7 @@ import { useTexts } from '@/lib/texts';
 import { colors } from '@/themes';
 import { ReceiptPane } from '../receipt/ReceiptPane';
 import { AttemptsCard } from './AttemptsCard';
+import { CorrectionCards } from './CorrectionCards';
 import { FactsCard } from './FactsCard';
 import { FeeCard } from './FeeCard';
 import { PayoutAndCheckCard } from './PayoutAndCheckCard';
@@ -94,6 +96,8 @@ export function TransactionPane({ id }: Props): ReactElement {
         {(shown) => (
           <>
             <VerdictCard payment={shown} />
+            <CorrectionCards payment={shown} />
+            <ChargebacksOfPayment payment={shown} />
             <AttemptsCard payment={shown} />
             <RefundsOfPayment payment={shown} />
             <RefundObstacleNote payment={shown} />
