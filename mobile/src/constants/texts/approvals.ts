@@ -42,6 +42,7 @@ export const approvalTexts = defineTexts({
     emptyHint: 'A refund past someone’s daily limit waits here for a second person.',
 
     approve: 'Approve',
+    askedBy: (name: string, when: string) => `Requested by ${name} (${when})`,
     approveTitle: 'Approve this refund',
     confirmApproval: (amount: string) => `Approve ${amount}`,
     youApproved: (amount: string) => `You approved the refund of ${amount}`,
@@ -91,6 +92,7 @@ export const approvalTexts = defineTexts({
     emptyHint: 'Khoản hoàn vượt hạn mức ngày sẽ chờ người thứ hai duyệt tại đây.',
 
     approve: 'Duyệt',
+    askedBy: (name, when) => `${name} yêu cầu (${when})`,
     approveTitle: 'Duyệt khoản hoàn',
     confirmApproval: (amount) => `Duyệt ${amount}`,
     youApproved: (amount) => `Bạn đã duyệt khoản hoàn ${amount}`,

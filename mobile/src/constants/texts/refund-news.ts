@@ -18,6 +18,7 @@ export const refundNewsTexts = defineTexts({
     succeededTitle: 'Refund completed',
     failedTitle: 'Refund failed',
     requested: (amount: string) => `Refund of ${amount} requested`,
+    turnedUp: (amount: string) => `Your request to refund ${amount} did get through`,
     succeeded: (amount: string, orderId: string) => `Refunded ${amount} on order ${short(orderId)}`,
     failed: (amount: string, orderId: string, reason: string | null) =>
       `The refund of ${amount} on order ${short(orderId)} failed${reason ? `: ${reason}` : ''}`,
@@ -42,6 +43,7 @@ export const refundNewsTexts = defineTexts({
     succeededTitle: 'Hoàn tiền thành công',
     failedTitle: 'Hoàn tiền thất bại',
     requested: (amount) => `Đã gửi yêu cầu hoàn ${amount}`,
+    turnedUp: (amount) => `Yêu cầu hoàn ${amount} của bạn đã tới hệ thống`,
     succeeded: (amount, orderId) => `Đã hoàn ${amount} cho đơn ${short(orderId)}`,
     failed: (amount, orderId, reason) =>
       `Hoàn ${amount} cho đơn ${short(orderId)} thất bại${reason ? `: ${reason}` : ''}`,

@@ -1,4 +1,4 @@
-import type { Discrepancy, TransactionDetail } from '@merchant-payments/core/api';
+import type { TransactionDetail } from '@merchant-payments/core/api';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyValue, Notice, Text } from '@/components';
@@ -14,14 +14,13 @@ interface Props {
   payment: TransactionDetail;
 }
 
-/** A note closes a discrepancy, but leaves the bank's file as it is. */
-const stillDiffers = ({ resolution }: Discrepancy): boolean => !resolution || resolution.endsWith('note');
-
 /** Says so if the bank's file denies that it took this money, or all of it. */
 export function BankDenial({ payment }: Props): ReactNode {
   const t = useTexts(refundRequestTexts).denial;
   const format = useFormat();
-  const denials = payment.discrepancies.filter(stillDiffers).flatMap(({ cause, bankAmount }) => {
+  // One that was closed with a note leaves the bank's file as it is.
+  const standing = payment.discrepancies.filter(({ state }) => state !== 'ended');
+  const denials = standing.flatMap(({ cause, bankAmount }) => {
     if (cause === 'failed_at_bank') return t.failed;
     if (cause === 'payment_not_listed') return t.notListed;
     const isShort = cause === 'amount_differs' && bankAmount !== null && bankAmount < payment.amount;

@@ -92,6 +92,7 @@ function ApproveSheet({
       onClose={onClose}
     >
       <Figure variant="hero">{amount}</Figure>
+      <Text>{t.askedBy(approval.requestedByName, format.when(approval.createdAt))}</Text>
       <BankDenial payment={payment} />
       <EarlierRefunds payment={payment} except={approval.id} />
       <RefundFacts payment={payment} reason={approval.reason} />

@@ -14,6 +14,7 @@ import { useSession, useUser } from '@/lib/session';
 import { textsNow } from '@/lib/texts';
 import { toast } from '@/lib/toast';
 import { changeStoredList, userStorage } from '@/lib/user-storage';
+import { followApproved } from '../requests/store';
 
 const STORAGE_KEY = 'followed-approvals';
 const WAITING = { query: { status: 'waiting', limit: 200 } } as const;
@@ -78,7 +79,8 @@ function tellRequester(approval: RefundApproval): void {
     declined: t.declined(name, amount, approval.declineReason ?? ''),
     lapsed: t.lapsed(amount),
   };
-  const { status } = approval;
+  const { status, refundId } = approval;
+  if (refundId) followApproved(approval, refundId);
   if (status !== 'waiting' && status !== 'withdrawn')
     tell(status === 'approved' ? 'success' : 'error', t.decisions[status], bodies[status], [approval]);
 }

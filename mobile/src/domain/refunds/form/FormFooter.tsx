@@ -1,12 +1,14 @@
 import { isRefundOpen } from '@merchant-payments/core';
 import type { TransactionDetail } from '@merchant-payments/core/api';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button, Notice } from '@/components';
 import { refundFormTexts } from '@/constants/texts/refund-form';
 import { refundNewsTexts } from '@/constants/texts/refund-news';
 import { useOnline } from '@/lib/connection';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
+import { space } from '@/themes';
 import { refundsSince, useDeeds } from '../deeds';
 import { RequestNotice } from '../requests/RequestNotice';
 import type { RefundFormState } from './use-refund-form';
@@ -38,7 +40,12 @@ function FooterNotice({ payment, form }: Omit<Props, 'onReview'>): ReactNode {
         tone="negative"
         title={ownNews || (isWaiting ? t.inProgressTitle : t.changedTitle)}
         text={[...what, isWaiting ? t.inProgressHint : t.changedHint].join(' ')}
-      />
+      >
+        {hindrance === 'changed' && (
+          // Away from the confirm button's place, so that a press meant for that never lands here.
+          <Button kind="outline" label={t.refundMore} onPress={form.acknowledgeChange} style={styles.goOn} />
+        )}
+      </Notice>
     );
   }
   if (!online && hindrance !== 'undecided') return <Notice icon="cloud-offline-outline" text={t.offline} />;
@@ -51,15 +58,14 @@ export function FormFooter({ payment, form, onReview }: Props): ReactElement {
   return (
     <>
       <FooterNotice payment={payment} form={form} />
-      {form.hindrance === 'changed' ? (
-        <Button key="go on" kind="outline" label={t.refundMore} onPress={form.acknowledgeChange} />
-      ) : (
-        <Button
-          label={form.needsApproval ? t.reviewRequest : t.review}
-          disabled={!online || !!form.hindrance}
-          onPress={onReview}
-        />
-      )}
+
+      <Button
+        label={form.needsApproval ? t.reviewRequest : t.review}
+        disabled={!online || !!form.hindrance}
+        onPress={onReview}
+      />
     </>
   );
 }
+
+const styles = StyleSheet.create({ goOn: { alignSelf: 'flex-start', marginTop: space.xs } });

@@ -23,7 +23,7 @@ export type Stage =
   | { state: 'not_made' }
   /** It is a refund, which is followed until the bank has answered. */
   | { state: 'made'; refundId: string }
-  /** It is a request for approval, which any device can follow from here. */
+  /** It is a request for approval, which any of the user's devices follows from here. */
   | { state: 'with_approver' }
   /** The user has been told how it ended. */
   | { state: 'told' };
@@ -69,7 +69,12 @@ export function isPasswordWrong({ stage }: RefundRequest): boolean {
 export const PATIENCE_MS = 30_000;
 
 /** What outlasts a restart. Never the password. */
-export type StoredRequest = RequestValues & { key: string; refundId?: string; giveUpAtMs?: number };
+export type StoredRequest = RequestValues & {
+  key: string;
+  refundId?: string;
+  isWithdrawn?: true;
+  giveUpAtMs?: number;
+};
 
 /** Undefined where a restart has nothing to find out. */
 export function toStored({ stage, ...request }: RefundRequest, nowMs: number): StoredRequest | undefined {
@@ -79,7 +84,7 @@ export function toStored({ stage, ...request }: RefundRequest, nowMs: number): S
     case 'unknown':
       return { ...request, giveUpAtMs: stage.giveUpAtMs };
     case 'not_made':
-      return request;
+      return { ...request, isWithdrawn: true };
     case 'made':
       return { ...request, refundId: stage.refundId };
     case 'refused':
@@ -89,7 +94,13 @@ export function toStored({ stage, ...request }: RefundRequest, nowMs: number): S
   }
 }
 
-/** After a restart, or in another tab, only a refund's id counts as known. The rest is asked again. */
-export function fromStored({ refundId, giveUpAtMs = 0, ...request }: StoredRequest): RefundRequest {
-  return { ...request, stage: refundId ? { state: 'made', refundId } : { state: 'unknown', giveUpAtMs } };
+/** After a restart, or in another tab, only what the server has said for good counts as known. */
+export function fromStored({
+  refundId,
+  isWithdrawn,
+  giveUpAtMs = 0,
+  ...request
+}: StoredRequest): RefundRequest {
+  if (refundId) return { ...request, stage: { state: 'made', refundId } };
+  return { ...request, stage: isWithdrawn ? { state: 'not_made' } : { state: 'unknown', giveUpAtMs } };
 }

@@ -1,3 +1,4 @@
+import { isRefundOpen } from '@merchant-payments/core';
 import type { Refund, RefundApproval } from '@merchant-payments/core/api';
 import { isAxiosError } from 'axios';
 import { refundNewsTexts } from '@/constants/texts/refund-news';
@@ -25,7 +26,7 @@ export async function sendRequest(values: RequestValues, password: string): Prom
   const sentAtMs = Date.now();
   const sending = request.forApproval
     ? call('POST /refund-approvals', input).then((approval) => reachedApprover(key, approval))
-    : call('POST /refunds', input).then((refund) => becameRefund(key, refund));
+    : call('POST /refunds', input).then((refund) => becameRefund(key, refund, announceRequest));
   await sending.catch((error: unknown) => moveAndTell(key, stageAfter(error, sentAtMs)));
 }
 
@@ -46,18 +47,23 @@ export async function lookUp({ key, stage, forApproval }: RefundRequest): Promis
     if (approval) return reachedApprover(key, approval);
   } else {
     const [refund] = (await call('GET /refunds', byKey, quietly)).items;
-    if (refund) return becameRefund(key, refund);
+    if (refund) return becameRefund(key, refund, announceTurnedUp);
   }
   if (Date.now() < stage.giveUpAtMs) return;
   const { refund } = await call('DELETE /refund-keys/:key', { params: { key } }, quietly);
-  if (refund) becameRefund(key, refund);
+  if (refund) becameRefund(key, refund, announceTurnedUp);
   else moveAndTell(key, { state: 'not_made' });
 }
 
-function becameRefund(key: string, refund: Refund): void {
+function becameRefund(key: string, refund: Refund, announce: (refund: Refund) => void): void {
   if (!move(key, { state: 'made', refundId: refund.id })) return;
   forgetDraft(refund.transactionId);
-  announceRequest(refund);
+  announce(refund);
+}
+
+/** One that has ended by now is told of with its result. */
+function announceTurnedUp(refund: Refund): void {
+  if (isRefundOpen(refund)) toast.info(textsNow(refundNewsTexts).turnedUp(formatNow().money(refund.amount)));
 }
 
 function reachedApprover(key: string, approval: RefundApproval): void {

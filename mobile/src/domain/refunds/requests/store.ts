@@ -1,3 +1,4 @@
+import type { RefundApproval } from '@merchant-payments/core/api';
 import { create } from 'zustand';
 import { randomKey } from '@/lib/random-key';
 import { changeKeptList } from '@/lib/user-storage';
@@ -55,18 +56,30 @@ function show(request: RefundRequest): void {
   });
 }
 
+function keep(userId: string, request: RefundRequest): void {
+  show(request);
+  // If this write is lost, a restart finds an earlier stage and asks the server again.
+  changeKeptList<StoredRequest>(userId, STORAGE_KEY, (stored) => withRequest(stored, request)).catch(
+    () => undefined,
+  );
+}
+
 /** The request as it now is. Undefined if its life allows no such move, or its user has left. */
 export function move(key: string, stage: Stage): RefundRequest | undefined {
   const { userId, requests } = useRequests.getState();
   const before = requests.find((request) => request.key === key);
   if (!userId || !before || !mayMove(before.stage, stage)) return undefined;
   const after = { ...before, stage };
-  show(after);
-  // If this write is lost, a restart finds an earlier stage and asks the server again.
-  changeKeptList<StoredRequest>(userId, STORAGE_KEY, (stored) => withRequest(stored, after)).catch(
-    () => undefined,
-  );
+  keep(userId, after);
   return after;
+}
+
+/** Follows the refund that an approval has made of the user's request, as if they had just made it. */
+export function followApproved(approval: RefundApproval, refundId: string): void {
+  const { id: key, transactionId, orderId, amount, reason, refundedAmountSeen, requestedBy } = approval;
+  const values = { transactionId, orderId, amount, reason, refundedAmountSeen, forApproval: true };
+  if (useRequests.getState().userId === requestedBy)
+    keep(requestedBy, { ...values, key, stage: { state: 'made', refundId } });
 }
 
 /** A new request, once it is safely on the device. Undefined while another for its payment is undecided, in any tab. */
@@ -81,8 +94,14 @@ export async function begin(values: RequestValues): Promise<RefundRequest | unde
   let inOtherTab: RefundRequest | undefined;
   try {
     await changeKeptList<StoredRequest>(userId, STORAGE_KEY, (stored) => {
-      inOtherTab = requestFor(stored.map(fromStored), values.transactionId);
-      return inOtherTab ? stored : withRequest(stored, request);
+      const other = requestFor(stored.map(fromStored), values.transactionId);
+      if (other && isUndecided(other)) inOtherTab = other;
+      return inOtherTab
+        ? stored
+        : withRequest(
+            stored.filter(({ key }) => key !== other?.key),
+            request,
+          );
     });
   } catch (error) {
     show({ ...request, stage: { state: 'told' } });
