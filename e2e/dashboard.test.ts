@@ -25,7 +25,7 @@ test('check 1: a new unit has no transactions, and every tile shows 0', async ()
   for (const name of ['gross', 'fees', 'refunds', 'net']) await shows(page, name, '0 ₫');
   for (const name of ['success', 'failed', 'cancelled']) await shows(page, name, '0');
   await shows(page, 'rate', '–');
-  await see(page, 'No bank file has been checked yet');
+  await see(page, 'No day has been checked in full yet');
   await expectAccessible(page);
 });
 

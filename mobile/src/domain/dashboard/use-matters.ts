@@ -45,14 +45,16 @@ export function useBankCheck(scope: Scope): Matter | undefined {
   const unknown = useUnknown(t.bankCheck, to, open, recon);
   if (!open.data || !recon.data) return unknown;
 
-  const { count, amountAtStake, from: first, to: last } = open.data;
+  const { count, amountAtStake, answered, from: first, to: last } = open.data;
   if (first && last) {
     const period = lastDays(Math.min(MAX_PERIOD_DAYS, periodLength({ from: first, to: last })), last);
     return {
       icon: 'git-compare-outline',
       tone: 'negative',
       title: t.discrepancies(count),
-      subtitle: t.atStake(format.money(amountAtStake)),
+      subtitle: [t.atStake(format.money(amountAtStake)), answered > 0 && t.answered(answered)]
+        .filter(Boolean)
+        .join(' · '),
       to: { ...to, params: { ...period, scope } },
     };
   }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Note, Notice, StatusBadge } from '@/components';
 import { discrepancyTexts } from '@/constants/texts/discrepancies';
-import { useCaseWords } from '@/lib/case-words';
+import { useCaseWords } from '@/domain/checks/case-words';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { space } from '@/themes';

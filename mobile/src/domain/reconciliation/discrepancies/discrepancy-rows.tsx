@@ -7,7 +7,7 @@ import type { IconName } from '@/constants/icons';
 import { discrepancyTexts } from '@/constants/texts/discrepancies';
 import { caseTexts } from '@/constants/texts/discrepancy-cases';
 import { termTexts } from '@/constants/texts/terms';
-import { useCaseWords } from '@/lib/case-words';
+import { useCaseWords } from '@/domain/checks/case-words';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { colors, space } from '@/themes';

@@ -1,13 +1,12 @@
-import { type CheckStatus, dayOf, isCaptured } from '@merchant-payments/core';
-import type { Discrepancy, TransactionDetail } from '@merchant-payments/core/api';
+import { dayOf, isCaptured } from '@merchant-payments/core';
+import type { TransactionDetail } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, Note, Row, type RowContent } from '@/components';
+import { Card, Note, Row } from '@/components';
 import { correctionTexts } from '@/constants/texts/corrections';
-import { discrepancyTexts } from '@/constants/texts/discrepancies';
 import { termTexts } from '@/constants/texts/terms';
 import { transactionTexts } from '@/constants/texts/transactions';
-import { useCaseWords } from '@/lib/case-words';
+import { CheckRows } from '@/domain/checks/CheckRows';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { space } from '@/themes';
@@ -15,12 +14,6 @@ import { space } from '@/themes';
 interface Props {
   payment: TransactionDetail;
 }
-
-const CHECK_MARKS: Record<CheckStatus, Pick<RowContent, 'icon' | 'tone'>> = {
-  matched: { icon: 'shield-checkmark-outline', tone: 'positive' },
-  mismatched: { icon: 'alert-circle-outline', tone: 'negative' },
-  unchecked: { icon: 'hourglass-outline', tone: 'neutral' },
-};
 
 /** A row's subtitle that may take several lines. */
 function noteOf(...lines: (string | false | null)[]): ReactElement {
@@ -55,35 +48,14 @@ function PayoutRow({ payment }: Props): ReactElement {
 
 export function PayoutAndCheckCard({ payment }: Props): ReactElement {
   const t = useTexts(transactionTexts);
-  const format = useFormat();
-  const { causes, differenceAccepted, stillDiffers } = useTexts(discrepancyTexts);
-  const words = useCaseWords();
-  const { checkStatus, discrepancies } = payment;
-  const isOpenAboutIt = ({ state, refundId, day }: Discrepancy): boolean =>
-    state === 'open' && refundId === null && day === dayOf(payment.createdAt);
-  const isAccepted = checkStatus === 'mismatched' && !discrepancies.some(isOpenAboutIt);
   return (
     <Card flush title={t.payoutAndCheck} style={styles.card}>
       {(isCaptured(payment.status) || !!payment.settlementId) && <PayoutRow payment={payment} />}
-      {isAccepted ? (
-        <Row icon="document-text-outline" tone="neutral" title={differenceAccepted} subtitle={stillDiffers} />
-      ) : (
-        <Row
-          {...CHECK_MARKS[checkStatus]}
-          title={t.checks[checkStatus]}
-          subtitle={noteOf(t.checkNotes[checkStatus])}
-        />
-      )}
-      {discrepancies.map((found) => (
-        <Row
-          key={found.id}
-          icon="git-compare-outline"
-          tone={words.state(found).tone}
-          title={causes[found.cause]}
-          subtitle={`${words.state(found).label} · ${format.money(found.amountAtStake)}`}
-          to={{ screen: 'reconciliation', params: { id: found.id, from: found.day, to: found.day } }}
-        />
-      ))}
+      <CheckRows
+        status={payment.checkStatus}
+        discrepancies={payment.discrepancies}
+        isOwn={({ refundId, day }) => refundId === null && day === dayOf(payment.createdAt)}
+      />
     </Card>
   );
 }

@@ -1,8 +1,8 @@
 import { dayOf, periodLength } from '@merchant-payments/core';
 import type { Discrepancy } from '@merchant-payments/core/api';
 import { discrepancyTexts } from '@/constants/texts/discrepancies';
-import { useTexts } from './texts';
-import { useToday } from './today';
+import { useTexts } from '@/lib/texts';
+import { useToday } from '@/lib/today';
 import type { Tone } from '@/themes';
 
 interface CaseWords {
