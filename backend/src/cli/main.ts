@@ -8,7 +8,9 @@ import { chat } from './commands/chat';
 import { bankFiles } from './commands/checks';
 import { demo } from './commands/demo';
 import { discrepancies } from './commands/discrepancies';
+import { failureCodes } from './commands/failure-codes';
 import { importFile } from './commands/import';
+import { mappings } from './commands/mappings';
 import { jobs, mail, serve } from './commands/operations';
 import { payments } from './commands/payments';
 import { payoutRuns } from './commands/payout-runs';
@@ -24,7 +26,7 @@ const SECTIONS = {
   'Merchants:': [units, branches, feeRules, chat],
   'Money:': [payouts, adjustments, refunds, payments, chargebacks],
   'Paying:': [payoutRuns, transfers, calendar],
-  'Files and checks:': [importFile, bankFiles, discrepancies, verify],
+  'Files and checks:': [importFile, mappings, failureCodes, bankFiles, discrepancies, verify],
   'Server:': [jobs, mail],
 };
 

@@ -18,4 +18,31 @@ where status = 'failed' and translate(lower(failure_reason), ' -', '__') in (
   'payment_not_settled', 'payment_too_old', 'already_refunded', 'amount_too_large', 'under_dispute',
   'insufficient_funds', 'not_supported', 'suspected_fraud'
 );
+
+-- What the gateway's failure codes mean. Codes are in upper case. The defaults are ISO 8583's.
+create table failure_codes (
+  code text primary key,
+  reason text not null,
+  charge text not null check (charge in ('not_charged', 'maybe_charged', 'line_failure'))
+);
+insert into failure_codes
+select unnest(codes), reason, case reason when 'line_failure' then reason else 'not_charged' end
+from (values
+  ('line_failure', array['LINE_ERROR', 'TIMEOUT', '68', '90', '91', '96']),
+  ('declined', array['01', '05', '12', '59']),
+  ('insufficient_funds', array['51']),
+  ('over_limit', array['61', '65']),
+  ('card_expired', array['33', '54']),
+  ('wrong_card_details', array['14', '15']),
+  ('wrong_pin', array['55']),
+  ('card_blocked', array['04', '38', '41', '43', '62', '75']),
+  ('not_allowed', array['57']),
+  ('abandoned', array['17'])
+) as defaults (reason, codes);
+
+create table file_mappings (
+  name text primary key,
+  mapping jsonb not null,
+  saved_at timestamptz not null
+);
 `;

@@ -4,6 +4,7 @@ import { calendar } from '@/domain/calendar';
 import { chat } from '@/domain/chat';
 import { checks } from '@/domain/checks';
 import { corrections } from '@/domain/corrections';
+import { fileMappings } from '@/domain/file-mappings';
 import { paymentFiles } from '@/domain/payment-files';
 import { live } from '@/domain/live';
 import { menus } from '@/domain/menus';
@@ -45,6 +46,7 @@ export const FEATURES: Feature[] = [
   fees,
   payments,
   paymentFiles,
+  fileMappings,
   checks,
   refunds,
   corrections,

@@ -1,27 +1,44 @@
 import { tmpdir } from 'node:os';
 import { buffer } from 'node:stream/consumers';
+import { BANK_ROW_KINDS } from '@merchant-payments/core';
 import ExcelJS from 'exceljs';
 import yazl from 'yazl';
 import { withScratchFile } from '@/lib/file-reader/scratch';
 import { readTable } from '@/lib/file-reader/table';
-import { BANK_STATUS_WORDS } from '@/lib/file-reader/words';
 
-/** Each entry as "reference amount", with its status and time where the file has them. */
-export function read(content, source = {}) {
+const BANK_FILE = { required: [], optional: [], takes: BANK_ROW_KINDS, statuses: ['success', 'failed'] };
+
+/** "reference amount", a refund's with a minus. A rarer type, and a status and time that the file has, follow. */
+function describe({ row, type, amount, status, timeMs }) {
+  return [
+    row.reference(),
+    type === 'refund' ? -amount : amount,
+    ...(type === 'payment' || type === 'refund' ? [] : [type]),
+    ...(row.has('status') || status !== 'success' ? [status] : []),
+    ...(timeMs === undefined ? [] : [new Date(timeMs).toISOString()]),
+  ].join(' ');
+}
+
+/** Reads a bank file. `options` are those of a mapping, and `covers` and `maxRows`. */
+export function readWhole(content, { covers, maxRows = 5_000_000, ...given } = {}) {
   return withScratchFile(tmpdir(), async (file) => {
     await file.writeFile(content);
     const entries = [];
-    const columns = { required: ['reference', 'amount'], optional: ['status', 'time'] };
-    const limits = { maxBytes: 500 * 2 ** 20, maxRows: 5_000_000 };
-    await withScratchFile(tmpdir(), (scratch) =>
-      readTable({ fd: file.fd, scratchFd: scratch.fd, named: [], ...limits, ...source }, columns, (row) => {
-        const status = row.has('status') ? [row.word('status', BANK_STATUS_WORDS)] : [];
-        const time = row.has('time') ? [new Date(row.timeMs()).toISOString()] : [];
-        entries.push([row.reference(), row.amount(), ...status, ...time].join(' '));
-      }),
+    const mapping = { column: [], value: [], ignore: [], ...given };
+    const sink = { take: (entry) => entries.push(describe(entry)), restart: () => entries.splice(0) };
+    const reading = await withScratchFile(tmpdir(), ({ fd: scratchFd }) =>
+      readTable(
+        { fd: file.fd, scratchFd, mapping, covers, maxBytes: 500 * 2 ** 20, maxRows },
+        BANK_FILE,
+        sink,
+      ),
     );
-    return entries;
+    return { ...reading, entries };
   });
+}
+
+export async function read(content, options = {}) {
+  return (await readWhole(content, options)).entries;
 }
 
 /** `sheets` gives each sheet's rows by its name. `adjust` may change the workbook before it is written. */
@@ -32,15 +49,18 @@ export async function workbook(sheets, adjust = () => undefined) {
   return Buffer.from(await book.xlsx.writeBuffer());
 }
 
-/** The least workbook that holds this sheet, given as text or a stream. */
-export function workbookOfXml(sheet) {
+/** The least workbook that holds this sheet, given as text or a stream, and these shared texts. */
+export function workbookOfXml(sheet, texts = []) {
   const zip = new yazl.ZipFile();
-  const links = (type, target) =>
-    Buffer.from(
-      `<Relationships><Relationship Id="a" Type="urn:types/${type}" Target="${target}"/></Relationships>`,
-    );
-  zip.addBuffer(links('officeDocument', 'xl/workbook.xml'), '_rels/.rels');
-  zip.addBuffer(links('worksheet', '/xl/data.xml'), 'xl/_rels/workbook.xml.rels');
+  const link = (id, type, target) => `<Relationship Id="${id}" Type="urn:types/${type}" Target="${target}"/>`;
+  const links = (...all) => Buffer.from(`<Relationships>${all.join('')}</Relationships>`);
+  zip.addBuffer(links(link('a', 'officeDocument', 'xl/workbook.xml')), '_rels/.rels');
+  zip.addBuffer(
+    links(link('a', 'worksheet', '/xl/data.xml'), link('b', 'sharedStrings', 'texts.xml')),
+    'xl/_rels/workbook.xml.rels',
+  );
+  const items = texts.map((text) => `<si><t>${text}</t></si>`).join('');
+  zip.addBuffer(Buffer.from(`<sst>${items}</sst>`), 'xl/texts.xml', { compressionLevel: 1 });
   zip.addBuffer(
     Buffer.from('<workbook><sheets><sheet name="A" r:id="a"/></sheets></workbook>'),
     'xl/workbook.xml',

@@ -1,12 +1,12 @@
 import { expect, test } from 'vitest';
-import { read, workbook, workbookOfXml } from './read';
+import { read, readWhole, workbook, workbookOfXml } from './read';
 
 const HEADER = ['Mã giao dịch', 'Số tiền'];
 
 test.each([false, true])('numbers, dates, formulas and rich text (1904 dates: %s)', async (date1904) => {
   const shownTime = new Date('2026-03-02T00:00:07Z');
   const rows = [
-    ['BẢNG KÊ'],
+    ['BẢNG KÊ ngày 02/03/2026'],
     [],
     [null, ...HEADER, 'Ngày'],
     [1, '00140001', 250_000.00000000003, shownTime],
@@ -17,7 +17,7 @@ test.each([false, true])('numbers, dates, formulas and rich text (1904 dates: %s
   ];
   const file = await workbook({ Data: rows }, (book) => {
     book.properties.date1904 = date1904;
-    book.worksheets[0].getCell('B5').numFmt = '00000000';
+    book.worksheets[0].getCell('B5').numFmt = date1904 ? '00000000' : '00000000;@';
   });
   expect(await read(file)).toEqual(
     ['00140001 250000', '00140002 20000', 'A&<3 1234', '999999999999999 -5'].map(
@@ -42,7 +42,7 @@ test('every visible sheet with the header is read, and a fault names its sheet',
   );
 });
 
-test('more texts than are kept in memory, used in any order', async () => {
+test('many texts, used in any order', async () => {
   const references = Array.from({ length: 40_000 }, (_, index) => `R${index}`);
   const rows = [...references, ...references.slice(0, 1000).toReversed()].map((reference) => [reference, 1]);
   expect(await read(await workbook({ Data: [HEADER, ...rows] }))).toEqual(rows.map((row) => row.join(' ')));
@@ -59,9 +59,78 @@ test.each([
   [[1_400_000_000_000_000, 5], 'Row 2, column "Mã giao dịch": A spreadsheet has made'],
   [[{ error: '#REF!' }, 5], 'Row 2, column "Mã giao dịch": "#REF!"'],
   [['A1', 1234.567], 'Row 2, column "Số tiền": "1234.567" is not a whole number'],
+  [['A1', { formula: 'C2*2' }], 'column "Số tiền": The formula has no saved result'],
+  [['A1', { formula: 'C2*2', result: 0 }], 'column "Số tiền": The formula has no saved result'],
+  [[{ formula: 'C2', result: 0 }, 5], 'column "Mã giao dịch": The formula has no saved result'],
   [['A1', 1.234], 'Row 2, column "Số tiền": "1.234" is not a whole number'],
 ])('%j is refused', async (row, message) => {
   await expect(read(await workbook({ Data: [HEADER, row] }))).rejects.toThrow(message);
+});
+
+test('more texts than are kept in memory, used in any order', async () => {
+  const padding = 'x'.repeat(490);
+  const count = 150_000;
+  const texts = [...HEADER, ...Array.from({ length: count }, (_, index) => `Đ${index}-${padding}`)];
+  const picks = [0, count - 1, 20_000, 20_001, 140_000, 9, 100_000];
+  const shared = (index) => `<c t="s"><v>${index}</v></c>`;
+  const rows = [shared(0) + shared(1), ...picks.map((index) => `${shared(index + 2)}<c><v>${index}</v></c>`)];
+  const file = await workbookOfXml(`<a>${rows.map((row) => `<row>${row}</row>`).join('')}</a>`, texts);
+  expect(await read(file)).toEqual(picks.map((index) => `Đ${index}-${padding} ${index}`));
+});
+
+test('bytes after the end of the zip do not matter', async () => {
+  const file = await workbook({ Data: [HEADER, ['A1', 5]] });
+  expect(await read(Buffer.concat([file, Buffer.from('\r\n<html></html>')]))).toEqual(['A1 5']);
+});
+
+test.each([
+  ['#,##0 "₫"', 'A1 5'],
+  ['[$-409]#,##0_);[Red](#,##0)', 'A1 5'],
+  ['#,##0\\ [$₫-42A]', 'A1 5'],
+  ['0.00%', '"500%" is not a whole number'],
+  ['[$$-409]#,##0.00', 'formatted as $'],
+  ['#,##0 "USD"', 'formatted as USD'],
+])('an amount in the format %s', async (numFmt, outcome) => {
+  const file = await workbook(
+    { Data: [HEADER, ['A1', 5]] },
+    (book) => (book.worksheets[0].getCell('B2').numFmt = numFmt),
+  );
+  expect(await read(file).then(String, ({ message }) => message)).toContain(outcome);
+});
+
+test('a sheet’s name may say what its rows are, and a sheet without the table is named as left out', async () => {
+  const sheets = {
+    'Tổng hợp': [
+      ['Tổng số giao dịch', 2],
+      ['Tổng cộng', 777],
+    ],
+    'Thanh toán': [HEADER, ['A1', 5], ['Tổng cộng', 5]],
+    'GD hoàn tiền': [HEADER, ['A1', 3], ['Tổng cộng', 3]],
+  };
+  expect(await readWhole(await workbook(sheets))).toMatchObject({
+    entries: ['A1 5', 'A1 -3'],
+    sheetsLeftOut: ['Tổng hợp'],
+    totalsChecked: 3,
+  });
+  await expect(read(await workbook({ ...sheets, 'Tổng hợp': [['Tổng số giao dịch', 3]] }))).rejects.toThrow(
+    'Sheet "Tổng hợp". Row 1',
+  );
+});
+
+test('dates that a spreadsheet has swapped are noticed', async () => {
+  const rows = [
+    [...HEADER, 'Ngày'],
+    ['A1', 5, new Date('2026-02-03T09:00Z')],
+  ];
+  const covers = { from: '2026-03-02', to: '2026-03-02' };
+  const [alone, mixed] = [
+    await workbook({ Data: rows }),
+    await workbook({ Data: [...rows, ['A2', 5, '14/03/2026']] }),
+  ];
+  await expect(read(alone, { covers })).rejects.toThrow('swapped the day and month of 2 March 2026');
+  await expect(read(mixed)).rejects.toThrow('swapped');
+  expect(await read(alone)).toEqual(['A1 5 2026-02-03T02:00:00.000Z']);
+  expect(await read(mixed, { dates: 'day-first' })).toHaveLength(2);
 });
 
 test('a workbook that is cut short or corrupted anywhere is refused, or gives the same rows', async () => {

@@ -35,6 +35,33 @@ describe('when asked to run', () => {
     });
   });
 
+  test('the provider’s table says what a failure code means, and which ones are cancelled', async () => {
+    const merchant = await createMerchant(sandbox, { payoutsFrom: '2020-01-01' });
+    const fail = (failureCode) => merchant.pay({ status: 'failed', failureCode });
+    const outcomeOf = async ({ id }) => {
+      const { status, failure, awaitsCancellation } = await merchant.admin.get(`/transactions/${id}`);
+      return [status, failure.reason, failure.charge, awaitsCancellation].join(' ');
+    };
+    const [unknown, without, declined] = [await fail('e7'), await fail(null), await fail('51')];
+    expect(await outcomeOf(unknown)).toBe('failed other maybe_charged false');
+    expect(await outcomeOf(without)).toBe('failed other maybe_charged false');
+    expect(await outcomeOf(declined)).toBe('failed insufficient_funds not_charged false');
+
+    await sandbox.provider.call('PUT', '/provider/failure-codes/E7', {
+      reason: 'bank_unavailable',
+      charge: 'line_failure',
+    });
+    await sandbox.provider.call('DELETE', '/provider/failure-codes/96');
+    const [later, removed] = [await fail('e7'), await fail('96')];
+    expect(await outcomeOf(later)).toBe('failed bank_unavailable line_failure true');
+    await sandbox.run('auto-cancel');
+    expect(await Promise.all([unknown, later, removed].map(outcomeOf))).toEqual([
+      'failed bank_unavailable line_failure false',
+      'cancelled bank_unavailable line_failure false',
+      'failed other maybe_charged false',
+    ]);
+  });
+
   test('a cancellation racing a success has one winner', async () => {
     const merchant = await createMerchant(sandbox);
     const stale = Array.from({ length: 1200 }, () =>

@@ -1,16 +1,19 @@
 import { z } from 'zod';
-import { METHODS } from '../payments';
+import { BANK_ROW_KINDS } from '../checks';
+import { METHODS, REPORTED_STATUSES } from '../payments';
 import { defineCalls } from './contract';
 import {
   count,
   day,
+  done,
   exactText,
   flag,
   id,
   idParams,
+  money,
+  optionalPeriod,
   pageOf,
   paging,
-  period,
   repeated,
   time,
   validPeriod,
@@ -19,14 +22,21 @@ import {
 export const MAX_FILE_BYTES = 500 * 1024 * 1024;
 export const MAX_FILE_ROWS = 5_000_000;
 export const MAX_LISTED_ROW_ERRORS = 1000;
+const MAX_MAPPING_ITEMS = 200;
 
 export const FILE_COLUMNS = [
   'reference',
   'amount',
+  'credit',
+  'debit',
+  'direction',
+  'currency',
   'status',
   'mid',
   'time',
+  'timezone',
   'type',
+  'description',
   'order',
   'method',
   'card',
@@ -34,23 +44,128 @@ export const FILE_COLUMNS = [
 ] as const;
 export type FileColumn = (typeof FILE_COLUMNS)[number];
 
+/** Rows that are counted and otherwise left out. Only a mapping makes a row `skip`. */
+export const LEFT_OUT_TYPES = ['fee', 'balance', 'transfer', 'skip'] as const;
+export type LeftOutType = (typeof LEFT_OUT_TYPES)[number];
+
+const DIRECTIONS = ['credit', 'debit'] as const;
+
+/** What the words of each column can mean. As a status, `refund` is a refund that succeeded. */
+export const FILE_VALUES = {
+  status: [...REPORTED_STATUSES, 'refund', 'skip'],
+  type: [...BANK_ROW_KINDS, ...LEFT_OUT_TYPES, ...DIRECTIONS],
+  direction: DIRECTIONS,
+  method: METHODS,
+} as const;
+export type FileValue = { [Column in keyof typeof FILE_VALUES]: (typeof FILE_VALUES)[Column][number] };
+
+export const DATE_ORDERS = ['day-first', 'month-first'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+export interface NamedColumn {
+  column: FileColumn;
+  heading: string;
+}
+
+export interface MappedValue {
+  column: keyof FileValue;
+  word: string;
+  value: string;
+}
+
+function choiceOf<Name extends string>(names: readonly Name[], text = ''): Name | undefined {
+  const key = (name: string): string => name.replace(/[\s_-]/g, '').toLowerCase();
+  return names.find((name) => key(name) === key(text));
+}
+
 /** `reference:Số trace` says that the column headed "Số trace" holds the reference. */
-const namedColumn = exactText(1, 200).transform((text, context) => {
-  const [, name = '', heading = ''] = /^([^:]*):(.*)$/.exec(text) ?? [];
-  const key = name.replace(/[\s_-]/g, '').toLowerCase();
-  const column = FILE_COLUMNS.find((candidate) => candidate.replace('_', '') === key);
-  if (column && heading.trim()) return { column, heading: heading.trim() };
-  const message = `must be COLUMN:HEADING, with COLUMN one of ${FILE_COLUMNS.join(', ')}`;
-  context.issues.push({ code: 'custom', input: text, message });
-  return z.NEVER;
+export function namedColumnOf(text: string): NamedColumn | undefined {
+  const [, name, heading = ''] = /^([^:]*):(.*)$/.exec(text) ?? [];
+  const column = choiceOf(FILE_COLUMNS, name);
+  return column && heading.trim() ? { column, heading: heading.trim() } : undefined;
+}
+
+/** `status:OK=success` says that "OK" in the status column means success. */
+export function mappedValueOf(text: string): MappedValue | undefined {
+  const [, name, word = '', meaning] = /^([^:]*):(.*)=([^=]*)$/.exec(text) ?? [];
+  const column = choiceOf(Object.keys(FILE_VALUES) as (keyof FileValue)[], name);
+  const value = column && choiceOf<string>(FILE_VALUES[column], meaning);
+  return column && value ? { column, word: word.trim(), value } : undefined;
+}
+
+const namedColumn = exactText(1, 200).refine(
+  namedColumnOf,
+  `must be COLUMN:HEADING, with COLUMN one of ${FILE_COLUMNS.join(', ')}`,
+);
+const MEANINGS = Object.entries(FILE_VALUES).map(([column, values]) => `${column} (${values.join(', ')})`);
+const mappedValue = exactText(1, 200).refine(
+  mappedValueOf,
+  `must be COLUMN:WORD=MEANING, for ${MEANINGS.join(' or ')}`,
+);
+const heading = exactText(1, 200);
+const mappingName = z.string().trim().toLowerCase().pipe(exactText(1, 60));
+
+const choices = {
+  dates: z.enum(DATE_ORDERS).optional(),
+  /** `ignore` is for a file whose totals count more than its rows. */
+  totals: z.enum(['check', 'ignore']).optional(),
+};
+
+/** How to read the files of one sender. The last three are what its bank files cover. */
+const fileMapping = z.object({
+  column: z.array(namedColumn).max(MAX_MAPPING_ITEMS).default([]),
+  value: z.array(mappedValue).max(MAX_MAPPING_ITEMS).default([]),
+  ignore: z.array(heading).max(MAX_MAPPING_ITEMS).default([]),
+  ...choices,
+  mid: exactText(1, 100).optional(),
+  method: z.array(z.enum(METHODS)).min(1).max(MAX_MAPPING_ITEMS).optional(),
+  refunds: z.boolean().optional(),
 });
-export type NamedColumn = z.output<typeof namedColumn>;
+export type FileMapping = z.infer<typeof fileMapping>;
+
+const savedMapping = fileMapping.extend({ name: z.string(), savedAt: time });
+export type SavedMapping = z.infer<typeof savedMapping>;
+
+const readingOptions = {
+  column: repeated(namedColumn).optional(),
+  value: repeated(mappedValue).optional(),
+  ignore: repeated(heading).optional(),
+  ...choices,
+  /** The name of a saved mapping. What is given beside it wins. */
+  mapping: mappingName.optional(),
+  dryRun: flag.default(false),
+};
 
 /** The heading of each column that was read. */
 const usedColumns = z.partialRecord(z.enum(FILE_COLUMNS), z.string());
 export type UsedColumns = z.infer<typeof usedColumns>;
 
-export const paymentFileResult = z.object({
+/** How a file was read. */
+const fileReading = z.object({
+  rows: count,
+  columns: usedColumns,
+  columnsLeftOut: z.array(z.string()),
+  sheetsLeftOut: z.array(z.string()),
+  /** Null in a file without times. */
+  firstDay: day.nullable(),
+  lastDay: day.nullable(),
+  /** Null where no date could be read in two ways. */
+  dates: z.enum(DATE_ORDERS).nullable(),
+  sums: z.array(
+    z.object({ type: z.enum(BANK_ROW_KINDS), status: z.enum(REPORTED_STATUSES), count, amount: money }),
+  ),
+  rowsLeftOut: z.array(z.object({ type: z.enum(LEFT_OUT_TYPES), count, amount: money })),
+  /** How many totals and row counts the file states. All of them agree with its rows. */
+  totalsChecked: count,
+});
+export type FileReading = z.infer<typeof fileReading>;
+
+/** `mapping` is the saved one and the call's own together, ready to be saved. */
+const uploadReply = fileReading.extend({ dryRun: z.boolean(), mapping: fileMapping });
+export type UploadReply = z.infer<typeof uploadReply>;
+
+/** In a dry run, the outcomes are those that a load would have. */
+export const paymentFileResult = uploadReply.extend({
   created: count,
   updated: count,
   duplicate: count,
@@ -58,7 +173,6 @@ export const paymentFileResult = z.object({
   rejected: count,
   /** The first MAX_LISTED_ROW_ERRORS rejections. `row` counts from the top of the file, as a spreadsheet does. */
   errors: z.array(z.object({ row: count, code: z.string(), message: z.string() })),
-  columns: usedColumns,
 });
 export type PaymentFileResult = z.infer<typeof paymentFileResult>;
 
@@ -80,14 +194,32 @@ export const bankFile = z.object({
 });
 export type BankFile = z.infer<typeof bankFile>;
 
-const columnNames = { column: repeated(namedColumn).optional() };
+const bankFileResult = z.union([
+  uploadReply.extend({ ...bankFile.shape, dryRun: z.literal(false) }),
+  uploadReply.extend({
+    dryRun: z.literal(true),
+    /** Of the file's first rows, how many name a payment that we know. Few or none points to the wrong column. */
+    references: z.object({ tried: count, known: count }),
+  }),
+]);
+export type BankFileResult = z.infer<typeof bankFileResult>;
+
+const periodUnlessDryRun = z.superRefine<{ from?: string; to?: string; dryRun: boolean }>(
+  (query, context) => {
+    const missing = (['from', 'to'] as const).find((end) => !query[end]);
+    if (missing && !query.dryRun)
+      context.addIssue({ code: 'custom', path: [missing], message: 'is needed, except in a dry run' });
+  },
+);
+
+const mappingParams = z.object({ name: mappingName });
 
 export const filesInCalls = defineCalls({
   'POST /provider/payment-files': {
     summary: 'Report the payments in a CSV or XLSX file, in order. An unreadable file stores nothing',
     access: 'gateway',
     upload: 'file',
-    query: z.object(columnNames),
+    query: z.object(readingOptions),
     reply: paymentFileResult,
   },
   'POST /provider/bank-files': {
@@ -96,16 +228,16 @@ export const filesInCalls = defineCalls({
     upload: 'file',
     query: z
       .object({
-        ...period,
+        ...optionalPeriod,
         mid: exactText(1, 100).optional(),
         method: repeated(z.enum(METHODS)).optional(),
-        refunds: flag.default(false),
+        refunds: flag.optional(),
         /** The file's name, shown beside the discrepancies that it raises. */
         name: exactText(1, 255).optional(),
-        ...columnNames,
+        ...readingOptions,
       })
-      .check(validPeriod),
-    reply: bankFile,
+      .check(validPeriod, periodUnlessDryRun),
+    reply: bankFileResult,
   },
   'GET /provider/bank-files': {
     summary: 'Bank files, those being loaded and those withdrawn included',
@@ -118,5 +250,23 @@ export const filesInCalls = defineCalls({
     access: 'provider',
     params: idParams,
     reply: bankFile,
+  },
+  'PUT /provider/file-mappings/:name': {
+    summary: 'Save how to read one sender’s files, in place of any mapping of that name',
+    access: 'provider',
+    params: mappingParams,
+    body: fileMapping,
+    reply: savedMapping,
+  },
+  'GET /provider/file-mappings': {
+    summary: 'Every saved mapping, by name',
+    access: 'provider',
+    reply: z.object({ items: z.array(savedMapping) }),
+  },
+  'DELETE /provider/file-mappings/:name': {
+    summary: 'Remove a saved mapping. Files that were loaded with it stay as they were read',
+    access: 'provider',
+    params: mappingParams,
+    reply: done,
   },
 });

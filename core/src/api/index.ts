@@ -5,6 +5,7 @@ import { chatCalls } from './chat';
 import { checksCalls } from './checks';
 import { correctionsCalls } from './corrections';
 import { feesCalls } from './fees';
+import { filesInCalls } from './files-in';
 import { intakeCalls } from './intake';
 import { menusCalls } from './menus';
 import { operationsCalls } from './operations';
@@ -28,6 +29,7 @@ export * from './contract';
 export * from './corrections';
 export * from './fees';
 export * from './fields';
+export * from './files-in';
 export * from './intake';
 export * from './menus';
 export * from './operations';
@@ -49,6 +51,7 @@ export const CALLS = {
   ...checksCalls,
   ...correctionsCalls,
   ...feesCalls,
+  ...filesInCalls,
   ...intakeCalls,
   ...menusCalls,
   ...operationsCalls,

@@ -1,11 +1,9 @@
 import { z } from 'zod';
+import { FAILURE_CHARGES, FAILURE_REASONS } from '../failure-codes';
 import { MAX_PAYMENT_AMOUNT } from '../money';
 import { maskCard, METHODS, REPORTED_STATUSES } from '../payments';
 import { defineCalls } from './contract';
 import { done, exactText, foreignTime, id, money } from './fields';
-import { filesInCalls } from './files-in';
-
-export * from './files-in';
 
 export const MAX_REPORTS_PER_CALL = 1000;
 
@@ -41,8 +39,13 @@ export const reportResult = z.object({
 });
 export type ReportResult = z.infer<typeof reportResult>;
 
+export const failureMeaning = z.object({ reason: z.enum(FAILURE_REASONS), charge: z.enum(FAILURE_CHARGES) });
+
+const codeParams = z.object({ code: z.string().trim().pipe(exactText(1, 100)) });
+const failureCode = z.object({ code: z.string(), ...failureMeaning.shape });
+export type FailureCode = z.infer<typeof failureCode>;
+
 export const intakeCalls = defineCalls({
-  ...filesInCalls,
   'POST /provider/payments': {
     summary: 'Report payments, in order. The reply comes once they are stored durably',
     access: 'gateway',
@@ -68,6 +71,25 @@ export const intakeCalls = defineCalls({
     summary: 'Ask the bank to reverse a failed or cancelled payment',
     access: 'provider',
     params: paymentReport.pick({ gatewayRef: true }),
+    reply: done,
+  },
+  'GET /provider/failure-codes': {
+    summary: 'What each failure code means. After any other, the customer may have been charged',
+    access: 'provider',
+    reply: z.object({ items: z.array(failureCode) }),
+  },
+  'PUT /provider/failure-codes/:code': {
+    summary:
+      'Say what a failure code means. A line failure cancels the payments that are reported from now on',
+    access: 'provider',
+    params: codeParams,
+    body: failureMeaning,
+    reply: failureCode,
+  },
+  'DELETE /provider/failure-codes/:code': {
+    summary: 'Make a failure code unknown',
+    access: 'provider',
+    params: codeParams,
     reply: done,
   },
 });

@@ -19,6 +19,7 @@ import {
   validPeriod,
 } from './fields';
 import { paymentReport } from './intake';
+import { failureMeaning } from './intake';
 import { refund } from './refunds';
 
 export const transaction = z.object({
@@ -81,6 +82,10 @@ const transactionDetail = transaction.extend({
   late: z.boolean(),
   payoutDate: day.nullable(),
   payoutBankRef: z.string().nullable(),
+  /** What the provider's table says of its failure code. Null unless it is uncaptured after a reported failure. */
+  failure: failureMeaning.nullable(),
+  /** Auto-cancel has yet to come back to it. */
+  awaitsCancellation: z.boolean(),
   /** When the bank was ordered to give back anything that it took. The timeline says when it accepted. */
   reversalOrderedAt: time.nullable(),
   refundable: money,

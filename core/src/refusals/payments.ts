@@ -18,6 +18,11 @@ export const paymentsRefusals = {
     ({ field }) => `This reference is already known with another ${field}.`,
     ({ field }) => `Mã giao dịch này đã được ghi nhận với ${field} khác.`,
   ),
+  unknown_mapping: refusal<{ name: string }>(
+    422,
+    ({ name }) => `No mapping is saved as ${name}.`,
+    ({ name }) => `Chưa lưu cách đọc tệp nào tên là ${name}.`,
+  ),
   not_reversible: refusal(
     409,
     'Only a failed or cancelled payment can be reversed.',

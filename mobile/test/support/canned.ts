@@ -86,6 +86,8 @@ export const DETAIL: Omit<TransactionDetail, keyof Transaction> = {
   late: false,
   payoutDate: null,
   payoutBankRef: null,
+  failure: null,
+  awaitsCancellation: false,
   reversalOrderedAt: null,
   refundable: 250_000,
   canRefund: true,

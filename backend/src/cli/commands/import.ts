@@ -1,26 +1,27 @@
 import { createReadStream, statSync } from 'node:fs';
 import { basename } from 'node:path';
 import type { Readable } from 'node:stream';
-import { errorBody, type Method, METHODS } from '@merchant-payments/core';
-import { FILE_COLUMNS, MAX_FILE_BYTES, OUTCOMES, type UsedColumns } from '@merchant-payments/core/api';
+import { Argument, Option } from '@commander-js/extra-typings';
+import { errorBody } from '@merchant-payments/core';
+import { type BankFileResult, MAX_FILE_BYTES, OUTCOMES, type UploadReply } from '@merchant-payments/core/api';
 import { OperatorError } from '@/lib/config';
 import { Refusal } from '@/lib/errors';
-import { action, asDay, collect, group } from '../options';
+import { inCommandTerms, optionsOf, readingLines } from '../file-reading';
+import { asDay, group } from '../options';
 import { figure, printResult, Progress } from '../output';
 import { connect } from '../provider';
 import { importTransfers } from './import-transfers';
+import { bankMappingAction, mappingAction } from './mappings';
 
 const SHOWN_ERRORS = 20;
 
-function fileCommand(name: string, description: string) {
-  return action(name, description)
-    .argument('<file>', 'a CSV or XLSX file')
-    .option(
-      '--column <name:heading>',
-      `a column that goes by another heading, such as "reference:Số trace" (repeatable). Names: ${FILE_COLUMNS.join(', ')}`,
-      collect,
-    );
-}
+const fileArgument = new Argument('<file>', 'a CSV or XLSX file');
+const useMapping = new Option(
+  '--mapping <name>',
+  'read it as this saved mapping says. Other options add to it',
+);
+const saveAs = new Option('--save-as <name>', 'if it can be read, save these options as a mapping');
+const tryOnly = new Option('--dry-run', 'show how it would be read, and load nothing');
 
 async function upload<Reply>(path: string, send: (file: Readable) => Promise<Reply>): Promise<Reply> {
   const stats = statSync(path, { throwIfNoEntry: false });
@@ -40,68 +41,105 @@ async function upload<Reply>(path: string, send: (file: Readable) => Promise<Rep
       : `${Math.floor((100 * file.bytesRead) / stats.size)}% sent`;
     progress.show(`${basename(path)}: ${stage} (${Math.round((Date.now() - startedAtMs) / 1000)} s)`);
   }, 200);
-  return send(file).finally(() => {
-    clearInterval(ticker);
-    progress.clear();
-    file.destroy();
+  return send(file)
+    .catch(inCommandTerms)
+    .finally(() => {
+      clearInterval(ticker);
+      progress.clear();
+      file.destroy();
+    });
+}
+
+async function keepMapping({ mapping }: UploadReply, name: string | undefined): Promise<string[]> {
+  if (name === undefined) return [];
+  const saved = await connect().call('PUT /provider/file-mappings/:name', {
+    params: { name },
+    body: mapping,
   });
+  return [
+    `The mapping ${saved.name} is saved. For the next file, --mapping ${saved.name} stands for: ${optionsOf(saved) || 'no options'}`,
+  ];
 }
 
-function columnsLine(columns: UsedColumns): string {
-  return `Columns: ${Object.entries(columns)
-    .map(([name, heading]) => `${name} = "${heading}"`)
-    .join(', ')}`;
-}
-
-const payments = fileCommand(
+const payments = mappingAction(
   'payments',
   'report the payments in a file. Loading a file again changes nothing',
-).action(async (path, options) => {
-  const query = { column: options.column };
-  const result = await upload(path, (file) =>
-    connect().call('POST /provider/payment-files', { query }, file),
-  );
-  const errors = result.errors
-    .slice(0, SHOWN_ERRORS)
-    .map(({ row, code, message }) => `Row ${row}: ${message} (${code})`);
-  const unshown = result.rejected - errors.length;
-  printResult(
-    options,
-    result,
-    `${basename(path)}: ${OUTCOMES.map((outcome) => `${figure(result[outcome])} ${outcome}`).join(', ')}`,
-    columnsLine(result.columns),
-    ...errors,
-    ...(unshown > 0
-      ? [`…and ${figure(unshown)} more. --json lists the first ${figure(result.errors.length)}.`]
-      : []),
-  );
-  if (result.rejected > 0) process.exitCode = 1;
-});
+)
+  .addArgument(fileArgument)
+  .addOption(useMapping)
+  .addOption(saveAs)
+  .addOption(tryOnly)
+  .action(async (path, { json, saveAs, dryRun = false, ...given }) => {
+    const query = { ...given, dryRun: String(dryRun) };
+    const result = await upload(path, (file) =>
+      connect().call('POST /provider/payment-files', { query }, file),
+    );
+    const errors = result.errors
+      .slice(0, SHOWN_ERRORS)
+      .map(({ row, code, message }) => `Row ${row}: ${message} (${code})`);
+    const unshown = result.rejected - errors.length;
+    const outcomes = OUTCOMES.map((outcome) => `${figure(result[outcome])} ${outcome}`).join(', ');
+    printResult(
+      { json },
+      result,
+      `${basename(path)}: ${dryRun ? `nothing was loaded. A load would give ${outcomes}` : outcomes}`,
+      ...readingLines(result),
+      ...errors,
+      ...(unshown > 0
+        ? [`…and ${figure(unshown)} more. --json lists the first ${figure(result.errors.length)}.`]
+        : []),
+      ...(await keepMapping(result, saveAs)),
+    );
+    if (result.rejected > 0) process.exitCode = 1;
+  });
 
-const bank = fileCommand('bank', 'load the bank’s settlement file, and state what it covers')
-  .requiredOption('--from <day>', 'the first day that it covers', asDay)
-  .requiredOption('--to <day>', 'the last day that it covers', asDay)
-  .option('--mid <mid>', 'it covers this merchant ID alone')
-  .option('--method <method>', `it covers this method alone (repeatable): ${METHODS.join(', ')}`, collect)
-  .option('--refunds', 'it lists refunds too')
-  .action(async (path, options) => {
-    const { from, to, mid, column, method, refunds = false } = options;
+function bankLines(result: BankFileResult): [first: string, last: string] {
+  const rows = `${figure(result.rows)} ${result.rows === 1 ? 'row' : 'rows'}`;
+  if (result.dryRun) {
+    const { tried, known } = result.references;
+    const advice =
+      known < tried / 2
+        ? ' Check that the right column is the reference, and that the payments are loaded.'
+        : '';
+    return [
+      `${rows} can be read. Nothing was loaded.`,
+      `Of the first ${figure(tried)} references, ${figure(known)} belong to a known payment.${advice}`,
+    ];
+  }
+  const { from, to, mid, methods, listsRefunds, id } = result;
+  const covers = `${mid ?? 'every MID'}, ${methods?.join(' and ') ?? 'every method'}, ${listsRefunds ? 'with' : 'without'} refunds`;
+  return [
+    `${rows} loaded for ${from} to ${to} (${covers}), as bank file ${id}`,
+    'The check follows shortly. "merchant-payments discrepancies list" shows what it finds.',
+  ];
+}
+
+const bank = bankMappingAction('bank', 'load the bank’s settlement file, and state what it covers')
+  .addArgument(fileArgument)
+  .option('--from <day>', 'the first day that it covers. Only a dry run can do without', asDay)
+  .option('--to <day>', 'the last day that it covers, if it has more than one', asDay)
+  .addOption(useMapping)
+  .addOption(saveAs)
+  .addOption(tryOnly)
+  .action(async (path, { json, saveAs, dryRun = false, from, to = from, refunds, ...given }) => {
+    if (!from && !dryRun) throw new OperatorError('Say which days the file covers, with --from and --to.');
     const query = {
+      ...given,
       from,
       to,
-      mid,
-      column,
-      method: method as Method[],
-      refunds: String(refunds),
+      refunds: refunds?.toString(),
+      dryRun: String(dryRun),
       name: basename(path),
     };
-    const loaded = await upload(path, (file) => connect().call('POST /provider/bank-files', { query }, file));
+    const result = await upload(path, (file) => connect().call('POST /provider/bank-files', { query }, file));
+    const [first, last] = bankLines(result);
     printResult(
-      options,
-      loaded,
-      `${basename(path)}: ${figure(loaded.rows)} rows loaded for ${from} to ${to}, as bank file ${loaded.id}`,
-      columnsLine(loaded.columns),
-      'The check follows shortly. "merchant-payments discrepancies list" shows what it finds.',
+      { json },
+      result,
+      `${basename(path)}: ${first}`,
+      ...readingLines(result),
+      last,
+      ...(await keepMapping(result, saveAs)),
     );
   });
 

@@ -1,7 +1,13 @@
-import { type BankRowKind, DAY_MS, MAX_PAYMENT_AMOUNT, VIETNAM_OFFSET_MS } from '@merchant-payments/core';
+import {
+  BANK_ROW_KINDS,
+  type BankRowKind,
+  DAY_MS,
+  MAX_PAYMENT_AMOUNT,
+  VIETNAM_OFFSET_MS,
+} from '@merchant-payments/core';
+import type { Entry } from '@/lib/file-reader/entries';
 import { readTableInWorker } from '@/lib/file-reader/in-worker';
 import type { TableRow } from '@/lib/file-reader/table-row';
-import { BANK_STATUS_WORDS, TYPE_WORDS } from '@/lib/file-reader/words';
 
 const STORABLE_CODE = /^[^\p{Cc}\p{Cs}]{0,100}$/u;
 
@@ -23,20 +29,17 @@ function storable(row: TableRow, column: 'reference' | 'mid', text: string): str
   return row.refuse(column, `The ${column} is longer than 100 characters, or has control characters.`);
 }
 
-function entryOf(row: TableRow): BankEntry {
+function itemOf({ row, type, status, amount, timeMs }: Entry): BankEntry {
   const gatewayRef = storable(row, 'reference', row.reference());
-  const amount = row.amount();
-  if (Math.abs(amount) > MAX_PAYMENT_AMOUNT)
-    row.refuse('amount', 'The amount is more than any payment can be.');
-  const isRefundType = row.text('type') !== '' && row.word('type', TYPE_WORDS) === 'refund';
+  if (amount > MAX_PAYMENT_AMOUNT) row.refuse('amount', 'The amount is more than any payment can be.');
   return {
     rowNumber: row.number,
     gatewayRef,
-    amount: Math.abs(amount),
-    kind: isRefundType || amount < 0 ? 'refund' : 'payment',
-    succeeded: !row.has('status') || row.word('status', BANK_STATUS_WORDS) === 'success',
+    amount,
+    kind: type,
+    succeeded: status === 'success',
     mid: storable(row, 'mid', row.code('mid')) || null,
-    daysSince1970: row.text('time') ? Math.floor((row.timeMs() + VIETNAM_OFFSET_MS) / DAY_MS) : null,
+    daysSince1970: timeMs === undefined ? null : Math.floor((timeMs + VIETNAM_OFFSET_MS) / DAY_MS),
   };
 }
 
@@ -57,9 +60,11 @@ function batchOf(entries: BankEntry[]): BankBatch {
 }
 
 await readTableInWorker({
-  required: ['reference', 'amount'],
-  optional: ['status', 'mid', 'time', 'type'],
-  entryOf,
+  required: [],
+  optional: ['mid'],
+  takes: BANK_ROW_KINDS,
+  statuses: ['success', 'failed'],
+  itemOf,
   batchSize: 5000,
   batchOf,
 });

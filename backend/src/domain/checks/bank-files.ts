@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Readable } from 'node:stream';
-import { DAY_MS } from '@merchant-payments/core';
-import type { BankFile, Page, ParsedInput } from '@merchant-payments/core/api';
+import { DAY_MS, type Period } from '@merchant-payments/core';
+import type { BankFile, BankFileResult, FileMapping, Page, ParsedInput } from '@merchant-payments/core/api';
 import { type Selectable, sql } from 'kysely';
+import { mappingOf } from '@/domain/file-mappings/mappings';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
 import { newestFirst, type Paging } from '@/lib/database/paging';
@@ -17,7 +18,7 @@ const PARALLEL_INSERTS = 2;
 /** From this size a file changes which plan is best for the check, so the planner has to hear of it. */
 const ROWS_WORTH_ANALYZING = 50_000;
 
-type Coverage = ParsedInput<'POST /provider/bank-files'>['query'];
+type Coverage = Period & Pick<FileMapping, 'mid' | 'method' | 'refunds'> & { name?: string };
 type FileRow = Selectable<Tables['bankFiles']>;
 
 function toBankFile(file: FileRow): BankFile {
@@ -26,14 +27,37 @@ function toBankFile(file: FileRow): BankFile {
   return { ...file, from: file.fromDay, to: file.toDay, rows: file.rowCount, status };
 }
 
-export async function loadBankFile(context: Context, body: Readable, coverage: Coverage): Promise<BankFile> {
+export async function loadBankFile(
+  context: Context,
+  body: Readable,
+  { from, to, name, dryRun, ...given }: ParsedInput<'POST /provider/bank-files'>['query'],
+): Promise<BankFileResult> {
+  const mapping = await mappingOf(context.db, given);
+  const covers = from && to ? { from, to } : undefined;
   const reader = new URL('./bank-file.worker.js', import.meta.url);
-  const upload = { body, reader, named: coverage.column ?? [], dataDir: context.config.DATA_DIR };
-  const file = await withUploadedTable(upload, (table: UploadedTable<BankBatch>) =>
-    store(context, coverage, table),
-  );
-  context.jobs.wake(CHECK_JOB);
-  return toBankFile(file);
+  const upload = { body, reader, mapping, covers, dataDir: context.config.DATA_DIR };
+  return withUploadedTable(upload, async (table: UploadedTable<BankBatch>): Promise<BankFileResult> => {
+    const reply = { ...table.reading, mapping };
+    if (dryRun || !covers)
+      return { ...reply, dryRun: true, references: await knownReferences(context.db, table) };
+    const file = await store(context, { ...mapping, ...covers, name }, table);
+    context.jobs.wake(CHECK_JOB);
+    return { ...reply, ...toBankFile(file), dryRun: false };
+  });
+}
+
+/** The first batch is enough to show whether the right column was taken for the reference. */
+async function knownReferences(
+  db: Db,
+  table: UploadedTable<BankBatch>,
+): Promise<{ tried: number; known: number }> {
+  for await (const { size, gatewayRef } of table.batches) {
+    const { rows } = await sql<{ known: number }>`
+      select count(*)::integer as known from unnest(${gatewayRef}::text[]) as given (reference)
+      where exists (select from payments where gateway_ref = reference)`.execute(db);
+    return { tried: size, known: rows[0]?.known ?? 0 };
+  }
+  return { tried: 0, known: 0 };
 }
 
 /** The rows go in by many short statements, and count for nothing until the last one marks the file loaded. */
@@ -51,8 +75,8 @@ async function store(
       toDay: coverage.to,
       mid: coverage.mid,
       methods: coverage.method,
-      listsRefunds: coverage.refunds,
-      columns: table.columns,
+      listsRefunds: coverage.refunds ?? false,
+      columns: table.reading.columns,
       createdAt: clock.now(),
     })
     .returning('number')
@@ -61,7 +85,7 @@ async function store(
     for await (const batch of table.batches) await insertBatch(db, number, batch);
   };
   await Promise.all(Array.from({ length: PARALLEL_INSERTS }, insertBatches));
-  if (table.rows >= ROWS_WORTH_ANALYZING) {
+  if (table.reading.rows >= ROWS_WORTH_ANALYZING) {
     await sql`analyze (skip_locked) bank_rows (file_number, gateway_ref)`.execute(db);
   }
   return db

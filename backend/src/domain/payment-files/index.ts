@@ -4,7 +4,7 @@ import { loadPaymentFile } from './load';
 export const paymentFiles: Feature = {
   routes: (route, context) => {
     route('POST /provider/payment-files', ({ request, query }) =>
-      loadPaymentFile(context, request.raw, query.column ?? []),
+      loadPaymentFile(context, request.raw, query),
     );
   },
 };

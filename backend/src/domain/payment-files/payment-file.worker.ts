@@ -1,11 +1,12 @@
-import { maskCard } from '@merchant-payments/core';
+import { type BankRowKind, maskCard, REPORTED_STATUSES } from '@merchant-payments/core';
+import type { Entry } from '@/lib/file-reader/entries';
 import { readTableInWorker } from '@/lib/file-reader/in-worker';
 import type { TableRow } from '@/lib/file-reader/table-row';
-import { METHOD_WORDS, STATUS_WORDS, TYPE_WORDS } from '@/lib/file-reader/words';
 
 export interface PaymentEntry {
   row: number;
-  /** Null for a refund row, which is no payment. Intake judges the rest as it does any report. */
+  type: BankRowKind;
+  /** Null for a row that is no payment. Intake judges the rest as it does any report. */
   report: { gatewayRef: string } | null;
 }
 
@@ -15,26 +16,28 @@ function cardOf(row: TableRow): string | null {
   return /\d/.test(text) ? (maskCard(text) ?? 'invalid') : null;
 }
 
-function entryOf(row: TableRow): PaymentEntry {
-  if (row.text('type') && row.word('type', TYPE_WORDS) === 'refund') return { row: row.number, report: null };
+function itemOf({ row, type, status, amount, timeMs, method }: Entry): PaymentEntry {
+  if (type !== 'payment' || timeMs === undefined) return { row: row.number, type, report: null };
   const report = {
     gatewayRef: row.reference(),
     mid: row.code('mid'),
     orderId: row.code('order'),
-    method: row.word('method', METHOD_WORDS),
-    amount: row.amount(),
-    status: row.word('status', STATUS_WORDS),
-    createdAt: new Date(row.timeMs()).toISOString(),
+    method,
+    amount,
+    status,
+    createdAt: new Date(timeMs).toISOString(),
     failureCode: row.code('failure_code') || null,
     card: cardOf(row),
   };
-  return { row: row.number, report };
+  return { row: row.number, type, report };
 }
 
 await readTableInWorker({
-  required: ['reference', 'amount', 'status', 'mid', 'time', 'order', 'method'],
-  optional: ['card', 'failure_code', 'type'],
-  entryOf,
+  required: ['status', 'mid', 'time', 'order', 'method'],
+  optional: ['card', 'failure_code'],
+  takes: ['payment'],
+  statuses: REPORTED_STATUSES,
+  itemOf,
   batchSize: 1000,
   batchOf: (entries) => entries,
 });

@@ -19,19 +19,7 @@ export async function applyReports(
 ): Promise<ReportResult[]> {
   for (let attempt = 0; attempt < MAX_ATTEMPTS; attempt++) {
     const fresh = attempt > 0;
-    const [branches, payments] = await Promise.all([
-      knownBranches(
-        context,
-        reports.map(({ mid }) => mid),
-        fresh,
-      ),
-      knownPayments(
-        context,
-        reports.map(({ gatewayRef }) => gatewayRef),
-      ),
-    ]);
-    const plan = new IntakePlan({ branches, payments }, context.clock.now());
-    const results = await mapInSlices(reports, (report) => plan.take(report));
+    const { plan, results } = await planReports(context, reports, fresh);
     // A rejection writes nothing, so no version check would notice that a rule has been added since.
     if (!fresh && results.some(({ error }) => error?.code === 'no_fee_rule')) continue;
     try {
@@ -42,4 +30,25 @@ export async function applyReports(
     }
   }
   return refuse('unavailable');
+}
+
+export async function planReports(
+  context: Context,
+  reports: PaymentReport[],
+  fresh: boolean,
+): Promise<{ plan: IntakePlan; results: ReportResult[] }> {
+  const [branches, payments] = await Promise.all([
+    knownBranches(
+      context,
+      reports.map(({ mid }) => mid),
+      fresh,
+    ),
+    knownPayments(
+      context,
+      reports.map(({ gatewayRef }) => gatewayRef),
+    ),
+  ]);
+  const plan = new IntakePlan({ branches, payments }, context.clock.now());
+  const results = await mapInSlices(reports, (report) => plan.take(report));
+  return { plan, results };
 }

@@ -1,6 +1,7 @@
 import { DONE } from '@merchant-payments/core/api';
 import type { Feature } from '@/lib/feature';
 import { autoCancel } from './auto-cancel';
+import { listFailureCodes, removeFailureCode, setFailureCode } from './failure-codes';
 import { takeReports } from './intake';
 import { orderReversal } from './order-reversal';
 
@@ -12,6 +13,14 @@ export const payments: Feature = {
     }));
     route('POST /provider/payments/:gatewayRef/reversal', async ({ params }) => {
       await orderReversal(context, params.gatewayRef);
+      return DONE;
+    });
+    route('GET /provider/failure-codes', async () => ({ items: await listFailureCodes(context.db) }));
+    route('PUT /provider/failure-codes/:code', ({ params, body }) =>
+      setFailureCode(context.db, params.code, body),
+    );
+    route('DELETE /provider/failure-codes/:code', async ({ params }) => {
+      await removeFailureCode(context.db, params.code);
       return DONE;
     });
   },

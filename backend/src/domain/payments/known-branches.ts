@@ -6,6 +6,7 @@ import { type Context, perServer } from '@/lib/context';
 export interface KnownBranch extends Ledger {
   branchId: string;
   mid: string;
+  lineFailureCodes: string[];
   rules: Partial<Record<Method, (Price & { validFrom: Day })[]>>;
 }
 
@@ -17,7 +18,7 @@ export function rememberedUnitOf(context: Context, mid: string): string | undefi
 }
 
 /**
- * Branches by MID, with their ledgers and fee rules. Unless `fresh`, they may be as this server last read them:
+ * Branches by MID, with their ledgers, fee rules and line failures. Unless `fresh`, they may be as this server last read them:
  * a write checks the ledger's version, so an outdated one costs a second attempt and never a wrong figure.
  */
 export async function knownBranches(
@@ -35,7 +36,7 @@ export async function knownBranches(
           'vatPercent', vat_percent, 'validFrom', valid_from)) as prices
         from fee_rules where branch_id = branches.id and not superseded group by method
       ) as by_method
-    ) as rules
+    ) as rules, array(select code from failure_codes where charge = 'line_failure') as line_failure_codes
     from branches join ledgers using (unit_id) where mid = any(${[...new Set(wanted)]}::text[])`.execute(
     context.preparedDb,
   );

@@ -4,8 +4,8 @@ import {
   effectOfReport,
   type ErrorBody,
   errorBody,
+  failureCodeKey,
   feeFor,
-  isLineFailure,
   type Method,
   payoutDayOfPayment,
   PENDING_LIMIT_MS,
@@ -27,6 +27,7 @@ const ID_COUNTER_DIGITS = 4;
 export interface Decision {
   id: string;
   status: ReportedStatus;
+  method: Method;
   fee: number;
   ratePermille: number | null;
   fixedFee: number | null;
@@ -45,7 +46,6 @@ export interface NewPayment extends Decision {
   orderId: string;
   refKey: string;
   orderKey: string;
-  method: Method;
   amount: number;
   day: Day;
   createdAt: string;
@@ -95,7 +95,7 @@ export class IntakePlan {
     if (field) return rejection(gatewayRef, errorBody('conflicting_payment', { field }));
 
     const outcome = effectOn(payment, report);
-    if (outcome === 'updated') this.#decidePending(payment, report, branch);
+    if (outcome === 'updated') return this.#decidePending(payment, report, branch);
     if (outcome === 'conflict') this.#noteConflict(payment, report, branch);
     return { gatewayRef, outcome, id: payment.id };
   }
@@ -115,7 +115,6 @@ export class IntakePlan {
       orderId,
       refKey: searchKey(gatewayRef),
       orderKey: searchKey(orderId),
-      method,
       amount,
       day,
       createdAt: createdAt.toISOString(),
@@ -133,16 +132,20 @@ export class IntakePlan {
     return { gatewayRef, outcome: 'created', id: payment.id };
   }
 
-  #decidePending(payment: KnownPayment, report: PaymentReport, branch: KnownBranch): void {
-    // Its first report found a rule, and rules are never taken away.
-    const price = ruleInForce(branch.rules[payment.method]!, payment.day)!;
+  /** The customer chooses the method after the order starts, so the final report's method stands. */
+  #decidePending(payment: KnownPayment, report: PaymentReport, branch: KnownBranch): ReportResult {
+    const { gatewayRef, mid, method } = report;
+    const price = ruleInForce(branch.rules[method] ?? [], payment.day);
+    if (!price) return rejection(gatewayRef, errorBody('no_fee_rule', { mid, method, day: payment.day }));
+    this.postings.removePending({ ...payment, unitId: branch.unitId });
     const decided = Object.assign(payment, this.#consequences(report, branch, payment.day, price), {
       decidedAt: this.now.toISOString(),
       cardMasked: payment.cardMasked ?? report.card ?? null,
     });
     if (!this.created.has(payment.id)) this.decided.push(decided);
-    this.postings.addPayment({ ...decided, unitId: branch.unitId }, 'pending');
+    this.postings.addPayment({ ...decided, unitId: branch.unitId });
     this.#relyOn(branch);
+    return { gatewayRef, outcome: 'updated', id: payment.id };
   }
 
   #noteConflict(payment: KnownPayment, report: PaymentReport, branch: KnownBranch): void {
@@ -161,22 +164,25 @@ export class IntakePlan {
 
   #consequences(
     report: PaymentReport,
-    ledger: Ledger,
+    branch: KnownBranch,
     day: Day,
     price: Price,
   ): Omit<Decision, 'id' | 'cardMasked' | 'decidedAt'> {
     const captured = report.status === 'success';
     const failureCode = failureCodeOf(report);
+    const isLineFailure =
+      failureCode !== null && branch.lineFailureCodes.includes(failureCodeKey(failureCode));
     return {
       status: report.status,
+      method: report.method,
       fee: captured ? feeFor(report.amount, price) : 0,
       ratePermille: captured ? price.ratePermille : null,
       fixedFee: captured ? price.fixedFee : null,
       vatPercent: captured ? price.vatPercent : null,
-      payoutDay: captured ? payoutDayOfPayment(ledger, day, this.#today) : null,
+      payoutDay: captured ? payoutDayOfPayment(branch, day, this.#today) : null,
       failureCode,
       // A line failure is due for cancelling at once, by whichever server's clock.
-      cancelAfter: isLineFailure(failureCode) ? new Date(0).toISOString() : null,
+      cancelAfter: isLineFailure ? new Date(0).toISOString() : null,
     };
   }
 }
@@ -196,7 +202,9 @@ function differingField(
   branch: KnownBranch,
 ): string | undefined {
   if (payment.branchId !== branch.branchId) return 'mid';
-  if (payment.method !== report.method) return 'method';
+  // A pending report knows nothing certain of the method, whether it came first or is repeated after the final one.
+  const isMethodFixed = payment.status !== 'pending' && report.status !== 'pending';
+  if (isMethodFixed && payment.method !== report.method) return 'method';
   return payment.amount === report.amount || payment.uncorrected?.amount === report.amount
     ? undefined
     : 'amount';

@@ -11,6 +11,7 @@ import type { Conflict, Decision, IntakePlan, NewPayment } from './plan';
 const decisionTypes = {
   id: 'uuid',
   status: 'text',
+  method: 'text',
   fee: 'bigint',
   ratePermille: 'numeric',
   fixedFee: 'bigint',
@@ -32,7 +33,6 @@ const newPayments = rowSource<NewPayment>({
   orderId: 'text',
   refKey: 'text',
   orderKey: 'text',
-  method: 'text',
   amount: 'bigint',
   day: 'date',
   createdAt: 'timestamptz',

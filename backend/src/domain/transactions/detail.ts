@@ -6,6 +6,7 @@ import { discrepanciesOfPayment } from '@/domain/checks/discrepancies';
 import { correctionsOfPayment } from '@/domain/corrections/read';
 import { feeChangesOfPayment } from '@/domain/fees/read-repricings';
 import { ofFinalPayout, withSettlementId } from '@/domain/ledger/payout-of';
+import { meaningOfFailure } from '@/domain/payments/failure-codes';
 import { refundsOfPayment } from '@/domain/refunds/read';
 import type { Context } from '@/lib/context';
 import { inSnapshot } from '@/lib/database/snapshot';
@@ -18,6 +19,7 @@ import { timelineOf } from './timeline';
 const FURTHER_COLUMNS = [
   sql<boolean>`day < (select payouts_from from ledgers where unit_id = payments.unit_id)`.as('history'),
   sql<boolean>`coalesce(payout_day > day and booked_amount is distinct from 0, false)`.as('late'),
+  sql<boolean>`cancel_after is not null`.as('awaitsCancellation'),
   ofFinalPayout('payments', 'bank_ref').as('payoutBankRef'),
   sql<boolean>`booked_amount is not null`.as('isRestated'),
   sql<boolean>`exists (select from chargebacks where payment_id = payments.id)`.as('hasChargebacks'),
@@ -55,9 +57,11 @@ export function transactionDetail(
       feeChanges: row.isRestated ? await feeChangesOfPayment(snapshot, visible, id) : [],
       chargebacks: row.hasChargebacks ? await chargebacksOfPayment(snapshot, visible, id, clock.today()) : [],
     };
+    const hasFailed = row.status === 'failed' || (row.status === 'cancelled' && row.failureCode !== null);
     const obstacle = !viewer || mayRefund(viewer) ? refundObstacle(payment, clock.now()) : 'forbidden';
     return {
       ...payment,
+      failure: hasFailed ? await meaningOfFailure(snapshot, row.failureCode) : null,
       refundable: refundableAmount(payment),
       canRefund: obstacle === undefined,
       refundObstacle: obstacle ?? null,

@@ -1,13 +1,18 @@
-import type { Readable } from 'node:stream';
+import { fstatSync } from 'node:fs';
+import { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import { crc32 } from 'node:zlib';
 import { SaxesParser } from 'saxes';
 import yauzl from 'yauzl';
 import { Refusal } from '../errors';
 import { tooLarge, unreadable } from './problems';
+import { readBytes } from './scratch';
 
 const MAX_PARTS = 10_000;
 const MAX_DEPTH = 64;
+const CHUNK_BYTES = 64 * 1024;
+const MAX_TRAILING_BYTES = 1024 * 1024;
+const END_RECORD = { signature: 'PK\x05\x06', length: 22 };
 /** The parser holds a tag or a text whole, so this bounds its memory. A cell has at most 32,767 characters. */
 const MAX_LENGTH_BETWEEN_TAGS = 1024 * 1024;
 
@@ -22,6 +27,32 @@ export function damaged(detail: string): Refusal {
   return unreadable(`The file is not a sound XLSX workbook (${detail}). Save it again as XLSX or CSV UTF-8.`);
 }
 
+class FileBytes extends yauzl.RandomAccessReader {
+  constructor(private readonly fd: number) {
+    super();
+  }
+
+  override _readStreamForRange(start: number, end: number): Readable {
+    return Readable.from(chunksOf(this.fd, start, end), { objectMode: false });
+  }
+}
+
+function* chunksOf(fd: number, start: number, end: number): Generator<Buffer> {
+  for (let position = start; position < end; position += CHUNK_BYTES) {
+    yield readBytes(fd, { position, length: Math.min(CHUNK_BYTES, end - position) });
+  }
+}
+
+/** Web exports often have a line break or a page after the zip's last record. Spreadsheets pass over that, and yauzl does not. */
+function zipLength(fd: number): number {
+  const { size } = fstatSync(fd);
+  const position = Math.max(0, size - MAX_TRAILING_BYTES);
+  const tail = readBytes(fd, { position, length: size - position });
+  const record = tail.lastIndexOf(END_RECORD.signature);
+  const commentLength = tail.readUInt16LE(record + END_RECORD.length - 2);
+  return Math.min(size, position + record + END_RECORD.length + commentLength);
+}
+
 /** The XML parts of a zip file, read as streams. */
 export class Archive {
   private constructor(
@@ -34,17 +65,14 @@ export class Archive {
     const parts = new Map<string, yauzl.Entry>();
     let unpackedBytes = 0;
     try {
-      const zip = await promisify<number, yauzl.Options, yauzl.ZipFile>(yauzl.fromFd)(fd, {
+      const zip = await yauzl.fromRandomAccessReaderPromise(new FileBytes(fd), zipLength(fd), {
         autoClose: false,
       });
       if (zip.entryCount > MAX_PARTS) throw damaged('it has too many parts');
-      await new Promise((resolve, reject) => {
-        zip.on('error', reject).on('end', resolve);
-        zip.on('entry', (entry: yauzl.Entry) => {
-          unpackedBytes += entry.uncompressedSize;
-          parts.set(entry.fileName.toLowerCase(), entry);
-        });
-      });
+      for await (const entry of zip.eachEntry()) {
+        unpackedBytes += entry.uncompressedSize;
+        parts.set(entry.fileName.toLowerCase(), entry);
+      }
       if (unpackedBytes <= maxUnpackedBytes) return new Archive(zip, parts);
     } catch (error) {
       throw error instanceof Refusal ? error : damaged('it is cut short or damaged');

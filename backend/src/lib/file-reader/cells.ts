@@ -3,6 +3,8 @@ export interface NumberCell {
   value: number;
   /** The width to which its format pads it with zeros, as `00000000` does. */
   paddedDigits: number;
+  /** A currency other than dong that its format shows. */
+  currency?: string;
   /** The number that stands for 1 January 1970 in this workbook. */
   unixEpochSerial: number;
 }
@@ -16,7 +18,8 @@ export interface SheetRow {
 }
 
 export interface Sheet {
-  /** Only in a workbook with several. */
+  /** A workbook's name for it. `name` is the same where there are several, for refusals to give. */
+  title?: string;
   name?: string;
   /** Cells are told apart by a separator, so a stray one shifts the rest of its row. */
   isDelimited: boolean;
@@ -45,4 +48,8 @@ export function wordKey(text: string): string {
 
 export function isVietnamese(text: string): boolean {
   return /[đĐ\u0300-\u0323]/.test(text.normalize('NFD'));
+}
+
+export function isFigure(cell: Cell): boolean {
+  return typeof cell === 'object' || /^[-(]?\d[\d.,\s]{0,40}\)?$/.test(textOf(cell));
 }

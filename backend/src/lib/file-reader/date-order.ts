@@ -1,11 +1,9 @@
 import { DAY_MS, type Period } from '@merchant-payments/core';
-import { type Place, quoted, unreadable } from './problems';
+import { DATE_ORDERS, type DateOrder } from '@merchant-payments/core/api';
+import { type Place, type Problem, quoted, unreadable } from './problems';
 import type { WrittenDay, WrittenTime } from './times';
 
-export type DateOrder = 'day-first' | 'month-first';
-
 const READING = { 'day-first': 'dayFirst', 'month-first': 'monthFirst' } as const;
-const ORDERS = ['day-first', 'month-first'] as const;
 /** How far from a period is "beside" it. The second allows for holidays, and counts only if the first fits nothing. */
 const MARGINS_IN_DAYS = [1, 10];
 const FULL_FORM = /^\d\d\D\d\d\D\d{4}$/;
@@ -18,18 +16,28 @@ export interface DateClues {
   ofHeadings?: DateOrder;
 }
 
+/** A date that either order would make another day, and how many rows have it. */
+interface Doubt {
+  day: WrittenDay;
+  place: Place;
+  rows: number;
+}
+
 /** Finds the one order of day and month in a file. Until it is known, dates are read day first. */
 export class DateOrderFinder {
   #order: DateOrder | undefined;
   /** Why the order is what it is, for a date that does not fit it. */
   #reason: string;
   #hasTwelveHourClock = false;
-  /** Dates that either order would make another day, read before the order was known. */
-  readonly #guessed = new Map<string, { day: WrittenDay; place: Place; rows: number }>();
+  /** Those read before the order was known. */
+  readonly #guessed = new Map<string, Doubt>();
+  /** A workbook's own dates, for as long as each could be another with its day and month swapped. */
+  #typed: Map<number, Doubt> | undefined;
 
   constructor(stated?: DateOrder) {
     this.#order = stated;
     this.#reason = `dates=${stated} was given`;
+    this.#typed = stated ? undefined : new Map();
   }
 
   /** Undefined where no date needed it. */
@@ -39,6 +47,7 @@ export class DateOrderFinder {
 
   /** The date's midnight in UTC. */
   read(day: WrittenDay, { isTwelveHour }: WrittenTime, placeOf: () => Place): number {
+    if (day.isTyped && this.#typed) this.#noteTyped(this.#typed, day.dayFirst, placeOf);
     if (day.dayFirst === day.monthFirst) return day.dayFirst;
     if (!this.#order && Number.isNaN(day.dayFirst + day.monthFirst)) {
       this.#order = Number.isNaN(day.monthFirst) ? 'day-first' : 'month-first';
@@ -55,38 +64,42 @@ export class DateOrderFinder {
     return day.dayFirst;
   }
 
-  /** Call it after the last date. It says whether those read so far were read rightly. If not, read them again. */
-  settle({ periods, ofHeadings }: DateClues): boolean {
-    const [first] = this.#guessed.values();
-    if (!first) return true;
-    for (const period of periods) this.#order ??= this.#orderThatFits(period);
+  /** Call it after the last date. Where those so far were not read rightly, read them again. */
+  settle({ periods, ofHeadings }: DateClues): { isRight: boolean; problem?: Problem } {
+    const problem = this.#swappedBySpreadsheet(periods);
+    const guesses = [...this.#guessed.values()];
+    const [first] = guesses;
+    if (problem || !first) return { isRight: true, problem };
+    for (const period of periods) this.#order ??= orderThatFits(guesses, period);
     if (this.#areWrittenInFull()) this.#order ??= ofHeadings;
-    if (!this.#order) {
-      const { text, dayFirst, monthFirst } = first.day;
-      throw unreadable(
-        `${quoted(text)} may be ${spelled(dayFirst)} or ${spelled(monthFirst)}, and nothing in the file says which. Add dates=day-first or dates=month-first.`,
-        first.place,
-      );
-    }
-    this.#guessed.clear();
-    return this.#order === 'day-first';
+    if (this.#order) return { isRight: this.#order === 'day-first' };
+    const { text, dayFirst, monthFirst } = first.day;
+    const doubt = `${quoted(text)} may be ${spelled(dayFirst)} or ${spelled(monthFirst)}, and nothing in the file says which.`;
+    return {
+      isRight: false,
+      problem: { problem: `${doubt} Add dates=day-first or dates=month-first.`, ...first.place },
+    };
   }
 
-  #orderThatFits({ from, to }: Period): DateOrder | undefined {
-    const guesses = [...this.#guessed.values()];
-    const rowsOf = (some: typeof guesses): number => some.reduce((sum, { rows }) => sum + rows, 0);
-    for (const margin of MARGINS_IN_DAYS) {
-      const isNear = (ms: number): boolean =>
-        ms >= Date.parse(from) - margin * DAY_MS && ms <= Date.parse(to) + margin * DAY_MS;
-      const shares = ORDERS.map(
-        (order) => rowsOf(guesses.filter(({ day }) => isNear(day[READING[order]]))) / rowsOf(guesses),
-      );
-      const [best, other] = [Math.max(...shares), Math.min(...shares)];
-      // A few rows may lie elsewhere, as a refund does that bears the date of its payment.
-      if ((best === 1 && other < 1) || (best >= 0.5 && other === 0)) return ORDERS[shares.indexOf(best)];
-      if (best > 0) return undefined;
-    }
-    return undefined;
+  #noteTyped(typed: Map<number, Doubt>, ms: number, placeOf: () => Place): void {
+    const known = typed.get(ms);
+    if (known) return void known.rows++;
+    const date = new Date(ms);
+    const swapped = Date.UTC(date.getUTCFullYear(), date.getUTCDate() - 1, date.getUTCMonth() + 1);
+    if (date.getUTCDate() > 12) this.#typed = undefined;
+    else typed.set(ms, { day: { text: '', dayFirst: ms, monthFirst: swapped }, place: placeOf(), rows: 1 });
+  }
+
+  /** A spreadsheet of the other order makes wrong dates of those that it can read, and leaves the rest as text. */
+  #swappedBySpreadsheet(periods: Period[]): Problem | undefined {
+    const doubts = [...(this.#typed?.values() ?? [])].filter(({ day }) => day.dayFirst !== day.monthFirst);
+    const [first] = doubts;
+    if (!first) return undefined;
+    const fit = periods.map((period) => orderThatFits(doubts, period)).find(Boolean);
+    if (fit ? fit === 'day-first' : !this.#order) return undefined;
+    const { dayFirst, monthFirst } = first.day;
+    const problem = `The workbook has ${spelled(dayFirst)}, but a spreadsheet seems to have swapped the day and month of ${spelled(monthFirst)}. Send the file as it was exported, or add dates=${this.#order ?? 'day-first'} to take its dates as they stand.`;
+    return { problem, ...first.place };
   }
 
   /** An English spreadsheet drops leading zeros. From 10/11 it has none to drop, but it adds AM and PM. */
@@ -95,6 +108,22 @@ export class DateOrderFinder {
     if (!texts.every((text) => FULL_FORM.test(text))) return false;
     return !this.#hasTwelveHourClock || texts.some((text) => /\b0/.test(text));
   }
+}
+
+function orderThatFits(doubts: Doubt[], { from, to }: Period): DateOrder | undefined {
+  const rowsOf = (some: Doubt[]): number => some.reduce((sum, { rows }) => sum + rows, 0);
+  for (const margin of MARGINS_IN_DAYS) {
+    const isNear = (ms: number): boolean =>
+      ms >= Date.parse(from) - margin * DAY_MS && ms <= Date.parse(to) + margin * DAY_MS;
+    const shares = DATE_ORDERS.map(
+      (order) => rowsOf(doubts.filter(({ day }) => isNear(day[READING[order]]))) / rowsOf(doubts),
+    );
+    const [best, other] = [Math.max(...shares), Math.min(...shares)];
+    // A few rows may lie elsewhere, as a refund does that bears the date of its payment.
+    if ((best === 1 && other < 1) || (best >= 0.5 && other === 0)) return DATE_ORDERS[shares.indexOf(best)];
+    if (best > 0) return undefined;
+  }
+  return undefined;
 }
 
 function spelled(ms: number): string {

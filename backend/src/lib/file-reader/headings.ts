@@ -1,124 +1,108 @@
-import type { FileColumn, NamedColumn, UsedColumns } from '@merchant-payments/core/api';
-import { type Cell, type SheetRow, textOf, wordKey } from './cells';
-import { quoted, unreadable } from './problems';
-
-/** Where a file has two of a column's names, the earlier one wins. */
-const NAMES: Record<FileColumn, string[]> = {
-  reference: ['gateway_ref', 'Mã giao dịch', 'Transaction ID', 'Mã tham chiếu', 'Reference'],
-  amount: ['amount', 'Số tiền'],
-  status: ['status', 'Trạng thái'],
-  mid: ['mid', 'Merchant ID'],
-  time: ['time', 'created_at', 'Thời gian GD', 'Transaction Date', 'Date', 'Ngày'],
-  type: ['type', 'Loại giao dịch'],
-  order: ['order_id', 'Mã đơn hàng'],
-  method: ['method', 'Phương thức'],
-  card: ['card', 'Số thẻ'],
-  failure_code: ['failure_code', 'Mã lỗi'],
-};
+import type { FileColumn } from '@merchant-payments/core/api';
+import { type Cell, isVietnamese, textOf, wordKey } from './cells';
+import { Dictionary, splitsOf } from './spelling';
+import { withoutUnits } from './units';
+import { HEADINGS } from './vocabulary';
 
 const MAX_HEADING_LENGTH = 200;
+/** No export is this wide, and what lies beyond is not looked at. */
+export const MAX_TABLE_WIDTH = 500;
+const BRACKETS = /\([^)]*\)|\[[^\]]*\]/g;
+/** What a looser match adds to a rank: "Ngày GD" comes right after "Ngày", and a half-known heading after all others. */
+const LOOSER = { withTransaction: 0.5, halfKnown: 100 };
 
-export interface Columns {
-  required: readonly FileColumn[];
-  optional: readonly FileColumn[];
+/** A column that a heading may stand for. The lowest rank is the best. */
+export interface Match {
+  column: FileColumn;
+  rank: number;
+  isVietnamese: boolean;
 }
 
-export interface Layout {
-  indexes: Partial<Record<FileColumn, number>>;
-  headings: UsedColumns;
-  /** A second time column, for files that give the day and the time of day apart. */
-  dayIndex: number | undefined;
-  width: number;
+const KNOWN = new Dictionary<Match>();
+for (const [column, names] of Object.entries(HEADINGS) as [FileColumn, string[]][]) {
+  names.forEach((name, rank) => KNOWN.add(name, { column, rank, isVietnamese: isVietnamese(name) }));
 }
 
-/** A unit in brackets, as in "Số tiền (VND)", is no part of a name. */
-function headingKey(heading: string): string {
-  return wordKey(
-    heading
-      .slice(0, MAX_HEADING_LENGTH)
-      .normalize('NFKC')
-      .replace(/\([^)]*\)|\[[^\]]*\]/g, ''),
+export function headingsOf(cells: Cell[]): string[] {
+  return Array.from(cells.slice(0, MAX_TABLE_WIDTH), (cell) =>
+    textOf(cell).slice(0, MAX_HEADING_LENGTH).normalize('NFKC'),
   );
 }
 
-/** Recognises the header row of one kind of file. */
-export class Headings {
-  readonly #keys: Map<FileColumn, string[]>;
-  readonly #named: Map<FileColumn, string>;
+/** The columns that a heading usually stands for, whatever unit it gives and in one language or two. */
+export function matchesOf(heading: string): Match[] {
+  if (!/[\p{L}+]/u.test(heading)) return [];
+  const splits = splitsOf(heading).map((parts) => parts.filter(withoutUnits));
+  return (
+    lookUp(heading) ??
+    firstOf(splits, agreedBy) ??
+    lookUp(heading.replace(BRACKETS, '')) ??
+    firstOf(halvesOf(heading), agreedBy) ??
+    firstOf(splits, translated) ??
+    []
+  );
+}
 
-  constructor(
-    private readonly columns: Columns,
-    named: readonly NamedColumn[],
-  ) {
-    const wanted = [...columns.required, ...columns.optional];
-    this.#named = new Map(named.map(({ column, heading }) => [column, heading]));
-    const taken = named.map(({ heading }) => headingKey(heading));
-    this.#keys = new Map(
-      wanted.map((column) => {
-        const heading = this.#named.get(column);
-        const usual = NAMES[column].map(headingKey).filter((key) => !taken.includes(key));
-        return [column, heading ? [headingKey(heading)] : usual];
-      }),
-    );
-  }
+/** Whether the sender means this heading, which they may have given without its unit or its second language. */
+export function isNamed(heading: string, given: string): boolean {
+  const forms = [heading.replace(BRACKETS, ''), ...splitsOf(heading).flat()];
+  return forms.some((form) => wordKey(form) !== '' && wordKey(form) === wordKey(given));
+}
 
-  /** The wanted columns that this row has a heading for. */
-  foundIn(cells: Cell[]): FileColumn[] {
-    const keys = new Set(cells.map((cell) => headingKey(textOf(cell))));
-    keys.delete('');
-    return [...this.#keys]
-      .filter(([, names]) => names.some((key) => keys.has(key)))
-      .map(([column]) => column);
-  }
+/** One header from two rows: a second language, units, or "Nợ" and "Có" under a heading that spans both. */
+export function stacked(above: string[], below: string[]): string[] {
+  let spanning = '';
+  return Array.from({ length: Math.max(above.length, below.length) }, (_, index) => {
+    const [top = '', bottom = ''] = [above[index], below[index]];
+    spanning = top || spanning;
+    if (!bottom) return top;
+    if (top && (matchesOf(top).length > 0 || matchesOf(bottom).length === 0)) return `${top} (${bottom})`;
+    return [bottom, ...(spanning.match(BRACKETS) ?? [])].join(' ');
+  });
+}
 
-  /** What is wrong with a header row that has only these columns, if anything. */
-  lacking(found: readonly FileColumn[]): string | undefined {
-    const needed = [...this.#keys.keys()].filter(
-      (column) => this.columns.required.includes(column) || this.#named.has(column),
-    );
-    const column = needed.find((candidate) => !found.includes(candidate));
-    if (!column) return undefined;
-    const heading = this.#named.get(column);
-    if (heading) return `No column is headed ${quoted(heading)}, which was given for the ${column}.`;
-    const names = NAMES[column].map(quoted).join(', ');
-    return `The ${column} column is missing. Head it ${names}, or name it with column=${column}:HEADING.`;
-  }
+function lookUp(text: string): Match[] | undefined {
+  // "No." numbers the rows, and is not "Nợ".
+  if (/^no\.?$/i.test(text.trim())) return undefined;
+  const found = KNOWN.find(text) ?? KNOWN.find(withoutUnits(text) || '?');
+  return found && (found.isExact ? found.meanings : loosened(found.meanings, LOOSER.withTransaction));
+}
 
-  layoutOf({ number, cells }: SheetRow): Layout {
-    const problem = this.lacking(this.foundIn(cells));
-    if (problem) throw unreadable(problem, { row: number });
-    const texts = Array.from(cells, (cell) =>
-      textOf(cell)
-        .slice(0, MAX_HEADING_LENGTH)
-        .replace(/\p{Cc}+/gu, ' '),
-    );
-    const layout: Layout = { indexes: {}, headings: {}, dayIndex: undefined, width: cells.length };
-    for (const column of this.#keys.keys()) {
-      const [best = [], nextBest] = this.#candidates(column, texts);
-      const [index, rival] = best;
-      if (index === undefined) continue;
-      if (rival !== undefined) {
-        const advice = `Rename one, or say which with column=${column}:HEADING.`;
-        throw unreadable(`Two columns could be the ${column}. ${advice}`, {
-          row: number,
-          column: texts[rival],
-        });
-      }
-      layout.indexes[column] = index;
-      layout.headings[column] = texts[index];
-      if (column === 'time') layout.dayIndex = nextBest?.[0];
-    }
-    return layout;
-  }
+function agreedBy(parts: string[]): Match[] | undefined {
+  const known = parts.map(lookUp);
+  if (!known.every((matches) => matches !== undefined)) return undefined;
+  const all = known.flat();
+  const isSide = ({ column }: Match): boolean => column === 'credit' || column === 'debit';
+  // "Số tiền (Nợ)" is the debit.
+  const meant = all.some(isSide) ? known.filter((matches) => matches[0]?.column !== 'amount') : known;
+  const agreed = all.filter(({ column }) =>
+    meant.every((matches) => matches.some((match) => match.column === column)),
+  );
+  return agreed.length > 0 ? agreed : undefined;
+}
 
-  /** For each of the column's names that the row has, best first, where it stands. */
-  #candidates(column: FileColumn, texts: string[]): number[][] {
-    const where = (matches: (text: string) => boolean): number[] =>
-      texts.flatMap((text, index) => (text && matches(text) ? [index] : []));
-    const named = this.#named.get(column);
-    const withSameUnit = named ? where((text) => wordKey(text) === wordKey(named)) : [];
-    if (withSameUnit.length > 0) return [withSameUnit];
-    const places = this.#keys.get(column)!.map((key) => where((text) => headingKey(text) === key));
-    return places.filter((indexes) => indexes.length > 0);
-  }
+/** One known half is enough where the other is in the other language. "Số tiền phí" on two lines is no amount. */
+function translated(parts: string[]): Match[] | undefined {
+  const known = parts.filter(lookUp);
+  const [first] = known;
+  if (!first || parts.some((part) => !known.includes(part) && isVietnamese(part) === isVietnamese(first)))
+    return undefined;
+  const matches = agreedBy(known);
+  return matches && loosened(matches, LOOSER.halfKnown);
+}
+
+/** Two languages with only a space between them. */
+function halvesOf(heading: string): string[][] {
+  const words = heading.replace(BRACKETS, '').trim().split(/\s+/, 12);
+  return words
+    .slice(1)
+    .map((_, index) => [words.slice(0, index + 1).join(' '), words.slice(index + 1).join(' ')]);
+}
+
+function loosened(matches: Match[], by: number): Match[] {
+  return matches.map((match) => ({ ...match, rank: match.rank + by }));
+}
+
+function firstOf(splits: string[][], read: (parts: string[]) => Match[] | undefined): Match[] | undefined {
+  return splits.map(read).find(Boolean);
 }

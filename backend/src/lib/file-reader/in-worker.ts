@@ -1,37 +1,42 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import type { ErrorBody } from '@merchant-payments/core';
+import type { FileReading } from '@merchant-payments/core/api';
 import { Refusal } from '../errors';
-import type { Columns } from './headings';
+import type { Entry, FileKind } from './entries';
 import { type Block, BlockWriter } from './scratch';
-import { readTable, type TableSource, type TableSummary } from './table';
-import type { TableRow } from './table-row';
+import { readTable, type TableSource } from './table';
 
-/** One kind of file: its columns, what each entry means, and the batches in which the server wants them. */
-export interface TableFormat<Entry, Batch> extends Columns {
-  entryOf: (row: TableRow) => Entry;
+/** One kind of file, what the server wants of each entry, and in which batches. */
+export interface TableFormat<Item, Batch> extends FileKind {
+  itemOf: (entry: Entry) => Item;
   batchSize: number;
-  batchOf: (entries: Entry[]) => Batch;
+  batchOf: (items: Item[]) => Batch;
 }
 
 export interface WorkerTask extends TableSource {
   batchesFd: number;
 }
 
-export type WorkerReply = { refusal: ErrorBody } | (TableSummary & { blocks: Block[] });
+export type WorkerReply = { refusal: ErrorBody } | { reading: FileReading; blocks: Block[] };
 
 /** The whole of a worker that `withUploadedTable` starts. */
-export async function readTableInWorker<Entry, Batch>(format: TableFormat<Entry, Batch>): Promise<void> {
+export async function readTableInWorker<Item, Batch>(format: TableFormat<Item, Batch>): Promise<void> {
   const task = workerData as WorkerTask;
   const batches = new BlockWriter(task.batchesFd);
-  const entries: Entry[] = [];
-  const flush = (): void => batches.append(format.batchOf(entries.splice(0)));
-  const reply = (message: WorkerReply): void => parentPort!.postMessage(message);
+  const items: Item[] = [];
+  const flush = (): void => batches.append(format.batchOf(items.splice(0)));
+  const reply = (message: WorkerReply): void => parentPort?.postMessage(message);
   try {
-    const summary = await readTable(task, format, (row) => {
-      if (entries.push(format.entryOf(row)) === format.batchSize) flush();
+    const reading = await readTable(task, format, {
+      take: (entry) => {
+        if (items.push(format.itemOf(entry)) === format.batchSize) flush();
+      },
+      restart: () => {
+        items.length = batches.blocks.length = 0;
+      },
     });
-    if (entries.length > 0) flush();
-    reply({ ...summary, blocks: batches.blocks });
+    if (items.length > 0) flush();
+    reply({ reading, blocks: batches.blocks });
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     reply({ refusal: error.body });

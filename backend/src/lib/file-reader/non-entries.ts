@@ -1,91 +1,185 @@
+import type { LeftOutType } from '@merchant-payments/core/api';
 import { textOf } from './cells';
-import type { Headings } from './headings';
+import { type EntryReader, isKind, isLeftOut } from './entries';
+import { MONEY_COLUMNS } from './layout';
+import { isGrandTotal, isRowCount, statedFigures } from './notes';
+import { amountIn } from './row';
+import { anyOf, plainWords } from './spelling';
 import type { TableRow } from './table-row';
-import { STATUS_WORDS, TYPE_WORDS } from './words';
+import { parseTime } from './times';
+import type { Claim } from './totals';
+import { RUNNING_TOTALS, TOTAL_WORDS } from './vocabulary';
+import { phraseIn } from './words';
 
-const TOTAL_WORD = '(?:t[oổ]ng(?: c[oộ]ng)?|c[oộ]ng|(?:grand |sub[ -]?)?totals?|sum)';
-/** "Tổng công ty" and "Công ty" begin the names of companies. */
-const BEGINS_AS_TOTAL = new RegExp(`^${TOTAL_WORD}(?:$|[\\s:(/])(?!(?:c[oô]ng )?ty\\b)`, 'i');
-const IS_TOTAL = new RegExp(`^${TOTAL_WORD}\\s?:?$`, 'i');
+const [TOTAL_WORD, RUNNING_TOTAL] = [anyOf(TOTAL_WORDS), anyOf(RUNNING_TOTALS)];
 const IS_COUNT = /^[1-9][\d.,]{0,8}(?: \D+)?$/;
 const HAS_WORDS = /\S\s+\S/;
-const IS_CODE = /^[\w-]*\d[\w-]*$/;
+const IS_CODE = /^(?=\D*\d)[\w-]+$/;
+const NO_REFERENCE = /^(?:-*|n\/a)$/i;
+
+/** What a row below the header is, if it is no entry. */
+export type NonEntry =
+  { is: 'blank' | 'note' } | { is: 'total'; claims: Claim[] } | { is: 'left out'; type: LeftOutType };
 
 /**
- * Tells entries from what else stands below a header: blank rows, totals, notes, signatures and the header again.
+ * Tells entries from what else stands below a header: blank rows, totals, notes, signatures, fees and balances.
  * A row is passed over only on evidence. Any other is an entry, and refuses the file if it cannot be read.
  */
 export class NonEntries {
   #entryCount = 0;
-  /** What a total without a label may be: the sum of all entries, or of those that did not fail. */
-  #sums = { all: 0, settled: 0 };
   #isBelowTotal = false;
   #isBelowGap = false;
 
-  constructor(private readonly headings: Headings) {}
+  /** `isSum` says whether a figure without a label is the total of the rows so far. */
+  constructor(
+    private readonly words: EntryReader['words'],
+    private readonly isSum: (figure: number) => boolean,
+  ) {}
 
-  includes(row: TableRow): boolean {
-    const firstText = textOf(row.cells.find((cell) => textOf(cell) !== ''));
-    if (firstText === '') return (this.#isBelowGap = true);
+  /** A row with a reference such as this is an entry, unless that is a count of rows beside its label. */
+  static hasCode(row: TableRow): boolean {
+    return IS_CODE.test(row.text('reference'));
+  }
+
+  sort(row: TableRow): NonEntry | undefined {
+    const sorted = NonEntries.hasCode(row) ? this.#sortWithCode(row) : this.#sortWithoutCode(row);
+    if (!sorted) this.#entryCount++;
+    if (!sorted || sorted.is === 'total') this.#isBelowTotal = this.#isBelowGap = sorted !== undefined;
+    if (sorted?.is === 'blank') this.#isBelowGap = true;
+    return sorted;
+  }
+
+  #sortWithCode(row: TableRow): NonEntry | undefined {
+    if (this.#entryCount === 0 && numbersTheColumns(row)) return { is: 'note' };
+    return this.#countedTotal(row);
+  }
+
+  #sortWithoutCode(row: TableRow): NonEntry | undefined {
+    const texts = row.cells.map(textOf).filter(Boolean);
+    if (texts.length === 0) return { is: 'blank' };
+    if (this.#entryCount === 0 && numbersTheColumns(row)) return { is: 'note' };
     const reference = row.text('reference');
-    if (this.#isTotal(row, reference, firstText)) return (this.#isBelowTotal = this.#isBelowGap = true);
-    if (this.#entryCount === 0 && numbersTheColumns(row)) return true;
-    if (!IS_CODE.test(reference) && (this.#repeatsHeader(row) || this.#isNote(row, reference))) return true;
-    this.#entryCount++;
-    const amount = row.readableAmount() ?? 0;
-    this.#sums.all += amount;
-    if (statusOf(row) !== 'failed') this.#sums.settled += amount;
-    this.#isBelowTotal = this.#isBelowGap = false;
-    return false;
-  }
-
-  #isTotal(row: TableRow, reference: string, firstText: string): boolean {
-    if (IS_CODE.test(reference)) {
-      // The reference column of a total row may hold the number of rows.
-      return reference !== firstText && isCountedTotal(row, reference, firstText);
-    }
-    if (reference !== '') {
-      const isLabel = BEGINS_AS_TOTAL.test(reference.normalize()) && !hasEntryValues(row);
-      return isLabel || isCountedTotal(row, reference, firstText);
-    }
-    if (statusOf(row) && row.readableTimeMs()) return false;
-    if (row.cells.some((cell) => BEGINS_AS_TOTAL.test(textOf(cell).normalize()))) return true;
-    const isSum = Object.values(this.#sums).some((sum) => sum === row.readableAmount());
-    return isSum && this.#entryCount > 1 && !hasEntryValues(row);
-  }
-
-  #repeatsHeader(row: TableRow): boolean {
-    return (
-      row.readableAmount() === undefined &&
-      this.headings.foundIn([row.text('reference'), row.text('amount')]).length === 2
+    const hasReference = !NO_REFERENCE.test(reference);
+    const isEntryLike = hasReference ? this.#hasEntryValues(row) : this.#hasStatus(row) && hasDay(row);
+    const label = (hasReference ? [reference] : texts).find(
+      (text) => beginsAsTotal(text) || isRowCount(text),
     );
+    if (label && !isEntryLike) return { is: 'total', claims: claimsOf(row, label) };
+    const type = this.#labelledType(row, hasReference, texts[0] ?? '');
+    if (type) return { is: 'left out', type };
+    const figure = figureOf(row);
+    const isUnlabelledTotal =
+      !hasReference && figure && this.#entryCount > 1 && !this.#hasEntryValues(row) && this.isSum(figure);
+    if (isUnlabelledTotal) return { is: 'total', claims: [] };
+    return (
+      this.#countedTotal(row) ??
+      (this.#isNote(row, hasReference ? reference : '') ? { is: 'note' } : undefined)
+    );
+  }
+
+  /** The reference column of a total row may hold the number of rows. */
+  #countedTotal(row: TableRow): NonEntry | undefined {
+    const reference = row.text('reference');
+    if (!IS_COUNT.test(reference)) return undefined;
+    const label = textOf(row.cells.find(textOf));
+    if (!/^\D{3}/.test(label) || this.#hasEntryValues(row) || !(isGrandTotal(label) || isRowCount(label)))
+      return undefined;
+    const count = amountIn(reference.replace(/ \D+$/, ''));
+    const ofCount = count ? [{ label, figures: [count], ...row.placeOf('reference') }] : [];
+    return { is: 'total', claims: [...claimsOf(row, label), ...ofCount] };
+  }
+
+  /** A row with no reference of its own is what its label or its description says. */
+  #labelledType(row: TableRow, hasReference: boolean, firstText: string): LeftOutType | undefined {
+    if (isKind(this.words.type.valueOf(row.text('type')))) return undefined;
+    const labels = hasReference
+      ? [row.text('reference')]
+      : [row.text('description'), this.#hasStatus(row) ? '' : firstText];
+    const type = labels.map((label) => phraseIn(label)?.type).find(isLeftOut);
+    // Without a figure, words about a fee are only a note.
+    return type === 'balance' || figureOf(row) !== undefined ? type : undefined;
   }
 
   #isNote(row: TableRow, reference: string): boolean {
     const isProse = (text: string): boolean =>
-      text === '' || (HAS_WORDS.test(text) && /^\D/.test(text)) || (this.#isBelowGap && !/\d/.test(text));
-    if (!isProse(reference) || hasEntryValues(row)) return false;
-    if (row.readableAmount() === undefined) return isProse(row.text('amount'));
-    // Figures under a total, such as the fee and the net.
-    return this.#isBelowTotal && (reference === '' || (HAS_WORDS.test(reference) && !/\d/.test(reference)));
+      text === '' ||
+      text.endsWith(':') ||
+      (HAS_WORDS.test(text) && /^\D/.test(text)) ||
+      (this.#isBelowGap && !/\d/.test(text));
+    const figure = figureOf(row);
+    const isSoleText =
+      figure === undefined && row.cells.filter(textOf).length === 1 && /^\d{0,2}\D+$/.test(reference);
+    if (
+      !(isProse(reference) || isSoleText) ||
+      this.#hasStatus(row) ||
+      (row.text('type') && this.#hasEntryValues(row))
+    )
+      return false;
+    if (figure === undefined) {
+      const isNoAmount = (column: (typeof MONEY_COLUMNS)[number]): boolean =>
+        isProse(row.text(column)) || parseTime(row.cell(column)) !== undefined;
+      return MONEY_COLUMNS.every(isNoAmount) && !(/\d/.test(reference) && hasDay(row));
+    }
+    // Figures under a total, such as the net.
+    return (
+      this.#isBelowTotal &&
+      !hasDay(row) &&
+      (reference === '' || (HAS_WORDS.test(reference) && !/\d/.test(reference)))
+    );
+  }
+
+  #hasStatus(row: TableRow): boolean {
+    return row.text('status') !== '' && this.words.status.valueOf(row.text('status')) !== undefined;
+  }
+
+  #hasEntryValues(row: TableRow): boolean {
+    return (
+      this.#hasStatus(row) ||
+      (row.text('type') !== '' && this.words.type.valueOf(row.text('type')) !== undefined) ||
+      hasDay(row)
+    );
   }
 }
 
-function isCountedTotal(row: TableRow, reference: string, firstText: string): boolean {
-  return IS_COUNT.test(reference) && IS_TOTAL.test(firstText.normalize()) && !hasEntryValues(row);
+/** "Tổng công ty" and "Công ty" begin the names of companies, and "TOTAL-1" is a reference. */
+function beginsAsTotal(text: string): boolean {
+  const words = plainWords(text);
+  return (
+    TOTAL_WORD.exec(words)?.index === 0 &&
+    !/^(?:tong )?cong ty\b/.test(words) &&
+    !/^\w+[-_](?!total)/i.test(text)
+  );
 }
 
-function statusOf(row: TableRow): string | undefined {
-  return row.has('status') ? STATUS_WORDS.valueOf(row.text('status')) : undefined;
+function claimsOf(row: TableRow, label: string): Claim[] {
+  if (RUNNING_TOTAL.test(plainWords(label))) return [];
+  const isPartial = !isGrandTotal(label) && !isRowCount(label);
+  const inColumns = MONEY_COLUMNS.flatMap((column) => {
+    const figure = row.readableFigure(column);
+    // Beside an amount column, the credits are what is left after fees.
+    if (!figure || (column !== 'amount' && row.has('amount'))) return [];
+    return { label, figures: [figure], isOfDebits: column === 'debit', isPartial, ...row.placeOf(column) };
+  });
+  // Figures in other columns are the totals of those, such as the fees, unless the label says that it counts rows.
+  const stated = statedFigures(isRowCount(label) && inColumns.length === 0 ? row.cells : [label]);
+  return [...inColumns, ...stated.map((claim) => ({ ...claim, row: row.number }))];
 }
 
-function hasEntryValues(row: TableRow): boolean {
-  const word = statusOf(row) ?? TYPE_WORDS.valueOf(row.text('type'));
-  return word !== undefined || row.readableTimeMs() !== undefined;
+function figureOf(row: TableRow): number | undefined {
+  const figures = MONEY_COLUMNS.map((column) => row.readableFigure(column));
+  return figures.find(Boolean) ?? figures.find((figure) => figure === 0);
+}
+
+function hasDay(row: TableRow): boolean {
+  return row.layout.times.some(({ index }) => parseTime(row.cells[index])?.day);
 }
 
 /** Vietnamese forms put (1), (2), (3) under their headings. */
 function numbersTheColumns({ cells }: TableRow): boolean {
   const texts = cells.map(textOf).filter(Boolean);
-  return texts.length > 2 && texts.every((text, index) => text.replace(/[()]/g, '') === String(index + 1));
+  // A spreadsheet takes (1) for -1.
+  return (
+    texts.length > 2 &&
+    texts.every((text, index) => text.replace(/^-|[()]|=.*/g, '').trim() === String(index + 1))
+  );
 }

@@ -1,8 +1,12 @@
+import { writeFileSync } from 'node:fs';
 import { type Archive, damaged } from './archive';
-import { BlockWriter, readBytes } from './scratch';
+import { tooLarge } from './problems';
+import { readBytes } from './scratch';
 
-const STRINGS_PER_BLOCK = 256;
-const CACHED_BLOCKS = 128;
+const BYTES_IN_MEMORY = 64 * 2 ** 20;
+const PAGE_BYTES = 4096;
+const REMEMBERED_STRINGS = 10_000;
+const MAX_STRINGS = 50_000_000;
 /** Far more than any column accepts, so cutting a text here never turns a bad value into a good one. */
 const MAX_TEXT_LENGTH = 512;
 
@@ -37,39 +41,65 @@ export class CellText {
   }
 }
 
-/** A workbook's texts by index. A million references are a million texts, so they are kept on disk. */
+/** Texts by index, in any order. The last 64 MB are in memory, and any before them in a scratch file. */
+class TextStore {
+  readonly #memory = Buffer.allocUnsafe(BYTES_IN_MEMORY);
+  #bytesOnDisk = 0;
+  /** Where each text begins, and after them where the last one ends. */
+  #starts = new Uint32Array(1024);
+  #count = 0;
+  #page: { position: number; bytes: Buffer } = { position: 0, bytes: Buffer.alloc(0) };
+
+  constructor(private readonly fd: number) {}
+
+  add(text: string): void {
+    if (this.#count === MAX_STRINGS)
+      throw tooLarge('The workbook has more texts than any table. Send it as CSV.');
+    const start = this.#starts[this.#count] ?? 0;
+    if (start - this.#bytesOnDisk + PAGE_BYTES > BYTES_IN_MEMORY) {
+      writeFileSync(this.fd, this.#memory.subarray(0, start - this.#bytesOnDisk));
+      this.#bytesOnDisk = start;
+    }
+    if (++this.#count === this.#starts.length) {
+      const longer = new Uint32Array(2 * this.#count);
+      longer.set(this.#starts);
+      this.#starts = longer;
+    }
+    this.#starts[this.#count] = start + this.#memory.write(text, start - this.#bytesOnDisk);
+  }
+
+  at(index: number): string {
+    const [start, end] = [this.#starts[index], this.#starts[index + 1]];
+    if (index >= this.#count || start === undefined || end === undefined)
+      throw damaged('a cell refers to a text that is missing');
+    if (start >= this.#bytesOnDisk)
+      return this.#memory.toString('utf8', start - this.#bytesOnDisk, end - this.#bytesOnDisk);
+    if (start < this.#page.position || end > this.#page.position + this.#page.bytes.length) {
+      this.#page = { position: start, bytes: readBytes(this.fd, { position: start, length: PAGE_BYTES }) };
+    }
+    return this.#page.bytes.toString('utf8', start - this.#page.position, end - this.#page.position);
+  }
+}
+
+/** A workbook's texts by index. A million references are a million texts, so they are kept as bytes. */
 export async function readSharedStrings(
   archive: Archive,
   path: string | undefined,
   scratchFd: number,
 ): Promise<(index: number) => string> {
-  const store = new BlockWriter(scratchFd);
+  const store = new TextStore(scratchFd);
   const text = new CellText();
-  let strings: string[] = [];
   if (path) {
     await archive.readXml(path, {
       open: (name) => text.enter(name),
       text: (part) => text.add(part),
       close: (name) => {
         text.leave(name);
-        if (name !== 'si' || strings.push(text.take()) < STRINGS_PER_BLOCK) return;
-        store.append(strings);
-        strings = [];
+        if (name === 'si') store.add(text.take());
       },
     });
   }
-  store.append(strings);
-
-  const cache = new Map<number, string[]>();
-  return (index) => {
-    const blockNumber = Math.floor(index / STRINGS_PER_BLOCK);
-    const block = store.blocks[blockNumber];
-    if (block && !cache.has(blockNumber)) {
-      if (cache.size === CACHED_BLOCKS) cache.clear();
-      cache.set(blockNumber, JSON.parse(readBytes(scratchFd, block).toString()));
-    }
-    const string = cache.get(blockNumber)?.[index % STRINGS_PER_BLOCK];
-    if (string === undefined) throw damaged('a cell refers to a text that is missing');
-    return string;
-  };
+  // The first texts are the headings and the words that every row repeats.
+  const first: string[] = [];
+  return (index) => (index < REMEMBERED_STRINGS ? (first[index] ??= store.at(index)) : store.at(index));
 }

@@ -1,10 +1,11 @@
 import { open } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { type Day, dayOf, formatNumber, VIETNAM_OFFSET_MS } from '@merchant-payments/core';
+import type { DateOrder } from '@merchant-payments/core/api';
 import { OperatorError } from '../config';
 import { type Cell, isVietnamese, type SheetRow, textOf, wordKey } from './cells';
-import { type DateOrder, DateOrderFinder } from './date-order';
-import { quoted, tooLarge, unreadable } from './problems';
+import { DateOrderFinder } from './date-order';
+import { quoted, refusalOf, tooLarge, unreadable } from './problems';
 import { type Positions, Row } from './row';
 import { withScratchFile } from './scratch';
 import { eachSheet, sheetsOf } from './sheets';
@@ -119,6 +120,8 @@ function settledDates<Column extends string>(
 ): DateOrderFinder {
   const finder = new DateOrderFinder(stated);
   for (const row of rows) if (parseTime(row.cell(column))?.day) row.day(column, finder);
-  finder.settle({ periods: [], ofHeadings: header.map(textOf).some(isVietnamese) ? 'day-first' : undefined });
+  const ofHeadings = header.map(textOf).some(isVietnamese) ? 'day-first' : undefined;
+  const { problem } = finder.settle({ periods: [], ofHeadings });
+  if (problem) throw refusalOf([problem]);
   return finder;
 }

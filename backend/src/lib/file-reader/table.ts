@@ -1,137 +1,257 @@
-import type { FileColumn, NamedColumn, UsedColumns } from '@merchant-payments/core/api';
-import { formatNumber } from '@merchant-payments/core';
+import { formatNumber, type Period } from '@merchant-payments/core';
+import type { FileMapping, FileReading } from '@merchant-payments/core/api';
 import { Refusal } from '../errors';
-import { type Sheet, type SheetRow, textOf } from './cells';
-import { csvSheet } from './csv';
+import { isFigure, type Sheet, type SheetRow, textOf } from './cells';
+import { DateOrderFinder } from './date-order';
+import { type Entry, EntryReader, type FileKind, leftOut } from './entries';
+import { HeaderSearch } from './header';
+import { headingsOf } from './headings';
+import { type Layout, LayoutFinder } from './layout';
+import { type Mapping, parseMapping } from './mapping';
 import { NonEntries } from './non-entries';
-import { type Columns, Headings, type Layout } from './headings';
-import { inSheet, tooLarge, unreadable } from './problems';
-import { readBytes } from './scratch';
+import { Notes, type Section, sectionOf, statedFigures } from './notes';
+import { masked, type Problem, refusalOf, tooLarge, unreadable } from './problems';
+import { RowTimes } from './row-times';
+import { eachSheet, type OpenFile, sheetsOf } from './sheets';
 import { TableRow } from './table-row';
-import { xlsxSheets } from './xlsx';
+import { Tally } from './tally';
+import { Totals } from './totals';
+import { UnusedColumns } from './unused-columns';
 
-const ZIP_SIGNATURE = '504b0304';
-const OLD_OFFICE_SIGNATURE = 'd0cf11e0';
 const MAX_TITLE_ROWS = 200;
 const FULL_SHEET_ROWS = 1_048_576;
+/** Each is read word by word, so a file of nothing else would take far longer than any table. */
+const MAX_NOTE_ROWS = 200_000;
 
-export interface TableSource {
-  fd: number;
-  /** An empty file for a workbook's texts. */
-  scratchFd: number;
-  named: readonly NamedColumn[];
-  maxBytes: number;
+export interface TableSource extends OpenFile {
+  mapping: FileMapping;
+  /** The days that the file is said to cover. */
+  covers?: Period;
   maxRows: number;
 }
 
-export interface TableSummary {
-  rows: number;
-  columns: UsedColumns;
+/** Where entries go. */
+export interface EntrySink {
+  take: (entry: Entry) => void;
+  /** Forgets every entry so far, because the file is about to be read again. */
+  restart: () => void;
 }
 
-/** Hands over each entry of a CSV file, or of every sheet of a workbook that has the table's header. */
-export async function readTable(
-  source: TableSource,
-  columns: Columns,
-  onEntry: (row: TableRow) => void,
-): Promise<TableSummary> {
-  const headings = new Headings(columns, source.named);
-  const table = new Table(headings, source.maxRows, onEntry);
-  for (const sheet of await sheetsOf(source, headings)) {
-    try {
-      await table.readSheet(sheet);
-    } catch (error) {
-      throw error instanceof Refusal && sheet.name ? inSheet(error.body, sheet.name) : error;
-    }
-  }
-  return table.summary();
+/**
+ * Hands over each entry of a CSV file, or of every sheet of a workbook that has the table's header.
+ * A late row can show that earlier ones were misread, by its date or its sign. The file is then read once more.
+ */
+export async function readTable(source: TableSource, kind: FileKind, sink: EntrySink): Promise<FileReading> {
+  const mapping = parseMapping(source.mapping);
+  const finder = new LayoutFinder(kind, mapping);
+  const sheets = await sheetsOf(source, (cells) => finder.likenessOf(headingsOf(cells)));
+  const dates = new DateOrderFinder(mapping.dates);
+  const read = async (isSigned: boolean): Promise<Table> => {
+    const table = new Table({ ...source, kind, mapping, finder, dates, isSigned, sink });
+    await table.read(sheets);
+    return table;
+  };
+  const first = await read(false);
+  const areDatesRight = first.settleDates();
+  if (areDatesRight && !first.misreadSigns) return first.reading();
+  sink.restart();
+  return (await read(first.misreadSigns)).reading();
 }
 
-async function sheetsOf({ fd, scratchFd, maxBytes }: TableSource, headings: Headings): Promise<Sheet[]> {
-  const signature = readBytes(fd, { position: 0, length: 4 }).toString('hex');
-  if (signature === '') throw unreadable('The file is empty.');
-  if (signature === OLD_OFFICE_SIGNATURE) {
-    throw unreadable(
-      'The workbook is in the old XLS format, or has a password. Save it as XLSX without one.',
-    );
-  }
-  if (signature === ZIP_SIGNATURE) return xlsxSheets(fd, scratchFd, maxBytes);
-  return [csvSheet(fd, (cells) => headings.foundIn(cells).length)];
+interface Setting extends Pick<TableSource, 'covers' | 'maxRows'> {
+  kind: FileKind;
+  mapping: Mapping;
+  finder: LayoutFinder;
+  dates: DateOrderFinder;
+  isSigned: boolean;
+  sink: EntrySink;
 }
 
+/** The rows under one header. */
+interface Part {
+  layout: Layout;
+  nonEntries: NonEntries;
+  unused: UnusedColumns;
+  sheet: string | undefined;
+}
+
+/** One reading of a file, from its first row to its last. */
 class Table {
+  readonly #header: HeaderSearch;
+  readonly #notes = new Notes();
+  readonly #times: RowTimes;
+  readonly #entries: EntryReader;
+  readonly #tally = new Tally();
+  readonly #totals = new Totals(this.#tally);
+  readonly #problems: Problem[] = [];
+  readonly #sheetsLeftOut: string[] = [];
   #firstLayout: Layout | undefined;
-  #layout: Layout | undefined;
-  #nonEntries: NonEntries;
-  /** The row that came nearest to being a header, to say what it lacks. */
-  #nearest: { found: FileColumn[]; row?: number } = { found: [] };
+  #part: Part | undefined;
+  #section: Section = {};
   #lastRowNumber = 0;
-  #entryCount = 0;
-  #otherCount = 0;
+  #counts = { entries: 0, others: 0, notes: 0 };
 
-  constructor(
-    private readonly headings: Headings,
-    private readonly maxRows: number,
-    private readonly onEntry: (row: TableRow) => void,
-  ) {
-    this.#nonEntries = new NonEntries(headings);
+  constructor(private readonly setting: Setting) {
+    const { kind, mapping, finder, dates, isSigned } = setting;
+    this.#header = new HeaderSearch(finder);
+    this.#times = new RowTimes(dates);
+    this.#entries = new EntryReader(kind, mapping, this.#times, isSigned);
   }
 
-  async readSheet(sheet: Sheet): Promise<void> {
+  get misreadSigns(): boolean {
+    return this.#entries.movements.misreadSigns;
+  }
+
+  async read(sheets: Sheet[]): Promise<void> {
+    try {
+      await eachSheet(sheets, (sheet) => this.#readSheet(sheet));
+    } catch (error) {
+      // An unknown word is often why a later row cannot be read.
+      const words = error instanceof Refusal && error.status === 422 ? this.#entries.unknownWords() : [];
+      throw words.length > 0 ? refusalOf([...words, (error as Refusal).body as unknown as Problem]) : error;
+    }
+    this.#endPart();
+    if (!this.#firstLayout) throw this.#header.notFound();
+    this.#problems.unshift(...this.#entries.unknownWords());
+  }
+
+  /** Whether the dates were read in the right order. It also refuses for whatever else the whole file has shown. */
+  settleDates(): boolean {
+    const periods = [this.setting.covers, this.#notes.period].flatMap((period) => period ?? []);
+    const { isRight, problem } = this.setting.dates.settle({
+      periods,
+      ofHeadings: this.#firstLayout?.dateOrder,
+    });
+    const problems = [...this.#problems, this.#entries.problem(), problem].flatMap((found) => found ?? []);
+    if (problems.length > 0) throw refusalOf(problems);
+    return isRight;
+  }
+
+  reading(): FileReading {
+    const incomplete = this.setting.mapping.totals === 'ignore' ? undefined : this.#totals.problem();
+    if (incomplete) throw refusalOf([incomplete]);
+    const { labels = [], indexes = {}, headings = {} } = this.#firstLayout ?? {};
+    const used = new Set([...Object.values(indexes), ...this.#times.usedIndexes]);
+    return {
+      rows: this.#counts.entries,
+      columns: headings,
+      columnsLeftOut: labels.filter((label, index) => label && !used.has(index)).map(masked),
+      sheetsLeftOut: this.#sheetsLeftOut,
+      ...this.#times.days,
+      dates: this.setting.dates.order ?? null,
+      ...this.#tally.summary(),
+      totalsChecked: this.#totals.checked,
+    };
+  }
+
+  async #readSheet(sheet: Sheet): Promise<void> {
     // A table that filled its sheet may go on in the next without a header.
-    if (this.#lastRowNumber < FULL_SHEET_ROWS) this.#layout = undefined;
+    if (this.#lastRowNumber < FULL_SHEET_ROWS) {
+      this.#endPart();
+      this.#section = sectionOf(sheet.title ?? '') ?? {};
+    }
     let titleRows = 0;
     await sheet.read((row) => {
       this.#lastRowNumber = row.number;
-      if (this.#layout) return this.#take(row, this.#layout, sheet);
-      this.#countOther();
-      if (row.cells.some(Boolean) && ++titleRows <= MAX_TITLE_ROWS) this.#tryAsHeader(row);
+      if (this.#header.isPending) {
+        if (this.#header.extend(row)) return this.#count('notes');
+        this.#beginPart(sheet, row);
+      }
+      if (this.#part) return this.#take(row, this.#part, sheet);
+      this.#count('others');
+      if (row.cells.some(textOf) && ++titleRows <= MAX_TITLE_ROWS && !this.#header.offer(row))
+        this.#readNote(row, { isTitle: true });
       // A text file has no other sheet to hope for.
-      if (titleRows > MAX_TITLE_ROWS && sheet.isDelimited) throw this.#noHeader();
+      if (titleRows > MAX_TITLE_ROWS && sheet.isDelimited) throw this.#header.notFound();
     });
+    this.#beginPart(sheet);
+    const hasTable = this.#part !== undefined;
+    if (!hasTable && titleRows > 0) this.#sheetsLeftOut.push(masked(sheet.title ?? ''));
+    // A bare "Total" on a sheet without the table is the total of something else.
+    this.#totals.endSheet(sheet.name, ({ label }) => hasTable || label.trim().split(/\s+/).length > 2);
   }
 
-  summary(): TableSummary {
-    if (!this.#firstLayout) throw this.#noHeader();
-    return { rows: this.#entryCount, columns: this.#firstLayout.headings };
-  }
-
-  #tryAsHeader(row: SheetRow): void {
-    const found = this.headings.foundIn(row.cells);
-    if (found.length > this.#nearest.found.length) this.#nearest = { found, row: row.number };
-    if (!found.includes('reference') || !found.includes('amount')) return;
-    this.#layout = this.headings.layoutOf(row);
-    this.#nonEntries = new NonEntries(this.headings);
-    this.#firstLayout ??= this.#layout;
-    if (Object.keys(this.#layout.headings).join() !== Object.keys(this.#firstLayout.headings).join()) {
-      throw unreadable('This sheet has other columns than the first. Send each table as a file of its own.', {
-        row: row.number,
+  #beginPart(sheet: Sheet, next?: SheetRow): void {
+    const { layout, row } = this.#header.take(next) ?? {};
+    if (!layout) return;
+    this.#firstLayout ??= layout;
+    const columnsOf = ({ headings }: Layout): string =>
+      Object.keys(headings)
+        .filter((column) => column !== 'description')
+        .join();
+    if (columnsOf(layout) !== columnsOf(this.#firstLayout)) {
+      throw unreadable('This table has other columns than the first. Send each table as a file of its own.', {
+        row,
       });
     }
+    if (this.#part?.layout.labels.join() === layout.labels.join()) return;
+    this.#endPart();
+    const nonEntries = new NonEntries(this.#entries.words, (figure) => this.#totals.isSum(figure));
+    this.#part = { layout, nonEntries, unused: new UnusedColumns(layout), sheet: sheet.name };
   }
 
-  #take(sheetRow: SheetRow, layout: Layout, { isDelimited }: Sheet): void {
-    const row = new TableRow(sheetRow, layout);
-    if (this.#nonEntries.includes(row)) return this.#countOther();
-    if (isDelimited && row.cells.length > layout.width && row.cells.slice(layout.width).some(textOf)) {
-      const problem =
-        'The row has more values than the header. Put a value that holds the separator in quotes.';
-      throw unreadable(problem, { row: row.number });
+  #endPart(): void {
+    const { unused, sheet } = this.#part ?? {};
+    if (unused && this.#problems.length === 0)
+      this.#problems.push(...unused.problems().map((problem) => ({ ...problem, sheet })));
+    this.#part = undefined;
+  }
+
+  #take(sheetRow: SheetRow, { layout, nonEntries, unused }: Part, sheet: Sheet): void {
+    const row = new TableRow(sheetRow, layout, this.#notes.scale);
+    if (
+      !NonEntries.hasCode(row) &&
+      !row.cells.some(isFigure) &&
+      row.cells.some(textOf) &&
+      this.#header.offer(row)
+    )
+      return this.#count('notes');
+    const sorted = nonEntries.sort(row);
+    if (sorted?.is === 'blank') return this.#count('others');
+    if (sorted?.is === 'note') return this.#readNote(row, { isTitle: false });
+    if (sorted?.is === 'total') {
+      this.#count('notes');
+      return this.#totals.note(sorted.claims, { isTotalRow: true });
     }
-    if (++this.#entryCount > this.maxRows) throw this.#tooManyRows();
-    this.onEntry(row);
+    if (sheet.isDelimited && !sorted) row.requireWidth(layout.labels.length);
+    const entry =
+      sorted?.is === 'left out' ? leftOut(row, sorted.type) : this.#entries.read(row, this.#section);
+    this.#count(entry && 'row' in entry ? 'entries' : 'others');
+    if (!entry) return this.#entries.noteSheet(sheet.name);
+    if (!('row' in entry)) return this.#tally.add(entry.type, 'success', entry.figure);
+    this.#tally.add(entry.type, entry.status, entry.amount);
+    unused.see(entry);
+    this.setting.sink.take(entry);
   }
 
-  #countOther(): void {
-    if (++this.#otherCount > this.maxRows) throw this.#tooManyRows();
+  #readNote({ number, cells }: SheetRow, { isTitle }: { isTitle: boolean }): void {
+    this.#count('notes');
+    const { scale, zoneOffsetMs } = this.#notes;
+    this.#notes.read(cells, number);
+    if (
+      !isTitle &&
+      this.#counts.entries > 0 &&
+      (scale !== this.#notes.scale || zoneOffsetMs !== this.#notes.zoneOffsetMs)
+    ) {
+      throw unreadable(
+        'This note gives another unit or time zone than the rows above it were read in. Move it above the header.',
+        { row: number },
+      );
+    }
+    this.#times.notedZoneMs = this.#notes.zoneOffsetMs;
+    const claims = statedFigures(cells).map((claim) => ({ ...claim, row: number }));
+    // A figure in a note may be in dong, or in the unit of the amounts.
+    for (const claim of claims)
+      claim.figures.push(...claim.figures.map((figure) => figure * (this.#notes.scale ?? 1)));
+    if (claims.length > 0) this.#totals.note(claims, { isTotalRow: false });
+    const [title, ...others] = new Set(cells.map(textOf).filter(Boolean));
+    if (title && others.length === 0) this.#section = sectionOf(title) ?? this.#section;
   }
 
-  #tooManyRows(): Refusal {
-    return tooLarge(`The file has more than ${formatNumber(this.maxRows, 'en')} rows. Send it in parts.`);
-  }
-
-  #noHeader(): Refusal {
-    const { found, row } = this.#nearest;
-    return unreadable(this.headings.lacking(found)!, { row });
+  #count(kind: 'entries' | 'others' | 'notes'): void {
+    const most = kind === 'notes' ? Math.min(MAX_NOTE_ROWS, this.setting.maxRows) : this.setting.maxRows;
+    if (++this.#counts[kind] <= most) return;
+    const what = kind === 'notes' ? 'titles, notes and totals' : 'rows';
+    throw tooLarge(`The file has more than ${formatNumber(most, 'en')} ${what}. Send it in parts.`);
   }
 }

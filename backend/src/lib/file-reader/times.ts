@@ -36,6 +36,8 @@ export interface WrittenDay {
   text: string;
   dayFirst: number;
   monthFirst: number;
+  /** It is a workbook's own date, and not text. */
+  isTyped?: boolean;
 }
 
 /** What one cell says. It has a day, a time of day, or both. */
@@ -55,6 +57,7 @@ export function parseTime(cell: Cell): WrittenTime | undefined {
   let text = textOf(cell);
   if (text.length > MAX_TIME_LENGTH) return undefined;
   if (UNIX_TIME.test(text)) return fromMs(Number(text.padEnd(13, '0')), 0);
+  if (text.length === 6) text = text.replace(/^(\d\d)(\d\d)(\d\d)$/, '$1:$2:$3');
   if (text.length === 14) text = text.replace(DIGITS_ALONE, '$1 $2:$3:$4');
   const clock = CLOCK.exec(text);
   const dayText = clock ? text.slice(0, clock.index) + text.slice(clock.index + clock[0].length) : text;
@@ -83,7 +86,12 @@ export function parseZone(text: string): number | undefined {
 function fromMs(ms: number, zoneOffsetMs?: number): WrittenTime | undefined {
   if (ms < EARLIEST_MS || ms >= LATEST_MS) return undefined;
   const clockMs = ms % DAY_MS;
-  const day = { text: '', dayFirst: ms - clockMs, monthFirst: ms - clockMs };
+  const day = {
+    text: '',
+    dayFirst: ms - clockMs,
+    monthFirst: ms - clockMs,
+    isTyped: zoneOffsetMs === undefined,
+  };
   return { day, clockMs: clockMs === 0 && zoneOffsetMs === undefined ? undefined : clockMs, zoneOffsetMs };
 }
 

@@ -3,35 +3,35 @@ import type { FileHandle } from 'node:fs/promises';
 import { IncomingMessage } from 'node:http';
 import type { Readable } from 'node:stream';
 import { Worker } from 'node:worker_threads';
-import { MAX_FILE_BYTES, MAX_FILE_ROWS, type NamedColumn } from '@merchant-payments/core/api';
+import { type FileReading, MAX_FILE_BYTES, MAX_FILE_ROWS } from '@merchant-payments/core/api';
 import pLimit from 'p-limit';
 import { refuse, Refusal } from '../errors';
 import type { WorkerReply, WorkerTask } from './in-worker';
 import { tooLarge } from './problems';
 import { type Block, withScratchFile } from './scratch';
-import type { TableSummary } from './table';
+import type { TableSource } from './table';
 
 const PARALLEL_READERS = 2;
 const READER_HEAP_MB = 256;
 
 const inTurn = pLimit(PARALLEL_READERS);
 
-export interface Upload {
+export interface Upload extends Pick<TableSource, 'mapping' | 'covers'> {
   body: Readable;
   /** A worker that calls `readTableInWorker`. */
   reader: URL;
-  named: readonly NamedColumn[];
   dataDir: string;
 }
 
-export interface UploadedTable<Batch> extends TableSummary {
+export interface UploadedTable<Batch> {
+  reading: FileReading;
   /** In the file's order, each once. Several loops may share them. */
   batches: AsyncIterable<Batch>;
 }
 
 /** Reads the whole file off the event loop, and calls `use` only if every row could be read. */
 export function withUploadedTable<Batch, Result>(
-  { body, reader, named, dataDir }: Upload,
+  { body, reader, mapping, covers, dataDir }: Upload,
   use: (table: UploadedTable<Batch>) => Promise<Result>,
 ): Promise<Result> {
   return withScratchFile(dataDir, async (batchesFile) => {
@@ -40,7 +40,8 @@ export function withUploadedTable<Batch, Result>(
       const task = {
         fd: file.fd,
         batchesFd: batchesFile.fd,
-        named,
+        mapping,
+        covers,
         maxBytes: MAX_FILE_BYTES,
         maxRows: MAX_FILE_ROWS,
       };
@@ -49,7 +50,7 @@ export function withUploadedTable<Batch, Result>(
       );
     });
     if ('refusal' in reply) throw new Refusal(reply.refusal);
-    return use({ rows: reply.rows, columns: reply.columns, batches: readBatches(batchesFile, reply.blocks) });
+    return use({ reading: reply.reading, batches: readBatches(batchesFile, reply.blocks) });
   });
 }
 

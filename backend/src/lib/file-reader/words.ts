@@ -1,38 +1,112 @@
-import type { Method, ReportedStatus } from '@merchant-payments/core';
-import { wordKey } from './cells';
+import { FILE_VALUES, type FileValue, type MappedValue } from '@merchant-payments/core/api';
+import { UNCALCULATED } from './cells';
+import { type Problem, quoted } from './problems';
+import type { Row } from './row';
+import { anyOf, Dictionary, plainWords, splitsOf, valueKey } from './spelling';
+import { PHRASES, WORDS } from './vocabulary';
+
+export type WordColumn = keyof FileValue;
 
 const MAX_REMEMBERED_SPELLINGS = 1000;
+const MAX_UNKNOWN_WORDS = 20;
+const ANY_OTHER = '*';
 
-/** The values of a column, each under its own name and its Vietnamese one. */
-export class Words<Value extends string> {
-  readonly choices: string;
-  readonly #byKey = new Map<string, Value>();
-  readonly #bySpelling = new Map<string, Value>();
+/** The words of one column: the sender's own, then the usual ones. It gathers those that are neither. */
+export class Words<Column extends WordColumn> {
+  readonly #usual = new Dictionary<FileValue[Column]>();
+  readonly #mapped: Map<string, FileValue[Column]>;
+  readonly #bySpelling = new Map<string, FileValue[Column] | undefined>();
+  readonly #unknown = new Map<string, Omit<Problem, 'problem'>>();
 
-  constructor(vietnamese: Record<Value, string>) {
-    const entries = Object.entries(vietnamese) as [Value, string][];
-    for (const [value, word] of entries) this.#byKey.set(wordKey(value), value).set(wordKey(word), value);
-    this.choices = entries.flat().join(', ');
+  constructor(
+    private readonly column: Column,
+    mapped: readonly MappedValue[] = [],
+  ) {
+    const usual = Object.entries(WORDS[column]) as [FileValue[Column], string[]][];
+    for (const [value, words] of usual) for (const word of words) this.#usual.add(word, value);
+    this.#mapped = new Map(
+      mapped
+        .filter((mapping) => mapping.column === column)
+        .map(({ word, value }) => [word === ANY_OTHER ? word : valueKey(word), value as FileValue[Column]]),
+    );
   }
 
   /** A file repeats a few spellings millions of times, so each is worked out once. */
-  valueOf(text: string): Value | undefined {
+  valueOf(text: string): FileValue[Column] | undefined {
     const remembered = this.#bySpelling.get(text);
-    if (remembered) return remembered;
-    const value = this.#byKey.get(wordKey(text));
-    if (value && this.#bySpelling.size < MAX_REMEMBERED_SPELLINGS) this.#bySpelling.set(text, value);
+    if (remembered || this.#bySpelling.has(text)) return remembered;
+    const value = this.#mapped.get(valueKey(text)) ?? this.#usualValueOf(text);
+    if (this.#bySpelling.size < MAX_REMEMBERED_SPELLINGS) this.#bySpelling.set(text, value);
     return value;
+  }
+
+  /** For a row whose word is not known: what the sender gave for any other, else it is noted for the refusal. */
+  otherwise(row: Row<WordColumn>): FileValue[Column] | undefined {
+    const text = row.text(this.column);
+    if (text === UNCALCULATED) row.refuseValue(this.column, 'known');
+    // A spreadsheet makes 0 of 00, which is a success.
+    const value = text === '0' ? undefined : this.#mapped.get(ANY_OTHER);
+    if (!value) this.noteUnknown(row);
+    return value;
+  }
+
+  noteUnknown(row: Row<WordColumn>): void {
+    const text = row.text(this.column);
+    if (this.#unknown.size < MAX_UNKNOWN_WORDS && !this.#unknown.has(text))
+      this.#unknown.set(text, row.placeOf(this.column));
+  }
+
+  /** Says on which sheet the unknown words so far were first seen. */
+  noteSheet(sheet: string | undefined): void {
+    for (const place of this.#unknown.values()) place.sheet ??= sheet;
+  }
+
+  /** Every unknown word at once, so that one mapping is enough. */
+  problem(choices: readonly string[] = FILE_VALUES[this.column]): Problem | undefined {
+    const [first] = this.#unknown;
+    if (!first) return undefined;
+    const [word, place] = first;
+    const words = [...this.#unknown.keys()].map((text) => (text ? quoted(text) : 'An empty cell'));
+    const subject = words.length > 1 ? `${words.join(', ')} are` : `${words.join()} is`;
+    const problem = `${subject} not one of the ${this.column} words that this file may have. Say what ${words.length > 1 ? 'each' : 'it'} means with value=${this.column}:${quoted(word)}=MEANING, where MEANING is one of ${choices.join(', ')}.`;
+    return { problem, ...place };
+  }
+
+  #usualValueOf(text: string): FileValue[Column] | undefined {
+    const find = (part: string): FileValue[Column] | undefined => this.#usual.find(part)?.meanings[0];
+    const whole = find(text);
+    if (whole) return whole;
+    for (const parts of splitsOf(text.slice(0, 200))) {
+      // Two languages, or a code and its words. A failure may be followed by its reason.
+      const values = parts.filter((part) => find(part) || !/^\d+$/.test(part)).map(find);
+      const [value] = values;
+      if (value && values.every((other) => other === value || (value === 'failed' && !other))) return value;
+    }
+    return undefined;
   }
 }
 
-const FINAL_STATUSES = { success: 'Thành công', failed: 'Thất bại' };
-
-export const BANK_STATUS_WORDS = new Words(FINAL_STATUSES);
-export const STATUS_WORDS = new Words<ReportedStatus>({ ...FINAL_STATUSES, pending: 'Đang xử lý' });
-export const TYPE_WORDS = new Words({ payment: 'Thanh toán', refund: 'Hoàn tiền' });
-export const METHOD_WORDS = new Words<Method>({
-  card_intl: 'Thẻ quốc tế',
-  atm_domestic: 'ATM nội địa',
-  qr: 'Mã QR',
-  ewallet: 'Ví điện tử',
+const SHORT_WORD_LENGTH = 3;
+const PHRASE_TESTS = PHRASES.map(({ begins = [], has = [], ...meaning }) => {
+  const phrases = [...begins, ...has];
+  const short = phrases
+    .filter((phrase) => phrase.length <= SHORT_WORD_LENGTH)
+    .map((phrase) => phrase.toLowerCase());
+  const long = anyOf(phrases.filter((phrase) => phrase.length > SHORT_WORD_LENGTH));
+  const isAt = (index = -1): boolean => (begins.length > 0 ? index === 0 : index >= 0);
+  const fits = (plain: string, words: string[]): boolean =>
+    isAt(long.exec(plain)?.index) || isAt(words.findIndex((word) => short.includes(word)));
+  return { ...meaning, fits };
 });
+
+/** What a description or a label says that its row is. */
+export function phraseIn(text: string): { type: FileValue['type']; isCredit?: true } | undefined {
+  const plain = plainWords(text);
+  const words =
+    text
+      .slice(0, 200)
+      .normalize()
+      .toLowerCase()
+      .match(/\p{L}+/gu) ?? [];
+  return PHRASE_TESTS.find(({ fits }) => fits(plain, words));
+}

@@ -1,18 +1,24 @@
 import { posix } from 'node:path';
 import { Archive, damaged } from './archive';
-import type { Cell, Sheet, SheetRow } from './cells';
+import { type Cell, type NumberCell, type Sheet, type SheetRow, textOf, UNCALCULATED } from './cells';
 import { CellText, readSharedStrings } from './shared-strings';
+import { foreignCurrencyIn } from './units';
 
 const MAX_COLUMNS = 16_384;
 const MAX_SHEET_ROW = 2 ** 31 - 1;
 /** Sheets, links or styles. Excel itself stops at 65,490 styles. */
 const MAX_DEFINITIONS = 100_000;
+/** Those that matter here, which a workbook uses by number and does not define. */
+const BUILT_IN_FORMATS = { 9: '0%', 10: '0.00%' };
+const MAX_FORMAT_LENGTH = 255;
 const UNIX_EPOCH_SERIAL = { from1900: 25_569, from1904: 24_107 };
+
+type NumberFormat = Pick<NumberCell, 'paddedDigits' | 'currency'> & { isPercent?: boolean };
 
 interface Workbook {
   archive: Archive;
   sharedString: (index: number) => string;
-  paddedDigitsByStyle: number[];
+  formatsByStyle: (NumberFormat | undefined)[];
   unixEpochSerial: number;
 }
 
@@ -27,10 +33,11 @@ export async function xlsxSheets(fd: number, scratchFd: number, maxUnpackedBytes
     archive,
     unixEpochSerial,
     sharedString: await readSharedStrings(archive, pathOfType(links, 'sharedStrings'), scratchFd),
-    paddedDigitsByStyle: await readPaddedDigits(archive, pathOfType(links, 'styles')),
+    formatsByStyle: await readFormats(archive, pathOfType(links, 'styles')),
   };
   return [...sheets].map(([path, name]) => ({
     ...(sheets.size > 1 && { name }),
+    title: name,
     isDelimited: false,
     read: (onRow) => readRows(workbook, path, onRow),
   }));
@@ -81,29 +88,47 @@ async function readSheetList(
 }
 
 /** A reference kept as the number 140001 with the format 00000000 is, to whoever made the file, 00140001. */
-async function readPaddedDigits(archive: Archive, stylesPath: string | undefined): Promise<number[]> {
-  const digitsByFormat = new Map<string, number>();
-  const digitsByStyle: number[] = [];
+function formatOf(code: string): NumberFormat {
+  const [ofPositives = ''] = code.split(';');
+  // [$-409] is only a language, and [$€-407] a currency.
+  const shown = ofPositives
+    .replace(/\[\$([^\]-]*)[^\]]*\]/g, ' $1 ')
+    .replace(/\[[^\]]*\]|[_*].|[\\"]/g, ' ')
+    .trim();
+  return {
+    paddedDigits: /^0{2,100}$/.test(shown) ? shown.length : 0,
+    isPercent: code.replace(/"[^"]*"|\\./g, '').includes('%'),
+    currency: foreignCurrencyIn(shown.replace(/[#0]/g, ' ')),
+  };
+}
+
+async function readFormats(
+  archive: Archive,
+  stylesPath: string | undefined,
+): Promise<Workbook['formatsByStyle']> {
+  const formats = new Map(Object.entries(BUILT_IN_FORMATS).map(([id, code]) => [id, formatOf(code)]));
+  const byStyle: Workbook['formatsByStyle'] = [];
   let isInCellStyles = false;
-  if (!stylesPath) return digitsByStyle;
+  if (!stylesPath) return byStyle;
   await archive.readXml(stylesPath, {
     open: (name, { numFmtId = '', formatCode = '' }) => {
-      if (name === 'numFmt' && /^0{2,100}$/.test(formatCode)) digitsByFormat.set(numFmtId, formatCode.length);
+      if (name === 'numFmt') formats.set(numFmtId, formatOf(formatCode.slice(0, MAX_FORMAT_LENGTH)));
       if (name === 'cellXfs') isInCellStyles = true;
-      if (name === 'xf' && isInCellStyles) digitsByStyle.push(digitsByFormat.get(numFmtId) ?? 0);
-      limitDefinitions(digitsByFormat.size + digitsByStyle.length);
+      if (name === 'xf' && isInCellStyles) byStyle.push(formats.get(numFmtId));
+      limitDefinitions(formats.size + byStyle.length);
     },
     close: (name) => {
       if (name === 'cellXfs') isInCellStyles = false;
     },
   });
-  return digitsByStyle;
+  return byStyle;
 }
 
 function readRows(workbook: Workbook, path: string, onRow: (row: SheetRow) => void): Promise<void> {
   const text = new CellText();
   let row: SheetRow = { number: 0, cells: [] };
   let columnIndex = -1;
+  let isFormula = false;
   let cellAttributes: Record<string, string> = {};
   return workbook.archive.readXml(path, {
     open: (name, attributes) => {
@@ -114,7 +139,10 @@ function readRows(workbook: Workbook, path: string, onRow: (row: SheetRow) => vo
           throw damaged('a row has no proper number');
         }
         columnIndex = -1;
+      } else if (name === 'f') {
+        isFormula = true;
       } else if (name === 'c') {
+        isFormula = false;
         cellAttributes = attributes;
         columnIndex = attributes.r ? columnIndexOf(attributes.r) : columnIndex + 1;
         if (columnIndex < 0 || columnIndex >= MAX_COLUMNS) throw damaged('a cell lies outside the sheet');
@@ -124,8 +152,12 @@ function readRows(workbook: Workbook, path: string, onRow: (row: SheetRow) => vo
     close: (name) => {
       text.leave(name);
       if (name === 'row') onRow(row);
-      const content = name === 'c' && text.take();
-      if (content) row.cells[columnIndex] = toCell(workbook, content, cellAttributes);
+      if (name !== 'c') return;
+      const content = text.take();
+      // An empty text is a result like any other.
+      const isUncalculated = isFormula && (content === '0' || (content === '' && cellAttributes.t !== 'str'));
+      if (isUncalculated) row.cells[columnIndex] = UNCALCULATED;
+      else if (content) row.cells[columnIndex] = toCell(workbook, content, cellAttributes);
     },
   });
 }
@@ -148,6 +180,8 @@ function toCell(
   if (type === 'b') return content === '1' ? 'TRUE' : 'FALSE';
   const value = Number(content);
   if (type !== 'n' || !Number.isFinite(value)) return content;
-  const paddedDigits = workbook.paddedDigitsByStyle[Number(style ?? 0)] ?? 0;
-  return { value, paddedDigits, unixEpochSerial: workbook.unixEpochSerial };
+  const { paddedDigits = 0, currency, isPercent } = workbook.formatsByStyle[Number(style ?? 0)] ?? {};
+  const cell = { value, paddedDigits, currency, unixEpochSerial: workbook.unixEpochSerial };
+  // What was typed as 1.65% is kept as 0.0165.
+  return isPercent ? `${textOf({ ...cell, value: 100 * value })}%` : cell;
 }

@@ -1,4 +1,12 @@
-import type { Day, Method, PaymentStatus, ReportedStatus, Sums } from '@merchant-payments/core';
+import type {
+  Day,
+  FailureMeaning,
+  Method,
+  PaymentStatus,
+  ReportedStatus,
+  Sums,
+} from '@merchant-payments/core';
+import type { FileMapping } from '@merchant-payments/core/api';
 import type { Generated } from 'kysely';
 import type { Instant } from './columns';
 
@@ -39,6 +47,8 @@ export interface PaymentTables {
     failureCode: string | null;
     reportedAt: Instant;
   };
+  failureCodes: FailureMeaning & { code: string };
+  fileMappings: { name: string; mapping: FileMapping; savedAt: Instant };
   reversals: {
     paymentId: string;
     orderedAt: Instant;

@@ -1,4 +1,4 @@
-import { isCaptured, isLineFailure, MINUTE_MS } from '@merchant-payments/core';
+import { isCaptured, MINUTE_MS } from '@merchant-payments/core';
 import type { Transaction, TransactionDetail } from '@merchant-payments/core/api';
 import type { outcomeTexts } from '@/constants/texts/payment-outcomes';
 
@@ -6,27 +6,10 @@ type Cause = keyof typeof outcomeTexts.en.causes;
 type Advice = keyof typeof outcomeTexts.en.advice;
 type MoneyState = keyof typeof outcomeTexts.en.money;
 
-/** ISO 8583 response codes, as card networks use them. */
-const CODES: Partial<Record<Cause, string[]>> = {
-  declined: ['01', '05', '12', '59'],
-  funds: ['51'],
-  limit: ['61', '65'],
-  expired: ['33', '54'],
-  cardDetails: ['14', '15'],
-  pin: ['55'],
-  blocked: ['04', '38', '41', '43', '62', '75'],
-  notAllowed: ['57'],
-  abandoned: ['17'],
-};
-
-export function causeOf({ status, failureCode, corrections }: TransactionDetail): Cause {
+export function causeOf({ status, failure, corrections }: TransactionDetail): Cause {
   if (status === 'pending') return 'waiting';
   if (corrections.length > 0) return 'voided';
-  if (isLineFailure(failureCode)) return 'line';
-  if (status === 'cancelled') return 'noAnswer';
-  return (
-    (Object.keys(CODES) as Cause[]).find((cause) => CODES[cause]?.includes(failureCode ?? '')) ?? 'unknown'
-  );
+  return failure?.reason ?? 'noAnswer';
 }
 
 /** Twice the time for which a payment can stay pending, so that a try after its cancellation is still the same purchase. */
@@ -45,7 +28,9 @@ export function otherTriesOf({ otherAttempts, amount, createdAt }: TransactionDe
 export function adviceOf(payment: TransactionDetail): Advice {
   const attempts = [payment, ...otherTriesOf(payment)];
   if (payment.status !== 'pending' && chargesOf(payment).kept > 0) return 'paidOtherwise';
-  return attempts.some(({ status }) => status === 'pending') ? 'waiting' : causeOf(payment);
+  if (attempts.some(({ status }) => status === 'pending')) return 'waiting';
+  // Nothing is on its way back yet, so paying again could leave the customer charged twice.
+  return payment.status === 'failed' && moneyStateOf(payment) === 'inDoubt' ? 'checkFirst' : causeOf(payment);
 }
 
 export function isReversed({ timeline }: TransactionDetail): boolean {
@@ -59,10 +44,9 @@ export function moneyStateOf(payment: TransactionDetail): MoneyState {
   if (payment.reversalOrderedAt) return 'beingReversed';
   const disputed = payment.timeline.some((entry) => entry.conflict) || payment.checkStatus === 'mismatched';
   if (causeOf(payment) === 'voided') return payment.checkStatus === 'mismatched' ? 'inDoubt' : 'notSettled';
-  if (payment.status === 'failed' && !isLineFailure(payment.failureCode))
-    return disputed ? 'inDoubt' : 'notCharged';
   // Auto-cancel orders the reversal of a line failure within a minute, but never for history.
-  return payment.history ? 'inDoubt' : 'beingReversed';
+  if (payment.awaitsCancellation && !payment.history) return 'beingReversed';
+  return payment.failure?.charge === 'not_charged' && !disputed ? 'notCharged' : 'inDoubt';
 }
 
 /** How many tries at the purchase took money, and how many of those have not been refunded in full. */

@@ -1,0 +1,192 @@
+import { BANK_ROW_KINDS, type BankRowKind, type Method, type ReportedStatus } from '@merchant-payments/core';
+import { FILE_VALUES, type FileValue, LEFT_OUT_TYPES, type LeftOutType } from '@merchant-payments/core/api';
+import { type Columns, MONEY_COLUMNS } from './layout';
+import type { Mapping } from './mapping';
+import { type Direction, type Movement, Movements } from './movements';
+import type { Section } from './notes';
+import { type Place, type Problem, quoted } from './problems';
+import type { RowTimes } from './row-times';
+import { dictionaryOf } from './spelling';
+import type { TableRow } from './table-row';
+import { isDong } from './units';
+import { REFUNDED_WORDS } from './vocabulary';
+import { phraseIn, type WordColumn, Words } from './words';
+
+const REFUNDED = dictionaryOf(REFUNDED_WORDS);
+
+/** One kind of file. */
+export interface FileKind extends Columns {
+  /** The types of row that it stores. Of any other, only the type and the amount need be readable. */
+  takes: readonly BankRowKind[];
+  statuses: readonly ReportedStatus[];
+}
+
+/** A row that moves a customer's money. The rest of it, such as the reference, is read from `row`. */
+export interface Entry {
+  row: TableRow;
+  type: BankRowKind;
+  status: ReportedStatus;
+  /** Without a sign. */
+  amount: number;
+  timeMs: number | undefined;
+  method: Method | undefined;
+}
+
+export interface LeftOutRow {
+  type: LeftOutType;
+  /** With its sign. */
+  figure: number;
+}
+
+export function isLeftOut(type: string | undefined): type is LeftOutType {
+  return (LEFT_OUT_TYPES as readonly unknown[]).includes(type);
+}
+
+export function isKind(type: string | undefined): type is BankRowKind {
+  return (BANK_ROW_KINDS as readonly unknown[]).includes(type);
+}
+
+export function leftOut(row: TableRow, type: LeftOutType): LeftOutRow {
+  const [amount, credit, debit] = MONEY_COLUMNS.map((column) => row.readableFigure(column));
+  return { type, figure: debit ? -Math.abs(debit) : credit || amount || 0 };
+}
+
+/** Says what each row means, from its type, direction, status and description together. */
+export class EntryReader {
+  readonly words: { [Column in WordColumn]: Words<Column> };
+  readonly movements: Movements;
+  readonly #dongSpellings = new Set(['']);
+  /** Where the type column first had a sale, and first had a credit. */
+  readonly #firstOfType = new Map<string, Place>();
+
+  constructor(
+    private readonly kind: FileKind,
+    private readonly mapping: Mapping,
+    private readonly times: RowTimes,
+    isSigned: boolean,
+  ) {
+    const { values } = mapping;
+    this.words = {
+      status: new Words('status', values),
+      type: new Words('type', values),
+      direction: new Words('direction', values),
+      method: new Words('method', values),
+    };
+    this.movements = new Movements(isSigned);
+  }
+
+  /** Undefined where a word is unknown. `problems` then names it. */
+  read(row: TableRow, section: Section): Entry | LeftOutRow | undefined {
+    const typeWord = this.#typeWordOf(row);
+    if (isLeftOut(typeWord)) return leftOut(row, typeWord);
+    const statusWord = row.has('status')
+      ? this.words.status.valueOf(row.text('status'))
+      : (section.status ?? 'success');
+    if (statusWord === 'skip') return leftOut(row, 'skip');
+    this.#requireDong(row);
+
+    const movement = this.movements.of(row, this.#directionOf(row, typeWord));
+    const isStatusOfSection = section.status && !row.has('status');
+    const named = isKind(typeWord)
+      ? typeWord
+      : (describedType(row, movement) ??
+        (statusWord === 'refund' ? 'refund' : isStatusOfSection ? undefined : section.type));
+    if (isLeftOut(named)) return leftOut(row, named);
+    const type = this.movements.kindOf(row, named, movement);
+    if (row.has('direction') && !movement.direction && !named && !row.text('direction'))
+      this.words.direction.noteUnknown(row);
+
+    const isTaken = this.kind.takes.includes(type);
+    const status =
+      statusWord ??
+      (isTaken && !(type !== 'payment' && REFUNDED.find(row.text('status')))
+        ? this.words.status.otherwise(row)
+        : 'success');
+    if (status === 'skip') return leftOut(row, 'skip');
+    const reported = status === 'refund' ? 'success' : status;
+    const isAllowed = reported !== undefined && (!isTaken || this.kind.statuses.includes(reported));
+    if (reported && !isAllowed) this.#refuseStatus(row);
+    const method = isTaken && row.has('method') ? this.#wordOf(row, 'method') : undefined;
+    if (!isAllowed || (row.text('type') && !typeWord) || (isTaken && row.has('method') && !method))
+      return undefined;
+    const hasTime = isTaken && (row.text('time') !== '' || this.kind.required.includes('time'));
+    const timeMs = hasTime ? this.times.instantMs(row) : undefined;
+    return { row, type, status: reported, amount: movement.amount, timeMs, method };
+  }
+
+  noteSheet(sheet: string | undefined): void {
+    for (const words of Object.values(this.words)) words.noteSheet(sheet);
+  }
+
+  unknownWords(): Problem[] {
+    const { status, type, direction, method } = this.words;
+    const statuses = FILE_VALUES.status.filter(
+      (value) => value !== 'pending' || this.kind.statuses.includes(value),
+    );
+    return [status.problem(statuses), type.problem(), direction.problem(), method.problem()].flatMap(
+      (problem) => problem ?? [],
+    );
+  }
+
+  /** What only the whole file shows. */
+  problem(): Problem | undefined {
+    const credit = this.#firstOfType.get('credit');
+    const isMapped = this.mapping.values.some(({ column, value }) => column === 'type' && value === 'credit');
+    if (!credit || !this.#firstOfType.has('payment') || isMapped) return this.movements.problem();
+    const problem =
+      'Beside sales, a credit may be a refund, as card networks use the word. Say which with value=type:WORD=refund or value=type:WORD=payment.';
+    return { problem, ...credit };
+  }
+
+  #wordOf<Column extends WordColumn>(row: TableRow, column: Column): FileValue[Column] | undefined {
+    const words: Words<Column> = this.words[column];
+    return words.valueOf(row.text(column)) ?? words.otherwise(row);
+  }
+
+  #typeWordOf(row: TableRow): FileValue['type'] | undefined {
+    const text = row.text('type');
+    if (!text) return undefined;
+    let word = this.words.type.valueOf(text);
+    if (!word) {
+      // Banks have many names for their fees and balances. A longer name for a transfer may be a customer's payment.
+      const phrase = phraseIn(text)?.type;
+      word = phrase === 'fee' || phrase === 'balance' ? phrase : this.words.type.otherwise(row);
+    }
+    if (word && !this.#firstOfType.has(word)) this.#firstOfType.set(word, row.placeOf('type'));
+    return word;
+  }
+
+  #directionOf(row: TableRow, typeWord: FileValue['type'] | undefined): Direction | undefined {
+    const ofType = typeWord === 'credit' || typeWord === 'debit' ? typeWord : undefined;
+    if (!row.has('direction')) return ofType;
+    return (
+      (row.text('direction') ? this.#wordOf(row, 'direction') : this.words.direction.valueOf('')) ?? ofType
+    );
+  }
+
+  #refuseStatus(row: TableRow): void {
+    if (row.has('status')) this.words.status.noteUnknown(row);
+    else
+      row.refuse(
+        'reference',
+        'The row stands under a title that says it is still pending, so the bank has not settled it.',
+      );
+  }
+
+  #requireDong(row: TableRow): void {
+    const text = row.text('currency');
+    if (this.#dongSpellings.has(text)) return;
+    if (!isDong(text)) {
+      const remedy = 'If the amounts are in dong all the same, leave this column out with ignore=HEADING.';
+      row.refuse('currency', `The currency is ${quoted(text)}, and only VND can be loaded. ${remedy}`);
+    }
+    if (this.#dongSpellings.size < 100) this.#dongSpellings.add(text);
+  }
+}
+
+/** A description counts only where the money goes the way that it says: a customer may well pay a "fee". */
+function describedType(row: TableRow, { direction }: Movement): BankRowKind | LeftOutType | undefined {
+  const phrase = direction && row.has('description') ? phraseIn(row.text('description')) : undefined;
+  if (!phrase || (direction === 'credit') !== (phrase.isCredit ?? false)) return undefined;
+  return isKind(phrase.type) || isLeftOut(phrase.type) ? phrase.type : undefined;
+}
