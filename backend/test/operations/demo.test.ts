@@ -80,6 +80,12 @@ describe.skipIf(POSTGRES_URL)('a demo whose first start was killed twice', () =>
     expect(chargebacks[0]).toMatchObject({ status: 'open', refundedAmount: chargebacks[0].amount });
   });
 
+  test('has approved refunds, a declined one, and one that waits for the admin', async () => {
+    const approvals = await admin.list('/refund-approvals');
+    expect(approvals.map(({ status }) => status)).toEqual(expect.arrayContaining(['approved', 'declined']));
+    expect(approvals.filter(({ mayDecide }) => mayDecide)).not.toEqual([]);
+  });
+
   test('answers a chat message with a reply that is labelled as automatic', async () => {
     const socket = await connect(admin);
     await socket.send({ body: 'Xin chào' });
