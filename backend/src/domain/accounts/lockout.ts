@@ -50,7 +50,7 @@ export interface Attempt {
   failure: { action: 'sign_in_failed' | 'confirmation_failed'; details?: Client };
 }
 
-export type Verdict<Result> = { passed: Result } | { failed: ErrorBody };
+export type AttemptOutcome<Result> = { passed: Result } | { failed: ErrorBody };
 
 /**
  * Passwords are hashed side by side, but their verdicts are given here one at a time for a name, on all servers.
@@ -60,7 +60,7 @@ export type Verdict<Result> = { passed: Result } | { failed: ErrorBody };
 export async function settleAttempt<Result>(
   context: Context,
   attempt: Attempt,
-  judge: (trx: Db, attemptsLeftIfFailed: number) => Promise<Verdict<Result>> | Verdict<Result>,
+  judge: (trx: Db, attemptsLeftIfFailed: number) => Promise<AttemptOutcome<Result>> | AttemptOutcome<Result>,
 ): Promise<Result> {
   const verdict = await context.preparedDb.transaction().execute(async (trx) => {
     await sql`select pg_advisory_xact_lock(hashtext('attempts'), hashtext(${attempt.username}))`.execute(trx);

@@ -63,7 +63,7 @@ export default function ReconciliationScreen(): ReactElement {
       <HeaderAction icon="folder-outline" label={fileWords.files} onPress={showFiles} />
       {selection.selected !== FILES && (
         <HeaderAction
-          kind={selection.selected ? 'outline' : 'primary'}
+          kind={selection.selected || choice.isChoosing ? 'outline' : 'primary'}
           icon="add"
           label={fileWords.request}
           disabled={!online}

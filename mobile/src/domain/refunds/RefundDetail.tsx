@@ -18,6 +18,7 @@ import { approvalTexts } from '@/constants/texts/approvals';
 import { correctionTexts } from '@/constants/texts/corrections';
 import { refundTexts } from '@/constants/texts/refunds';
 import { termTexts } from '@/constants/texts/terms';
+import { RefundCheck } from '@/domain/checks/RefundCheck';
 import { useCall } from '@/lib/api/hooks';
 import { useBranches } from '@/lib/branches';
 import { useFormat } from '@/lib/format';
@@ -119,6 +120,7 @@ function Links({ refund }: { refund: Refund }): ReactElement {
       />
       <PayoutLink id={refund.settlementId} day={refund.payoutDate} hint={t.takenFromPayoutHint} />
       <PayoutLink id={refund.returnSettlementId} day={refund.returnPayoutDate} hint={returnedHint} />
+      {refund.status === 'succeeded' && <RefundCheck refund={refund} />}
     </Card>
   );
 }

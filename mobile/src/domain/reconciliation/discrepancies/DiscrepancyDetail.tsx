@@ -23,11 +23,11 @@ function NextStep({ discrepancy }: { discrepancy: Discrepancy }): ReactElement {
   const t = useTexts(discrepancyTexts);
   const causes = useTexts(causeTexts);
   const mayResolve = useMayResolve();
-  const { cause, resolved, turn, transactionId, refundId, gatewayRef } = discrepancy;
-  const isOurTurn = !resolved && turn === 'merchant';
+  const { cause, resolved, commentCount, transactionId, refundId, gatewayRef } = discrepancy;
+  const isNew = !resolved && commentCount === 0;
   return (
-    <Card title={isOurTurn ? t.nextStep : undefined}>
-      {isOurTurn && <Text>{causes[cause].next}</Text>}
+    <Card title={isNew ? t.nextStep : undefined}>
+      {isNew && <Text>{causes[cause].next}</Text>}
       {!resolved && !mayResolve && <Text color={colors.grey}>{t.whoResolves}</Text>}
       {refundId !== null && (
         <Button

@@ -76,11 +76,11 @@ export function useDiscrepancyCells(choice: Choice): Cells {
       note: ageOf(item),
     }),
     columns: [
-      { title: t.title, width: 215, cell: (item) => withTick(item, titleOf(item)) },
+      { title: t.title, width: 200, cell: (item) => withTick(item, titleOf(item)) },
       { title: terms.day, width: 90, optional: 1, under: t.title, cell: (item) => format.day(item.day) },
       { title: terms.gatewayRef, width: 145, optional: 2, under: t.title, cell: (item) => item.gatewayRef },
-      { title: t.state, width: 165, cell: (item) => <StatusBadge {...words.state(item)} /> },
-      { title: t.ageTitle, width: 100, optional: 2, under: t.state, cell: ageOf },
+      { title: t.state, width: 160, cell: (item) => <StatusBadge {...words.state(item)} /> },
+      { title: t.ageTitle, width: 90, optional: 2, under: t.state, cell: ageOf },
       {
         title: t.ours,
         width: 115,

@@ -32,14 +32,21 @@ export function Counts({ recon, roomy }: Props): ReactElement {
   return (
     <View style={styles.sections}>
       <Text weight="medium">{t.payments(countIn(payments))}</Text>
-      <Grid columns={roomy ? lines.length : 2}>
+      <Grid columns={roomy ? lines.length : 1} gap={roomy ? space.md : space.xs}>
         {lines.map((line) => (
-          <View key={line} testID={`count-${line}`} style={styles.count}>
-            <Note weight="medium">{t.lines[line]}</Note>
-            <Text variant="heading" color={payments[line].count > 0 ? tones[TONES[line]].text : colors.grey}>
+          <View key={line} testID={`count-${line}`} style={roomy ? styles.tile : styles.row}>
+            <Note weight="medium" style={!roomy && styles.label}>
+              {t.lines[line]}
+            </Note>
+            <Text
+              variant={roomy ? 'heading' : 'subheading'}
+              color={payments[line].count > 0 ? tones[TONES[line]].text : colors.grey}
+            >
               {format.number(payments[line].count)}
             </Text>
-            <Money amount={payments[line].amount} variant="label" weight="regular" color={colors.grey} />
+            <View style={!roomy && styles.amount}>
+              <Money amount={payments[line].amount} variant="label" weight="regular" color={colors.grey} />
+            </View>
           </View>
         ))}
       </Grid>
@@ -64,8 +71,19 @@ export function Counts({ recon, roomy }: Props): ReactElement {
   );
 }
 
+const AMOUNT_WIDTH = 116;
+
 const styles = StyleSheet.create({
   sections: { gap: space.sm },
-  count: { alignItems: 'flex-start' },
+  tile: { alignItems: 'flex-start' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.sm,
+  },
+  label: { flexGrow: 1 },
+  amount: { minWidth: AMOUNT_WIDTH, alignItems: 'flex-end' },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
 });
