@@ -17,9 +17,12 @@ const payment = {
   amount: 250_000,
   refundedAmount: 0,
   createdAt: '2027-03-01T17:30:00.000Z',
-  timeline: [],
+  refunds: [],
+  corrections: [],
+  chargebacks: [],
 };
-const receiptNow = () => receiptOf(payment, { name: 'Cửa hàng mẫu', taxCode: '0312345678' }, undefined);
+const receiptNow = (fields) =>
+  receiptOf({ ...payment, ...fields }, { name: 'Cửa hàng mẫu', taxCode: '0312345678' }, undefined);
 
 test("a phone prints the receipt with an order's text as text", async () => {
   await printReceipt(receiptNow());
@@ -35,4 +38,24 @@ test('a phone shares it as a PDF, under a name that no reference can turn into a
     'file:///cache/shared/receipt-___14_02.pdf',
     expect.objectContaining({ mimeType: 'application/pdf' }),
   );
+});
+
+test('it lists only the money that went back to the customer and stayed there', () => {
+  const { createdAt } = payment;
+  const { facts } = receiptNow({
+    refundedAmount: 10_000,
+    refunds: [
+      { status: 'succeeded', date: '2027-03-04', amount: 10_000 },
+      { status: 'failed', returnedAt: createdAt, date: '2027-03-03', amount: 20_000 },
+    ],
+    chargebacks: [
+      { outcome: 'won', createdAt, amount: 30_000 },
+      { outcome: null, createdAt, amount: 40_000 },
+    ],
+  });
+  expect(facts.slice(4).map(([, value]) => value.replace(/\s₫/, ''))).toEqual([
+    '−10,000',
+    '−40,000',
+    '200,000',
+  ]);
 });

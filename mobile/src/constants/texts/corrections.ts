@@ -28,7 +28,7 @@ export const correctionTexts = defineTexts({
     after: 'After',
     price: 'Price',
     vat: 'VAT in the fee',
-    difference: 'Difference',
+    difference: 'Difference in net',
     added: 'The difference is added to this payout.',
     taken: 'The difference is taken from this payout.',
     unmoved: 'What you are paid does not change.',
@@ -42,7 +42,6 @@ export const correctionTexts = defineTexts({
     moreRepricings: 'Show earlier ones',
     newPrice: 'New price',
     from: 'For payments from',
-    reason: 'Reason',
     repriced: (count: number) => `${counted(count, 'payment', 'payments')} repriced`,
     historyDifference: (amount: string) =>
       `Payments from before payouts began here differ by another ${amount}, in the reports only.`,
@@ -55,9 +54,6 @@ export const correctionTexts = defineTexts({
     returnedMeaning:
       'The customer’s bank sent this refund back, so the customer does not have the money. It has been added to your payout again, and can be refunded again.',
     returnedHint: 'The refund was given back to you in this payout.',
-    returnedTitle: 'A refund was returned',
-    returnedToast: (amount: string, order: string) =>
-      `The customer’s bank sent back the refund of ${amount} for ${order}.`,
   },
   vi: {
     kinds: {
@@ -83,7 +79,7 @@ export const correctionTexts = defineTexts({
     after: 'Sau',
     price: 'Mức phí',
     vat: 'Thuế GTGT trong phí',
-    difference: 'Chênh lệch',
+    difference: 'Chênh lệch thực nhận',
     added: 'Phần chênh lệch được cộng vào khoản quyết toán này.',
     taken: 'Phần chênh lệch được trừ vào khoản quyết toán này.',
     unmoved: 'Số tiền đơn vị nhận không thay đổi.',
@@ -97,7 +93,6 @@ export const correctionTexts = defineTexts({
     moreRepricings: 'Xem các lần trước',
     newPrice: 'Mức phí mới',
     from: 'Cho giao dịch từ',
-    reason: 'Lý do',
     repriced: (count) => `${formatNumber(count, 'vi')} giao dịch được tính lại phí`,
     historyDifference: (amount) =>
       `Các giao dịch có trước khi bắt đầu quyết toán tại đây chênh thêm ${amount}, chỉ trên báo cáo.`,
@@ -109,7 +104,5 @@ export const correctionTexts = defineTexts({
     returnedMeaning:
       'Ngân hàng của khách đã trả lại khoản hoàn này nên khách chưa nhận được tiền. Số tiền đã được cộng lại vào khoản quyết toán và có thể hoàn lại lần nữa.',
     returnedHint: 'Khoản hoàn được cộng lại cho đơn vị trong khoản quyết toán này.',
-    returnedTitle: 'Một khoản hoàn bị trả lại',
-    returnedToast: (amount, order) => `Ngân hàng của khách đã trả lại khoản hoàn ${amount} của đơn ${order}.`,
   },
 });

@@ -16,6 +16,9 @@ export const refundNewsTexts = defineTexts({
       not_made: (amount: string) => `Your refund of ${amount} was not made`,
     },
     succeededTitle: 'Refund completed',
+    returnedTitle: 'A refund was returned',
+    returned: (amount: string, order: string) =>
+      `The customer’s bank sent back the refund of ${amount} for ${order}.`,
     failedTitle: 'Refund failed',
     requested: (amount: string) => `Refund of ${amount} requested`,
     turnedUp: (amount: string) => `Your request to refund ${amount} did get through`,
@@ -41,6 +44,8 @@ export const refundNewsTexts = defineTexts({
       not_made: (amount) => `Khoản hoàn ${amount} của bạn không được thực hiện`,
     },
     succeededTitle: 'Hoàn tiền thành công',
+    returnedTitle: 'Một khoản hoàn bị trả lại',
+    returned: (amount, order) => `Ngân hàng của khách đã trả lại khoản hoàn ${amount} của đơn ${order}.`,
     failedTitle: 'Hoàn tiền thất bại',
     requested: (amount) => `Đã gửi yêu cầu hoàn ${amount}`,
     turnedUp: (amount) => `Yêu cầu hoàn ${amount} của bạn đã tới hệ thống`,

@@ -15,7 +15,8 @@ import { reloadAfterRefund } from './progress';
 /** Results that came while the user was elsewhere, and that no notification told them of. They make the badge. */
 export const useUnseenResults = create<{ unseen: Refund[] }>(() => ({ unseen: [] }));
 
-const announced = new Set<string>();
+/** The last status that was announced of each refund. One that has succeeded may yet be returned. */
+const announced = new Map<string, Refund['status']>();
 
 export function showsPayment(transactionId: string): boolean {
   const route = navigationRef.getCurrentRoute();
@@ -32,19 +33,23 @@ export function announceRequest({ id, amount }: Refund): void {
   if (!announced.has(id)) toast.info(textsNow(refundNewsTexts).requested(formatNow().money(amount)));
 }
 
-/** Once for each refund, whether the poll or the socket brings its result first. */
+/** Once for each result, whether the poll or the socket brings its result first. */
 export async function announceResult(refund: Refund): Promise<void> {
   const { id, status, orderId } = refund;
-  if (announced.has(id)) return;
-  announced.add(id);
+  if (announced.get(id) === status || announced.get(id) === 'failed') return;
+  announced.set(id, status);
   const t = textsNow(refundNewsTexts);
   const amount = formatNow().money(refund.amount);
   const succeeded = status === 'succeeded';
-  const body = succeeded ? t.succeeded(amount, orderId) : t.failed(amount, orderId, failureReasonOf(refund));
+  const failure = refund.returnedAt
+    ? { title: t.returnedTitle, body: t.returned(amount, orderId) }
+    : { title: t.failedTitle, body: t.failed(amount, orderId, failureReasonOf(refund)) };
+  const { title, body } = succeeded
+    ? { title: t.succeededTitle, body: t.succeeded(amount, orderId) }
+    : failure;
   (succeeded ? toast.success : toast.error)(body);
   reloadAfterRefund();
   if (isInSight(refund)) return;
-  const title = succeeded ? t.succeededTitle : t.failedTitle;
   if (await notify('refunds', { title, body, to: { screen: 'refunds', params: { id } } })) return;
   useUnseenResults.setState(({ unseen }) => ({ unseen: [...unseen, refund] }));
 }
