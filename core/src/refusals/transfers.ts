@@ -16,7 +16,7 @@ export const transfersRefusals = {
     ({ bankRef, paidOn }) =>
       `The transfer was paid on ${paidOn} by ${bankRef}. If that was mistyped, correct the reference. Otherwise ask the bank whether it has paid twice.`,
     ({ bankRef, paidOn }) =>
-      `Lệnh này đã được chi ngày ${paidOn} với số tham chiếu ${bankRef}. Nếu nhập nhầm, hãy sửa số tham chiếu. Nếu không, hãy hỏi ngân hàng xem có chi hai lần không.`,
+      `Lệnh này đã được chi ngày ${paidOn} với mã tham chiếu ${bankRef}. Nếu nhập nhầm, hãy sửa mã tham chiếu. Nếu không, hãy hỏi ngân hàng xem có chi hai lần không.`,
   ),
   transfer_returned: refusal(
     409,
@@ -26,7 +26,7 @@ export const transfersRefusals = {
   transfer_not_paid: refusal(
     409,
     'The transfer has not been paid, so it has no reference to correct.',
-    'Lệnh này chưa được chi nên chưa có số tham chiếu để sửa.',
+    'Lệnh này chưa được chi nên chưa có mã tham chiếu để sửa.',
   ),
   file_already_taken: refusal<{ takenAt: string }>(
     409,

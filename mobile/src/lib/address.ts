@@ -36,6 +36,8 @@ export interface AddressParams {
   min?: string;
   max?: string;
   type?: string;
+  /** Another list of the same screen. It is not a filter. */
+  view?: string;
   [name: string]: string | undefined;
 }
 
@@ -90,7 +92,7 @@ const linkedFilters = new Map<string, string[]>();
 export function noteLink(routeKey: string, before: AddressParams = {}, after: AddressParams = {}): void {
   const isLinked = (name: string): boolean =>
     after[name] !== before[name] || !!linkedFilters.get(routeKey)?.includes(name);
-  const filters = Object.keys(after).filter((name) => !['id', 'date', 'q'].includes(name));
+  const filters = Object.keys(after).filter((name) => !['id', 'date', 'q', 'view'].includes(name));
   linkedFilters.set(routeKey, filters.filter(isLinked));
 }
 

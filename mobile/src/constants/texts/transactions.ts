@@ -63,7 +63,8 @@ export const transactionTexts = defineTexts({
     extraRefunded: 'This order was paid more than once, and refunds have put that right.',
 
     payoutAndCheck: 'Payout and bank check',
-    payoutPaid: (when: string) => `Paid ${when}`,
+    payoutHeld: 'That payout is below zero, so its balance goes into a later one.',
+    payoutZero: 'That payout comes to zero, so no transfer is needed.',
     payoutUnpaid: 'Not paid yet',
     payoutLate: 'It arrived after its own day had closed.',
     bankRef: (reference: string) => `Bank reference ${reference}`,
@@ -140,7 +141,8 @@ export const transactionTexts = defineTexts({
     extraRefunded: 'Đơn này được thanh toán nhiều lần, và khoản thừa đã được hoàn.',
 
     payoutAndCheck: 'Quyết toán và đối soát',
-    payoutPaid: (when) => `Đã nhận ${when}`,
+    payoutHeld: 'Kỳ này bị âm nên số dư được chuyển vào kỳ sau.',
+    payoutZero: 'Kỳ này bằng 0 nên không cần chuyển khoản.',
     payoutUnpaid: 'Chưa nhận',
     payoutLate: 'Giao dịch được ghi nhận sau khi kỳ của ngày đó đã chốt.',
     bankRef: (reference) => `Mã tham chiếu NH ${reference}`,

@@ -38,12 +38,12 @@ export const transferTexts = defineTexts({
   vi: {
     title: 'Lệnh chuyển khoản',
     subtitle: 'Đúng như trên sao kê ngân hàng của bạn',
-    search: 'Số tham chiếu, nội dung, số tiền',
+    search: 'Mã tham chiếu, nội dung, số tiền',
     transfer: 'Lệnh chuyển khoản',
     statuses: { in_transit: 'Đang chuyển', paid: 'Đã nhận', returned: 'Bị trả lại' },
     partOfAggregate: 'Thuộc lệnh chuyển cho trụ sở',
     partHint:
-      'Đây là phần của riêng chi nhánh này. Sao kê của trụ sở ghi một lệnh chung cho mọi chi nhánh, cùng số tham chiếu.',
+      'Đây là phần của riêng chi nhánh này. Sao kê của trụ sở ghi một lệnh chung cho mọi chi nhánh, cùng mã tham chiếu.',
     negativePart: 'Phần của chi nhánh này bị âm và đã được trừ vào tiền của các chi nhánh khác.',
     memo: 'Nội dung',
     account: 'Tài khoản nhận',
@@ -54,7 +54,7 @@ export const transferTexts = defineTexts({
     returnedOn: (day) => `Bị trả lại ngày ${day}`,
     cameBack: 'Tiền đã quay về nhà cung cấp nên các kỳ quyết toán này được chi lại.',
     neverArrived: 'Tiền chưa về tài khoản nên các kỳ quyết toán này được chi lại.',
-    corrected: (day) => `Số tham chiếu được sửa ngày ${day}`,
+    corrected: (day) => `Mã tham chiếu được sửa ngày ${day}`,
     correction: (oldRef, newRef, reason) => `Từ ${oldRef} thành ${newRef}: ${reason}`,
     payouts: 'Các kỳ quyết toán trong lệnh',
     difference: 'Chênh lệch',
@@ -63,6 +63,6 @@ export const transferTexts = defineTexts({
     empty: 'Chưa có lệnh chuyển khoản nào',
     emptyHint: 'Lệnh chuyển khoản hiện ở đây khi nhà cung cấp lập lệnh, vào ngày các kỳ quyết toán đến hạn.',
     noneFound: 'Không có lệnh nào phù hợp',
-    noneFoundHint: 'Hãy thử một phần số tham chiếu hoặc nội dung, đúng số tiền, hoặc bộ lọc khác.',
+    noneFoundHint: 'Hãy thử một phần mã tham chiếu hoặc nội dung, đúng số tiền, hoặc bộ lọc khác.',
   },
 });

@@ -10,7 +10,7 @@ import { today, useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { colors, space } from '@/themes';
 
-function ModeChoice({ unit, reload }: { unit: Unit; reload(): Promise<unknown> }): ReactElement {
+function ModeChoice({ unit }: { unit: Unit }): ReactElement {
   const t = useTexts(branchTexts);
   const format = useFormat();
   const change = useAction('PUT /unit/payout-mode', ['GET /unit']);
@@ -20,11 +20,7 @@ function ModeChoice({ unit, reload }: { unit: Unit; reload(): Promise<unknown> }
   const error = change.error ? format.error(change.error) : undefined;
 
   const apply = (mode: PayoutMode): void =>
-    change.mutate(
-      { body: { mode, modeSeen: current } },
-      // A refusal may mean that midnight has passed, and this card is out of date.
-      { onSuccess: () => setAsked(undefined), onError: () => void reload() },
-    );
+    change.mutate({ body: { mode, modeSeen: current } }, { onSuccess: () => setAsked(undefined) });
   const choose = (mode: PayoutMode): void => {
     if (mode === chosen || change.isPending) return;
     change.reset();
@@ -73,11 +69,10 @@ function ModeChoice({ unit, reload }: { unit: Unit; reload(): Promise<unknown> }
 
 export function PayoutModeCard(): ReactElement {
   const t = useTexts(branchTexts);
-  const query = useCall('GET /unit');
   return (
     <Card title={t.payoutMode}>
-      <Loaded query={query} skeleton={<SkeletonRows count={1} />}>
-        {(unit) => <ModeChoice unit={unit} reload={query.refetch} />}
+      <Loaded query={useCall('GET /unit')} skeleton={<SkeletonRows count={1} />}>
+        {(unit) => <ModeChoice unit={unit} />}
       </Loaded>
     </Card>
   );

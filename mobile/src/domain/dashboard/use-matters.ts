@@ -1,6 +1,7 @@
 import { lastDays, MAX_PERIOD_DAYS, periodLength, STUCK_REFUND_MS, sumMoney } from '@merchant-payments/core';
 import type { Loadable } from '@/components';
 import type { IconName } from '@/constants/icons';
+import { arrivalTexts } from '@/constants/texts/arrival';
 import { commonTexts } from '@/constants/texts/common';
 import { dashboardTexts } from '@/constants/texts/dashboard';
 import { refundNewsTexts } from '@/constants/texts/refund-news';
@@ -8,6 +9,7 @@ import { termTexts } from '@/constants/texts/terms';
 import { addressOfApprovals, useApprovalsToDecide } from '@/domain/refunds/approvals/news';
 import type { Address } from '@/lib/address';
 import { useCall } from '@/lib/api/hooks';
+import { overdueAddress, useArrivalWords } from '@/lib/arrival';
 import { today, useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import type { Tone } from '@/themes';
@@ -111,12 +113,23 @@ export function useApprovalsMatter(): Matter | undefined {
 export function useHeldPayouts(scope: Scope): Matter | undefined {
   const t = useTexts(dashboardTexts);
   const format = useFormat();
+  const { overduePayouts } = useTexts(arrivalTexts);
+  const arrivalOf = useArrivalWords();
   const outlook = useCall('GET /settlements/outlook', { query: { scope } }, POLLED);
   const to: Address = { screen: 'payouts', params: { scope } };
   const unknown = useUnknown(t.heldBalances, to, outlook);
   if (!outlook.data) return unknown;
 
-  const { held } = outlook.data;
+  const { held, overdue, next } = outlook.data;
+  if (next && overdue.count > 0) {
+    return {
+      icon: 'alert-outline',
+      tone: 'negative',
+      title: overduePayouts(overdue.count),
+      subtitle: `${format.money(overdue.amountDue)} · ${arrivalOf(next)}`,
+      to: overdueAddress(next, scope),
+    };
+  }
   const ids = [...new Set(held.map(({ id }) => id))];
   if (ids.length === 0) return { ...FINE, title: t.noHeldPayouts, subtitle: t.nothingCarried, to };
   return {

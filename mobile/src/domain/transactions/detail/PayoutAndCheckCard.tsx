@@ -7,6 +7,8 @@ import { correctionTexts } from '@/constants/texts/corrections';
 import { termTexts } from '@/constants/texts/terms';
 import { transactionTexts } from '@/constants/texts/transactions';
 import { CheckRows } from '@/domain/checks/CheckRows';
+import { useCall } from '@/lib/api/hooks';
+import { useArrivalWords } from '@/lib/arrival';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { space } from '@/themes';
@@ -28,15 +30,26 @@ function PayoutRow({ payment }: Props): ReactElement {
   const { restatedSince } = useTexts(correctionTexts);
   // One that a correction captured is paid by that correction, and no payout holds its first report.
   const isRestated = corrections[0] ? isCaptured(corrections[0].before.status) : feeChanges.length > 0;
+  const arrivalOf = useArrivalWords();
+  const { data: payout } = useCall(
+    'GET /settlements/:id',
+    { params: { id: settlementId ?? '' }, query: {} },
+    { enabled: !!settlementId },
+  );
+  const withoutTransfer = payout?.status === 'held' ? t.payoutHeld : t.payoutZero;
   if (!settlementId || !payoutDate)
     return <Row icon="archive-outline" tone="neutral" title={t.history} subtitle={noteOf(t.historyNote)} />;
   return (
     <Row
       icon="wallet-outline"
-      tone={settledAt ? 'positive' : 'neutral'}
+      tone={settledAt ? 'positive' : payout?.overdue ? 'negative' : 'neutral'}
       title={terms.payoutOf(format.day(payoutDate))}
       subtitle={noteOf(
-        settledAt ? t.payoutPaid(format.dateTime(settledAt)) : t.payoutUnpaid,
+        payout
+          ? (arrivalOf(payout) ?? withoutTransfer)
+          : settledAt
+            ? terms.payoutStatuses.paid
+            : t.payoutUnpaid,
         payoutBankRef && t.bankRef(payoutBankRef),
         late && t.payoutLate,
         isRestated && restatedSince,
