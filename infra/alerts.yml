@@ -18,6 +18,8 @@ groups:
         for: 30m
       - alert: PayoutOverdue
         expr: max(merchant_payments_payouts_overdue) > 0
+      - alert: StatementDisputed
+        expr: max(merchant_payments_statements_disputed) > 0
       - alert: TetNotConfirmed
         expr: max(merchant_payments_tet_unconfirmed) > 0
       # In working days: a day's file may come on the next one.

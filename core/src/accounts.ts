@@ -64,7 +64,13 @@ export const ACTIVITY_GROUPS = {
     'two_step_reset',
   ],
   settings: ['payout_mode_changed', 'branch_changed', 'bank_account_changed', 'head_office_changed'],
-  reconciliation: ['file_requested', 'discrepancy_resolved'],
+  reconciliation: [
+    'file_requested',
+    'discrepancy_resolved',
+    'statement_confirmed',
+    'statement_disputed',
+    'statement_answered',
+  ],
 } as const;
 export type ActivityGroup = keyof typeof ACTIVITY_GROUPS;
 export type ActivityAction = (typeof ACTIVITY_GROUPS)[ActivityGroup][number];

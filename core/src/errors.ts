@@ -4,11 +4,13 @@ import { checksRefusals } from './refusals/checks';
 import { correctionsRefusals } from './refusals/corrections';
 import { generalRefusals } from './refusals/general';
 import { menusRefusals } from './refusals/menus';
+import { onboardingRefusals } from './refusals/onboarding';
 import { paymentsRefusals } from './refusals/payments';
 import { payoutsRefusals } from './refusals/payouts';
 import { refundApprovalsRefusals } from './refusals/refund-approvals';
 import { refundsRefusals } from './refusals/refunds';
 import type { Wording } from './refusals/refusal';
+import { statementsRefusals } from './refusals/statements';
 import { transfersRefusals } from './refusals/transfers';
 import { unitsRefusals } from './refusals/units';
 
@@ -22,6 +24,8 @@ export const ERRORS = {
   ...refundApprovalsRefusals,
   ...payoutsRefusals,
   ...transfersRefusals,
+  ...statementsRefusals,
+  ...onboardingRefusals,
   ...checksRefusals,
   ...correctionsRefusals,
   ...menusRefusals,

@@ -22,6 +22,8 @@ export * from './recon-files';
 export * from './refund-approvals';
 export * from './refunds';
 export * from './roles';
+export * from './statements';
 export * from './totals';
+export * from './words';
 export * from './transfers';
 export * from './working-days';

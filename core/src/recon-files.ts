@@ -13,4 +13,3 @@ export type FileFailure = (typeof FILE_FAILURES)[number];
 
 export const MAX_QUEUED_FILES = 5;
 export const FILE_LIFE_MS = 24 * HOUR_MS;
-export * from './words';

@@ -18,13 +18,14 @@ import { adjustments, payouts } from './commands/payouts';
 import { refunds } from './commands/refunds';
 import { transfers } from './commands/transfers';
 import { branches, feeRules, units } from './commands/units';
+import { statements } from './commands/statements';
 import { verify } from './commands/verify';
 import { plain } from './output';
 
 const SECTIONS = {
   'Run:': [demo, serve],
   'Merchants:': [units, branches, feeRules, chat],
-  'Money:': [payouts, adjustments, refunds, payments, chargebacks],
+  'Money:': [payouts, statements, adjustments, refunds, payments, chargebacks],
   'Paying:': [payoutRuns, transfers, calendar],
   'Files and checks:': [importFile, mappings, failureCodes, bankFiles, discrepancies, verify],
   'Server:': [jobs, mail],

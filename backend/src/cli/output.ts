@@ -1,4 +1,4 @@
-import { formatNumber } from '@merchant-payments/core';
+import { formatNumber, type Price } from '@merchant-payments/core';
 import { CSV_BOM, csvLine } from '@/lib/spreadsheets/csv';
 
 type Cell = string | number | null;
@@ -11,6 +11,12 @@ export interface Format {
 
 export const figure = (value: number): string => formatNumber(value, 'en').replace('−', '-');
 export const yesOrNo = (value: boolean): string => (value ? 'yes' : 'no');
+
+/** In percent too, since a rate is easily typed in the wrong unit. */
+export function priceInWords({ ratePermille, fixedFee, vatPercent }: Price): string {
+  const vat = vatPercent === null ? '' : ` (${vatPercent}% VAT included)`;
+  return `${ratePermille}‰ (${Number((ratePermille / 10).toFixed(3))}%) + ${figure(fixedFee)}${vat}`;
+}
 
 /** Merchants write some of this text, and a terminal obeys control characters. */
 export function plain(text: string): string {

@@ -26,6 +26,8 @@ const environment = z.object({
   // Each running job holds one connection for its lock and works on another.
   DATABASE_POOL_SIZE: z.coerce.number().int().min(12).max(500).default(20),
   DATA_DIR: z.string().default('.data'),
+  PROVIDER_NAME: z.string().trim().optional(),
+  PROVIDER_TAX_CODE: z.string().trim().optional(),
   PROVIDER_KEY: key.optional(),
   GATEWAY_KEY: key.optional(),
   SUPPORT_KEY: key.optional(),

@@ -3,6 +3,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Calendar } from '@/domain/calendar/calendar';
 import { Arrivals } from '@/domain/payouts/arrival';
 import { IS_OPEN_REFUND } from '@/domain/refunds/open';
+import { STATEMENT_STATUS } from '@/domain/statements/read';
 import type { Clock } from '@/lib/clock';
 
 const BANK_FILE_WINDOW_DAYS = 45;
@@ -35,6 +36,12 @@ export const BACKLOG: Record<string, Measure> = {
     help: 'Final payouts that are unpaid after the working day on which they should have arrived',
     query: (clock, calendar) =>
       sql`select count(*) from payouts where ${new Arrivals(calendar, clock.today()).isOverdue}`,
+  },
+  statements_disputed: {
+    help: 'Statements that a merchant has disputed, and that wait for the provider’s reply',
+    query: () => sql`
+      select count(*) from statements
+      where id in (select statement_id from statement_remarks where kind = 'dispute') and ${STATEMENT_STATUS} = 'disputed'`,
   },
   tet_unconfirmed: {
     help: 'Whether Tết is near and its days off have not been confirmed',

@@ -20,6 +20,8 @@ import { verify } from '@/domain/verify';
 import { refunds } from '@/domain/refunds';
 import { reconFiles } from '@/domain/recon-files';
 import { reports } from '@/domain/reports';
+import { onboarding } from '@/domain/onboarding';
+import { statements } from '@/domain/statements';
 import { transactions } from '@/domain/transactions';
 import type { Feature } from '@/lib/feature';
 import { bankSimulator } from '@/sandbox/bank-simulator';
@@ -54,6 +56,8 @@ export const FEATURES: Feature[] = [
   payouts,
   calendar,
   transfers,
+  statements,
+  onboarding,
   verify,
   reconFiles,
   reports,

@@ -1,6 +1,6 @@
 import { existsSync, mkdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { addDays, dayOf, DISCREPANCY_KINDS, lastDays } from '@merchant-payments/core';
+import { addDays, dayOf, DISCREPANCY_KINDS, lastDays, periodOfMonth } from '@merchant-payments/core';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { Client } from '../support/client';
 import { outputOf, runCommand } from '../support/command';
@@ -55,6 +55,26 @@ describe.skipIf(POSTGRES_URL)('a demo whose first start was killed twice', () =>
     expect(byBranch).toHaveLength(5);
     expect(Math.min(totals.failedCount, totals.cancelledCount, totals.refunds)).toBeGreaterThan(0);
     expect(await outputOf(env, 'verify')).toMatch(/^Checked 2 units, .* Differences: 0\./);
+  });
+
+  test('last month’s statement ties to its transfers and to the next month’s opening balance', async () => {
+    for (const person of [admin, await demo.signIn(demo.signIns.at(-1))]) {
+      const [latest, before] = await person.list('/statements');
+      const month = periodOfMonth(latest.month);
+      const next = addDays(month.to, 1);
+      const paid = (await person.list('/transfers', month)).filter(({ status }) => status === 'paid');
+      const { transfers, feeVat } = await person.get(`/statements/${latest.id}/contents`);
+      const listed = transfers.filter(({ movement }) => movement === 'paid');
+      expect(Math.min(paid.length, feeVat)).toBeGreaterThan(10);
+      expect(new Map(listed.map(({ bankRef, amount }) => [bankRef, amount]))).toEqual(
+        new Map(paid.map(({ bankRef, amount }) => [bankRef, amount])),
+      );
+      expect(latest).toMatchObject({
+        openingBalance: before.closingBalance,
+        paid: paid.reduce((sum, { amount }) => sum + amount, 0),
+        closingBalance: (await person.get('/settlements/statement', { from: next, to: next })).openingBalance,
+      });
+    }
   });
 
   test('has refunds and payouts of each outcome, an adjustment, and discrepancies of each kind', async () => {

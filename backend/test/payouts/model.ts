@@ -125,6 +125,12 @@ export class PayoutModel {
     return { payouts, held: Number([...held.values()].reduce((sum, amount) => sum + amount)) };
   }
 
+  /** What the provider owes at the end of a day, having paid nothing. */
+  owedAfter(day) {
+    const { payouts, held } = this.replay(day);
+    return payouts.reduce((owed, { amountDue }) => owed + Math.max(0, amountDue), held);
+  }
+
   #add({ gross = 0n, fee = 0n, refund = 0n, adjustment = 0n, ...place }) {
     this.entries.push({ ...place, gross, fee, refund, adjustment, net: gross - fee - refund + adjustment });
   }

@@ -248,8 +248,8 @@ test(
       for (const { id } of payouts.filter((payout) => payout.grossSuccess > 0)) idsSeen.add(id);
       const from = addDays(sandbox.today, -4);
       expect(await admin.get('/settlements/statement', { from, to: sandbox.today })).toMatchObject({
-        openingBalance: model.replay(addDays(from, -1)).held,
-        closingBalance: model.replay(sandbox.today).held,
+        openingBalance: model.owedAfter(addDays(from, -1)),
+        closingBalance: model.owedAfter(sandbox.today),
       });
       await business.endDay(close);
     }

@@ -122,6 +122,7 @@ test('a workbook ties rows, totals, discrepancies and payouts together', async (
     'Branches',
     'Discrepancies',
     'Payouts',
+    'Adjustments',
     'About',
   ]);
   expect(book.Transactions[0]).toMatchObject({
@@ -146,10 +147,17 @@ test('a workbook ties rows, totals, discrepancies and payouts together', async (
   ]);
   expect(book.Payouts.filter((line) => line.Branch !== 'Cầu Giấy')).toMatchObject([
     { Type: 'Opening balance', Balance: 0 },
-    { Status: 'Paid', Transferred: 488_900, 'Bank reference': 'FT26061', 'Paid on': asDate(days[1]) },
-    { Status: 'Held', 'Amount due': -200_000, Transferred: 0, Balance: -200_000 },
-    { Status: 'Expected', Final: 'No', 'Carried in': -200_000, Transferred: 778_900, Balance: 0 },
-    { Type: 'Closing balance', Balance: 0 },
+    { Status: 'Paid', 'Amount due': 488_900, 'Bank reference': 'FT26061', 'Paid on': asDate(days[1]) },
+    {
+      Type: 'Transfer',
+      Date: asDate(days[1]),
+      Transferred: 488_900,
+      'Bank reference': 'FT26061',
+      Balance: 243_900,
+    },
+    { Status: 'Held', 'Amount due': -200_000, Balance: 43_900 },
+    { Status: 'Expected', Final: 'No', 'Carried in': -200_000, 'Amount due': 778_900, Balance: 1_022_800 },
+    { Type: 'Closing balance', Balance: 1_022_800 },
   ]);
 });
 
@@ -172,17 +180,17 @@ test('a workbook speaks the requester’s language, and totals each branch with 
   ]);
 });
 
-test('a held balance closes one period and opens the next', async () => {
+test('what is still owed closes one period and opens the next', async () => {
   const payoutsOf = async (from, to) =>
     (await workbookRecords(await download(await makeFile(merchant.admin, { from, to, format: 'xlsx' }))))
       .Payouts;
   expect((await payoutsOf(days[0], days[1])).at(-1)).toMatchObject({
     Type: 'Closing balance',
-    Balance: -200_000,
+    Balance: 43_900,
   });
   expect((await payoutsOf(days[2], days[2]))[0]).toMatchObject({
     Type: 'Opening balance',
-    Balance: -200_000,
+    Balance: 43_900,
   });
 });
 
@@ -190,11 +198,9 @@ test('a branch user’s workbook holds that branch alone, on every sheet', async
   const file = await makeFile(await merchant.cashier(1), { ...period, scope: 'all', format: 'xlsx' });
   const book = await workbookRecords(await download(file));
   expect(file.branchId).toBe(merchant.branches[1].id);
-  expect([
-    total(book.Transactions, 'Net'),
-    total(book.Totals, 'Net'),
-    total(book.Payouts, 'Transferred'),
-  ]).toEqual([243_900, 243_900, 243_900]);
+  expect([total(book.Transactions, 'Net'), total(book.Totals, 'Net'), book.Payouts.at(-1).Balance]).toEqual([
+    243_900, 243_900, 243_900,
+  ]);
   expect(JSON.stringify(book)).not.toContain(merchant.branches[0].mid);
   const other = await makeFile(merchant.admin, { ...period, scope: merchant.branches[0].id, format: 'xlsx' });
   expect((await workbookRecords(await download(other))).Discrepancies).toEqual([]);

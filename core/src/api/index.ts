@@ -8,6 +8,7 @@ import { feesCalls } from './fees';
 import { filesInCalls } from './files-in';
 import { intakeCalls } from './intake';
 import { menusCalls } from './menus';
+import { onboardingCalls } from './onboarding';
 import { operationsCalls } from './operations';
 import { paymentsCalls } from './payments';
 import { payoutsCalls } from './payouts';
@@ -15,6 +16,7 @@ import { reconFilesCalls } from './recon-files';
 import { refundApprovalsCalls } from './refund-approvals';
 import { refundsCalls } from './refunds';
 import { reportsCalls } from './reports';
+import { statementsCalls } from './statements';
 import { transfersCalls } from './transfers';
 import { unitsCalls } from './units';
 import { usersCalls } from './users';
@@ -32,6 +34,7 @@ export * from './fields';
 export * from './files-in';
 export * from './intake';
 export * from './menus';
+export * from './onboarding';
 export * from './operations';
 export * from './payments';
 export * from './payouts';
@@ -39,6 +42,7 @@ export * from './recon-files';
 export * from './refund-approvals';
 export * from './refunds';
 export * from './reports';
+export * from './statements';
 export * from './transfers';
 export * from './units';
 export * from './users';
@@ -54,6 +58,7 @@ export const CALLS = {
   ...filesInCalls,
   ...intakeCalls,
   ...menusCalls,
+  ...onboardingCalls,
   ...operationsCalls,
   ...paymentsCalls,
   ...payoutsCalls,
@@ -61,6 +66,7 @@ export const CALLS = {
   ...refundApprovalsCalls,
   ...refundsCalls,
   ...reportsCalls,
+  ...statementsCalls,
   ...transfersCalls,
   ...unitsCalls,
   ...usersCalls,

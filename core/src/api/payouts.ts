@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { ADJUSTMENT_KINDS, ENTRY_KINDS } from '../entries';
 import { MAX_PAYMENT_AMOUNT } from '../money';
-import { ACTIVITY_TERMS, ALL_TERMS, byTerm, PAYOUT_ITEM_TYPES } from '../payout-terms';
+import { ALL_TERMS, byTerm, PAYOUT_ITEM_TYPES } from '../payout-terms';
 import { PAYOUT_STATUSES } from '../payouts';
 import { defineCalls } from './contract';
 import {
@@ -21,6 +21,7 @@ import {
   typedText,
   validPeriod,
 } from './fields';
+import { balances } from './statements';
 
 const figures = { ...byTerm(ALL_TERMS, () => money), netPayable: money, amountDue: money };
 
@@ -86,14 +87,11 @@ export const settlementItem = z.object({
 });
 export type SettlementItem = z.infer<typeof settlementItem>;
 
-/** opening + netPayable + adjustments − paid − expected = closing. A balance is what is held and not yet taken up. */
-export const payoutStatement = z.object({
-  openingBalance: money,
-  ...byTerm(ACTIVITY_TERMS, () => money),
-  netPayable: money,
-  paid: money,
+export const payoutStatement = balances.extend({
+  /** The VAT within `feeTotal`. */
+  feeVat: money,
+  /** What is still to be paid of the period's payouts, as of now. It is no term of the sum. */
   expected: money,
-  closingBalance: money,
   heldCount: count,
 });
 export type PayoutStatement = z.infer<typeof payoutStatement>;
@@ -148,7 +146,7 @@ export const payoutsCalls = defineCalls({
     reply: pageOf(settlement),
   },
   'GET /settlements/statement': {
-    summary: 'Totals of the payouts in a period, with the opening and closing balance',
+    summary: 'What the provider owed at the start and end of a period, and what moved it',
     access: 'user',
     query: z.object({ scope, ...period }).check(validPeriod),
     reply: payoutStatement,

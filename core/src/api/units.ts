@@ -39,6 +39,14 @@ export const mid = z.string().regex(/^[\w-]{8,15}$/, 'must be 8 to 15 letters, d
 const bankAccount = z.string().trim().pipe(exactText(6, 60));
 const bankAndHolder = { bankName: name.optional(), accountHolder: name.optional() };
 
+export const newBranch = z.object({
+  mid,
+  name,
+  isHeadOffice: z.boolean().default(false),
+  bankAccount,
+  ...bankAndHolder,
+});
+
 export const unitsCalls = defineCalls({
   'GET /unit': { summary: "The user's unit", access: 'user', reply: unit },
   'PUT /unit/payout-mode': {
@@ -93,14 +101,7 @@ export const unitsCalls = defineCalls({
   'POST /provider/branches': {
     summary: 'Add a branch',
     access: 'provider',
-    body: z.object({
-      unitId: id,
-      mid,
-      name,
-      isHeadOffice: z.boolean().default(false),
-      bankAccount,
-      ...bankAndHolder,
-    }),
+    body: newBranch.extend({ unitId: id }),
     reply: branch,
   },
   'GET /provider/branches': {

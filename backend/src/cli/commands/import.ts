@@ -10,6 +10,7 @@ import { inCommandTerms, optionsOf, readingLines } from '../file-reading';
 import { asDay, group } from '../options';
 import { figure, printResult, Progress } from '../output';
 import { connect } from '../provider';
+import { importBranches } from './import-branches';
 import { importTransfers } from './import-transfers';
 import { bankMappingAction, mappingAction } from './mappings';
 
@@ -145,8 +146,9 @@ const bank = bankMappingAction('bank', 'load the bank’s settlement file, and s
 
 export const importFile = group(
   'import',
-  'load a file of payments, of the bank’s settlement, or of a payout run’s results',
+  'load a file of payments, of the bank’s settlement, of a payout run’s results, or of branches',
   payments,
   bank,
   importTransfers,
+  importBranches,
 );

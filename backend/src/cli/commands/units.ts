@@ -2,7 +2,7 @@ import { Option } from '@commander-js/extra-typings';
 import { METHODS, PAYOUT_MODES } from '@merchant-payments/core';
 import type { CallReply } from '@merchant-payments/core/api';
 import { action, asAmount, asCount, asDay, asRate, group, readList, showList, tabulating } from '../options';
-import { figure, printList, printResult, yesOrNo } from '../output';
+import { figure, priceInWords, printList, printResult, yesOrNo } from '../output';
 import { branchOf, connect, notFoundMeans } from '../provider';
 
 export const noSuchUnit = (id: string) => notFoundMeans(`No unit has the id ${id}. "units list" shows them.`);
@@ -216,13 +216,12 @@ const addFeeRules = action('add', 'price a branch’s payments from a day on')
       branchId: (await branchOf(provider, mid)).id,
       ratePermille: rate,
       fixedFee: fixed,
-      vatPercent: vat,
+      vatPercent: vat ?? null,
       validFrom: from,
       reprice: reprice === undefined ? null : { reason: reprice },
       dryRun,
     };
-    // In percent too, since a rate is easily typed in the wrong unit.
-    const price = `${rate}‰ (${Number((rate / 10).toFixed(3))}%) + ${figure(fixed)}${vat === undefined ? '' : `, with ${vat}% VAT included,`}`;
+    const price = priceInWords(rule);
     const added = [];
     for (const method of chosen === 'all' ? METHODS : [chosen]) {
       const reply = await provider.call('POST /provider/fee-rules', { body: { ...rule, method } });

@@ -66,14 +66,14 @@ export async function addFeeRule(
   const unitId = await unitOfBranch(db, fields.branchId);
   const given = { ...fields, unitId };
   if (dryRun) {
-    const { rule, reprices } = await examine(db, given, !!reprice);
+    const { rule, reprices } = await examineRule(db, given, !!reprice);
     return { ...rule, id: null, ...(reprices ? await estimateRepricing(db, rule) : NOTHING_REPRICED) };
   }
   const id = randomUUID();
   const { rule, repricing } = await db.transaction().execute(async (trx) => {
     await lockLedger(trx, unitId);
-    const { rule, reprices } = await examine(trx, given, !!reprice);
-    await store(trx, { ...given, id }, clock.now());
+    const { rule, reprices } = await examineRule(trx, given, !!reprice);
+    await storeRule(trx, { ...given, id }, clock.now());
     const repricing =
       reprice && reprices && (await beginRepricing(trx, { ...rule, id }, reprice.reason, clock.now()));
     return { rule, repricing };
@@ -83,7 +83,7 @@ export async function addFeeRule(
 }
 
 /** Refuses a rule that cannot be added now, and says whether it reaches back to captured payments. */
-async function examine(
+export async function examineRule(
   db: Db,
   given: NewRule,
   mayReprice: boolean,
@@ -113,7 +113,7 @@ async function examine(
   return { rule: { ...given, validTo }, reprices: captured !== undefined };
 }
 
-async function store(trx: Db, rule: NewRule & { id: string }, now: Date): Promise<void> {
+export async function storeRule(trx: Db, rule: NewRule & { id: string }, now: Date): Promise<void> {
   const { unitId, branchId, method, validFrom } = rule;
   await trx
     .updateTable('feeRules')

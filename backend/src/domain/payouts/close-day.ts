@@ -10,6 +10,7 @@ import {
 } from '@merchant-payments/core';
 import { sql } from 'kysely';
 import { lockLedgers, withLedgers } from '@/domain/ledger/lock';
+import { issueStatements } from '@/domain/statements/issue';
 import { confirmedNow } from '@/lib/confirmed-clock';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
@@ -26,7 +27,8 @@ export const closeDay: Job = {
   run: async (context, { signal }) => {
     const { db, events, log } = context;
     const blocked = new Set<string>();
-    for (const step of await closingSteps(db, lastClosableDay(await confirmedNow(context)))) {
+    const through = lastClosableDay(await confirmedNow(context));
+    for (const step of await closingSteps(db, through)) {
       if (signal.aborted) return;
       const wanted = step.unitIds.filter((unitId) => !blocked.has(unitId));
       const passedBy = await withLedgers(db, wanted, async (trx, unitIds) => {
@@ -36,6 +38,7 @@ export const closeDay: Job = {
       });
       for (const unitId of passedBy) blocked.add(unitId);
     }
+    await issueStatements(context, through, signal);
     if (blocked.size === 0) return;
     log.warn({ unitIds: [...blocked] }, 'days were not closed, because their ledgers are held');
     refuse('unavailable');

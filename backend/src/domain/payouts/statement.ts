@@ -1,33 +1,34 @@
 import {
   ACTIVITY_TERMS,
-  addDays,
-  ALL_TERMS,
-  byTerm,
+  type ActivityTerms,
+  balancesOf,
   type Day,
+  expected,
   payoutFigures,
-  type PayoutStatus,
-  type PayoutTerms,
   type Period,
-  projectPayouts,
   sumMoney,
-  sumOfTerms,
 } from '@merchant-payments/core';
 import type { PayoutStatement } from '@merchant-payments/core/api';
 import { sql } from 'kysely';
-import { termSums } from '@/domain/ledger/terms';
+import { paidOutTo } from '@/domain/ledger/paid-out';
+import { LINE_AMOUNT_DUE, signedSum, termList } from '@/domain/ledger/terms';
 import type { Db } from '@/lib/database/connect';
 import { inSnapshot } from '@/lib/database/snapshot';
-import { sees, type Visibility, within } from '@/lib/visibility';
-import { HAS_STATUS, statusOf } from './final-payouts';
-import { horizonOf, readOpenBook, runningPayouts } from './open-books';
+import { type Visibility, within } from '@/lib/visibility';
+import { HAS_STATUS, hasVisibleLine, statusOf } from './final-payouts';
+import { readOpenBook, runningPayouts } from './open-books';
 import { isVisible, visibleLines } from './present';
 
-interface Group extends PayoutTerms {
-  status: PayoutStatus;
-  payouts: number;
+interface Sums extends ActivityTerms {
+  feeVat: number;
+  earnedBefore: number;
+  paidBefore: number;
+  paid: number;
+  unpaid: number;
+  heldCount: number;
 }
 
-/** The period's payouts as a bank statement would show them: opening balance, movements, closing balance. */
+/** Any period as the records stand now, running days included. A balance is what the provider owes. */
 export function payoutStatement(
   db: Db,
   visible: Visibility,
@@ -35,56 +36,45 @@ export function payoutStatement(
   today: Day,
 ): Promise<PayoutStatement> {
   return inSnapshot(db, async (snapshot) => {
-    const groups = [
-      ...(await finalGroups(snapshot, visible, period)),
-      ...(await runningGroups(snapshot, visible, period, today)),
-    ];
-    const withStatus = (status: PayoutStatus): Group[] => groups.filter((group) => group.status === status);
-    const figures = payoutFigures(groups);
-    const paid = payoutFigures(withStatus('paid')).amountDue;
-    const expected = payoutFigures(withStatus('expected')).amountDue;
-    const openingBalance = await balanceBefore(snapshot, visible, period.from, today);
+    const sums = await storedSums(snapshot, visible, period);
+    const running = runningPayouts(await readOpenBook(snapshot, visible.unitId), today).filter(
+      (payout) => payout.day >= period.from && payout.day <= period.to && isVisible(payout, visible),
+    );
+    const coming = running.filter((payout) => statusOf(payout) === 'expected');
     return {
-      ...byTerm(ACTIVITY_TERMS, (term) => figures[term]),
-      ...{ openingBalance, netPayable: figures.netPayable, paid, expected },
-      closingBalance: sumMoney([openingBalance, sumOfTerms(figures, ACTIVITY_TERMS), -paid, -expected]),
-      heldCount: withStatus('held').reduce((count, group) => count + group.payouts, 0),
+      ...balancesOf([{ ...sums, openingBalance: sumMoney([sums.earnedBefore, -sums.paidBefore]) }]),
+      feeVat: sums.feeVat,
+      expected: sumMoney([
+        sums.unpaid,
+        payoutFigures(coming.flatMap((payout) => visibleLines(payout, visible))).amountDue,
+      ]),
+      heldCount: sums.heldCount + running.length - coming.length,
     };
   });
 }
 
-async function finalGroups(db: Db, visible: Visibility, { from, to }: Period): Promise<Group[]> {
-  const { rows } = await sql<Group>`
-    select case when ${HAS_STATUS.paid} then 'paid' when ${HAS_STATUS.held} then 'held' else 'expected' end as status,
-      count(distinct payouts.id) filter (where ${HAS_STATUS.held}) as payouts,
-      ${termSums(ALL_TERMS)}
-    from payout_lines join payouts on payouts.id = payout_id
-    where ${within(visible, 'payout_lines')} and payout_lines.day between ${from} and ${to}
-      and payouts.unit_id = ${visible.unitId} and payouts.day between ${from} and ${to}
-    group by 1`.execute(db);
-  return rows;
-}
-
-async function runningGroups(
-  db: Db,
-  visible: Visibility,
-  { from, to }: Period,
-  today: Day,
-): Promise<Group[]> {
-  return runningPayouts(await readOpenBook(db, visible.unitId), today)
-    .filter((payout) => payout.day >= from && payout.day <= to && isVisible(payout, visible))
-    .map((payout) => ({
-      ...payoutFigures(visibleLines(payout, visible)),
-      status: statusOf(payout),
-      payouts: 1,
-    }));
-}
-
-async function balanceBefore(db: Db, visible: Visibility, day: Day, today: Day): Promise<number> {
-  const book = await readOpenBook(db, visible.unitId, day);
-  const [eve, horizon] = [addDays(day, -1), horizonOf(book, today)];
-  const { balances } = projectPayouts(book, eve < horizon ? eve : horizon);
-  return sumMoney(
-    balances.filter((balance) => sees(visible, balance.branchId)).map((balance) => balance.amount),
-  );
+async function storedSums(db: Db, visible: Visibility, { from, to }: Period): Promise<Sums> {
+  const inPeriod = (column: string): string =>
+    `coalesce(sum(${column}) filter (where is_within), 0) as ${column}`;
+  const linesOf = (table: string) => sql`
+    select day >= ${from} as is_within, ${termList(ACTIVITY_TERMS)}, fee_vat from ${sql.table(table)}
+    where ${within(visible, table)} and day <= ${to}`;
+  const ofPeriod = sql`payouts.unit_id = ${visible.unitId} and payouts.day between ${from} and ${to}`;
+  const { rows } = await sql<Sums>`
+    select * from (
+      select ${termList(ACTIVITY_TERMS, inPeriod)}, ${sql.raw(inPeriod('fee_vat'))},
+        coalesce(sum(${signedSum(ACTIVITY_TERMS)}) filter (where not is_within), 0) as earned_before
+      from (${linesOf('payout_lines')} union all ${linesOf('open_lines')}) as lines
+    ) as earned, (
+      select coalesce(sum(amount) filter (where day < ${from}), 0) as paid_before,
+        coalesce(sum(amount) filter (where day >= ${from}), 0) as paid
+      from ${paidOutTo(visible)} as moved where ${within(visible, 'moved')} and day <= ${to}
+    ) as transferred, (
+      select coalesce(sum(${visible.branchId ? LINE_AMOUNT_DUE : sql`amount_due`}), 0) as unpaid
+      from payouts ${visible.branchId ? sql`join payout_lines on payout_id = id and ${within(visible, 'payout_lines')}` : sql``}
+      where ${ofPeriod} and ${HAS_STATUS.expected} and amount_due > 0
+    ) as due, (
+      select count(*) as held_count from payouts where ${ofPeriod} and ${HAS_STATUS.held} and ${hasVisibleLine(visible)}
+    ) as held`.execute(db);
+  return expected(rows[0], 'one row of sums');
 }

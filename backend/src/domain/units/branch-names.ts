@@ -3,7 +3,11 @@ import type { Db } from '@/lib/database/connect';
 import { refuse } from '@/lib/errors';
 
 /** Case, spacing and the way that accents are encoded do not tell two names apart. The accents themselves do. */
-const asRead = (name: string): string => name.normalize().toLowerCase().replace(/\s+/g, ' ');
+export const nameAsRead = (name: string): string => name.normalize().toLowerCase().replace(/\s+/g, ' ');
+
+export async function lockBranchNames(trx: Db, unitId: string): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtext('branch names'), hashtext(${unitId}))`.execute(trx);
+}
 
 /**
  * For a branch that this transaction has just added or renamed. It is no constraint, because a unit may have two
@@ -13,12 +17,12 @@ export async function requireOwnName(
   trx: Db,
   { id, unitId, name }: { id: string; unitId: string; name: string },
 ): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtext('branch names'), hashtext(${unitId}))`.execute(trx);
+  await lockBranchNames(trx, unitId);
   const others = await trx
     .selectFrom('branches')
     .select('name')
     .where('unitId', '=', unitId)
     .where('id', '<>', id)
     .execute();
-  if (others.some((other) => asRead(other.name) === asRead(name))) refuse('branch_name_taken');
+  if (others.some((other) => nameAsRead(other.name) === nameAsRead(name))) refuse('branch_name_taken');
 }

@@ -6,6 +6,7 @@ import { isOfKind, LINE_AMOUNT_DUE, signedSum, termList } from '@/domain/ledger/
 import { BOOKED_AMOUNT, BOOKED_FEE, IS_CAPTURED } from '@/domain/payments/captured';
 import { columnName } from '@/lib/database/rows';
 import { AWAITS_REPRICING, CORRECTION_CHECKS, UNFINISHED_REPRICINGS } from './corrections';
+import { STATEMENT_CHECKS } from './statements';
 import { TRANSFER_CHECKS } from './transfers';
 import { VAT_CHECKS } from './vat';
 
@@ -174,4 +175,5 @@ export const CHECKS: RawBuilder<unknown>[] = [
   ...VAT_CHECKS,
   ...CORRECTION_CHECKS,
   ...TRANSFER_CHECKS,
+  ...STATEMENT_CHECKS,
 ];

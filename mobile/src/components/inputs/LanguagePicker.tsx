@@ -1,3 +1,4 @@
+import type { Language } from '@merchant-payments/core';
 import type { ReactElement } from 'react';
 import { commonTexts } from '@/constants/texts/common';
 import { optionsOf } from '@/lib/filters';
@@ -8,7 +9,17 @@ import { ChoiceChips } from './ChoiceChips';
 // Each in its own words, so that it can be found from the other.
 const OPTIONS = optionsOf({ vi: 'Tiếng Việt', en: 'English' });
 
-export function LanguagePicker(): ReactElement {
+/** Without them, it chooses the app's own language. */
+interface Props {
+  label?: string;
+  value?: Language;
+  onChange?(language: Language): void;
+}
+
+export function LanguagePicker({ label, value, onChange = setLanguage }: Props): ReactElement {
   const t = useTexts(commonTexts);
-  return <ChoiceChips label={t.language} options={OPTIONS} value={useLanguage()} onChange={setLanguage} />;
+  const ofApp = useLanguage();
+  return (
+    <ChoiceChips label={label ?? t.language} options={OPTIONS} value={value ?? ofApp} onChange={onChange} />
+  );
 }

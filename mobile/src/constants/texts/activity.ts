@@ -56,6 +56,9 @@ export const activityTexts = defineTexts({
       bank_account_changed: 'Changed a bank account',
       head_office_changed: 'Named the head office',
       file_requested: 'Requested a file',
+      statement_confirmed: 'Confirmed a statement',
+      statement_disputed: 'Disputed a statement',
+      statement_answered: 'Replied about a statement',
       discrepancy_resolved: 'Resolved a discrepancy',
     } satisfies Record<ActivityAction, string>,
     facts: {
@@ -143,6 +146,9 @@ export const activityTexts = defineTexts({
       head_office_changed: 'Chỉ định trụ sở chính',
       branch_changed: 'Sửa chi nhánh',
       file_requested: 'Yêu cầu tệp đối soát',
+      statement_confirmed: 'Xác nhận biên bản đối soát',
+      statement_disputed: 'Khiếu nại biên bản đối soát',
+      statement_answered: 'Trả lời về biên bản đối soát',
       discrepancy_resolved: 'Xử lý sai lệch',
     },
     facts: {

@@ -38,5 +38,8 @@ export const LOOKS: Record<ActivityAction, { icon: IconName; tone: Tone }> = {
   bank_account_changed: { icon: 'business-outline', tone: 'warning' },
   head_office_changed: { icon: 'business-outline', tone: 'warning' },
   file_requested: { icon: 'document-text-outline', tone: 'neutral' },
+  statement_confirmed: { icon: 'reader-outline', tone: 'positive' },
+  statement_disputed: { icon: 'reader-outline', tone: 'negative' },
+  statement_answered: { icon: 'reader-outline', tone: 'warning' },
   discrepancy_resolved: { icon: 'checkmark-done-outline', tone: 'positive' },
 };

@@ -7,22 +7,28 @@ import {
   sumOfTerms,
 } from '@merchant-payments/core';
 import type { Settlement } from '@merchant-payments/core/api';
+import { sql } from 'kysely';
+import { paidOutTo } from '@/domain/ledger/paid-out';
 import { listPayouts } from '@/domain/payouts/list';
 import { payoutStatement } from '@/domain/payouts/statement';
+import { inPeriod } from '@/lib/database/filters';
 import type { PackedRows } from '@/lib/spreadsheets/packed-rows';
 import type { Sheet } from '@/lib/spreadsheets/sheet';
 import { within } from '@/lib/visibility';
 import { type FileColumn, type RecordColumn, sheetOfRecords } from './columns';
 import type { Source } from './source';
+import type { FileTexts } from './texts';
 
-/** A line of a statement: the balance before it + netPayable + adjustments − transfer = balance. */
+/** A payout or a transfer: the balance before it + netPayable + adjustments − transfer = balance. */
 interface Line extends Partial<Omit<Settlement, 'periodDate'>> {
-  type: 'opening_balance' | 'payout' | 'closing_balance';
+  type: keyof FileTexts['words']['lineTypes'];
   periodDate: Day;
   branch?: { mid: string; name: string };
   transfer?: number;
   balance: number;
 }
+
+type Movement = Omit<Line, 'balance'> & { transfer: number };
 
 const PAGE_SIZE = 1000;
 
@@ -44,7 +50,7 @@ const FIGURE_COLUMNS = Object.entries(FIGURE_NAMES).map(([figure, name]): Record
 }));
 
 const COLUMNS: RecordColumn<Line>[] = [
-  { name: 'type', kind: { words: 'lineTypes' }, width: 17, cell: (line) => line.type },
+  { name: 'type', kind: { words: 'lineTypes' }, width: 22, cell: (line) => line.type },
   { name: 'date', kind: 'day', width: 12, cell: (line) => line.periodDate },
   {
     name: 'scope',
@@ -64,7 +70,7 @@ const COLUMNS: RecordColumn<Line>[] = [
     width: 7,
     cell: (line) => line.status && (line.final ? 'yes' : 'no'),
   },
-  { name: 'paid_date', kind: 'day', width: 12, cell: (line) => line.paidAt && dayOf(line.paidAt) },
+  { name: 'paid_date', kind: 'day', width: 12, cell: (line) => line.paidOn },
   { name: 'bank_ref', kind: 'text', width: 24, cell: (line) => line.bankRef },
 ];
 
@@ -80,6 +86,18 @@ async function payoutsOldestFirst({ snapshot, visible, period, now }: Source): P
   return payouts.reverse();
 }
 
+/** In a branch's workbook, its shares of the head office's transfers too. */
+async function transfersOf({ snapshot, visible, period }: Source): Promise<Movement[]> {
+  const { rows } = await sql<Movement>`
+    select movement as type, moved.day as period_date, moved.amount as transfer, bank_ref, transfers.branch_id,
+      case when transfers.branch_id is null then 'hq' else 'branch' end as scope,
+      transfers.branch_id is distinct from moved.branch_id as part_of_aggregate
+    from ${paidOutTo(visible)} as moved left join transfers using (id)
+    where ${within(visible, 'moved')} and ${inPeriod('moved.day', period)} and moved.amount <> 0
+    order by moved.day, bank_ref, movement, id`.execute(snapshot);
+  return rows;
+}
+
 async function* statementLines(source: Source): AsyncGenerator<Line[]> {
   const { snapshot, visible, period, now } = source;
   const { openingBalance, closingBalance } = await payoutStatement(snapshot, visible, period, dayOf(now));
@@ -88,14 +106,20 @@ async function* statementLines(source: Source): AsyncGenerator<Line[]> {
     .select(['id', 'mid', 'name'])
     .where(within(visible, 'branches', 'id'))
     .execute();
+  const branchById = new Map<string | null, Line['branch']>(branches.map((branch) => [branch.id, branch]));
+  const payouts = (await payoutsOldestFirst(source)).map((payout) => ({
+    line: { ...payout, type: 'payout' as const },
+    change: sumOfTerms(payout, ACTIVITY_TERMS),
+  }));
+  const transfers = (await transfersOf(source)).map((line) => ({ line, change: -line.transfer }));
   let balance = openingBalance;
   yield [{ type: 'opening_balance', periodDate: period.from, balance }];
-  yield (await payoutsOldestFirst(source)).map((payout) => {
-    const transfer = payout.status === 'held' ? 0 : payout.amountDue;
-    const branch = branches.find(({ id }) => id === (payout.branchId ?? visible.branchId));
-    balance = sumMoney([balance, sumOfTerms(payout, ACTIVITY_TERMS), -transfer]);
-    return { ...payout, type: 'payout', branch, transfer, balance };
-  });
+  yield [...transfers, ...payouts]
+    .sort((one, other) => one.line.periodDate.localeCompare(other.line.periodDate))
+    .map(({ line, change }) => {
+      balance = sumMoney([balance, change]);
+      return { ...line, branch: branchById.get(line.branchId ?? visible.branchId), balance };
+    });
   yield [{ type: 'closing_balance', periodDate: period.to, balance: closingBalance }];
 }
 

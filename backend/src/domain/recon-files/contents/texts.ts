@@ -98,7 +98,14 @@ const EN = {
       file_withdrawn: 'The bank file was withdrawn',
       facts_changed: 'The records changed',
     } satisfies Record<Resolution, string>,
-    lineTypes: { opening_balance: 'Opening balance', payout: 'Payout', closing_balance: 'Closing balance' },
+    lineTypes: {
+      opening_balance: 'Opening balance',
+      payout: 'Payout',
+      paid: 'Transfer',
+      returned: 'Returned transfer',
+      offset: 'Set off',
+      closing_balance: 'Closing balance',
+    },
     scopes: { branch: 'Branch', hq: 'Head office', part_of_hq: 'Part of the head office’s' },
     answers: { yes: 'Yes', no: 'No' },
     facts: {
@@ -211,7 +218,14 @@ const VI: FileTexts = {
       file_withdrawn: 'Tệp ngân hàng đã thu hồi',
       facts_changed: 'Số liệu đã thay đổi',
     },
-    lineTypes: { opening_balance: 'Số dư đầu kỳ', payout: 'Quyết toán', closing_balance: 'Số dư cuối kỳ' },
+    lineTypes: {
+      opening_balance: 'Số dư đầu kỳ',
+      payout: 'Quyết toán',
+      paid: 'Chuyển khoản',
+      returned: 'Chuyển khoản bị trả lại',
+      offset: 'Bù trừ',
+      closing_balance: 'Số dư cuối kỳ',
+    },
     scopes: { branch: 'Chi nhánh', hq: 'Trụ sở', part_of_hq: 'Thuộc khoản của trụ sở' },
     answers: { yes: 'Có', no: 'Chưa' },
     facts: {

@@ -6,6 +6,7 @@ import type { PaymentTables } from './payments';
 import type { PayoutTables } from './payouts';
 import type { ReconFileTables } from './recon-files';
 import type { RefundTables } from './refunds';
+import type { StatementTables } from './statements';
 import type { TransferTables } from './transfers';
 import type { UnitTables } from './units';
 
@@ -21,5 +22,6 @@ export interface Tables
     PayoutTables,
     ReconFileTables,
     RefundTables,
+    StatementTables,
     TransferTables,
     UnitTables {}

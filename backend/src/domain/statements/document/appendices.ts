@@ -1,0 +1,170 @@
+import {
+  ACTIVITY_TERMS,
+  formatMoney,
+  formatNumber,
+  type Language,
+  periodOfMonth,
+  sumMoney,
+} from '@merchant-payments/core';
+import type { StatementContents, StatementFigures } from '@merchant-payments/core/api';
+import { type Appendix, type TableColumn, type Value, writtenTime } from './document';
+import { DOCUMENT_TEXTS, type DocumentTexts } from './texts';
+
+interface Setting {
+  statement: StatementContents;
+  language: Language;
+  t: DocumentTexts;
+  branchName: (id: string | null) => string;
+}
+
+type Table = Omit<Appendix, 'title'>;
+type Transfer = StatementContents['transfers'][number];
+type Column<Item> = TableColumn & { cell: (item: Item) => Value };
+
+const columnOf =
+  (kind: TableColumn['kind']) =>
+  <Item>(heading: string, width: number, cell: (item: Item) => Value): Column<Item> => ({
+    heading,
+    kind,
+    width,
+    cell,
+  });
+const [text, day, money] = [columnOf('text'), columnOf('day'), columnOf('money')];
+
+/** Each column of money gets its total. */
+function table<Item>(
+  t: DocumentTexts,
+  name: keyof DocumentTexts['appendices'],
+  items: Item[],
+  columns: Column<Item>[],
+): Table {
+  const totalOf = ({ kind, cell }: Column<Item>): Value =>
+    kind === 'money' ? sumMoney(items.map((item) => Number(cell(item)))) : null;
+  const totals = columns.map(totalOf);
+  return {
+    name: t.appendices[name],
+    columns,
+    rows: items.map((item) => columns.map(({ cell }) => cell(item))),
+    total: items.length > 1 && totals.some((total) => total !== null) ? totals.with(0, t.total) : undefined,
+    note: items.length === 0 ? t.none : undefined,
+  };
+}
+
+function branches({ statement: { parts }, t }: Setting): Table {
+  const figure = (heading: string, name: keyof StatementFigures): Column<StatementFigures> =>
+    money(heading, 16, (part) => part[name]);
+  const vat = parts.some(({ feeVat }) => feeVat !== 0) ? [figure(t.headings.feeVat, 'feeVat')] : [];
+  return table(t, 'branches', parts, [
+    text(t.headings.branch, 30, ({ name, mid }) => `${name}\n${mid}`),
+    figure(t.opening, 'openingBalance'),
+    ...ACTIVITY_TERMS.flatMap((term) => [figure(t.terms[term], term), ...(term === 'feeTotal' ? vat : [])]),
+    figure(t.headings.paid, 'paid'),
+    figure(t.closing, 'closingBalance'),
+  ]);
+}
+
+function adjustments({ statement, t, branchName }: Setting): Table {
+  return table(t, 'adjustments', statement.adjustmentItems, [
+    day(t.headings.payoutDay, 13, (item) => item.day),
+    text(t.headings.branch, 26, (item) => branchName(item.branchId)),
+    text(t.headings.kind, 22, (item) => t.words.adjustmentKinds[item.kind]),
+    text(t.headings.gatewayRef, 24, (item) => item.gatewayRef),
+    text(t.headings.reason, 60, (item) => item.reason),
+    money(t.headings.amount, 16, (item) => item.amount),
+  ]);
+}
+
+function transferNote({ statement, language, t }: Setting, transfer: Transfer): string {
+  const { movement, returnReason, sentAmount } = transfer;
+  return [
+    t.movements[movement],
+    returnReason,
+    transfer.day < periodOfMonth(statement.month).from && t.learnedLate,
+    sentAmount && t.sentOther(formatMoney(sentAmount, language)),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+function payeeColumns({ t, branchName }: Setting): Column<Transfer>[] {
+  return [
+    text(t.headings.branch, 26, (transfer) => branchName(transfer.branchId)),
+    text(t.headings.account, 11, (transfer) => transfer.bankAccountMasked),
+    text(t.headings.memo, 46, (transfer) => transfer.memo),
+  ];
+}
+
+function transfers(setting: Setting): Table {
+  const { statement, t } = setting;
+  return table(
+    t,
+    'transfers',
+    statement.transfers.filter(({ movement }) => movement !== 'in_transit'),
+    [
+      day(t.headings.day, 13, (transfer) => transfer.day),
+      ...payeeColumns(setting),
+      text(t.headings.bankRef, 22, (transfer) => transfer.bankRef),
+      text(t.headings.note, 28, (transfer) => transferNote(setting, transfer)),
+      money(t.headings.amount, 16, (transfer) => transfer.amount),
+    ],
+  );
+}
+
+function inTransit(setting: Setting): Table {
+  const { statement, t } = setting;
+  return table(
+    t,
+    'inTransit',
+    statement.transfers.filter(({ movement }) => movement === 'in_transit'),
+    [
+      day(t.headings.orderedOn, 13, (transfer) => transfer.day),
+      ...payeeColumns(setting),
+      money(t.headings.amount, 16, (transfer) => transfer.amount),
+    ],
+  );
+}
+
+function discrepancies({ statement, language, t, branchName }: Setting): Table {
+  const { discrepancies: listed, discrepancyCount, discrepancyAmount } = statement;
+  const whole = table(t, 'discrepancies', listed, [
+    day(t.headings.day, 13, (item) => item.day),
+    text(t.headings.branch, 26, (item) => branchName(item.branchId)),
+    text(t.headings.gatewayRef, 30, (item) => item.gatewayRef),
+    text(t.headings.kind, 40, (item) => t.words.discrepancyCauses[item.cause]),
+    money(t.headings.atStake, 16, (item) => item.amountAtStake),
+  ]);
+  if (listed.length === discrepancyCount) return whole;
+  const note = t.largestListed(
+    formatNumber(listed.length, language),
+    formatNumber(discrepancyCount, language),
+  );
+  return { ...whole, total: whole.total?.with(-1, discrepancyAmount), note };
+}
+
+function remarks({ statement, t }: Setting): Table {
+  return table(t, 'remarks', statement.remarks, [
+    text(t.headings.time, 18, (remark) => writtenTime(remark.createdAt)),
+    text(t.headings.by, 32, ({ authorName, authorEmail }) =>
+      authorName ? `${authorName}\n${authorEmail}` : t.provider,
+    ),
+    text(t.headings.kind, 12, (remark) => t.remarkKinds[remark.kind]),
+    text(t.headings.note, 90, (remark) => remark.note),
+  ]);
+}
+
+export function appendicesOf(statement: StatementContents, language: Language): Appendix[] {
+  const t = DOCUMENT_TEXTS[language];
+  const names = new Map<string | null, string>(statement.parts.map(({ branchId, name }) => [branchId, name]));
+  const branchName = (id: string | null): string =>
+    names.get(id) ?? (statement.partOf ? t.shareOfHeadOffice : t.headOffice);
+  return [
+    branches,
+    adjustments,
+    transfers,
+    inTransit,
+    discrepancies,
+    ...(statement.remarks.length > 0 ? [remarks] : []),
+  ]
+    .map((make) => make({ statement, language, t, branchName }))
+    .map((made, index) => ({ ...made, title: t.appendix(index + 1, made.name) }));
+}

@@ -1,0 +1,128 @@
+import { formatNumber, type Month, type RemarkKind, type StatementStatus } from '@merchant-payments/core';
+import { counted, defineTexts } from '@/lib/texts';
+
+const MONTHS = 'January February March April May June July August September October November December'.split(
+  ' ',
+);
+
+export const statementTexts = defineTexts({
+  en: {
+    statements: 'Statements',
+    month: (month: Month) => `${MONTHS[Number(month.slice(5)) - 1]} ${month.slice(0, 4)}`,
+    number: (reference: string) => `No. ${reference}`,
+    emptyTitle: 'No statement yet',
+    emptyHint: 'A month’s statement is issued at 00:30 on the first day of the next.',
+    listHint: 'Each amount is the closing balance: what the provider still owed when the month ended.',
+    statuses: {
+      issued: 'To confirm',
+      confirmed: 'Confirmed',
+      disputed: 'Disputed',
+      answered: 'Provider replied',
+    } satisfies Record<StatementStatus, string>,
+    issued: (time: string) =>
+      `Issued ${time}. It never changes: whatever is learned later is booked in a later month.`,
+    partOf: (branch: string) => `This is the part for ${branch}.`,
+    seeWhole: 'See the whole statement',
+
+    opening: 'Opening balance',
+    paid: 'Paid to you',
+    closing: 'Closing balance',
+    vatWithin: (amount: string) => `Includes ${amount} of VAT`,
+    inTransit: (amount: string) => `${amount} of the closing balance was in transit.`,
+    balanceHint:
+      'A balance is what the provider owes you. A transfer counts on the day that the bank made it.',
+    vatTitle: 'Fees and their VAT',
+    restated: (amount: string) => `With ${amount} from corrections and repricing`,
+    allFees: 'Fees, including VAT',
+    beforeVat: 'Before VAT',
+    vat: 'VAT',
+    branches: 'Closing balance by branch',
+    discrepancies: (count: number, amount: string) =>
+      `${counted(count, 'discrepancy was', 'discrepancies were')} open when it was issued, with ${amount} at stake.`,
+
+    files: 'To file or sign',
+    filesHint: 'The file also lists every adjustment, transfer and open discrepancy.',
+    fileLanguage: 'Language of the file',
+
+    record: 'Record',
+    remarks: {
+      confirmation: (who: string) => `Confirmed by ${who}`,
+      dispute: (who: string) => `Disputed by ${who}`,
+      reply: (_who: string) => 'The provider replied',
+    } satisfies Record<RemarkKind, unknown>,
+    whoAnswers: 'An admin or an accountant confirms or disputes the whole statement.',
+    confirm: 'Confirm',
+    confirmTitle: (month: string) => `Confirm ${month}?`,
+    confirmText: (amount: string) =>
+      `You agree with this statement, and with its closing balance of ${amount}. That is kept with your name and the time, and cannot be taken back.`,
+    confirmIt: 'Confirm the statement',
+    confirmed: 'Statement confirmed',
+    dispute: 'Dispute',
+    disputeTitle: (month: string) => `Dispute ${month}`,
+    whatIsWrong: 'What is wrong',
+    disputeHint: 'The provider reads this and replies here. A mistake is put right in the open month.',
+    disputeRequired: 'Say which figure is wrong, and why.',
+    disputeIt: 'Send the dispute',
+    disputed: 'Dispute sent to the provider',
+    waiting: (month: string) => `The statement for ${month} waits for your answer`,
+  },
+  vi: {
+    statements: 'Biên bản đối soát',
+    month: (month) => `Tháng ${month.slice(5)}/${month.slice(0, 4)}`,
+    number: (reference) => `Số ${reference}`,
+    emptyTitle: 'Chưa có biên bản nào',
+    emptyHint: 'Biên bản của mỗi tháng được lập lúc 00:30 ngày đầu tháng sau.',
+    listHint: 'Mỗi số tiền là số dư cuối kỳ: khoản nhà cung cấp còn phải trả khi hết tháng.',
+    statuses: {
+      issued: 'Chờ xác nhận',
+      confirmed: 'Đã xác nhận',
+      disputed: 'Đang khiếu nại',
+      answered: 'Đã có trả lời',
+    },
+    issued: (time) => `Lập ${time}. Biên bản không thay đổi: mọi phát sinh biết sau được ghi vào tháng sau.`,
+    partOf: (branch) => `Đây là phần của ${branch}.`,
+    seeWhole: 'Xem toàn bộ biên bản',
+
+    opening: 'Số dư đầu kỳ',
+    paid: 'Đã chuyển cho bạn',
+    closing: 'Số dư cuối kỳ',
+    vatWithin: (amount) => `Đã gồm ${amount} thuế GTGT`,
+    inTransit: (amount) => `Trong số dư cuối kỳ có ${amount} đang chuyển.`,
+    balanceHint:
+      'Số dư là khoản nhà cung cấp còn phải trả bạn. Chuyển khoản được tính vào ngày ngân hàng thực hiện.',
+    vatTitle: 'Phí và thuế GTGT',
+    restated: (amount) => `Đã tính ${amount} do đính chính và tính lại phí`,
+    allFees: 'Tổng phí, đã gồm thuế',
+    beforeVat: 'Phí chưa thuế',
+    vat: 'Thuế GTGT',
+    branches: 'Số dư cuối kỳ theo chi nhánh',
+    discrepancies: (count, amount) =>
+      `Khi lập biên bản còn ${formatNumber(count, 'vi')} sai lệch chưa xử lý, liên quan ${amount}.`,
+
+    files: 'Tệp để lưu hoặc ký',
+    filesHint: 'Tệp liệt kê cả từng khoản điều chỉnh, chuyển khoản và sai lệch chưa xử lý.',
+    fileLanguage: 'Ngôn ngữ của tệp',
+
+    record: 'Ý kiến của hai bên',
+    remarks: {
+      confirmation: (who) => `${who} đã xác nhận`,
+      dispute: (who) => `${who} đã khiếu nại`,
+      reply: () => 'Nhà cung cấp đã trả lời',
+    },
+    whoAnswers: 'Quản trị viên hoặc kế toán xác nhận hay khiếu nại toàn bộ biên bản.',
+    confirm: 'Xác nhận',
+    confirmTitle: (month) => `Xác nhận ${month.toLowerCase()}?`,
+    confirmText: (amount) =>
+      `Bạn đồng ý với biên bản này và số dư cuối kỳ ${amount}. Xác nhận được lưu cùng tên bạn và thời điểm, và không thể rút lại.`,
+    confirmIt: 'Xác nhận biên bản',
+    confirmed: 'Đã xác nhận biên bản',
+    dispute: 'Khiếu nại',
+    disputeTitle: (month) => `Khiếu nại ${month.toLowerCase()}`,
+    whatIsWrong: 'Nội dung chưa đúng',
+    disputeHint: 'Nhà cung cấp sẽ đọc và trả lời tại đây. Sai sót được điều chỉnh vào tháng đang mở.',
+    disputeRequired: 'Hãy ghi số liệu nào chưa đúng và vì sao.',
+    disputeIt: 'Gửi khiếu nại',
+    disputed: 'Đã gửi khiếu nại cho nhà cung cấp',
+    waiting: (month) => `Biên bản đối soát ${month.toLowerCase()} đang chờ bạn xác nhận`,
+  },
+});
