@@ -20,7 +20,7 @@ export const unitsRefusals = {
   ),
   fee_rule_backdated: refusal(
     409,
-    'This rule would have priced a payment that is already captured. Start it later, and correct past fees with an adjustment.',
-    'Biểu phí này áp dụng cho giao dịch đã thành công. Hãy chọn ngày hiệu lực muộn hơn và điều chỉnh phí đã thu.',
+    'This rule would have priced a payment that is already captured. Start it later, or give it a reason to reprice those payments.',
+    'Biểu phí này áp dụng cho giao dịch đã thành công. Hãy chọn ngày hiệu lực muộn hơn, hoặc nêu lý do để tính lại phí các giao dịch đó.',
   ),
 };
