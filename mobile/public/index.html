@@ -30,12 +30,12 @@
         text-overflow: ellipsis;
       }
       /* Drawn inside the element, so that a scrolling pane cannot clip it. The white line shows it on dark fills. */
-      :focus-visible:not(input, textarea, div[tabindex='-1']) {
+      :focus-visible:not(input, textarea, :is(div, section)[tabindex='-1']) {
         outline: 2px solid #335627;
         outline-offset: -2px;
         box-shadow: inset 0 0 0 4px #fff;
       }
-      div[tabindex='-1']:focus {
+      :is(div, section)[tabindex='-1']:focus {
         outline: none;
       }
     </style>

@@ -10,8 +10,8 @@ import { Touchable, type Props as TouchableProps } from './Touchable';
 
 interface Props extends Omit<TouchableProps, 'children'> {
   label: string;
-  /** One `primary` to a screen. `secondary` is black, `outline` white, and `plain` looks like a link. */
-  kind?: 'primary' | 'secondary' | 'outline' | 'plain' | 'danger';
+  /** The main button of a screen or sheet is `primary`, and green. `outline` is white, and `plain` looks like a link. */
+  kind?: 'primary' | 'outline' | 'plain' | 'danger';
   icon?: IconName;
   /** Shows a spinner and ignores presses, but keeps the focus. */
   busy?: boolean;
@@ -23,7 +23,6 @@ interface Props extends Omit<TouchableProps, 'children'> {
 
 const INKS = {
   primary: colors.white,
-  secondary: colors.white,
   outline: colors.ink,
   plain: colors.green,
   danger: colors.red,
@@ -43,7 +42,6 @@ export function Button({
 }: Props): ReactElement {
   const ink = disabled ? colors.grey : INKS[kind];
   const { control } = useLayout();
-  const dark = kind === 'primary' || kind === 'secondary';
   return (
     <Touchable
       aria-label={iconOnly ? label : undefined}
@@ -59,7 +57,7 @@ export function Button({
         iconOnly && { width: control, paddingHorizontal: 0 },
         style,
       ]}
-      activeStyle={dark ? styles.lifted : undefined}
+      activeStyle={kind === 'primary' ? styles.lifted : undefined}
     >
       {kind === 'primary' && !disabled && <LinearGradient {...gradient} style={styles.fill} />}
       {busy ? (
@@ -95,7 +93,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
     backgroundColor: colors.deepGreen,
   },
-  secondary: { backgroundColor: colors.ink },
   outline: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.lineStrong },
   danger: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.red },
   plain: { paddingHorizontal: space.md },

@@ -18,7 +18,7 @@ function WayBack({ resetErrorBoundary }: FallbackProps): ReactElement {
   const t = useTexts(commonTexts);
   return (
     <EmptyState icon="construct-outline" tone="warning" title={t.crashTitle} hint={t.crashHint}>
-      <Button kind="secondary" icon="refresh" label={t.retry} onPress={() => resetErrorBoundary()} />
+      <Button icon="refresh" label={t.retry} onPress={() => resetErrorBoundary()} />
       <Button kind="plain" label={t.toDashboard} onPress={() => go('dashboard')} />
     </EmptyState>
   );

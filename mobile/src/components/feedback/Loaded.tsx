@@ -45,13 +45,7 @@ export function Loaded<Data>({ query, skeleton = <SkeletonRows />, children }: P
       title={t.loadFailed}
       hint={format.error(query.error)}
     >
-      <Button
-        kind="secondary"
-        icon="refresh"
-        label={t.retry}
-        busy={query.isFetching}
-        onPress={() => query.refetch()}
-      />
+      <Button icon="refresh" label={t.retry} busy={query.isFetching} onPress={() => query.refetch()} />
     </EmptyState>
   );
 }

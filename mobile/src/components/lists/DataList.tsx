@@ -14,7 +14,7 @@ import { Card } from '../cards/Card';
 import { type Loadable, Loaded, useShownData } from '../feedback/Loaded';
 import { SkeletonRows } from '../feedback/Skeleton';
 import { DayHeading } from './DayHeading';
-import { ListRow } from './ListRow';
+import { ListRow, TotalRow } from './ListRow';
 import { PinnedHead, type PinnedHeadRef } from './PinnedHead';
 import { type RowContent, RowParts } from './Row';
 import { type Column, fitColumns, TableCells, TableHead } from './table';
@@ -35,6 +35,8 @@ interface Props<Item> {
   row(item: Item): RowContent | ReactElement;
   /** Wherever they fit, a table of these instead of rows. */
   columns?: readonly Column<Item>[];
+  /** What the items add up to. It stands over them, drawn like one of them. */
+  total?: Item;
   /** From `useSelection`. A press or an arrow key chooses a row, and the chosen one is marked. */
   selection?: Selection;
   /** Instead of a selection: what a press does. */
@@ -63,6 +65,7 @@ export function DataList<Item>({
   keyOf,
   dayOf,
   row,
+  total,
   selection,
   empty,
   header,
@@ -76,7 +79,7 @@ export function DataList<Item>({
   const { dense } = useLayout();
   const [atTop, setAtTop] = useState(true);
   const items = useShownData(query) === undefined ? NO_ITEMS : props.items;
-  const columns = props.columns && fitColumns(props.columns, room, items);
+  const columns = props.columns && fitColumns(props.columns, room, total ? [total, ...items] : items);
   const head = columns && items.length > 0 && <TableHead columns={columns} />;
   const onPress = selection ? (item: Item) => selection.select(keyOf(item)) : props.onPress;
   const chosenIndex = selection?.selected
@@ -109,13 +112,16 @@ export function DataList<Item>({
     pinned.current?.follow(passed, dayAt(list.current.getFirstVisibleIndex()));
   };
 
+  const form = columns ? (dense ? 'dense' : 'table') : 'row';
+  const contentOf = (item: Item): ReactElement =>
+    columns ? <TableCells columns={columns} item={item} /> : rowOf(row(item), room);
   const renderItem = ({ item, index }: { item: Item; index: number }): ReactElement => {
     const day = dayAt(index);
     return (
       <>
         {day && day !== dayAt(index - 1) && <DayHeading day={day} />}
         <ListRow
-          form={columns ? (dense ? 'dense' : 'table') : 'row'}
+          form={form}
           chosen={index === chosenIndex}
           tabStop={!selection || index === Math.max(chosenIndex, 0)}
           onPress={
@@ -126,7 +132,7 @@ export function DataList<Item>({
             })
           }
         >
-          {columns ? <TableCells columns={columns} item={item} /> : rowOf(row(item), room)}
+          {contentOf(item)}
         </ListRow>
       </>
     );
@@ -151,12 +157,11 @@ export function DataList<Item>({
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           ListHeaderComponent={
-            header ? (
-              <>
-                {header}
-                {head}
-              </>
-            ) : null
+            <>
+              {header}
+              {!!header && head}
+              {total && <TotalRow form={form}>{contentOf(total)}</TotalRow>}
+            </>
           }
           ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
           ListFooterComponent={query.isFetchingNextPage ? <SkeletonRows count={2} /> : null}

@@ -45,11 +45,20 @@ export function ListRow({ form, chosen, tabStop, onPress, children }: Props): Re
   );
 }
 
+export function TotalRow({ form, children }: Pick<Props, 'form' | 'children'>): ReactElement {
+  return (
+    <View testID="total-row" style={[styles.row, styles[form], styles.total]}>
+      {children}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   // Rows and table lines are equally tall, so that a change of width keeps the place in the list.
   row: { ...rowLayout, borderBottomWidth: 1, borderColor: colors.line },
   table: { minHeight: size.tableRow, paddingVertical: space.xs + space.xxs },
   dense: { minHeight: size.dense, paddingVertical: space.xs },
+  total: { backgroundColor: colors.band, borderColor: colors.lineStrong },
   chosen: { backgroundColor: colors.greenTint },
   mark: { position: 'absolute', left: 0, top: 0, bottom: 0, width: space.xs, backgroundColor: colors.green },
 });

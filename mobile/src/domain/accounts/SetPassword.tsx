@@ -49,7 +49,7 @@ export function SetPassword({ purpose }: { purpose: LinkPurpose }): ReactElement
       {link ? (
         <>
           <Notice tone="negative" text={format.error(link.error)} />
-          <Button kind="secondary" icon="refresh" label={common.retry} onPress={() => setLink(undefined)} />
+          <Button icon="refresh" label={common.retry} onPress={() => setLink(undefined)} />
         </>
       ) : (
         <SkeletonRows count={2} />

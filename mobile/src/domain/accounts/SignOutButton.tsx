@@ -22,7 +22,7 @@ export function SignOutButton(): ReactElement {
     <>
       {hasUnsent && <Notice tone="warning" text={t.unsentWarning} />}
       <Button
-        kind="secondary"
+        kind="outline"
         icon="log-out-outline"
         label={navigation.signOut}
         onPress={() => void signOut()}

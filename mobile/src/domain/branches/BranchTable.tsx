@@ -50,7 +50,7 @@ function BranchName({ branch }: { branch: Branch | undefined }): ReactElement {
   const terms = useTexts(termTexts);
   if (!branch) return <Text weight="bold">{terms.allBranches}</Text>;
   return (
-    <View style={styles.names}>
+    <View>
       <Text weight="medium">{branch.name}</Text>
       <Note>{branch.isHeadOffice ? `${branch.mid} · ${t.headOffice}` : branch.mid}</Note>
     </View>
@@ -96,12 +96,8 @@ function Stacked({
         <Money amount={line.gross} weight="bold" />
       </View>
       {line.branch && <ShareBar share={line.gross / bestGross} />}
-      <View style={[styles.spread, styles.wrapping]}>
-        {withState && <ActiveFlag branch={line.branch} />}
-        <Note align="right" style={styles.net}>
-          {facts.filter(Boolean).join(' · ')}
-        </Note>
-      </View>
+      <Note>{facts.filter(Boolean).join(' · ')}</Note>
+      {withState && line.branch?.active === false && <ActiveFlag branch={line.branch} />}
     </View>
   );
 }
@@ -125,12 +121,7 @@ export function BranchTable({ byBranch, limit, withState, pressOf }: Props): Rea
     {
       title: terms.branch,
       width: 160,
-      cell: ({ branch, gross }) => (
-        <View style={styles.named}>
-          <BranchName branch={branch} />
-          {branch && <ShareBar share={gross / bestGross} />}
-        </View>
-      ),
+      cell: ({ branch }) => <BranchName branch={branch} />,
     },
     ...(withState
       ? [{ title: terms.status, width: 100, cell: ({ branch }: Line) => <ActiveFlag branch={branch} /> }]
@@ -147,7 +138,16 @@ export function BranchTable({ byBranch, limit, withState, pressOf }: Props): Rea
       width: 90,
       amountOf: (line) => line[field],
       align: 'right',
-      cell: (line) => <Money amount={line[field]} weight={line.branch ? 'medium' : 'bold'} />,
+      cell: (line) => (
+        <>
+          <Money amount={line[field]} weight={line.branch ? 'medium' : 'bold'} />
+          {field === 'gross' && line.branch && (
+            <View style={styles.bar}>
+              <ShareBar share={line.gross / bestGross} />
+            </View>
+          )}
+        </>
+      ),
     })),
   ];
   const columns = fitColumns(allColumns, width, [total, ...lines]);
@@ -176,14 +176,11 @@ export function BranchTable({ byBranch, limit, withState, pressOf }: Props): Rea
 }
 
 const styles = StyleSheet.create({
-  row: { ...rowLayout, paddingVertical: space.sm + space.xxs },
+  row: { ...rowLayout, paddingVertical: space.sm },
   dense: { minHeight: size.touch, paddingVertical: space.xs + space.xxs },
-  names: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
   ruled: { borderBottomWidth: 1, borderColor: colors.line },
-  named: { gap: space.xs + space.xxs, paddingRight: space.md },
-  stack: { flex: 1, gap: space.sm },
+  bar: { width: '100%', maxWidth: 120, marginTop: space.xs },
+  stack: { flex: 1, gap: space.sm, paddingVertical: space.xs },
   spread: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
-  wrapping: { flexWrap: 'wrap', alignItems: 'center', rowGap: space.xs },
   fill: { flex: 1 },
-  net: { flexGrow: 1 },
 });

@@ -27,10 +27,9 @@ import { useTexts } from '@/lib/texts';
 import { Breakdown } from './Breakdown';
 import { DayPane } from './DayPane';
 import { FourFigures } from './FourFigures';
-import { TotalBand } from './TotalBand';
 
 const DEFAULT_DAYS = 30;
-/** In the place of a day: /daily-summary/total. */
+/** In the place of a day: in the row of totals, and in /daily-summary/total. */
 const TOTAL = 'total';
 
 function useColumns(): Column<DaySummary>[] {
@@ -42,11 +41,28 @@ function useColumns(): Column<DaySummary>[] {
     width,
     align: 'right',
     amountOf: (day) => day[name],
-    cell: (day) => <Money amount={day[name]} weight={name === 'net' ? 'bold' : 'regular'} />,
+    cell: (day) => (
+      <Money amount={day[name]} weight={name === 'net' || day.date === TOTAL ? 'bold' : 'regular'} />
+    ),
   });
   return [
-    { title: terms.day, width: 90, cell: ({ date }) => <Text weight="medium">{format.day(date)}</Text> },
-    { title: t.weekday, width: 80, optional: 2, under: terms.day, cell: ({ date }) => format.weekday(date) },
+    {
+      title: terms.day,
+      width: 90,
+      cell: ({ date }) =>
+        date === TOTAL ? (
+          <Text weight="bold">{t.periodTotal}</Text>
+        ) : (
+          <Text weight="medium">{format.day(date)}</Text>
+        ),
+    },
+    {
+      title: t.weekday,
+      width: 80,
+      optional: 2,
+      under: terms.day,
+      cell: ({ date }) => date !== TOTAL && format.weekday(date),
+    },
     { title: t.paid, width: 46, align: 'right', optional: 1, cell: (day) => format.number(day.successCount) },
     figure('gross', 100),
     figure('fees', 80),
@@ -72,15 +88,14 @@ export default function DailySummaryScreen(): ReactElement {
   const days = useShownData(summary)?.items ?? [];
   const totals = sumTotals(days);
 
+  const byMethod = totalsByMethod(days);
+
   const overview = (
     <DetailPane title={format.period(query)} query={summary}>
       <Loaded query={summary}>
-        {() => <Breakdown label={terms.net} totals={totals} byMethod={totalsByMethod(days)} rows={query} />}
+        {() => <Breakdown label={terms.net} totals={totals} byMethod={byMethod} rows={query} />}
       </Loaded>
     </DetailPane>
-  );
-  const periodTotal = days.length > 1 && (
-    <TotalBand title={t.periodTotal} subtitle={format.period(query)} totals={totals} />
   );
 
   return (
@@ -112,17 +127,21 @@ export default function DailySummaryScreen(): ReactElement {
           query={summary}
           items={days}
           keyOf={(day) => day.date}
-          row={(day) => (
-            <FourFigures
-              title={format.day(day.date)}
-              subtitle={`${format.weekday(day.date)} · ${t.paidCount(format.number(day.successCount))}`}
-              totals={day}
-            />
-          )}
+          total={days.length > 1 ? { ...totals, byMethod, date: TOTAL } : undefined}
+          row={(day) =>
+            day.date === TOTAL ? (
+              <FourFigures title={t.periodTotal} subtitle={format.period(query)} totals={day} />
+            ) : (
+              <FourFigures
+                title={format.day(day.date)}
+                subtitle={`${format.weekday(day.date)} · ${t.paidCount(format.number(day.successCount))}`}
+                totals={day}
+              />
+            )
+          }
           columns={useColumns()}
           selection={selection}
           resetKey={JSON.stringify(query)}
-          header={periodTotal}
           empty={<EmptyState icon="calendar-outline" title={terms.noTransactions} hint={t.emptyHint} />}
         />
       </Screen>

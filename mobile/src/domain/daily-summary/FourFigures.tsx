@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
   head: { flexDirection: 'row', gap: space.sm },
   words: { flex: 1, gap: space.xxs },
   net: { alignItems: 'flex-end', gap: space.xxs },
-  parts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, rowGap: space.xs },
+  parts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: space.xs },
   part: { alignItems: 'flex-start', minWidth: '32%' },
   lastPart: { alignItems: 'flex-end', flexGrow: 1 },
 });

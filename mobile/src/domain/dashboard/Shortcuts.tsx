@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Button, cardSurface, CircledIcon, Grid, IconButton, Text, Touchable } from '@/components';
 import { MENU_ICONS } from '@/constants/icons';
 import { dashboardTexts } from '@/constants/texts/dashboard';
@@ -23,13 +23,13 @@ export function Shortcuts(): ReactElement {
       <Button
         testID="shortcuts"
         kind="plain"
-        icon="pin-outline"
+        icon="star-outline"
         label={t.noShortcuts}
         to={{ screen: 'menu' }}
       />
     );
   }
-  const links = (style: object, iconSize: number): ReactElement[] =>
+  const links = (style: ViewStyle, iconSize: number): ReactElement[] =>
     pinned.map(({ key }) => (
       <Touchable key={key} to={{ screen: key }} style={style}>
         <CircledIcon name={MENU_ICONS[key].outline} size={iconSize} />
@@ -42,7 +42,7 @@ export function Shortcuts(): ReactElement {
     return (
       <View testID="shortcuts" role="group" aria-label={t.shortcuts} style={styles.line}>
         {links(styles.beside, 28)}
-        <IconButton icon="pin-outline" label={t.editShortcuts} color={colors.grey} to={{ screen: 'menu' }} />
+        <IconButton icon="star-outline" label={t.editShortcuts} color={colors.grey} to={{ screen: 'menu' }} />
       </View>
     );
   }

@@ -84,7 +84,7 @@ export function usePaymentColumns(): Column<Transaction>[] {
     },
     ...(branches.length > 1 ? [branch] : []),
     { title: terms.method, width: 120, cell: (payment) => terms.methods[payment.method] },
-    { title: t.card, width: 50, optional: 1, under: terms.method, cell: cardEnding },
+    { title: t.card, width: 58, optional: 1, under: terms.method, cell: cardEnding },
     { title: terms.status, width: 125, cell: (payment) => <PaymentStatusBadge status={payment.status} /> },
     { title: terms.amount, width: 110, align: 'right', amountOf: ({ amount }) => amount, cell: amountOf },
     ifTaken('fee', 80, 3),

@@ -39,5 +39,5 @@ export function useListTotals({
   if (!totals || !count) return undefined;
   const payments = from ? terms.payments(count) : `${common.today}: ${terms.payments(count)}`;
   if (status && status !== 'captured') return payments;
-  return `${payments} · ${terms.gross} ${format.money(totals.gross)} · ${terms.fees} ${format.money(totals.fees)}`;
+  return `${payments} · ${terms.gross}\u00a0${format.money(totals.gross)} · ${terms.fees}\u00a0${format.money(totals.fees)}`;
 }

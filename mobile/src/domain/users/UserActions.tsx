@@ -43,7 +43,6 @@ export function UserActions({ user }: Props): ReactElement {
       {!confirming && !!error && <Notice tone="negative" text={error} />}
       {user.active && user.invitationPending && (
         <Button
-          kind="secondary"
           icon="mail-outline"
           label={t.inviteAgain}
           busy={invite.isPending}
@@ -57,7 +56,6 @@ export function UserActions({ user }: Props): ReactElement {
         <Button kind="danger" label={t.deactivate} onPress={() => ask('deactivate')} />
       ) : (
         <Button
-          kind="secondary"
           icon="person-add-outline"
           label={t.reactivate}
           busy={change.isPending}

@@ -37,7 +37,7 @@ export function OpenFileButton({ file }: Props): ReactElement {
   const isWeb = Platform.OS === 'web';
   return (
     <Button
-      kind="secondary"
+      kind="outline"
       icon={isWeb ? 'download-outline' : 'share-outline'}
       label={isWeb ? t.download : common.share}
       disabled={!online}
