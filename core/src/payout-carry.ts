@@ -62,23 +62,33 @@ export function payoutIdOn(book: OpenBook, branchId: string, day: Day): string {
 }
 
 /**
- * The payouts that an open book makes up to a day, oldest first, and the balances held after them.
- * Running figures and the close both come from here, so closing a day changes none of its figures.
+ * The payouts that an open book makes up to a day, one day's at a time and oldest first. It ends with the balances held
+ * after them. Running figures and the close both come from here, so closing a day changes none of its figures.
  */
-export function projectPayouts(book: OpenBook, through: Day): { payouts: Payout[]; balances: Balance[] } {
+export function* projectDays(book: OpenBook, through: Day): Generator<Payout[], Balance[]> {
   const balances = new Map(book.balances.map((balance) => [balance.branchId, balance]));
-  const payouts: Payout[] = [];
   for (const [day, activity] of activityByDay(book, through)) {
-    for (const payout of payoutsOfDay(book, day, activity, balances)) {
-      payouts.push(payout);
+    const payouts = payoutsOfDay(book, day, activity, balances);
+    for (const payout of payouts) {
       for (const line of payout.lines) {
         const amount = payout.amountDue < 0 ? payoutFigures([line]).amountDue : 0;
         if (amount === 0) balances.delete(line.branchId);
         else balances.set(line.branchId, { branchId: line.branchId, day, amount });
       }
     }
+    yield payouts;
   }
-  return { payouts, balances: [...balances.values()] };
+  return [...balances.values()];
+}
+
+/** The same all at once. */
+export function projectPayouts(book: OpenBook, through: Day): { payouts: Payout[]; balances: Balance[] } {
+  const days = projectDays(book, through);
+  const payouts: Payout[] = [];
+  for (let next = days.next(); ; next = days.next()) {
+    if (next.done) return { payouts, balances: next.value };
+    payouts.push(...next.value);
+  }
 }
 
 /** The first day of a mode counts even without activity, because it can release a branch's credit. */

@@ -47,7 +47,7 @@ export const closeDay: Job = {
 
 export async function closeBooks(context: Context, trx: Db, unitIds: string[], through: Day): Promise<void> {
   await lockLedgers(trx, unitIds);
-  const books = await readOpenBooks(trx, unitIds, { activityThrough: through });
+  const books = await readOpenBooks(trx, unitIds, through);
   const payouts = books.flatMap((book) => payoutsToClose(context, book, through));
   const isClosing = sql`unit_id = any(${[...new Set(payouts.map(({ unitId }) => unitId))]}::uuid[])`;
   await storeFinal(trx, payouts, context.clock.now());

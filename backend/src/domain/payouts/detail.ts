@@ -15,7 +15,7 @@ import { found } from '@/lib/errors';
 import { type Visibility, within } from '@/lib/visibility';
 import { Arrivals } from './arrival';
 import { type AnyPayout, finalPayouts, hasVisibleLine } from './final-payouts';
-import { readOpenBook, runningPayouts } from './open-books';
+import { fromRunningPayouts, readOpenBook } from './open-books';
 import { payeeOf } from './payees';
 import { isVisible, present, visibleLines } from './present';
 
@@ -29,8 +29,11 @@ export async function findPayout(
   today: Day,
 ): Promise<{ payout: AnyPayout; book: OpenBook }> {
   const book = await readOpenBook(snapshot, visible.unitId);
+  const { taken } = await fromRunningPayouts(book, today, (payouts) =>
+    payouts.filter((running) => running.id === id && isVisible(running, visible)),
+  );
   const payout =
-    runningPayouts(book, today).find((running) => running.id === id && isVisible(running, visible)) ??
+    taken[0] ??
     (await finalPayouts(snapshot).where('id', '=', id).where(hasVisibleLine(visible)).executeTakeFirst());
   return { payout: found(payout), book };
 }
@@ -110,8 +113,10 @@ async function linesCarriedFrom(
     .where('day', '>', heldDay)
     .where('carriedFromDay', '=', heldDay)
     .execute();
-  const running = runningPayouts(book, today).flatMap(({ day, lines }) =>
-    lines.map((line) => ({ ...line, day })),
+  const { taken } = await fromRunningPayouts(book, today, (payouts) =>
+    payouts.flatMap(({ day, lines }) =>
+      lines.filter((line) => line.carriedFromDay === heldDay).map((line) => ({ ...line, day })),
+    ),
   );
-  return [...final, ...running.filter((line) => line.carriedFromDay === heldDay)];
+  return [...final, ...taken];
 }

@@ -9,7 +9,7 @@ import { inSnapshot } from '@/lib/database/snapshot';
 import { EVERY_UNIT, type ProviderVisibility } from '@/lib/visibility';
 import { Arrivals } from './arrival';
 import { type AnyPayout, finalPayouts, HAS_STATUS, hasVisibleLine, statusOf } from './final-payouts';
-import { readOpenBooks, runningPayouts } from './open-books';
+import { fromRunningPayouts, readOpenBooks } from './open-books';
 import { isVisible, present } from './present';
 
 export interface PayoutFilter extends Paging, OpenPeriod {
@@ -17,8 +17,12 @@ export interface PayoutFilter extends Paging, OpenPeriod {
   overdue?: boolean | undefined;
 }
 
-const keyOf = (payout: AnyPayout): string[] => [payout.day, payout.id];
-const sortKey = (key: string[]): string => key.join();
+type Place = Pick<AnyPayout, 'day' | 'id'>;
+
+function newestFirst(a: Place, b: Place): number {
+  const [first, second] = a.day === b.day ? [a.id, b.id] : [a.day, b.day];
+  return Number(first < second) - Number(first > second);
+}
 
 /** Running and final payouts as one list, newest day first. */
 export async function listPayouts(
@@ -30,13 +34,10 @@ export async function listPayouts(
   const after = readCursor(filter.cursor, z.tuple([day, id]));
   const arrivals = await Arrivals.read(db, today);
   const payouts = await inSnapshot(db, async (snapshot) => [
-    ...(await running(snapshot, visible, filter, arrivals)).filter(
-      (payout) => !after || sortKey(keyOf(payout)) < sortKey(after),
-    ),
+    ...(await running(snapshot, visible, filter, arrivals, after)),
     ...(await final(snapshot, visible, filter, arrivals, after)),
   ]);
-  payouts.sort((a, b) => (sortKey(keyOf(a)) < sortKey(keyOf(b)) ? 1 : -1));
-  const page = toPage(payouts, filter.limit, keyOf);
+  const page = toPage(payouts.sort(newestFirst), filter.limit, (payout) => [payout.day, payout.id]);
   return {
     ...page,
     items: page.items.map((payout) =>
@@ -48,16 +49,25 @@ export async function listPayouts(
 async function running(
   db: Db,
   visible: ProviderVisibility,
-  { from, to, status, overdue }: PayoutFilter,
+  { from, to, status, overdue, limit }: PayoutFilter,
   arrivals: Arrivals,
+  after?: [Day, string],
 ): Promise<AnyPayout[]> {
+  const isWanted = (payout: AnyPayout): boolean =>
+    (visible === EVERY_UNIT || isVisible(payout, visible)) &&
+    (!from || payout.day >= from) &&
+    (!to || payout.day <= to) &&
+    (!status || statusOf(payout) === status) &&
+    (overdue === undefined || arrivals.of(payout).overdue === overdue) &&
+    (!after || newestFirst(payout, { day: after[0], id: after[1] }) > 0);
   const books = await readOpenBooks(db, visible === EVERY_UNIT ? visible : [visible.unitId]);
-  return books
-    .flatMap((book) => runningPayouts(book, arrivals.today))
-    .filter((payout) => visible === EVERY_UNIT || isVisible(payout, visible))
-    .filter((payout) => (!from || payout.day >= from) && (!to || payout.day <= to))
-    .filter((payout) => !status || statusOf(payout) === status)
-    .filter((payout) => overdue === undefined || arrivals.of(payout).overdue === overdue);
+  const pageOfDay = (payouts: AnyPayout[]): AnyPayout[] =>
+    payouts
+      .filter(isWanted)
+      .sort(newestFirst)
+      .slice(0, limit + 1);
+  const ofBooks = await Promise.all(books.map((book) => fromRunningPayouts(book, arrivals.today, pageOfDay)));
+  return ofBooks.flatMap(({ taken }) => taken);
 }
 
 function final(

@@ -1,4 +1,4 @@
-import { type Day, payoutFigures, projectPayouts, sumMoney } from '@merchant-payments/core';
+import { type Day, type Payout, payoutFigures, sumMoney } from '@merchant-payments/core';
 import type { PayoutOutlook } from '@merchant-payments/core/api';
 import { sql } from 'kysely';
 import { LINE_AMOUNT_DUE } from '@/domain/ledger/terms';
@@ -7,7 +7,7 @@ import { inSnapshot } from '@/lib/database/snapshot';
 import { sees, type Visibility, within } from '@/lib/visibility';
 import { Arrivals, IS_OWED } from './arrival';
 import { carryOf } from './detail';
-import { horizonOf, readOpenBook } from './open-books';
+import { fromRunningPayouts, readOpenBook } from './open-books';
 import { isVisible, visibleLines } from './present';
 
 /** Unpaid payouts of one day that are above zero. `amountDue` is that of their visible lines. */
@@ -23,13 +23,9 @@ export function payoutOutlook(db: Db, visible: Visibility, today: Day): Promise<
   return inSnapshot(db, async (snapshot) => {
     const book = await readOpenBook(snapshot, visible.unitId);
     const arrivals = await Arrivals.read(snapshot, today);
-    const { payouts, balances } = projectPayouts(book, horizonOf(book, today));
-    const running = payouts
-      .filter((payout) => payout.amountDue > 0 && isVisible(payout, visible))
-      .map((payout): Owed => {
-        const { amountDue } = payoutFigures(visibleLines(payout, visible));
-        return { ...payout, ids: [payout.id], amountDue, final: false };
-      });
+    const { taken: running, balances } = await fromRunningPayouts(book, today, (payouts) =>
+      runningOwed(payouts, visible),
+    );
     const owed = [...(await finalOwed(snapshot, visible)), ...running]
       .map((group) => ({ ...group, expectedOn: arrivals.expectedOn(group) }))
       .sort((a, b) => a.expectedOn.localeCompare(b.expectedOn));
@@ -60,6 +56,13 @@ function totalOf(groups: Owed[]): { amountDue: number; ids: string[] } {
     amountDue: sumMoney(groups.map((group) => group.amountDue)),
     ids: groups.flatMap((group) => group.ids),
   };
+}
+
+function runningOwed(payoutsOfDay: Payout[], visible: Visibility): Owed[] {
+  const owed = payoutsOfDay.filter((payout) => payout.amountDue > 0 && isVisible(payout, visible));
+  const { amountDue } = payoutFigures(owed.flatMap((payout) => visibleLines(payout, visible)));
+  const ids = owed.map((payout) => payout.id);
+  return owed.slice(0, 1).map(({ day, delayDays }) => ({ ids, day, delayDays, amountDue, final: false }));
 }
 
 async function finalOwed(db: Db, visible: Visibility): Promise<Owed[]> {

@@ -16,7 +16,7 @@ import type { Db } from '@/lib/database/connect';
 import { inSnapshot } from '@/lib/database/snapshot';
 import { type Visibility, within } from '@/lib/visibility';
 import { HAS_STATUS, hasVisibleLine, statusOf } from './final-payouts';
-import { readOpenBook, runningPayouts } from './open-books';
+import { fromRunningPayouts, readOpenBook } from './open-books';
 import { isVisible, visibleLines } from './present';
 
 interface Sums extends ActivityTerms {
@@ -37,18 +37,20 @@ export function payoutStatement(
 ): Promise<PayoutStatement> {
   return inSnapshot(db, async (snapshot) => {
     const sums = await storedSums(snapshot, visible, period);
-    const running = runningPayouts(await readOpenBook(snapshot, visible.unitId), today).filter(
-      (payout) => payout.day >= period.from && payout.day <= period.to && isVisible(payout, visible),
-    );
-    const coming = running.filter((payout) => statusOf(payout) === 'expected');
+    const book = await readOpenBook(snapshot, visible.unitId);
+    const { taken: days } = await fromRunningPayouts(book, today, (payouts) => {
+      const running = payouts.filter(
+        (payout) => payout.day >= period.from && payout.day <= period.to && isVisible(payout, visible),
+      );
+      const coming = running.filter((payout) => statusOf(payout) === 'expected');
+      const { amountDue } = payoutFigures(coming.flatMap((payout) => visibleLines(payout, visible)));
+      return [{ amountDue, heldCount: running.length - coming.length }];
+    });
     return {
       ...balancesOf([{ ...sums, openingBalance: sumMoney([sums.earnedBefore, -sums.paidBefore]) }]),
       feeVat: sums.feeVat,
-      expected: sumMoney([
-        sums.unpaid,
-        payoutFigures(coming.flatMap((payout) => visibleLines(payout, visible))).amountDue,
-      ]),
-      heldCount: sums.heldCount + running.length - coming.length,
+      expected: sumMoney([sums.unpaid, ...days.map((day) => day.amountDue)]),
+      heldCount: days.reduce((count, day) => count + day.heldCount, sums.heldCount),
     };
   });
 }
