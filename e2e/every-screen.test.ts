@@ -48,7 +48,7 @@ beforeAll(async () => {
   const failed = await merchant.pay({ ...largest(1), status: 'failed', failureCode: '51' });
   await sandbox.report({ ...failed, id: undefined, status: 'success' });
   const refund = await merchant.refund(payment, 88_888_888_000);
-  await merchant.cashier(0, true);
+  const approval = await (await merchant.cashier(0, true)).askForApproval(payment, 11_111_111_000);
   await sandbox.nextDay();
   await sandbox.run('close-day');
 
@@ -58,6 +58,8 @@ beforeAll(async () => {
     ...Object.fromEntries(MENU_KEYS.map((key) => [key, `/${key}`])),
     transaction: `/transactions/${payment.id}`,
     refund: `/refunds/${refund.id}`,
+    'refunds-by-requester': '/refunds/by-requester',
+    approval: `/refunds/${approval.body.id}?view=approvals`,
     day: `/daily-summary/${day}`,
     payout: `/payouts/${payout.id}`,
     discrepancy: `/reconciliation/${discrepancy.id}`,

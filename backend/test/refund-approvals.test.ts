@@ -3,6 +3,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@merchant-payments/core';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { useSandboxWithBank } from './support/bank';
 import { createMerchant, PASSWORD } from './support/merchant';
+import { csvRecords, download, makeFile } from './support/recon-files';
 import { vietnamInstant } from './support/sandbox';
 
 const { sandbox, bank } = useSandboxWithBank();
@@ -180,6 +181,10 @@ describe('a request for approval', () => {
       },
       { action: 'approval_requested', userId: cashier.id, details: { amount: 200_000 } },
     ]);
+    expect(csvRecords(await download(await makeFile(admin))).at(-1)).toMatchObject({
+      requested_by: cashier.email,
+      approved_by: (refund.approvedBy === admin.id ? admin : colleague).email,
+    });
     expect((await sandbox.provider.post('/provider/verify')).differences).toEqual([]);
   });
 

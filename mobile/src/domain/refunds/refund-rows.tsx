@@ -32,7 +32,7 @@ export function useRefundColumns(isByDay: boolean): Column<Refund>[] {
   const format = useFormat();
   const time = useTimeColumn();
   return [
-    isByDay ? time : { ...time, width: 100, cell: (refund) => format.when(refund.createdAt) },
+    isByDay ? time : { ...time, width: 135, cell: (refund) => format.when(refund.createdAt) },
     { title: terms.orderId, width: 175, cell: (refund) => <Identifier>{refund.orderId}</Identifier> },
     { title: t.reason, width: 275, optional: 1, under: terms.orderId, cell: (refund) => refund.reason },
     {

@@ -21,6 +21,7 @@ import { userTexts } from '@/constants/texts/users';
 import { useAddress } from '@/lib/address';
 import { useWholeList } from '@/lib/api/hooks';
 import { useBranches } from '@/lib/branches';
+import { useFormat } from '@/lib/format';
 import { matches } from '@/lib/matching';
 import { useSelection } from '@/lib/selection';
 import { useUser } from '@/lib/session';
@@ -37,6 +38,7 @@ export default function UsersScreen(): ReactElement {
   const common = useTexts(commonTexts);
   const terms = useTexts(termTexts);
   const { screens } = useTexts(navigationTexts);
+  const format = useFormat();
   const me = useUser();
   const { scopeName } = useBranches();
   const selection = useSelection();
@@ -48,6 +50,11 @@ export default function UsersScreen(): ReactElement {
   const found = users.items.filter((user) =>
     matches(q, user.name, user.email, terms.roles[user.role], scopeName(user.branchId)),
   );
+
+  const refundRightOf = (user: Account): string => {
+    if (!mayRefund(user)) return common.no;
+    return user.refundLimit === null ? common.yes : t.aDay(format.money(user.refundLimit));
+  };
 
   const columns: Column<Account>[] = [
     { title: terms.user, width: 230, cell: (user) => <Text weight="medium">{nameOf(user)}</Text> },
@@ -62,9 +69,9 @@ export default function UsersScreen(): ReactElement {
     },
     {
       title: terms.refunds,
-      width: 70,
+      width: 150,
       optional: 1,
-      cell: (user) => (mayRefund(user) ? common.yes : common.no),
+      cell: refundRightOf,
     },
     { title: terms.status, width: 110, cell: (user) => <UserState user={user} /> },
   ];

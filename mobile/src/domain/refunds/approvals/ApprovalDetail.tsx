@@ -14,6 +14,7 @@ import {
   useShownData,
 } from '@/components';
 import { METHOD_ICONS } from '@/constants/icons';
+import { approvalPageTexts } from '@/constants/texts/approval-pages';
 import { approvalTexts } from '@/constants/texts/approvals';
 import { refundTexts } from '@/constants/texts/refunds';
 import { termTexts } from '@/constants/texts/terms';
@@ -37,7 +38,7 @@ interface Props {
 }
 
 export function ApprovalDetail({ id }: { id: string }): ReactElement {
-  const t = useTexts(approvalTexts);
+  const t = useTexts(approvalPageTexts);
   const userId = useUser().id;
   const query = useCall(
     'GET /refund-approvals/:id',
@@ -82,7 +83,7 @@ export function ApprovalDetail({ id }: { id: string }): ReactElement {
 
 /** Why approving a waiting request would be refused now. */
 function useObstacle(approval: RefundApproval | undefined, payment: Props['payment']): string | undefined {
-  const t = useTexts(approvalTexts);
+  const t = useTexts(approvalPageTexts);
   const { obstacles } = useTexts(refundTexts);
   const language = useLanguage();
   if (approval?.status !== 'waiting' || !payment) return undefined;
@@ -94,7 +95,7 @@ function useObstacle(approval: RefundApproval | undefined, payment: Props['payme
 }
 
 function Standing({ approval }: Pick<Props, 'approval'>): ReactElement {
-  const t = useTexts(approvalTexts);
+  const t = useTexts(approvalPageTexts);
   const format = useFormat();
   const standing = useStanding();
   const { status, amount, lapsesAt, declineReason, mayDecide } = approval;
@@ -111,11 +112,11 @@ function Standing({ approval }: Pick<Props, 'approval'>): ReactElement {
 }
 
 function WhoDecides({ approval }: Pick<Props, 'approval'>): ReactNode {
-  const t = useTexts(approvalTexts);
+  const { whoCanApprove } = useTexts(approvalTexts);
   const user = useUser();
   const language = useLanguage();
   const { approvers } = useAllowance(approval.branchId, approval.amount);
-  if (user.id === approval.requestedBy) return approvers && <Text>{t.whoCanApprove(approvers)}</Text>;
+  if (user.id === approval.requestedBy) return approvers && <Text>{whoCanApprove(approvers)}</Text>;
   return mayRefund(user) && <Text>{errorMessage({ code: 'above_own_limit' }, language)}</Text>;
 }
 
@@ -141,7 +142,7 @@ function Facts({ approval }: Pick<Props, 'approval'>): ReactElement {
 
 function Links({ approval, payment }: Props & { payment: TransactionDetail }): ReactElement {
   const t = useTexts(refundTexts);
-  const { paidOn } = useTexts(approvalTexts);
+  const { paidOn } = useTexts(approvalPageTexts);
   const format = useFormat();
   const whereabouts = useWhereabouts();
   const refund = payment.refunds.find(({ id }) => id === approval.refundId);

@@ -17,6 +17,7 @@ import {
   useTimeColumn,
 } from '@/components';
 import { MENU_ICONS } from '@/constants/icons';
+import { approvalPageTexts } from '@/constants/texts/approval-pages';
 import { approvalTexts } from '@/constants/texts/approvals';
 import { navigationTexts } from '@/constants/texts/navigation';
 import { refundTexts } from '@/constants/texts/refunds';
@@ -34,7 +35,8 @@ import { ApprovalDetail } from './ApprovalDetail';
 const inkOf = ({ status }: RefundApproval): string => tones[APPROVAL_LOOKS[status].tone].text;
 
 export function ApprovalList(): ReactElement {
-  const t = useTexts(approvalTexts);
+  const t = useTexts(approvalPageTexts);
+  const { statuses, title } = useTexts(approvalTexts);
   const terms = useTexts(termTexts);
   const { screens } = useTexts(navigationTexts);
   const [params] = useAddress();
@@ -50,10 +52,10 @@ export function ApprovalList(): ReactElement {
   );
   return (
     <ListDetail selection={selection} detail={(id) => <ApprovalDetail id={id} />}>
-      <Screen fixed title={t.title} subtitle={t.subtitle} query={list} actions={toRefunds}>
+      <Screen fixed title={title} subtitle={t.subtitle} query={list} actions={toRefunds}>
         <FilterBar
           filters={[
-            { kind: 'choice', param: 'status', label: terms.status, options: optionsOf(t.statuses) },
+            { kind: 'choice', param: 'status', label: terms.status, options: optionsOf(statuses) },
             { kind: 'scope' },
           ]}
         />

@@ -2,6 +2,7 @@ import { MAX_REASON_LENGTH, MIN_REASON_LENGTH, reasonFits, reasonLength } from '
 import type { RefundApproval, TransactionDetail } from '@merchant-payments/core/api';
 import { type ReactElement, useState } from 'react';
 import { Button, ButtonRow, Figure, PasswordField, Text, TextField } from '@/components';
+import { approvalPageTexts } from '@/constants/texts/approval-pages';
 import { approvalTexts } from '@/constants/texts/approvals';
 import { refundRequestTexts } from '@/constants/texts/refund-requests';
 import { call } from '@/lib/api/client';
@@ -23,7 +24,7 @@ interface Props {
 type SheetProps = Pick<Props, 'approval'> & { onClose(): void };
 
 export function Decide({ approval, payment }: Props): ReactElement {
-  const t = useTexts(approvalTexts);
+  const t = useTexts(approvalPageTexts);
   const online = useOnline();
   const [choice, setChoice] = useState<'approve' | 'decline'>();
   if (choice === 'approve' && !payment) setChoice(undefined);
@@ -56,7 +57,8 @@ function ApproveSheet({
   payment,
   onClose,
 }: SheetProps & { payment: TransactionDetail }): ReactElement {
-  const t = useTexts(approvalTexts);
+  const t = useTexts(approvalPageTexts);
+  const { decidedBy } = useTexts(approvalTexts);
   const words = useTexts(refundRequestTexts);
   const format = useFormat();
   const userId = useUser().id;
@@ -70,7 +72,7 @@ function ApproveSheet({
     void decision.send(async () => {
       const input = { params: { id: approval.id }, body: { password } };
       const { approvedBy, approvedByName } = await call('POST /refund-approvals/:id/approve', input);
-      return approvedBy === userId ? t.youApproved(amount) : t.decidedBy.approved(approvedByName ?? '');
+      return approvedBy === userId ? t.youApproved(amount) : decidedBy.approved(approvedByName ?? '');
     });
   };
   const field = (
@@ -104,7 +106,8 @@ function ApproveSheet({
 }
 
 function DeclineSheet({ approval, onClose }: SheetProps): ReactElement {
-  const t = useTexts(approvalTexts);
+  const t = useTexts(approvalPageTexts);
+  const { decidedBy } = useTexts(approvalTexts);
   const words = useTexts(refundRequestTexts);
   const decision = useDecision(onClose);
   const [reason, setReason] = useState('');
@@ -115,7 +118,7 @@ function DeclineSheet({ approval, onClose }: SheetProps): ReactElement {
     void decision.send(async () => {
       const input = { params: { id: approval.id }, body: { reason } };
       const { decidedByName } = await call('POST /refund-approvals/:id/decline', input);
-      return t.decidedBy.declined(decidedByName ?? '');
+      return decidedBy.declined(decidedByName ?? '');
     });
   };
   const field = (

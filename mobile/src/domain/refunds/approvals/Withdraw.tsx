@@ -1,7 +1,7 @@
 import type { RefundApproval } from '@merchant-payments/core/api';
 import { type ReactElement, useState } from 'react';
 import { Button, Text } from '@/components';
-import { approvalTexts } from '@/constants/texts/approvals';
+import { approvalPageTexts } from '@/constants/texts/approval-pages';
 import { call } from '@/lib/api/client';
 import { useOnline } from '@/lib/connection';
 import { useTexts } from '@/lib/texts';
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function Withdraw({ approval }: Props): ReactElement {
-  const t = useTexts(approvalTexts);
+  const t = useTexts(approvalPageTexts);
   const online = useOnline();
   const [isAsking, setAsking] = useState(false);
   return (
@@ -25,7 +25,7 @@ export function Withdraw({ approval }: Props): ReactElement {
 }
 
 function WithdrawSheet({ approval: { id }, onClose }: Props & { onClose(): void }): ReactElement {
-  const t = useTexts(approvalTexts);
+  const t = useTexts(approvalPageTexts);
   const decision = useDecision(onClose);
   const withdraw = (): void =>
     void decision.send(() =>

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { approvalTexts } from '@/constants/texts/approvals';
+import { approvalPageTexts } from '@/constants/texts/approval-pages';
 import { isRefusal, isTransient } from '@/lib/api/errors';
 import { invalidate } from '@/lib/api/query-client';
 import { useFormat } from '@/lib/format';
@@ -16,7 +16,7 @@ export interface Decision {
 
 /** For a sheet that sends one decision. The user is told how it ended even if they have closed the sheet by then. */
 export function useDecision(onDone: () => void): Decision {
-  const t = useTexts(approvalTexts);
+  const t = useTexts(approvalPageTexts);
   const format = useFormat();
   const [shown, setShown] = useState<Omit<Decision, 'send'>>({ isSending: false, failure: undefined });
   const sheet = useRef({ isOpen: true, isSending: false });
