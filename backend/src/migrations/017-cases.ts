@@ -137,6 +137,7 @@ alter table discrepancies
     end
   );
 create index discrepancies_of_reference on discrepancies (gateway_ref);
+create index accepted_of_day on discrepancies (unit_id, day) where resolved_at is not null and ended_at is null;
 create index open_for_provider on discrepancies (detected_at, id) where ended_at is null and closed_at is null;
 
 create table discrepancy_comments (

@@ -3,7 +3,17 @@ import { describe, expect, test } from 'vitest';
 import { outputOf, runCommand } from '../support/command';
 import { createMerchant } from '../support/merchant';
 import { randomName, useSandbox, vietnamInstant } from '../support/sandbox';
-import { charge, failure, newKey, openBooks, tryToCorrect } from './books';
+import {
+  addChargeback,
+  charge,
+  failure,
+  newKey,
+  openBooks,
+  refundRow,
+  returnRefund,
+  tryToCorrect,
+  winChargeback,
+} from './books';
 
 const sandbox = useSandbox();
 
@@ -63,6 +73,20 @@ describe('comments', () => {
     expect((await say(admin, ids, 'Thêm nữa')).code).toBe('too_many_comments');
     await closeByProvider(ids);
     expect(await read()).toMatchObject({ state: 'accepted' });
+  });
+
+  test('stay with their unit when a reference turns out to be another’s', async () => {
+    const books = await openBooks(sandbox);
+    const other = await createMerchant(sandbox);
+    const payment = other.report();
+    await books.load([{ ...charge(payment), type: 'chargeback' }]);
+    await say(books.admin, [(await books.open())[0].id], 'Không phải của chúng tôi');
+    await sandbox.report(payment);
+    await books.check();
+    expect(await other.admin.list('/discrepancies')).toMatchObject([
+      { cause: 'chargeback_unpaired', commentCount: 0 },
+    ]);
+    expect(await books.resolved()).toMatchObject([{ state: 'ended', transactionId: null, commentCount: 1 }]);
   });
 });
 
@@ -203,6 +227,42 @@ describe('what the provider records', () => {
     });
     await books.check();
     expect(await books.recon()).toMatchObject({ mismatched: 2, unchecked: 0, uncheckedAmount: 0 });
+  });
+
+  test('a chargeback, its reversal and a returned refund each end the discrepancy of their row', async () => {
+    const books = await openBooks(sandbox);
+    const payment = await books.merchant.pay();
+    const refund = await books.merchant.refund(payment, 100_000);
+    await books.load([
+      ...[
+        charge(payment),
+        refundRow(payment, 100_000),
+        { ...charge(payment, 100_000), type: 'refund_returned' },
+      ],
+      ...[charge(payment, -300_000), { ...charge(payment, 300_000), type: 'chargeback_won' }],
+    ]);
+    const suggested = (await books.forProvider()).map(
+      ({ cause, suggestion }) => `${cause} ${suggestion.action}`,
+    );
+    expect(suggested.sort()).toEqual([
+      'chargeback_won_unpaired win_chargeback',
+      'refund_came_back return_refund',
+      'refund_unpaired add_chargeback',
+    ]);
+    await returnRefund(sandbox, refund);
+    await winChargeback(sandbox, await addChargeback(sandbox, payment, 300_000));
+    await books.check();
+    const endings = (await books.resolved()).map(({ cause, correction }) => [
+      cause,
+      correction.kind,
+      correction.difference,
+    ]);
+    expect(endings.sort()).toEqual([
+      ['chargeback_won_unpaired', 'chargeback_won', 300_000],
+      ['refund_came_back', 'refund_returned', 100_000],
+      ['refund_unpaired', 'chargeback', -300_000],
+    ]);
+    expect(await books.recon()).toMatchObject({ matched: 1, byDay: [{ state: 'clean' }] });
   });
 
   test('a capture is not suggested once a reversal is ordered', async () => {

@@ -21,6 +21,9 @@ const bankRow = weighted(
   [2, rowOf('payment', WRONG_AMOUNT)],
   [2, constant({ type: 'payment', status: 'failed', amount: AMOUNT })],
   [8, rowOf('refund', AMOUNT, 20_000, 30_000, CHARGEBACK)],
+  [1, rowOf('refund_returned', 20_000, 30_000)],
+  [1, rowOf('chargeback', CHARGEBACK)],
+  [1, rowOf('chargeback_won', CHARGEBACK)],
 );
 const reference = nat(REFERENCES - 1);
 const step = weighted(

@@ -9,8 +9,8 @@ import { type Visibility, within } from '@/lib/visibility';
 
 export type Subject = 'payments' | 'refunds';
 
-/** `all` and `pending` are of payments. `open` and `missing` are the parts of `mismatched` that nobody has accepted. */
-export type Measure = CheckStatus | 'all' | 'pending' | 'open' | 'missing';
+/** `all` and `pending` are of payments. `missing` and `accepted` are parts of `mismatched`. */
+export type Measure = CheckStatus | 'all' | 'pending' | 'missing' | 'accepted';
 
 export interface DayCount extends Counted {
   day: Day;
@@ -23,12 +23,18 @@ export function checkedDays(visible: Visibility): RawBuilder<unknown> {
   return sql`checked_days where ${within(visible, 'checked_days')} and branch_id is ${sql.raw(visible.branchId ? 'not null' : 'null')}`;
 }
 
+function hasOpen(paymentId: string, condition: RawBuilder<unknown>): RawBuilder<boolean> {
+  return sql`exists (
+    select from discrepancies other where other.payment_id = ${sql.ref(paymentId)} and resolved_at is null and ${condition})`;
+}
+
 /** Payments that were corrected since the last check, each as that check saw it. */
 function correctedSince(visible: Visibility): RawBuilder<unknown> {
   return sql`
     select distinct on (p.id) p.id, p.day, captured_before,
       case when p.status in ('failed', 'cancelled') then 0 else p.amount end as captured_now,
-      coalesce(e.status, case when seen.covered and revision_before <= seen.revision then 'matched' end) as status
+      coalesce(e.status, case when seen.covered and revision_before <= seen.revision then 'matched' end) as status,
+      ${hasOpen('p.id', sql`cause = 'payment_not_listed'`)} as is_missing
     from check_queue q
     join payments p on p.id = q.payment_id
     left join check_exceptions e on e.payment_id = p.id
@@ -41,16 +47,20 @@ function correctedSince(visible: Visibility): RawBuilder<unknown> {
 /** Refunds that have succeeded or been returned since the last check, with what it counted them as. */
 function refundsSince(visible: Visibility): RawBuilder<unknown> {
   return sql`
-    select r.day, r.amount, r.status = 'succeeded' as counts_now, seen.status
+    select r.day, r.amount, r.status = 'succeeded' as counts_now, seen.status,
+      ${hasOpen('r.payment_id', sql`cause = 'refund_not_listed' and refund_id = r.id`)} as is_missing
     from refunds r left join checked_refunds seen on seen.refund_id = r.id and not is_returned
     where ${within(visible, 'r')} and r.id = any (array(
       select cause_id from check_queue where unit_id = ${visible.unitId} and event in ('refund', 'refund_returned')))`;
 }
 
-/** A subject and measure may have several rows on a day, some of them negative. They add up. */
+/**
+ * A subject and measure may have several rows on a day, some of them negative. They add up.
+ * What is missing is counted with the discrepancies, and here only put right for what has changed since.
+ */
 export async function countByDay(db: Db, visible: Visibility, period: Period): Promise<DayCount[]> {
   const inPeriod = sql`day between ${period.from} and ${period.to}`;
-  const isOpen = sql`${within(visible, 'd')} and d.resolved_at is null and d.${inPeriod}`;
+  const isAccepted = sql`${within(visible, 'd')} and d.resolved_at is not null and d.ended_at is null and d.${inPeriod}`;
   const { rows } = await sql<DayCount>`
     with corrected as materialized (${correctedSince(visible)}),
     new_refunds as materialized (${refundsSince(visible)}),
@@ -59,20 +69,17 @@ export async function countByDay(db: Db, visible: Visibility, period: Period): P
         sum(gross) as gross, sum(pending_count) as pending
       from ${methodTotals(visible, period)} group by day
     ),
-    open_payments as (
-      select e.day, bool_or(cause = 'payment_not_listed') as is_missing,
-        max(coalesce(corrected.captured_now, e.captured_amount)) as amount
+    accepted_payments as (
+      select distinct e.payment_id, e.day, coalesce(corrected.captured_now, e.captured_amount) as amount
       from discrepancies d
-      join check_exceptions e on (e.unit_id, e.day, e.payment_id) = (d.unit_id, d.day, d.payment_id)
+      join check_exceptions e on (e.day, e.payment_id) = (d.day, d.payment_id)
       left join corrected on corrected.id = e.payment_id
-      where ${isOpen} and d.refund_id is null and e.status = 'mismatched'
-      group by e.payment_id
+      where ${isAccepted} and d.refund_id is null and e.status = 'mismatched'
+        and not ${hasOpen('e.payment_id', sql`other.refund_id is null and other.day = e.day`)}
     ),
-    open_refunds as (
-      select r.day, bool_or(cause = 'refund_not_listed') as is_missing, r.amount
-      from discrepancies d join refunds r on r.id = d.refund_id
-      where ${isOpen} and d.refund_id is not null and r.status = 'succeeded'
-      group by r.id
+    accepted_refunds as (
+      select r.day, r.amount from discrepancies d join refunds r on r.id = d.refund_id
+      where ${isAccepted} and r.status = 'succeeded'
     )
     select day, 'payments' as subject, 'all' as measure, count::bigint, gross::bigint as amount from totals
     union all
@@ -91,9 +98,13 @@ export async function countByDay(db: Db, visible: Visibility, period: Period): P
       union all
       select day, 'refunds', coalesce(status, 'unchecked'), 1, amount from new_refunds where counts_now
       union all
-      select day, 'payments', case when is_missing then 'missing' else 'open' end, 1, amount from open_payments
+      select day, 'payments', 'missing', 0, captured_now - captured_before from corrected where is_missing
       union all
-      select day, 'refunds', case when is_missing then 'missing' else 'open' end, 1, amount from open_refunds
+      select day, 'refunds', 'missing', -1, -amount from new_refunds where is_missing and not counts_now
+      union all
+      select day, 'payments', 'accepted', 1, amount from accepted_payments
+      union all
+      select day, 'refunds', 'accepted', 1, amount from accepted_refunds
     ) singly
     where ${inPeriod}
     group by 1, 2, 3

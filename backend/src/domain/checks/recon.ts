@@ -31,8 +31,8 @@ export function getRecon(
   query: Period & DiscrepancyFilters,
 ): Promise<Recon> {
   return inSnapshot(db, async (snapshot) => {
-    const counts = await countByDay(snapshot, visible, query);
     const discrepancies = await countDiscrepancies(snapshot, visible, query);
+    const counts = [...(await countByDay(snapshot, visible, query)), ...discrepancies.flatMap(asMissing)];
     const [payments, refunds] = [tallyOf(counts, 'payments'), tallyOf(counts, 'refunds')];
     const bankOnly = discrepancies.filter(({ cause }) => CAUSE_RULES[cause].about === 'row');
     return {
@@ -54,6 +54,13 @@ export function getRecon(
       discrepancies: await listDiscrepancies(snapshot, visible, query),
     };
   });
+}
+
+/** A payment or refund has one such discrepancy at most, and its whole amount is at stake. */
+function asMissing({ day, cause, open, amountAtStake }: DiscrepancyCount): DayCount[] {
+  if (CAUSE_RULES[cause].kind !== 'missing_in_bank') return [];
+  const subject = CAUSE_RULES[cause].about === 'refund' ? 'refunds' : 'payments';
+  return [{ day, subject, measure: 'missing', count: open, amount: amountAtStake }];
 }
 
 function sumOf<Field extends string>(rows: readonly Record<Field, number>[], field: Field): number {
@@ -78,9 +85,9 @@ function tallyOf(counts: DayCount[], subject: Subject): Tally {
   };
   return {
     matched: line('matched'),
-    mismatched: line('open'),
+    mismatched: line('mismatched', 'missing', 'accepted'),
     missing: line('missing'),
-    accepted: line('mismatched', 'open', 'missing'),
+    accepted: line('accepted'),
     unchecked: subject === 'payments' ? line('all', 'matched', 'mismatched') : line('unchecked'),
   };
 }
