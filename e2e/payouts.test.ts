@@ -208,7 +208,7 @@ describe('a paid day, a held day, and the day that takes up its balance', () => 
     await screenshot(page, `payouts-${size}`);
     await expectAccessible(page);
     if (size === 'phone') {
-      await page.getByTestId('paid').click();
+      await page.getByTestId('coming').click();
       await see(page.getByTestId('statement'), /488.900/);
       await screenshot(page, 'payouts-overview');
       await page.goBack();

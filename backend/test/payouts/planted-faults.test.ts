@@ -2,15 +2,12 @@ import { beforeAll, expect, test } from 'vitest';
 import { bodyOf, providerOf } from '../corrections/helpers';
 import { useSandboxWithBank } from '../support/bank';
 import { createMerchant } from '../support/merchant';
+import { tamper } from '../support/tamper';
 
 const { sandbox } = useSandboxWithBank();
 const differences = async () => (await sandbox.provider.post('/provider/verify')).differences.join('\n');
 
-/** As someone with the database's own password could, past the triggers that would refuse it. */
-const alter = (change: string, by: number) =>
-  sandbox.sql(
-    `do $$ begin set local session_replication_role = replica; ${change.replaceAll('$1', `(${by})`)}; end $$`,
-  );
+const alter = (change: string, by: number) => tamper(sandbox, change.replaceAll('$1', `(${by})`));
 
 // A day to pay, a day that is held, a day that takes its balance up, and an open day.
 beforeAll(async () => {

@@ -85,6 +85,8 @@ export function usePayoutCells(payouts: readonly Settlement[]): Cells {
   const grouped = new Set(payouts.map(({ periodDate }) => periodDate)).size < payouts.length;
   const statusOf = (payout: Settlement): string =>
     payout.final ? wordsOf(payout).status : `${wordsOf(payout).status} · ${t.running}`;
+  const datedStatusOf = (payout: Settlement): string =>
+    payout.paidOn ? `${statusOf(payout)} · ${format.shortDay(payout.paidOn)}` : statusOf(payout);
   const day: Column<Settlement> = {
     title: terms.day,
     width: 95,
@@ -126,24 +128,21 @@ export function usePayoutCells(payouts: readonly Settlement[]): Cells {
       {
         title: terms.status,
         width: 160,
-        cell: (payout) => <StatusBadge label={statusOf(payout)} tone={wordsOf(payout).tone} />,
+        cell: (payout) => <StatusBadge label={datedStatusOf(payout)} tone={wordsOf(payout).tone} />,
       },
       {
-        title: t.arrival,
-        width: 160,
+        title: t.transfer,
+        width: 135,
         optional: 1,
         under: terms.status,
-        cell: (payout) => wordsOf(payout).arrival ?? '',
-      },
-      {
-        title: terms.bankRef,
-        width: 125,
-        optional: 1,
-        cell: ({ bankRef }) => (
-          <Identifier weight="regular" color={colors.grey}>
-            {bankRef ?? '–'}
-          </Identifier>
-        ),
+        cell: (payout) =>
+          payout.bankRef ? (
+            <Identifier weight="regular" color={colors.grey}>
+              {payout.bankRef}
+            </Identifier>
+          ) : (
+            (wordsOf(payout).arrival ?? '')
+          ),
       },
       term('gross', 100),
       term('fees', 80),
