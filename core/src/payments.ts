@@ -24,15 +24,8 @@ export const STATUS_FILTERS = ['captured', ...PAYMENT_STATUSES] as const;
 export const PENDING_LIMIT_MS = 15 * MINUTE_MS;
 export const FUTURE_TOLERANCE_MS = 5 * MINUTE_MS;
 
-const LINE_FAILURE_CODES = new Set(['LINE_ERROR', 'TIMEOUT', '68', '90', '91', '96']);
-
 export function isCaptured(status: PaymentStatus): boolean {
   return (CAPTURED_STATUSES as readonly PaymentStatus[]).includes(status);
-}
-
-/** A failure of the line rather than a refusal: the customer may have been charged all the same. */
-export function isLineFailure(failureCode: string | null): boolean {
-  return failureCode !== null && LINE_FAILURE_CODES.has(failureCode.toUpperCase());
 }
 
 /** What a gateway's report does to a payment that is already known. The first final status stands. */

@@ -1,7 +1,6 @@
 import type { Day } from '@merchant-payments/core';
-import type { ResultRow } from '@merchant-payments/core/api';
+import type { DateOrder, ResultRow } from '@merchant-payments/core/api';
 import { codeIn } from '@/domain/transfers/memo';
-import type { DateOrder } from '@merchant-payments/core/api';
 import { textOf, wordKey } from '@/lib/file-reader/cells';
 import { quoted, unreadable } from '@/lib/file-reader/problems';
 import { readSmallTable, type SmallRow } from '@/lib/file-reader/small-table';

@@ -48,6 +48,14 @@ test.each(
       'Đơn vị: Công ty Kim Ngân\n;Đơn vị tính: triệu đồng\nMã GD;Số tiền\nA1;0,25\nB2;1,2340\nB2;-0,0340',
     'a merchant named like a unit':
       'Đơn vị: Cửa hàng Triệu Phú\nLoại tiền:,VND\nMã GD,Số tiền\nA1,250000\nB2,1234000\nB2,-34000',
+    'the payment’s reference beside the refund’s own':
+      'Mã GD,Mã GD gốc,Số tiền\nA1,,250000\nB2,-,1234000\nR9,B2,-34000',
+    'a refund beside a net credit':
+      'Mã GD,Loại,Số tiền,Số tiền ghi có\nA1,Sale,250000,1\nB2,Sale,1234000,1\nB2,Refund,34000,34000',
+    'every digit before an exponent': 'Ref,Amount\nA1,2.50000E+05\nB2,1.234000e6\nB2,-3.4000E+04',
+    'a line of dashes': 'Ref,Amount\n---,---\nA1,250000\nB2,1234000\nB2,-34000',
+    'a note about refunds, and a name like a type':
+      'Refunds are shown with a minus\nHoàn\nRef,Amount\nA1,250000\nB2,1234000\nB2,-34000',
     'a currency column': withColumn('Loại tiền', 'VND', 'VNĐ', '704'),
     'a note': withColumn('Ghi chú', 'Refund requested by the customer', 'Hoàn thành', 'Hoàn tiền'),
     'a description of a payment that speaks of a fee': withColumn(
@@ -114,6 +122,11 @@ describe('statuses', () => {
       entries: READ.slice(1),
       rowsLeftOut: [{ type: 'skip', count: 1, amount: 250_000 }],
     });
+  });
+
+  test('a section of refunds ends at a title about payments', async () => {
+    const file = 'GD hoàn tiền thành công ngày 02/03/2026\nMã GD,Số tiền\nA1,5\nMua hàng trực tuyến\nA2,6';
+    expect(await read(file)).toEqual(['A1 -5', 'A2 6']);
   });
 
   test('a section’s title gives them where there is no column', async () => {
@@ -245,6 +258,8 @@ describe('stated totals and counts', () => {
 
 test.each([
   ['Reference,Amount (USD)\nA1,5', 'Row 1, column "Amount (USD)": The amounts are in USD'],
+  ['Reference,Amount\n,$\nA1,5', 'in $'],
+  ['Reference,Amount\nA1,2.51E+05', 'not a whole number'],
   ['Reference,amount_eur\nA1,5', 'in EUR'],
   ['Reference,Amount ($)\nA1,5', 'in $'],
   ['Reference,Amount (SEK)\nA1,5', 'in SEK'],

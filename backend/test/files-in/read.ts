@@ -11,7 +11,7 @@ const BANK_FILE = { required: [], optional: [], takes: BANK_ROW_KINDS, statuses:
 /** "reference amount", a refund's with a minus. A rarer type, and a status and time that the file has, follow. */
 function describe({ row, type, amount, status, timeMs }) {
   return [
-    row.reference(),
+    row.reference(type),
     type === 'refund' ? -amount : amount,
     ...(type === 'payment' || type === 'refund' ? [] : [type]),
     ...(row.has('status') || status !== 'success' ? [status] : []),

@@ -72,6 +72,13 @@ describe('the order of day and month', () => {
     ['by the month that its title names', 'Ngày', ['3/2/2026'], {}, 'Bảng kê tháng 3/2026'],
     ['by Vietnamese headings', 'Ngay giao dich', ['02/03/2026']],
     ['by Vietnamese headings, whenever it was printed', 'Ngày', ['02/03/2026'], {}, 'Ngày in: 03/02/2026'],
+    [
+      'by Vietnamese headings, whatever other day is named',
+      'Ngày',
+      ['02/03/2026'],
+      {},
+      'Hạn tra soát: 03/02/2026',
+    ],
     ['by the heading’s pattern', 'Date (mm/dd/yyyy)', ['03/02/2026']],
   ])('is decided %s', async (_, heading, cells, options, title) => {
     expect((await timesOf(heading, cells, options, title))[0]).toBe('2026-03-02 00:00:00');

@@ -78,6 +78,11 @@ test('more texts than are kept in memory, used in any order', async () => {
   expect(await read(file)).toEqual(picks.map((index) => `Đ${index}-${padding} ${index}`));
 });
 
+test('a table may stand anywhere on its sheet, under a title with gaps', async () => {
+  const rows = [[], [null, 'Từ ngày', null, '02/03/2026'], [null, null, ...HEADER], [null, null, 'A1', 5]];
+  expect(await read(await workbook({ Data: rows }))).toEqual(['A1 5']);
+});
+
 test('bytes after the end of the zip do not matter', async () => {
   const file = await workbook({ Data: [HEADER, ['A1', 5]] });
   expect(await read(Buffer.concat([file, Buffer.from('\r\n<html></html>')]))).toEqual(['A1 5']);

@@ -1,5 +1,13 @@
 import { z } from 'zod';
 import { BANK_ROW_KINDS } from '../checks';
+import {
+  DATE_ORDERS,
+  FILE_COLUMNS,
+  FILE_VALUES,
+  LEFT_OUT_TYPES,
+  mappedValueOf,
+  namedColumnOf,
+} from '../file-words';
 import { METHODS, REPORTED_STATUSES } from '../payments';
 import { defineCalls } from './contract';
 import {
@@ -19,79 +27,12 @@ import {
   validPeriod,
 } from './fields';
 
+export * from '../file-words';
+
 export const MAX_FILE_BYTES = 500 * 1024 * 1024;
 export const MAX_FILE_ROWS = 5_000_000;
 export const MAX_LISTED_ROW_ERRORS = 1000;
 const MAX_MAPPING_ITEMS = 200;
-
-export const FILE_COLUMNS = [
-  'reference',
-  'amount',
-  'credit',
-  'debit',
-  'direction',
-  'currency',
-  'status',
-  'mid',
-  'time',
-  'timezone',
-  'type',
-  'description',
-  'order',
-  'method',
-  'card',
-  'failure_code',
-] as const;
-export type FileColumn = (typeof FILE_COLUMNS)[number];
-
-/** Rows that are counted and otherwise left out. Only a mapping makes a row `skip`. */
-export const LEFT_OUT_TYPES = ['fee', 'balance', 'transfer', 'skip'] as const;
-export type LeftOutType = (typeof LEFT_OUT_TYPES)[number];
-
-const DIRECTIONS = ['credit', 'debit'] as const;
-
-/** What the words of each column can mean. As a status, `refund` is a refund that succeeded. */
-export const FILE_VALUES = {
-  status: [...REPORTED_STATUSES, 'refund', 'skip'],
-  type: [...BANK_ROW_KINDS, ...LEFT_OUT_TYPES, ...DIRECTIONS],
-  direction: DIRECTIONS,
-  method: METHODS,
-} as const;
-export type FileValue = { [Column in keyof typeof FILE_VALUES]: (typeof FILE_VALUES)[Column][number] };
-
-export const DATE_ORDERS = ['day-first', 'month-first'] as const;
-export type DateOrder = (typeof DATE_ORDERS)[number];
-
-export interface NamedColumn {
-  column: FileColumn;
-  heading: string;
-}
-
-export interface MappedValue {
-  column: keyof FileValue;
-  word: string;
-  value: string;
-}
-
-function choiceOf<Name extends string>(names: readonly Name[], text = ''): Name | undefined {
-  const key = (name: string): string => name.replace(/[\s_-]/g, '').toLowerCase();
-  return names.find((name) => key(name) === key(text));
-}
-
-/** `reference:Số trace` says that the column headed "Số trace" holds the reference. */
-export function namedColumnOf(text: string): NamedColumn | undefined {
-  const [, name, heading = ''] = /^([^:]*):(.*)$/.exec(text) ?? [];
-  const column = choiceOf(FILE_COLUMNS, name);
-  return column && heading.trim() ? { column, heading: heading.trim() } : undefined;
-}
-
-/** `status:OK=success` says that "OK" in the status column means success. */
-export function mappedValueOf(text: string): MappedValue | undefined {
-  const [, name, word = '', meaning] = /^([^:]*):(.*)=([^=]*)$/.exec(text) ?? [];
-  const column = choiceOf(Object.keys(FILE_VALUES) as (keyof FileValue)[], name);
-  const value = column && choiceOf<string>(FILE_VALUES[column], meaning);
-  return column && value ? { column, word: word.trim(), value } : undefined;
-}
 
 const namedColumn = exactText(1, 200).refine(
   namedColumnOf,
@@ -149,7 +90,7 @@ const fileReading = z.object({
   /** Null in a file without times. */
   firstDay: day.nullable(),
   lastDay: day.nullable(),
-  /** Null where no date could be read in two ways. */
+  /** The order of day and month. Null where none was given or needed. */
   dates: z.enum(DATE_ORDERS).nullable(),
   sums: z.array(
     z.object({ type: z.enum(BANK_ROW_KINDS), status: z.enum(REPORTED_STATUSES), count, amount: money }),

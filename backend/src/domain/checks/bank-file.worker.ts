@@ -5,9 +5,9 @@ import {
   MAX_PAYMENT_AMOUNT,
   VIETNAM_OFFSET_MS,
 } from '@merchant-payments/core';
-import type { Entry } from '@/lib/file-reader/entries';
+import type { Entry } from '@/lib/file-reader/rows/entries';
 import { readTableInWorker } from '@/lib/file-reader/in-worker';
-import type { TableRow } from '@/lib/file-reader/table-row';
+import type { TableRow } from '@/lib/file-reader/rows/table-row';
 
 const STORABLE_CODE = /^[^\p{Cc}\p{Cs}]{0,100}$/u;
 
@@ -30,7 +30,7 @@ function storable(row: TableRow, column: 'reference' | 'mid', text: string): str
 }
 
 function itemOf({ row, type, status, amount, timeMs }: Entry): BankEntry {
-  const gatewayRef = storable(row, 'reference', row.reference());
+  const gatewayRef = storable(row, 'reference', row.reference(type));
   if (amount > MAX_PAYMENT_AMOUNT) row.refuse('amount', 'The amount is more than any payment can be.');
   return {
     rowNumber: row.number,

@@ -1,7 +1,7 @@
 import { type BankRowKind, maskCard, REPORTED_STATUSES } from '@merchant-payments/core';
-import type { Entry } from '@/lib/file-reader/entries';
+import type { Entry } from '@/lib/file-reader/rows/entries';
 import { readTableInWorker } from '@/lib/file-reader/in-worker';
-import type { TableRow } from '@/lib/file-reader/table-row';
+import type { TableRow } from '@/lib/file-reader/rows/table-row';
 
 export interface PaymentEntry {
   row: number;
@@ -19,7 +19,7 @@ function cardOf(row: TableRow): string | null {
 function itemOf({ row, type, status, amount, timeMs, method }: Entry): PaymentEntry {
   if (type !== 'payment' || timeMs === undefined) return { row: row.number, type, report: null };
   const report = {
-    gatewayRef: row.reference(),
+    gatewayRef: row.reference(type),
     mid: row.code('mid'),
     orderId: row.code('order'),
     method,

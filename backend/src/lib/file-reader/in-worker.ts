@@ -2,7 +2,7 @@ import { parentPort, workerData } from 'node:worker_threads';
 import type { ErrorBody } from '@merchant-payments/core';
 import type { FileReading } from '@merchant-payments/core/api';
 import { Refusal } from '../errors';
-import type { Entry, FileKind } from './entries';
+import type { Entry, FileKind } from './rows/entries';
 import { type Block, BlockWriter } from './scratch';
 import { readTable, type TableSource } from './table';
 

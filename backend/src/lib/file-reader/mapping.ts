@@ -1,10 +1,10 @@
+import type { FileMapping } from '@merchant-payments/core/api';
 import {
-  type FileMapping,
   type MappedValue,
   mappedValueOf,
   type NamedColumn,
   namedColumnOf,
-} from '@merchant-payments/core/api';
+} from '@merchant-payments/core/file-words';
 
 /** What the sender says of a file, parsed. */
 export interface Mapping extends Pick<FileMapping, 'ignore' | 'dates' | 'totals'> {

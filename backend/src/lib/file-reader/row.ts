@@ -3,7 +3,8 @@ import { type Cell, type SheetRow, SPREADSHEET_DIGITS, textOf, UNCALCULATED } fr
 import { type Place, quoted, unreadable } from './problems';
 
 const PLAIN_AMOUNT = /^\d{1,15}$/;
-export const SCIENTIFIC = /^\d+(?:[.,]\d+e[+-]?|e\+)\d+$/i;
+const WITH_EXPONENT = /^-?\d[.,](\d{1,20})e\+?(\d\d?)$/i;
+const SCIENTIFIC = /^\d+(?:[.,]\d+e[+-]?|e\+)\d+$/i;
 const SPREADSHEET_ERROR = /^#(?:#+|N\/A|[A-Z/0]+[!?])$/;
 /** The two ways in which an export keeps a spreadsheet from reading text as a number or a formula. */
 const KEPT_AS_TEXT = /^(?:="(.*)"|'([\d.,]+|[=+\-@].*))$/;
@@ -24,6 +25,10 @@ export function amountIn(cell: Cell): number | undefined {
   const text = typeof cell === 'object' ? textOf({ ...cell, paddedDigits: 0 }) : textOf(cell);
   if (PLAIN_AMOUNT.test(text)) return Number(text);
   if (typeof cell === 'object' && text.includes('.')) return undefined;
+  const [, fraction, exponent] = WITH_EXPONENT.exec(text) ?? [];
+  // A spreadsheet shows 251234 as 2.51E+05, so only a figure with all its digits is certain.
+  const figure = fraction && fraction.length >= Number(exponent) ? Number(text.replace(',', '.')) : NaN;
+  if (Number.isSafeInteger(figure)) return figure;
   return parseAmount(text.replace(KEPT_AS_TEXT, '$1$2'));
 }
 

@@ -1,15 +1,15 @@
 import { open } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { type Day, dayOf, formatNumber, VIETNAM_OFFSET_MS } from '@merchant-payments/core';
-import type { DateOrder } from '@merchant-payments/core/api';
+import type { DateOrder } from '@merchant-payments/core/file-words';
 import { OperatorError } from '../config';
 import { type Cell, isVietnamese, type SheetRow, textOf, wordKey } from './cells';
-import { DateOrderFinder } from './date-order';
+import { eachSheet, sheetsOf } from './formats/sheets';
+import { DateOrderFinder } from './language/date-order';
+import { parseTime } from './language/times';
 import { quoted, refusalOf, tooLarge, unreadable } from './problems';
 import { type Positions, Row } from './row';
 import { withScratchFile } from './scratch';
-import { eachSheet, sheetsOf } from './sheets';
-import { parseTime } from './times';
 
 const MAX_BYTES = 100 * 2 ** 20;
 const MAX_ROWS = 100_000;

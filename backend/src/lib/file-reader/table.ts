@@ -1,27 +1,28 @@
 import { formatNumber, type Period } from '@merchant-payments/core';
 import type { FileMapping, FileReading } from '@merchant-payments/core/api';
 import { Refusal } from '../errors';
-import { isFigure, type Sheet, type SheetRow, textOf } from './cells';
-import { DateOrderFinder } from './date-order';
-import { type Entry, EntryReader, type FileKind, leftOut } from './entries';
-import { HeaderSearch } from './header';
-import { headingsOf } from './headings';
-import { type Layout, LayoutFinder } from './layout';
+import { type Sheet, type SheetRow, textOf } from './cells';
+import { eachSheet, type OpenFile, sheetsOf } from './formats/sheets';
+import { HeaderSearch } from './header/header';
+import { headingsOf } from './header/headings';
+import { type Layout, LayoutFinder } from './header/layout';
+import { DateOrderFinder } from './language/date-order';
 import { type Mapping, parseMapping } from './mapping';
-import { NonEntries } from './non-entries';
-import { Notes, type Section, sectionOf, statedFigures } from './notes';
+import { Notes, statedFigures } from './notes/notes';
+import { type Section, sectionOf } from './notes/sections';
 import { masked, type Problem, refusalOf, tooLarge, unreadable } from './problems';
-import { RowTimes } from './row-times';
-import { eachSheet, type OpenFile, sheetsOf } from './sheets';
-import { TableRow } from './table-row';
-import { Tally } from './tally';
-import { Totals } from './totals';
-import { UnusedColumns } from './unused-columns';
+import { type Entry, EntryReader, type FileKind, leftOut } from './rows/entries';
+import { mayBeHeader, NonEntries } from './rows/non-entries';
+import { RowTimes } from './rows/row-times';
+import { TableRow } from './rows/table-row';
+import { Tally } from './rows/tally';
+import { Totals } from './rows/totals';
+import { UnusedColumns } from './rows/unused-columns';
 
 const MAX_TITLE_ROWS = 200;
 const FULL_SHEET_ROWS = 1_048_576;
 /** Each is read word by word, so a file of nothing else would take far longer than any table. */
-const MAX_NOTE_ROWS = 200_000;
+const MAX_NOTE_CELLS = 500_000;
 
 export interface TableSource extends OpenFile {
   mapping: FileMapping;
@@ -154,7 +155,7 @@ class Table {
     await sheet.read((row) => {
       this.#lastRowNumber = row.number;
       if (this.#header.isPending) {
-        if (this.#header.extend(row)) return this.#count('notes');
+        if (this.#header.extend(row)) return this.#countNote(row);
         this.#beginPart(sheet, row);
       }
       if (this.#part) return this.#take(row, this.#part, sheet);
@@ -199,18 +200,12 @@ class Table {
 
   #take(sheetRow: SheetRow, { layout, nonEntries, unused }: Part, sheet: Sheet): void {
     const row = new TableRow(sheetRow, layout, this.#notes.scale);
-    if (
-      !NonEntries.hasCode(row) &&
-      !row.cells.some(isFigure) &&
-      row.cells.some(textOf) &&
-      this.#header.offer(row)
-    )
-      return this.#count('notes');
+    if (mayBeHeader(row) && this.#header.offer(row)) return this.#countNote(row);
     const sorted = nonEntries.sort(row);
     if (sorted?.is === 'blank') return this.#count('others');
     if (sorted?.is === 'note') return this.#readNote(row, { isTitle: false });
     if (sorted?.is === 'total') {
-      this.#count('notes');
+      this.#countNote(row);
       return this.#totals.note(sorted.claims, { isTotalRow: true });
     }
     if (sheet.isDelimited && !sorted) row.requireWidth(layout.labels.length);
@@ -224,8 +219,9 @@ class Table {
     this.setting.sink.take(entry);
   }
 
-  #readNote({ number, cells }: SheetRow, { isTitle }: { isTitle: boolean }): void {
-    this.#count('notes');
+  #readNote(row: SheetRow, { isTitle }: { isTitle: boolean }): void {
+    const { number, cells } = row;
+    this.#countNote(row);
     const { scale, zoneOffsetMs } = this.#notes;
     this.#notes.read(cells, number);
     if (
@@ -245,13 +241,21 @@ class Table {
       claim.figures.push(...claim.figures.map((figure) => figure * (this.#notes.scale ?? 1)));
     if (claims.length > 0) this.#totals.note(claims, { isTotalRow: false });
     const [title, ...others] = new Set(cells.map(textOf).filter(Boolean));
-    if (title && others.length === 0) this.#section = sectionOf(title) ?? this.#section;
+    // A word as short as "Huy" or "Hoàn" is more likely to be somebody's name.
+    if (title && title.length > 4 && others.length === 0) this.#section = sectionOf(title) ?? this.#section;
   }
 
-  #count(kind: 'entries' | 'others' | 'notes'): void {
-    const most = kind === 'notes' ? Math.min(MAX_NOTE_ROWS, this.setting.maxRows) : this.setting.maxRows;
-    if (++this.#counts[kind] <= most) return;
-    const what = kind === 'notes' ? 'titles, notes and totals' : 'rows';
-    throw tooLarge(`The file has more than ${formatNumber(most, 'en')} ${what}. Send it in parts.`);
+  #count(kind: 'entries' | 'others'): void {
+    const { maxRows } = this.setting;
+    if (++this.#counts[kind] <= maxRows) return;
+    throw tooLarge(`The file has more than ${formatNumber(maxRows, 'en')} rows. Send it in parts.`);
+  }
+
+  #countNote({ cells }: SheetRow): void {
+    this.#counts.notes += cells.filter(Boolean).length;
+    if (this.#counts.notes <= MAX_NOTE_CELLS) return;
+    throw tooLarge(
+      `The file has more than ${formatNumber(MAX_NOTE_CELLS, 'en')} cells of titles, notes and totals. Send it in parts.`,
+    );
   }
 }

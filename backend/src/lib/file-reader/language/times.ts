@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, VIETNAM_OFFSET_MS } from '@merchant-payments/core';
-import { type Cell, textOf } from './cells';
+import { type Cell, textOf } from '../cells';
 
 const MONTHS = 'january february march april may june july august september october november december'.split(
   ' ',

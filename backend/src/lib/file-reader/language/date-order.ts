@@ -1,11 +1,11 @@
 import { DAY_MS, type Period } from '@merchant-payments/core';
-import { DATE_ORDERS, type DateOrder } from '@merchant-payments/core/api';
-import { type Place, type Problem, quoted, unreadable } from './problems';
+import { DATE_ORDERS, type DateOrder } from '@merchant-payments/core/file-words';
+import { type Place, type Problem, quoted, unreadable } from '../problems';
 import type { WrittenDay, WrittenTime } from './times';
 
 const READING = { 'day-first': 'dayFirst', 'month-first': 'monthFirst' } as const;
-/** How far from a period is "beside" it. The second allows for holidays, and counts only if the first fits nothing. */
-const MARGINS_IN_DAYS = [1, 10];
+/** How far from a period is "beside" it. The second allows for a long weekend, and counts only if the first fits nothing. */
+const MARGINS_IN_DAYS = [1, 4];
 const FULL_FORM = /^\d\d\D\d\d\D\d{4}$/;
 
 /** What a file says of its dates, other than the dates themselves. */

@@ -1,12 +1,13 @@
-import type { FileColumn } from '@merchant-payments/core/api';
-import { type Cell, isVietnamese, textOf, wordKey } from './cells';
-import { Dictionary, splitsOf } from './spelling';
-import { withoutUnits } from './units';
-import { HEADINGS } from './vocabulary';
+import type { FileColumn } from '@merchant-payments/core/file-words';
+import { type Cell, isVietnamese, textOf, wordKey } from '../cells';
+import { Dictionary, splitsOf } from '../language/spelling';
+import { withoutUnits } from '../language/units';
+import { HEADINGS } from '../language/vocabulary';
 
 const MAX_HEADING_LENGTH = 200;
 /** No export is this wide, and what lies beyond is not looked at. */
 export const MAX_TABLE_WIDTH = 500;
+const MAX_REMEMBERED_HEADINGS = 10_000;
 const BRACKETS = /\([^)]*\)|\[[^\]]*\]/g;
 /** What a looser match adds to a rank: "Ngày GD" comes right after "Ngày", and a half-known heading after all others. */
 const LOOSER = { withTransaction: 0.5, halfKnown: 100 };
@@ -18,6 +19,8 @@ export interface Match {
   isVietnamese: boolean;
 }
 
+/** Each row is tried in several ways, and a header comes again on every page. */
+const remembered = new Map<string, Match[]>();
 const KNOWN = new Dictionary<Match>();
 for (const [column, names] of Object.entries(HEADINGS) as [FileColumn, string[]][]) {
   names.forEach((name, rank) => KNOWN.add(name, { column, rank, isVietnamese: isVietnamese(name) }));
@@ -32,6 +35,12 @@ export function headingsOf(cells: Cell[]): string[] {
 /** The columns that a heading usually stands for, whatever unit it gives and in one language or two. */
 export function matchesOf(heading: string): Match[] {
   if (!/[\p{L}+]/u.test(heading)) return [];
+  const matches = remembered.get(heading) ?? findMatches(heading);
+  if (remembered.size < MAX_REMEMBERED_HEADINGS) remembered.set(heading, matches);
+  return matches;
+}
+
+function findMatches(heading: string): Match[] {
   const splits = splitsOf(heading).map((parts) => parts.filter(withoutUnits));
   return (
     lookUp(heading) ??

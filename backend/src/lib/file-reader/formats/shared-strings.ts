@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
+import { tooLarge } from '../problems';
+import { readBytes } from '../scratch';
 import { type Archive, damaged } from './archive';
-import { tooLarge } from './problems';
-import { readBytes } from './scratch';
 
 const BYTES_IN_MEMORY = 64 * 2 ** 20;
 const PAGE_BYTES = 4096;

@@ -1,10 +1,10 @@
-import type { FileColumn } from '@merchant-payments/core/api';
-import type { Refusal } from '../errors';
-import { isFigure, type SheetRow, textOf } from './cells';
+import type { FileColumn } from '@merchant-payments/core/file-words';
+import type { Refusal } from '../../errors';
+import { isFigure, type SheetRow } from '../cells';
+import { withoutUnits } from '../language/units';
+import { masked, quoted, unreadable } from '../problems';
 import { headingsOf, matchesOf, stacked } from './headings';
 import { type Layout, type LayoutFinder, looksLikeHeader } from './layout';
-import { masked, quoted, unreadable } from './problems';
-import { withoutUnits } from './units';
 
 const SAMPLE_ROWS = 3;
 const MAX_SHOWN_HEADINGS = 40;
@@ -97,9 +97,9 @@ export class HeaderSearch {
 
 /** Headings or units, and no figure. */
 function isSecondRow(texts: string[]): boolean {
-  const filled = texts.map(textOf).filter(Boolean);
+  const filled = texts.filter((text) => !/^[-–]?$/.test(text));
   const isKnown = (text: string): boolean => matchesOf(text).length > 0 || withoutUnits(text) === '';
-  const hasFigure = filled.some((text) => !/\p{L}/u.test(text) || /\d{4}/.test(withoutUnits(text)));
+  const hasFigure = filled.some((text) => !/[\p{L}\p{Sc}]/u.test(text) || /\d{4}/.test(withoutUnits(text)));
   return (
     !hasFigure &&
     (filled.length > 1 ? filled.some(isKnown) : filled.some((text) => withoutUnits(text) === ''))

@@ -1,7 +1,8 @@
 import type { BankRowKind, ReportedStatus } from '@merchant-payments/core';
-import type { FileReading, LeftOutType } from '@merchant-payments/core/api';
+import type { FileReading } from '@merchant-payments/core/api';
+import type { LeftOutType } from '@merchant-payments/core/file-words';
+import { tooLarge } from '../problems';
 import { isKind } from './entries';
-import { tooLarge } from './problems';
 
 /** The rows of one type, status and sign. */
 export interface Bucket {

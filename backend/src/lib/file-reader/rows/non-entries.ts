@@ -1,20 +1,20 @@
-import type { LeftOutType } from '@merchant-payments/core/api';
-import { textOf } from './cells';
+import type { LeftOutType } from '@merchant-payments/core/file-words';
+import { isFigure, textOf } from '../cells';
+import { MONEY_COLUMNS } from '../header/layout';
+import { anyOf, plainWords } from '../language/spelling';
+import { parseTime } from '../language/times';
+import { RUNNING_TOTALS, TOTAL_WORDS } from '../language/vocabulary';
+import { phraseIn } from '../language/words';
+import { isGrandTotal, isRowCount, statedFigures } from '../notes/notes';
+import { amountIn } from '../row';
 import { type EntryReader, isKind, isLeftOut } from './entries';
-import { MONEY_COLUMNS } from './layout';
-import { isGrandTotal, isRowCount, statedFigures } from './notes';
-import { amountIn } from './row';
-import { anyOf, plainWords } from './spelling';
 import type { TableRow } from './table-row';
-import { parseTime } from './times';
 import type { Claim } from './totals';
-import { RUNNING_TOTALS, TOTAL_WORDS } from './vocabulary';
-import { phraseIn } from './words';
 
 const [TOTAL_WORD, RUNNING_TOTAL] = [anyOf(TOTAL_WORDS), anyOf(RUNNING_TOTALS)];
 const IS_COUNT = /^[1-9][\d.,]{0,8}(?: \D+)?$/;
 const HAS_WORDS = /\S\s+\S/;
-const IS_CODE = /^(?=\D*\d)[\w-]+$/;
+const IS_CODE = /^(?=\D*\d)[^\s:]+$/;
 const NO_REFERENCE = /^(?:-*|n\/a)$/i;
 
 /** What a row below the header is, if it is no entry. */
@@ -36,13 +36,8 @@ export class NonEntries {
     private readonly isSum: (figure: number) => boolean,
   ) {}
 
-  /** A row with a reference such as this is an entry, unless that is a count of rows beside its label. */
-  static hasCode(row: TableRow): boolean {
-    return IS_CODE.test(row.text('reference'));
-  }
-
   sort(row: TableRow): NonEntry | undefined {
-    const sorted = NonEntries.hasCode(row) ? this.#sortWithCode(row) : this.#sortWithoutCode(row);
+    const sorted = IS_CODE.test(row.text('reference')) ? this.#sortWithCode(row) : this.#sortWithoutCode(row);
     if (!sorted) this.#entryCount++;
     if (!sorted || sorted.is === 'total') this.#isBelowTotal = this.#isBelowGap = sorted !== undefined;
     if (sorted?.is === 'blank') this.#isBelowGap = true;
@@ -56,7 +51,7 @@ export class NonEntries {
 
   #sortWithoutCode(row: TableRow): NonEntry | undefined {
     const texts = row.cells.map(textOf).filter(Boolean);
-    if (texts.length === 0) return { is: 'blank' };
+    if (texts.every((text) => /^[-=_–]+$/.test(text))) return { is: 'blank' };
     if (this.#entryCount === 0 && numbersTheColumns(row)) return { is: 'note' };
     const reference = row.text('reference');
     const hasReference = !NO_REFERENCE.test(reference);
@@ -95,7 +90,7 @@ export class NonEntries {
     const labels = hasReference
       ? [row.text('reference')]
       : [row.text('description'), this.#hasStatus(row) ? '' : firstText];
-    const type = labels.map((label) => phraseIn(label)?.type).find(isLeftOut);
+    const type = labels.map((label) => phraseIn(label)).find(isLeftOut);
     // Without a figure, words about a fee are only a note.
     return type === 'balance' || figureOf(row) !== undefined ? type : undefined;
   }
@@ -139,6 +134,16 @@ export class NonEntries {
       hasDay(row)
     );
   }
+}
+
+/** Words alone, with no reference and no amount. */
+export function mayBeHeader(row: TableRow): boolean {
+  return (
+    !IS_CODE.test(row.text('reference')) &&
+    figureOf(row) === undefined &&
+    row.cells.filter(textOf).length > 1 &&
+    !row.cells.some(isFigure)
+  );
 }
 
 /** "Tổng công ty" and "Công ty" begin the names of companies, and "TOTAL-1" is a reference. */

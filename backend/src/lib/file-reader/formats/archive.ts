@@ -4,9 +4,9 @@ import { promisify } from 'node:util';
 import { crc32 } from 'node:zlib';
 import { SaxesParser } from 'saxes';
 import yauzl from 'yauzl';
-import { Refusal } from '../errors';
-import { tooLarge, unreadable } from './problems';
-import { readBytes } from './scratch';
+import { Refusal } from '../../errors';
+import { tooLarge, unreadable } from '../problems';
+import { readBytes } from '../scratch';
 
 const MAX_PARTS = 10_000;
 const MAX_DEPTH = 64;

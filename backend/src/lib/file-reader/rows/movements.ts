@@ -1,8 +1,8 @@
 import type { BankRowKind } from '@merchant-payments/core';
-import type { FileValue } from '@merchant-payments/core/api';
-import { textOf, UNCALCULATED } from './cells';
-import { MONEY_COLUMNS, type MoneyColumn } from './layout';
-import type { Place, Problem } from './problems';
+import type { FileValue } from '@merchant-payments/core/file-words';
+import { textOf, UNCALCULATED } from '../cells';
+import { MONEY_COLUMNS, type MoneyColumn } from '../header/layout';
+import type { Place, Problem } from '../problems';
 import type { TableRow } from './table-row';
 
 export type Direction = FileValue['direction'];
@@ -112,9 +112,11 @@ export class Movements {
     if (!(amount || credit || debit)) requireZero(row);
     if (debit && !this.#debitSigns.has(Math.sign(debit)))
       this.#debitSigns.set(Math.sign(debit), row.placeOf('debit'));
+    // Without a column of debits, that of the credits may be no more than the amount after fees.
+    const isCredit = credit > 0 && row.has('debit');
     return {
       figure: amount || credit || debit,
-      side: debit || credit < 0 ? 'debit' : credit ? 'credit' : undefined,
+      side: debit || credit < 0 ? 'debit' : isCredit ? 'credit' : undefined,
     };
   }
 }

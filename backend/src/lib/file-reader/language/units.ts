@@ -1,5 +1,5 @@
 import { VIETNAM_OFFSET_MS } from '@merchant-payments/core';
-import type { DateOrder } from '@merchant-payments/core/api';
+import type { DateOrder } from '@merchant-payments/core/file-words';
 import { anyOf, plainWords } from './spelling';
 import { parseZone } from './times';
 import { DONG, FOREIGN_CURRENCIES, FOREIGN_ZONES, MINOR_UNITS, SCALES, VIETNAM_ZONES } from './vocabulary';
@@ -23,7 +23,6 @@ const MONEY_WORDS = anyOf(
 );
 const ZONE_WORDS = anyOf([...VIETNAM_ZONES, ...FOREIGN_ZONES], 'g');
 const OFFSET = /(?<![a-z])(?:utc|gmt)(?![a-z])(?:\s?[+-]\s?\d\d?(?::?\d\d)?)?|(?<=[([\s]|^)[+-]\d\d:?\d\d/i;
-const ISO_CURRENCIES = new Set(Intl.supportedValuesOf('currency'));
 const DONG_WORDS = new Set(DONG.map(plainWords));
 
 /** Why a unit cannot be applied. */
@@ -43,7 +42,7 @@ export function isDong(text: string): boolean {
 /** The currency other than dong that a heading or a note names. */
 export function foreignCurrencyIn(text: string): string | undefined {
   const code = /[([]\s?([A-Z]{3})\s?[)\]]/.exec(text)?.[1];
-  if (code && code !== 'VND' && ISO_CURRENCIES.has(code)) return code;
+  if (code && code !== 'VND' && Intl.supportedValuesOf('currency').includes(code)) return code;
   return FOREIGN.exec(plainWords(text))?.[0].toUpperCase();
 }
 

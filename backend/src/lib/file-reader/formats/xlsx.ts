@@ -1,8 +1,8 @@
 import { posix } from 'node:path';
+import { type Cell, type NumberCell, type Sheet, type SheetRow, textOf, UNCALCULATED } from '../cells';
+import { foreignCurrencyIn } from '../language/units';
 import { Archive, damaged } from './archive';
-import { type Cell, type NumberCell, type Sheet, type SheetRow, textOf, UNCALCULATED } from './cells';
 import { CellText, readSharedStrings } from './shared-strings';
-import { foreignCurrencyIn } from './units';
 
 const MAX_COLUMNS = 16_384;
 const MAX_SHEET_ROW = 2 ** 31 - 1;

@@ -1,7 +1,8 @@
-import type { FileColumn } from '@merchant-payments/core/api';
-import { type Cell, type SheetRow, textOf, UNCALCULATED } from './cells';
-import type { Layout, MoneyColumn } from './layout';
-import { amountIn, Row } from './row';
+import type { BankRowKind } from '@merchant-payments/core';
+import type { FileColumn } from '@merchant-payments/core/file-words';
+import { type Cell, type SheetRow, textOf, UNCALCULATED } from '../cells';
+import type { Layout, MoneyColumn } from '../header/layout';
+import { amountIn, Row } from '../row';
 
 const DIRECTION_MARK = /^(.{1,40}?)\s?(?:(dr)|cr)\.?$/i;
 const NO_FIGURE = /^[-–—]?$/;
@@ -40,8 +41,14 @@ export class TableRow extends Row<FileColumn> {
     super(row, layout);
   }
 
-  reference(): string {
-    return this.code('reference') || this.refuseValue('reference', 'a reference');
+  /** The payment's. A refund or a chargeback may have one of its own, and the payment's in another column. */
+  reference(type: BankRowKind): string {
+    const original = type === 'payment' ? '' : this.code('original');
+    return (
+      (/\w/.test(original) && original) ||
+      this.code('reference') ||
+      this.refuseValue('reference', 'a reference')
+    );
   }
 
   hasFigure(column: MoneyColumn): boolean {

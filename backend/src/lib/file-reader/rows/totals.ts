@@ -1,6 +1,6 @@
 import { formatNumber } from '@merchant-payments/core';
+import { type Place, type Problem, quoted } from '../problems';
 import { isKind } from './entries';
-import { type Place, type Problem, quoted } from './problems';
 import { type Bucket, type Mark, sumOf, type Tally } from './tally';
 
 const MAX_OPEN_CLAIMS = 1000;

@@ -1,4 +1,4 @@
-import { wordKey } from './cells';
+import { wordKey } from '../cells';
 import { TRANSACTION_WORDS } from './vocabulary';
 
 const TRANSACTION = new RegExp(`(?:${TRANSACTION_WORDS.map(wordKey).join('|')})(?:s$)?`, 'g');

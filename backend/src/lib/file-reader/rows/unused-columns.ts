@@ -1,14 +1,14 @@
-import type { FileColumn } from '@merchant-payments/core/api';
-import { textOf } from './cells';
+import type { FileColumn } from '@merchant-payments/core/file-words';
+import { textOf } from '../cells';
+import { matchesOf, MAX_TABLE_WIDTH } from '../header/headings';
+import type { Layout } from '../header/layout';
+import { anyOf, dictionaryOf, plainWords, splitsOf } from '../language/spelling';
+import { foreignCurrencyIn, isDong, withoutUnits } from '../language/units';
+import { DOUBTFUL_WORD, HARMLESS_HEADINGS, STATUS_HINTS } from '../language/vocabulary';
+import { Words } from '../language/words';
+import { type Problem, quoted } from '../problems';
 import { type Entry, isKind } from './entries';
-import { matchesOf, MAX_TABLE_WIDTH } from './headings';
-import type { Layout } from './layout';
 import { isDebit } from './movements';
-import { type Problem, quoted } from './problems';
-import { anyOf, dictionaryOf, plainWords, splitsOf } from './spelling';
-import { foreignCurrencyIn, isDong, withoutUnits } from './units';
-import { DOUBTFUL_WORD, HARMLESS_HEADINGS, STATUS_HINTS } from './vocabulary';
-import { Words } from './words';
 
 const ROLES = ['status', 'type', 'direction', 'currency'] as const;
 type Role = (typeof ROLES)[number];

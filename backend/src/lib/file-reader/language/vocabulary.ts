@@ -1,6 +1,6 @@
 // Every heading and word that the reader knows. Letter case, accents, spacing and punctuation do not matter, nor does
 // "GD", "giao dịch" or "Transaction" added to one. What is not here can be mapped by whoever sends the file.
-import type { FileColumn, FileValue } from '@merchant-payments/core/api';
+import type { FileColumn, FileValue } from '@merchant-payments/core/file-words';
 
 const list = (text: string): string[] => text.split(',').map((name) => name.trim());
 
@@ -9,6 +9,9 @@ export const HEADINGS: Record<FileColumn, string[]> = {
   reference: list(`gateway_ref, Mã giao dịch, Transaction ID, Mã tham chiếu, Reference,
     Gateway reference, Số giao dịch, Mã số giao dịch, ID giao dịch, Transaction No, Transaction Number, Transaction Code,
     Số tham chiếu, Reference No, Reference Number, Reference ID, Reference Code, Ref, Ref No, Ref ID, Payment ID`),
+  original:
+    list(`Mã giao dịch gốc, Số giao dịch gốc, Mã tham chiếu gốc, Số tham chiếu gốc, Original transaction ID,
+    Original transaction No, Original reference, Original ref, Parent transaction ID`),
   amount:
     list(`amount, Số tiền, Số tiền thanh toán, Giá trị giao dịch, Payment amount, Amt, Gross amount, Gross,
     Số tiền phát sinh`),
@@ -22,7 +25,7 @@ export const HEADINGS: Record<FileColumn, string[]> = {
     Money out, Paid out, Withdrawal, Withdrawals`),
   direction:
     list(`direction, Nợ/Có, Có/Nợ, Ghi nợ/Ghi có, Ghi có/Ghi nợ, Ghi nợ/có, Ghi có/nợ, Dr/Cr, Cr/Dr, D/C, C/D,
-    Debit/Credit, Credit/Debit, Dr/Cr indicator, Debit/Credit indicator, Credit/Debit indicator, Sign, Chiều, Thu/Chi, +/-`),
+    Debit/Credit, Credit/Debit, Dr/Cr indicator, Debit/Credit indicator, Credit/Debit indicator, Chiều, Thu/Chi, +/-`),
   currency:
     list(`currency, Loại tiền, Loại tiền tệ, Tiền tệ, Đơn vị tiền, Đơn vị tiền tệ, Mã tiền tệ, Currency code,
     Ccy, Curr, Đơn vị tính, ĐVT`),
@@ -59,7 +62,7 @@ export const STATUS_HINTS = list(
 /** Columns that use the words of a status or a direction for something else. */
 export const HARMLESS_HEADINGS =
   list(`Card type, Loại thẻ, Funding, Funding type, Card funding, Nguồn tiền, 3DS status,
-  Trạng thái 3DS, Delivery status, Shipping status, Trạng thái giao hàng, Reconciliation status, Trạng thái đối soát,
+  Trạng thái 3DS, Delivery status, Shipping status, Trạng thái giao hàng, Reconciliation status, Trạng thái đối soát, Kết quả đối soát,
   Refund status, Trạng thái hoàn tiền, Invoice status, Trạng thái hóa đơn`);
 
 const DIRECTIONS = {
@@ -183,9 +186,13 @@ export const UNIT_LABELS = list(
 export const ZONE_LABELS = list(
   'Múi giờ, Thời gian theo, Giờ theo, Time zone, Timezone, Times in, Times are, All times',
 );
-/** A date beside one of these is the day on which the file was made, and says nothing of its rows. */
+/** A date in a title counts as a day of the file's rows only beside one of these. */
+export const PERIOD_WORDS =
+  list(`từ, đến, kỳ, ngày giao dịch, ngày GD, bảng kê, danh sách, báo cáo, sao kê, đối soát,
+  from, period, statement, report, settlement, transactions, transaction date`);
+/** A date beside one of these is the day of the file's making, or of a contract, and says nothing of its rows. */
 export const PRINT_WORDS = list(
-  'ngày in, in ngày, in lúc, thời gian in, xuất, lập, tạo, printed, generated, exported, created',
+  'ngày in, in ngày, in lúc, thời gian in, xuất, lập, tạo, hợp đồng, printed, generated, exported, created',
 );
 /** Left out of a title, or a sheet's name, to see whether it names one type or status, as "Danh sách giao dịch hoàn tiền" does. */
 export const TITLE_WORDS = list(

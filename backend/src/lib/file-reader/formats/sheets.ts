@@ -1,8 +1,8 @@
-import { Refusal } from '../errors';
-import type { Cell, Sheet } from './cells';
+import { Refusal } from '../../errors';
+import type { Cell, Sheet } from '../cells';
+import { inSheet, unreadable } from '../problems';
+import { readBytes } from '../scratch';
 import { csvSheet } from './csv';
-import { inSheet, unreadable } from './problems';
-import { readBytes } from './scratch';
 import { xlsxSheets } from './xlsx';
 
 const ZIP_SIGNATURE = '504b0304';

@@ -1,7 +1,7 @@
-import { FILE_VALUES, type FileValue, type MappedValue } from '@merchant-payments/core/api';
-import { UNCALCULATED } from './cells';
-import { type Problem, quoted } from './problems';
-import type { Row } from './row';
+import { FILE_VALUES, type FileValue, type MappedValue } from '@merchant-payments/core/file-words';
+import { UNCALCULATED } from '../cells';
+import { type Problem, quoted } from '../problems';
+import type { Row } from '../row';
 import { anyOf, Dictionary, plainWords, splitsOf, valueKey } from './spelling';
 import { PHRASES, WORDS } from './vocabulary';
 
@@ -9,6 +9,7 @@ export type WordColumn = keyof FileValue;
 
 const MAX_REMEMBERED_SPELLINGS = 1000;
 const MAX_UNKNOWN_WORDS = 20;
+const MAX_PHRASE_LENGTH = 200;
 const ANY_OTHER = '*';
 
 /** The words of one column: the sender's own, then the usual ones. It gathers those that are neither. */
@@ -68,7 +69,7 @@ export class Words<Column extends WordColumn> {
     const [word, place] = first;
     const words = [...this.#unknown.keys()].map((text) => (text ? quoted(text) : 'An empty cell'));
     const subject = words.length > 1 ? `${words.join(', ')} are` : `${words.join()} is`;
-    const problem = `${subject} not one of the ${this.column} words that this file may have. Say what ${words.length > 1 ? 'each' : 'it'} means with value=${this.column}:${quoted(word)}=MEANING, where MEANING is one of ${choices.join(', ')}.`;
+    const problem = `${subject} not one of the ${this.column} words that this file may have. Say what ${words.length > 1 ? 'each' : 'it'} means with value=${this.column}:${quoted(word)}=MEANING, where MEANING is one of ${choices.join(', ')}.${this.column === 'type' ? ' If the column is about something else, leave it out with ignore=HEADING.' : ''}`;
     return { problem, ...place };
   }
 
@@ -76,7 +77,7 @@ export class Words<Column extends WordColumn> {
     const find = (part: string): FileValue[Column] | undefined => this.#usual.find(part)?.meanings[0];
     const whole = find(text);
     if (whole) return whole;
-    for (const parts of splitsOf(text.slice(0, 200))) {
+    for (const parts of splitsOf(text.slice(0, MAX_PHRASE_LENGTH))) {
       // Two languages, or a code and its words. A failure may be followed by its reason.
       const values = parts.filter((part) => find(part) || !/^\d+$/.test(part)).map(find);
       const [value] = values;
@@ -99,14 +100,31 @@ const PHRASE_TESTS = PHRASES.map(({ begins = [], has = [], ...meaning }) => {
   return { ...meaning, fits };
 });
 
-/** What a description or a label says that its row is. */
-export function phraseIn(text: string): { type: FileValue['type']; isCredit?: true } | undefined {
-  const plain = plainWords(text);
+/** Nearly every row is a credit and nearly none of them is described as one of these, so it is ruled out quickly. */
+const MAYBE_OF_A_CREDIT = new RegExp(
+  PHRASES.flatMap(({ isCredit, begins = [], has = [] }) => (isCredit ? [...begins, ...has] : []))
+    .map((phrase) =>
+      plainWords(phrase)
+        .replace(/[aeiouyd]+/g, '.{1,6}')
+        .replaceAll(' ', '.{1,3}'),
+    )
+    .join('|'),
+  'i',
+);
+
+/**
+ * What a description or a label says that its row is. With a direction, it counts only if the money goes the way
+ * that it says: a customer may well pay a "fee".
+ */
+export function phraseIn(text: string, direction?: FileValue['direction']): FileValue['type'] | undefined {
+  const start = text.slice(0, MAX_PHRASE_LENGTH);
+  if (direction === 'credit' && !MAYBE_OF_A_CREDIT.test(start)) return undefined;
+  const plain = plainWords(start);
   const words =
-    text
-      .slice(0, 200)
+    start
       .normalize()
       .toLowerCase()
       .match(/\p{L}+/gu) ?? [];
-  return PHRASE_TESTS.find(({ fits }) => fits(plain, words));
+  const { type, isCredit = false } = PHRASE_TESTS.find(({ fits }) => fits(plain, words)) ?? {};
+  return !direction || isCredit === (direction === 'credit') ? type : undefined;
 }

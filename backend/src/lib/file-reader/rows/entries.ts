@@ -1,16 +1,21 @@
 import { BANK_ROW_KINDS, type BankRowKind, type Method, type ReportedStatus } from '@merchant-payments/core';
-import { FILE_VALUES, type FileValue, LEFT_OUT_TYPES, type LeftOutType } from '@merchant-payments/core/api';
-import { type Columns, MONEY_COLUMNS } from './layout';
-import type { Mapping } from './mapping';
+import {
+  FILE_VALUES,
+  type FileValue,
+  LEFT_OUT_TYPES,
+  type LeftOutType,
+} from '@merchant-payments/core/file-words';
+import { type Columns, MONEY_COLUMNS } from '../header/layout';
+import { dictionaryOf } from '../language/spelling';
+import { isDong } from '../language/units';
+import { REFUNDED_WORDS } from '../language/vocabulary';
+import { phraseIn, type WordColumn, Words } from '../language/words';
+import type { Mapping } from '../mapping';
+import type { Section } from '../notes/sections';
+import { type Place, type Problem, quoted } from '../problems';
 import { type Direction, type Movement, Movements } from './movements';
-import type { Section } from './notes';
-import { type Place, type Problem, quoted } from './problems';
 import type { RowTimes } from './row-times';
-import { dictionaryOf } from './spelling';
 import type { TableRow } from './table-row';
-import { isDong } from './units';
-import { REFUNDED_WORDS } from './vocabulary';
-import { phraseIn, type WordColumn, Words } from './words';
 
 const REFUNDED = dictionaryOf(REFUNDED_WORDS);
 
@@ -75,7 +80,7 @@ export class EntryReader {
     this.movements = new Movements(isSigned);
   }
 
-  /** Undefined where a word is unknown. `problems` then names it. */
+  /** Undefined where a word is unknown. `unknownWords` then names it. */
   read(row: TableRow, section: Section): Entry | LeftOutRow | undefined {
     const typeWord = this.#typeWordOf(row);
     if (isLeftOut(typeWord)) return leftOut(row, typeWord);
@@ -86,32 +91,28 @@ export class EntryReader {
     this.#requireDong(row);
 
     const movement = this.movements.of(row, this.#directionOf(row, typeWord));
-    const isStatusOfSection = section.status && !row.has('status');
-    const named = isKind(typeWord)
-      ? typeWord
-      : (describedType(row, movement) ??
-        (statusWord === 'refund' ? 'refund' : isStatusOfSection ? undefined : section.type));
+    const named = isKind(typeWord) ? typeWord : impliedType(row, movement, statusWord, section);
     if (isLeftOut(named)) return leftOut(row, named);
+    if (row.has('direction') && !movement.direction && !named) this.words.direction.noteUnknown(row);
     const type = this.movements.kindOf(row, named, movement);
-    if (row.has('direction') && !movement.direction && !named && !row.text('direction'))
-      this.words.direction.noteUnknown(row);
+    const { amount } = movement;
+    if (!this.kind.takes.includes(type)) {
+      return {
+        row,
+        type,
+        amount,
+        status: statusWord === 'failed' ? 'failed' : 'success',
+        timeMs: undefined,
+        method: undefined,
+      };
+    }
 
-    const isTaken = this.kind.takes.includes(type);
-    const status =
-      statusWord ??
-      (isTaken && !(type !== 'payment' && REFUNDED.find(row.text('status')))
-        ? this.words.status.otherwise(row)
-        : 'success');
+    const status = this.#statusOf(row, type, statusWord);
     if (status === 'skip') return leftOut(row, 'skip');
-    const reported = status === 'refund' ? 'success' : status;
-    const isAllowed = reported !== undefined && (!isTaken || this.kind.statuses.includes(reported));
-    if (reported && !isAllowed) this.#refuseStatus(row);
-    const method = isTaken && row.has('method') ? this.#wordOf(row, 'method') : undefined;
-    if (!isAllowed || (row.text('type') && !typeWord) || (isTaken && row.has('method') && !method))
-      return undefined;
-    const hasTime = isTaken && (row.text('time') !== '' || this.kind.required.includes('time'));
-    const timeMs = hasTime ? this.times.instantMs(row) : undefined;
-    return { row, type, status: reported, amount: movement.amount, timeMs, method };
+    const method = row.has('method') ? this.#wordOf(row, 'method') : undefined;
+    if (!status || (row.text('type') && !typeWord) || (row.has('method') && !method)) return undefined;
+    const hasTime = row.text('time') !== '' || this.kind.required.includes('time');
+    return { row, type, status, amount, method, timeMs: hasTime ? this.times.instantMs(row) : undefined };
   }
 
   noteSheet(sheet: string | undefined): void {
@@ -149,7 +150,7 @@ export class EntryReader {
     let word = this.words.type.valueOf(text);
     if (!word) {
       // Banks have many names for their fees and balances. A longer name for a transfer may be a customer's payment.
-      const phrase = phraseIn(text)?.type;
+      const phrase = phraseIn(text);
       word = phrase === 'fee' || phrase === 'balance' ? phrase : this.words.type.otherwise(row);
     }
     if (word && !this.#firstOfType.has(word)) this.#firstOfType.set(word, row.placeOf('type'));
@@ -164,13 +165,19 @@ export class EntryReader {
     );
   }
 
-  #refuseStatus(row: TableRow): void {
-    if (row.has('status')) this.words.status.noteUnknown(row);
-    else
-      row.refuse(
-        'reference',
-        'The row stands under a title that says it is still pending, so the bank has not settled it.',
-      );
+  #statusOf(
+    row: TableRow,
+    type: BankRowKind,
+    known: FileValue['status'] | undefined,
+  ): ReportedStatus | 'skip' | undefined {
+    const isRefunded = !known && type !== 'payment' && REFUNDED.find(row.text('status'));
+    const word = known ?? (isRefunded ? 'success' : this.words.status.otherwise(row));
+    const status = word === 'refund' ? 'success' : word;
+    if (!status || status === 'skip' || this.kind.statuses.includes(status)) return status;
+    if (!row.has('status'))
+      row.refuse('reference', 'The row’s title says that the bank has not settled it yet.');
+    this.words.status.noteUnknown(row);
+    return undefined;
   }
 
   #requireDong(row: TableRow): void {
@@ -184,9 +191,17 @@ export class EntryReader {
   }
 }
 
-/** A description counts only where the money goes the way that it says: a customer may well pay a "fee". */
-function describedType(row: TableRow, { direction }: Movement): BankRowKind | LeftOutType | undefined {
-  const phrase = direction && row.has('description') ? phraseIn(row.text('description')) : undefined;
-  if (!phrase || (direction === 'credit') !== (phrase.isCredit ?? false)) return undefined;
-  return isKind(phrase.type) || isLeftOut(phrase.type) ? phrase.type : undefined;
+/** The type of a row that has no word for it, by its description, its status or its title. */
+function impliedType(
+  row: TableRow,
+  { direction }: Movement,
+  status: FileValue['status'] | undefined,
+  section: Section,
+): BankRowKind | LeftOutType | undefined {
+  const phrase =
+    direction && row.has('description') ? phraseIn(row.text('description'), direction) : undefined;
+  if (isKind(phrase) || isLeftOut(phrase)) return phrase;
+  if (status === 'refund') return 'refund';
+  // "Hủy" in a title is the rows' status, unless they have one of their own.
+  return section.status && !row.has('status') ? undefined : section.type;
 }

@@ -1,11 +1,11 @@
-import type { DateOrder, FileColumn } from '@merchant-payments/core/api';
-import { isVietnamese, wordKey } from './cells';
+import type { DateOrder, FileColumn } from '@merchant-payments/core/file-words';
+import { isVietnamese, wordKey } from '../cells';
+import { dateOrderIn, scaleIn, type UnitProblem, zoneIn } from '../language/units';
+import { HEADINGS } from '../language/vocabulary';
+import type { Mapping } from '../mapping';
+import { quoted, unreadable } from '../problems';
+import type { Positions } from '../row';
 import { isNamed, type Match, matchesOf, MAX_TABLE_WIDTH } from './headings';
-import type { Mapping } from './mapping';
-import { quoted, unreadable } from './problems';
-import type { Positions } from './row';
-import { dateOrderIn, scaleIn, type UnitProblem, zoneIn } from './units';
-import { HEADINGS } from './vocabulary';
 
 export const MONEY_COLUMNS = ['amount', 'credit', 'debit'] as const;
 export type MoneyColumn = (typeof MONEY_COLUMNS)[number];
@@ -13,6 +13,7 @@ export type MoneyColumn = (typeof MONEY_COLUMNS)[number];
 /** These can change what a row means, so they are read in every kind of file. */
 const ALWAYS_READ = [
   'reference',
+  'original',
   ...MONEY_COLUMNS,
   'direction',
   'currency',
@@ -67,7 +68,8 @@ export class LayoutFinder {
 
   /** Higher for a row that is more like a header: by its known headings, and then by its width. */
   likenessOf(headings: string[]): number {
-    const isWords = looksLikeHeader(headings) && !headings.some((heading) => /\d{4}/.test(heading));
+    if (headings.some((heading) => /\d{5}/.test(heading))) return 0;
+    const isWords = looksLikeHeader(headings);
     return this.foundIn(headings).length + (isWords ? headings.filter(Boolean).length / MAX_TABLE_WIDTH : 0);
   }
 

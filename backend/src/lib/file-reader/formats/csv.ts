@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
-import type { Cell, Sheet, SheetRow } from './cells';
-import { unreadable } from './problems';
-import { readBytes } from './scratch';
+import type { Cell, Sheet, SheetRow } from '../cells';
+import { unreadable } from '../problems';
+import { readBytes } from '../scratch';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const CHUNK_BYTES = 128 * 1024;

@@ -1,8 +1,8 @@
 import { type Day, dayOf, VIETNAM_OFFSET_MS } from '@merchant-payments/core';
-import type { DateOrderFinder } from './date-order';
+import type { DateOrderFinder } from '../language/date-order';
+import { parseTime, type WrittenTime } from '../language/times';
+import { zoneIn } from '../language/units';
 import type { TableRow } from './table-row';
-import { parseTime, type WrittenTime } from './times';
-import { zoneIn } from './units';
 
 const MAX_REMEMBERED_ZONES = 100;
 
