@@ -27,8 +27,9 @@ test('a payment that came during a search is listed once the search is cleared',
   await see(rows(page), 'DH-SOUGHT');
   const search = () => page.waitForResponse(/transactions\?.*q=DH-SOUGHT/);
   await Promise.all([search(), page.getByRole('searchbox').fill('DH-SOUGHT')]);
-  await page.waitForTimeout(1500);
   await Promise.all([search(), merchant.pay({ orderId: 'DH-NEW' })]);
+  // The unit falls quiet, so that no later announcement mends the list.
+  await page.waitForTimeout(4000);
   await rows(page).first().click();
   await see(detailPane(page), 'Gateway reference');
   await page.getByRole('searchbox').fill('');
@@ -56,7 +57,7 @@ test('on a slow line, no figure stands under another period or branch than its o
   expect(await text(page, /250,000|243,900/).count()).toBe(0);
 });
 
-test('figures that cannot be reloaded say how old they are', async () => {
+test('figures whose reload fails or is slow say how old they are', async () => {
   const merchant = await createMerchant(sandbox);
   await merchant.pay({ amount: 250_000 });
   const page = await open('/dashboard', { as: merchant.admin });
@@ -69,6 +70,13 @@ test('figures that cannot be reloaded say how old they are', async () => {
   await page.getByRole('button', { name: 'Refresh' }).click();
   await see(gross(page), '300,000 ₫');
   expect(await text(page, /as of/).count()).toBe(0);
+
+  await visit(page, 'Fee rules');
+  await sandbox.advance(2 * MINUTE_MS);
+  await page.clock.setSystemTime(sandbox.now);
+  await holdBack(page, '**/api/dashboard?*');
+  await visit(page, 'Dashboard');
+  await see(page, /^Updating, as of \d\d:\d\d$/);
 });
 
 describe('with no socket', () => {
@@ -188,7 +196,9 @@ test('a network that hangs is called offline before the request times out, and a
 
   const line = await holdBack(page, '**/api/**');
   const timeOut = page.waitForEvent('requestfailed', (request) => request.url().includes('/api/unit'));
-  await refresh();
+  await Promise.all([page.waitForRequest('**/api/unit'), refresh()]);
+  // The page's timers run ahead of the request's own time-out, which is the browser's.
+  await page.clock.runFor(8000);
   const first = await Promise.race([see(page, /^Offline/).then(() => 'banner'), timeOut]);
   expect(first).toBe('banner');
   await timeOut;

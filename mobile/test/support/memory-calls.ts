@@ -1,4 +1,12 @@
-import { daysOf, HOUR_MS, type MenuItem, METHODS, NO_TOTALS } from '@merchant-payments/core';
+import {
+  changeMenu,
+  completeMenu,
+  daysOf,
+  HOUR_MS,
+  type MenuItem,
+  METHODS,
+  NO_TOTALS,
+} from '@merchant-payments/core';
 import type {
   CallInput,
   CallName,
@@ -148,7 +156,7 @@ export function memoryCalls(messages: ChatMessage[]): Handlers {
     },
     'PATCH /users/:id': ({ params, body }) => changeIn(users, params.id, body),
     'GET /menu-prefs': () => ({ items: menu }),
-    'PUT /menu-prefs': ({ body }) => ({ items: (menu = body.items) }),
+    'PATCH /menu-prefs': ({ body }) => ({ items: (menu = changeMenu(completeMenu(menu, ADMIN.role), body)) }),
 
     'GET /chat/messages': ({ query }) => pageOf(messages, query),
     'GET /chat/unread': () => ({

@@ -7,10 +7,11 @@ import { dashboardTexts } from '@/constants/texts/dashboard';
 import { refundNewsTexts } from '@/constants/texts/refund-news';
 import { termTexts } from '@/constants/texts/terms';
 import { addressOfApprovals, useApprovalsToDecide } from '@/domain/refunds/approvals/news';
-import type { Address } from '@/lib/address';
+import { type Address, useAddress } from '@/lib/address';
 import { useCall } from '@/lib/api/hooks';
 import { overdueAddress, useArrivalWords } from '@/lib/arrival';
-import { today, useFormat } from '@/lib/format';
+import { periodIn } from '@/lib/filters';
+import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import type { Tone } from '@/themes';
 import { type DashboardView, POLL_MS } from './view';
@@ -42,7 +43,12 @@ export function useBankCheck(scope: Scope): Matter | undefined {
   const terms = useTexts(termTexts);
   const format = useFormat();
   const open = useCall('GET /discrepancies/open', { query: { scope } }, POLLED);
-  const recon = useCall('GET /recon', { query: { ...lastDays(1, today()), scope, limit: 1 } }, POLLED);
+  const [{ countedFrom }] = useAddress();
+  const recon = useCall(
+    'GET /recon',
+    { query: { ...periodIn({ countedFrom }, 1), scope, limit: 1 } },
+    POLLED,
+  );
   const to: Address = { screen: 'reconciliation', params: { scope } };
   const unknown = useUnknown(t.bankCheck, to, open, recon);
   if (!open.data || !recon.data) return unknown;
