@@ -1,7 +1,7 @@
 import type { Day } from '@merchant-payments/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { isShallow, refreshScreen } from '@/lib/api/query-client';
 import { useLayout } from '@/lib/layout';
 import { useRefresh } from '@/lib/refresh';
@@ -155,7 +155,8 @@ export function DataList<Item>({
           maintainVisibleContentPosition={{ disabled: atTop }}
           onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
           keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
+          // In a browser any scroll would count as a drag, and take the cursor out of a form beside the list.
+          keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
           ListHeaderComponent={
             <>
               {header}
