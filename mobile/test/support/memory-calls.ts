@@ -110,6 +110,7 @@ export function memoryCalls(messages: ChatMessage[]): Handlers {
     'GET /refunds/:id': ({ params }) =>
       changeIn(refunds, params.id, { status: 'succeeded', bankRef: 'BANK-1' }),
 
+    'GET /statements': ({ query }) => pageOf([], query),
     'GET /settlements': ({ query }) => pageOf(SETTLEMENTS, query),
     'GET /settlements/:id': ({ params }) => {
       const payout = byId(SETTLEMENTS, params.id);

@@ -16,12 +16,7 @@ export const payoutTexts = defineTexts({
 
     overview: 'Overview',
     heldBalance: (amount: string) => `A balance of ${amount} is held`,
-    statement: 'Statement',
-    opening: 'Opening balance',
-    closing: 'Closing balance',
-    paid: 'Paid to you',
-    coming: 'Still to be paid',
-    balanceHint: 'A balance is money that was held and that no later payout has taken up yet.',
+    balance: 'Balance',
 
     sum: 'How it adds up',
     netPayable: 'Net for the day',
@@ -71,12 +66,7 @@ export const payoutTexts = defineTexts({
 
     overview: 'Tổng hợp',
     heldBalance: (amount) => `Số dư ${amount} đang tạm giữ`,
-    statement: 'Sao kê',
-    opening: 'Số dư đầu kỳ',
-    closing: 'Số dư cuối kỳ',
-    paid: 'Đã chuyển cho bạn',
-    coming: 'Còn chờ nhận',
-    balanceHint: 'Số dư là khoản đã tạm giữ và chưa được chuyển vào kỳ quyết toán nào.',
+    balance: 'Số dư',
 
     sum: 'Cách tính',
     netPayable: 'Thực nhận trong ngày',

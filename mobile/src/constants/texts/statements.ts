@@ -64,7 +64,6 @@ export const statementTexts = defineTexts({
     disputeRequired: 'Say which figure is wrong, and why.',
     disputeIt: 'Send the dispute',
     disputed: 'Dispute sent to the provider',
-    waiting: (month: string) => `The statement for ${month} waits for your answer`,
   },
   vi: {
     statements: 'Biên bản đối soát',
@@ -123,6 +122,5 @@ export const statementTexts = defineTexts({
     disputeRequired: 'Hãy ghi số liệu nào chưa đúng và vì sao.',
     disputeIt: 'Gửi khiếu nại',
     disputed: 'Đã gửi khiếu nại cho nhà cung cấp',
-    waiting: (month) => `Biên bản đối soát ${month.toLowerCase()} đang chờ bạn xác nhận`,
   },
 });

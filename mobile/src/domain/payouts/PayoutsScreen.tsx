@@ -18,7 +18,11 @@ import { space } from '@/themes';
 import { usePayoutCells } from './payout-rows';
 import { PayoutDetail } from './PayoutDetail';
 import { Outlook, PayoutTiles } from './PayoutsOverview';
-import { Statement } from './Statement';
+import { PeriodBalance } from './PeriodBalance';
+import { statementIdIn, STATEMENTS } from './statements/address';
+import { StatementPane } from './statements/StatementPane';
+import { StatementsButton } from './statements/StatementsButton';
+import { StatementsPane } from './statements/StatementsPane';
 import { TRANSFERS_VIEW, transfersAddress } from './transfers/address';
 import { TransferList } from './transfers/TransferList';
 
@@ -57,14 +61,17 @@ function PayoutList(): ReactElement {
   const overview = (
     <DetailPane title={t.overview} query={list}>
       <Outlook scope={scope} />
-      <Statement period={period} scope={scope} />
+      <PeriodBalance period={period} scope={scope} />
     </DetailPane>
   );
+  const detailOf = (key: string): ReactElement => {
+    const statementId = statementIdIn(key);
+    if (statementId) return <StatementPane id={statementId} scope={scope} />;
+    if (key === STATEMENTS) return <StatementsPane scope={scope} />;
+    return key === OVERVIEW ? overview : <PayoutDetail id={key} scope={scope} />;
+  };
   return (
-    <ListDetail
-      selection={selection}
-      detail={(id) => (id === OVERVIEW ? overview : <PayoutDetail id={id} scope={scope} />)}
-    >
+    <ListDetail selection={selection} detail={detailOf}>
       <Screen
         fixed
         title={screens.payouts}
@@ -77,6 +84,7 @@ function PayoutList(): ReactElement {
               label={transfers.title}
               to={transfersAddress({ scope })}
             />
+            <StatementsButton onPress={() => selection.select(STATEMENTS)} />
             <HeaderAction icon="reader-outline" label={t.overview} onPress={showOverview} />
           </>
         }
