@@ -1,18 +1,20 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { addDays } from '@merchant-payments/core';
 import pg from 'pg';
-import { expect, test, vi } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import { Dice } from '@/sandbox/demo/dice';
 import { outputOf } from '../support/command';
 import { createMerchant } from '../support/merchant';
 import { queryOnce } from '../support/sandbox';
 import { FaultyBank } from './faulty-bank';
+import { FreezingProxy } from './freezing-proxy';
 import { useInstallation } from './installation';
 import { Traffic } from './traffic';
 import { Treasury } from './treasury';
 
 const SEED = process.env.FAULT_SEED ?? '1';
-const ROUNDS = process.env.FAULT_RUN === 'full' ? 25 : 5;
+const IS_FULL = process.env.FAULT_RUN === 'full';
+const ROUNDS = IS_FULL ? 28 : 7;
 const PAYMENTS_A_ROUND = 4000;
 const REFUNDS_A_ROUND = 40;
 const PATIENCE = { timeout: 900_000, interval: 5 };
@@ -30,20 +32,33 @@ async function restartDatabase(mode) {
   await real.cluster.start();
 }
 
+/** The second server reaches the database through it. */
+const proxy = new FreezingProxy();
+afterAll(() => proxy.stop());
+
+/** In the full run, for longer than the database lets it keep its locks. */
+async function freeze(server) {
+  process.kill(server.pid, 'SIGSTOP');
+  await sleep(IS_FULL ? 35_000 : 7000);
+  process.kill(server.pid, 'SIGCONT');
+}
+
 const FAULTS = [
   () => crash(real.servers[0]),
   () => restartDatabase('immediate'),
   () => crash(real.servers[1]),
   () => restartDatabase('fast'),
   () => crash(...real.servers),
+  async () => proxy.freeze(),
+  () => freeze(real.servers[0]),
 ];
 
 const rowsOf = async (query: string) => (await queryOnce(real.env.DATABASE_URL, query)).rows;
 const byId = (items) => [...items].sort((a, b) => (a.id < b.id ? -1 : 1));
 const total = (items, valueOf) => Number(items.reduce((sum, item) => sum + valueOf(BigInt(item.amount)), 0n));
 
-test(`seed ${SEED}: ${ROUNDS} rounds of killed servers, database restarts and a faulty bank lose and repeat nothing`, async () => {
-  await real.addServer();
+test(`seed ${SEED}: ${ROUNDS} rounds of killed and frozen servers, frozen connections, database restarts and a faulty bank lose and repeat nothing`, async () => {
+  await real.addServer({ DATABASE_URL: await proxy.start(real.env.DATABASE_URL) });
   const merchants = [];
   for (const payoutMode of ['per_branch', 'hq_aggregate', 'per_branch'])
     merchants.push(await createMerchant(real, { payoutMode }));
