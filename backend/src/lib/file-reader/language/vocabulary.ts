@@ -141,7 +141,7 @@ export const PHRASES: { type: FileValue['type']; isCredit?: true; begins?: strin
   { type: 'chargeback_won', isCredit: true, has: WORDS.type.chargeback_won },
   { type: 'refund_returned', isCredit: true, has: WORDS.type.refund_returned },
   { type: 'chargeback', has: list('Chargeback, Bồi hoàn') },
-  { type: 'refund', has: list('Refund, Reversal, Hoàn, Đảo') },
+  { type: 'refund', has: list('Refund, Reversal, Return, Hoàn, Đảo, Trả lại, Trả khách') },
   { type: 'fee', has: list('Fee, Fees, Bank charge, Bank charges, Service charge, Service charges') },
   {
     type: 'fee',

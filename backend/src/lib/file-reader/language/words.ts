@@ -2,14 +2,14 @@ import { FILE_VALUES, type FileValue, type MappedValue } from '@merchant-payment
 import { UNCALCULATED } from '../cells';
 import { type Problem, quoted } from '../problems';
 import type { Row } from '../row';
-import { anyOf, Dictionary, plainWords, splitsOf, valueKey } from './spelling';
-import { PHRASES, WORDS } from './vocabulary';
+import { Dictionary, splitsOf, valueKey } from './spelling';
+import { WORDS } from './vocabulary';
 
 export type WordColumn = keyof FileValue;
 
 const MAX_REMEMBERED_SPELLINGS = 1000;
 const MAX_UNKNOWN_WORDS = 20;
-const MAX_PHRASE_LENGTH = 200;
+const MAX_WORD_LENGTH = 200;
 const ANY_OTHER = '*';
 
 /** The words of one column: the sender's own, then the usual ones. It gathers those that are neither. */
@@ -77,7 +77,7 @@ export class Words<Column extends WordColumn> {
     const find = (part: string): FileValue[Column] | undefined => this.#usual.find(part)?.meanings[0];
     const whole = find(text);
     if (whole) return whole;
-    for (const parts of splitsOf(text.slice(0, MAX_PHRASE_LENGTH))) {
+    for (const parts of splitsOf(text.slice(0, MAX_WORD_LENGTH))) {
       // Two languages, or a code and its words. A failure may be followed by its reason.
       const values = parts.filter((part) => find(part) || !/^\d+$/.test(part)).map(find);
       const [value] = values;
@@ -85,46 +85,4 @@ export class Words<Column extends WordColumn> {
     }
     return undefined;
   }
-}
-
-const SHORT_WORD_LENGTH = 3;
-const PHRASE_TESTS = PHRASES.map(({ begins = [], has = [], ...meaning }) => {
-  const phrases = [...begins, ...has];
-  const short = phrases
-    .filter((phrase) => phrase.length <= SHORT_WORD_LENGTH)
-    .map((phrase) => phrase.toLowerCase());
-  const long = anyOf(phrases.filter((phrase) => phrase.length > SHORT_WORD_LENGTH));
-  const isAt = (index = -1): boolean => (begins.length > 0 ? index === 0 : index >= 0);
-  const fits = (plain: string, words: string[]): boolean =>
-    isAt(long.exec(plain)?.index) || isAt(words.findIndex((word) => short.includes(word)));
-  return { ...meaning, fits };
-});
-
-/** Nearly every row is a credit and nearly none of them is described as one of these, so it is ruled out quickly. */
-const MAYBE_OF_A_CREDIT = new RegExp(
-  PHRASES.flatMap(({ isCredit, begins = [], has = [] }) => (isCredit ? [...begins, ...has] : []))
-    .map((phrase) =>
-      plainWords(phrase)
-        .replace(/[aeiouyd]+/g, '.{1,6}')
-        .replaceAll(' ', '.{1,3}'),
-    )
-    .join('|'),
-  'i',
-);
-
-/**
- * What a description or a label says that its row is. With a direction, it counts only if the money goes the way
- * that it says: a customer may well pay a "fee".
- */
-export function phraseIn(text: string, direction?: FileValue['direction']): FileValue['type'] | undefined {
-  const start = text.slice(0, MAX_PHRASE_LENGTH);
-  if (direction === 'credit' && !MAYBE_OF_A_CREDIT.test(start)) return undefined;
-  const plain = plainWords(start);
-  const words =
-    start
-      .normalize()
-      .toLowerCase()
-      .match(/\p{L}+/gu) ?? [];
-  const { type, isCredit = false } = PHRASE_TESTS.find(({ fits }) => fits(plain, words)) ?? {};
-  return !direction || isCredit === (direction === 'credit') ? type : undefined;
 }

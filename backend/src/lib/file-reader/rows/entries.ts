@@ -6,10 +6,11 @@ import {
   type LeftOutType,
 } from '@merchant-payments/core/file-words';
 import { type Columns, MONEY_COLUMNS } from '../header/layout';
+import { phraseIn } from '../language/phrases';
 import { dictionaryOf } from '../language/spelling';
 import { isDong } from '../language/units';
 import { REFUNDED_WORDS } from '../language/vocabulary';
-import { phraseIn, type WordColumn, Words } from '../language/words';
+import { type WordColumn, Words } from '../language/words';
 import type { Mapping } from '../mapping';
 import type { Section } from '../notes/sections';
 import { type Place, type Problem, quoted } from '../problems';

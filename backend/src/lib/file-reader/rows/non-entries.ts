@@ -1,10 +1,10 @@
 import type { LeftOutType } from '@merchant-payments/core/file-words';
 import { isFigure, textOf } from '../cells';
 import { MONEY_COLUMNS } from '../header/layout';
+import { phraseIn } from '../language/phrases';
 import { anyOf, plainWords } from '../language/spelling';
 import { parseTime } from '../language/times';
 import { RUNNING_TOTALS, TOTAL_WORDS } from '../language/vocabulary';
-import { phraseIn } from '../language/words';
 import { isGrandTotal, isRowCount, statedFigures } from '../notes/notes';
 import { amountIn } from '../row';
 import { type EntryReader, isKind, isLeftOut } from './entries';
