@@ -85,7 +85,7 @@ function PayoutList(): ReactElement {
               to={transfersAddress({ scope })}
             />
             <StatementsButton onPress={() => selection.select(STATEMENTS)} />
-            <HeaderAction icon="reader-outline" label={t.overview} onPress={showOverview} />
+            <HeaderAction icon="calculator-outline" label={t.overview} onPress={showOverview} />
           </>
         }
       >
