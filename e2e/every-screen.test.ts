@@ -1,5 +1,6 @@
 import { LANGUAGES, MAX_PAYMENT_AMOUNT, MENU_KEYS, METHODS } from '@merchant-payments/core';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { bodyOf, providerOf } from '../backend/test/corrections/helpers';
 import {
   createMerchant,
   expectAccessible,
@@ -29,7 +30,7 @@ const RETRY = { en: 'Try again', vi: 'Thử lại' };
 let merchant;
 let addresses;
 
-// Long names, and a day whose gross is 999,999,999,999.
+// Long names, and a day whose gross is over 1,000,000,000,000.
 beforeAll(async () => {
   merchant = await createMerchant(sandbox, {
     name: 'Công ty Cổ phần Thương mại và Dịch vụ Tổng hợp Phương Đông',
@@ -49,17 +50,27 @@ beforeAll(async () => {
   await sandbox.report({ ...failed, id: undefined, status: 'success' });
   const refund = await merchant.refund(payment, 88_888_888_000);
   const approval = await (await merchant.cashier(0, true)).askForApproval(payment, 11_111_111_000);
+  const { correct, reprice, chargeBack } = providerOf(sandbox);
+  const restated = await merchant.pay({ ...largest(0), method: 'qr' });
+  await bodyOf(correct(restated, { amount: 88_888_888_888, reason: LONG_NAMES[0] }));
+  await bodyOf(reprice(merchant, { fixedFee: 1100, reprice: { reason: LONG_NAMES[0] } }));
+  const chargeback = await bodyOf(chargeBack(payment, { reason: LONG_NAMES[0] }));
   await sandbox.nextDay();
   await sandbox.run('close-day');
 
   const [payout] = await merchant.admin.list('/settlements');
   const [discrepancy] = await merchant.admin.list('/discrepancies');
+  const [repricing] = await merchant.admin.list('/repricings');
   addresses = {
     ...Object.fromEntries(MENU_KEYS.map((key) => [key, `/${key}`])),
     transaction: `/transactions/${payment.id}`,
     refund: `/refunds/${refund.id}`,
     'refunds-by-requester': '/refunds/by-requester',
     approval: `/refunds/${approval.body.id}?view=approvals`,
+    corrected: `/transactions/${restated.id}`,
+    repricing: `/fees/${repricing.id}`,
+    chargebacks: '/chargebacks',
+    chargeback: `/chargebacks/${chargeback.id}`,
     day: `/daily-summary/${day}`,
     payout: `/payouts/${payout.id}`,
     discrepancy: `/reconciliation/${discrepancy.id}`,

@@ -1,13 +1,14 @@
 import {
   type ActivityAction,
-  CHARGEBACK_ROLES,
   type Day,
   DAY_MS,
   formatMoney,
   type Language,
+  mayAnswerChargebacks,
 } from '@merchant-payments/core';
 import type { Chargeback } from '@merchant-payments/core/api';
 import { recordActivity } from '@/domain/accounts/activity';
+import { usersSeeing } from '@/domain/accounts/recipients';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
 import { paragraphs, queueMail } from '@/lib/mail/queue';
@@ -38,13 +39,7 @@ export async function mailResponders(
   news: News,
   chargeback: OfUnit,
 ): Promise<void> {
-  const responders = await trx
-    .selectFrom('users')
-    .select('email')
-    .where((where) => where.and({ unitId: chargeback.unitId, active: true }))
-    .where('role', 'in', CHARGEBACK_ROLES)
-    .where((where) => where.or([where('branchId', 'is', null), where('branchId', '=', chargeback.branchId)]))
-    .execute();
+  const responders = (await usersSeeing(trx, chargeback)).filter(mayAnswerChargebacks);
   const [vi, en] = [wordsOf(news, chargeback, 'vi'), wordsOf(news, chargeback, 'en')];
   const mail = {
     subject: `${vi.subject} / ${en.subject}`,

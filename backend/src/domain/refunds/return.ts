@@ -1,6 +1,7 @@
 import { capturedStatus, currentPayoutDay, dayOf, sumMoney } from '@merchant-payments/core';
 import type { ProviderRefund } from '@merchant-payments/core/api';
 import { recordActivity } from '@/domain/accounts/activity';
+import { usersSeeing } from '@/domain/accounts/recipients';
 import { book } from '@/domain/ledger/book';
 import { Postings } from '@/domain/ledger/postings';
 import { announceRestatement, lockPayment } from '@/domain/ledger/restate';
@@ -74,12 +75,7 @@ async function giveBack(
 
 /** The admins are told instead if the requester can no longer see the refund, since a customer is owed money. */
 async function tellRequester(context: Context, trx: Db, refund: ProviderRefund): Promise<void> {
-  const users = await trx
-    .selectFrom('users')
-    .select(['id', 'email', 'role'])
-    .where((where) => where.and({ unitId: refund.unitId, active: true }))
-    .where((where) => where.or([where('branchId', 'is', null), where('branchId', '=', refund.branchId)]))
-    .execute();
+  const users = await usersSeeing(trx, refund);
   const requester = users.find(({ id }) => id === refund.requestedBy);
   for (const { email } of requester ? [requester] : users.filter(({ role }) => role === 'hq_admin'))
     await queueMail(context, trx, email, returnedMail(context.config, refund));

@@ -49,11 +49,11 @@ export const correctionTexts = defineTexts({
       `${amount} · fee was ${before}, now ${after}`,
     nothingRepriced: 'No payment has been repriced yet',
 
-    returned: 'Returned by the bank',
+    returned: 'Returned',
     returnedBecause: (reason: string) => `Returned: ${reason}`,
     returnedMeaning:
       'The customer’s bank sent this refund back, so the customer does not have the money. It has been added to your payout again, and can be refunded again.',
-    returnedHint: 'The refund was given back to you in this payout.',
+    returnedHint: 'This refund was given back to you in it',
   },
   vi: {
     kinds: {
@@ -99,7 +99,7 @@ export const correctionTexts = defineTexts({
     feeWasIs: (amount, before, after) => `${amount} · phí cũ ${before}, phí mới ${after}`,
     nothingRepriced: 'Chưa có giao dịch nào được tính lại phí',
 
-    returned: 'Bị ngân hàng trả lại',
+    returned: 'Bị trả lại',
     returnedBecause: (reason) => `Bị trả lại: ${reason}`,
     returnedMeaning:
       'Ngân hàng của khách đã trả lại khoản hoàn này nên khách chưa nhận được tiền. Số tiền đã được cộng lại vào khoản quyết toán và có thể hoàn lại lần nữa.',

@@ -1,6 +1,7 @@
 import { mayAnswerChargebacks, sumMoney } from '@merchant-payments/core';
 import type { ChargebackDetail } from '@merchant-payments/core/api';
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 import {
   Card,
   DetailPane,
@@ -85,7 +86,10 @@ function Headline({ chargeback }: Part): ReactElement {
         </Text>
       )}
       <Text color={colors.grey}>{t.meanings[status]}</Text>
-      <KeyValue label={t.reason}>{chargeback.reason}</KeyValue>
+      <View>
+        <Note weight="medium">{t.reason}</Note>
+        <Text selectable>{chargeback.reason}</Text>
+      </View>
     </Card>
   );
 }

@@ -1,10 +1,11 @@
 import { sumMoney } from '@merchant-payments/core';
 import type { ReactElement } from 'react';
-import { Card, Money, Note, Row } from '@/components';
+import { StyleSheet, View } from 'react-native';
+import { Card, Icon, Money, Note, Text, Touchable } from '@/components';
 import { chargebackFigureTexts } from '@/constants/texts/chargeback-figures';
-import { CHARGEBACK_ICON } from '@/constants/icons';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
+import { space } from '@/themes';
 import { useChargebackSummary } from './use-chargebacks';
 import type { DashboardView } from './view';
 
@@ -17,16 +18,29 @@ export function ChargebacksCard({ view }: { view: DashboardView }): ReactElement
   const { count, amount, fees, won } = summary;
   return (
     <Card flush testID="dashboard-chargebacks">
-      <Row
-        icon={CHARGEBACK_ICON}
-        tone="neutral"
-        title={t.inPeriod(count)}
-        subtitle={
-          <Note>{`${t.parts(format.money(amount), format.money(fees), format.money(won))}\n${t.apart}`}</Note>
-        }
-        value={<Money amount={sumMoney([-amount, -fees, won])} />}
-        to={{ screen: 'chargebacks', params: { ...view } }}
-      />
+      <Touchable to={{ screen: 'chargebacks', params: { ...view } }} style={styles.line}>
+        <View style={styles.words}>
+          <View style={styles.head}>
+            <Text weight="medium">{t.inPeriod(count)}</Text>
+            <Money amount={sumMoney([-amount, -fees, won])} />
+          </View>
+          <Note>{t.parts(format.money(amount), format.money(fees), format.money(won))}</Note>
+          <Note>{t.apart}</Note>
+        </View>
+        <Icon name="chevron-forward" size={16} />
+      </Touchable>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.lg,
+    paddingVertical: space.md,
+  },
+  words: { flex: 1, gap: space.xxs },
+  head: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md },
+});

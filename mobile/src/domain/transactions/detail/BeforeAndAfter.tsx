@@ -51,7 +51,7 @@ export function BeforeAndAfter({ lines }: { lines: Compared[] }): ReactElement {
   );
 }
 
-const VALUE_WIDTH = 108;
+const VALUE_WIDTH = 100;
 
 const styles = StyleSheet.create({
   table: { gap: space.xs },
@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    columnGap: space.xs,
+    columnGap: space.md,
     maxWidth: '100%',
   },
   value: { minWidth: VALUE_WIDTH },
