@@ -4,54 +4,25 @@ import { codeIn } from '@/domain/transfers/memo';
 import { textOf, wordKey } from '@/lib/file-reader/cells';
 import { quoted, unreadable } from '@/lib/file-reader/problems';
 import { readSmallTable, type SmallRow } from '@/lib/file-reader/small-table';
+import { list } from '@/lib/file-reader/language/vocabulary';
 
 const HEADINGS = {
-  memo: [
-    ...['Description', 'Narrative', 'Remark', 'Remarks', 'Payment details', 'Details'],
-    ...[
-      'Nội dung',
-      'Nội dung chuyển khoản',
-      'Nội dung chuyển tiền',
-      'Nội dung thanh toán',
-      'Diễn giải',
-      'Mô tả',
-    ],
-  ],
-  account: [
-    ...['Bank account', 'Account number', 'Account no', 'Beneficiary account', 'Beneficiary account number'],
-    ...[
-      'Tài khoản',
-      'Số tài khoản',
-      'STK',
-      'Số TK',
-      'Tài khoản nhận',
-      'Số tài khoản nhận',
-      'Tài khoản đối ứng',
-    ],
-    ...['Tài khoản thụ hưởng', 'Số tài khoản thụ hưởng', 'TK thụ hưởng'],
-  ],
-  amount: [
-    ...['Amount (VND)', 'Transfer amount', 'Debit'],
-    ...['Số tiền', 'Số tiền (VND)', 'Số tiền chuyển', 'Ghi nợ', 'Số tiền ghi nợ'],
-  ],
-  bank_ref: [
-    ...['Bank reference', 'Reference', 'Reference number', 'Ref no', 'Transaction ID'],
-    ...['Số tham chiếu', 'Mã tham chiếu', 'Mã giao dịch', 'Số giao dịch', 'Mã GD', 'Số bút toán'],
-  ],
-  paid_on: [
-    ...['Date', 'Paid date', 'Value date', 'Transaction date'],
-    ...['Ngày', 'Ngày giao dịch', 'Ngày GD', 'Ngày chuyển', 'Ngày hiệu lực', 'Ngày hạch toán'],
-  ],
-  status: [
-    'Result',
-    'Transaction status',
-    'Trạng thái',
-    'Trạng thái giao dịch',
-    'Trạng thái GD',
-    'Kết quả',
-    'Tình trạng',
-  ],
-  reason: ['Error', 'Failure reason', 'Lý do', 'Lý do lỗi', 'Mô tả lỗi', 'Nguyên nhân'],
+  memo: list(`Description, Narrative, Payment details,
+    Nội dung, Nội dung chuyển khoản, Nội dung chuyển tiền, Nội dung thanh toán, Diễn giải`),
+  account: list(`Bank account, Account number, Account no, Beneficiary account, Beneficiary account number,
+    Tài khoản, Số tài khoản, STK, Số TK, Tài khoản nhận, Số tài khoản nhận, Tài khoản đối ứng,
+    Tài khoản thụ hưởng, Số tài khoản thụ hưởng, TK thụ hưởng`),
+  amount: list(
+    `Amount (VND), Transfer amount, Debit, Số tiền, Số tiền (VND), Số tiền chuyển, Ghi nợ, Số tiền ghi nợ`,
+  ),
+  bank_ref: list(`Bank reference, Reference, Reference number, Ref no, Transaction ID,
+    Số tham chiếu, Mã tham chiếu, Mã giao dịch, Số giao dịch, Mã GD, Số bút toán`),
+  paid_on: list(`Date, Paid date, Value date, Transaction date,
+    Ngày, Ngày giao dịch, Ngày GD, Ngày chuyển, Ngày hiệu lực, Ngày hạch toán`),
+  status: list(
+    `Result, Transaction status, Trạng thái, Trạng thái giao dịch, Trạng thái GD, Kết quả, Tình trạng`,
+  ),
+  reason: list('Error, Failure reason, Lý do, Lý do lỗi, Mô tả lỗi, Nguyên nhân'),
 };
 type Column = keyof typeof HEADINGS;
 type Row = SmallRow<Column>;
@@ -61,31 +32,12 @@ export const RESULT_COLUMNS = Object.keys(HEADINGS) as Column[];
 
 /** A failure makes payouts due again, so only words that leave no doubt count as one. A time-out is not among them. */
 const STATUS_WORDS: Record<Status, string[]> = {
-  paid: [
-    'Success',
-    'Successful',
-    'Succeeded',
-    'Paid',
-    'Completed',
-    'Thành công',
-    'Giao dịch thành công',
-    'Đã chuyển',
-    'Hoàn thành',
-  ],
-  returned: [
-    'Failed',
-    'Rejected',
-    'Returned',
-    'Cancelled',
-    'Thất bại',
-    'Không thành công',
-    'Giao dịch thất bại',
-    'Từ chối',
-    'Bị từ chối',
-    'Bị trả lại',
-    'Đã hủy',
-  ],
-  in_transit: ['Pending', 'Processing', 'In transit', 'Đang xử lý', 'Chờ xử lý', 'Chờ duyệt'],
+  paid: list(
+    `Success, Successful, Succeeded, Paid, Completed, Thành công, Giao dịch thành công, Đã chuyển, Hoàn thành`,
+  ),
+  returned: list(`Failed, Rejected, Returned, Cancelled,
+    Thất bại, Không thành công, Giao dịch thất bại, Từ chối, Bị từ chối, Bị trả lại, Đã hủy`),
+  in_transit: list('Pending, Processing, In transit, Đang xử lý, Chờ xử lý, Chờ duyệt'),
 };
 const STATUS_OF_WORD = new Map(
   Object.entries(STATUS_WORDS).flatMap(([status, words]) =>

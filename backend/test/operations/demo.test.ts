@@ -83,6 +83,10 @@ describe.skipIf(POSTGRES_URL)('a demo whose first start was killed twice', () =>
     const payouts = await admin.list('/settlements');
     expect(valuesOf(payouts, 'status')).toEqual(new Set(['expected', 'held', 'paid']));
     expect(payouts.some((payout) => payout.adjustments !== 0)).toBe(true);
+    const paid = payouts.filter(({ status }) => status === 'paid');
+    const paidLate = paid.filter(({ paidOn, expectedOn }) => paidOn !== expectedOn);
+    const returned = await admin.list('/transfers', { status: 'returned' });
+    expect(paidLate.filter(({ expectedOn }) => !returned.some(({ day }) => day === expectedOn))).toEqual([]);
     expect(valuesOf(await admin.list('/discrepancies'), 'kind')).toEqual(new Set(DISCREPANCY_KINDS));
     expect(valuesOf(await admin.list('/discrepancies', { resolved: true }), 'resolution')).toContain('note');
     expect((await admin.list('/chat/messages')).map((message) => message.automatic)).toEqual([false, false]);

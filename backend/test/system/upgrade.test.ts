@@ -65,8 +65,21 @@ describe.each(['the embedded database', 'PostgreSQL'])('what the first release s
   test('reads the same, to the last figure and id, and verifies clean', async () => {
     // A balance was what is held. It is now all that the provider owes.
     for (const { '/settlements/statement': period } of before) period.closingBalance += period.expected;
+    // The shop's second day has no payment. It has unchecked refunds, which now count.
+    Object.assign(before[0]['/recon'].byDay.at(-2), { state: 'waiting' });
     expect(await readBoth()).toMatchObject(before);
     expect(await differences()).toEqual([]);
+  });
+
+  test('has a transfer for each payout that was marked paid', async () => {
+    const paid = before[0]['/settlements'].filter(({ status }) => status === 'paid');
+    const transfers = await books.shop.admin.list('/transfers');
+    const facts = (id, amount, bankRef, day) => [id, amount, bankRef, day].join();
+    expect(
+      transfers.map(({ id, amount, bankRef, paidOn }) => facts(id, amount, bankRef, paidOn)).sort(),
+    ).toEqual(
+      paid.map(({ id, amountDue, bankRef, paidAt }) => facts(id, amountDue, bankRef, dayOf(paidAt))).sort(),
+    );
   });
 
   test('keeps its attachments, files and two-step sign-in', async () => {

@@ -10,7 +10,7 @@ const HEADER = 'memo,account,amount,bank_ref,paid_on,status';
 test('results are read as a bank writes them, around its title and total', async () => {
   const rows = await read([
     '\ufeffKẾT QUẢ CHUYỂN TIỀN THEO LÔ;;;;;;;',
-    'STT;Số tài khoản thụ hưởng;Số tiền (VND);Nội dung;Mã giao dịch;Ngày giao dịch;Trạng thái;Lý do',
+    'STT;Số tài khoản thụ hưởng;Số tiền (VND);Nội dung / Description;Mã giao dịch;Ngày giao dịch;Trạng thái (Status);Lý do;Remarks',
     `1;0071 0001;5.402.838;${MEMO};0042;02/03/2027 15:04;Thành công;`,
     `2;0071000222;1.000;"MBVCB.${MEMO}";0043;02/03/2027;Không thành công;Sai tên`,
     `3;0071000333;2.000;${MEMO};;;Chờ duyệt;`,

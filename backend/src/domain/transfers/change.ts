@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { confirmedNow } from '@/lib/confirmed-clock';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
 import { arrayOf } from '@/lib/database/rows';
@@ -14,9 +15,12 @@ export interface Change {
 }
 
 export async function changeTransfers<Result>(
-  { db, clock, events }: Context,
+  context: Context,
   work: (change: Change) => Promise<Result>,
 ): Promise<Result> {
+  const { db, clock, events } = context;
+  // What a wrong clock makes due, or stamps, stays so.
+  await confirmedNow(context);
   const unitIds = new Set<string>();
   const result = await db.transaction().execute(async (trx) => {
     await lockTransfers(trx);

@@ -6,6 +6,7 @@ import { OperatorError } from '../config';
 import { type Cell, isVietnamese, type SheetRow, textOf, wordKey } from './cells';
 import { eachSheet, sheetsOf } from './formats/sheets';
 import { DateOrderFinder } from './language/date-order';
+import { splitsOf } from './language/spelling';
 import { parseTime } from './language/times';
 import { quoted, refusalOf, tooLarge, unreadable } from './problems';
 import { type Positions, Row } from './row';
@@ -89,10 +90,18 @@ function matches<Column extends string>(
   cells: Cell[],
 ): Match<Column>[] {
   const columns = Object.keys(names) as Column[];
+  const columnOf = (text: string): Column | undefined => {
+    const key = wordKey(text);
+    return columns.find((name) => [name, ...names[name]].some((other) => wordKey(other) === key));
+  };
+  // A heading in two languages counts only if both name the column: "Amount (USD)" does not.
+  const sharedColumnOf = (parts: string[]): Column | undefined => {
+    const [column, ...others] = new Set(parts.map(columnOf));
+    return others.length === 0 ? column : undefined;
+  };
   return cells.flatMap((cell, index) => {
     const heading = textOf(cell);
-    const key = wordKey(heading);
-    const column = columns.find((name) => [name, ...names[name]].some((other) => wordKey(other) === key));
+    const column = columnOf(heading) ?? splitsOf(heading).map(sharedColumnOf).find(Boolean);
     return column ? [{ column, index, heading }] : [];
   });
 }

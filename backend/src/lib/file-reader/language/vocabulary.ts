@@ -2,7 +2,7 @@
 // "GD", "giao dịch" or "Transaction" added to one. What is not here can be mapped by whoever sends the file.
 import type { FileColumn, FileValue } from '@merchant-payments/core/file-words';
 
-const list = (text: string): string[] => text.split(',').map((name) => name.trim());
+export const list = (text: string): string[] => text.split(',').map((name) => name.trim());
 
 /** Where a file has two of a column's headings, the earlier one wins. */
 export const HEADINGS: Record<FileColumn, string[]> = {
