@@ -1,4 +1,5 @@
 import { DAY_MS, MINUTE_MS } from '@merchant-payments/core';
+import type { Page } from 'playwright-core';
 import { describe, expect, test } from 'vitest';
 import {
   createMerchant,
@@ -80,10 +81,10 @@ test('figures whose reload fails or is slow say how old they are', async () => {
 });
 
 describe('with no socket', () => {
-  async function openWithoutSocket(path: string, person, prepare = (_page) => undefined) {
+  async function openWithoutSocket(path: string, person, prepare?: (page: Page) => unknown) {
     const page = await open('/');
     await cutSocket(page);
-    await prepare(page);
+    await prepare?.(page);
     await page.goto(path);
     await signIn(page, person);
     return page;

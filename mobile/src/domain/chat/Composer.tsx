@@ -89,7 +89,9 @@ export function Composer({ onSent }: Props): ReactElement {
   // Send was pressed while the file was still on its way.
   const sendNow = useEffectEvent(send);
   useEffect(() => {
-    if (sendsWithFile && attachment) void sendNow();
+    if (!sendsWithFile || !attachment) return;
+    const timer = setTimeout(() => void sendNow());
+    return () => clearTimeout(timer);
   }, [sendsWithFile, attachment]);
 
   const attach = (kind: AttachKind): void => {
