@@ -98,6 +98,28 @@ describe('at the counter', () => {
     expect(await text(page, /took no money/).count()).toBe(0);
   });
 
+  test.each([
+    ['phone', 'vi', /kiểm tra tài khoản đã bị trừ tiền chưa/, 'Sai mã OTP'],
+    ['pc', 'en', /Before you pay again, please check/, 'The one-time code was wrong'],
+  ])(
+    'an unknown code may have charged, until the provider says else (%s)',
+    async (size, language, doubt, reason) => {
+      const merchant = await createMerchant(sandbox);
+      const failureCode = `07${language}`;
+      const payment = await merchant.pay({ status: 'failed', failureCode });
+      const page = await open(`/transactions/${payment.id}`, { as: merchant.admin, size, language });
+      await see(page, doubt);
+      await screenshot(page, `unknown-failure-${size}`);
+      await sandbox.provider.call('PUT', `/provider/failure-codes/${failureCode}`, {
+        reason: 'wrong_otp',
+        charge: 'not_charged',
+      });
+      await page.reload();
+      await see(page, reason);
+      await see(page, /took no money|không bị trừ tiền/);
+    },
+  );
+
   test('a pending payment is followed to its cancellation and reversal', async () => {
     const merchant = await createMerchant(sandbox);
     const payment = await merchant.pay({ status: 'pending', createdAt: sandbox.ago(16 * MINUTE_MS) });
