@@ -2,8 +2,8 @@ import type { FileColumn } from '@merchant-payments/core/file-words';
 import type { Refusal } from '../../errors';
 import { isFigure, type SheetRow } from '../cells';
 import { withoutUnits } from '../language/units';
-import { masked, quoted, unreadable } from '../problems';
-import { headingsOf, matchesOf, stacked } from './headings';
+import { masked, quoted, tooLarge, unreadable } from '../problems';
+import { headingsOf, matchesOf, MAX_TABLE_WIDTH, stacked } from './headings';
 import { type Layout, type LayoutFinder, looksLikeHeader } from './layout';
 
 const SAMPLE_ROWS = 3;
@@ -38,6 +38,9 @@ export class HeaderSearch {
     const candidate = { row: number, headings, found: this.finder.foundIn(headings), samples: [] };
     if (this.finder.isHeader(headings)) this.#pending = candidate;
     else this.#noteLikeliest(candidate, own);
+    if (this.isPending && cells.slice(MAX_TABLE_WIDTH).some(Boolean)) {
+      throw tooLarge(`The table has more than ${MAX_TABLE_WIDTH} columns. Export fewer.`);
+    }
     return this.isPending;
   }
 
