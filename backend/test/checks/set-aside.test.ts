@@ -9,7 +9,7 @@ import { useSandbox, vietnamInstant } from '../support/sandbox';
 const sandbox = useSandbox();
 
 const AMOUNT = 100_000;
-const REFERENCES = 1000;
+const RANDOM_CASES = 600;
 /** By days ago. The first two overlap, and the third overlaps only the second. None covers e-wallets. */
 const FILES = [
   { from: 3, to: 3 },
@@ -30,11 +30,25 @@ const reference = record({
       file: nat(FILES.length - 1),
       type: mostly('payment', 'refund', 'refund', 'chargeback', 'refund_returned', 'chargeback_won'),
       status: mostly('success', 'failed'),
-      amount: mostly(AMOUNT, AMOUNT + 1),
+      amount: mostly(AMOUNT, AMOUNT + 1, AMOUNT - 1),
     }),
     { maxLength: 3 },
   ),
 });
+
+const cleanRow = { type: 'payment', status: 'success', amount: AMOUNT };
+const nearRows = [
+  {},
+  { amount: AMOUNT - 1 },
+  { amount: AMOUNT + 1 },
+  { status: 'failed' },
+  { type: 'refund' },
+].flatMap((change) => FILES.map((_, file) => ({ ...cleanRow, ...change, file })));
+const everyPair = ['success', 'failed'].flatMap((status) =>
+  nearRows.flatMap((first, index) =>
+    nearRows.slice(index).map((second) => ({ status, method: 'qr', rows: [first, second] })),
+  ),
+);
 
 test('what SQL sets aside, and what it reads back, is what the rule says', async () => {
   const merchant = await createMerchant(sandbox);
@@ -42,7 +56,8 @@ test('what SQL sets aside, and what it reads back, is what the rule says', async
   const daysAgo = (count) => addDays(sandbox.today, -count);
   const day = daysAgo(3);
   const cases = fc
-    .sample(reference, { seed: Number(process.env.SEED ?? 16), numRuns: REFERENCES, unbiased: true })
+    .sample(reference, { seed: Number(process.env.SEED ?? 16), numRuns: RANDOM_CASES, unbiased: true })
+    .concat(everyPair)
     .map((each, index) => ({ ...each, gatewayRef: `R${index}` }));
 
   const createdAt = vietnamInstant(day, '10:00:00');
