@@ -9,7 +9,7 @@ import { useRoom } from '@/lib/room';
 import { useScreenActive } from '@/lib/screen-activity';
 import type { Selection } from '@/lib/selection';
 import { useShortcuts } from '@/lib/shortcuts';
-import { size } from '@/themes';
+import { colors, size } from '@/themes';
 import { Card } from '../cards/Card';
 import { type Loadable, Loaded, useShownData } from '../feedback/Loaded';
 import { SkeletonRows } from '../feedback/Skeleton';
@@ -154,6 +154,8 @@ export function DataList<Item>({
           // At the top, new rows come into sight. Further down, they must not move the rows being read.
           maintainVisibleContentPosition={{ disabled: atTop }}
           onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
+          // On an opaque ground, a browser scrolls the rows without painting them again.
+          contentContainerStyle={styles.opaque}
           keyboardShouldPersistTaps="handled"
           // In a browser any scroll would count as a drag, and take the cursor out of a form beside the list.
           keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
@@ -173,4 +175,4 @@ export function DataList<Item>({
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, opaque: { backgroundColor: colors.card } });

@@ -32,20 +32,14 @@ interface Props extends RowContent {
 
 function Quiet({ children }: { children: ReactNode }): ReactNode {
   if (typeof children !== 'string') return children;
-  return <Note numberOfLines={3}>{children}</Note>;
+  return <Note>{children}</Note>;
 }
 
 /** A title over a quieter line: the left of a row. Words wrap rather than being cut; an ID is an `Identifier`. */
 export function TwoLines({ title, subtitle }: Pick<RowContent, 'title' | 'subtitle'>): ReactElement {
   return (
     <View style={styles.lines}>
-      {typeof title === 'string' ? (
-        <Text weight="medium" numberOfLines={3}>
-          {title}
-        </Text>
-      ) : (
-        title
-      )}
+      {typeof title === 'string' ? <Text weight="medium">{title}</Text> : title}
       <Quiet>{subtitle}</Quiet>
     </View>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type FlexStyle } from 'react-native';
 import { colors, space } from '@/themes';
 import { Note } from '../text/Note';
 import { Text } from '../text/Text';
@@ -23,7 +23,7 @@ export interface Column<Item> {
 export interface FittedColumn<Item> extends Column<Item> {
   /** The columns that were left out and stand under this one. */
   folded: readonly Column<Item>[];
-  style: ViewStyle;
+  style: FlexStyle;
 }
 
 /** In body type: a digit, a separator, and the sign, space and ₫ together. */
@@ -63,10 +63,11 @@ export function fitColumns<Item>(
   const shown = thoseThatFit(columns, width);
   return shown?.map((column) => {
     const folded = columns.filter((other) => other.under === column.title && !shown.includes(other));
-    const style: ViewStyle = {
+    const style: FlexStyle = {
       flexBasis: column.width,
       flexGrow: folded.reduce((share, other) => share + other.width, column.width),
       flexShrink: 1,
+      minWidth: 0,
       alignItems: column.align ? 'flex-end' : 'stretch',
     };
     return { ...column, folded, style };
@@ -100,20 +101,18 @@ export function TableCells<Item>({
       .map((column) => column.cell(item))
       .filter((words) => words && typeof words === 'string')
       .join(' · ');
+    const words = { align, tabular: align === 'right' };
+    // A bare text is half the cost to draw, and most cells are one.
+    if (typeof content === 'string' && folded.length === 0)
+      return (
+        <Text key={index} {...words} style={style}>
+          {content}
+        </Text>
+      );
     return (
       <View key={index} style={style}>
-        {typeof content === 'string' ? (
-          <Text numberOfLines={3} align={align} tabular={align === 'right'}>
-            {content}
-          </Text>
-        ) : (
-          content
-        )}
-        {!!secondLine && (
-          <Note numberOfLines={3} align={align}>
-            {secondLine}
-          </Note>
-        )}
+        {typeof content === 'string' ? <Text {...words}>{content}</Text> : content}
+        {!!secondLine && <Note align={align}>{secondLine}</Note>}
       </View>
     );
   });

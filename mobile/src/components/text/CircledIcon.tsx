@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { radius, type Tone, tones } from '@/themes';
@@ -10,13 +10,18 @@ interface Props {
   size?: number;
 }
 
-export function CircledIcon({ name, tone = 'positive', size = 40 }: Props): ReactElement {
+// A list reuses its rows as it scrolls, and the next row's is often the same.
+export const CircledIcon = memo(function CircledIcon({
+  name,
+  tone = 'positive',
+  size = 40,
+}: Props): ReactElement {
   return (
     <View style={[styles.circle, { width: size, height: size, backgroundColor: tones[tone].tint }]}>
       <Icon name={name} size={size / 2} color={tones[tone].text} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },

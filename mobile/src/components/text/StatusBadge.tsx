@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { radius, space, type Tone, tones } from '@/themes';
@@ -11,7 +11,8 @@ interface Props {
   icon?: IconName;
 }
 
-export function StatusBadge({ label, tone, icon }: Props): ReactElement {
+// A list reuses its rows as it scrolls, and the next row's is often the same.
+export const StatusBadge = memo(function StatusBadge({ label, tone, icon }: Props): ReactElement {
   const { text, tint } = tones[tone];
   return (
     <View style={styles.line}>
@@ -27,7 +28,7 @@ export function StatusBadge({ label, tone, icon }: Props): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', maxWidth: '100%' },

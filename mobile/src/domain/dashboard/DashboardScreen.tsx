@@ -46,16 +46,19 @@ export default function DashboardScreen(): ReactElement {
   const hasPins = useMenu().some((item) => item.pinned);
   const online = useOnline();
   const unavailable = !report && (!online || query.isError);
-  const filters = <FilterBar filters={FILTERS} />;
   const attention = <AttentionCard view={view} />;
   const subtitle = [branchId ? branchName(branchId) : unit.data?.name, format.period(view)]
     .filter(Boolean)
     .join(' · ');
 
   return (
-    <Screen title={screens.dashboard} subtitle={subtitle} query={query} actions={wide && filters}>
-      {!wide && filters}
-      {hasPins && <Shortcuts />}
+    <Screen title={screens.dashboard} subtitle={subtitle} query={query}>
+      <View style={styles.top}>
+        <View style={styles.filters}>
+          <FilterBar filters={FILTERS} />
+        </View>
+        {hasPins && <Shortcuts />}
+      </View>
       {unavailable ? (
         <Loaded query={query}>{() => null}</Loaded>
       ) : (
@@ -95,6 +98,8 @@ export default function DashboardScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
+  filters: { flexGrow: 1, maxWidth: '100%' },
   cards: { gap: space.md },
   pair: { flexDirection: 'row' },
   major: { flex: 14 },

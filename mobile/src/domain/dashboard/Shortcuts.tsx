@@ -10,7 +10,7 @@ import { useTexts } from '@/lib/texts';
 import { colors, radius, size, space } from '@/themes';
 
 /** What a shortcut needs with its name beside its icon, and under it. */
-const WIDTHS = { beside: 180, under: 76 };
+const WIDTHS = { beside: 160, under: 76 };
 
 /** The screens that the user has pinned. With none, an invitation to pin some. */
 export function Shortcuts(): ReactElement {
@@ -57,18 +57,19 @@ export function Shortcuts(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', gap: space.sm },
+  line: { flexDirection: 'row', maxWidth: '100%', gap: space.sm },
   beside: {
     ...cardSurface,
     flexDirection: 'row',
     alignItems: 'center',
+    flexShrink: 1,
     gap: space.sm,
     minHeight: size.touch,
     paddingLeft: space.sm,
     paddingRight: space.lg,
     borderRadius: radius.input,
   },
-  card: { ...cardSurface, padding: space.xs },
+  card: { ...cardSurface, width: '100%', padding: space.xs },
   under: {
     flexGrow: 1,
     alignItems: 'center',

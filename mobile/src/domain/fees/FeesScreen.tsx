@@ -19,7 +19,7 @@ import { useAddress } from '@/lib/address';
 import { useWholeList } from '@/lib/api/hooks';
 import { useBranches } from '@/lib/branches';
 import { amountIn } from '@/lib/filters';
-import { useWidth } from '@/lib/layout';
+import { useRoom } from '@/lib/room';
 import { useSelection } from '@/lib/selection';
 import { useTexts } from '@/lib/texts';
 import { size, space } from '@/themes';
@@ -27,7 +27,7 @@ import { MethodPrices } from './MethodPrices';
 import { type PriceList, priceListsOf } from './price-lists';
 import { RepricingPane, RepricingsCard } from './Repricings';
 
-const CARD_WIDTH = 270;
+const CARD_WIDTH = 250;
 
 function PriceListSection({
   list,
@@ -38,9 +38,9 @@ function PriceListSection({
   title: string;
   amount?: number;
 }): ReactElement {
-  const [width, onLayout] = useWidth();
+  const width = useRoom();
   return (
-    <View onLayout={onLayout} style={styles.section}>
+    <View style={styles.section}>
       <Text variant="subheading" heading={2}>
         {title}
       </Text>

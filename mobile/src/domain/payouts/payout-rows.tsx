@@ -122,17 +122,17 @@ export function usePayoutCells(payouts: readonly Settlement[]): Cells {
       ...(grouped ? [] : [day]),
       {
         title: t.paidTo,
-        width: 150,
+        width: 145,
         cell: (payout) => <Text weight={grouped ? 'medium' : 'regular'}>{wordsOf(payout).owner}</Text>,
       },
       {
         title: terms.status,
-        width: 160,
+        width: 150,
         cell: (payout) => <StatusBadge label={datedStatusOf(payout)} tone={wordsOf(payout).tone} />,
       },
       {
         title: t.transfer,
-        width: 135,
+        width: 125,
         optional: 1,
         under: terms.status,
         cell: (payout) =>
@@ -158,7 +158,7 @@ export function usePayoutCells(payouts: readonly Settlement[]): Cells {
       },
       {
         title: t.amountDue,
-        width: 125,
+        width: 110,
         align: 'right',
         amountOf: (payout) => payout.amountDue,
         cell: (payout) => <Money amount={payout.amountDue} />,

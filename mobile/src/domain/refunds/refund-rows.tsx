@@ -61,6 +61,12 @@ export function useRefundColumns(isByDay: boolean): Column<Refund>[] {
         </Identifier>
       ),
     },
-    { title: terms.amount, width: 110, align: 'right', cell: (refund) => <RefundAmount refund={refund} /> },
+    {
+      title: terms.amount,
+      width: 110,
+      align: 'right',
+      amountOf: ({ amount }) => amount,
+      cell: (refund) => <RefundAmount refund={refund} />,
+    },
   ];
 }
