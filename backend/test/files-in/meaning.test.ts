@@ -268,6 +268,10 @@ test.each([
   ['Reference,Amount (cents)\nA1,500', 'a part of a dong'],
   ['Mã GD;Số tiền (nghìn đồng)\nA1;1.234', '"1.234" is not a certain amount'],
   ['Mã GD;Số tiền\nA1;250\nĐVT: nghìn đồng', 'Row 3: This note gives another unit'],
+  [
+    'Mã GD,Số tiền\nA1,250\nA2,1.234.567\nA3,100.025',
+    'Row 2, column "Số tiền": "250" stands beside "1.234.567"',
+  ],
   ['Ref,Debit,Credit\nA1,5,6', 'both a credit and a debit'],
   ['Ref,Debit,Credit,Status\nA1,,,00', 'neither a credit nor a debit'],
   ['Ref,Debit,Credit\nA1,5,\nA1,-5,', 'Some debits have a minus'],
@@ -278,6 +282,11 @@ test.each([
   ['Ref,Amount,Status\nA1,5,Refunded', '"Refunded" is not one of'],
   ['Ref,Amount,Type\nA1,5,Nhận chuyển khoản', 'not one of the type words'],
 ])('%j is refused', async (file, message) => expect(read(file)).rejects.toThrow(message));
+
+test('a small amount stands where other thousands are whole, or where it is marked as dong', async () => {
+  expect(await read('Mã GD,Số tiền\nA1,250\nA2,1.234.567\nA3,20.000')).toContain('A1 250');
+  expect(await read('Mã GD,Số tiền\nA1,250 ₫\nA2,1.234.567')).toContain('A1 250');
+});
 
 test('a layout that is not known is refused with its headings and their first values', async () => {
   const refusal = await read('Ngân hàng X\nSố trace;Giá trị;Số thẻ\n0001;5.000;4111111111111111').catch(

@@ -29,7 +29,7 @@ export const HEADINGS: Record<FileColumn, string[]> = {
   currency:
     list(`currency, Loại tiền, Loại tiền tệ, Tiền tệ, Đơn vị tiền, Đơn vị tiền tệ, Mã tiền tệ, Currency code,
     Ccy, Curr, Đơn vị tính, ĐVT`),
-  status: list(`status, Trạng thái, Tình trạng, Kết quả, Result, Payment status, Trạng thái thanh toán,
+  status: list(`status, Trạng thái, Tình trạng, Kết quả, KQ, Result, Payment status, Trạng thái thanh toán,
     Tình trạng thanh toán, Kết quả thanh toán, Trạng thái xử lý, Kết quả xử lý, Transaction state, Outcome,
     Status code, Mã trạng thái, Response code, Mã phản hồi, Result code, Mã kết quả`),
   mid: list('mid, Merchant ID, Mã MID, Merchant code, Mã merchant, Mã ĐVCNT, Mã ĐVCNTT'),
@@ -56,7 +56,7 @@ export const TRANSACTION_WORDS = list('giao dịch, transaction, trans, txn, trx
 
 /** In a file with no status column, a heading that holds one of these is taken to be about the status. */
 export const STATUS_HINTS = list(
-  'status, trạng thái, tình trạng, kết quả, result, mã lỗi, error code, failure code',
+  'status, trạng thái, tình trạng, kết quả, KQ, result, response code, resp code, mã phản hồi, mã lỗi, error code, failure code',
 );
 
 /** Columns that use the words of a status or a direction for something else. */

@@ -14,6 +14,7 @@ import { type WordColumn, Words } from '../language/words';
 import type { Mapping } from '../mapping';
 import type { Section } from '../notes/sections';
 import { type Place, type Problem, quoted } from '../problems';
+import { LostThousands } from './lost-thousands';
 import { type Direction, type Movement, Movements } from './movements';
 import type { RowTimes } from './row-times';
 import type { TableRow } from './table-row';
@@ -61,6 +62,7 @@ export function leftOut(row: TableRow, type: LeftOutType): LeftOutRow {
 export class EntryReader {
   readonly words: { [Column in WordColumn]: Words<Column> };
   readonly movements: Movements;
+  readonly #lostThousands = new LostThousands();
   readonly #dongSpellings = new Set(['']);
   /** Where the type column first had a sale, and first had a credit. */
   readonly #firstOfType = new Map<string, Place>();
@@ -97,6 +99,7 @@ export class EntryReader {
     if (row.has('direction') && !movement.direction && !named) this.words.direction.noteUnknown(row);
     const type = this.movements.kindOf(row, named, movement);
     const { amount } = movement;
+    this.#lostThousands.see(row, amount);
     if (!this.kind.takes.includes(type)) {
       return {
         row,
@@ -132,9 +135,13 @@ export class EntryReader {
 
   /** What only the whole file shows. */
   problem(): Problem | undefined {
+    return this.#creditBesideSales() ?? this.movements.problem() ?? this.#lostThousands.problem();
+  }
+
+  #creditBesideSales(): Problem | undefined {
     const credit = this.#firstOfType.get('credit');
     const isMapped = this.mapping.values.some(({ column, value }) => column === 'type' && value === 'credit');
-    if (!credit || !this.#firstOfType.has('payment') || isMapped) return this.movements.problem();
+    if (!credit || !this.#firstOfType.has('payment') || isMapped) return undefined;
     const problem =
       'Beside sales, a credit may be a refund, as card networks use the word. Say which with value=type:WORD=refund or value=type:WORD=payment.';
     return { problem, ...credit };
