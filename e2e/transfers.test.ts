@@ -48,7 +48,7 @@ describe('a weekend’s transfer that was returned, then paid again with Monday'
     const account = { bankName: 'Vietcombank', accountHolder: 'CONG TY TNHH THUONG MAI CUA HANG MAU' };
     await sandbox.provider.call('PATCH', `/provider/branches/${merchant.branches[0].id}`, account);
     await adjust(merchant.branches[1], -200_000);
-    for (const _ of ['Friday', 'Saturday', 'Sunday']) {
+    for (let days = 0; days < 3; days++) {
       await merchant.pay();
       await closeUpTo();
     }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { ROLES } from '@merchant-payments/core';
+import { DAY_MS, ROLES } from '@merchant-payments/core';
 import { CALLS } from '@merchant-payments/core/api';
 import Fastify from 'fastify';
 import { beforeAll, describe, expect, test } from 'vitest';
@@ -49,6 +49,10 @@ let merchant, people, outsiders, ids;
 /** One of each kind of record in the first branch, by the start of the path that names it. */
 async function createRecords(cashier) {
   const { admin, branches } = merchant;
+  await merchant.pay({ createdAt: sandbox.ago(DAY_MS) });
+  await sandbox.run('close-day');
+  const [final] = await admin.list('/settlements');
+  const paid = await sandbox.provider.post(`/provider/settlements/${final.id}/paid`, { bankRef: MARK });
   const payment = await merchant.pay({
     orderId: `${MARK}-ORDER`,
     gatewayRef: `${MARK}-REF`,
@@ -68,6 +72,7 @@ async function createRecords(cashier) {
     '/refunds': (await merchant.refund(payment, 1000)).id,
     '/refund-approvals': (await cashier.askForApproval(payment, 1000)).body.id,
     '/settlements': (await admin.list('/settlements'))[0].id,
+    '/transfers': paid.transferId,
     '/discrepancies': (await admin.list('/discrepancies', { from: sandbox.today, to: sandbox.today }))[0].id,
     '/recon-files': (await makeFile(cashier)).id,
     '/chat/attachments': attachment.url.split('/').at(-1),

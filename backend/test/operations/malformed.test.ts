@@ -10,8 +10,8 @@ const sandbox = useSandbox();
 const CLOCK = 'POST /sandbox/clock';
 /** Reads follow writes, so that they meet whatever odd value was accepted. Moving the clock ends every session. */
 const turnOf = (name) => (name === CLOCK ? 2 : Number(name.startsWith('GET')));
-/** A file is not in the description, and a link's token or signature is its own secret. */
-const NO_SAMPLE = /attachments$|\/auth\/(?:reset|link)$|\/download$/;
+/** A file is not in the description, a link's token or signature is its own secret, and Tết has its days. */
+const NO_SAMPLE = /attachments$|\/auth\/(?:reset|link)$|\/download$|\/tet$/;
 
 let description;
 let world;

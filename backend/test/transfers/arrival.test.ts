@@ -17,7 +17,7 @@ const metric = async (name) =>
 
 test('a weekend arrives together, and is overdue from the day after until it is paid', async () => {
   const merchant = await merchantOn('2042-06-06');
-  for (const _ of ['Friday', 'Saturday', 'Sunday']) {
+  for (let days = 0; days < 3; days++) {
     await merchant.pay();
     await closeUpTo();
   }

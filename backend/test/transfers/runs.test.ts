@@ -68,7 +68,7 @@ test('a transfer is paid once, for its own amount, on a day that can be true', a
   expect((await pay(transfer, { amount: 1000 })).code).toBe('amount_differs');
   for (const days of [1, -2])
     expect((await pay(transfer, { paidOn: addDays(sandbox.today, days) })).status).toBe(400);
-  for (const _ of [1, 2])
+  for (let times = 0; times < 2; times++)
     expect((await pay(transfer)).body).toMatchObject({ status: 'paid', bankRef: 'FT1' });
   expect((await pay(transfer, { bankRef: 'FT2' })).code).toBe('transfer_already_paid');
   expect(await merchant.admin.list('/settlements')).toMatchObject([
@@ -86,7 +86,7 @@ test('a mistyped reference is corrected everywhere, on record', async () => {
     });
   expect((await correct()).code).toBe('transfer_not_paid');
   await pay(transfer);
-  for (const _ of [1, 2]) await correct();
+  for (let times = 0; times < 2; times++) await correct();
   expect((await pay(transfer)).body.bankRef).toBe('FT77');
   expect(await merchant.admin.get(`/transfers/${transfer.id}`)).toMatchObject({
     bankRef: 'FT77',
@@ -134,7 +134,7 @@ test('a payout paid by hand has a transfer of its own, and an old request does n
 test('a change of account is logged, and mailed to the admins alone', async () => {
   const merchant = await createMerchant(sandbox);
   const [cashier, secondAdmin] = [await merchant.cashier(), await merchant.invite({ role: 'hq_admin' })];
-  for (const _ of [1, 2])
+  for (let times = 0; times < 2; times++)
     await changeBranch(merchant.branches[1], { bankAccount: '1902000011112222', bankName: 'ACB' });
   for (const admin of [merchant.admin, secondAdmin]) {
     const mails = (await mailTo(admin)).filter(({ subject }) => subject.includes('bank account'));

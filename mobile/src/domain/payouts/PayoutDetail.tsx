@@ -1,7 +1,7 @@
 import { nextCloseDay } from '@merchant-payments/core';
 import type { SettlementDetail } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
-import { Button, Card, DetailPane, KeyValue, Loaded, Notice, Text } from '@/components';
+import { Button, Card, DetailPane, KeyValue, Loaded, Notice } from '@/components';
 import { payoutTexts } from '@/constants/texts/payouts';
 import { termTexts } from '@/constants/texts/terms';
 import { useAddress } from '@/lib/address';
