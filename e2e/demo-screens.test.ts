@@ -45,6 +45,8 @@ async function openAsAdmin(language: string) {
 const bothWaysUp = (tablets) => tablets.flatMap((tablet) => [tablet, rotated(tablet)]);
 const SPLIT_SCREEN = { third: { width: 320, height: 768 }, half: { width: 507, height: 768 } };
 
+const OTHER_LISTS = ['chargebacks', 'refunds?view=approvals', 'payouts?view=transfers', 'payouts/statements'];
+
 // The languages share the sizes between them. Vietnamese has the longer words, so it gets the tighter ones.
 const SWEEPS = {
   vi: [...bothWaysUp(TABLETS.slice(0, 3)), SPLIT_SCREEN.third, SIZES.pc],
@@ -64,11 +66,14 @@ test.each(['vi', 'en'])(
         expect.soft(await layoutFaults(page, { whole: true }), where).toEqual([]);
       }
     };
-    for (const screen of MENU_KEYS) {
-      await page.goto(`/${screen}`);
+    for (const path of [...MENU_KEYS, ...OTHER_LISTS]) {
+      const screen = path.replace(/\W/g, '-');
+      await page.goto(`/${path}`);
       await review(screen);
-      if ((await rows(page).count()) === 0) continue;
-      await rows(page).first().click();
+      const listed =
+        (await detailPane(page).count()) > 0 ? detailPane(page).getByTestId('list-row') : rows(page);
+      if ((await listed.count()) === 0) continue;
+      await listed.first().click();
       await review(`${screen}-chosen`);
     }
   },

@@ -47,6 +47,6 @@ const styles = StyleSheet.create({
   total: { borderTopWidth: 1, borderColor: colors.line, paddingTop: space.md },
   label: { maxWidth: '100%' },
   value: { flexDirection: 'row', flexGrow: 1, justifyContent: 'flex-end', maxWidth: '100%' },
-  prose: { flexBasis: '50%' },
+  prose: { flexBasis: '30%' },
   text: { flexShrink: 1, minWidth: 0 },
 });

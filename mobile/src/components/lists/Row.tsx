@@ -35,26 +35,43 @@ function Quiet({ children }: { children: ReactNode }): ReactNode {
   return <Note>{children}</Note>;
 }
 
-/** A title over a quieter line: the left of a row. Words wrap rather than being cut; an ID is an `Identifier`. */
+function Plain({ children }: { children: ReactNode }): ReactNode {
+  if (typeof children !== 'string') return children;
+  return <Text weight="medium">{children}</Text>;
+}
+
+/** A title over a quieter line. Words wrap rather than being cut; an ID is an `Identifier`. */
 export function TwoLines({ title, subtitle }: Pick<RowContent, 'title' | 'subtitle'>): ReactElement {
   return (
     <View style={styles.lines}>
-      {typeof title === 'string' ? <Text weight="medium">{title}</Text> : title}
+      <Plain>{title}</Plain>
       <Quiet>{subtitle}</Quiet>
     </View>
   );
 }
 
+/** Two lines that each share out their own width, so that a long note never squeezes the title. */
 export function RowParts({ icon, tone, leading, title, subtitle, value, note }: RowContent): ReactElement {
   return (
     <>
       {leading ?? (icon && <CircledIcon name={icon} tone={tone} />)}
-      <View style={styles.words}>
-        <TwoLines title={title} subtitle={subtitle} />
-      </View>
-      <View style={styles.figures}>
-        {typeof value === 'string' ? <Text weight="medium">{value}</Text> : value}
-        <Quiet>{note}</Quiet>
+      <View style={styles.both}>
+        <View style={styles.line}>
+          <View style={styles.words}>
+            <Plain>{title}</Plain>
+          </View>
+          {value ? <Plain>{value}</Plain> : <Quiet>{note}</Quiet>}
+        </View>
+        {value && note ? (
+          <View style={[styles.line, styles.wrapping]}>
+            <View style={styles.subtitle}>
+              <Quiet>{subtitle}</Quiet>
+            </View>
+            <Quiet>{note}</Quiet>
+          </View>
+        ) : (
+          <Quiet>{subtitle}</Quiet>
+        )}
       </View>
     </>
   );
@@ -83,5 +100,8 @@ const styles = StyleSheet.create({
   dense: { minHeight: size.touch, paddingVertical: space.xs + space.xxs },
   words: { flex: 1 },
   lines: { gap: space.xxs, maxWidth: '100%' },
-  figures: { alignItems: 'flex-end', gap: space.xxs },
+  both: { flex: 1, gap: space.xxs },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: space.sm },
+  wrapping: { flexWrap: 'wrap' },
+  subtitle: { flexGrow: 1, maxWidth: '100%' },
 });

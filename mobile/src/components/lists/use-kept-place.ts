@@ -72,6 +72,11 @@ export function useKeptPlace<Item>({
     if (chosenKey !== undefined && chosenKey !== place.current?.key) note(chosenIndex);
   });
   useEffect(() => noteChosen(), [chosenKey]);
-  useEffect(() => restore(place.current), [shape, chosenKey]);
+  useEffect(() => {
+    const wanted = place.current;
+    // By the next frame the list has measured its rows anew.
+    const frame = requestAnimationFrame(() => restore(wanted));
+    return () => cancelAnimationFrame(frame);
+  }, [shape, chosenKey]);
   return note;
 }

@@ -120,7 +120,7 @@ export function BranchTable({ byBranch, limit, withState, pressOf }: Props): Rea
   const allColumns: Column<Line>[] = [
     {
       title: terms.branch,
-      width: 160,
+      width: 145,
       cell: ({ branch }) => <BranchName branch={branch} />,
     },
     ...(withState

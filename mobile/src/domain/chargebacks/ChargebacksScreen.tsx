@@ -4,6 +4,7 @@ import { DataList, EmptyState, FilterBar, ListDetail, Screen } from '@/component
 import { CHARGEBACK_ICON } from '@/constants/icons';
 import { chargebackTexts } from '@/constants/texts/chargebacks';
 import { termTexts } from '@/constants/texts/terms';
+import { RefundTabs } from '@/domain/refunds/RefundTabs';
 import { useAddress } from '@/lib/address';
 import { usePagedCall } from '@/lib/api/hooks';
 import { choiceIn, optionsOf, periodIn } from '@/lib/filters';
@@ -27,6 +28,7 @@ export default function ChargebacksScreen(): ReactElement {
   return (
     <ListDetail selection={selection} detail={(id) => <ChargebackPane id={id} />}>
       <Screen fixed title={t.chargebacks} subtitle={t.subtitle} query={list}>
+        <RefundTabs current="chargebacks" />
         <FilterBar
           filters={[
             { kind: 'period' },

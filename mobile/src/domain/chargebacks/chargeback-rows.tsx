@@ -35,11 +35,17 @@ export function useChargebackColumns(): Column<Chargeback>[] {
   const standingOf = useStanding();
   return [
     { title: terms.orderId, width: 160, cell: ({ orderId }) => <Identifier>{orderId}</Identifier> },
-    { title: t.reason, width: 240, optional: 2, under: terms.orderId, cell: ({ reason }) => reason },
-    { title: t.received, width: 100, optional: 1, cell: ({ createdAt }) => format.day(dayOf(createdAt)) },
+    { title: t.reason, width: 320, optional: 2, under: terms.orderId, cell: ({ reason }) => reason },
+    {
+      title: t.received,
+      width: 90,
+      optional: 1,
+      under: terms.status,
+      cell: ({ createdAt }) => format.day(dayOf(createdAt)),
+    },
     {
       title: terms.status,
-      width: 160,
+      width: 140,
       cell: (chargeback) => {
         const { label, tone } = standingOf(chargeback);
         return <StatusBadge label={label} tone={tone} />;
@@ -47,7 +53,7 @@ export function useChargebackColumns(): Column<Chargeback>[] {
     },
     {
       title: t.answerBy,
-      width: 150,
+      width: 135,
       cell: (chargeback) => {
         const { deadline, tone } = standingOf(chargeback);
         const words = [format.shortDay(chargeback.respondBy), deadline?.left].filter(Boolean).join(' · ');
@@ -55,6 +61,12 @@ export function useChargebackColumns(): Column<Chargeback>[] {
       },
     },
     { title: terms.fee, width: 90, align: 'right', optional: 3, cell: ({ fee }) => format.money(fee) },
-    { title: terms.amount, width: 130, align: 'right', cell: ({ amount }) => <Money amount={amount} /> },
+    {
+      title: terms.amount,
+      width: 105,
+      align: 'right',
+      amountOf: ({ amount }) => amount,
+      cell: ({ amount }) => <Money amount={amount} />,
+    },
   ];
 }

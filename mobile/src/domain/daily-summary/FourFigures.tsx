@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Money, Note, Text } from '@/components';
 import { termTexts } from '@/constants/texts/terms';
+import { useRoom } from '@/lib/room';
 import { useTexts } from '@/lib/texts';
 import { colors, space } from '@/themes';
 
@@ -13,10 +14,13 @@ interface Props {
 }
 
 const PARTS = ['gross', 'fees', 'refunds'] as const;
+/** Three amounts in the label's size fit side by side from here. */
+const LABEL_ROOM = 320;
 
 /** All four figures of a day or a method, in the width of a phone. */
 export function FourFigures({ title, subtitle, totals }: Props): ReactElement {
   const terms = useTexts(termTexts);
+  const small = useRoom() < LABEL_ROOM ? 'caption' : 'label';
   return (
     <View style={styles.block}>
       <View style={styles.head}>
@@ -35,7 +39,7 @@ export function FourFigures({ title, subtitle, totals }: Props): ReactElement {
             <Text variant="caption" color={colors.grey}>
               {terms[part]}
             </Text>
-            <Money variant="label" weight="regular" amount={totals[part]} />
+            <Money variant={small} weight="regular" amount={totals[part]} />
           </View>
         ))}
       </View>
@@ -48,7 +52,7 @@ const styles = StyleSheet.create({
   head: { flexDirection: 'row', gap: space.sm },
   words: { flex: 1, gap: space.xxs },
   net: { alignItems: 'flex-end', gap: space.xxs },
-  parts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: space.xs },
+  parts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, rowGap: space.xs },
   part: { alignItems: 'flex-start', minWidth: '32%' },
   lastPart: { alignItems: 'flex-end', flexGrow: 1 },
 });

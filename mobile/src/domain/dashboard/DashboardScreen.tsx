@@ -46,7 +46,6 @@ export default function DashboardScreen(): ReactElement {
   const hasPins = useMenu().some((item) => item.pinned);
   const online = useOnline();
   const unavailable = !report && (!online || query.isError);
-  const attention = <AttentionCard view={view} />;
   const subtitle = [branchId ? branchName(branchId) : unit.data?.name, format.period(view)]
     .filter(Boolean)
     .join(' · ');
@@ -63,16 +62,17 @@ export default function DashboardScreen(): ReactElement {
         <Loaded query={query}>{() => null}</Loaded>
       ) : (
         <View aria-busy={!report} style={styles.cards}>
-          <View style={[styles.cards, split && styles.pair]}>
-            <View style={split && styles.major}>
+          <View style={[styles.cards, wide && styles.pair]}>
+            <View style={wide && styles.major}>
               <HeroCard view={view} report={report} />
             </View>
-            {split && <View style={styles.minor}>{attention}</View>}
+            <View style={wide && styles.minor}>
+              <TotalTiles view={view} report={report} columns={split && !wide ? 4 : 2} />
+            </View>
           </View>
-          <TotalTiles view={view} report={report} columns={split ? 4 : 2} />
+          <AttentionCard view={view} />
           <OutcomesCard view={view} totals={report?.totals} />
           <ChargebacksCard view={view} />
-          {!split && attention}
           {report && !hasActivity(report.totals) ? (
             <Card>
               <EmptyState icon="receipt-outline" title={terms.noTransactions} hint={t.emptyHint} />

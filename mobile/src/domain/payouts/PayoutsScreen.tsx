@@ -7,7 +7,6 @@ import { arrivalTexts } from '@/constants/texts/arrival';
 import { navigationTexts } from '@/constants/texts/navigation';
 import { payoutTexts } from '@/constants/texts/payouts';
 import { termTexts } from '@/constants/texts/terms';
-import { transferTexts } from '@/constants/texts/transfers';
 import { useAddress } from '@/lib/address';
 import { usePagedCall } from '@/lib/api/hooks';
 import { choiceIn, optionsOf, periodIn } from '@/lib/filters';
@@ -17,13 +16,14 @@ import { useTexts } from '@/lib/texts';
 import { space } from '@/themes';
 import { usePayoutCells } from './payout-rows';
 import { PayoutDetail } from './PayoutDetail';
+import { PayoutTabs } from './PayoutTabs';
 import { Outlook, PayoutTiles } from './PayoutsOverview';
 import { PeriodBalance } from './PeriodBalance';
 import { statementIdIn, STATEMENTS } from './statements/address';
 import { StatementPane } from './statements/StatementPane';
 import { StatementsButton } from './statements/StatementsButton';
 import { StatementsPane } from './statements/StatementsPane';
-import { TRANSFERS_VIEW, transfersAddress } from './transfers/address';
+import { TRANSFERS_VIEW } from './transfers/address';
 import { TransferList } from './transfers/TransferList';
 
 const DEFAULT_DAYS = 30;
@@ -40,7 +40,6 @@ function PayoutList(): ReactElement {
   const t = useTexts(payoutTexts);
   const terms = useTexts(termTexts);
   const { screens } = useTexts(navigationTexts);
-  const transfers = useTexts(transferTexts);
   const { overdue } = useTexts(arrivalTexts);
   const { short } = useLayout();
   const [params] = useAddress();
@@ -79,16 +78,12 @@ function PayoutList(): ReactElement {
         query={list}
         actions={
           <>
-            <HeaderAction
-              icon="swap-horizontal-outline"
-              label={transfers.title}
-              to={transfersAddress({ scope })}
-            />
             <StatementsButton onPress={() => selection.select(STATEMENTS)} />
             <HeaderAction icon="calculator-outline" label={t.overview} onPress={showOverview} />
           </>
         }
       >
+        <PayoutTabs current="payouts" />
         <FilterBar
           filters={[
             { kind: 'period', defaultDays: DEFAULT_DAYS },

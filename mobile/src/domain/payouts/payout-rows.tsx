@@ -132,7 +132,7 @@ export function usePayoutCells(payouts: readonly Settlement[]): Cells {
       },
       {
         title: t.transfer,
-        width: 125,
+        width: 160,
         optional: 1,
         under: terms.status,
         cell: (payout) =>

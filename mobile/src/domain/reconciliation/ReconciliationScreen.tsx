@@ -14,7 +14,7 @@ import { useTexts } from '@/lib/texts';
 import { ChoiceBar } from './discrepancies/ChoiceBar';
 import { useDiscrepancyCells } from './discrepancies/discrepancy-rows';
 import { DiscrepancyDetail } from './discrepancies/DiscrepancyDetail';
-import { DiscrepancyFilters } from './discrepancies/DiscrepancyFilters';
+import { DiscrepancyFilters, useDiscrepancyFilters } from './discrepancies/DiscrepancyFilters';
 import { NoDiscrepancies } from './discrepancies/NoDiscrepancies';
 import { useChoice } from './discrepancies/use-choice';
 import { FilesPane } from './files/FilesPane';
@@ -55,6 +55,7 @@ export default function ReconciliationScreen(): ReactElement {
     choice.begin();
   };
 
+  const listFilters = useDiscrepancyFilters({ recon, ...filters });
   const request = (): void => setRequesting(true);
   const showFiles = (): void => selection.select(FILES);
   const files = <FilesPane onRequest={request} />;
@@ -64,7 +65,7 @@ export default function ReconciliationScreen(): ReactElement {
       {selection.selected !== FILES && (
         <HeaderAction
           kind={selection.selected || choice.isChoosing ? 'outline' : 'primary'}
-          icon="add"
+          icon="download-outline"
           label={fileWords.request}
           disabled={!online}
           onPress={request}
@@ -84,7 +85,9 @@ export default function ReconciliationScreen(): ReactElement {
   return (
     <ListDetail selection={selection} detail={(id) => (id === FILES ? files : <DiscrepancyDetail id={id} />)}>
       <Screen fixed title={screens.reconciliation} subtitle={t.subtitle} query={list} actions={actions}>
-        <FilterBar filters={[{ kind: 'period', defaultDays: DEFAULT_DAYS }, { kind: 'scope' }]} />
+        <FilterBar
+          filters={[{ kind: 'period', defaultDays: DEFAULT_DAYS }, { kind: 'scope' }, ...listFilters]}
+        />
         <DataList
           {...cells}
           query={list}

@@ -13,8 +13,7 @@ import {
   Screen,
   Text,
 } from '@/components';
-import { CHARGEBACK_ICON, MENU_ICONS } from '@/constants/icons';
-import { approvalTexts } from '@/constants/texts/approvals';
+import { MENU_ICONS } from '@/constants/icons';
 import { navigationTexts } from '@/constants/texts/navigation';
 import { refundListTexts } from '@/constants/texts/refund-list';
 import { refundNewsTexts } from '@/constants/texts/refund-news';
@@ -29,6 +28,7 @@ import { APPROVAL_LOOKS } from './approvals/approval-looks';
 import { addressOfApprovals, useApprovalsToDecide } from './approvals/news';
 import { useRefundColumns, useRefundRow } from './refund-rows';
 import { RefundDetail } from './RefundDetail';
+import { RefundTabs } from './RefundTabs';
 import { RequesterTotals, useSumsSentence } from './RequesterTotals';
 import { RequestNotices } from './requests/RequestNotice';
 import { useResultsSeen } from './results';
@@ -78,22 +78,12 @@ export function RefundList(): ReactElement {
       <Button icon="search" label={t.findPayment} to={{ screen: 'transactions' }} />
     </EmptyState>
   );
-  const actions = (
-    <>
-      <ApprovalsAction />
-      <HeaderAction
-        icon={CHARGEBACK_ICON}
-        label={screens.chargebacks}
-        to={{ screen: 'chargebacks', params: { scope: params.scope } }}
-      />
-      {options.length > 0 && (
-        <HeaderAction
-          icon="podium-outline"
-          label={t.byRequester}
-          onPress={() => selection.select(BY_REQUESTER)}
-        />
-      )}
-    </>
+  const actions = options.length > 0 && (
+    <HeaderAction
+      icon="podium-outline"
+      label={t.byRequester}
+      onPress={() => selection.select(BY_REQUESTER)}
+    />
   );
   return (
     <ListDetail
@@ -113,6 +103,7 @@ export function RefundList(): ReactElement {
         query={list}
         actions={actions}
       >
+        <RefundTabs current="refunds" />
         <FilterBar
           search={t.search}
           filters={[
@@ -142,17 +133,6 @@ export function RefundList(): ReactElement {
         />
       </Screen>
     </ListDetail>
-  );
-}
-
-/** Only where someone has ever asked for approval. */
-function ApprovalsAction(): ReactNode {
-  const { title } = useTexts(approvalTexts);
-  const { data } = useCall('GET /refund-approvals', { query: { limit: 1 } });
-  return (
-    !!data?.items.length && (
-      <HeaderAction icon={APPROVAL_LOOKS.waiting.icon} label={title} to={addressOfApprovals()} />
-    )
   );
 }
 

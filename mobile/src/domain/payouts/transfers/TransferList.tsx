@@ -1,8 +1,6 @@
 import { TRANSFER_STATUSES } from '@merchant-payments/core';
 import type { ReactElement } from 'react';
-import { DataList, EmptyState, FilterBar, HeaderAction, ListDetail, Screen } from '@/components';
-import { MENU_ICONS } from '@/constants/icons';
-import { navigationTexts } from '@/constants/texts/navigation';
+import { DataList, EmptyState, FilterBar, ListDetail, Screen } from '@/components';
 import { termTexts } from '@/constants/texts/terms';
 import { transferTexts } from '@/constants/texts/transfers';
 import { useAddress } from '@/lib/address';
@@ -10,13 +8,13 @@ import { usePagedCall } from '@/lib/api/hooks';
 import { choiceIn, optionsOf, periodIn } from '@/lib/filters';
 import { useSelection } from '@/lib/selection';
 import { useTexts } from '@/lib/texts';
+import { PayoutTabs } from '../PayoutTabs';
 import { useTransferCells } from './transfer-rows';
 import { TransferDetail } from './TransferDetail';
 
 export function TransferList(): ReactElement {
   const t = useTexts(transferTexts);
   const terms = useTexts(termTexts);
-  const { screens } = useTexts(navigationTexts);
   const [params] = useAddress();
   const selection = useSelection();
   const { scope, q } = params;
@@ -25,16 +23,10 @@ export function TransferList(): ReactElement {
   const [title, hint] = Object.values(query).some(Boolean)
     ? [t.noneFound, t.noneFoundHint]
     : [t.empty, t.emptyHint];
-  const toPayouts = (
-    <HeaderAction
-      icon={MENU_ICONS.payouts.outline}
-      label={screens.payouts}
-      to={{ screen: 'payouts', params: { scope } }}
-    />
-  );
   return (
     <ListDetail selection={selection} detail={(id) => <TransferDetail id={id} scope={scope} />}>
-      <Screen fixed title={t.title} subtitle={t.subtitle} query={list} actions={toPayouts}>
+      <Screen fixed title={t.title} subtitle={t.subtitle} query={list}>
+        <PayoutTabs current="transfers" />
         <FilterBar
           search={t.search}
           filters={[

@@ -1,14 +1,14 @@
-import { DISCREPANCY_KINDS, type DiscrepancyKind, type Side, SIDES } from '@merchant-payments/core';
+import { DISCREPANCY_KINDS, type DiscrepancyKind, type Side } from '@merchant-payments/core';
 import type { Recon } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, ChoiceChips, MenuChip, Text } from '@/components';
+import { Button, ChoiceChips, type Filter, Text } from '@/components';
 import { discrepancyTexts } from '@/constants/texts/discrepancies';
 import { caseTexts } from '@/constants/texts/discrepancy-cases';
 import { reconTexts } from '@/constants/texts/reconciliation';
 import { termTexts } from '@/constants/texts/terms';
 import { useAddress } from '@/lib/address';
-import { ALL } from '@/lib/filters';
+import { optionsOf } from '@/lib/filters';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { space } from '@/themes';
@@ -24,21 +24,39 @@ export interface Props {
   onChoose?(): void;
 }
 
-/** These narrow the list alone, so they stand under the verdict and not with the period. */
-export function DiscrepancyFilters({ recon, kind, turn, resolved, onChoose }: Props): ReactElement {
+function useCounted(): (label: string, count: number | undefined) => string {
+  const format = useFormat();
+  return (label, count) => (count === undefined ? label : `${label} (${format.number(count)})`);
+}
+
+/** For the screen's line of filters. They narrow the list alone, and leave the verdict as it is. */
+export function useDiscrepancyFilters({ recon, resolved }: Pick<Props, 'recon' | 'resolved'>): Filter[] {
+  const t = useTexts(reconTexts);
+  const { kinds, yourTurn, withProvider } = useTexts(discrepancyTexts);
+  const counted = useCounted();
+  const kind: Filter = {
+    kind: 'choice',
+    param: 'kind',
+    label: t.kind,
+    allLabel: t.allKinds,
+    options: DISCREPANCY_KINDS.map((value) => ({
+      value,
+      label: counted(kinds[value], resolved ? undefined : recon?.openByKind[value]),
+    })),
+  };
+  const options = optionsOf<Side>({ merchant: yourTurn, provider: withProvider });
+  return resolved
+    ? [kind]
+    : [kind, { kind: 'choice', param: 'turn', label: t.turn, allLabel: t.anyTurn, options }];
+}
+
+/** The list's heading, under the verdict, with the choice between open and resolved. */
+export function DiscrepancyFilters({ recon, resolved, onChoose }: Props): ReactElement {
   const t = useTexts(reconTexts);
   const terms = useTexts(termTexts);
-  const { kinds, yourTurn, withProvider } = useTexts(discrepancyTexts);
   const { choose } = useTexts(caseTexts);
-  const turns: Record<Side, string> = { merchant: yourTurn, provider: withProvider };
-  const format = useFormat();
   const [, change] = useAddress();
-  const counted = (label: string, count: number | undefined): string =>
-    count === undefined ? label : `${label} (${format.number(count)})`;
-  const kindOptions = DISCREPANCY_KINDS.map((value) => ({
-    value,
-    label: resolved ? kinds[value] : counted(kinds[value], recon?.openByKind[value]),
-  }));
+  const counted = useCounted();
   return (
     <View style={styles.bar}>
       <View style={styles.heading}>
@@ -56,29 +74,6 @@ export function DiscrepancyFilters({ recon, kind, turn, resolved, onChoose }: Pr
         value={resolved ? 'resolved' : 'open'}
         onChange={(value) => change({ status: value === 'open' ? undefined : value, turn: undefined })}
       />
-      <View style={styles.menus}>
-        <MenuChip
-          name={t.kind}
-          label={kind ? kinds[kind] : t.allKinds}
-          selected={!!kind}
-          options={[{ value: ALL, label: t.allKinds }, ...kindOptions]}
-          value={kind ?? ALL}
-          onChange={(value) => change({ kind: value === ALL ? undefined : value })}
-        />
-        {!resolved && (
-          <MenuChip
-            name={t.turn}
-            label={turn ? turns[turn] : t.anyTurn}
-            selected={!!turn}
-            options={[
-              { value: ALL, label: t.anyTurn },
-              ...SIDES.map((value) => ({ value, label: turns[value] })),
-            ]}
-            value={turn ?? ALL}
-            onChange={(value) => change({ turn: value === ALL ? undefined : value })}
-          />
-        )}
-      </View>
     </View>
   );
 }
@@ -88,5 +83,4 @@ const wrappingLine = { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'cent
 const styles = StyleSheet.create({
   bar: { ...wrappingLine, paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
   heading: { ...wrappingLine, flexGrow: 1, flexShrink: 1 },
-  menus: { ...wrappingLine, flexShrink: 1 },
 });

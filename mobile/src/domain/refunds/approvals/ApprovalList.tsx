@@ -7,7 +7,6 @@ import {
   dayCreated,
   EmptyState,
   FilterBar,
-  HeaderAction,
   Identifier,
   ListDetail,
   Money,
@@ -16,10 +15,8 @@ import {
   Text,
   useTimeColumn,
 } from '@/components';
-import { MENU_ICONS } from '@/constants/icons';
 import { approvalPageTexts } from '@/constants/texts/approval-pages';
 import { approvalTexts } from '@/constants/texts/approvals';
-import { navigationTexts } from '@/constants/texts/navigation';
 import { refundTexts } from '@/constants/texts/refunds';
 import { termTexts } from '@/constants/texts/terms';
 import { useAddress } from '@/lib/address';
@@ -29,6 +26,7 @@ import { useFormat } from '@/lib/format';
 import { useSelection } from '@/lib/selection';
 import { useTexts } from '@/lib/texts';
 import { tones } from '@/themes';
+import { RefundTabs } from '../RefundTabs';
 import { APPROVAL_LOOKS, useStanding } from './approval-looks';
 import { ApprovalDetail } from './ApprovalDetail';
 
@@ -38,21 +36,14 @@ export function ApprovalList(): ReactElement {
   const t = useTexts(approvalPageTexts);
   const { statuses, title } = useTexts(approvalTexts);
   const terms = useTexts(termTexts);
-  const { screens } = useTexts(navigationTexts);
   const [params] = useAddress();
   const selection = useSelection();
   const query = { scope: params.scope, status: choiceIn(params.status, APPROVAL_STATUSES) };
   const list = usePagedCall('GET /refund-approvals', { query }, { pollMs: MINUTE_MS });
-  const toRefunds = (
-    <HeaderAction
-      icon={MENU_ICONS.refunds.outline}
-      label={screens.refunds}
-      to={{ screen: 'refunds', params: { scope: params.scope } }}
-    />
-  );
   return (
     <ListDetail selection={selection} detail={(id) => <ApprovalDetail id={id} />}>
-      <Screen fixed title={title} subtitle={t.subtitle} query={list} actions={toRefunds}>
+      <Screen fixed title={title} subtitle={t.subtitle} query={list}>
+        <RefundTabs current="approvals" />
         <FilterBar
           filters={[
             { kind: 'choice', param: 'status', label: terms.status, options: optionsOf(statuses) },
