@@ -88,7 +88,6 @@ describe.skipIf(POSTGRES_URL)('a demo whose first start was killed twice', () =>
     const returned = await admin.list('/transfers', { status: 'returned' });
     expect(paidLate.filter(({ expectedOn }) => !returned.some(({ day }) => day === expectedOn))).toEqual([]);
     expect(valuesOf(await admin.list('/discrepancies'), 'kind')).toEqual(new Set(DISCREPANCY_KINDS));
-    expect(valuesOf(await admin.list('/discrepancies', { resolved: true }), 'resolution')).toContain('note');
     expect((await admin.list('/chat/messages')).map((message) => message.automatic)).toEqual([false, false]);
   });
 
@@ -108,6 +107,19 @@ describe.skipIf(POSTGRES_URL)('a demo whose first start was killed twice', () =>
     const approvals = await admin.list('/refund-approvals');
     expect(approvals.map(({ status }) => status)).toEqual(expect.arrayContaining(['approved', 'declined']));
     expect(approvals.filter(({ mayDecide }) => mayDecide)).not.toEqual([]);
+  });
+
+  test('has a discrepancy for each side to answer, one that a correction ended, and its refunds checked', async () => {
+    const turns = (await admin.list('/discrepancies')).flatMap(({ commentCount, turn }) =>
+      commentCount ? turn : [],
+    );
+    expect(new Set(turns)).toEqual(new Set(['merchant', 'provider']));
+    const resolved = await admin.list('/discrepancies', { resolved: true });
+    expect(resolved).toContainEqual(expect.objectContaining({ resolution: 'note', state: 'accepted' }));
+    expect(resolved).toContainEqual(expect.objectContaining({ ending: 'corrected', commentCount: 2 }));
+    const { refunds, tally } = await admin.get('/recon', lastDays(80, addDays(dayOf(Date.now()), -3)));
+    expect([refunds.matched > 0, refunds.mismatched, refunds.unchecked]).toEqual([true, 0, 0]);
+    expect(tally.payments.unchecked.count).toBe(0);
   });
 
   test('answers a chat message with a reply that is labelled as automatic', async () => {
