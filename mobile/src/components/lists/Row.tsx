@@ -50,28 +50,36 @@ export function TwoLines({ title, subtitle }: Pick<RowContent, 'title' | 'subtit
   );
 }
 
-/** Two lines that each share out their own width, so that a long note never squeezes the title. */
 export function RowParts({ icon, tone, leading, title, subtitle, value, note }: RowContent): ReactElement {
+  const start = leading ?? (icon && <CircledIcon name={icon} tone={tone} />);
+  if (!value || !note) {
+    return (
+      <>
+        {start}
+        <View style={styles.words}>
+          <TwoLines title={title} subtitle={subtitle} />
+        </View>
+        {value ? <Plain>{value}</Plain> : <Quiet>{note}</Quiet>}
+      </>
+    );
+  }
+  // Each line shares out its own width, so that a long note never squeezes the title.
   return (
     <>
-      {leading ?? (icon && <CircledIcon name={icon} tone={tone} />)}
+      {start}
       <View style={styles.both}>
         <View style={styles.line}>
           <View style={styles.words}>
             <Plain>{title}</Plain>
           </View>
-          {value ? <Plain>{value}</Plain> : <Quiet>{note}</Quiet>}
+          <Plain>{value}</Plain>
         </View>
-        {value && note ? (
-          <View style={[styles.line, styles.wrapping]}>
-            <View style={styles.subtitle}>
-              <Quiet>{subtitle}</Quiet>
-            </View>
-            <Quiet>{note}</Quiet>
+        <View style={[styles.line, styles.wrapping]}>
+          <View style={styles.subtitle}>
+            <Quiet>{subtitle}</Quiet>
           </View>
-        ) : (
-          <Quiet>{subtitle}</Quiet>
-        )}
+          <Quiet>{note}</Quiet>
+        </View>
       </View>
     </>
   );

@@ -85,7 +85,7 @@ export function useTransferCells(): { row(transfer: Transfer): RowContent; colum
       { title: terms.bankRef, width: 150, cell: ({ bankRef }) => quiet(bankRef) },
       { title: t.account, width: 170, optional: 1, cell: (transfer) => wordsOf(transfer).account || '–' },
       // The rest of a memo repeats the payee and the days.
-      { title: t.memo, width: 150, optional: 2, cell: ({ memo }) => quiet(memo && `${memo.split(' ')[0]}…`) },
+      { title: t.memo, width: 150, optional: 2, cell: ({ memo }) => quiet(memo?.split(' ')[0] ?? null) },
       { title: terms.amount, width: 125, align: 'right', cell: (transfer) => <Amount transfer={transfer} /> },
     ],
   };
