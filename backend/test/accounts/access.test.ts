@@ -4,6 +4,7 @@ import { CALLS } from '@merchant-payments/core/api';
 import Fastify from 'fastify';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { createRouter } from '@/lib/http/router';
+import { bodyOf, providerOf } from '../corrections/helpers';
 import { createMerchant, PASSWORD } from '../support/merchant';
 import { makeFile } from '../support/recon-files';
 import { useSandbox } from '../support/sandbox';
@@ -46,6 +47,21 @@ const FOR_MERCHANTS = GUARDED.filter(({ access }) => ROLES.some((role) => admitt
 
 let merchant, people, outsiders, ids;
 
+function pdfForm() {
+  const form = new FormData();
+  form.set('file', new Blob(['%PDF-1.4\n%%EOF\n']), `${MARK}.pdf`);
+  return form;
+}
+
+/** An open one, with a file of evidence. */
+async function createChargeback() {
+  const { id } = await bodyOf(providerOf(sandbox).chargeBack(await merchant.pay(), { reason: MARK }));
+  return {
+    '/chargebacks': id,
+    fileId: (await merchant.admin.post(`/chargebacks/${id}/attachments`, pdfForm())).id,
+  };
+}
+
 /** One of each kind of record in the first branch, by the start of the path that names it. */
 async function createRecords(cashier) {
   const { admin, branches } = merchant;
@@ -59,9 +75,8 @@ async function createRecords(cashier) {
     amount: 7_654_321,
   });
   await sandbox.report({ ...payment, status: 'failed' });
-  const form = new FormData();
-  form.set('file', new Blob(['%PDF-1.4\n%%EOF\n']), `${MARK}.pdf`);
-  const attachment = await cashier.post('/chat/attachments', form);
+  await bodyOf(providerOf(sandbox).reprice(merchant, { reprice: { reason: MARK } }));
+  const attachment = await cashier.post('/chat/attachments', pdfForm());
   await sandbox.provider.post('/provider/chat/messages', {
     unitId: merchant.id,
     branchId: branches[0].id,
@@ -72,6 +87,8 @@ async function createRecords(cashier) {
     '/refunds': (await merchant.refund(payment, 1000)).id,
     '/refund-approvals': (await cashier.askForApproval(payment, 1000)).body.id,
     '/settlements': (await admin.list('/settlements'))[0].id,
+    '/repricings': (await admin.list('/repricings'))[0].id,
+    ...(await createChargeback()),
     '/transfers': paid.transferId,
     '/discrepancies': (await admin.list('/discrepancies', { from: sandbox.today, to: sandbox.today }))[0].id,
     '/recon-files': (await makeFile(cashier)).id,
@@ -105,7 +122,7 @@ beforeAll(async () => {
 });
 
 /** A valid request about the first branch's record. Fields that the call does not have are ignored by it. */
-function ask(person, { name, method, path }, extra = {}) {
+function ask(person, { name, method, path, upload }, extra = {}) {
   const kind = path.split('/:id')[0];
   if (kind !== path && !ids[kind]) throw new Error(`createRecords has no record for ${name}`);
   const fields = { from: sandbox.today, to: sandbox.today, ...extra };
@@ -114,13 +131,15 @@ function ask(person, { name, method, path }, extra = {}) {
     format: 'csv',
     reason: 'Not this one',
     note: 'Checked with the bank',
+    defence: 'Delivered',
+    attachmentIds: [ids.fileId],
     active: true,
     password: PASSWORD,
   };
   return person.send(
     method,
-    `${path.replace(':id', ids[kind])}?${new URLSearchParams(fields)}`,
-    method === 'GET' ? undefined : body,
+    `${path.replace(':id', ids[kind]).replace(':fileId', ids.fileId)}?${new URLSearchParams(fields)}`,
+    method === 'GET' ? undefined : upload ? pdfForm() : body,
   );
 }
 
@@ -211,6 +230,8 @@ describe('for another branch and another unit', () => {
   test.each(FOR_MERCHANTS.filter(({ path }) => path.includes(':id')))(
     '$name does not find this branch’s record',
     async (route) => {
+      // A chargeback is answered once.
+      if (route.path.startsWith('/chargebacks')) Object.assign(ids, await createChargeback());
       await expectOutsidersRefused(route);
       const owner = admittedBy(route.access).includes('branch_user') ? people.branch_user : merchant.admin;
       // A request is decided once, and by someone else than asked for it.

@@ -140,7 +140,7 @@ test('the provider can fetch the evidence once it is sent, and only what was see
   expect(await refusalOf(contest(accountant, chargeback, [kept.id]))).toBe('409 evidence_changed');
 
   await admin.call('DELETE', pathOf(dropped));
-  for (const _ of [1, 2]) await bodyOf(contest(accountant, chargeback, [kept.id]));
+  for (let time = 0; time < 2; time++) await bodyOf(contest(accountant, chargeback, [kept.id]));
   expect(await sandbox.provider.get(`/provider/chargebacks/${chargeback.id}`)).toMatchObject({
     ...{ status: 'contested', defence: 'Delivered and signed for', respondedByName: 'Thu ngân' },
     attachments: [{ name: 'phiếu giao hàng.pdf', contentType: 'application/pdf' }],
@@ -170,7 +170,7 @@ test('it can be answered to the end of its last day, after one reminder, and uns
   expect(uploads.filter(({ code }) => code).map(({ code }) => code)).toEqual(['too_much_evidence']);
 
   const reminders = [];
-  for (const _ of [0, 1, 2]) {
+  for (let day = 0; day < 3; day++) {
     await sandbox.run('chargeback-deadlines');
     reminders.push((await chargebackMails(admin)).filter(({ subject }) => subject.includes('Answer')).length);
     await sandbox.nextDay();

@@ -22,7 +22,8 @@ test('an operator finds a payment, corrects it, reprices it and records its retu
   expect(await output(`payments list --mid ${mid}`)).toMatch(/FT\/26#1 .* 25,000,000 +501,100 +1,000/);
 
   const correct = 'payments correct FT/26#1 --amount 250.000 --reason Mistyped --key ticket-812';
-  for (const _ of [1, 2]) expect(await output(correct)).toContain(`${sandbox.today} changes by -24,255,000`);
+  for (let time = 0; time < 2; time++)
+    expect(await output(correct)).toContain(`${sandbox.today} changes by -24,255,000`);
   const reprice = `fee-rules add --mid ${mid} --method qr --rate 10 --fixed 0 --from ${sandbox.today} --reprice Contract`;
   expect(await output(`${reprice} --dry-run`)).toContain(
     'would be repriced: 1. Today’s payout would change by 3,600',

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { CALLS } from '@merchant-payments/core/api';
 import pLimit from 'p-limit';
 import { beforeAll, expect, test } from 'vitest';
+import { bodyOf, providerOf } from '../corrections/helpers';
 import { createMerchant, PASSWORD } from '../support/merchant';
 import { useSandbox } from '../support/sandbox';
 import { encode, malformed, UNIQUE, wellFormed } from './malformed';
@@ -38,6 +39,7 @@ async function createWorld() {
     settlements: (await admin.list('/settlements'))[0].id,
     discrepancies: (await admin.list('/discrepancies'))[0].id,
     'bank-files': file.id,
+    chargebacks: (await bodyOf(providerOf(sandbox).chargeBack(await merchant.pay()))).id,
   };
   const known = {
     ...{
@@ -85,6 +87,7 @@ test.each(Object.keys(CALLS).sort((a, b) => turnOf(a) - turnOf(b)))('%s never gi
     now: sandbox.ago(0),
     ...(route === '/provider/payments' && { gatewayRef: UNIQUE }),
   });
+  if (name === 'GET /provider/payments') good.query.unitId = known.unitId;
 
   const failures = [];
   const send = async (request) => {
