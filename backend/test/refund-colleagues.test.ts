@@ -25,6 +25,17 @@ describe('a person confirms what they saw', () => {
     expect([status, body.error]).toMatchObject([409, { code: 'payment_changed', refundedAmount: 500_000 }]);
   });
 
+  test('and the database itself holds them to it', async () => {
+    const { id } = await merchant.refund(await merchant.pay(), 1000);
+    const another = `
+      insert into refunds (id, unit_id, branch_id, payment_id, amount, reason, requested_by, idempotency_key,
+        status, day, created_at, updated_at, next_attempt_at, refunded_amount_seen)
+      select gen_random_uuid(), unit_id, branch_id, payment_id, amount, reason, requested_by, 'another',
+        'requested', day, created_at, updated_at, updated_at, 0
+      from refunds where id = $1`;
+    await expect(sandbox.sql(another, [id])).rejects.toThrow('not as its requester saw it');
+  });
+
   test('so colleagues who saw the same make one refund, however fast the bank is', async () => {
     const payment = await merchant.pay();
     let isRequesting = true;

@@ -3,7 +3,7 @@ import { defineTexts } from '@/lib/texts';
 /** The list of requests for approval, and the page on which one is decided. */
 export const approvalPageTexts = defineTexts({
   en: {
-    subtitle: 'Refunds past a daily limit, which a second person decides',
+    subtitle: 'Refunds past a daily limit',
     request: 'Request for approval',
     waitingMeaning: (when: string) => `No money has moved. Without a decision, the request lapses (${when}).`,
     meanings: {
@@ -38,7 +38,7 @@ export const approvalPageTexts = defineTexts({
       'No reply has come, so this may have gone through. Sending it again cannot make it happen twice.',
   },
   vi: {
-    subtitle: 'Khoản hoàn vượt hạn mức ngày, cần người thứ hai quyết định',
+    subtitle: 'Khoản hoàn vượt hạn mức ngày',
     request: 'Yêu cầu duyệt',
     waitingMeaning: (when) => `Tiền chưa được chuyển. Nếu không ai quyết định, yêu cầu sẽ hết hạn (${when}).`,
     meanings: {
