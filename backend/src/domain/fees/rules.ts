@@ -24,9 +24,14 @@ function lastDayOf(
 }
 
 /** Superseded rules stay as a record, and price nothing. */
-function standingRules(db: Db) {
+function standingRules(db: Db, visible: ProviderVisibility) {
   const validTo = lastDayOf(sql`fee_rules.branch_id`, sql`fee_rules.method`, sql`fee_rules.valid_from`);
-  return db.selectFrom('feeRules').selectAll().select(validTo.as('validTo')).where('superseded', '=', false);
+  return db
+    .selectFrom('feeRules')
+    .selectAll()
+    .select(validTo.as('validTo'))
+    .where(within(visible, 'feeRules'))
+    .where('superseded', '=', false);
 }
 
 export function listFeeRules(
@@ -34,11 +39,7 @@ export function listFeeRules(
   visible: ProviderVisibility,
   { branchId, ...paging }: Paging & { branchId?: string | undefined },
 ): Promise<Page<FeeRule>> {
-  return newestFirst(
-    standingRules(db).where(within(visible, 'feeRules')).where(matching({ branchId })),
-    paging,
-    'feeRules',
-  );
+  return newestFirst(standingRules(db, visible).where(matching({ branchId })), paging, 'feeRules');
 }
 
 /** The price in force for a payment that is stored, and so found a rule when it was first reported. */

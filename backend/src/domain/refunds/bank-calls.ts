@@ -18,8 +18,8 @@ export const bankCalls: Job = {
     const lanes = Object.values(lanesOf(context));
     if (!forced) return void (await Promise.all(lanes.map((lane) => lane.fill())));
     // Listed before any is sent, so that a refund which changes lanes meanwhile is asked about once.
-    const waiting = await Promise.all(lanes.map((lane) => lane.waitingIds()));
-    await Promise.all(lanes.map((lane, index) => lane.sendNow(waiting[index]!)));
+    const waiting = await Promise.all(lanes.map(async (lane) => ({ lane, ids: await lane.waitingIds() })));
+    await Promise.all(waiting.map(({ lane, ids }) => lane.sendNow(ids)));
   },
 };
 

@@ -42,7 +42,7 @@ export const refunds: Feature = {
     );
     route('POST /refund-approvals/:id/withdraw', (input) => withdraw(context, input, input.params.id));
 
-    route('GET /provider/refunds', ({ query }) => listProviderRefunds(context, query));
+    route('GET /provider/refunds', ({ visible, query }) => listProviderRefunds(context, visible, query));
     route('POST /provider/refunds/:id/return', ({ params, body }) =>
       returnRefund(context, params.id, body.reason),
     );

@@ -8,7 +8,7 @@ import type { Db } from '@/lib/database/connect';
 import { inPeriod, matching } from '@/lib/database/filters';
 import { newestFirst } from '@/lib/database/paging';
 import { found } from '@/lib/errors';
-import { type Visibility, within } from '@/lib/visibility';
+import { EVERY_UNIT, type ProviderVisibility, type Visibility, within } from '@/lib/visibility';
 import { IS_OPEN_REFUND } from './open';
 
 /** The part of a Refund that is in its own row. */
@@ -34,7 +34,7 @@ export const REFUND_COLUMNS = [
   ...payoutPlaceOf('refunds'),
 ] as const;
 
-function selectFromAnyUnit(db: Db) {
+export function selectRefunds(db: Db, visible: ProviderVisibility) {
   return db
     .selectFrom('refunds')
     .innerJoin('payments', 'payments.id', 'refunds.paymentId')
@@ -43,15 +43,12 @@ function selectFromAnyUnit(db: Db) {
     .select(['payments.orderId', 'payments.gatewayRef', 'payments.method', 'payments.cardMasked'])
     .select(['users.name as requestedByName', REFUND_CHECK_STATUS.as('checkStatus')])
     .select(modeOnDay(sql.ref('refunds.unitId'), sql.ref('returnPayoutDay')).as('returnPayoutMode'))
-    .select(sql<string | null>`(select name from users where id = refunds.approved_by)`.as('approvedByName'));
+    .select(sql<string | null>`(select name from users where id = refunds.approved_by)`.as('approvedByName'))
+    .where(within(visible, 'refunds'));
 }
 
-export function selectRefunds(db: Db, visible: Visibility) {
-  return selectFromAnyUnit(db).where(within(visible, 'refunds'));
-}
-
-function selectForProvider(db: Db) {
-  return selectFromAnyUnit(db)
+function selectForProvider(db: Db, visible: ProviderVisibility) {
+  return selectRefunds(db, visible)
     .innerJoin('branches', 'branches.id', 'refunds.branchId')
     .select(['branches.mid', 'attempts', 'nextAttemptAt', 'lastProblem', 'outcomeNote']);
 }
@@ -92,17 +89,20 @@ export async function refundsOfPayment(db: Db, visible: Visibility, paymentId: s
 }
 
 export async function readProviderRefund(db: Db, id: string): Promise<ProviderRefund> {
-  return withPayoutIds(found(await selectForProvider(db).where('refunds.id', '=', id).executeTakeFirst()));
+  return withPayoutIds(
+    found(await selectForProvider(db, EVERY_UNIT).where('refunds.id', '=', id).executeTakeFirst()),
+  );
 }
 
 export function listProviderRefunds(
   { db, clock }: Context,
+  visible: ProviderVisibility,
   query: ParsedInput<'GET /provider/refunds'>['query'],
 ): Promise<Page<ProviderRefund>> {
-  const { unitId, status, stuck } = query;
-  const refunds = selectForProvider(db)
+  const { status, stuck } = query;
+  const refunds = selectForProvider(db, visible)
     .where(inPeriod('refunds.day', query))
-    .where(matching({ 'refunds.unitId': unitId, 'refunds.status': status }))
+    .where(matching({ 'refunds.status': status }))
     .$if(stuck, (all) =>
       all.where(IS_OPEN_REFUND).where('refunds.createdAt', '<', clock.after(-STUCK_REFUND_MS).toISOString()),
     );

@@ -6,7 +6,7 @@ import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
 import { refuse } from '@/lib/errors';
 import { type Mail, paragraphs, queueMail } from '@/lib/mail/queue';
-import type { ProviderVisibility, Viewer } from '@/lib/visibility';
+import { type ProviderVisibility, type Viewer, wholeUnit, within } from '@/lib/visibility';
 import { isPart, readStatement } from './read';
 
 interface NewRemark {
@@ -84,6 +84,7 @@ async function record(
   const disputers = await trx
     .selectFrom('users')
     .select('email')
+    .where(within(wholeUnit(unitId), 'users'))
     .where('active', '=', true)
     .where('id', 'in', trx.selectFrom('statementRemarks').select('authorId').where('statementId', '=', id))
     .execute();

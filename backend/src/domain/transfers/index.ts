@@ -1,6 +1,5 @@
 import { matching } from '@/lib/database/filters';
 import type { Feature } from '@/lib/feature';
-import { within } from '@/lib/visibility';
 import { markPayoutPaid } from './by-hand';
 import { listTransfers, readTransfer } from './merchant-view';
 import { correctReference, markTransferPaid, markTransferReturned } from './outcomes';
@@ -23,7 +22,7 @@ export const transfers: Feature = {
       return reply.type('text/csv; charset=utf-8').send(file);
     });
     route('GET /provider/transfers', async ({ visible, query: { runId, ...filter } }) => {
-      const chosen = selectForProvider(db).where(within(visible, 'transfers')).where(matching({ runId }));
+      const chosen = selectForProvider(db, visible).where(matching({ runId }));
       const page = await pageOfTransfers(chosen, BANK_AMOUNT, filter);
       return { ...page, items: page.items.map(withStatus) };
     });

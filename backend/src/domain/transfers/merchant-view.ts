@@ -9,7 +9,7 @@ import { maskAccount } from '@/domain/units/branches';
 import type { Db } from '@/lib/database/connect';
 import { inSnapshot } from '@/lib/database/snapshot';
 import { found } from '@/lib/errors';
-import { type Visibility, within } from '@/lib/visibility';
+import { type Visibility, wholeUnit, within } from '@/lib/visibility';
 import {
   BANK_AMOUNT,
   CORRECTED_REFERENCES,
@@ -30,9 +30,9 @@ function visibleAmount(visible: Visibility): RawBuilder<number> {
 }
 
 function visibleTransfers(db: Db, visible: Visibility) {
-  return selectTransfers(db)
+  // A branch also sees its part of the head office's transfers, which `visibleAmount` gives.
+  return selectTransfers(db, wholeUnit(visible.unitId))
     .select(visibleAmount(visible).as('amount'))
-    .where('unitId', '=', visible.unitId)
     .where(visibleAmount(visible), 'is not', null);
 }
 

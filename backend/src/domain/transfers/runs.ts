@@ -43,7 +43,7 @@ export function startRun(
         .catch(refuseOn({ run_unit: 'not_found' }));
       await followTransfers(change, await makeTransfers(change, run.id, isDue));
     }
-    const transfers = await selectForProvider(trx)
+    const transfers = await selectForProvider(trx, EVERY_UNIT)
       .where('runId', '=', run.id)
       .orderBy('unitId')
       .orderBy('id')

@@ -7,6 +7,7 @@ import { inPeriod, type OpenPeriod } from '@/lib/database/filters';
 import { type Paging, readCursor, toPage } from '@/lib/database/paging';
 import type { Tables } from '@/lib/database/tables';
 import { found } from '@/lib/errors';
+import { EVERY_UNIT, type ProviderVisibility, within } from '@/lib/visibility';
 import { CODE_OF_TRANSFER, codeIn } from './memo';
 
 /** What the bank's statement shows. */
@@ -24,15 +25,16 @@ export const CORRECTED_REFERENCES = sql<ProviderTransfer['correctedReferences']>
   from reference_corrections where transfer_id = transfers.id), '[]')`.as('correctedReferences');
 
 /** The columns that both sides see. */
-export function selectTransfers(db: Db) {
+export function selectTransfers(db: Db, visible: ProviderVisibility) {
   return db
     .selectFrom('transfers')
     .select(['id', 'branchId', 'day', 'bankName', 'bankAccount', 'accountHolder', 'memo', 'bankRef'])
-    .select(['createdAt', 'paidOn', 'returnedAt', 'returnReason']);
+    .select(['createdAt', 'paidOn', 'returnedAt', 'returnReason'])
+    .where(within(visible, 'transfers'));
 }
 
-export function selectForProvider(db: Db) {
-  return selectTransfers(db).select([
+export function selectForProvider(db: Db, visible: ProviderVisibility) {
+  return selectTransfers(db, visible).select([
     'runId',
     'unitId',
     BANK_AMOUNT.as('amount'),
@@ -52,7 +54,9 @@ export function withStatus<Row extends Parameters<typeof transferStatus>[0]>(
 }
 
 export async function readForProvider(db: Db, transferId: string): Promise<ProviderTransfer> {
-  return withStatus(found(await selectForProvider(db).where('id', '=', transferId).executeTakeFirst()));
+  return withStatus(
+    found(await selectForProvider(db, EVERY_UNIT).where('id', '=', transferId).executeTakeFirst()),
+  );
 }
 
 export interface TransferFilter extends Paging, OpenPeriod {

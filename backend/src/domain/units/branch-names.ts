@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Db } from '@/lib/database/connect';
 import { refuse } from '@/lib/errors';
+import { wholeUnit, within } from '@/lib/visibility';
 
 /** Case, spacing and the way that accents are encoded do not tell two names apart. The accents themselves do. */
 export const nameAsRead = (name: string): string => name.normalize().toLowerCase().replace(/\s+/g, ' ');
@@ -21,7 +22,7 @@ export async function requireOwnName(
   const others = await trx
     .selectFrom('branches')
     .select('name')
-    .where('unitId', '=', unitId)
+    .where(within(wholeUnit(unitId), 'branches'))
     .where('id', '<>', id)
     .execute();
   if (others.some((other) => nameAsRead(other.name) === nameAsRead(name))) refuse('branch_name_taken');

@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import type { Branch, Page, ParsedInput } from '@merchant-payments/core/api';
-import type { Expression, Selectable } from 'kysely';
+import type { Selectable } from 'kysely';
 import { recordActivity } from '@/domain/accounts/activity';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
 import { refuseOn } from '@/lib/database/failures';
+import { matching } from '@/lib/database/filters';
 import { newestFirst, type Paging } from '@/lib/database/paging';
 import type { Tables } from '@/lib/database/tables';
 import { found } from '@/lib/errors';
-import { type Viewer, type Visibility, within } from '@/lib/visibility';
+import { EVERY_UNIT, type ProviderVisibility, type Viewer, type Visibility, within } from '@/lib/visibility';
 import { requireOwnName } from './branch-names';
 
 /** Only the provider's list has `bankAccount` in its reply's schema, so only that one passes it on. */
@@ -22,17 +23,23 @@ function present(branch: Selectable<Tables['branches']>): BranchWithAccount {
   return { ...branch, bankAccountMasked: maskAccount(branch.bankAccount) };
 }
 
+/** For the provider, who names a branch without its unit. */
 export async function unitOfBranch(db: Db, branchId: string): Promise<string> {
-  return found(await db.selectFrom('branches').select('unitId').where('id', '=', branchId).executeTakeFirst())
-    .unitId;
+  const branches = db.selectFrom('branches').where(within(EVERY_UNIT, 'branches'));
+  return found(await branches.select('unitId').where('id', '=', branchId).executeTakeFirst()).unitId;
 }
 
 export async function listBranches(
   db: Db,
-  condition: Expression<boolean>,
-  paging: Paging,
+  visible: ProviderVisibility,
+  { mid, ...paging }: Paging & { mid?: string | undefined },
 ): Promise<Page<BranchWithAccount>> {
-  const page = await newestFirst(db.selectFrom('branches').selectAll().where(condition), paging, 'branches');
+  const branches = db
+    .selectFrom('branches')
+    .selectAll()
+    .where(within(visible, 'branches', 'id'))
+    .where(matching({ mid }));
+  const page = await newestFirst(branches, paging, 'branches');
   return { ...page, items: page.items.map(present) };
 }
 

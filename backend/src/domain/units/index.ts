@@ -1,6 +1,4 @@
-import { matching } from '@/lib/database/filters';
 import type { Feature } from '@/lib/feature';
-import { within } from '@/lib/visibility';
 import { addBranch, changeBranch, listBranches } from './branches';
 import { changePayee } from './payee-changes';
 import { addUnit, changePayoutDelay, changePayoutMode, listUnits, readUnit } from './units';
@@ -10,9 +8,7 @@ export const units: Feature = {
     const { db, clock } = context;
     route('GET /unit', ({ visible }) => readUnit(db, visible.unitId, clock.today()));
     route('PUT /unit/payout-mode', ({ viewer, body }) => changePayoutMode(context, viewer, body));
-    route('GET /branches', ({ visible, query }) =>
-      listBranches(db, within(visible, 'branches', 'id'), query),
-    );
+    route('GET /branches', ({ visible, query }) => listBranches(db, visible, query));
     route('PATCH /branches/:id', ({ params, body, ...asker }) =>
       changeBranch(context, asker, params.id, body),
     );
@@ -23,9 +19,7 @@ export const units: Feature = {
       changePayoutDelay(context, params.id, body.payoutDelayDays),
     );
     route('POST /provider/branches', ({ body }) => addBranch(context, body));
-    route('GET /provider/branches', ({ query: { unitId, mid, ...paging } }) =>
-      listBranches(db, matching({ unitId, mid }), paging),
-    );
+    route('GET /provider/branches', ({ visible, query }) => listBranches(db, visible, query));
     route('PATCH /provider/branches/:id', ({ params, body }) => changePayee(context, params.id, body));
   },
 };

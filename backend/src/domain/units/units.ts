@@ -10,7 +10,7 @@ import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
 import { newestFirst, type Paging } from '@/lib/database/paging';
 import { refuse } from '@/lib/errors';
-import type { Viewer } from '@/lib/visibility';
+import { type Viewer, wholeUnit, within } from '@/lib/visibility';
 
 /** Before any day that a payment can have. */
 const FIRST_MODE_FROM = '1900-01-01';
@@ -86,7 +86,10 @@ export async function changePayoutDelay(
 }
 
 async function hasHeadOffice(db: Db, unitId: string): Promise<boolean> {
-  const headOffice = db.selectFrom('branches').where((where) => where.and({ unitId, isHeadOffice: true }));
+  const headOffice = db
+    .selectFrom('branches')
+    .where(within(wholeUnit(unitId), 'branches'))
+    .where('isHeadOffice', '=', true);
   return (await headOffice.select('id').executeTakeFirst()) !== undefined;
 }
 

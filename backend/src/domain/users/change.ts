@@ -12,7 +12,7 @@ import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
 import { refuse } from '@/lib/errors';
 import { queueMail } from '@/lib/mail/queue';
-import type { Viewer } from '@/lib/visibility';
+import { type Viewer, wholeUnit, within } from '@/lib/visibility';
 
 const ACCESS_FIELDS = ['role', 'branchId', 'canRefund', 'active'] as const;
 const FIELDS = ['name', 'email', 'refundLimit', ...ACCESS_FIELDS] as const;
@@ -66,7 +66,8 @@ async function requireAnAdmin(trx: Db, unitId: string): Promise<void> {
   const admin = await trx
     .selectFrom('users')
     .select('id')
-    .where((where) => where.and({ unitId, role: 'hq_admin' as const, active: true }))
+    .where(within(wholeUnit(unitId), 'users'))
+    .where((where) => where.and({ role: 'hq_admin' as const, active: true }))
     .where('passwordHash', 'is not', null)
     .limit(1)
     .executeTakeFirst();

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import http, { type IncomingMessage } from 'node:http';
 import https from 'node:https';
-import { type BankRefusalCode, bankRefusalCodeOf, type Method } from '@merchant-payments/core';
+import { expected, type BankRefusalCode, bankRefusalCodeOf, type Method } from '@merchant-payments/core';
 import { z } from 'zod';
 import type { Config } from '../config';
 
@@ -98,7 +98,7 @@ async function put<Answer>(
   signal: AbortSignal,
   read: (reply: IncomingMessage) => Promise<Answer>,
 ): Promise<Answer | NoAnswer> {
-  const bank = new URL(config.BANK_URL!);
+  const bank = new URL(expected(config.BANK_URL, 'the address of a bank or of its simulator'));
   // Not fetch, which would follow redirects with the key and treat a reference such as ".." as a folder.
   const request = (bank.protocol === 'https:' ? https : http).request(bank, {
     method: 'PUT',

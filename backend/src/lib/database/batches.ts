@@ -20,7 +20,7 @@ export async function* inJoinedBatches(
 ): AsyncGenerator<string> {
   const fetchJoined = sql<{ joined: string }>`
     select string_agg(line, ${separator}) as joined from fetch_lines('batches', ${BATCH_ROWS}) line having count(*) > 0`;
-  for await (const [batch] of fetchAll(transaction, query, fetchJoined)) yield batch!.joined;
+  for await (const rows of fetchAll(transaction, query, fetchJoined)) yield* rows.map((row) => row.joined);
 }
 
 async function* fetchAll<Row>(
