@@ -68,6 +68,9 @@ test.each(
     'yes and no': withColumn('Trả góp', 'Có', 'Không', 'Có'),
     'only no': withColumn('Instalment', 'No', 'No', 'No'),
     'a channel': withColumn('Kênh', 'POS', 'Chuyển khoản', 'ECOM'),
+    'a terminal': withColumn('Terminal', '00', '01', '01'),
+    'a flag that agrees': withColumn('Is refund', 'N', 'N', 'Y'),
+    'a fee in a column of notes': `${withColumn('Info')}\n,-11000,Phí duy trì`,
     'a shelf': withColumn('Quầy', 'A', 'D', 'C'),
     'a foreign fee': withColumn('Fee (USD)', '1', '2'),
     'a page footer': 'Mã GD,Số tiền,Tên\nA1,250000\nTrang 1/2\nB2,1234000\nB2,-34000\nNgày in:,03/03/2026',
@@ -142,6 +145,8 @@ describe('a column that is not read', () => {
     ['status', 'Trạng thái tại NH', 'E1', 'Z9', 'Z9'],
     ['status', 'RC', '05', '00', '00'],
     ['status', 'Mã lỗi', '51'],
+    ['status', 'Success', 'FALSE', 'TRUE', 'TRUE'],
+    ['type', 'Is refund', 'N', 'Y', 'Y'],
     ['type', 'Ghi chú', 'Hoàn tiền'],
     ['type', 'Kind', 'Sale', 'Refund', 'Refund'],
     ['direction', 'Flag', 'C', 'D', 'D'],
@@ -211,9 +216,11 @@ test('a statement’s fees, balances and transfers are counted and left out', as
     ],
     totalsChecked: 2,
   });
-  expect(await read('Ref,Amount,Type,Status\nA1,5,Sale,00\n,-11,Fee,\nF2,3,Phí quản lý tài khoản,x')).toEqual(
-    ['A1 5 success'],
-  );
+  expect(
+    await read(
+      'Ref,Amount,Type,Status\nA1,5,Sale,00\n,-11,Fee,\nT1,-9,Transfer to HQ,\nF2,3,Phí quản lý tài khoản,x',
+    ),
+  ).toEqual(['A1 5 success']);
 });
 
 describe('stated totals and counts', () => {

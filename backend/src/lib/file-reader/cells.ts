@@ -47,7 +47,7 @@ export function wordKey(text: string): string {
 }
 
 export function isVietnamese(text: string): boolean {
-  return /[đĐ\u0300-\u0323]/.test(text.normalize('NFD'));
+  return /[\u0300-\u0323]|đ/i.test(text.normalize('NFD'));
 }
 
 export function isFigure(cell: Cell): boolean {

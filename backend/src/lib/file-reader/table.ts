@@ -22,7 +22,7 @@ import { UnusedColumns } from './rows/unused-columns';
 const MAX_TITLE_ROWS = 200;
 const FULL_SHEET_ROWS = 1_048_576;
 /** Each is read word by word, so a file of nothing else would take far longer than any table. */
-const MAX_NOTE_CELLS = 500_000;
+const MAX_NOTE_CELLS = 100_000;
 
 export interface TableSource extends OpenFile {
   mapping: FileMapping;
@@ -155,7 +155,7 @@ class Table {
     await sheet.read((row) => {
       this.#lastRowNumber = row.number;
       if (this.#header.isPending) {
-        if (this.#header.extend(row)) return this.#countNote(row);
+        if (this.#header.extend(row)) return this.#countNote(1);
         this.#beginPart(sheet, row);
       }
       if (this.#part) return this.#take(row, this.#part, sheet);
@@ -200,12 +200,12 @@ class Table {
 
   #take(sheetRow: SheetRow, { layout, nonEntries, unused }: Part, sheet: Sheet): void {
     const row = new TableRow(sheetRow, layout, this.#notes.scale);
-    if (mayBeHeader(row) && this.#header.offer(row)) return this.#countNote(row);
+    if (mayBeHeader(row) && this.#header.offer(row)) return this.#countNote(1);
     const sorted = nonEntries.sort(row);
     if (sorted?.is === 'blank') return this.#count('others');
     if (sorted?.is === 'note') return this.#readNote(row, { isTitle: false });
     if (sorted?.is === 'total') {
-      this.#countNote(row);
+      this.#countNote(1);
       return this.#totals.note(sorted.claims, { isTotalRow: true });
     }
     if (sheet.isDelimited && !sorted) row.requireWidth(layout.labels.length);
@@ -221,7 +221,7 @@ class Table {
 
   #readNote(row: SheetRow, { isTitle }: { isTitle: boolean }): void {
     const { number, cells } = row;
-    this.#countNote(row);
+    this.#countNote(cells.filter(Boolean).length);
     const { scale, zoneOffsetMs } = this.#notes;
     this.#notes.read(cells, number);
     if (
@@ -251,8 +251,8 @@ class Table {
     throw tooLarge(`The file has more than ${formatNumber(maxRows, 'en')} rows. Send it in parts.`);
   }
 
-  #countNote({ cells }: SheetRow): void {
-    this.#counts.notes += cells.filter(Boolean).length;
+  #countNote(cells: number): void {
+    this.#counts.notes += cells;
     if (this.#counts.notes <= MAX_NOTE_CELLS) return;
     throw tooLarge(
       `The file has more than ${formatNumber(MAX_NOTE_CELLS, 'en')} cells of titles, notes and totals. Send it in parts.`,

@@ -52,7 +52,7 @@ export const HEADINGS: Record<FileColumn, string[]> = {
 };
 
 /** What headings and values say in place of "transaction". */
-export const TRANSACTION_WORDS = list('giao dịch, transaction, trans, txn, trx, GD');
+export const TRANSACTION_WORDS = list('giao dịch, transaction, trans, txn, tnx, trx, GD');
 
 /** In a file with no status column, a heading that holds one of these is taken to be about the status. */
 export const STATUS_HINTS = list(
@@ -63,11 +63,12 @@ export const STATUS_HINTS = list(
 export const HARMLESS_HEADINGS =
   list(`Card type, Loại thẻ, Funding, Funding type, Card funding, Nguồn tiền, 3DS status,
   Trạng thái 3DS, Delivery status, Shipping status, Trạng thái giao hàng, Reconciliation status, Trạng thái đối soát, Kết quả đối soát,
-  Refund status, Trạng thái hoàn tiền, Invoice status, Trạng thái hóa đơn`);
+  Refund status, Trạng thái hoàn tiền, Invoice status, Trạng thái hóa đơn,
+  Terminal, Terminal ID, TID, Batch, Batch No, Số lô, Quầy, Branch code, Mã chi nhánh, ECI, Entry mode`);
 
 const DIRECTIONS = {
   credit: list('credit, Cr, C, CRDT, Có, Ghi có, Báo có, Thu, Vào, Tiền vào, In, +'),
-  debit: list('debit, Dr, D, Db, DBIT, Nợ, Ghi nợ, Báo nợ, Chi, Ra, Tiền ra, Out, -'),
+  debit: list('debit, Dr, D, Db, DBIT, N, Nợ, Ghi nợ, Báo nợ, Chi, Ra, Tiền ra, Out, -'),
 };
 
 export const WORDS: { [Column in keyof FileValue]: Partial<Record<FileValue[Column], string[]>> } = {
@@ -126,6 +127,9 @@ export const REFUNDED_WORDS = list(
   'Refunded, Reversed, Voided, Đã hoàn, Đã hoàn tiền, Đã hoàn trả, Hoàn tiền thành công',
 );
 
+/** Under a heading that is itself a status or a type, such as "Is refund". */
+export const FLAGS = { yes: list('Y, Yes, True, 1, X, Có'), no: list('N, No, False, 0, Không') };
+
 /** Words that are as likely to be something else, in a column whose heading does not vouch for them. */
 export const DOUBTFUL_WORD = /^(?:.|\d+|no|c[oó]|in|out|thu|chi|ra|vào|pay|tax|vat)$/i;
 
@@ -177,7 +181,7 @@ export const ROW_COUNTS =
   list(`Số lượng giao dịch, Tổng số giao dịch, Tổng số lượng giao dịch, Tổng giao dịch, Số giao dịch,
   Số lượng giao dịch thành công, Tổng số giao dịch thành công, Số dòng, Tổng số dòng, Số bản ghi, Tổng số bản ghi, Số món,
   Tổng số món, Total transactions, Number of transactions, No. of transactions, Transaction count, Total records,
-  Number of records, Record count, Total rows, Number of rows, Row count, Total count, Count`);
+  Number of records, Record count, Total rows, Number of rows, Row count, Total count, Count, Records, Rows`);
 
 /** Labels of a note that gives the unit of the amounts, or the zone of the times. */
 export const UNIT_LABELS = list(

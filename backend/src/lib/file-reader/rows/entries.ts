@@ -157,9 +157,13 @@ export class EntryReader {
     if (!text) return undefined;
     let word = this.words.type.valueOf(text);
     if (!word) {
-      // Banks have many names for their fees and balances. A longer name for a transfer may be a customer's payment.
+      // Banks have many names for their fees and balances. A longer name for a credit by transfer may be a customer's payment.
       const phrase = phraseIn(text);
-      word = phrase === 'fee' || phrase === 'balance' ? phrase : this.words.type.otherwise(row);
+      const isPlain =
+        phrase === 'fee' ||
+        phrase === 'balance' ||
+        (phrase === 'transfer' && leftOut(row, phrase).figure < 0);
+      word = isPlain ? phrase : this.words.type.otherwise(row);
     }
     if (word && !this.#firstOfType.has(word)) this.#firstOfType.set(word, row.placeOf('type'));
     return word;

@@ -60,7 +60,7 @@ export class NonEntries {
       (text) => beginsAsTotal(text) || isRowCount(text),
     );
     if (label && !isEntryLike) return { is: 'total', claims: claimsOf(row, label) };
-    const type = this.#labelledType(row, hasReference, texts[0] ?? '');
+    const type = this.#labelledType(row, hasReference, texts);
     if (type) return { is: 'left out', type };
     const figure = figureOf(row);
     const isUnlabelledTotal =
@@ -85,11 +85,12 @@ export class NonEntries {
   }
 
   /** A row with no reference of its own is what its label or its description says. */
-  #labelledType(row: TableRow, hasReference: boolean, firstText: string): LeftOutType | undefined {
+  #labelledType(row: TableRow, hasReference: boolean, texts: string[]): LeftOutType | undefined {
     if (isKind(this.words.type.valueOf(row.text('type')))) return undefined;
-    const labels = hasReference
-      ? [row.text('reference')]
-      : [row.text('description'), this.#hasStatus(row) ? '' : firstText];
+    // A credit that lacks its reference may be a payment, whose other cells could say anything.
+    const isDebit = (figureOf(row) ?? 0) < 0 || row.hasFigure('debit');
+    const others = isDebit ? texts : texts.slice(0, this.#hasStatus(row) ? 0 : 1);
+    const labels = hasReference ? [row.text('reference')] : [row.text('description'), ...others];
     const type = labels.map((label) => phraseIn(label)).find(isLeftOut);
     // Without a figure, words about a fee are only a note.
     return type === 'balance' || figureOf(row) !== undefined ? type : undefined;

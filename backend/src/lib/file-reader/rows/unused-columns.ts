@@ -4,7 +4,7 @@ import { matchesOf, MAX_TABLE_WIDTH } from '../header/headings';
 import type { Layout } from '../header/layout';
 import { anyOf, dictionaryOf, plainWords, splitsOf } from '../language/spelling';
 import { foreignCurrencyIn, isDong, withoutUnits } from '../language/units';
-import { DOUBTFUL_WORD, HARMLESS_HEADINGS, STATUS_HINTS } from '../language/vocabulary';
+import { DOUBTFUL_WORD, FLAGS, HARMLESS_HEADINGS, STATUS_HINTS } from '../language/vocabulary';
 import { Words } from '../language/words';
 import { type Problem, quoted } from '../problems';
 import { type Entry, isKind } from './entries';
@@ -13,6 +13,7 @@ import { isDebit } from './movements';
 const ROLES = ['status', 'type', 'direction', 'currency'] as const;
 type Role = (typeof ROLES)[number];
 
+const [YES, NO] = [dictionaryOf(FLAGS.yes), dictionaryOf(FLAGS.no)];
 const HARMLESS = dictionaryOf(HARMLESS_HEADINGS);
 const ABOUT_STATUS = anyOf(STATUS_HINTS);
 const [STATUSES, TYPES, DIRECTIONS] = [new Words('status'), new Words('type'), new Words('direction')];
@@ -26,6 +27,7 @@ interface Value {
   row: number;
   meanings: Partial<Record<Role, string>>;
   disagrees: Partial<Record<Role, number>>;
+  isFlag: boolean;
 }
 
 /** Watches the columns that are not read, for one that would have changed what a row means. */
@@ -54,8 +56,7 @@ export class UnusedColumns {
       if (!values || !text) continue;
       this.#filledRows[index] = (this.#filledRows[index] ?? 0) + 1;
       let value: Value | undefined = values.get(text);
-      if (!value)
-        values.set(text, (value = { text, row: row.number, meanings: meaningsOf(text), disagrees: {} }));
+      if (!value) values.set(text, (value = valueOf(text, this.layout.labels[index] ?? '', row.number)));
       if (values.size > MAX_DISTINCT_VALUES) this.#values[index] = null;
       const { meanings, disagrees } = value;
       if (meanings.status && meanings.status !== status) disagrees.status ??= row.number;
@@ -92,6 +93,7 @@ export class UnusedColumns {
     if (matchesOf(label).some(({ column }) => column === 'description')) {
       return !hasRole && share > 0.5 ? disagreeing.find(isCertain) : undefined;
     }
+    if (values.every(({ isFlag }) => isFlag)) return hasRole ? undefined : disagreeing[0];
     if (role === 'status' && !hasRole) {
       const hasCodes =
         values.some(({ text }) => text === '00') && values.every(({ text }) => RESPONSE_CODE.test(text));
@@ -112,6 +114,16 @@ export class UnusedColumns {
       role === 'type' || role === 'direction' ? ['type', 'direction', 'debit'] : [role];
     return columns.some((column) => this.layout.indexes[column] !== undefined);
   }
+}
+
+/** A yes under "Is refund" means what its heading does, and a no under "Success" a failure. */
+function valueOf(text: string, label: string, row: number): Value {
+  const { status, type } = YES.find(text) || NO.find(text) ? meaningsOf(label.replace(/^is[ _]?/i, '')) : {};
+  if (!status && !type) return { text, row, meanings: meaningsOf(text), disagrees: {}, isFlag: false };
+  const meanings = YES.find(text)
+    ? { status, type }
+    : { status: status === 'success' ? 'failed' : undefined };
+  return { text, row, meanings, disagrees: {}, isFlag: true };
 }
 
 function meaningsOf(text: string): Value['meanings'] {
