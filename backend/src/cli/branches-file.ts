@@ -1,7 +1,7 @@
 import { type Day, type Method, METHODS } from '@merchant-payments/core';
 import { type PricedBranch, pricedBranch } from '@merchant-payments/core/api';
-import { wordKey } from '@/lib/file-reader/cells';
-import { unreadable } from '@/lib/file-reader/problems';
+import { textOf, wordKey } from '@/lib/file-reader/cells';
+import { quoted, unreadable } from '@/lib/file-reader/problems';
 import { readSmallTable, type SmallRow } from '@/lib/file-reader/small-table';
 import {
   ALL_METHODS,
@@ -48,6 +48,7 @@ export async function readBranches(path: string, { dates, from }: BranchesReadin
   );
   const byMid = new Map<string, [Row, ...Row[]]>();
   for (const row of table.filter(isEntry)) {
+    requireNothingPassedOver(row, from);
     const mid =
       row.code('mid') ||
       row.refuse('mid', 'The merchant ID is empty. Write it on every row, with no merged cells.');
@@ -59,13 +60,36 @@ export async function readBranches(path: string, { dates, from }: BranchesReadin
   return [...byMid.values()].map((rows) => ({ row: rows[0].number, branch: branchOf(rows, from) }));
 }
 
+const TOTAL = /^(?:(?:grand|sub)?total|tong|cong)/;
+
 /** Not a note, a total, a signature or the header again: it has a figure for an account, a rate or a merchant ID. */
 function isEntry(row: Row): boolean {
   const isMid = pricedBranch.shape.mid.safeParse(row.text('mid')).success && /\d/.test(row.text('mid'));
-  const isPriced =
-    /^[\d.,\s%‰]+$/.test(row.text('rate')) &&
-    (!row.has('method') || METHOD_OF_WORD.has(wordKey(row.text('method'))));
-  return isMid || /\d{6}/.test(row.text('bank_account').replace(/[\s.,-]/g, '')) || isPriced;
+  if (isMid || /\d{6}/.test(row.text('bank_account').replace(/[\s.,-]/g, ''))) return true;
+  return (
+    /^\d[\d.,\s%‰]*$/.test(row.text('rate')) && !row.cells.some((cell) => TOTAL.test(wordKey(textOf(cell))))
+  );
+}
+
+/** What a value of each column looks like that would change a price, were its heading understood. */
+const LOOKS_LIKE = {
+  method: (text: string) => METHOD_OF_WORD.has(wordKey(text)),
+  vat: (text: string) => /^[\d.,]+\s*%$/.test(text),
+  valid_from: (text: string) => /^\d{1,4}([/.-])\d\d?\1\d{1,4}$/.test(text),
+} satisfies Partial<Record<BranchColumn, unknown>>;
+
+function requireNothingPassedOver(row: Row, from: Day | undefined): void {
+  const others = row.cells.map(textOf);
+  for (const column of Object.keys(BRANCH_HEADINGS) as BranchColumn[])
+    if (row.text(column)) others.splice(others.indexOf(row.text(column)), 1);
+  for (const [column, looksLike] of Object.entries(LOOKS_LIKE)) {
+    const value = others.find(looksLike);
+    if (!value || row.has(column as BranchColumn) || (column === 'valid_from' && from)) continue;
+    const remedy = `Head that column "${column}" if it is that, or else remove it.`;
+    throw unreadable(`${quoted(value)} is under a heading that is not understood. ${remedy}`, {
+      row: row.number,
+    });
+  }
 }
 
 function branchOf(rows: [Row, ...Row[]], from: Day | undefined): PricedBranch {
@@ -75,7 +99,7 @@ function branchOf(rows: [Row, ...Row[]], from: Day | undefined): PricedBranch {
     read = (row: Row): string => oneLine(row.text(column)),
   ): string | undefined => {
     const [stating, ...others] = rows.filter((row) => row.text(column));
-    const differing = stating && others.find((row) => read(row) !== read(stating));
+    const differing = stating && others.find((row) => wordKey(read(row)) !== wordKey(read(stating)));
     differing?.refuse(column, `Row ${stating?.number} has another for the same merchant ID.`);
     return stating && read(stating);
   };

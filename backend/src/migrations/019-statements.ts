@@ -39,8 +39,9 @@ create table statements (
 create index statements_by_month on statements (month, id);
 create index statements_without_provider on statements (id) where provider_name is null;
 
+-- This and the next two are written together with their statement, for all units at once, so they have no foreign keys.
 create table statement_parts (
-  statement_id uuid not null references statements,
+  statement_id uuid not null,
   unit_id uuid not null,
   branch_id uuid not null,
   mid text not null,
@@ -62,7 +63,7 @@ create table statement_parts (
 
 -- A branch's share of a transfer. The id of an offset is its payout's.
 create table statement_transfers (
-  statement_id uuid not null references statements,
+  statement_id uuid not null,
   transfer_id uuid not null,
   unit_id uuid not null,
   branch_id uuid not null,
@@ -81,7 +82,7 @@ create unique index stated_once on statement_transfers (unit_id, transfer_id, mo
   where movement <> 'in_transit';
 
 create table statement_discrepancies (
-  statement_id uuid not null references statements,
+  statement_id uuid not null,
   discrepancy_id uuid not null,
   unit_id uuid not null,
   branch_id uuid not null,

@@ -94,6 +94,7 @@ test('a file as an office in Vietnam saves it', async () => {
     '',
     'STT;Mã MID;Tên chi nhánh;Trụ sở;Ngân hàng;Số tài khoản;Phương thức;Tỷ lệ phí (%);Phí cố định;Thuế GTGT;Từ ngày',
     '1;HANOI00002;Hà Nội;Có;Vietcombank;0011 004 197 730;Thẻ quốc tế;1,65;2.200;8%;02/03/2027',
+    'Tổng cộng;;;;;;;1,65;2.200;;',
     ';Người lập biểu;;;;;;;;;',
   );
   expect([branch, others]).toEqual([
@@ -125,6 +126,18 @@ test.each([
   ['HANOI00002,A,,0011004197,qr,1%,0,,\nHANOI00002,A,,0011004198,ewallet,1%,0,,', 'Row 2 has another'],
 ])('%s is refused', async (line, cause) => {
   await expect(read(HEADER, line)).rejects.toThrow(cause);
+});
+
+test.each([
+  ['Kênh', 'QR', 'method'],
+  ['Mức thuế', '10%', 'vat'],
+  ['Bắt đầu', '15/03/2027', 'valid_from'],
+])('a column headed %s that would change the price is not passed over', async (heading, value, column) => {
+  const lines = [
+    `mid,name,bank_account,rate,fixed_fee,${heading}`,
+    `HANOI00002,Hà Nội,0011004197,10%,0,${value}`,
+  ];
+  await expect(read(...lines)).rejects.toThrow(`Head that column "${column}"`);
 });
 
 test('a workbook’s percent is read as it is shown, and an account stored as a number is refused', async () => {

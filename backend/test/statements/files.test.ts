@@ -3,6 +3,7 @@ import ExcelJS from 'exceljs';
 import { extractText } from 'unpdf';
 import { beforeAll, expect, test } from 'vitest';
 import { amountInWords } from '@/domain/statements/document/amount-in-words';
+import { composeDocument } from '@/domain/statements/document/compose';
 import { useSandbox } from '../support/sandbox';
 import { comingMonths, statementFile } from '../support/statements';
 import { payingIn } from '../support/transfers';
@@ -110,4 +111,13 @@ test('the workbook has the same in real numbers, with text kept as text', async 
   expect(rowsOf('Branches').at(-1)).toEqual(['Total', 0, 750_000, 17_200, 1564, 0, 1105, 488_900, 245_005]);
   expect(rowsOf('Adjustments')[1]).toContain(REASON);
   expect(rowsOf('Transfers')[1]).toEqual(expect.arrayContaining(['00123456789012345678', 488_900]));
+});
+
+test('an appendix that is too long to print keeps its total, and says where its rows are', async () => {
+  const contents = await merchant.admin.get(`/statements/${statement.id}/contents`);
+  expect(composeDocument(contents, 'en', 1).appendices[0]).toMatchObject({
+    rows: [],
+    total: expect.arrayContaining([245_005]),
+    note: 'Its 2 rows are in this statement’s XLSX file.',
+  });
 });

@@ -8,9 +8,9 @@ import {
 } from '@merchant-payments/core';
 import type { StatementContents } from '@merchant-payments/core/api';
 import type { FastifyReply } from 'fastify';
-import pLimit from 'p-limit';
 import { type Context, perServer } from '@/lib/context';
-import type { ProviderVisibility } from '@/lib/visibility';
+import { Turns } from '@/lib/turns';
+import { EVERY_UNIT, type ProviderVisibility } from '@/lib/visibility';
 import { readContents } from './contents';
 
 export interface RenderTask {
@@ -19,8 +19,8 @@ export interface RenderTask {
   language: Language;
 }
 
-/** One at a time, so that the first morning of a month leaves the other cores to payments. */
-const inTurn = perServer(() => pLimit(1));
+/** One at a time, so that the first morning of a month leaves the other cores to payments. Units take turns. */
+const inTurn = perServer(() => new Turns({ atOnce: 1, waiting: 5, waitMs: 45_000 }, 'rate_limited'));
 
 /** In a thread of its own, since laying out pages would hold up every request. */
 async function render(task: RenderTask): Promise<Buffer> {
@@ -36,11 +36,11 @@ export async function sendStatement(
   { format, language }: Omit<RenderTask, 'statement'>,
   reply: FastifyReply,
 ): Promise<FastifyReply> {
-  const statement = await readContents(context, visible, id);
-  // Nothing is made for somebody who has given up waiting.
-  const bytes = await inTurn(context)(() =>
-    reply.raw.destroyed ? undefined : render({ statement, format, language }),
-  );
+  const asker = visible === EVERY_UNIT ? 'provider' : visible.unitId;
+  const { statement, bytes } = await inTurn(context).take(asker, async () => {
+    const statement = await readContents(context, visible, id);
+    return { statement, bytes: await render({ statement, format, language }) };
+  });
   return reply
     .headers({
       'content-type': STATEMENT_TYPES[format],

@@ -14,7 +14,6 @@ interface Due {
   month: Day;
 }
 
-const UNITS_AT_ONCE = 250;
 const dueRows = rowSource<Due>({ unitId: 'uuid', month: 'date' });
 const lastDayOf = (month: RawBuilder<unknown>): RawBuilder<Day> =>
   sql`(${month} + interval '1 month - 1 day')::date`;
@@ -26,15 +25,12 @@ export async function issueStatements(
   signal: AbortSignal,
 ): Promise<void> {
   await nameProvider(context);
-  for (;;) {
+  while (!signal.aborted) {
     const due = await nextMonths(context.db, lastMonthEnd(closedThrough));
     if (due.length === 0) return;
-    while (due.length > 0) {
-      if (signal.aborted) return;
-      const { rows } = await issuing(context, due.splice(0, UNITS_AT_ONCE)).execute(context.db);
-      for (const { unitId } of rows)
-        context.events.emit('changed', { topic: 'payouts', unitId, branchId: null });
-    }
+    const { rows } = await issuing(context, due).execute(context.db);
+    for (const { unitId } of rows)
+      context.events.emit('changed', { topic: 'payouts', unitId, branchId: null });
   }
 }
 

@@ -50,14 +50,19 @@ const figures = sql`
 const RETURNED_ON = sql`(returned_at at time zone interval '+07:00')::date`;
 
 const listedTransfers = sql`
-  select format('%s lists transfer %s as %s with %s on %s, which its record does not bear out', ${NAME}, transfer_id, movement, listed.amount, listed.day)
+  select format('%s lists transfer %s as %s with %s on %s, which its record does not bear out', ${NAME}, listed.transfer_id, movement, listed.amount, listed.day)
   from statement_transfers as listed
-  join statements on statements.id = statement_id left join transfers on transfers.id = transfer_id
+  join statements on statements.id = statement_id left join transfers on transfers.id = listed.transfer_id
+  left join (
+    select transfer_id, branch_id, sum(${LINE_AMOUNT_DUE}) as share
+    from (
+      select transfer_id, payout_id from transfer_payouts
+      union all select id, id from payouts where amount_due = 0 and transfer_id is null
+    ) as paying join payout_lines using (payout_id) group by 1, 2
+  ) as shares on (shares.transfer_id, shares.branch_id) = (listed.transfer_id, listed.branch_id)
   where listed.day >= month + interval '1 month'
     or listed.day is distinct from case movement when 'paid' then paid_on when 'returned' then ${RETURNED_ON} else listed.day end
-    or case movement when 'returned' then -listed.amount else listed.amount end is distinct from (
-      select sum(${LINE_AMOUNT_DUE}) from payout_lines where payout_lines.branch_id = listed.branch_id and payout_id = any(
-        array(select payout_id from transfer_payouts where transfer_id = listed.transfer_id) || listed.transfer_id))`;
+    or case movement when 'returned' then -listed.amount else listed.amount end is distinct from share`;
 
 /** The margin allows for a transfer that was being recorded at the moment of issue, or by a server with a slow clock. */
 const unlistedTransfers = sql`

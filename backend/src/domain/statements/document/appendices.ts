@@ -31,6 +31,9 @@ const columnOf =
   });
 const [text, day, money] = [columnOf('text'), columnOf('day'), columnOf('money')];
 
+/** A row of many short lines could be taller than a page. */
+const runOn = (typed: string | null): string | null => typed && typed.replace(/\s+/g, ' ');
+
 /** Each column of money gets its total. */
 function table<Item>(
   t: DocumentTexts,
@@ -50,17 +53,19 @@ function table<Item>(
   };
 }
 
-function branches({ statement: { parts }, t }: Setting): Table {
+function branches({ statement: { parts, restatedVat }, language, t }: Setting): Table {
   const figure = (heading: string, name: keyof StatementFigures): Column<StatementFigures> =>
     money(heading, 16, (part) => part[name]);
   const vat = parts.some(({ feeVat }) => feeVat !== 0) ? [figure(t.headings.feeVat, 'feeVat')] : [];
-  return table(t, 'branches', parts, [
-    text(t.headings.branch, 30, ({ name, mid }) => `${name}\n${mid}`),
+  const note = restatedVat === 0 ? undefined : t.restatedVat(formatMoney(restatedVat, language));
+  const whole = table(t, 'branches', parts, [
+    text(t.headings.branch, 22, ({ name, mid }) => `${name}\n${mid}`),
     figure(t.opening, 'openingBalance'),
     ...ACTIVITY_TERMS.flatMap((term) => [figure(t.terms[term], term), ...(term === 'feeTotal' ? vat : [])]),
     figure(t.headings.paid, 'paid'),
     figure(t.closing, 'closingBalance'),
   ]);
+  return { ...whole, note };
 }
 
 function adjustments({ statement, t, branchName }: Setting): Table {
@@ -69,7 +74,7 @@ function adjustments({ statement, t, branchName }: Setting): Table {
     text(t.headings.branch, 26, (item) => branchName(item.branchId)),
     text(t.headings.kind, 22, (item) => t.words.adjustmentKinds[item.kind]),
     text(t.headings.gatewayRef, 24, (item) => item.gatewayRef),
-    text(t.headings.reason, 60, (item) => item.reason),
+    text(t.headings.reason, 60, (item) => runOn(item.reason)),
     money(t.headings.amount, 16, (item) => item.amount),
   ]);
 }
@@ -78,7 +83,7 @@ function transferNote({ statement, language, t }: Setting, transfer: Transfer): 
   const { movement, returnReason, sentAmount } = transfer;
   return [
     t.movements[movement],
-    returnReason,
+    runOn(returnReason),
     transfer.day < periodOfMonth(statement.month).from && t.learnedLate,
     sentAmount && t.sentOther(formatMoney(sentAmount, language)),
   ]
@@ -88,9 +93,9 @@ function transferNote({ statement, language, t }: Setting, transfer: Transfer): 
 
 function payeeColumns({ t, branchName }: Setting): Column<Transfer>[] {
   return [
-    text(t.headings.branch, 26, (transfer) => branchName(transfer.branchId)),
+    text(t.headings.branch, 22, (transfer) => branchName(transfer.branchId)),
     text(t.headings.account, 11, (transfer) => transfer.bankAccountMasked),
-    text(t.headings.memo, 46, (transfer) => transfer.memo),
+    text(t.headings.memo, 66, (transfer) => transfer.memo),
   ];
 }
 
@@ -103,8 +108,8 @@ function transfers(setting: Setting): Table {
     [
       day(t.headings.day, 13, (transfer) => transfer.day),
       ...payeeColumns(setting),
-      text(t.headings.bankRef, 22, (transfer) => transfer.bankRef),
-      text(t.headings.note, 28, (transfer) => transferNote(setting, transfer)),
+      text(t.headings.bankRef, 24, (transfer) => transfer.bankRef),
+      text(t.headings.note, 20, (transfer) => transferNote(setting, transfer)),
       money(t.headings.amount, 16, (transfer) => transfer.amount),
     ],
   );
@@ -148,11 +153,12 @@ function remarks({ statement, t }: Setting): Table {
       authorName ? `${authorName}\n${authorEmail}` : t.provider,
     ),
     text(t.headings.kind, 12, (remark) => t.remarkKinds[remark.kind]),
-    text(t.headings.note, 90, (remark) => remark.note),
+    text(t.headings.note, 90, (remark) => runOn(remark.note)),
   ]);
 }
 
-export function appendicesOf(statement: StatementContents, language: Language): Appendix[] {
+/** One with more than `mostRows` gives its total alone. */
+export function appendicesOf(statement: StatementContents, language: Language, mostRows: number): Appendix[] {
   const t = DOCUMENT_TEXTS[language];
   const names = new Map<string | null, string>(statement.parts.map(({ branchId, name }) => [branchId, name]));
   const branchName = (id: string | null): string =>
@@ -166,5 +172,10 @@ export function appendicesOf(statement: StatementContents, language: Language): 
     ...(statement.remarks.length > 0 ? [remarks] : []),
   ]
     .map((make) => make({ statement, language, t, branchName }))
+    .map((made) =>
+      made.rows.length <= mostRows
+        ? made
+        : { ...made, rows: [], note: t.inWorkbook(formatNumber(made.rows.length, language)) },
+    )
     .map((made, index) => ({ ...made, title: t.appendix(index + 1, made.name) }));
 }

@@ -65,7 +65,11 @@ function notesOf(statement: StatementContents, language: Language): string[] {
   ].filter((note) => typeof note === 'string');
 }
 
-export function composeDocument(statement: StatementContents, language: Language): StatementDocument {
+export function composeDocument(
+  statement: StatementContents,
+  language: Language,
+  mostRows: number,
+): StatementDocument {
   const t = DOCUMENT_TEXTS[language];
   const { month, reference, provider, unitName, taxCode, partOf, parts } = statement;
   const { from, to } = periodOfMonth(month);
@@ -92,7 +96,7 @@ export function composeDocument(statement: StatementContents, language: Language
     conclusion: conclusionOf(statement, language),
     notes: notesOf(statement, language),
     signatures: partOf ? [] : t.signatures.map((title) => ({ title, hint: t.signHere })),
-    appendices: appendicesOf(statement, language),
+    appendices: appendicesOf(statement, language, mostRows),
     footer: `${t.name} ${writtenDay(month)} · ${t.number(reference)}`,
   };
 }

@@ -1,7 +1,7 @@
 import { createRequire } from 'node:module';
 import { formatNumber, type Language } from '@merchant-payments/core';
 import pdfmake from 'pdfmake';
-import type { Content, CustomTableLayout, TableCell, TFontDictionary } from 'pdfmake/interfaces';
+import type { Content, ContentText, CustomTableLayout, TableCell, TFontDictionary } from 'pdfmake/interfaces';
 import {
   type Appendix,
   type Line,
@@ -21,11 +21,12 @@ pdfmake.setLocalAccessPolicy((path) => FONT_FILES.includes(path));
 const [GREY, RULE, TINT] = ['#555555', '#B5B5B5', '#F0F1F3'];
 const MARGIN = 42;
 const LANDSCAPE_WIDTH = 842 - 2 * MARGIN;
+const RULE_WIDTH = 0.4;
 const CELL_PADDING = 3;
 const ROOM_TO_SIGN = 70;
 
 const RULED: CustomTableLayout = {
-  hLineWidth: () => 0.4,
+  hLineWidth: () => RULE_WIDTH,
   vLineWidth: () => 0,
   hLineColor: () => RULE,
   paddingLeft: () => CELL_PADDING,
@@ -34,8 +35,8 @@ const RULED: CustomTableLayout = {
   paddingBottom: () => 2.5,
 };
 
-/** Keyboards send some accents as marks of their own, which the font places badly, and it has no tab. */
-const printable = (text: string): string => text.normalize().replace(/\r\n?/g, '\n').replaceAll('\t', ' ');
+/** Keyboards send some accents as marks of their own, which the font places badly. */
+const printable = (text: string): string => text.normalize();
 
 function sumRow({ label, amount, role }: Line, language: Language): TableCell[] {
   const look = { bold: role === 'result', italics: role === 'memo' };
@@ -99,52 +100,54 @@ function firstPage({
   ];
 }
 
+const alignmentOf = (kind: TableColumn['kind']): 'left' | 'right' => (kind === 'money' ? 'right' : 'left');
+
 function cellOf(
   value: Value,
   { kind }: TableColumn,
   language: Language,
 ): { text: string; alignment: 'left' | 'right' } {
-  const alignment = kind === 'money' ? 'right' : 'left';
+  const alignment = alignmentOf(kind);
   if (typeof value === 'number') return { text: formatNumber(value, language), alignment };
   return { text: kind === 'day' ? writtenDay(value ?? '') : printable(value ?? ''), alignment };
 }
 
-function tableOf({ columns, rows, total }: Appendix, language: Language): Content {
+/** The title is a row of the table's head, so that it never ends a page alone and is repeated on the next. */
+function tableOf({ title, columns, rows, total, note }: Appendix, language: Language): Content {
   const room = LANDSCAPE_WIDTH - columns.length * 2 * CELL_PADDING;
   const characters = columns.reduce((sum, { width }) => sum + width, 0);
+  const across = (cell: ContentText): TableCell[] => [
+    { ...cell, colSpan: columns.length },
+    ...columns.slice(1).map(() => ({})),
+  ];
   const rowOf = (values: Value[], style?: string): TableCell[] =>
     columns.map((column, index) => ({ ...cellOf(values[index] ?? null, column, language), style }));
+  const head = [across({ text: title, bold: true, fontSize: 10 })];
+  if (rows.length > 0 || total)
+    head.push(
+      columns.map(({ heading, kind }) => ({ text: heading, style: 'head', alignment: alignmentOf(kind) })),
+    );
+  const lastRuled = head.length + rows.length + (total ? 1 : 0);
   return {
     fontSize: 8,
-    layout: RULED,
+    layout: { ...RULED, hLineWidth: (line) => (line === 0 || line > lastRuled ? 0 : RULE_WIDTH) },
     table: {
-      headerRows: 1,
+      headerRows: head.length,
       keepWithHeaderRows: 1,
       dontBreakRows: true,
       widths: columns.map(({ width }) => (room * width) / characters),
       body: [
-        rowOf(
-          columns.map(({ heading }) => heading),
-          'head',
-        ),
+        ...head,
         ...rows.map((values) => rowOf(values)),
         ...(total ? [rowOf(total, 'head')] : []),
+        ...(note ? [across({ text: note })] : []),
       ],
     },
   };
 }
 
-function appendixOf(appendix: Appendix, isFirst: boolean, language: Language): Content[] {
-  const { title, rows, note } = appendix;
-  const start = isFirst
-    ? ({ pageBreak: 'before', pageOrientation: 'landscape' } as const)
-    : { marginTop: 16 };
-  return [
-    { text: title, bold: true, marginBottom: 4, headlineLevel: 1, ...start },
-    ...(rows.length > 0 ? [tableOf(appendix, language)] : []),
-    ...(note ? [{ text: note, fontSize: 8, marginTop: 3 }] : []),
-  ];
-}
+/** Of one appendix. That is about a hundred pages, and pdfmake holds all pages in memory. */
+export const MOST_ROWS = 3000;
 
 export function render(document: StatementDocument): Promise<Uint8Array> {
   const { language, footer, issuedAt, appendices } = document;
@@ -158,7 +161,10 @@ export function render(document: StatementDocument): Promise<Uint8Array> {
       styles: { head: { bold: true, fillColor: TINT } },
       content: [
         ...firstPage(document),
-        ...appendices.flatMap((appendix, index) => appendixOf(appendix, index === 0, language)),
+        ...appendices.map((appendix, index): Content => ({
+          stack: [tableOf(appendix, language)],
+          ...(index === 0 ? { pageBreak: 'before', pageOrientation: 'landscape' } : { marginTop: 14 }),
+        })),
       ],
       footer: (page, pages) => ({
         columns: [printable(footer), { text: `${page}/${pages}`, alignment: 'right', width: 60 }],

@@ -80,6 +80,9 @@ const EN = {
     returned: 'Returned:',
     offset: 'Set off against other branches, with no transfer.',
   } satisfies Record<TransferMovement, string>,
+  restatedVat: (amount: string) =>
+    `The VAT here is that of the payouts’ fees. Corrections and repricing changed it by ${amount}, which the first page includes.`,
+  inWorkbook: (count: string) => `Its ${count} rows are in this statement’s XLSX file.`,
   learnedLate: 'Recorded after its own month had closed.',
   sentOther: (amount: string) => `The bank sent ${amount}. An adjustment has the difference.`,
   largestListed: (listed: string, count: string) =>
@@ -172,6 +175,9 @@ const VI: DocumentTexts = {
     returned: 'Bị trả lại:',
     offset: 'Bù trừ với các chi nhánh khác, không chuyển khoản.',
   },
+  restatedVat: (amount) =>
+    `Thuế GTGT ở đây tính trên phí của các kỳ quyết toán. Đính chính và tính lại phí làm thay đổi ${amount}, đã tính ở trang đầu.`,
+  inWorkbook: (count) => `Chi tiết ${count} dòng nằm trong tệp XLSX của biên bản này.`,
   learnedLate: 'Ghi nhận sau khi tháng đó đã khóa sổ.',
   sentOther: (amount) => `Ngân hàng đã chuyển ${amount}. Phần chênh lệch nằm trong một khoản điều chỉnh.`,
   largestListed: (listed, count) =>
