@@ -22,6 +22,7 @@ export * from './recon-files';
 export * from './refund-approvals';
 export * from './refunds';
 export * from './roles';
+export * from './shifts';
 export * from './statements';
 export * from './totals';
 export * from './words';

@@ -21,6 +21,12 @@ export const CAPTURED_STATUSES = ['success', 'partially_refunded', 'refunded'] a
 /** `captured` stands for its three statuses together: the rows that add up to gross and fees. */
 export const STATUS_FILTERS = ['captured', ...PAYMENT_STATUSES] as const;
 
+export const PAYMENT_SORTS = ['newest', 'largest', 'smallest'] as const;
+export type PaymentSort = (typeof PAYMENT_SORTS)[number];
+
+/** How many payments of a list with no period are added up, where the daily totals cannot tell. */
+export const MAX_SUMMED_WITHOUT_PERIOD = 20_000;
+
 export const PENDING_LIMIT_MS = 15 * MINUTE_MS;
 export const FUTURE_TOLERANCE_MS = 5 * MINUTE_MS;
 
@@ -49,6 +55,8 @@ export function maskCard(card: string): string | undefined {
   if (isWhole && symbols.length < 12) return undefined;
   return `${symbols.slice(0, -4).slice(0, 6).padEnd(12, '*')}${symbols.slice(-4)}`;
 }
+
+export const MAX_SEARCH_LENGTH = 100;
 
 /** The form in which order IDs and references are stored for search, and in which a search is made. */
 export function searchKey(text: string): string {

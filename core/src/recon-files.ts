@@ -8,6 +8,15 @@ export const FILE_TYPES: Record<FileFormat, string> = {
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 };
 
+export const EXPORTED_LISTS = [
+  'transactions',
+  'refunds',
+  'payouts',
+  'payout_items',
+  'discrepancies',
+] as const;
+export type ExportedList = (typeof EXPORTED_LISTS)[number];
+
 export const FILE_FAILURES = ['storage_full', 'storage_failed', 'interrupted'] as const;
 export type FileFailure = (typeof FILE_FAILURES)[number];
 

@@ -1,12 +1,15 @@
 import type { DiscrepancyCause, DiscrepancyKind } from './checks';
 import type { AdjustmentKind } from './entries';
 import type { Language } from './language';
-import type { Method, PaymentStatus } from './payments';
+import type { Method, PaymentSort, PaymentStatus } from './payments';
 import type { PayoutStatus } from './payouts';
+import type { RefundStatus } from './refunds';
 
 interface Words {
   methods: Record<Method, string>;
   paymentStatuses: Record<PaymentStatus, string>;
+  sorts: Record<PaymentSort, string>;
+  refundStatuses: Record<RefundStatus, string>;
   payoutStatuses: Record<PayoutStatus, string>;
   adjustmentKinds: Record<AdjustmentKind, string>;
   discrepancyKinds: Record<DiscrepancyKind, string>;
@@ -24,6 +27,13 @@ export const WORDS: Record<Language, Words> = {
       cancelled: 'Cancelled',
       partially_refunded: 'Partly refunded',
       refunded: 'Refunded',
+    },
+    sorts: { newest: 'Newest first', largest: 'Largest first', smallest: 'Smallest first' },
+    refundStatuses: {
+      requested: 'Not yet sent',
+      processing: 'At the bank',
+      succeeded: 'Refunded',
+      failed: 'Failed',
     },
     payoutStatuses: { expected: 'Expected', paid: 'Paid', held: 'Held' },
     adjustmentKinds: {
@@ -74,6 +84,13 @@ export const WORDS: Record<Language, Words> = {
       cancelled: 'Đã hủy',
       partially_refunded: 'Hoàn một phần',
       refunded: 'Đã hoàn tiền',
+    },
+    sorts: { newest: 'Mới nhất trước', largest: 'Lớn nhất trước', smallest: 'Nhỏ nhất trước' },
+    refundStatuses: {
+      requested: 'Chưa gửi',
+      processing: 'Chờ ngân hàng',
+      succeeded: 'Đã hoàn',
+      failed: 'Thất bại',
     },
     payoutStatuses: { expected: 'Chờ nhận', paid: 'Đã nhận', held: 'Tạm giữ' },
     adjustmentKinds: {

@@ -17,6 +17,7 @@ import chargebacks from './016-chargebacks';
 import cases from './017-cases';
 import transfers from './018-transfers';
 import statements from './019-statements';
+import finding from './021-finding';
 
 /** Applied in the order of their names. A released migration is never edited: add another. */
 export const MIGRATIONS = {
@@ -39,4 +40,5 @@ export const MIGRATIONS = {
   '017-cases': cases,
   '018-transfers': transfers,
   '019-statements': statements,
+  '021-finding': finding,
 };

@@ -141,6 +141,10 @@ export const discrepancyFilters = {
   ...paging,
 };
 
+export const discrepancyListFilters = z
+  .object({ ...optionalPeriod, ...discrepancyFilters })
+  .omit({ cursor: true, limit: true });
+
 const note = typedText(1, MAX_NOTE_LENGTH);
 const ids = z.array(id).min(1).max(MAX_CASES_AT_ONCE);
 
@@ -156,6 +160,12 @@ export const discrepancyCalls = defineCalls({
     access: 'user',
     query: z.object({ scope, ...optionalPeriod, ...discrepancyFilters }).check(validPeriod),
     reply: pageOf(discrepancy),
+  },
+  'GET /discrepancies/totals': {
+    summary: 'The count of the discrepancies that the same filters list, and the sum at stake',
+    access: 'user',
+    query: discrepancyListFilters.extend({ scope }).check(validPeriod),
+    reply: z.object({ count, amountAtStake: money }),
   },
   'GET /discrepancies/open': {
     summary: 'How many discrepancies are open on any day, and the first and last day that has one',

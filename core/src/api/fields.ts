@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { MAX_NAME_CHARACTERS } from '../accounts';
 import { type Day, dayStart, MAX_PERIOD_DAYS, periodProblem } from '../days';
+import { MAX_SEARCH_LENGTH } from '../payments';
 
 export const PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 200;
@@ -59,6 +60,7 @@ function withinLimits(text: z.ZodString, min: number, max: number): z.ZodString 
 }
 
 export const name = z.string().trim().pipe(exactText(1, MAX_NAME_CHARACTERS));
+export const searchText = z.string().trim().pipe(exactText(0, MAX_SEARCH_LENGTH)).optional();
 export const email = z.string().trim().toLowerCase().pipe(z.email().max(254));
 export const idempotencyHeader = z.looseObject({ 'idempotency-key': exactText(1, 200) });
 

@@ -33,6 +33,7 @@ export * from './fees';
 export * from './fields';
 export * from './files-in';
 export * from './intake';
+export * from './listings';
 export * from './menus';
 export * from './onboarding';
 export * from './operations';

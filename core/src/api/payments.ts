@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import { CHECK_STATUSES } from '../checks';
-import { METHODS, PAYMENT_STATUSES, STATUS_FILTERS } from '../payments';
+import { METHODS, PAYMENT_SORTS, PAYMENT_STATUSES, STATUS_FILTERS } from '../payments';
+import { TIME_OF_DAY } from '../shifts';
 import { chargeback } from './chargebacks';
 import { discrepancy } from './checks';
 import { defineCalls } from './contract';
 import { correction, feeChange } from './corrections';
 import {
+  count,
   day,
-  exactText,
   id,
   idParams,
   money,
@@ -15,6 +16,7 @@ import {
   pageOf,
   paging,
   scope,
+  searchText,
   time,
   validPeriod,
 } from './fields';
@@ -118,25 +120,60 @@ const amountBound = z
   .regex(/^\d{1,15}$/, 'must be a whole number of dong')
   .transform(Number);
 
-const transactionFilters = z.object({
+const timeOfDay = z.string().regex(TIME_OF_DAY, 'must be a time of day such as 06:30');
+
+export const transactionFilters = z.object({
   ...optionalPeriod,
   branch: scope.unwrap().optional(),
   method: z.enum(METHODS).optional(),
   status: z.enum(STATUS_FILTERS).optional(),
   min: amountBound.optional(),
   max: amountBound.optional(),
-  q: exactText(0, 100).optional(),
+  /** Each day's hours from this time until before that one. A night's shift belongs to the day on which it starts. */
+  fromTime: timeOfDay.optional(),
+  toTime: timeOfDay.optional(),
+  q: searchText,
+  sort: z.enum(PAYMENT_SORTS).optional(),
 });
 export type TransactionFilters = z.output<typeof transactionFilters>;
+
+export const sortedWithinPeriod = z.superRefine<TransactionFilters>(
+  ({ sort = 'newest', from, to }, context) => {
+    if (sort !== 'newest' && !(from && to))
+      context.addIssue({ code: 'custom', path: ['sort'], message: 'by amount needs "from" and "to"' });
+  },
+);
+
+const transactionTotals = z.object({
+  /** Null where a list with no period has too many payments to add up at once. */
+  sums: z
+    .object({
+      count,
+      /** Of the captured payments. */
+      gross: money,
+      fees: money,
+      /** The amounts of the others. Null if only the period, branch, method and `captured` narrow the list. */
+      notTaken: money.nullable(),
+    })
+    .nullable(),
+});
+export type TransactionTotals = z.infer<typeof transactionTotals>;
 
 const owner = { unitId: id, mid: z.string() };
 
 export const paymentsCalls = defineCalls({
   'GET /transactions': {
-    summary: "Payments, newest first. `q` finds the start of an order ID or reference, or a card's last 4",
+    summary:
+      'Payments, newest first or by amount. `q` finds any part of an order ID, a reference or a refund’s bank reference, a card’s last 4, or an amount, and gives exact matches first',
     access: 'user',
-    query: transactionFilters.extend({ scope, ...paging }).check(validPeriod),
+    query: transactionFilters.extend({ scope, ...paging }).check(validPeriod, sortedWithinPeriod),
     reply: pageOf(transaction),
+  },
+  'GET /transactions/totals': {
+    summary: 'The count and sums of the payments that the same filters list',
+    access: 'user',
+    query: transactionFilters.extend({ scope }).check(validPeriod),
+    reply: transactionTotals,
   },
   'GET /transactions/:id': {
     summary: 'A payment with its timeline, refunds, discrepancies and payout',
@@ -150,7 +187,7 @@ export const paymentsCalls = defineCalls({
     query: transactionFilters
       .omit({ branch: true })
       .extend({ unitId: id.optional(), mid: paymentReport.shape.mid.optional(), ...paging })
-      .check(validPeriod),
+      .check(validPeriod, sortedWithinPeriod),
     reply: pageOf(transaction.extend(owner)),
   },
   'GET /provider/payments/:gatewayRef': {

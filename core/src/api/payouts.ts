@@ -131,12 +131,17 @@ const newAdjustment = z.object({
   reason: typedText(1, 500),
 });
 
-const listFilters = {
+export const payoutFilters = z.object({
   ...optionalPeriod,
   status: z.enum(PAYOUT_STATUSES).optional(),
   overdue: flag.optional(),
-  ...paging,
-};
+});
+const listFilters = { ...payoutFilters.shape, ...paging };
+
+export const payoutItemFilters = z.object({
+  type: itemType.optional(),
+  kind: z.enum(ENTRY_KINDS).optional(),
+});
 
 export const payoutsCalls = defineCalls({
   'GET /settlements': {
@@ -144,6 +149,13 @@ export const payoutsCalls = defineCalls({
     access: 'user',
     query: z.object({ scope, ...listFilters }).check(validPeriod),
     reply: pageOf(settlement),
+  },
+  'GET /settlements/totals': {
+    summary:
+      'The count of the payouts that the same filters list, and the sum due. Held ones are left out of it, since later payouts carry them',
+    access: 'user',
+    query: payoutFilters.extend({ scope }).check(validPeriod),
+    reply: z.object({ count, heldCount: count, amountDue: money }),
   },
   'GET /settlements/statement': {
     summary: 'What the provider owed at the start and end of a period, and what moved it',
@@ -168,8 +180,15 @@ export const payoutsCalls = defineCalls({
     summary: 'The payments, refunds and adjustments of a payout',
     access: 'user',
     params: idParams,
-    query: z.object({ scope, type: itemType.optional(), kind: z.enum(ENTRY_KINDS).optional(), ...paging }),
+    query: payoutItemFilters.extend({ scope, ...paging }),
     reply: pageOf(settlementItem),
+  },
+  'GET /settlements/:id/items/totals': {
+    summary: 'The count and sums of the items that the same filters list',
+    access: 'user',
+    params: idParams,
+    query: payoutItemFilters.extend({ scope }),
+    reply: z.object({ count, amount: money, fee: money, net: money }),
   },
   'GET /provider/settlements': {
     summary: 'Payouts of any unit, with the account to pay',

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { LANGUAGES } from '../language';
-import { FILE_FAILURES, FILE_FORMATS } from '../recon-files';
+import { EXPORTED_LISTS, FILE_FAILURES, FILE_FORMATS } from '../recon-files';
 import { defineCalls } from './contract';
 import { count, day, flag, id, idParams, pageOf, paging, period, scope, time, validPeriod } from './fields';
+import { listing } from './listings';
 
 export const reconFile = z.object({
   id,
@@ -11,6 +12,8 @@ export const reconFile = z.object({
   from: day,
   to: day,
   format: z.enum(FILE_FORMATS),
+  /** The list that it exports. Null for a reconciliation file. */
+  list: z.enum(EXPORTED_LISTS).nullable(),
   status: z.enum(['queued', 'ready', 'failed']),
   url: z.string().nullable(),
   expiresAt: time.nullable(),
@@ -25,15 +28,14 @@ export const reconFile = z.object({
 });
 export type ReconFile = z.infer<typeof reconFile>;
 
-const newReconFile = z
-  .object({
-    scope,
-    ...period,
-    format: z.enum(FILE_FORMATS),
-    /** Of a workbook. A CSV's column names and codes are the same in any. */
-    language: z.enum(LANGUAGES).default('en'),
-  })
-  .check(validPeriod);
+const newFile = z.object({
+  scope,
+  format: z.enum(FILE_FORMATS),
+  /** Of a workbook. A CSV's column names and codes are the same in any. */
+  language: z.enum(LANGUAGES).default('en'),
+});
+
+const newReconFile = newFile.extend(period).check(validPeriod);
 export type NewReconFile = z.infer<typeof newReconFile>;
 
 export const reconFilesCalls = defineCalls({
@@ -41,6 +43,13 @@ export const reconFilesCalls = defineCalls({
     summary: 'Queue a reconciliation file',
     access: 'user',
     body: newReconFile,
+    reply: reconFile,
+  },
+  'POST /exports': {
+    summary:
+      'Queue a file of all rows that a list shows under its filters. It is then one of the /recon-files',
+    access: 'user',
+    body: newFile.extend({ listing }),
     reply: reconFile,
   },
   'GET /recon-files': {

@@ -26,6 +26,7 @@ import {
   pageOf,
   paging,
   scope,
+  searchText,
   time,
   typedText,
   validPeriod,
@@ -101,15 +102,15 @@ export type NewRefund = z.infer<typeof newRefund>;
 
 const listFilters = { ...optionalPeriod, status: z.enum(REFUND_STATUSES).optional(), ...paging };
 
-const refundFilters = z.object({
+export const refundFilters = z.object({
   ...optionalPeriod,
   scope,
   /** `open` is requested or processing. */
   status: z.enum([...REFUND_STATUSES, 'open']).optional(),
   requestedBy: id.optional(),
-  q: z.string().trim().pipe(exactText(0, 100)).optional(),
+  q: searchText,
 });
-export type RefundFilters = z.output<typeof refundFilters>;
+export type RefundFilters = Omit<z.output<typeof refundFilters>, 'scope'>;
 
 /** `count` includes failed refunds, whose amounts are in neither sum. */
 const sums = z.object({ count, refunded: money, inProgress: money });

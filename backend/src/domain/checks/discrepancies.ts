@@ -1,11 +1,4 @@
-import {
-  dayOf,
-  type DiscrepancyKind,
-  expected,
-  type Period,
-  periodLength,
-  type Side,
-} from '@merchant-payments/core';
+import { dayOf, type DiscrepancyKind, expected, periodLength, type Side } from '@merchant-payments/core';
 import type {
   CallReply,
   Discrepancy,
@@ -15,7 +8,7 @@ import type {
   ProviderCase,
   ProviderDiscrepancy,
 } from '@merchant-payments/core/api';
-import { type InferResult, sql } from 'kysely';
+import { type InferResult, type RawBuilder, sql } from 'kysely';
 import type { Context } from '@/lib/context';
 import { inBatches } from '@/lib/database/batches';
 import type { Db } from '@/lib/database/connect';
@@ -91,18 +84,25 @@ function toDiscrepancy(row: Row): Discrepancy {
   };
 }
 
+/** Without `resolved`, those in any state. */
+export type DiscrepancyChoice = Partial<Omit<DiscrepancyFilters, keyof Paging>>;
+
+function isChosen(side: Side, { from, to, kind, turn, resolved }: DiscrepancyChoice): RawBuilder<boolean> {
+  const conditions = [inPeriod('discrepancies.day', { from, to })];
+  if (resolved !== undefined) conditions.push(resolved ? sql`not ${IS_OPEN_FOR[side]}` : IS_OPEN_FOR[side]);
+  if (kind) conditions.push(sql`discrepancies.kind = any(${kind}::text[])`);
+  if (turn) conditions.push(sql`${TURN} = ${turn}`);
+  return sql`${sql.join(conditions, sql` and `)}`;
+}
+
 async function listFor(
   side: Side,
   db: Db,
   visible: ProviderVisibility,
-  { from, to, kind, turn, resolved, ...paging }: DiscrepancyFilters,
+  filters: DiscrepancyFilters,
 ): Promise<Page<Discrepancy>> {
-  let query = selectDiscrepancies(db, visible)
-    .where(inPeriod('discrepancies.day', { from, to }))
-    .where(resolved ? sql<boolean>`not ${IS_OPEN_FOR[side]}` : IS_OPEN_FOR[side]);
-  if (kind) query = query.where('kind', 'in', kind);
-  if (turn) query = query.where(TURN, '=', turn);
-  const page = await newestFirst(query, paging, 'discrepancies', 'detectedAt');
+  const query = selectDiscrepancies(db, visible).where(isChosen(side, filters));
+  const page = await newestFirst(query, filters, 'discrepancies', 'detectedAt');
   return { ...page, items: page.items.map(toDiscrepancy) };
 }
 
@@ -112,6 +112,22 @@ export function listDiscrepancies(
   filters: DiscrepancyFilters,
 ): Promise<Page<Discrepancy>> {
   return listFor('merchant', db, visible, filters);
+}
+
+export function totalDiscrepancies(
+  db: Db,
+  visible: Visibility,
+  choice: DiscrepancyChoice,
+): Promise<CallReply<'GET /discrepancies/totals'>> {
+  return db
+    .selectFrom('discrepancies')
+    .select([
+      sql<number>`count(*)`.as('count'),
+      sql<number>`coalesce(sum(amount_at_stake), 0)`.as('amountAtStake'),
+    ])
+    .where(within(visible, 'discrepancies'))
+    .where(isChosen('merchant', choice))
+    .executeTakeFirstOrThrow();
 }
 
 export async function listForProvider(
@@ -153,14 +169,14 @@ async function advisor(
   };
 }
 
-/** A period's discrepancies in every state, oldest day first and a batch at a time. */
+/** Oldest day first, and a batch at a time. */
 export async function* streamDiscrepancies(
   db: Db,
   visible: Visibility,
-  period: Period,
+  choice: DiscrepancyChoice,
 ): AsyncGenerator<Discrepancy[]> {
   const rows = selectDiscrepancies(db, visible)
-    .where(inPeriod('discrepancies.day', period))
+    .where(isChosen('merchant', choice))
     .orderBy('discrepancies.day')
     .orderBy('discrepancies.gatewayRef')
     .orderBy('detectedAt');

@@ -8,6 +8,7 @@ import {
   listDiscrepancies,
   listForProvider,
   summarizeOpen,
+  totalDiscrepancies,
 } from './discrepancies';
 import { getRecon } from './recon';
 
@@ -17,6 +18,7 @@ export const checks: Feature = {
     const { db } = context;
     route('GET /recon', ({ visible, query }) => getRecon(context, visible, query));
     route('GET /discrepancies', ({ visible, query }) => listDiscrepancies(db, visible, query));
+    route('GET /discrepancies/totals', ({ visible, query }) => totalDiscrepancies(db, visible, query));
     route('GET /discrepancies/open', ({ visible }) => summarizeOpen(db, visible));
     route('GET /discrepancies/:id', ({ visible, params }) => getCase(db, visible, params.id));
     route('POST /discrepancies/:id/resolve', ({ viewer, visible, params, body }) =>

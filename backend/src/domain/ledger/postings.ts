@@ -17,7 +17,7 @@ import type { Db } from '@/lib/database/connect';
 import { columnName, type RowSource, rowSource } from '@/lib/database/rows';
 import type { Tables } from '@/lib/database/tables';
 
-type DailyTotal = Omit<Tables['dailyTotals'], 'revision' | 'needsCheck'>;
+type DailyTotal = Omit<Tables['dailyTotals'], 'revision' | 'needsCheck' | 'needsPacking'>;
 type OpenLine = Tables['openLines'];
 
 interface InBranch {
@@ -165,7 +165,7 @@ const TOTAL_STEPS = sql.raw(`
   totals as (
     insert into daily_totals as stored (unit_id, day, branch_id, method, ${TOTAL_COLUMNS.join()}, revision, needs_check)
     select *, true from posted on conflict (unit_id, day, branch_id, method)
-    do update set ${addingUp(TOTAL_COLUMNS)}, revision = excluded.revision, needs_check = true
+    do update set ${addingUp(TOTAL_COLUMNS)}, revision = excluded.revision, needs_check = true, needs_packing = true
   ),
   by_method as (${rollUp('method_totals', 'method')}),
   by_branch as (${rollUp('branch_totals', 'branch_id')})`);

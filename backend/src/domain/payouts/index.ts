@@ -2,8 +2,8 @@ import type { Feature } from '@/lib/feature';
 import { addAdjustment } from './adjustments';
 import { closeDay } from './close-day';
 import { readPayout } from './detail';
-import { listPayoutItems } from './items';
-import { listPayouts } from './list';
+import { listPayoutItems, totalPayoutItems } from './items';
+import { listPayouts, totalPayouts } from './list';
 import { payoutOutlook } from './outlook';
 import { listPayable } from './payable';
 import { payoutStatement } from './statement';
@@ -13,6 +13,7 @@ export const payouts: Feature = {
   routes: (route, context) => {
     const { db, clock } = context;
     route('GET /settlements', ({ visible, query }) => listPayouts(db, visible, query, clock.today()));
+    route('GET /settlements/totals', ({ visible, query }) => totalPayouts(db, visible, query, clock.today()));
     route('GET /settlements/statement', ({ visible, query }) =>
       payoutStatement(db, visible, query, clock.today()),
     );
@@ -20,6 +21,9 @@ export const payouts: Feature = {
     route('GET /settlements/:id', ({ visible, params }) => readPayout(db, visible, params.id, clock.today()));
     route('GET /settlements/:id/items', ({ visible, params, query }) =>
       listPayoutItems(db, visible, params.id, query, clock.today()),
+    );
+    route('GET /settlements/:id/items/totals', ({ visible, params, query }) =>
+      totalPayoutItems(db, visible, params.id, query, clock.today()),
     );
 
     route('GET /provider/settlements', ({ visible, query }) =>

@@ -1,12 +1,12 @@
-import type { Day, PayoutStatus } from '@merchant-payments/core';
-import { day, id, type Page, type Settlement } from '@merchant-payments/core/api';
+import { type Day, type PayoutStatus, sumMoney } from '@merchant-payments/core';
+import { type CallReply, day, id, type Page, type Settlement } from '@merchant-payments/core/api';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '@/lib/database/connect';
 import { inPeriod, type OpenPeriod } from '@/lib/database/filters';
-import { type Paging, readCursor, toPage } from '@/lib/database/paging';
+import { pagesOf, type Paging, readCursor, toPage } from '@/lib/database/paging';
 import { inSnapshot } from '@/lib/database/snapshot';
-import { EVERY_UNIT, type ProviderVisibility } from '@/lib/visibility';
+import { EVERY_UNIT, type ProviderVisibility, type Visibility } from '@/lib/visibility';
 import { Arrivals } from './arrival';
 import { type AnyPayout, finalPayouts, HAS_STATUS, hasVisibleLine, statusOf } from './final-payouts';
 import { fromRunningPayouts, readOpenBooks } from './open-books';
@@ -44,6 +44,35 @@ export async function listPayouts(
       present(payout, arrivals, visible === EVERY_UNIT ? undefined : visible),
     ),
   };
+}
+
+type PayoutChoice = Omit<PayoutFilter, keyof Paging>;
+
+export function everyPayout(
+  snapshot: Db,
+  visible: Visibility,
+  filter: PayoutChoice,
+  today: Day,
+): AsyncGenerator<Settlement[]> {
+  return pagesOf((paging) => listPayouts(snapshot, visible, { ...filter, ...paging }, today));
+}
+
+export function totalPayouts(
+  db: Db,
+  visible: Visibility,
+  filter: PayoutChoice,
+  today: Day,
+): Promise<CallReply<'GET /settlements/totals'>> {
+  return inSnapshot(db, async (snapshot) => {
+    const totals = { count: 0, heldCount: 0, amountDue: 0 };
+    for await (const payouts of everyPayout(snapshot, visible, filter, today)) {
+      const due = payouts.filter(({ status }) => status !== 'held');
+      totals.count += payouts.length;
+      totals.heldCount += payouts.length - due.length;
+      totals.amountDue = sumMoney([totals.amountDue, ...due.map(({ amountDue }) => amountDue)]);
+    }
+    return totals;
+  });
 }
 
 async function running(

@@ -2,6 +2,7 @@ import type { Feature } from '@/lib/feature';
 import { sendFile } from './download';
 import { reconFilesJob } from './job';
 import { linkedFile } from './links';
+import { periodOfListing } from './lists/period';
 import { listFiles, readFile } from './read';
 import { requestFile } from './request';
 
@@ -9,6 +10,12 @@ export const reconFiles: Feature = {
   jobs: [reconFilesJob],
   routes: (route, context) => {
     route('POST /recon-files', ({ visible, viewer, body }) => requestFile(context, visible, viewer, body));
+    route('POST /exports', async ({ visible, viewer, body }) =>
+      requestFile(context, visible, viewer, {
+        ...body,
+        ...(await periodOfListing(context, visible, body.listing)),
+      }),
+    );
     route('GET /recon-files', ({ visible, viewer, query }) =>
       listFiles(context, visible, query, query.links ? viewer : undefined),
     );

@@ -9,6 +9,7 @@ import type { Job } from '@/lib/jobs/job';
 import { visibleTo } from '@/lib/visibility';
 import { writeContents } from './contents';
 import { FILE_TEXTS } from './contents/texts';
+import { writeListing } from './lists';
 import { removeStored, storageFailure, store, storedNames } from './storage';
 
 type QueuedFile = Selectable<Tables['reconFiles']>;
@@ -117,7 +118,8 @@ function write({ db, clock }: Context, file: QueuedFile, path: string, signal: A
     const visible = await visibleTo(snapshot, file);
     const period = { from: file.fromDay, to: file.toDay };
     const source = { snapshot, visible, period, now: clock.now(), texts: FILE_TEXTS[file.language] };
-    await writeContents(source, file.format, path, signal);
+    if (file.listing) await writeListing(source, file.listing, file.format, path, signal);
+    else await writeContents(source, file.format, path, signal);
   });
 }
 

@@ -57,6 +57,7 @@ async function toReconFile(
     ...file,
     from: file.fromDay,
     to: file.toDay,
+    list: file.listing?.list ?? null,
     fileName: fileNameOf(file),
     unavailable,
     url: hasLink ? signedLink(config, file, linksFor.sessionId) : null,

@@ -17,7 +17,7 @@ export function fileRecords(db: Db) {
 
 export type FileRecord = Awaited<ReturnType<ReturnType<typeof fileRecords>['executeTakeFirstOrThrow']>>;
 
-export function fileNameOf({ mid, fromDay, toDay, format }: FileRecord): string {
+export function fileNameOf({ mid, fromDay, toDay, format, listing }: FileRecord): string {
   const scope = mid?.replace(/[^\w-]/g, '-') ?? 'all';
-  return `reconciliation_${scope}_${fromDay}_${toDay}.${format}`;
+  return `${listing?.list.replace('_', '-') ?? 'reconciliation'}_${scope}_${fromDay}_${toDay}.${format}`;
 }

@@ -1,5 +1,5 @@
 import { MAX_QUEUED_FILES } from '@merchant-payments/core';
-import type { NewReconFile, ReconFile } from '@merchant-payments/core/api';
+import type { Listing, NewReconFile, ReconFile } from '@merchant-payments/core/api';
 import { v7 as uuid } from 'uuid';
 import { recordActivity } from '@/domain/accounts/activity';
 import type { Context } from '@/lib/context';
@@ -14,7 +14,7 @@ export async function requestFile(
   context: Context,
   visible: Visibility,
   viewer: Viewer,
-  { from, to, format, language }: NewReconFile,
+  { from, to, format, language, listing }: NewReconFile & { listing?: Listing },
 ): Promise<ReconFile> {
   const { unitId, branchId } = visible;
   const id = uuid();
@@ -30,6 +30,7 @@ export async function requestFile(
         toDay: to,
         format,
         language,
+        listing: listing ? JSON.stringify(listing) : null,
         status: 'queued',
         linkKey: randomToken(),
         requestedBy: viewer.id,

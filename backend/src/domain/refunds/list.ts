@@ -1,24 +1,20 @@
 import {
-  id,
   type Page,
   type ParsedInput,
   type Refund,
   type RefundFilters,
   type RefundTotals,
-  time,
 } from '@merchant-payments/core/api';
 import { sumMoney } from '@merchant-payments/core';
-import { type RawBuilder, sql } from 'kysely';
-import { z } from 'zod';
+import { type InferResult, type RawBuilder, sql } from 'kysely';
+import { inBatches } from '@/lib/database/batches';
 import type { Db } from '@/lib/database/connect';
 import { inPeriod, matching } from '@/lib/database/filters';
-import { newestFirst, type Paging, readCursor, toPage } from '@/lib/database/paging';
+import { exactnessTimeAndId, newestFirst, type Paging, readCursor, toPage } from '@/lib/database/paging';
 import { type Viewer, type Visibility, within } from '@/lib/visibility';
 import { IS_OPEN_REFUND } from './open';
 import { selectRefunds, withSettlementIds } from './read';
 import { refundSearch } from './search';
-
-const searchCursor = z.tuple([z.enum(['true', 'false']), time, id]);
 
 function passes({ status, requestedBy, q, ...period }: RefundFilters): RawBuilder<boolean> {
   const conditions = [
@@ -52,9 +48,9 @@ async function exactFirst(
   isExact: RawBuilder<boolean>,
   { cursor, limit }: Paging,
 ): Promise<Page<Refund>> {
-  const after = readCursor(cursor, searchCursor);
+  const after = readCursor(cursor, exactnessTimeAndId);
   const isOnPage = after
-    ? sql`(${isExact}, created_at, id) < (${after[0] === 'true'}, ${new Date(after[1])}::timestamptz, ${after[2]}::uuid)`
+    ? sql`(${isExact}, created_at, id) < (${after[0]}, ${new Date(after[1])}::timestamptz, ${after[2]}::uuid)`
     : sql`true`;
   const order = sql`${isExact} desc, refunds.created_at desc, refunds.id desc`;
   const ids = sql`
@@ -66,6 +62,18 @@ async function exactFirst(
     .orderBy(order)
     .execute();
   return withSettlementIds(toPage(rows, limit, (row) => [String(row.isExact), row.createdAt, row.id]));
+}
+
+export type ListedRefund = InferResult<ReturnType<typeof selectRefunds>>[number];
+
+/** All that the same filters list, newest first and a batch at a time. */
+export function streamRefunds(
+  snapshot: Db,
+  visible: Visibility,
+  filters: RefundFilters,
+): AsyncGenerator<ListedRefund[]> {
+  const refunds = selectRefunds(snapshot, visible).where(passes(filters));
+  return inBatches(snapshot, refunds.orderBy('refunds.createdAt', 'desc').orderBy('refunds.id', 'desc'));
 }
 
 /** The sums of what the same filters list, for each requester, the largest first. */

@@ -1,5 +1,5 @@
-import { parseAmount, searchKey } from '@merchant-payments/core';
 import { type RawBuilder, sql } from 'kysely';
+import { anyOf, searchRule } from '@/lib/search';
 
 export interface RefundSearch {
   finds: RawBuilder<boolean>;
@@ -12,10 +12,11 @@ const TEXTS = ['plain_order_id', 'plain_gateway_ref', 'plain_bank_ref'].map((nam
 );
 
 export function refundSearch(q: string): RefundSearch {
-  const key = sql`plain_letters(${searchKey(q)}::text)`;
-  const isExact = sql<boolean>`(
-    ${key} in (${sql.join(TEXTS)}) or refunds.card_ending = ${q} or refunds.amount = ${parseAmount(q) ?? null}
-  ) is true`;
-  const hasPart = TEXTS.map((text) => sql`strpos(${text}, ${key}) > 0`);
-  return { isExact, finds: sql`(${sql.join([...hasPart, isExact], sql` or `)})` };
+  const { isPartOf, isWholeOf, cardEnding = null, amount = null } = searchRule(q);
+  const isExact = anyOf([
+    isWholeOf(...TEXTS),
+    sql`refunds.card_ending = ${cardEnding}`,
+    sql`refunds.amount = ${amount}`,
+  ]);
+  return { isExact, finds: anyOf([isPartOf(...TEXTS), isExact]) };
 }

@@ -1,16 +1,16 @@
-import { type Day, MAX_PAYMENT_AMOUNT, searchKey } from '@merchant-payments/core';
+import { type Day, dayEnd, dayStart, MAX_PAYMENT_AMOUNT } from '@merchant-payments/core';
 import type { TransactionFilters } from '@merchant-payments/core/api';
 import { type RawBuilder, sql } from 'kysely';
 import { IS_CAPTURED } from '@/domain/payments/captured';
+import type { OpenPeriod } from '@/lib/database/filters';
 import { type Visibility, within } from '@/lib/visibility';
 
 export type Condition = RawBuilder<boolean>;
 
-/** One filter, as conditions that an index by day answers alone. A payment passes if it meets any of them. */
-export type IndexedFilter = Condition[];
-
-/** Sorts after every key that a prefix can grow into. */
-const HIGHEST_ENDING = '\u{10FFFF}'.repeat(100);
+export function allOf(conditions: (Condition | undefined)[]): Condition {
+  const given = conditions.filter((condition) => condition !== undefined);
+  return sql`(${sql.join([...given, sql`true`], sql` and `)})`;
+}
 
 /**
  * A value that the planner cannot look at. Its statistics mix all units and days, and would lead it
@@ -18,6 +18,11 @@ const HIGHEST_ENDING = '\u{10FFFF}'.repeat(100);
  */
 export function opaque(value: unknown, type: string): RawBuilder<unknown> {
   return sql`(select ${value}::${sql.raw(type)})`;
+}
+
+/** Tests a row that is already in hand. The `coalesce` keeps the planner from finding rows this way. */
+export function withoutIndex(condition: Condition): Condition {
+  return sql`coalesce(${condition}, false)`;
 }
 
 export function onDays(visible: Visibility, days: Day[]): Condition {
@@ -33,50 +38,39 @@ export function inTimeIndex(visible: Visibility): Condition {
   return visible.branchId ? sql`branch_id = ${visible.branchId} and ${withoutIndex(isVisible)}` : isVisible;
 }
 
-function between(column: string, low: unknown, high: unknown, type: string): Condition {
-  return sql`${sql.ref(column)} between ${opaque(low, type)} and ${opaque(high, type)}`;
+export function madeIn({ from, to }: OpenPeriod): Condition {
+  return allOf([
+    from ? sql`created_at >= ${dayStart(from)}` : undefined,
+    to ? sql`created_at < ${dayEnd(to)}` : undefined,
+  ]);
 }
 
 export function equals(column: string, value: string, type = 'text'): Condition {
   return sql`${sql.ref(column)} = ${opaque(value, type)}`;
 }
 
-function bySearch(q: string): IndexedFilter {
-  const key = searchKey(q);
-  const byPrefix = ['orderKey', 'refKey'].map((column) => between(column, key, key + HIGHEST_ENDING, 'text'));
-  if (!/^\d{4}$/.test(q)) return byPrefix;
-  return [...byPrefix, sql`card_masked is not null and right(card_masked, 4) = ${opaque(q, 'text')}`];
+export function amountBetween(min = 0, max = MAX_PAYMENT_AMOUNT): Condition {
+  return sql`amount between ${opaque(min, 'bigint')} and ${opaque(max, 'bigint')}`;
 }
 
 export interface Conditions {
-  /** Empty if the filters pass so many payments that the indexes by time serve best. */
-  indexed: IndexedFilter[];
-  /** The test of every filter but the period and the branch, for a row that is already in hand. */
-  passes: Condition | undefined;
+  /** Each is answered by an index that starts with the day. */
+  indexed: Condition[];
+  /** So many payments pass these that no index would help. */
+  common: Condition[];
 }
 
 export function conditionsOf({ branchId }: Visibility, filters: TransactionFilters): Conditions {
-  const { q, min, max, method, status } = filters;
-  const inBranch = (condition: Condition): Condition =>
-    branchId ? sql`${condition} and ${equals('branchId', branchId, 'uuid')}` : condition;
-  const ofMethod = (condition: Condition): Condition =>
-    method ? sql`${condition} and ${equals('method', method)}` : condition;
-  const indexed: IndexedFilter[] = [];
+  const { min, max, method, status } = filters;
+  const inBranch = branchId ? equals('branchId', branchId, 'uuid') : undefined;
+  const ofMethod = method && equals('method', method);
+  const indexed: Condition[] = [];
   const common: Condition[] = [];
-  if (q) indexed.push(bySearch(q));
-  if (min !== undefined || max !== undefined)
-    indexed.push([between('amount', min ?? 0, max ?? MAX_PAYMENT_AMOUNT, 'bigint')]);
+  if (min !== undefined || max !== undefined) indexed.push(amountBetween(min, max));
   if (status === 'captured') common.push(IS_CAPTURED);
   else if (status === 'success') common.push(sql`status = 'success'`);
   else if (status)
-    indexed.push([inBranch(ofMethod(sql`status <> 'success' and ${equals('status', status)}`))]);
-  if (method) indexed.push([inBranch(equals('method', method))]);
-
-  const all = [...indexed.map((anyOf) => sql`(${sql.join(anyOf, sql` or `)})`), ...common];
-  return { indexed, passes: all.length > 0 ? withoutIndex(sql`${sql.join(all, sql` and `)}`) : undefined };
-}
-
-/** Tests a row that is already in hand. The `coalesce` keeps the planner from finding rows this way. */
-export function withoutIndex(condition: Condition): Condition {
-  return sql`coalesce(${condition}, false)`;
+    indexed.push(allOf([sql`status <> 'success'`, equals('status', status), ofMethod, inBranch]));
+  if (method) indexed.push(allOf([ofMethod, inBranch]));
+  return { indexed, common };
 }

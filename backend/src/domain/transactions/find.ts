@@ -1,69 +1,58 @@
-import { addDays, type Day, dayEnd, dayOf, dayStart, type Period } from '@merchant-payments/core';
-import type { TransactionFilters } from '@merchant-payments/core/api';
-import { type RawBuilder, sql } from 'kysely';
+import { addDays, dayOf, type Period } from '@merchant-payments/core';
+import { sql } from 'kysely';
 import type { Db } from '@/lib/database/connect';
-import { inPeriod } from '@/lib/database/filters';
-import { type Visibility, within } from '@/lib/visibility';
-import { type Condition, conditionsOf, inTimeIndex, onDays, opaque, withoutIndex } from './conditions';
-import { type Reach, reachByFilter, reachByTime } from './reach';
+import { type Condition, opaque } from './conditions';
+import { activePeriod, furthestLookBack, lookBackByTime } from './look-back';
+import type { Candidates } from './paths';
+import { among, type Selection } from './selection';
 
-export interface Search {
-  visible: Visibility;
-  filters: TransactionFilters;
-  /** The time and id of the last payment of the page before. */
-  after: [time: string, id: string] | undefined;
+export interface Found {
+  id: string;
+  createdAt: string;
+  isExact: boolean;
 }
 
-/** A query for the id and created_at of payments, in no order. */
-type Matches = RawBuilder<unknown>;
+export interface PageWanted {
+  /** The last payment of the page before. */
+  after: Pick<Found, 'createdAt' | 'id'> | undefined;
+  count: number;
+  isExact?: Condition;
+}
 
-/** Index entries that may be read in the first round. It doubles with every round that falls short. */
+/** Payments that may be read in the first round. It doubles with every round that falls short. */
 const FIRST_BUDGET = 300;
 const MAX_BUDGET = 16_000;
 const DAYS_PER_ROUND = 400;
 
 /**
- * The ids of the newest `count` matches, at a cost that depends little on how many match or how old they are.
- * Each round asks every filter's index, and the index by time, how far back a fixed number of entries goes. It then
- * reads the payments of the one that goes furthest, and tests them against the other filters.
+ * The newest of the selected payments, at a cost that depends little on how many there are or how old.
+ * Each round asks every path, and the index by time, how far back a budget takes it, and reads the one that goes furthest.
  */
-export async function findPaymentIds(db: Db, search: Search, count: number): Promise<string[]> {
-  const { visible, after } = search;
-  const { indexed, passes } = conditionsOf(visible, search.filters);
-  if (!passes || indexed.length === 0)
-    return newest(db, byTime(visible, search.filters, passes), after, count);
-
-  const ids: string[] = [];
+export async function findNewest(db: Db, selection: Selection, page: PageWanted): Promise<Found[]> {
+  const { visible, period, paths, scan } = selection;
   // The earlier of the two: `sort` puts undefined last.
-  let to = [search.filters.to, after && dayOf(after[0])].sort()[0];
-  for (let budget = FIRST_BUDGET; ids.length < count; budget = Math.min(budget * 2, MAX_BUDGET)) {
-    const active = await activePeriod(db, visible, search.filters.from, to);
+  let to = [period.to, page.after && dayOf(page.after.createdAt)].sort()[0];
+  if (paths.length === 0) return newest(db, selection, scan({ from: period.from, to }), page);
+
+  const found: Found[] = [];
+  for (let budget = FIRST_BUDGET; found.length < page.count; budget = Math.min(budget * 2, MAX_BUDGET)) {
+    const active = await activePeriod(db, visible, { from: period.from, to });
     if (!active) break;
-    const round = { visible, period: newestPart(active), budget };
-    const [reach, timeReach] = await Promise.all([reachByFilter(db, round, indexed), reachByTime(db, round)]);
-    const inTimeOrder = timeReach < reach.from;
-    const from = inTimeOrder ? timeReach : reach.from;
-    if (inTimeOrder || reach.entries > 0) {
-      const matches = inTimeOrder
-        ? byTime(visible, { from, to: active.to }, passes)
-        : byIndex(visible, reach, passes);
-      ids.push(...(await newest(db, matches, after, count - ids.length)));
+    const round = newestPart(active);
+    const [best, fromByTime] = await Promise.all([
+      furthestLookBack(db, paths, round, budget),
+      lookBackByTime(db, visible, round, budget),
+    ]);
+    const scans = fromByTime < best.from;
+    const from = scans ? fromByTime : best.from;
+    if (scans || best.cost > 0) {
+      const candidates = scans ? scan({ from, to: round.to }) : best.path.candidates(best.days);
+      found.push(...(await newest(db, selection, candidates, { ...page, count: page.count - found.length })));
     }
     if (from === active.from) break;
     to = addDays(from, -1);
   }
-  return ids;
-}
-
-/** The unit's first and last day with activity, within the given bounds. */
-async function activePeriod(db: Db, visible: Visibility, from?: Day, to?: Day): Promise<Period | undefined> {
-  const period = await db
-    .selectFrom('dailyTotals')
-    .select(({ fn }) => [fn.min('day').as('from'), fn.max('day').as('to')])
-    .where('unitId', '=', visible.unitId)
-    .where(inPeriod('day', { from, to }))
-    .executeTakeFirstOrThrow();
-  return period.to ? period : undefined;
+  return found;
 }
 
 function newestPart({ from, to }: Period): Period {
@@ -71,31 +60,19 @@ function newestPart({ from, to }: Period): Period {
   return { from: limit > from ? limit : from, to };
 }
 
-function byTime(visible: Visibility, { from, to }: Partial<Period>, passes?: Condition): Matches {
-  const conditions = [
-    inTimeIndex(visible),
-    from && sql`created_at >= ${dayStart(from)}`,
-    to && sql`created_at < ${dayEnd(to)}`,
-    passes,
-  ].filter(Boolean);
-  return sql`select id, created_at from payments where ${sql.join(conditions, sql` and `)}`;
-}
-
-/** The `offset` keeps the planner from going by time instead. */
-function byIndex(visible: Visibility, { conditions, days }: Reach, passes: Condition): Matches {
-  const rest = sql`${onDays(visible, days)} and ${withoutIndex(within(visible, 'payments'))} and ${passes}`;
-  const parts = [...conditions].map(
-    (condition) => sql`select id, created_at from payments where ${condition} and ${rest}`,
-  );
-  return sql`${sql.join(parts, sql` union `)} offset 0`;
-}
-
-async function newest(db: Db, matches: Matches, after: Search['after'], count: number): Promise<string[]> {
-  const rest = after
-    ? sql`where (created_at, id) < (${new Date(after[0])}::timestamptz, ${after[1]}::uuid)`
-    : sql``;
-  const { rows } = await sql<{ id: string }>`
-    select id from (${matches}) as matches ${rest} order by created_at desc, id desc limit ${opaque(count, 'integer')}
-  `.execute(db);
-  return rows.map((row) => row.id);
+async function newest(
+  db: Db,
+  selection: Selection,
+  candidates: Candidates,
+  { after, count, isExact = sql`false` }: PageWanted,
+): Promise<Found[]> {
+  const isOnPage = after
+    ? sql`(created_at, id) < (${new Date(after.createdAt)}::timestamptz, ${after.id}::uuid)`
+    : sql`true`;
+  // Sorting what is in order already would first read all of it.
+  const order = candidates.isOrdered ? sql`` : sql`order by created_at desc, id desc`;
+  const { rows } = await sql<Found>`
+    select id, created_at, ${isExact} as is_exact from ${among(selection, candidates)} and ${isOnPage}
+    ${order} limit ${opaque(count, 'integer')}`.execute(db);
+  return rows;
 }

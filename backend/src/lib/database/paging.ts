@@ -24,7 +24,21 @@ export function toPage<Row>(rows: Row[], limit: number, keyOf: (row: Row) => str
   return { items, nextCursor: last ? Buffer.from(keyOf(last).join(' ')).toString('base64url') : null };
 }
 
+const ROWS_PER_PAGE = 1000;
+
+/** All rows of a list, a page at a time. */
+export async function* pagesOf<Row>(read: (paging: Paging) => Promise<Page<Row>>): AsyncGenerator<Row[]> {
+  let cursor: string | undefined;
+  do {
+    const page = await read({ cursor, limit: ROWS_PER_PAGE });
+    yield page.items;
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
+}
+
 export const timeAndId = z.tuple([time, id]);
+/** Of a search, which gives its exact matches first. */
+export const exactnessTimeAndId = z.tuple([z.stringbool(), time, id]);
 
 /** A page of a query, newest first. `table` has `id` and the time column, and the query selects both. */
 export async function newestFirst<Tables, From extends keyof Tables, Row extends { id: string }>(

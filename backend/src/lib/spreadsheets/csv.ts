@@ -1,8 +1,9 @@
 import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import { sql } from 'kysely';
+import { type PackedRows, unpackRows } from './packed-rows';
 import type { RowFormat } from './row-format';
-import type { Cell } from './sheet';
+import type { Cell, Sheet } from './sheet';
 
 /** Without it, Excel reads UTF-8 as the computer's old code page and garbles Vietnamese. */
 export const CSV_BOM = '\ufeff';
@@ -48,4 +49,23 @@ export function writeCsv(
     for await (const rows of batches) yield rows + LINE_END;
   }
   return pipeline(text, createWriteStream(path, { mode: 0o600, flush: true }), { signal });
+}
+
+export function writeSheetAsCsv(
+  path: string,
+  { columns, batches }: Sheet<PackedRows>,
+  signal: AbortSignal,
+): Promise<void> {
+  async function* lines(): AsyncGenerator<string> {
+    for await (const packed of batches)
+      yield unpackRows(packed, columns)
+        .map((cells) => cells.map(csvCell).join(','))
+        .join(LINE_END);
+  }
+  return writeCsv(
+    path,
+    columns.map(({ name, heading }) => name ?? heading),
+    lines(),
+    signal,
+  );
 }

@@ -8,6 +8,8 @@ export type ColumnKind = 'text' | 'word' | 'number' | 'day' | 'time';
 
 export interface Column {
   heading: string;
+  /** Its heading in a CSV, which is for programs. */
+  name?: string;
   kind: ColumnKind;
   /** In characters. */
   width: number;

@@ -26,6 +26,7 @@ export function sheetOf(
   batches: AsyncIterable<PackedRows>,
 ): Sheet<PackedRows> {
   const worded = (column: FileColumn): Column => ({
+    name: column.name,
     heading: texts.headings[column.name],
     kind: kindOf(column),
     width: column.width,

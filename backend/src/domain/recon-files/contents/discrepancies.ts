@@ -1,6 +1,6 @@
 import { type Day, dayOf } from '@merchant-payments/core';
 import type { Discrepancy } from '@merchant-payments/core/api';
-import { streamDiscrepancies } from '@/domain/checks/discrepancies';
+import { type DiscrepancyChoice, streamDiscrepancies } from '@/domain/checks/discrepancies';
 import type { PackedRows } from '@/lib/spreadsheets/packed-rows';
 import type { Sheet } from '@/lib/spreadsheets/sheet';
 import { type RecordColumn, sheetOfRecords } from './columns';
@@ -44,8 +44,11 @@ const COLUMNS: RecordColumn<Discrepancy>[] = [
   { name: 'correction_reason', kind: 'text', width: 36, cell: (row) => row.correction?.reason ?? null },
 ];
 
-export function discrepanciesSheet({ snapshot, visible, period, texts }: Source): Sheet<PackedRows> {
+export function discrepanciesSheet(
+  { snapshot, visible, period, texts }: Source,
+  choice: DiscrepancyChoice = period,
+): Sheet<PackedRows> {
   return sheetOfRecords(texts, 'discrepancies', COLUMNS, () =>
-    streamDiscrepancies(snapshot, visible, period),
+    streamDiscrepancies(snapshot, visible, choice),
   );
 }

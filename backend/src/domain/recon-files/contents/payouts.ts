@@ -9,7 +9,7 @@ import {
 import type { Settlement } from '@merchant-payments/core/api';
 import { sql } from 'kysely';
 import { paidOutTo } from '@/domain/ledger/paid-out';
-import { listPayouts } from '@/domain/payouts/list';
+import { everyPayout } from '@/domain/payouts/list';
 import { payoutStatement } from '@/domain/payouts/statement';
 import { inPeriod } from '@/lib/database/filters';
 import type { PackedRows } from '@/lib/spreadsheets/packed-rows';
@@ -30,8 +30,6 @@ interface Line extends Partial<Omit<Settlement, 'periodDate'>> {
 
 type Movement = Omit<Line, 'balance'> & { transfer: number };
 
-const PAGE_SIZE = 1000;
-
 const FIGURE_NAMES: Record<keyof PayoutFigures, FileColumn['name']> = {
   grossSuccess: 'gross',
   feeTotal: 'fees',
@@ -42,47 +40,53 @@ const FIGURE_NAMES: Record<keyof PayoutFigures, FileColumn['name']> = {
   amountDue: 'amount_due',
 };
 
-const FIGURE_COLUMNS = Object.entries(FIGURE_NAMES).map(([figure, name]): RecordColumn<Line> => ({
-  name,
-  kind: 'number',
-  width: 18,
-  cell: (line) => line[figure as keyof PayoutFigures],
-}));
+type PayoutCells = Pick<Line, 'periodDate'> & Partial<Settlement>;
+
+/** Shared with an export of the list of payouts. */
+export const PAYOUT_COLUMNS: Record<'place' | 'figures' | 'outcome', RecordColumn<PayoutCells>[]> = {
+  place: [
+    { name: 'date', kind: 'day', width: 12, cell: (line) => line.periodDate },
+    {
+      name: 'scope',
+      kind: { words: 'scopes' },
+      width: 14,
+      cell: (line) => (line.partOfAggregate ? 'part_of_hq' : line.scope),
+    },
+  ],
+  figures: Object.entries(FIGURE_NAMES).map(([figure, name]) => ({
+    name,
+    kind: 'number',
+    width: 18,
+    cell: (line) => line[figure as keyof PayoutFigures],
+  })),
+  outcome: [
+    { name: 'status', kind: { words: 'payoutStatuses' }, width: 10, cell: (line) => line.status },
+    {
+      name: 'final',
+      kind: { words: 'answers' },
+      width: 7,
+      cell: (line) => line.status && (line.final ? 'yes' : 'no'),
+    },
+    { name: 'paid_date', kind: 'day', width: 12, cell: (line) => line.paidOn },
+    { name: 'bank_ref', kind: 'text', width: 24, cell: (line) => line.bankRef },
+  ],
+};
 
 const COLUMNS: RecordColumn<Line>[] = [
   { name: 'type', kind: { words: 'lineTypes' }, width: 22, cell: (line) => line.type },
-  { name: 'date', kind: 'day', width: 12, cell: (line) => line.periodDate },
-  {
-    name: 'scope',
-    kind: { words: 'scopes' },
-    width: 14,
-    cell: (line) => (line.partOfAggregate ? 'part_of_hq' : line.scope),
-  },
+  ...PAYOUT_COLUMNS.place,
   { name: 'mid', kind: 'text', width: 17, cell: (line) => line.branch?.mid },
   { name: 'branch', kind: 'text', width: 24, cell: (line) => line.branch?.name },
-  ...FIGURE_COLUMNS,
+  ...PAYOUT_COLUMNS.figures,
   { name: 'transfer', kind: 'number', width: 18, cell: (line) => line.transfer },
   { name: 'balance', kind: 'number', width: 16, cell: (line) => line.balance },
-  { name: 'status', kind: { words: 'payoutStatuses' }, width: 10, cell: (line) => line.status },
-  {
-    name: 'final',
-    kind: { words: 'answers' },
-    width: 7,
-    cell: (line) => line.status && (line.final ? 'yes' : 'no'),
-  },
-  { name: 'paid_date', kind: 'day', width: 12, cell: (line) => line.paidOn },
-  { name: 'bank_ref', kind: 'text', width: 24, cell: (line) => line.bankRef },
+  ...PAYOUT_COLUMNS.outcome,
 ];
 
 /** At most one for each branch and day, so they fit in memory. */
 async function payoutsOldestFirst({ snapshot, visible, period, now }: Source): Promise<Settlement[]> {
   const payouts: Settlement[] = [];
-  let cursor: string | undefined;
-  do {
-    const page = await listPayouts(snapshot, visible, { ...period, cursor, limit: PAGE_SIZE }, dayOf(now));
-    payouts.push(...page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
+  for await (const page of everyPayout(snapshot, visible, period, dayOf(now))) payouts.push(...page);
   return payouts.reverse();
 }
 

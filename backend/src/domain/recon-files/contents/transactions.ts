@@ -15,7 +15,7 @@ type Sql = RawBuilder<unknown>;
 type RowType = 'payment' | 'refund';
 
 /** The cell in a payment's row and in a refund's, which has its payment at hand too. A string is written as it is. */
-interface RowColumn extends FileColumn, Record<RowType, Sql | string> {
+export interface RowColumn extends FileColumn, Record<RowType, Sql | string> {
   /** It follows from the branch, method and days alone, so it is worked out once for all rows that share those. */
   shared?: true;
 }
@@ -28,7 +28,7 @@ const emailOf = (userId: Sql): Sql => sql`(select email from users where id = ${
 const CHECK_STATUS = checkStatusOf('payments', sql`shared.seen_revision`);
 
 // prettier-ignore
-const COLUMNS: RowColumn[] = [
+export const TRANSACTION_COLUMNS: RowColumn[] = [
   { name: 'type', kind: { words: 'rowTypes' }, width: 12, payment: 'payment', refund: 'refund' },
   { name: 'date', kind: 'day', width: 12, shared: true, payment: sql`payments.day`, refund: sql`refunds.day` },
   { name: 'time', kind: 'time', width: 10, payment: clockTime(sql`payments.created_at`), refund: clockTime(sql`refunds.settled_at`) },
@@ -53,16 +53,20 @@ const COLUMNS: RowColumn[] = [
   { name: 'booked_fee', kind: 'number', width: 20, payment: ifInPayout(sql`payments.booked_fee`), refund: '' },
 ];
 
-export const TRANSACTION_HEADER = COLUMNS.map(({ name }) => name);
+export const TRANSACTION_HEADER = TRANSACTION_COLUMNS.map(({ name }) => name);
 
 /**
  * The text of a payment's or a refund's row, and the join that it needs. That is one lateral subquery, whose answers
  * PostgreSQL remembers from row to row. As four joins, or with `offset 0` gone, it takes twice as long.
  */
-function rowOf(type: RowType, format: RowFormat): { cells: Sql; join: Sql } {
+export function rowOf(
+  type: RowType,
+  format: RowFormat,
+  columns = TRANSACTION_COLUMNS,
+): { cells: Sql; join: Sql } {
   const row = sql.table(`${type}s`);
   const shared = [sql`seen.revision as seen_revision`];
-  const cells = COLUMNS.map((column) => {
+  const cells = columns.map((column) => {
     const value = column[type];
     if (typeof value === 'string') return value;
     const cell = cellSql(format, kindOf(column), value);
@@ -104,5 +108,5 @@ export function transactionRows(
 }
 
 export function transactionsSheet(source: Source): Sheet<PackedRows> {
-  return sheetOf(source.texts, 'transactions', COLUMNS, transactionRows(source, PACKED_ROWS));
+  return sheetOf(source.texts, 'transactions', TRANSACTION_COLUMNS, transactionRows(source, PACKED_ROWS));
 }

@@ -63,5 +63,16 @@ export interface PaymentTables {
     method: Method;
     revision: number;
     needsCheck: boolean;
+    needsPacking: Generated<boolean>;
   };
+  searchChunks: {
+    unitId: string;
+    day: Day;
+    lastAt: string;
+    lastId: string;
+    size: number;
+    signature: Buffer;
+    keys: string;
+  };
+  packedDays: { unitId: string; day: Day; size: number };
 }

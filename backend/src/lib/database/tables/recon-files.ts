@@ -1,5 +1,6 @@
 import type { Day, FileFailure, FileFormat, Language } from '@merchant-payments/core';
-import type { Generated } from 'kysely';
+import type { Listing } from '@merchant-payments/core/api';
+import type { ColumnType, Generated } from 'kysely';
 import type { Instant } from './columns';
 
 export interface ReconFileTables {
@@ -11,6 +12,7 @@ export interface ReconFileTables {
     toDay: Day;
     format: FileFormat;
     language: Language;
+    listing: ColumnType<Listing | null, string | null>;
     status: 'queued' | 'ready' | 'failed';
     failure: FileFailure | null;
     attempts: Generated<number>;

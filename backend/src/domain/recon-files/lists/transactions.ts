@@ -1,0 +1,47 @@
+import { expected, sumMoney } from '@merchant-payments/core';
+import type { FiltersOf } from '@merchant-payments/core/api';
+import { sql } from 'kysely';
+import { IS_CAPTURED } from '@/domain/payments/captured';
+import { amountOrder } from '@/domain/transactions/by-amount';
+import { everyMatch } from '@/domain/transactions/every-match';
+import { totalTransactions } from '@/domain/transactions/totals';
+import { inJoinedBatches } from '@/lib/database/batches';
+import { PACKED_ROWS } from '@/lib/spreadsheets/packed-rows';
+import { sheetOf } from '../contents/columns';
+import type { Source } from '../contents/source';
+import { type RowColumn, rowOf, TRANSACTION_COLUMNS } from '../contents/transactions';
+import type { Listed } from './listed';
+
+const only = (...names: RowColumn['name'][]): RowColumn[] =>
+  TRANSACTION_COLUMNS.filter(({ name }) => names.includes(name));
+
+// prettier-ignore
+const COLUMNS: RowColumn[] = [
+  ...only('date', 'time', 'mid', 'branch', 'order_id', 'gateway_ref', 'method'),
+  { name: 'card', kind: 'text', width: 18, payment: sql`payments.card_masked`, refund: '' },
+  ...only('status', 'amount'),
+  { name: 'gross', kind: 'number', width: 16, payment: sql`case when ${IS_CAPTURED} then payments.amount else 0 end`, refund: '' },
+  ...only('fee', 'net'),
+  { name: 'refunded', kind: 'number', width: 16, payment: sql`payments.refunded_amount`, refund: '' },
+  ...only('check_status', 'payout_date', 'payout_bank_ref', 'fee_vat'),
+];
+
+export async function listedTransactions(
+  source: Source,
+  filters: FiltersOf<'transactions'>,
+): Promise<Listed> {
+  const { snapshot, visible, texts } = source;
+  const { sort = 'newest' } = filters;
+  const { cells, join } = rowOf('payment', PACKED_ROWS, COLUMNS);
+  const order =
+    sort === 'newest' ? sql`order by payments.created_at desc, payments.id desc` : amountOrder(sort);
+  const rows = sql`select ${cells} from (${await everyMatch(snapshot, visible, filters)}) as payments ${join} ${order}`;
+  return {
+    sheet: sheetOf(texts, 'transactions', COLUMNS, inJoinedBatches(snapshot, rows, PACKED_ROWS.betweenRows)),
+    totals: async () => {
+      const { sums } = await totalTransactions(snapshot, visible, filters, { mayGiveUp: false });
+      const { count, gross, fees, notTaken } = expected(sums, 'the sums of an export');
+      return { count, amount: notTaken === null ? undefined : sumMoney([gross, notTaken]), gross, fee: fees };
+    },
+  };
+}

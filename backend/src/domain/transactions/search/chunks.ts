@@ -1,0 +1,68 @@
+import type { Day } from '@merchant-payments/core';
+import { type RawBuilder, sql } from 'kysely';
+import type { OpenPeriod } from '@/lib/database/filters';
+import { activeDays, MIDNIGHT } from '../days';
+import type { Candidates, Path } from '../paths';
+import { bitsOf } from './signature';
+
+// A chunk is a run of a day's payments with their keys as one text, and a signature of that text. A search reads only
+// the payments of chunks that hold what it looks for, and whole days that are not packed, so it is never stale.
+
+export const CHUNK_SIZE = 100;
+/** Stands before and after each key in a chunk. No key holds one. */
+export const KEY_END = '\n';
+
+/** A payment's order ID and reference, as a search compares them. Most are plain already, and are spared the function. */
+export const PAYMENT_KEYS = ['order_key', 'ref_key'].map((name) => {
+  const key = sql.id('payments', name);
+  return sql`(case when octet_length(${key}) = length(${key}) then ${key} else plain_letters(${key}) end)`;
+});
+
+/** Whether the chunks of a day of `activeDays`, named `days`, hold all of its payments. */
+export function isPacked(unitId: string): RawBuilder<boolean> {
+  return sql`exists (
+    select from packed_days where unit_id = ${unitId} and packed_days.day = days.day and packed_days.size = days.size)`;
+}
+
+/** For a `from`: `days`, and their `runs` of payments that may hold the text, newest first. */
+function runsWith(unitId: string, period: OpenPeriod, text: string): RawBuilder<unknown> {
+  const hasBits = bitsOf(text).map((bit) => sql`get_bit(signature, ${sql.lit(bit)}) = 1`);
+  return sql`
+    (select *, ${isPacked(unitId)} as is_packed from (${activeDays(unitId, period)}) as days offset 0) as days,
+    lateral (
+      select ${MIDNIGHT} + interval '24 hours' as last_at, '00000000-0000-0000-0000-000000000000'::uuid as last_id, days.size
+      where not is_packed
+      union all (
+        select last_at, last_id, size from search_chunks
+        where is_packed and unit_id = ${unitId} and day = days.day
+          and case when ${sql.join([...hasBits, sql`true`], sql` and `)} then strpos(keys, ${text}) > 0 end
+        order by last_at desc, last_id desc)
+      offset 0
+    ) as runs`;
+}
+
+export function byChunks(unitId: string, period: OpenPeriod, text: string): Candidates {
+  const rows = sql`
+    select payments.* from ${runsWith(unitId, period, text)}, lateral (
+      select * from payments
+      where unit_id = ${unitId} and created_at >= ${MIDNIGHT} and (created_at, id) <= (runs.last_at, runs.last_id)
+      order by created_at desc, id desc limit runs.size
+    ) as payments`;
+  return { rows, isOrdered: true };
+}
+
+export function chunksPath(unitId: string, text: string): Path {
+  const spanOf = (days: Day[]): OpenPeriod => {
+    const sorted = days.toSorted();
+    return { from: sorted[0], to: sorted.at(-1) };
+  };
+  return {
+    // A run is counted as a full chunk at least, so this many of them are sure to spend the budget.
+    costs: (days, budget) => sql`
+      select day, sum(greatest(size, ${sql.lit(CHUNK_SIZE)})) as cost
+      from (
+        select days.day, runs.size from ${runsWith(unitId, spanOf(days), text)} limit ${Math.ceil(budget / CHUNK_SIZE)}
+      ) as runs group by day order by day desc`,
+    candidates: (days) => byChunks(unitId, spanOf(days), text),
+  };
+}
