@@ -1,4 +1,13 @@
-import { type Day, lastDays, parseAmount, type Period, periodProblem } from '@merchant-payments/core';
+import {
+  type Day,
+  type Hours,
+  lastDays,
+  MAX_SEARCH_LENGTH,
+  parseAmount,
+  parseTimeOfDay,
+  type Period,
+  periodProblem,
+} from '@merchant-payments/core';
 import { isValid } from 'date-fns/isValid';
 import type { AddressParams } from './address';
 import { toCalendarDate, today } from './format';
@@ -33,6 +42,15 @@ export function choiceIn<Choice extends string>(
 export function amountIn(text: string | undefined): number | undefined {
   const amount = parseAmount(text ?? '');
   return amount !== undefined && amount >= 0 ? amount : undefined;
+}
+
+export function hoursIn({ fromTime = '', toTime = '' }: AddressParams): Hours {
+  return { fromTime: parseTimeOfDay(fromTime), toTime: parseTimeOfDay(toTime) };
+}
+
+/** A pasted reference often brings a space or a tab with it. */
+export function searchIn({ q }: AddressParams): string | undefined {
+  return q?.trim().slice(0, MAX_SEARCH_LENGTH) || undefined;
 }
 
 /** The value of the option that filters nothing out. */

@@ -130,6 +130,7 @@ export function memoryCalls(messages: ChatMessage[]): Handlers {
       const id = `file-${files.length + 1}`;
       const notReady = {
         status: 'queued',
+        list: null,
         url: null,
         expiresAt: null,
         unavailable: null,

@@ -1,15 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { commonTexts } from '@/constants/texts/common';
 import { filterTexts } from '@/constants/texts/filters';
-import { termTexts } from '@/constants/texts/terms';
 import { useAddress } from '@/lib/address';
 import { amountIn } from '@/lib/filters';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
-import { Button } from '../buttons/Button';
-import { Chip } from '../buttons/Chip';
 import { AmountField } from '../inputs/AmountField';
-import { Sheet } from '../sheets/Sheet';
 
 /** The address's amount range in words, if it has one. */
 export function useAmountSummary(): string | undefined {
@@ -62,32 +57,6 @@ export function AmountRangeFields(): ReactElement {
           }}
         />
       ))}
-    </>
-  );
-}
-
-export function AmountRangeChip(): ReactElement {
-  const terms = useTexts(termTexts);
-  const common = useTexts(commonTexts);
-  const summary = useAmountSummary();
-  const [open, setOpen] = useState(false);
-  const close = (): void => setOpen(false);
-  return (
-    <>
-      <Chip
-        label={summary ?? terms.amount}
-        selected={!!summary}
-        trailingIcon="chevron-down"
-        onPress={() => setOpen(true)}
-      />
-      <Sheet
-        open={open}
-        title={terms.amount}
-        onClose={close}
-        footer={<Button label={common.done} onPress={close} />}
-      >
-        <AmountRangeFields />
-      </Sheet>
     </>
   );
 }

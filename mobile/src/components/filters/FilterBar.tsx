@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement, useState } from 'react';
+import { Fragment, type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { commonTexts } from '@/constants/texts/common';
 import { filterTexts } from '@/constants/texts/filters';
@@ -19,6 +19,8 @@ interface Props {
   /** The label of a search box for `q`. */
   search?: string;
   filters: readonly Filter[];
+  /** A button for the filtered list as a whole, at the end of the line. */
+  action?: ReactNode;
 }
 
 const SEARCH_WIDTH = { least: 250, most: 420 };
@@ -48,18 +50,19 @@ function SetFilters({ controls }: { controls: FilterControl[] }): ReactElement |
  * One line at any width: the search, the chips that fit, and a button for a sheet with all of them. A filter that is
  * set gets its place first, and if it has none it shows under the line, so that nothing narrows a list unseen.
  */
-export function FilterBar({ search, filters }: Props): ReactElement {
+export function FilterBar({ search, filters, action }: Props): ReactElement {
   const t = useTexts(filterTexts);
   const common = useTexts(commonTexts);
   const { control: height } = useLayout();
   const [params, change] = useAddress();
   const [open, setOpen] = useState(false);
+  const [actionWidth, setActionWidth] = useState(height);
   const controls = useFilterControls(filters);
   const setIn = (some: FilterControl[]): FilterControl[] => some.filter((control) => control.summary);
   const rank = (index: number): number => (controls[index]?.summary ? 0 : 1);
   const { fitting, roomLeft, measure } = useFitting({
     order: [...controls.keys()].sort((one, other) => rank(one) - rank(other)),
-    room: useRoom() - (search ? SEARCH_WIDTH.least + space.sm : 0),
+    room: useRoom() - (search ? SEARCH_WIDTH.least + space.sm : 0) - (action ? actionWidth + space.sm : 0),
     spare: height,
   });
   const tucked = controls.filter((_, index) => !fitting.includes(index));
@@ -107,6 +110,14 @@ export function FilterBar({ search, filters }: Props): ReactElement {
               onPress={() => setOpen(true)}
             />
             <CountBadge count={setIn(tucked).length} color={colors.green} onCorner />
+          </View>
+        )}
+        {!!action && (
+          <View
+            style={tucked.length === 0 && styles.opener}
+            onLayout={({ nativeEvent }) => setActionWidth(nativeEvent.layout.width)}
+          >
+            {action}
           </View>
         )}
       </View>

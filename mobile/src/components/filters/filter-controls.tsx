@@ -1,17 +1,20 @@
 import type { Period } from '@merchant-payments/core';
 import type { ReactNode } from 'react';
 import { filterTexts } from '@/constants/texts/filters';
+import { termTexts } from '@/constants/texts/terms';
 import { type AddressParams, NO_PERIOD, useAddress } from '@/lib/address';
 import { useBranches } from '@/lib/branches';
-import { ALL, type Option, periodIn } from '@/lib/filters';
+import { ALL, hoursIn, type Option, periodIn } from '@/lib/filters';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { ChoiceChips } from '../inputs/ChoiceChips';
 import { Labelled } from '../inputs/Labelled';
-import { AmountRangeChip, AmountRangeFields, useAmountSummary } from './AmountRange';
+import { AmountRangeFields, useAmountSummary } from './AmountRange';
+import { HoursFields, hoursSummary } from './HoursFields';
 import { MenuChip } from './MenuChip';
 import { PeriodField, PeriodPicker } from './PeriodPicker';
 import { ScopePicker } from './ScopePicker';
+import { SheetChip } from './SheetChip';
 
 /** Each reads and writes the screen's address. */
 export type Filter =
@@ -21,6 +24,8 @@ export type Filter =
   | { kind: 'scope' }
   /** `min` and `max`. */
   | { kind: 'amount' }
+  /** `fromTime` and `toTime`. */
+  | { kind: 'hours' }
   /** `allLabel` names the choice that leaves the parameter out. */
   | { kind: 'choice'; param: string; label: string; options: readonly Option[]; allLabel?: string };
 
@@ -34,6 +39,7 @@ export interface FilterControl {
 
 export function useFilterControls(filters: readonly Filter[]): FilterControl[] {
   const t = useTexts(filterTexts);
+  const terms = useTexts(termTexts);
   const format = useFormat();
   const { branchName } = useBranches();
   const amountSummary = useAmountSummary();
@@ -96,11 +102,27 @@ export function useFilterControls(filters: readonly Filter[]): FilterControl[] {
     if (filter.kind === 'period') return period(filter.defaultDays);
     if (filter.kind === 'scope') return scope();
     if (filter.kind === 'choice') return choice(filter);
-    return {
-      summary: amountSummary,
-      cleared: { min: undefined, max: undefined },
-      chip: <AmountRangeChip />,
-      field: <AmountRangeFields />,
-    };
+    if (filter.kind === 'hours')
+      return typed(
+        t.hours,
+        hoursSummary(hoursIn(params)),
+        { fromTime: undefined, toTime: undefined },
+        <HoursFields />,
+      );
+    return typed(terms.amount, amountSummary, { min: undefined, max: undefined }, <AmountRangeFields />);
   });
+}
+
+function typed(
+  name: string,
+  summary: string | undefined,
+  cleared: AddressParams,
+  field: ReactNode,
+): FilterControl {
+  const chip = (
+    <SheetChip name={name} summary={summary}>
+      {field}
+    </SheetChip>
+  );
+  return { summary, cleared, chip, field };
 }

@@ -15,16 +15,16 @@ export function dayCreated({ createdAt }: Dated): Day {
   return dayOf(createdAt);
 }
 
-/** That list's first column. */
-export function useTimeColumn(): Column<Dated> {
+/** That list's first column. In a list that is not under its days, it has the date too. */
+export function useTimeColumn(isByDay = true): Column<Dated> {
   const { time } = useTexts(calendarTexts);
   const format = useFormat();
   return {
     title: time,
-    width: 44,
+    width: isByDay ? 44 : 135,
     cell: ({ createdAt }) => (
       <Text tabular color={colors.grey}>
-        {format.time(createdAt)}
+        {(isByDay ? format.time : format.when)(createdAt)}
       </Text>
     ),
   };

@@ -145,7 +145,7 @@ export const activityTexts = defineTexts({
       bank_account_changed: 'Đổi tài khoản ngân hàng',
       head_office_changed: 'Chỉ định trụ sở chính',
       branch_changed: 'Sửa chi nhánh',
-      file_requested: 'Yêu cầu tệp đối soát',
+      file_requested: 'Yêu cầu tệp',
       statement_confirmed: 'Xác nhận biên bản đối soát',
       statement_disputed: 'Khiếu nại biên bản đối soát',
       statement_answered: 'Trả lời về biên bản đối soát',

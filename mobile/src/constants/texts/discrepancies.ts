@@ -1,4 +1,4 @@
-import { type Ending, type RemedyKind, WORDS } from '@merchant-payments/core';
+import { type Ending, formatNumber, type RemedyKind, WORDS } from '@merchant-payments/core';
 import { counted, defineTexts } from '@/lib/texts';
 
 export const discrepancyTexts = defineTexts({
@@ -46,6 +46,7 @@ export const discrepancyTexts = defineTexts({
     differs: (what: string) => `${what} differs`,
     difference: 'Difference',
     atStake: 'At stake',
+    listed: (count: number) => counted(count, 'discrepancy', 'discrepancies'),
     nextStep: 'What to do next',
     found: 'Found',
     source: 'Bank file',
@@ -103,6 +104,7 @@ export const discrepancyTexts = defineTexts({
     differs: (what) => `${what} bị lệch`,
     difference: 'Chênh lệch',
     atStake: 'Tiền liên quan',
+    listed: (count) => `${formatNumber(count, 'vi')} sai lệch`,
     nextStep: 'Việc cần làm',
     found: 'Phát hiện lúc',
     source: 'Tệp ngân hàng',

@@ -1,4 +1,5 @@
-import { defineTexts } from '@/lib/texts';
+import { formatNumber } from '@merchant-payments/core';
+import { counted, defineTexts } from '@/lib/texts';
 
 export const payoutTexts = defineTexts({
   en: {
@@ -44,6 +45,10 @@ export const payoutTexts = defineTexts({
     items: 'Included',
     allItems: 'Show all',
     total: 'Total',
+    count: (count: number) => counted(count, 'payout', 'payouts'),
+    itemCount: (count: number) => counted(count, 'item', 'items'),
+    apartFromHeld: (count: number) => `apart from ${count} held`,
+    allHeld: 'Held, so nothing is due',
     noItems: 'Nothing of this kind in this payout',
     refundOf: (orderId: string) => `Refund of ${orderId}`,
     late: 'Late',
@@ -94,6 +99,10 @@ export const payoutTexts = defineTexts({
     items: 'Các khoản trong kỳ',
     allItems: 'Xem tất cả',
     total: 'Tổng cộng',
+    count: (count) => `${formatNumber(count, 'vi')} khoản quyết toán`,
+    itemCount: (count) => `${formatNumber(count, 'vi')} khoản`,
+    apartFromHeld: (count) => `không gồm ${count} khoản tạm giữ`,
+    allHeld: 'Đang tạm giữ nên không có tiền được nhận',
     noItems: 'Kỳ này không có khoản nào thuộc loại này',
     refundOf: (orderId) => `Hoàn đơn ${orderId}`,
     late: 'Ghi nhận muộn',

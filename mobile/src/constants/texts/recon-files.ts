@@ -1,4 +1,9 @@
-import { type FileFailure, type FileFormat, MAX_QUEUED_FILES } from '@merchant-payments/core';
+import {
+  type ExportedList,
+  type FileFailure,
+  type FileFormat,
+  MAX_QUEUED_FILES,
+} from '@merchant-payments/core';
 import { defineTexts } from '@/lib/texts';
 
 export const fileTexts = defineTexts({
@@ -12,6 +17,30 @@ export const fileTexts = defineTexts({
       xlsx: 'Every payment and refund, with sheets for totals, discrepancies and payouts.',
       csv: 'One row for each payment and refund, to load into accounting software.',
     } satisfies Record<FileFormat, string>,
+    export: 'Export',
+    makeFile: 'Make the file',
+    exportTitles: {
+      transactions: 'Export transactions',
+      refunds: 'Export refunds',
+      payouts: 'Export payouts',
+      payout_items: 'Export the payout’s items',
+      discrepancies: 'Export discrepancies',
+    } satisfies Record<ExportedList, string>,
+    lists: {
+      transactions: 'Transactions',
+      refunds: 'Refunds',
+      payouts: 'Payouts',
+      payout_items: 'A payout’s items',
+      discrepancies: 'Discrepancies',
+    } satisfies Record<ExportedList, string>,
+    exportHints: {
+      xlsx: 'The rows, with a sheet for their totals and one for the filters.',
+      csv: 'The rows alone, to load into accounting software.',
+    } satisfies Record<FileFormat, string>,
+    exportNote:
+      'The file has every row that passes the filters when it is made, also those further down the list.',
+    whereExportsAre: 'It is also under Files, in Reconciliation.',
+    exportAgain: 'Export the list again.',
     limits: `A file is kept for 24 hours. At most ${MAX_QUEUED_FILES} can be queued at a time.`,
     needsConnection: 'Files can be requested once you are back online.',
     states: {
@@ -50,6 +79,29 @@ export const fileTexts = defineTexts({
       xlsx: 'Mọi giao dịch và khoản hoàn, kèm các trang tổng hợp, sai lệch và quyết toán.',
       csv: 'Mỗi giao dịch và khoản hoàn một dòng, để nhập vào phần mềm kế toán.',
     },
+    export: 'Xuất tệp',
+    makeFile: 'Tạo tệp',
+    exportTitles: {
+      transactions: 'Xuất danh sách giao dịch',
+      refunds: 'Xuất danh sách hoàn tiền',
+      payouts: 'Xuất danh sách quyết toán',
+      payout_items: 'Xuất các khoản trong kỳ',
+      discrepancies: 'Xuất danh sách sai lệch',
+    },
+    lists: {
+      transactions: 'Giao dịch',
+      refunds: 'Hoàn tiền',
+      payouts: 'Quyết toán',
+      payout_items: 'Các khoản trong kỳ',
+      discrepancies: 'Sai lệch',
+    },
+    exportHints: {
+      xlsx: 'Các dòng của danh sách, kèm một trang tổng và một trang ghi bộ lọc.',
+      csv: 'Chỉ gồm các dòng, để nhập vào phần mềm kế toán.',
+    },
+    exportNote: 'Tệp gồm mọi dòng khớp bộ lọc vào lúc tạo, kể cả các dòng chưa cuộn tới.',
+    whereExportsAre: 'Tệp cũng có ở mục Tệp đối soát, trong màn hình Đối soát.',
+    exportAgain: 'Hãy xuất lại từ danh sách.',
     limits: `Tệp được lưu trong 24 giờ. Tối đa ${MAX_QUEUED_FILES} tệp chờ tạo cùng lúc.`,
     needsConnection: 'Bạn có thể yêu cầu tệp khi có mạng trở lại.',
     states: {

@@ -1,14 +1,9 @@
-import type { RefundObstacle, RefundStatus } from '@merchant-payments/core';
+import { type RefundObstacle, type RefundStatus, WORDS } from '@merchant-payments/core';
 import { defineTexts } from '@/lib/texts';
 
 export const refundTexts = defineTexts({
   en: {
-    statuses: {
-      requested: 'Not yet sent',
-      processing: 'At the bank',
-      succeeded: 'Refunded',
-      failed: 'Failed',
-    } satisfies Record<RefundStatus, string>,
+    statuses: WORDS.en.refundStatuses,
     atBankSince: (time: string) => `At the bank since ${time}`,
     failedBecause: (reason: string) => `Failed: ${reason}`,
     refund: 'Refund',
@@ -35,12 +30,7 @@ export const refundTexts = defineTexts({
     } satisfies Record<Exclude<RefundObstacle, 'not_refundable'>, string>,
   },
   vi: {
-    statuses: {
-      requested: 'Chưa gửi',
-      processing: 'Chờ ngân hàng',
-      succeeded: 'Đã hoàn',
-      failed: 'Thất bại',
-    },
+    statuses: WORDS.vi.refundStatuses,
     atBankSince: (time) => `Chờ ngân hàng từ ${time}`,
     failedBecause: (reason) => `Thất bại: ${reason}`,
     refund: 'Khoản hoàn tiền',

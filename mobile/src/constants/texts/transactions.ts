@@ -5,6 +5,10 @@ export const transactionTexts = defineTexts({
   en: {
     subtitle: 'Newest first, in Vietnam time',
     search: 'Order ID, reference or last 4',
+    sort: 'Sort',
+    exactFirst: 'Best match first',
+    notInGross: 'Not paid',
+    tooManyToAdd: (count: string) => `More than ${count} payments. Choose a period to see their sum.`,
     captured: 'Paid, refunded included',
     order: 'Order',
     successOnly: 'Refunded and partly refunded payments are not listed.',
@@ -14,7 +18,7 @@ export const transactionTexts = defineTexts({
     noMatchTitle: 'No transactions match',
     noMatchHint: 'Try a longer period or fewer filters.',
     noSearchMatchHint:
-      'Type the start of an order ID or gateway reference, or the last 4 digits of the card.',
+      'Type any part of an order ID or reference, the last 4 digits of the card, or the amount.',
     searchEverywhere: 'Search without filters',
 
     title: 'Payment',
@@ -84,6 +88,10 @@ export const transactionTexts = defineTexts({
   vi: {
     subtitle: 'Mới nhất trước, theo giờ Việt Nam',
     search: 'Mã đơn, mã GD hoặc 4 số cuối',
+    sort: 'Sắp xếp',
+    exactFirst: 'Khớp nhất trước',
+    notInGross: 'Chưa thu',
+    tooManyToAdd: (count) => `Hơn ${count} giao dịch. Hãy chọn khoảng thời gian để xem tổng.`,
     captured: 'Đã thu, gồm cả đã hoàn',
     order: 'Đơn hàng',
     successOnly: 'Chưa gồm giao dịch đã hoàn một phần hoặc toàn bộ.',
@@ -92,7 +100,7 @@ export const transactionTexts = defineTexts({
     emptyHint: 'Giao dịch sẽ hiện ở đây ngay khi cổng thanh toán báo về.',
     noMatchTitle: 'Không có giao dịch phù hợp',
     noMatchHint: 'Hãy chọn khoảng thời gian dài hơn hoặc bớt bộ lọc.',
-    noSearchMatchHint: 'Hãy nhập phần đầu của mã đơn hàng, mã giao dịch, hoặc 4 số cuối của thẻ.',
+    noSearchMatchHint: 'Hãy nhập một phần mã đơn hàng hoặc mã giao dịch, 4 số cuối của thẻ, hoặc số tiền.',
     searchEverywhere: 'Tìm không dùng bộ lọc',
 
     title: 'Chi tiết giao dịch',

@@ -16,6 +16,7 @@ import {
 import { correctionTexts } from '@/constants/texts/corrections';
 import { payoutTexts } from '@/constants/texts/payouts';
 import { termTexts } from '@/constants/texts/terms';
+import { ExportAction } from '@/domain/files/ExportAction';
 import { go, type ScreenName } from '@/lib/address';
 import { useCall, usePagedCall } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
@@ -137,23 +138,32 @@ export function PayoutItems({
   const terms = useTexts(termTexts);
   const lineOf = useItemLine(term);
   const format = useFormat();
-  const list = usePagedCall('GET /settlements/:id/items', {
-    params: { id: payout.id },
-    query: {
-      scope,
-      ...(term && (isKind(term) ? { type: 'adjustment', kind: term } : { type: ITEMS_OF_TERM[term] })),
-    },
-  });
+  const filters =
+    term && (isKind(term) ? ({ type: 'adjustment', kind: term } as const) : { type: ITEMS_OF_TERM[term] });
+  const input = { params: { id: payout.id }, query: { scope, ...filters } };
+  const list = usePagedCall('GET /settlements/:id/items', input);
+  const count = useCall('GET /settlements/:id/items/totals', input).data?.count;
+  const note = [terms.payoutOf(format.day(payout.periodDate)), count && t.itemCount(count)]
+    .filter(Boolean)
+    .join(' · ');
+  const exportAction = (
+    <ExportAction
+      listing={{ list: 'payout_items', filters: { settlementId: payout.id, ...filters } }}
+      scope={scope}
+      summary={`${note} · ${format.money(totalOf(payout, term))}`}
+    />
+  );
   const titles = { ...terms, ...useTexts(correctionTexts).kinds };
   return (
-    <DetailPane fixed title={term ? titles[term] : t.items} onBack={onBack} query={list}>
+    <DetailPane
+      fixed
+      title={term ? titles[term] : t.items}
+      onBack={onBack}
+      query={list}
+      actions={exportAction}
+    >
       <Card flush>
-        <SumLine
-          label={t.total}
-          note={terms.payoutOf(format.day(payout.periodDate))}
-          amount={totalOf(payout, term)}
-          result="total"
-        />
+        <SumLine label={t.total} note={note} amount={totalOf(payout, term)} result="total" />
       </Card>
       <DataList
         query={list}

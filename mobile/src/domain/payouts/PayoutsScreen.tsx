@@ -7,6 +7,7 @@ import { arrivalTexts } from '@/constants/texts/arrival';
 import { navigationTexts } from '@/constants/texts/navigation';
 import { payoutTexts } from '@/constants/texts/payouts';
 import { termTexts } from '@/constants/texts/terms';
+import { ExportAction } from '@/domain/files/ExportAction';
 import { useAddress } from '@/lib/address';
 import { usePagedCall } from '@/lib/api/hooks';
 import { choiceIn, optionsOf, periodIn } from '@/lib/filters';
@@ -25,6 +26,7 @@ import { StatementsButton } from './statements/StatementsButton';
 import { StatementsPane } from './statements/StatementsPane';
 import { TRANSFERS_VIEW } from './transfers/address';
 import { TransferList } from './transfers/TransferList';
+import { usePayoutSums } from './use-payout-sums';
 
 const DEFAULT_DAYS = 30;
 
@@ -46,12 +48,13 @@ function PayoutList(): ReactElement {
   const selection = useSelection();
   const { scope } = params;
   const period = periodIn(params, DEFAULT_DAYS);
-  const query = {
+  const filters = {
     ...period,
-    scope,
     status: choiceIn(params.status, PAYOUT_STATUSES),
     overdue: params.status === 'overdue' ? 'true' : undefined,
   };
+  const query = { ...filters, scope };
+  const sums = usePayoutSums(query);
   const list = usePagedCall('GET /settlements', { query });
   const cells = usePayoutCells(list.items);
   const showOverview = (): void => selection.select(OVERVIEW);
@@ -74,7 +77,7 @@ function PayoutList(): ReactElement {
       <Screen
         fixed
         title={screens.payouts}
-        subtitle={t.subtitle}
+        subtitle={sums ?? t.subtitle}
         query={list}
         actions={
           <>
@@ -85,6 +88,7 @@ function PayoutList(): ReactElement {
       >
         <PayoutTabs current="payouts" />
         <FilterBar
+          action={<ExportAction listing={{ list: 'payouts', filters }} scope={scope} summary={sums} />}
           filters={[
             { kind: 'period', defaultDays: DEFAULT_DAYS },
             { kind: 'scope' },

@@ -5,6 +5,9 @@ import { DataList, FilterBar, HeaderAction, ListDetail, Screen, useShownData } f
 import { navigationTexts } from '@/constants/texts/navigation';
 import { fileTexts } from '@/constants/texts/recon-files';
 import { reconTexts } from '@/constants/texts/reconciliation';
+import { ExportAction } from '@/domain/files/ExportAction';
+import { FilesPane } from '@/domain/files/FilesPane';
+import { RequestFileSheet } from '@/domain/files/RequestFileSheet';
 import { useAddress } from '@/lib/address';
 import { usePagesIn } from '@/lib/api/hooks';
 import { useOnline } from '@/lib/connection';
@@ -17,8 +20,7 @@ import { DiscrepancyDetail } from './discrepancies/DiscrepancyDetail';
 import { DiscrepancyFilters, useDiscrepancyFilters } from './discrepancies/DiscrepancyFilters';
 import { NoDiscrepancies } from './discrepancies/NoDiscrepancies';
 import { useChoice } from './discrepancies/use-choice';
-import { FilesPane } from './files/FilesPane';
-import { RequestFileSheet } from './files/RequestFileSheet';
+import { useDiscrepancySums } from './discrepancies/use-discrepancy-sums';
 import { Summary } from './summary/Summary';
 
 const DEFAULT_DAYS = 30;
@@ -47,6 +49,8 @@ export default function ReconciliationScreen(): ReactElement {
   // The verdict is the same under any of the list's own filters, so it stays while one of them loads.
   const unfiltered = usePagesIn('GET /recon', discrepanciesOf, { query: { ...range, resolved: 'false' } });
   const recon = useShownData(unfiltered)?.pages[0];
+  const sums = useDiscrepancySums(query);
+  const { scope, ...listed } = query;
   const choice = useChoice(JSON.stringify(query));
   const cells = useDiscrepancyCells(choice);
   const mayChoose = !filters.resolved && list.items.length > 1 && !choice.isChoosing;
@@ -65,7 +69,7 @@ export default function ReconciliationScreen(): ReactElement {
       {selection.selected !== FILES && (
         <HeaderAction
           kind={selection.selected || choice.isChoosing ? 'outline' : 'primary'}
-          icon="download-outline"
+          icon="document-text-outline"
           label={fileWords.request}
           disabled={!online}
           onPress={request}
@@ -84,8 +88,17 @@ export default function ReconciliationScreen(): ReactElement {
 
   return (
     <ListDetail selection={selection} detail={(id) => (id === FILES ? files : <DiscrepancyDetail id={id} />)}>
-      <Screen fixed title={screens.reconciliation} subtitle={t.subtitle} query={list} actions={actions}>
+      <Screen
+        fixed
+        title={screens.reconciliation}
+        subtitle={sums ?? t.subtitle}
+        query={list}
+        actions={actions}
+      >
         <FilterBar
+          action={
+            <ExportAction listing={{ list: 'discrepancies', filters: listed }} scope={scope} summary={sums} />
+          }
           filters={[{ kind: 'period', defaultDays: DEFAULT_DAYS }, { kind: 'scope' }, ...listFilters]}
         />
         <DataList

@@ -19,9 +19,10 @@ import { refundListTexts } from '@/constants/texts/refund-list';
 import { refundNewsTexts } from '@/constants/texts/refund-news';
 import { refundTexts } from '@/constants/texts/refunds';
 import { termTexts } from '@/constants/texts/terms';
+import { ExportAction } from '@/domain/files/ExportAction';
 import { useAddress } from '@/lib/address';
 import { useCall, usePagedCall } from '@/lib/api/hooks';
-import { choiceIn, optionsOf, periodIn } from '@/lib/filters';
+import { choiceIn, optionsOf, periodIn, searchIn } from '@/lib/filters';
 import { useSelection } from '@/lib/selection';
 import { useTexts } from '@/lib/texts';
 import { APPROVAL_LOOKS } from './approvals/approval-looks';
@@ -34,7 +35,6 @@ import { RequestNotices } from './requests/RequestNotice';
 import { useResultsSeen } from './results';
 
 const POLL_MS = 10_000;
-const MAX_SEARCH_LENGTH = 100;
 /** In the place of a refund's id: /refunds/by-requester. */
 const BY_REQUESTER = 'by-requester';
 
@@ -51,22 +51,22 @@ export function RefundList(): ReactElement {
   const { scope } = params;
   const filters = {
     ...periodIn(params),
-    scope,
     status: choiceIn(params.status, ['open', ...REFUND_STATUSES] as const),
-    q: params.q?.trim().slice(0, MAX_SEARCH_LENGTH) || undefined,
+    q: searchIn(params),
   };
   // Of all time, so that the chosen one stays on show whatever the other filters leave.
   const requesters = useCall('GET /refunds/totals', { query: { scope } }).data?.requesters;
   const options = requesters?.map(({ id, name }) => ({ value: id, label: name })) ?? [];
   const requestedBy = requesters ? options.find(({ value }) => value === params.by)?.value : params.by;
-  const query = { ...filters, requestedBy };
+  const query = { ...filters, scope, requestedBy };
   const list = usePagedCall(
     'GET /refunds',
     { query },
     { pollMs: (page) => !!page?.items.some(isRefundOpen) && POLL_MS },
   );
-  const totals = useCall('GET /refunds/totals', { query: filters });
+  const totals = useCall('GET /refunds/totals', { query: { ...filters, scope } });
   const sums = requestedBy ? totals.data?.requesters.find(({ id }) => id === requestedBy) : totals.data;
+  const summary = sums?.count ? sentenceOf(sums) : undefined;
   // A search puts its exact matches first, so its rows are not in order of day.
   const isByDay = !filters.q;
 
@@ -96,16 +96,17 @@ export function RefundList(): ReactElement {
         )
       }
     >
-      <Screen
-        fixed
-        title={screens.refunds}
-        subtitle={sums?.count ? sentenceOf(sums) : t.subtitle}
-        query={list}
-        actions={actions}
-      >
+      <Screen fixed title={screens.refunds} subtitle={summary ?? t.subtitle} query={list} actions={actions}>
         <RefundTabs current="refunds" />
         <FilterBar
           search={t.search}
+          action={
+            <ExportAction
+              listing={{ list: 'refunds', filters: { ...filters, requestedBy } }}
+              scope={scope}
+              summary={summary}
+            />
+          }
           filters={[
             { kind: 'period' },
             { kind: 'scope' },

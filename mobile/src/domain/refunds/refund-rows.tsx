@@ -29,10 +29,9 @@ export function useRefundColumns(isByDay: boolean): Column<Refund>[] {
   const t = useTexts(refundTexts);
   const terms = useTexts(termTexts);
   const whereabouts = useWhereabouts();
-  const format = useFormat();
-  const time = useTimeColumn();
+  const time = useTimeColumn(isByDay);
   return [
-    isByDay ? time : { ...time, width: 135, cell: (refund) => format.when(refund.createdAt) },
+    time,
     { title: terms.orderId, width: 175, cell: (refund) => <Identifier>{refund.orderId}</Identifier> },
     { title: t.reason, width: 275, optional: 1, under: terms.orderId, cell: (refund) => refund.reason },
     {

@@ -25,8 +25,8 @@ function amountOf({ amount, status }: Transaction): ReactElement {
   );
 }
 
-/** For a list that is grouped by day, so it gives only the time. */
-export function usePaymentRow(): (payment: Transaction) => RowContent {
+/** `isByDay`: the rows stand under their day, so each needs only its time. */
+export function usePaymentRow(isByDay = true): (payment: Transaction) => RowContent {
   const terms = useTexts(termTexts);
   const format = useFormat();
   return (payment) => {
@@ -42,12 +42,12 @@ export function usePaymentRow(): (payment: Transaction) => RowContent {
         </Text>
       ),
       value: amountOf(payment),
-      note: format.time(payment.createdAt),
+      note: (isByDay ? format.time : format.when)(payment.createdAt),
     };
   };
 }
 
-export function usePaymentColumns(): Column<Transaction>[] {
+export function usePaymentColumns(isByDay: boolean): Column<Transaction>[] {
   const t = useTexts(transactionTexts);
   const terms = useTexts(termTexts);
   const format = useFormat();
@@ -70,7 +70,7 @@ export function usePaymentColumns(): Column<Transaction>[] {
     cell: (payment) => (isCaptured(payment.status) ? format.money(payment[field]) : '–'),
   });
   return [
-    useTimeColumn(),
+    useTimeColumn(isByDay),
     { title: t.order, width: 135, cell: (payment) => <Identifier>{payment.orderId}</Identifier> },
     {
       title: terms.gatewayRef,

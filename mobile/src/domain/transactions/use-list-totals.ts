@@ -1,43 +1,34 @@
-import { lastDays, paymentCount, type Totals } from '@merchant-payments/core';
+import { lastDays, MAX_SUMMED_WITHOUT_PERIOD } from '@merchant-payments/core';
 import { useShownData } from '@/components';
 import { commonTexts } from '@/constants/texts/common';
 import { termTexts } from '@/constants/texts/terms';
+import { transactionTexts } from '@/constants/texts/transactions';
 import { useCall } from '@/lib/api/hooks';
 import { today, useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import type { ListQuery } from './list-query';
 
-function countOf(totals: Totals, status: ListQuery['status']): number | undefined {
-  if (!status) return paymentCount(totals);
-  const counts: Partial<Record<typeof status, number>> = {
-    captured: totals.successCount,
-    failed: totals.failedCount,
-    cancelled: totals.cancelledCount,
-    pending: totals.pendingCount,
-  };
-  return counts[status];
+/** "12 payments · Gross 3,400,000 ₫ · Fees 81,200 ₫". Undefined while it is not known, and for an empty list. */
+function useSumsOf({ sort: _, ...query }: ListQuery, enabled = true): string | undefined {
+  const t = useTexts(transactionTexts);
+  const terms = useTexts(termTexts);
+  const format = useFormat();
+  const sums = useShownData(useCall('GET /transactions/totals', { query }, { enabled }))?.sums;
+  if (sums === null) return t.tooManyToAdd(format.number(MAX_SUMMED_WITHOUT_PERIOD));
+  if (!sums?.count) return undefined;
+  const figure = (name: string, amount: number): string => `${name}\u00a0${format.money(amount)}`;
+  const taken =
+    sums.gross > 0 || !sums.notTaken ? [figure(terms.gross, sums.gross), figure(terms.fees, sums.fees)] : [];
+  const notTaken = sums.notTaken ? [figure(t.notInGross, sums.notTaken)] : [];
+  return [terms.payments(sums.count), ...taken, ...notTaken].join(' · ');
 }
 
-/** What the listed rows add up to, where the daily totals can tell. A list with no period tells of today. */
-export function useListTotals({
-  from,
-  to,
-  branch,
-  method,
-  status,
-  q,
-  min,
-  max,
-}: ListQuery): string | undefined {
-  const terms = useTexts(termTexts);
+/** `ofList` is what all listed rows add up to. `headline` is the same, but with no filter it tells of today. */
+export function useListTotals(query: ListQuery): Record<'ofList' | 'headline', string | undefined> {
   const common = useTexts(commonTexts);
-  const format = useFormat();
-  const period = from && to ? { from, to } : lastDays(1, today());
-  const report = useShownData(useCall('GET /dashboard', { query: { ...period, scope: branch } }));
-  const totals = method ? report?.byMethod.find((row) => row.method === method) : report?.totals;
-  const count = totals && !q && !min && !max && countOf(totals, status);
-  if (!totals || !count) return undefined;
-  const payments = from ? terms.payments(count) : `${common.today}: ${terms.payments(count)}`;
-  if (status && status !== 'captured') return payments;
-  return `${payments} · ${terms.gross}\u00a0${format.money(totals.gross)} · ${terms.fees}\u00a0${format.money(totals.fees)}`;
+  const { branch, ...filters } = query;
+  const isFiltered = Object.values(filters).some(Boolean);
+  const ofList = useSumsOf(query);
+  const ofToday = useSumsOf({ branch, ...lastDays(1, today()) }, !isFiltered);
+  return { ofList, headline: isFiltered ? ofList : ofToday && `${common.today}: ${ofToday}` };
 }

@@ -1,13 +1,14 @@
 import type { FileFormat, Period } from '@merchant-payments/core';
 import { type ReactElement, useState } from 'react';
-import { Button, ChoiceChips, Labelled, Note, Notice, PeriodField, ScopePicker, Sheet } from '@/components';
+import { Button, Note, PeriodField, ScopePicker, Sheet } from '@/components';
 import { fileTexts } from '@/constants/texts/recon-files';
 import { useAction } from '@/lib/api/hooks';
 import { useOnline } from '@/lib/connection';
-import { optionsOf } from '@/lib/filters';
 import { useFormat } from '@/lib/format';
 import { useLanguage } from '@/lib/language';
 import { useTexts } from '@/lib/texts';
+import { FormatField } from './FormatField';
+import { RequestProblem } from './RequestProblem';
 
 /** The form starts from the screen's period and scope. */
 interface Props extends Period {
@@ -30,8 +31,7 @@ export function RequestFileSheet({ onClose, onQueued, ...start }: Props): ReactE
   };
   const footer = (
     <>
-      {!online && <Notice icon="cloud-offline-outline" text={t.needsConnection} />}
-      {online && request.error && <Notice tone="negative" text={format.error(request.error)} />}
+      <RequestProblem error={request.error} />
       <Button
         label={t.requestFor(format.period(body))}
         disabled={!online}
@@ -42,14 +42,7 @@ export function RequestFileSheet({ onClose, onQueued, ...start }: Props): ReactE
   );
   return (
     <Sheet open title={t.request} onClose={onClose} footer={footer}>
-      <Labelled label={t.format} hint={t.formatHints[body.format]}>
-        <ChoiceChips
-          label={t.format}
-          options={optionsOf(t.formats)}
-          value={body.format}
-          onChange={(chosen) => set({ format: chosen })}
-        />
-      </Labelled>
+      <FormatField value={body.format} hints={t.formatHints} onChange={(chosen) => set({ format: chosen })} />
       <ScopePicker asField value={body.scope} onChange={(scope) => set({ scope })} />
       <PeriodField value={{ from: body.from, to: body.to }} onChange={set} />
       <Note>{t.limits}</Note>

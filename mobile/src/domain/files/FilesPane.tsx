@@ -1,27 +1,19 @@
-import type { Page, ReconFile } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import { Button, DetailPane, EmptyState, Loaded } from '@/components';
 import { fileTexts } from '@/constants/texts/recon-files';
-import { usePagedCall } from '@/lib/api/hooks';
 import { useOnline } from '@/lib/connection';
 import { useTexts } from '@/lib/texts';
 import { FileCard } from './FileCard';
+import { useFiles } from './use-files';
 
 interface Props {
   onRequest(): void;
 }
 
-// A link is a secret, so it stays out of the cached list and is asked for when a file is opened.
-const LIST = { query: { links: 'false', limit: 10 } };
-const POLL_MS = { queued: 1500, idle: 60_000 };
-
-const pollMs = (page: Page<ReconFile> | undefined): number =>
-  page?.items.some((file) => file.status === 'queued') ? POLL_MS.queued : POLL_MS.idle;
-
 export function FilesPane({ onRequest }: Props): ReactElement {
   const t = useTexts(fileTexts);
   const online = useOnline();
-  const list = usePagedCall('GET /recon-files', LIST, { pollMs });
+  const list = useFiles();
   return (
     <DetailPane
       title={t.files}

@@ -30,6 +30,7 @@ export function FileCard({ file }: Props): ReactElement {
   const { scopeName } = useBranches();
   const state = file.unavailable ?? file.status;
   const contents = [
+    file.list && t.lists[file.list],
     file.format.toUpperCase(),
     scopeName(file.branchId),
     state === 'ready' && format.fileSize(file.sizeBytes ?? 0),
@@ -42,6 +43,7 @@ export function FileCard({ file }: Props): ReactElement {
     access_ended: t.accessEnded,
     missing: t.missing,
   };
+  const isGone = state !== 'ready' && state !== 'queued';
   return (
     <Card testID="recon-file">
       <View style={styles.words}>
@@ -59,9 +61,10 @@ export function FileCard({ file }: Props): ReactElement {
       <View style={styles.foot}>
         <Text variant="label" color={state === 'failed' ? colors.red : colors.grey} style={styles.remark}>
           {remarks[state]}
+          {isGone && file.list && ` ${t.exportAgain}`}
         </Text>
         {state === 'ready' && <OpenFileButton file={file} />}
-        {state !== 'ready' && state !== 'queued' && <RequestAgainButton file={file} />}
+        {isGone && !file.list && <RequestAgainButton file={file} />}
       </View>
     </Card>
   );
