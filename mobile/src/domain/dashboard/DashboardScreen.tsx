@@ -71,8 +71,6 @@ export default function DashboardScreen(): ReactElement {
             </View>
           </View>
           <AttentionCard view={view} />
-          <OutcomesCard view={view} totals={report?.totals} />
-          <ChargebacksCard view={view} />
           {report && !hasActivity(report.totals) ? (
             <Card>
               <EmptyState icon="receipt-outline" title={terms.noTransactions} hint={t.emptyHint} />
@@ -87,6 +85,8 @@ export default function DashboardScreen(): ReactElement {
               </View>
             </View>
           )}
+          <OutcomesCard view={view} totals={report?.totals} />
+          <ChargebacksCard view={view} />
           {report && report.totals.gross > 0 && report.byBranch.length > 1 && (
             <BranchesCard view={view} branches={report.byBranch} />
           )}

@@ -74,7 +74,7 @@ export function usePaymentColumns(isByDay: boolean): Column<Transaction>[] {
     { title: t.order, width: 135, cell: (payment) => <Identifier>{payment.orderId}</Identifier> },
     {
       title: terms.gatewayRef,
-      width: 135,
+      width: 150,
       optional: 4,
       cell: (payment) => (
         <Identifier weight="regular" color={colors.grey}>
