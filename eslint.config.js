@@ -38,6 +38,7 @@ const ACROSS_UNITS = [
   'recon-files/job.ts',
   'refunds/{refund-queue,return,reversal-queue,settle}.ts',
   'statements/issue.ts',
+  'transactions/search/pack.ts',
   'transfers/{by-hand,change,differences,outcomes,restore,results,runs}.ts',
   'users/invite.ts',
 ];

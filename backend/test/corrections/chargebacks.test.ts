@@ -181,6 +181,9 @@ test('it can be answered to the end of its last day, after one reminder, and uns
   await sandbox.nextDay('00:00:01');
   expect(await refusalOf(accept(admin, chargeback))).toBe('409 chargeback_overdue');
   expect(await admin.list('/chargebacks', { status: 'unanswered' })).toMatchObject([{ id: chargeback.id }]);
+  const totalsOf = (status) => admin.get('/chargebacks/totals', { status });
+  expect(await totalsOf('unanswered')).toEqual({ count: 1, amount: chargeback.amount });
+  expect(await totalsOf('open')).toEqual({ count: 0, amount: 0 });
 
   await sandbox.nextDay();
   await sandbox.run('chargeback-deadlines');

@@ -82,6 +82,14 @@ describe.each(['the embedded database', 'PostgreSQL'])('what the first release s
     );
   });
 
+  test('is found by any part of an order ID', async () => {
+    const { admin } = books.shop;
+    const [oldest] = (await admin.list('/transactions')).toReversed();
+    await sandbox.run('pack-search');
+    const found = await admin.list('/transactions', { q: oldest.orderId.slice(1) });
+    expect(found.map(({ id }) => id)).toContain(oldest.id);
+  });
+
   test('keeps its attachments, files and two-step sign-in', async () => {
     const { shop, accountant, attachment, file, twoStep } = books;
     expect(await shop.admin.get(attachment.url.slice(attachment.url.indexOf('/chat/')))).toBe(ATTACHMENT);

@@ -198,7 +198,12 @@ test('a merchant finds transfers by reference, memo or amount, and a branch sees
   await closeAndWork();
   const [transfer] = await transfersOf(merchant);
   await pay(transfer, { bankRef: 'FT26_Ab%9' });
-  const finds = async (person, q) => (await person.list('/transfers', { q })).length === 1;
+  const finds = async (person, q) => {
+    const listed = await person.list('/transfers', { q });
+    const { count, paid, inTransit } = await person.get('/transfers/totals', { q });
+    expect([count, paid + inTransit]).toEqual([listed.length, listed[0]?.amount ?? 0]);
+    return listed.length === 1;
+  };
   const pasted = `MBVCB.123.${transfer.memo.toLowerCase().replace(' ', '')}.CT tu 001`;
   for (const q of [' 6_ab% ', transfer.memo.slice(4, 20), '288.900', '288,900 ₫', pasted])
     expect(await finds(merchant.admin, q), q).toBe(true);

@@ -99,6 +99,15 @@ export const chargebacksCalls = defineCalls({
     query: z.object({ scope, ...listFilters }).check(validPeriod),
     reply: pageOf(chargeback),
   },
+  'GET /chargebacks/totals': {
+    summary: 'The count and the amount of the chargebacks that the same filters list',
+    access: 'user',
+    query: z
+      .object({ scope, ...listFilters })
+      .omit({ cursor: true, limit: true })
+      .check(validPeriod),
+    reply: z.object({ count, amount: money }),
+  },
   'GET /chargebacks/summary': {
     summary: 'What chargebacks took in a period, and those that wait for an answer',
     access: 'user',

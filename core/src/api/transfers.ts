@@ -137,6 +137,15 @@ export const transfersCalls = defineCalls({
     query: z.object({ scope, ...listFilters }).check(validPeriod),
     reply: pageOf(transfer),
   },
+  'GET /transfers/totals': {
+    summary: 'The count of the transfers that the same filters list, and their sums by status',
+    access: 'user',
+    query: z
+      .object({ scope, ...listFilters })
+      .omit({ cursor: true, limit: true })
+      .check(validPeriod),
+    reply: z.object({ count, paid: money, inTransit: money, returned: money }),
+  },
   'GET /transfers/:id': {
     summary: 'A bank transfer with its payouts',
     access: 'user',

@@ -5,10 +5,12 @@ import { chargebackDeadlines } from './deadlines';
 import { addEvidence, removeEvidence, sendEvidence } from './evidence';
 import { listChargebacks, readChargeback, readProviderChargeback, summariseChargebacks } from './read';
 import { decideChargeback, recordChargeback } from './record';
+import { totalChargebacks } from './totals';
 
 export const chargebacks: Feature = {
   jobs: [chargebackDeadlines],
   routes: (route, context) => {
+    route('GET /chargebacks/totals', ({ visible, query }) => totalChargebacks(context, visible, query));
     route('GET /chargebacks', ({ visible, query }) => listChargebacks(context, visible, query));
     route('GET /chargebacks/summary', ({ visible, query }) => summariseChargebacks(context, visible, query));
     route('GET /chargebacks/:id', ({ visible, params }) => readChargeback(context, visible, params.id));

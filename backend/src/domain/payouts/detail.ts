@@ -14,7 +14,7 @@ import { inSnapshot } from '@/lib/database/snapshot';
 import { found } from '@/lib/errors';
 import { type Visibility, within } from '@/lib/visibility';
 import { Arrivals } from './arrival';
-import { type AnyPayout, finalPayouts, hasVisibleLine } from './final-payouts';
+import { type AnyPayout, finalPayouts } from './final-payouts';
 import { fromRunningPayouts, readOpenBook } from './open-books';
 import { payeeOf } from './payees';
 import { isVisible, present, visibleLines } from './present';
@@ -32,9 +32,7 @@ export async function findPayout(
   const { taken } = await fromRunningPayouts(book, today, (payouts) =>
     payouts.filter((running) => running.id === id && isVisible(running, visible)),
   );
-  const payout =
-    taken[0] ??
-    (await finalPayouts(snapshot).where('id', '=', id).where(hasVisibleLine(visible)).executeTakeFirst());
+  const payout = taken[0] ?? (await finalPayouts(snapshot, visible).where('id', '=', id).executeTakeFirst());
   return { payout: found(payout), book };
 }
 

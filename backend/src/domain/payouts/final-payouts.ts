@@ -8,7 +8,7 @@ import {
 import { type RawBuilder, sql } from 'kysely';
 import { termFields } from '@/domain/ledger/terms';
 import type { Db } from '@/lib/database/connect';
-import { type Visibility, within } from '@/lib/visibility';
+import { EVERY_UNIT, type ProviderVisibility, type Visibility, within } from '@/lib/visibility';
 
 /** A running payout has none of the optional fields. */
 export interface AnyPayout extends Payout {
@@ -31,12 +31,13 @@ export const HAS_STATUS: Record<PayoutStatus, RawBuilder<boolean>> = {
   expected: sql`(payouts.paid_at is null and payouts.amount_due >= 0)`,
 };
 
-export function finalPayouts(db: Db) {
+export function finalPayouts(db: Db, visible: ProviderVisibility) {
   const lines = sql<PayoutLine[]>`(
     select json_agg(json_build_object(
       'branchId', branch_id, ${termFields(ALL_TERMS)}, 'carriedFromDay', carried_from_day) order by branch_id)
     from payout_lines where payout_id = payouts.id)`;
-  return db.selectFrom('payouts').selectAll().select(lines.as('lines'));
+  const payouts = db.selectFrom('payouts').selectAll().select(lines.as('lines'));
+  return visible === EVERY_UNIT ? payouts : payouts.where(hasVisibleLine(visible));
 }
 
 /** A payout is visible when one of its lines is. */

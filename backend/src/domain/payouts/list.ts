@@ -8,7 +8,7 @@ import { pagesOf, type Paging, readCursor, toPage } from '@/lib/database/paging'
 import { inSnapshot } from '@/lib/database/snapshot';
 import { EVERY_UNIT, type ProviderVisibility, type Visibility } from '@/lib/visibility';
 import { Arrivals } from './arrival';
-import { type AnyPayout, finalPayouts, HAS_STATUS, hasVisibleLine, statusOf } from './final-payouts';
+import { type AnyPayout, finalPayouts, HAS_STATUS, statusOf } from './final-payouts';
 import { fromRunningPayouts, readOpenBooks } from './open-books';
 import { isVisible, present } from './present';
 
@@ -106,8 +106,7 @@ function final(
   arrivals: Arrivals,
   after?: [Day, string],
 ): Promise<AnyPayout[]> {
-  let query = finalPayouts(db).where(inPeriod('day', period));
-  if (visible !== EVERY_UNIT) query = query.where(hasVisibleLine(visible));
+  let query = finalPayouts(db, visible).where(inPeriod('day', period));
   if (status) query = query.where(HAS_STATUS[status]);
   if (overdue !== undefined)
     query = query.where(overdue ? arrivals.isOverdue : sql<boolean>`not ${arrivals.isOverdue}`);

@@ -4,6 +4,7 @@ import type { Config } from '@/lib/config';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
 import { refuse } from '@/lib/errors';
+import { EVERY_UNIT } from '@/lib/visibility';
 import { type FileRecord, fileRecords } from './records';
 
 interface Reader {
@@ -49,7 +50,7 @@ export async function linkedFile(
   id: string,
   { session, signature }: { session: string; signature: string },
 ): Promise<FileRecord> {
-  const file = await fileRecords(db)
+  const file = await fileRecords(db, EVERY_UNIT)
     .where('reconFiles.id', '=', id)
     .where('status', '=', 'ready')
     .executeTakeFirst();

@@ -4,7 +4,7 @@ import type { Config } from '@/lib/config';
 import type { Context } from '@/lib/context';
 import { newestFirst, type Paging } from '@/lib/database/paging';
 import { found } from '@/lib/errors';
-import { type Viewer, type Visibility, within } from '@/lib/visibility';
+import type { Viewer, Visibility } from '@/lib/visibility';
 import { signedLink, whyUnavailable } from './links';
 import { fileNameOf, type FileRecord, fileRecords } from './records';
 import { storedPath } from './storage';
@@ -16,7 +16,7 @@ export async function listFiles(
   paging: Paging,
   linksFor: Viewer | undefined,
 ): Promise<Page<ReconFile>> {
-  const files = fileRecords(context.db).where(within(visible, 'reconFiles'));
+  const files = fileRecords(context.db, visible);
   const page = await newestFirst(files, paging, 'reconFiles');
   return {
     ...page,
@@ -30,10 +30,7 @@ export async function readFile(
   viewer: Viewer,
   id: string,
 ): Promise<ReconFile> {
-  const file = await fileRecords(context.db)
-    .where(within(visible, 'reconFiles'))
-    .where('reconFiles.id', '=', id)
-    .executeTakeFirst();
+  const file = await fileRecords(context.db, visible).where('reconFiles.id', '=', id).executeTakeFirst();
   return toReconFile(context, found(file), viewer);
 }
 

@@ -1,7 +1,8 @@
 import type { Db } from '@/lib/database/connect';
+import { type ProviderVisibility, within } from '@/lib/visibility';
 
 /** Each file with its branch's MID and its requester as they are now. */
-export function fileRecords(db: Db) {
+export function fileRecords(db: Db, visible: ProviderVisibility) {
   return db
     .selectFrom('reconFiles')
     .innerJoin('users', 'users.id', 'reconFiles.requestedBy')
@@ -12,7 +13,8 @@ export function fileRecords(db: Db) {
       'users.name as requestedByName',
       'users.active as requesterActive',
       'users.branchId as requesterBranchId',
-    ]);
+    ])
+    .where(within(visible, 'reconFiles'));
 }
 
 export type FileRecord = Awaited<ReturnType<ReturnType<typeof fileRecords>['executeTakeFirstOrThrow']>>;

@@ -6,7 +6,7 @@ import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
 import { refuse } from '@/lib/errors';
 import { randomToken } from '@/lib/secrets';
-import type { Viewer, Visibility } from '@/lib/visibility';
+import { type Viewer, type Visibility, wholeUnit, within } from '@/lib/visibility';
 import { reconFilesJob } from './job';
 import { readFile } from './read';
 
@@ -19,7 +19,7 @@ export async function requestFile(
   const { unitId, branchId } = visible;
   const id = uuid();
   const file = await context.db.transaction().execute(async (trx) => {
-    await requireRoomInQueue(trx, unitId);
+    await requireRoomInQueue(trx, wholeUnit(unitId));
     await trx
       .insertInto('reconFiles')
       .values({
@@ -46,12 +46,12 @@ export async function requestFile(
 }
 
 /** Locks the unit, so that parallel requests count one after another. Payments do not wait for this lock. */
-async function requireRoomInQueue(trx: Db, unitId: string): Promise<void> {
-  await trx.selectFrom('units').select('id').where('id', '=', unitId).forNoKeyUpdate().execute();
+async function requireRoomInQueue(trx: Db, visible: Visibility): Promise<void> {
+  await trx.selectFrom('units').select('id').where('id', '=', visible.unitId).forNoKeyUpdate().execute();
   const queued = await trx
     .selectFrom('reconFiles')
     .select('id')
-    .where('unitId', '=', unitId)
+    .where(within(visible, 'reconFiles'))
     .where('status', '=', 'queued')
     .execute();
   if (queued.length >= MAX_QUEUED_FILES) refuse('too_many_queued_files');

@@ -33,7 +33,9 @@ export function markPayoutPaid(
       paidOnProblem(payment.paidOn, payout.day, today);
     if (problem) throw new Refusal(problem);
     if (!isRepeat) await recordOwnTransfer(change, payout, payment);
-    const paid = await finalPayouts(trx).where('id', '=', id).executeTakeFirstOrThrow();
+    const paid = await finalPayouts(trx, wholeUnit(payout.unitId))
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow();
     return present(paid, await Arrivals.read(trx, today));
   });
 }

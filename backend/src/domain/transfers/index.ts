@@ -1,7 +1,7 @@
 import { matching } from '@/lib/database/filters';
 import type { Feature } from '@/lib/feature';
 import { markPayoutPaid } from './by-hand';
-import { listTransfers, readTransfer } from './merchant-view';
+import { listTransfers, readTransfer, totalTransfers } from './merchant-view';
 import { correctReference, markTransferPaid, markTransferReturned } from './outcomes';
 import { recordResults } from './results';
 import { listRuns, startRun, takeBankFile } from './runs';
@@ -10,6 +10,7 @@ import { BANK_AMOUNT, pageOfTransfers, selectForProvider, withStatus } from './s
 export const transfers: Feature = {
   routes: (route, context) => {
     const { db, clock } = context;
+    route('GET /transfers/totals', ({ visible, query }) => totalTransfers(db, visible, query));
     route('GET /transfers', ({ visible, query }) => listTransfers(db, visible, query));
     route('GET /transfers/:id', ({ visible, params }) => readTransfer(db, visible, params.id, clock.today()));
 

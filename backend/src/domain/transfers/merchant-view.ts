@@ -1,9 +1,9 @@
-import type { Day } from '@merchant-payments/core';
-import type { Page, Transfer, TransferDetail } from '@merchant-payments/core/api';
+import type { Day, TransferStatus } from '@merchant-payments/core';
+import type { CallReply, Page, Transfer, TransferDetail } from '@merchant-payments/core/api';
 import { type RawBuilder, sql } from 'kysely';
 import { LINE_AMOUNT_DUE } from '@/domain/ledger/terms';
 import { Arrivals } from '@/domain/payouts/arrival';
-import { finalPayouts, hasVisibleLine } from '@/domain/payouts/final-payouts';
+import { finalPayouts } from '@/domain/payouts/final-payouts';
 import { present } from '@/domain/payouts/present';
 import { maskAccount } from '@/domain/units/branches';
 import type { Db } from '@/lib/database/connect';
@@ -13,8 +13,11 @@ import { type Visibility, wholeUnit, within } from '@/lib/visibility';
 import {
   BANK_AMOUNT,
   CORRECTED_REFERENCES,
+  HAS_TRANSFER_STATUS,
+  isChosen,
   pageOfTransfers,
   selectTransfers,
+  type TransferChoice,
   type TransferFilter,
   withStatus,
 } from './select';
@@ -47,15 +50,33 @@ function presentTransfer({ bankAccount, ...row }: TransferRow, visible: Visibili
   return { ...withStatus(row), ...account, partOfAggregate };
 }
 
+/** A payout of zero could once be marked paid, and no bank statement shows that. */
+function listedTransfers(db: Db, visible: Visibility): ReturnType<typeof visibleTransfers> {
+  return visibleTransfers(db, visible).where(BANK_AMOUNT, '>', 0);
+}
+
 export async function listTransfers(
   db: Db,
   visible: Visibility,
   filter: TransferFilter,
 ): Promise<Page<Transfer>> {
-  // A payout of zero could once be marked paid, and no bank statement shows that.
-  const real = visibleTransfers(db, visible).where(BANK_AMOUNT, '>', 0);
-  const page = await pageOfTransfers(real, visibleAmount(visible), filter);
+  const page = await pageOfTransfers(listedTransfers(db, visible), visibleAmount(visible), filter);
   return { ...page, items: page.items.map((row) => presentTransfer(row, visible)) };
+}
+
+export function totalTransfers(
+  db: Db,
+  visible: Visibility,
+  choice: TransferChoice,
+): Promise<CallReply<'GET /transfers/totals'>> {
+  const sumOf = (status: TransferStatus): RawBuilder<number> =>
+    sql`coalesce(sum(${visibleAmount(visible)}) filter (where ${HAS_TRANSFER_STATUS[status]}), 0)`;
+  return listedTransfers(db, visible)
+    .clearSelect()
+    .select([sql<number>`count(*)`.as('count'), sumOf('paid').as('paid')])
+    .select([sumOf('in_transit').as('inTransit'), sumOf('returned').as('returned')])
+    .where(isChosen(choice, visibleAmount(visible)))
+    .executeTakeFirstOrThrow();
 }
 
 export function readTransfer(db: Db, visible: Visibility, id: string, today: Day): Promise<TransferDetail> {
@@ -66,13 +87,12 @@ export function readTransfer(db: Db, visible: Visibility, id: string, today: Day
         .where('id', '=', id)
         .executeTakeFirst(),
     );
-    const payouts = await finalPayouts(snapshot)
+    const payouts = await finalPayouts(snapshot, visible)
       .where(
         'id',
         'in',
         snapshot.selectFrom('transferPayouts').select('payoutId').where('transferId', '=', id),
       )
-      .where(hasVisibleLine(visible))
       .orderBy('day')
       .execute();
     const arrivals = await Arrivals.read(snapshot, today);

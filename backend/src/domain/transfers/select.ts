@@ -59,21 +59,32 @@ export async function readForProvider(db: Db, transferId: string): Promise<Provi
   );
 }
 
-export interface TransferFilter extends Paging, OpenPeriod {
+export interface TransferChoice extends OpenPeriod {
   status?: TransferStatus | undefined;
   q?: string | undefined;
 }
 
-/** A page of transfers, the latest day first. `amount` is the one that its reader sees. */
+export type TransferFilter = TransferChoice & Paging;
+
+/** `amount` is the one that its reader sees. */
+export function isChosen(
+  { status, q = '', ...period }: TransferChoice,
+  amount: Expression<number>,
+): RawBuilder<boolean> {
+  const conditions = [inPeriod('day', period)];
+  if (status) conditions.push(HAS_TRANSFER_STATUS[status]);
+  if (q.trim()) conditions.push(isFoundBy(q.trim(), amount));
+  return sql`${sql.join(conditions, sql` and `)}`;
+}
+
+/** A page of transfers, the latest day first. */
 export async function pageOfTransfers<Row extends { id: string; day: Day }>(
   query: SelectQueryBuilder<Tables, 'transfers', Row>,
   amount: Expression<number>,
-  { status, q = '', cursor, limit, ...period }: TransferFilter,
+  { cursor, limit, ...choice }: TransferFilter,
 ): Promise<Page<Row>> {
   const after = readCursor(cursor, z.tuple([day, id]));
-  const conditions: Expression<SqlBool>[] = [inPeriod('day', period)];
-  if (status) conditions.push(HAS_TRANSFER_STATUS[status]);
-  if (q.trim()) conditions.push(isFoundBy(q.trim(), amount));
+  const conditions: Expression<SqlBool>[] = [isChosen(choice, amount)];
   if (after) conditions.push(sql`(day, id) < (${after[0]}::date, ${after[1]}::uuid)`);
   const rows = await query
     .where((where) => where.and(conditions))

@@ -1,4 +1,4 @@
-import type { ChargebackStatus } from '@merchant-payments/core';
+import { type ChargebackStatus, formatNumber } from '@merchant-payments/core';
 import { counted, defineTexts } from '@/lib/texts';
 
 export const chargebackTexts = defineTexts({
@@ -6,6 +6,7 @@ export const chargebackTexts = defineTexts({
     chargeback: 'Chargeback',
     chargebacks: 'Chargebacks',
     subtitle: 'Payments that customers disputed at their bank',
+    sums: (count: number, amount: string) => `${counted(count, 'chargeback', 'chargebacks')} · ${amount}`,
     empty: 'No chargebacks',
     emptyHint: 'If a customer’s bank takes a payment back, it shows here and you get a mail.',
     emptyFiltered: 'No chargebacks match',
@@ -74,6 +75,7 @@ export const chargebackTexts = defineTexts({
     chargeback: 'Đòi bồi hoàn',
     chargebacks: 'Đòi bồi hoàn',
     subtitle: 'Các giao dịch bị khách khiếu nại tại ngân hàng (chargeback)',
+    sums: (count, amount) => `${formatNumber(count, 'vi')} khoản đòi bồi hoàn · ${amount}`,
     empty: 'Không có khoản đòi bồi hoàn nào',
     emptyHint:
       'Khi ngân hàng của khách thu hồi một giao dịch, khoản đó sẽ hiện ở đây và bạn nhận được email.',

@@ -1,10 +1,11 @@
-import type { TransferStatus } from '@merchant-payments/core';
-import { defineTexts } from '@/lib/texts';
+import { formatNumber, type TransferStatus } from '@merchant-payments/core';
+import { counted, defineTexts } from '@/lib/texts';
 
 export const transferTexts = defineTexts({
   en: {
     title: 'Bank transfers',
     subtitle: 'As your bank statement shows them',
+    count: (count: number) => counted(count, 'transfer', 'transfers'),
     search: 'Reference, memo or amount',
     transfer: 'Bank transfer',
     statuses: { in_transit: 'In transit', paid: 'Paid', returned: 'Returned' } satisfies Record<
@@ -38,6 +39,7 @@ export const transferTexts = defineTexts({
   vi: {
     title: 'Lệnh chuyển khoản',
     subtitle: 'Đúng như trên sao kê ngân hàng của bạn',
+    count: (count) => `${formatNumber(count, 'vi')} lần chuyển khoản`,
     search: 'Mã tham chiếu, nội dung, số tiền',
     transfer: 'Lệnh chuyển khoản',
     statuses: { in_transit: 'Đang chuyển', paid: 'Đã nhận', returned: 'Bị trả lại' },

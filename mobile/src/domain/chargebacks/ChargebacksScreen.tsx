@@ -6,8 +6,9 @@ import { chargebackTexts } from '@/constants/texts/chargebacks';
 import { termTexts } from '@/constants/texts/terms';
 import { RefundTabs } from '@/domain/refunds/RefundTabs';
 import { useAddress } from '@/lib/address';
-import { usePagedCall } from '@/lib/api/hooks';
+import { useCall, usePagedCall } from '@/lib/api/hooks';
 import { choiceIn, optionsOf, periodIn } from '@/lib/filters';
+import { useFormat } from '@/lib/format';
 import { useSelection } from '@/lib/selection';
 import { useTexts } from '@/lib/texts';
 import { useChargebackColumns, useChargebackRow } from './chargeback-rows';
@@ -16,6 +17,7 @@ import { ChargebackPane } from './ChargebackPane';
 export default function ChargebacksScreen(): ReactElement {
   const t = useTexts(chargebackTexts);
   const terms = useTexts(termTexts);
+  const format = useFormat();
   const [params] = useAddress();
   const selection = useSelection();
   const query = {
@@ -24,10 +26,12 @@ export default function ChargebacksScreen(): ReactElement {
     status: choiceIn(params.status, CHARGEBACK_STATUSES),
   };
   const list = usePagedCall('GET /chargebacks', { query });
+  const sums = useCall('GET /chargebacks/totals', { query }).data;
+  const subtitle = sums?.count ? t.sums(sums.count, format.money(sums.amount)) : t.subtitle;
   const isFiltered = Object.values(query).some(Boolean);
   return (
     <ListDetail selection={selection} detail={(id) => <ChargebackPane id={id} />}>
-      <Screen fixed title={t.chargebacks} subtitle={t.subtitle} query={list}>
+      <Screen fixed title={t.chargebacks} subtitle={subtitle} query={list}>
         <RefundTabs current="chargebacks" />
         <FilterBar
           filters={[
