@@ -132,7 +132,7 @@ describe('a paid day, a held day, and the day that takes up its balance', () => 
     const page = await open(`/payouts/${held.id}`, { as: merchant.admin });
     await see(page, 'deductions of 300,000 ₫ are more than the 0 ₫ that came in');
     await screenshot(page, 'payout-held');
-    await page.getByRole('link', { name: 'Taken up by the payout of' }).click();
+    await page.getByRole('link', { name: 'Carried into the payout of' }).click();
     await expectLines(page, 'payout-sum', [
       'Gross 1,100,000 ₫',
       'Fees −24,200 ₫',

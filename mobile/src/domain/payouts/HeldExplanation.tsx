@@ -36,7 +36,7 @@ export function HeldExplanation({ payout }: Props): ReactElement {
           {payout.carriedTo.map(({ id, periodDate, branchId, amount }) => (
             <SumLine
               key={branchId}
-              label={t.takenUpBy(format.shortDay(periodDate))}
+              label={t.carriedInto(format.shortDay(periodDate))}
               note={payout.lines.length > 1 ? branchName(branchId) : undefined}
               amount={amount}
               to={linkTo(id)}
