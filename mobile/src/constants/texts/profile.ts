@@ -4,6 +4,8 @@ export const profileTexts = defineTexts({
   en: {
     subtitle: 'Your account, and how it is protected',
     unit: 'Unit',
+    guide: 'User guide',
+    guideHint: 'In Vietnamese, with pictures',
 
     security: 'Security',
     changePassword: 'Change password',
@@ -46,6 +48,8 @@ export const profileTexts = defineTexts({
   vi: {
     subtitle: 'Thông tin và bảo mật tài khoản của bạn',
     unit: 'Đơn vị',
+    guide: 'Hướng dẫn sử dụng',
+    guideHint: 'Cách làm từng việc, có hình minh họa',
 
     security: 'Bảo mật',
     changePassword: 'Đổi mật khẩu',
