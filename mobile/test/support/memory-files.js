@@ -1,10 +1,16 @@
+import { PathUtilities } from '../../../node_modules/expo-file-system/src/pathUtilities';
+
+/** What java.net.URI, which Android's half of the library uses, refuses in a path. */
+const ILLEGAL = /[ "<>[\\\]^`{|}]/;
+
 /** The part of expo-file-system that the app uses. `files` holds the address of each file on the phone. */
 export const files = new Set();
 export const Paths = { cache: { uri: 'file:///cache' } };
 
 class Entry {
-  constructor(parent, name) {
-    this.uri = name ? `${parent.uri}/${name}` : parent;
+  constructor(...parts) {
+    this.uri = PathUtilities.join(...parts);
+    if (ILLEGAL.test(this.uri)) throw new Error(`Illegal character in path: ${this.uri}`);
   }
 }
 
