@@ -13,7 +13,7 @@ const SUGGESTIONS: Record<DiscrepancyCause, Suggestion> = {
   settled_repeatedly: {
     action: null,
     advice:
-      'Ask the bank to give the extra charge back. Its row ends this. If the extra row is a returned refund or a won chargeback, record that instead.',
+      'Ask the bank to give the extra charge back. The discrepancy ends when a bank file lists that. If the extra row is a returned refund or a won chargeback, record that instead.',
   },
   refund_uncharged: {
     action: null,
@@ -90,7 +90,11 @@ export function suggestionFor(
   if (transactionId === null) return SUGGESTIONS[cause === 'unknown_payment' ? cause : 'unknown_refund'];
   if (cause !== 'charged_at_bank') return SUGGESTIONS[cause];
   if (isReversalOrdered)
-    return { action: null, advice: 'A reversal is ordered. Its row ends this; if none comes, ask the bank.' };
+    return {
+      action: null,
+      advice:
+        'A reversal is ordered. The discrepancy ends when a bank file lists it. If none does, ask the bank.',
+    };
   if (amountAtStake !== bankAmount)
     return { action: 'reverse', advice: 'The bank gave back only a part. Order a reversal for the rest.' };
   return SUGGESTIONS[cause];

@@ -85,7 +85,7 @@ const HEADLINES: Record<PayeeChange, (mid: string) => [vi: string, en: string]> 
     `The bank account of ${mid} was changed`,
   ],
   head_office_changed: (mid) => [
-    `${mid} nay là trụ sở chính, nơi nhận các khoản quyết toán gộp`,
+    `${mid} nay là trụ sở chính, nơi nhận các kỳ quyết toán gộp`,
     `${mid} is now the head office, which aggregate payouts go to`,
   ],
 };

@@ -106,8 +106,8 @@ export const chargebackTexts = defineTexts({
     reason: 'Lý do khiếu nại',
     fee: 'Phí đòi bồi hoàn',
     order: (id) => `Đơn ${id}`,
-    takenHint: (amount) => `${amount} đã được trừ vào khoản quyết toán này.`,
-    wonHint: (amount) => `${amount} đã được cộng lại trong khoản quyết toán này.`,
+    takenHint: (amount) => `${amount} đã được trừ vào kỳ quyết toán này.`,
+    wonHint: (amount) => `${amount} đã được cộng lại trong kỳ quyết toán này.`,
     othersAnswer: 'Quản trị viên hoặc kế toán có thể phản hồi.',
 
     refunded: (amount) => `Đơn vị đã hoàn ${amount} cho giao dịch này`,

@@ -34,7 +34,7 @@ export const correctionTexts = defineTexts({
     unmoved: 'What you are paid does not change.',
     reportsOnly: 'It is from before payouts began here, so only the reports change.',
     notBookedYet: 'Payments are still being repriced. The difference joins a payout at the end.',
-    restatedSince: 'This payout holds it as it was first reported.',
+    restatedSince: 'This payout keeps the figures that were first reported.',
 
     repricing: 'Repricing',
     repricings: 'Repricings',
@@ -80,12 +80,12 @@ export const correctionTexts = defineTexts({
     price: 'Mức phí',
     vat: 'Thuế GTGT trong phí',
     difference: 'Chênh lệch thực nhận',
-    added: 'Phần chênh lệch được cộng vào khoản quyết toán này.',
-    taken: 'Phần chênh lệch được trừ vào khoản quyết toán này.',
+    added: 'Phần chênh lệch được cộng vào kỳ quyết toán này.',
+    taken: 'Phần chênh lệch được trừ vào kỳ quyết toán này.',
     unmoved: 'Số tiền đơn vị nhận không thay đổi.',
     reportsOnly: 'Giao dịch có trước khi bắt đầu quyết toán tại đây nên chỉ báo cáo thay đổi.',
     notBookedYet: 'Các giao dịch vẫn đang được tính lại phí. Phần chênh lệch sẽ vào quyết toán khi hoàn tất.',
-    restatedSince: 'Khoản quyết toán này giữ số liệu được báo ban đầu.',
+    restatedSince: 'Kỳ quyết toán này giữ số liệu được báo ban đầu.',
 
     repricing: 'Tính lại phí',
     repricings: 'Các lần tính lại phí',
@@ -102,7 +102,7 @@ export const correctionTexts = defineTexts({
     returned: 'Bị trả lại',
     returnedBecause: (reason) => `Bị trả lại: ${reason}`,
     returnedMeaning:
-      'Ngân hàng của khách đã trả lại khoản hoàn này nên khách chưa nhận được tiền. Số tiền đã được cộng lại vào khoản quyết toán và có thể hoàn lại lần nữa.',
-    returnedHint: 'Khoản hoàn được cộng lại cho đơn vị trong khoản quyết toán này.',
+      'Ngân hàng của khách đã trả lại khoản hoàn này nên khách chưa nhận được tiền. Số tiền đã được cộng lại vào kỳ quyết toán và có thể hoàn lại lần nữa.',
+    returnedHint: 'Khoản hoàn được cộng lại cho đơn vị trong kỳ quyết toán này.',
   },
 });

@@ -8,9 +8,9 @@ export const discrepancyTexts = defineTexts({
     causes: WORDS.en.discrepancyCauses,
     endings: {
       bank_agrees: 'The bank now agrees with our record.',
-      corrected: 'The provider put our record right.',
+      corrected: 'The provider corrected our record.',
       file_withdrawn: 'The bank file that raised it was withdrawn.',
-      facts_changed: 'The records changed, so it no longer holds as it was raised.',
+      facts_changed: 'The records have changed since this discrepancy was found, so it no longer applies.',
     } satisfies Record<Ending, string>,
     remedies: {
       correction: 'The payment was corrected',

@@ -9,7 +9,7 @@ interface Explanation {
 const EN_CAUSES: Record<DiscrepancyCause, Explanation> = {
   amount_differs: {
     meaning: 'The bank settled a different amount from the one we captured.',
-    next: 'Compare both with the order’s receipt, and tell the provider which is right. Their correction ends this.',
+    next: 'Compare both with the order’s receipt, and tell the provider which is right. Their correction closes this discrepancy.',
   },
   settled_repeatedly: {
     meaning: 'The bank lists this payment more than once, so the customer may have been charged again.',
@@ -29,8 +29,8 @@ const EN_CAUSES: Record<DiscrepancyCause, Explanation> = {
     next: 'Ask the provider to reverse the charge, and let the customer know that the money is on its way back.',
   },
   gateway_conflict: {
-    meaning: 'The gateway later reported the opposite outcome. The first one stands.',
-    next: 'The bank’s file for that day usually settles it. If a customer is waiting, ask the provider now.',
+    meaning: 'The gateway later reported the opposite outcome. The first outcome still applies.',
+    next: 'The bank’s file for that day usually shows which is right. If a customer is waiting, ask the provider now.',
   },
   payment_not_listed: {
     meaning: 'We captured this payment, but the bank’s file for that day does not list it.',
