@@ -196,7 +196,7 @@ test('refunds are searched, and totalled and filtered by requester', async () =>
   await screenshot(page, 'refunds-by-requester');
   await text(detailPane(page), 'Thu ngân').click();
   await see(page, '2 refunds · 70,000 ₫ refunded');
-  await page.getByPlaceholder('Order, reference or amount').fill('don tet');
+  await page.getByPlaceholder('Order, card, amount').fill('don tet');
   await see(page, '1 refund · 30,000 ₫ refunded');
   await screenshot(page, 'refunds-search');
   await page.goto(`/refunds?q=${bankRef.slice(1)}`);

@@ -21,7 +21,7 @@ export const serve = new Command('serve')
     await server.listen();
   });
 
-const JOB_NAMES = 'auto-cancel, bank-calls, close-day, auto-check or recon-files';
+const JOB_NAMES = 'auto-cancel, bank-calls, close-day, auto-check, pack-search or recon-files';
 
 export const jobs = group(
   'jobs',

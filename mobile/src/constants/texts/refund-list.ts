@@ -4,7 +4,7 @@ import { counted, defineTexts } from '@/lib/texts';
 export const refundListTexts = defineTexts({
   en: {
     subtitle: 'Where each refund’s money is',
-    search: 'Order, reference or amount',
+    search: 'Order, card, amount',
     open: 'In progress',
     count: (count: number) => counted(count, 'refund', 'refunds'),
     refunded: (amount: string) => `${amount} refunded`,
@@ -21,7 +21,7 @@ export const refundListTexts = defineTexts({
   },
   vi: {
     subtitle: 'Theo dõi từng khoản hoàn tiền',
-    search: 'Mã đơn, mã GD hoặc số tiền',
+    search: 'Mã đơn, thẻ, số tiền',
     open: 'Đang xử lý',
     count: (count) => `${formatNumber(count, 'vi')} khoản hoàn`,
     refunded: (amount) => `đã hoàn ${amount}`,

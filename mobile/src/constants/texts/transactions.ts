@@ -4,7 +4,7 @@ import { defineTexts } from '@/lib/texts';
 export const transactionTexts = defineTexts({
   en: {
     subtitle: 'Newest first, in Vietnam time',
-    search: 'Order ID, reference or last 4',
+    search: 'Order, card, amount',
     sort: 'Sort',
     exactFirst: 'Best match first',
     notInGross: 'Not paid',
@@ -87,7 +87,7 @@ export const transactionTexts = defineTexts({
   },
   vi: {
     subtitle: 'Mới nhất trước, theo giờ Việt Nam',
-    search: 'Mã đơn, mã GD hoặc 4 số cuối',
+    search: 'Mã đơn, thẻ, số tiền',
     sort: 'Sắp xếp',
     exactFirst: 'Khớp nhất trước',
     notInGross: 'Chưa thu',
