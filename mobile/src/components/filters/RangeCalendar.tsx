@@ -70,6 +70,7 @@ const arrow = {
   alignItems: 'center',
   justifyContent: 'center',
 } as const;
+const selector = { minWidth: size.touch, minHeight: size.touch, justifyContent: 'center' } as const;
 const calendar = StyleSheet.create({
   day_label: label,
   month_label: label,
@@ -77,6 +78,8 @@ const calendar = StyleSheet.create({
   month_selector_label: { ...label, fontFamily: fonts.bold, fontSize: 18, textTransform: 'capitalize' },
   year_selector_label: { ...label, fontFamily: fonts.bold, fontSize: 18 },
   weekday_label: { ...label, fontSize: 14, color: colors.grey },
+  month_selector: selector,
+  year_selector: selector,
   button_prev: arrow,
   button_next: arrow,
   today: { borderWidth: 1, borderColor: colors.leaf, borderRadius: radius.button },
