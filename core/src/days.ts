@@ -28,6 +28,11 @@ export function dayOf(instant: Date | string | number): Day {
   return shiftedToVietnam(instant).slice(0, 10);
 }
 
+/** 01/03/2027, or of a month 03/2027, in either language. */
+export function writtenDay(day: string): string {
+  return day.split('-').reverse().join('/');
+}
+
 export function dayStart(day: Day): Date {
   return new Date(Date.parse(day) - VIETNAM_OFFSET_MS);
 }

@@ -1,10 +1,10 @@
 import {
   type ActivityAction,
-  type Day,
   DAY_MS,
   formatMoney,
   type Language,
   mayAnswerChargebacks,
+  writtenDay,
 } from '@merchant-payments/core';
 import type { Chargeback } from '@merchant-payments/core/api';
 import { recordActivity } from '@/domain/accounts/activity';
@@ -49,13 +49,11 @@ export async function mailResponders(
   for (const { email } of responders) await queueMail(context, trx, email, mail);
 }
 
-const dayFirst = (day: Day): string => day.split('-').reverse().join('/');
-
 function wordsOf(news: News, chargeback: Chargeback, language: Language): { subject: string; text: string } {
   const { gatewayRef, reason, status } = chargeback;
   const money = (amount: number): string => formatMoney(amount, language);
   const [amount, fee, refunded] = [chargeback.amount, chargeback.fee, chargeback.refundedAmount].map(money);
-  const deadline = dayFirst(chargeback.respondBy);
+  const deadline = writtenDay(chargeback.respondBy);
   const t = {
     en: {
       subjects: {

@@ -1,4 +1,10 @@
-import { type ActivityAction, DAY_MS, periodOfMonth, type RemarkKind } from '@merchant-payments/core';
+import {
+  type ActivityAction,
+  DAY_MS,
+  periodOfMonth,
+  type RemarkKind,
+  writtenDay,
+} from '@merchant-payments/core';
 import type { StatementDetail } from '@merchant-payments/core/api';
 import { v7 as uuid } from 'uuid';
 import { recordActivity } from '@/domain/accounts/activity';
@@ -92,7 +98,7 @@ async function record(
 }
 
 function replyMail({ config }: Context, { id, month }: StatementDetail): Mail {
-  const written = month.split('-').reverse().join('/');
+  const written = writtenDay(month);
   const vi = `Nhà cung cấp đã trả lời về biên bản đối soát tháng ${written}`;
   const en = `The provider has replied about the statement for ${written}`;
   return {

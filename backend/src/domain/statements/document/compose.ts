@@ -6,11 +6,12 @@ import {
   type Language,
   periodOfMonth,
   withSignOf,
+  writtenDay,
 } from '@merchant-payments/core';
 import type { StatementContents } from '@merchant-payments/core/api';
 import { amountInWords } from './amount-in-words';
 import { appendicesOf } from './appendices';
-import { type Line, type StatementDocument, writtenDay, writtenTime } from './document';
+import { type Line, type StatementDocument, writtenTime } from './document';
 import { DOCUMENT_TEXTS, type DocumentTexts } from './texts';
 
 /** To be filled in by hand. */

@@ -1,4 +1,4 @@
-import { type Language, vietnamTime } from '@merchant-payments/core';
+import { type Language, vietnamTime, writtenDay } from '@merchant-payments/core';
 
 /** A number is whole VND. */
 export type Value = string | number | null;
@@ -53,11 +53,6 @@ export interface StatementDocument {
   appendices: Appendix[];
   /** Beside the number of each page. */
   footer: string;
-}
-
-/** 01/03/2027, in either language. */
-export function writtenDay(day: string): string {
-  return day.split('-').reverse().join('/');
 }
 
 /** 00:30 01/03/2027 */

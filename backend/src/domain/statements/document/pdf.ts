@@ -1,15 +1,8 @@
 import { createRequire } from 'node:module';
-import { formatNumber, type Language } from '@merchant-payments/core';
+import { formatNumber, type Language, writtenDay } from '@merchant-payments/core';
 import pdfmake from 'pdfmake';
 import type { Content, ContentText, CustomTableLayout, TableCell, TFontDictionary } from 'pdfmake/interfaces';
-import {
-  type Appendix,
-  type Line,
-  type StatementDocument,
-  type TableColumn,
-  type Value,
-  writtenDay,
-} from './document';
+import { type Appendix, type Line, type StatementDocument, type TableColumn, type Value } from './document';
 
 // The Roboto that comes in pdfmake's package has every Vietnamese letter, the dong sign and digits of one width.
 const FONTS = createRequire(import.meta.url)('pdfmake/fonts/Roboto.js') as TFontDictionary;
