@@ -4,6 +4,7 @@ import {
   dayOf,
   HOUR_MS,
   isCaptured,
+  lastDays,
   METHODS,
   parseAmount,
   STATUS_FILTERS,
@@ -288,6 +289,10 @@ describe('over crowded days, quiet days and a gap of years', () => {
       { method: 'qr' },
       { status: 'partially_refunded' },
     ];
+    const lastYear = lastDays(366, sandbox.today);
+    const sorted = ['largest', 'smallest'].flatMap((sort) =>
+      [{}, { q: 'a' }].map((rest) => [{ ...lastYear, sort }, rest]),
+    );
     await fc.assert(
       fc.asyncProperty(period, others, async (days, rest) => {
         const filters = { ...days, ...rest };
@@ -303,7 +308,7 @@ describe('over crowded days, quiet days and a gap of years', () => {
         });
         expect([null, sumOf('amount', false)]).toContain(sums.notTaken);
       }),
-      { seed: 3, numRuns: 90, examples: alone.map((filter) => [{}, filter]) },
+      { seed: 3, numRuns: 90, examples: [...alone.map((filter) => [{}, filter]), ...sorted] },
     );
   });
 });

@@ -9,6 +9,7 @@ import { among, type Selection } from './selection';
 export interface Found {
   id: string;
   createdAt: string;
+  amount: number;
   isExact: boolean;
 }
 
@@ -72,7 +73,7 @@ async function newest(
   // Sorting what is in order already would first read all of it.
   const order = candidates.isOrdered ? sql`` : sql`order by created_at desc, id desc`;
   const { rows } = await sql<Found>`
-    select id, created_at, ${isExact} as is_exact from ${among(selection, candidates)} and ${isOnPage}
+    select id, created_at, amount, ${isExact} as is_exact from ${among(selection, candidates)} and ${isOnPage}
     ${order} limit ${opaque(count, 'integer')}`.execute(db);
   return rows;
 }

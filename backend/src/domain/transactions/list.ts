@@ -1,4 +1,6 @@
-import type { Page, Transaction, TransactionFilters } from '@merchant-payments/core/api';
+import { MAX_PAYMENT_AMOUNT } from '@merchant-payments/core';
+import { id, type Page, time, type Transaction, type TransactionFilters } from '@merchant-payments/core/api';
+import { z } from 'zod';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
 import { exactnessTimeAndId, type Paging, readCursor, timeAndId, toPage } from '@/lib/database/paging';
@@ -10,13 +12,15 @@ import { matchesOf } from './search/matches';
 import { readTransactions } from './select';
 import { selectionOf } from './selection';
 
+const amountTimeAndId = z.tuple([z.coerce.number().int().min(1).max(MAX_PAYMENT_AMOUNT), time, id]);
+
 export async function listTransactions(
   { db, preparedDb }: Context,
   visible: Visibility,
   { cursor, limit, ...filters }: TransactionFilters & Paging,
 ): Promise<Page<Transaction>> {
   const page = await findPage(db, visible, filters, { cursor, limit });
-  const ids = page.items.map(({ id }) => id);
+  const ids = page.items.map((payment) => payment.id);
   const rows = await readTransactions(preparedDb, visible, ids);
   return { ...page, items: rows.sort((one, other) => ids.indexOf(one.id) - ids.indexOf(other.id)) };
 }
@@ -29,7 +33,9 @@ async function findPage(
 ): Promise<Page<{ id: string }>> {
   const { q, sort = 'newest' } = filters;
   if (sort !== 'newest') {
-    const found = await findByAmount(db, visible, filters, sort, { cursor, limit });
+    const key = readCursor(cursor, amountTimeAndId);
+    const after = key && { amount: key[0], createdAt: key[1], id: key[2] };
+    const found = await findByAmount(db, visible, filters, { sort, after, count: limit + 1 });
     return toPage(found, limit, (row) => [String(row.amount), row.createdAt, row.id]);
   }
   const selection = selectionOf(visible, filters);

@@ -18,16 +18,23 @@ import { SheetChip } from './SheetChip';
 
 /** Each reads and writes the screen's address. */
 export type Filter =
-  /** `from` and `to`. Without `defaultDays` it is optional. */
-  | { kind: 'period'; defaultDays?: number }
+  /** `from` and `to`. Without `defaultDays` it is optional. With `neededBy`, that parameter has made it required, and is cleared with it. */
+  | { kind: 'period'; defaultDays?: number; neededBy?: string }
   /** `scope`. */
   | { kind: 'scope' }
   /** `min` and `max`. */
   | { kind: 'amount' }
   /** `fromTime` and `toTime`. */
   | { kind: 'hours' }
-  /** `allLabel` names the choice that leaves the parameter out. */
-  | { kind: 'choice'; param: string; label: string; options: readonly Option[]; allLabel?: string };
+  /** `allLabel` names the choice that leaves the parameter out, and then the chip too, unless it is `terse`. */
+  | {
+      kind: 'choice';
+      param: string;
+      label: string;
+      options: readonly Option[];
+      allLabel?: string;
+      terse?: boolean;
+    };
 
 export interface FilterControl {
   /** Its value in words, while it is set. */
@@ -45,8 +52,8 @@ export function useFilterControls(filters: readonly Filter[]): FilterControl[] {
   const amountSummary = useAmountSummary();
   const [params, change] = useAddress();
 
-  const period = (defaultDays?: number): FilterControl => {
-    const set = periodIn(params);
+  const period = ({ defaultDays, neededBy }: Extract<Filter, { kind: 'period' }>): FilterControl => {
+    const set = periodIn(params, neededBy ? defaultDays : undefined);
     const props = {
       value: periodIn(params, defaultDays),
       optional: defaultDays === undefined,
@@ -56,7 +63,7 @@ export function useFilterControls(filters: readonly Filter[]): FilterControl[] {
     };
     return {
       summary: set && format.period(set),
-      cleared: NO_PERIOD,
+      cleared: neededBy ? { ...NO_PERIOD, [neededBy]: undefined } : NO_PERIOD,
       chip: <PeriodPicker {...props} />,
       field: <PeriodField {...props} />,
     };
@@ -77,6 +84,7 @@ export function useFilterControls(filters: readonly Filter[]): FilterControl[] {
     label,
     options,
     allLabel,
+    terse,
   }: Extract<Filter, { kind: 'choice' }>): FilterControl => {
     const chosen = options.find((option) => option.value === params[param]);
     const props = {
@@ -88,7 +96,12 @@ export function useFilterControls(filters: readonly Filter[]): FilterControl[] {
       summary: chosen?.label,
       cleared: { [param]: undefined },
       chip: (
-        <MenuChip {...props} name={label} label={chosen?.label ?? allLabel ?? label} selected={!!chosen} />
+        <MenuChip
+          {...props}
+          name={label}
+          label={chosen?.label ?? (terse ? label : (allLabel ?? label))}
+          selected={!!chosen}
+        />
       ),
       field: (
         <Labelled label={label}>
@@ -99,7 +112,7 @@ export function useFilterControls(filters: readonly Filter[]): FilterControl[] {
   };
 
   return filters.map((filter) => {
-    if (filter.kind === 'period') return period(filter.defaultDays);
+    if (filter.kind === 'period') return period(filter);
     if (filter.kind === 'scope') return scope();
     if (filter.kind === 'choice') return choice(filter);
     if (filter.kind === 'hours')

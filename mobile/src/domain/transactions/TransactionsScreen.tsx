@@ -56,7 +56,7 @@ export default function TransactionsScreen(): ReactElement {
           search={t.search}
           action={exportAction}
           filters={[
-            { kind: 'period', defaultDays: defaultDaysOf(params) },
+            { kind: 'period', defaultDays: defaultDaysOf(params), neededBy: query.sort && 'sort' },
             { kind: 'scope' },
             { kind: 'choice', param: 'method', label: terms.method, options: optionsOf(terms.methods) },
             { kind: 'choice', param: 'status', label: terms.status, options: statuses },
@@ -67,6 +67,7 @@ export default function TransactionsScreen(): ReactElement {
               param: 'sort',
               label: t.sort,
               options: orders,
+              terse: true,
               allLabel: query.q ? t.exactFirst : sorts.newest,
             },
           ]}

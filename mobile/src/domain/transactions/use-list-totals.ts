@@ -16,7 +16,8 @@ function useSumsOf({ sort: _, ...query }: ListQuery, enabled = true): string | u
   const sums = useShownData(useCall('GET /transactions/totals', { query }, { enabled }))?.sums;
   if (sums === null) return t.tooManyToAdd(format.number(MAX_SUMMED_WITHOUT_PERIOD));
   if (!sums?.count) return undefined;
-  const figure = (name: string, amount: number): string => `${name}\u00a0${format.money(amount)}`;
+  const figure = (name: string, amount: number): string =>
+    `${name} ${format.money(amount)}`.replaceAll(' ', '\u00a0');
   const taken =
     sums.gross > 0 || !sums.notTaken ? [figure(terms.gross, sums.gross), figure(terms.fees, sums.fees)] : [];
   const notTaken = sums.notTaken ? [figure(t.notInGross, sums.notTaken)] : [];

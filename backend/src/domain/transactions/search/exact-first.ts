@@ -4,7 +4,9 @@ import { findNewest, type Found } from '../find';
 import { narrowed } from '../selection';
 import type { Match, Matches } from './matches';
 
-function placeOf({ isExact, createdAt, id }: Found): string {
+type Place = Omit<Found, 'amount'>;
+
+function placeOf({ isExact, createdAt, id }: Place): string {
   return `${Number(isExact)} ${createdAt} ${id}`;
 }
 
@@ -12,10 +14,10 @@ function placeOf({ isExact, createdAt, id }: Found): string {
 export async function findExactFirst(
   db: Db,
   { parts, wholes, figures, isExact }: Matches,
-  after: Found | undefined,
+  after: Place | undefined,
   count: number,
 ): Promise<Found[]> {
-  const find = async (matches: Pick<Match, 'selection'>[], from?: Found): Promise<Found[]> => {
+  const find = async (matches: Pick<Match, 'selection'>[], from?: Place): Promise<Found[]> => {
     const pages = matches.map(({ selection }) => findNewest(db, selection, { after: from, count, isExact }));
     return (await Promise.all(pages)).flat();
   };
