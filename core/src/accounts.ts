@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './days';
+import type { Role } from './roles';
 
 export const MAX_FAILED_ATTEMPTS = 5;
 /** Both the window in which failures count and the length of the lock. */
@@ -9,6 +10,10 @@ export const ACCESS_TOKEN_MS = HOUR_MS;
 /** A spent refresh token still works this long, for a lost reply or a second tab. */
 export const REFRESH_GRACE_MS = 30_000;
 
+/** A sensitive change needs the password to have been entered this recently, in the same session. */
+export const RECENT_PASSWORD_MS = 5 * MINUTE_MS;
+
+export const MAX_RESET_MAILS_AN_HOUR = 5;
 export const LINK_LIFETIME_MS = { invitation: 7 * DAY_MS, reset: HOUR_MS };
 export type LinkPurpose = keyof typeof LINK_LIFETIME_MS;
 
@@ -31,7 +36,16 @@ export function passwordLengthProblem(password: string): 'too_short' | 'too_long
 
 /** What the activity log records, by the group that its screen filters on. */
 export const ACTIVITY_GROUPS = {
-  sign_ins: ['signed_in', 'sign_in_failed', 'confirmation_failed', 'locked', 'signed_out', 'session_revoked'],
+  sign_ins: [
+    'signed_in',
+    'signed_in_with_recovery_code',
+    'sign_in_failed',
+    'confirmation_failed',
+    'locked',
+    'signed_out',
+    'device_signed_out',
+    'session_revoked',
+  ],
   refunds: [
     'refund_requested',
     'approval_requested',
@@ -62,6 +76,9 @@ export const ACTIVITY_GROUPS = {
     'two_step_enabled',
     'two_step_disabled',
     'two_step_reset',
+    'recovery_codes_replaced',
+    'two_step_required',
+    'two_step_made_optional',
   ],
   settings: ['payout_mode_changed', 'branch_changed', 'bank_account_changed', 'head_office_changed'],
   reconciliation: [
@@ -74,6 +91,13 @@ export const ACTIVITY_GROUPS = {
 } as const;
 export type ActivityGroup = keyof typeof ACTIVITY_GROUPS;
 export type ActivityAction = (typeof ACTIVITY_GROUPS)[ActivityGroup][number];
+
+const MONEY_GROUPS = ['refunds', 'corrections', 'chargebacks', 'settings', 'reconciliation'] as const;
+
+/** An admin reads the whole log, and an accountant what it says of money. */
+export function activityGroupsOf(role: Role): readonly ActivityGroup[] {
+  return role === 'hq_admin' ? (Object.keys(ACTIVITY_GROUPS) as ActivityGroup[]) : MONEY_GROUPS;
+}
 
 /** Enough for a form to catch a slip. The server has the last word. */
 export function looksLikeEmail(text: string): boolean {

@@ -26,10 +26,14 @@ export interface MenuItem {
 
 export const MAX_PINNED = 6;
 
-const ADMIN_ONLY: readonly MenuKey[] = ['branches', 'users', 'activity'];
+const CLOSED_TO: Record<Role, readonly MenuKey[]> = {
+  hq_admin: [],
+  accountant: ['branches', 'users'],
+  branch_user: ['branches', 'users', 'activity'],
+};
 
 export function menuKeysOf(role: Role): MenuKey[] {
-  return MENU_KEYS.filter((key) => role === 'hq_admin' || !ADMIN_ONLY.includes(key));
+  return MENU_KEYS.filter((key) => !CLOSED_TO[role].includes(key));
 }
 
 /** The saved items that the role has, then the rest of the role's items. */

@@ -11,5 +11,6 @@ export type Events = EventEmitter<{
   accessEnded: [{ userId: string; sessionId?: string }];
   refundSettled: [SettledRefund];
   chatMessageSent: [ChatMessage];
+  mailBounced: [recipient: string];
   jobFailed: [jobName: string];
 }>;

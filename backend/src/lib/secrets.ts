@@ -1,6 +1,7 @@
 import { createCipheriv, createDecipheriv, createHash, randomBytes, randomUUID } from 'node:crypto';
 import { existsSync, linkSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { expected } from '@merchant-payments/core';
 import { type Context, perServer } from './context';
 
 const CIPHER = 'aes-256-gcm';
@@ -44,9 +45,12 @@ export function seal(context: Context, text: string): string {
 }
 
 export function unseal(context: Context, sealed: string): string {
-  const [nonce, tag, encrypted] = sealed.split('.').map((part) => Buffer.from(part, 'base64url'));
-  const decipher = createDecipheriv(CIPHER, sealingKey(context), nonce!, { authTagLength: 16 }).setAuthTag(
-    tag!,
+  const parts = sealed.split('.');
+  const part = (index: number): Buffer =>
+    Buffer.from(expected(parts[index], 'three parts in a sealed text'), 'base64url');
+  const [nonce, tag, encrypted] = [part(0), part(1), part(2)];
+  const decipher = createDecipheriv(CIPHER, sealingKey(context), nonce, { authTagLength: 16 }).setAuthTag(
+    tag,
   );
-  return Buffer.concat([decipher.update(encrypted!), decipher.final()]).toString();
+  return Buffer.concat([decipher.update(encrypted), decipher.final()]).toString();
 }

@@ -6,6 +6,8 @@ import { found } from './errors';
 /** A signed-in user, as of this request. */
 export interface Viewer extends User {
   sessionId: string;
+  /** When the password was last entered in this session. */
+  passwordEnteredAt: string;
 }
 
 declare const decidedHere: unique symbol;

@@ -18,6 +18,7 @@ import cases from './017-cases';
 import transfers from './018-transfers';
 import statements from './019-statements';
 import finding from './021-finding';
+import accountSafety from './022-account-safety';
 
 /** Applied in the order of their names. A released migration is never edited: add another. */
 export const MIGRATIONS = {
@@ -41,4 +42,5 @@ export const MIGRATIONS = {
   '018-transfers': transfers,
   '019-statements': statements,
   '021-finding': finding,
+  '022-account-safety': accountSafety,
 };

@@ -183,7 +183,7 @@ describe('the route table', () => {
 
   test('keeps the provider’s calls from merchants, and the management of a unit to its admin', () => {
     expect(FOR_MERCHANTS.filter(({ path }) => /^\/(provider|sandbox)\//.test(path))).toEqual([]);
-    const isManagement = ({ name }) => /\/users|\/activity|^(?!GET).* \/(unit|branches)/.test(name);
+    const isManagement = ({ name }) => /\/users|^(?!GET).* \/(unit|branches)/.test(name);
     expect(namesWhere(({ access }) => String(access) === 'hq_admin')).toEqual(namesWhere(isManagement));
   });
 });

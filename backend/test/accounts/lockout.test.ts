@@ -57,6 +57,8 @@ test('unknown, deactivated and not yet accepted names get the replies of a real 
     replies.map(({ status, body }) => [status, body.error.message, Object.keys(body.error)]);
 
   const expected = seen(await guess(real.email, 6));
+  expect(expected[3][1]).toContain('1 more wrong try locks');
+  expect(expected[4][1]).toContain('now locked for 15 minutes');
   for (const username of [deactivated.email, invited.email, 'nobody@example.com', 'not an email']) {
     expect(seen([await logIn(username), ...(await guess(username, 5))])).toEqual(expected);
   }

@@ -1,5 +1,6 @@
-import { MINUTE_MS } from '@merchant-payments/core';
+import { DAY_MS, MINUTE_MS } from '@merchant-payments/core';
 import { expect, test, vi } from 'vitest';
+import { securedUrl, smtpTransport } from '@/lib/mail/smtp';
 import { linkIn, useMailbox } from '../support/mailbox';
 import { createMerchant } from '../support/merchant';
 import { POSTGRES_URL, randomName, useSandbox } from '../support/sandbox';
@@ -8,9 +9,9 @@ import { inParallel } from './helpers';
 const mailbox = await useMailbox();
 const sandbox = useSandbox({ ...mailbox.env, PUBLIC_URL: 'https://pay.example.com/' });
 
-const invite = (admin) =>
+const invite = (admin, email = `${randomName()}@example.com`) =>
   admin.post('/users', {
-    email: `${randomName()}@example.com`,
+    email,
     name: 'See http://elsewhere.example',
     role: 'accountant',
   });
@@ -37,6 +38,43 @@ test('mail that the SMTP server turns away is sent later, after a restart too', 
   await sandbox.advance(5 * MINUTE_MS);
   expect(linkIn(await mailbox.waitFor(email))).toContain('/accept-invitation');
 });
+
+test('an invitation shows that it bounced or expired, and a bounce is not tried again', async () => {
+  const { admin } = await createMerchant(sandbox);
+  mailbox.rejections.set('gone@example.com', '5.1.1 User unknown in relay recipient table');
+  mailbox.rejections.set('far@example.com', '5.7.1 Relaying denied');
+  const [far, gone] = [await invite(admin, 'far@example.com'), await invite(admin, 'gone@example.com')];
+  const stateOf = async ({ id }) => (await admin.list('/users')).find((user) => user.id === id).invitation;
+  expect(gone.invitation).toBe('waiting');
+  await expect.poll(() => stateOf(gone), { timeout: 60_000 }).toBe('bounced');
+  // Being refused as a relay is the operator's to mend, so that mail waits.
+  expect(await stateOf(far)).toBe('waiting');
+  mailbox.rejections.clear();
+  await sandbox.advance(5 * MINUTE_MS);
+  await mailbox.waitFor(far.email);
+  await mailbox.waitFor((await invite(admin)).email);
+  expect(mailbox.to(gone.email)).toEqual([]);
+
+  expect((await admin.post(`/users/${gone.id}/invitation`)).invitation).toBe('waiting');
+  await mailbox.waitFor(gone.email);
+  await sandbox.advance(7 * DAY_MS);
+  expect(await stateOf(gone)).toBe('expired');
+});
+
+test.each(['', '?ignoreTLS=true', '?requireTLS=false&opportunisticTLS=true'])(
+  'a mail server on another machine gets nothing without TLS, with the options "%s"',
+  async (options) => {
+    const url = securedUrl(`smtp://mail.example.com${options}`);
+    // The mailbox, which has no STARTTLS, stands in for that machine.
+    url.host = new URL(mailbox.env.SMTP_URL).host;
+    const sending = smtpTransport(url, 'no-reply@example.com').sendMail({
+      to: 'clear@example.com',
+      text: 'A link',
+    });
+    await expect(sending).rejects.toMatchObject({ code: 'ETLS' });
+    expect(mailbox.to('clear@example.com')).toEqual([]);
+  },
+);
 
 test.runIf(POSTGRES_URL)('two servers send each mail once', async () => {
   await sandbox.addServer();

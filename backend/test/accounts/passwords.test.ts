@@ -130,3 +130,20 @@ test('no password, token or authenticator secret can be read from the database o
     expect(written.includes(value), value).toBe(false);
   }
 });
+
+test('a change refuses the current password, and its repeat after a lost reply is harmless', async () => {
+  const { admin } = await createMerchant(sandbox);
+  const change = (currentPassword, newPassword) =>
+    admin.send('POST', '/auth/password', { currentPassword, newPassword });
+  expect((await change(PASSWORD, PASSWORD)).code).toBe('same_password');
+  expect(statuses([await change(PASSWORD, NEW_PASSWORD), await change(PASSWORD, NEW_PASSWORD)])).toEqual([
+    200, 200,
+  ]);
+  expect((await mailTo(admin.email)).filter(({ subject }) => subject.includes('was changed'))).toHaveLength(
+    1,
+  );
+  expect((await change(PASSWORD, `${NEW_PASSWORD}!`)).code).toBe('password_already_changed');
+  expect((await change('never-the-password', NEW_PASSWORD)).code).toBe('wrong_password');
+  expect((await change(NEW_PASSWORD, PASSWORD)).status).toBe(200);
+  expect((await logIn(admin.email)).status).toBe(200);
+});

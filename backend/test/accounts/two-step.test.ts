@@ -3,6 +3,7 @@ import { TOTP } from 'otpauth';
 import { expect, test } from 'vitest';
 import { createMerchant, PASSWORD } from '../support/merchant';
 import { useSandbox } from '../support/sandbox';
+import { connect, TestSocket } from '../support/socket';
 import { inParallel, NEW_PASSWORD, statuses, visitorOf, WRONG_PASSWORD } from './helpers';
 
 const sandbox = useSandbox();
@@ -91,4 +92,38 @@ test('an admin resets it for another user, who is signed out and told, but not f
   expect((await user.send('GET', '/me')).status).toBe(401);
   expect((await mailTo(user.email))[0].subject).toContain('Two-step sign-in was turned off');
   expect((await logIn(user.email)).status).toBe(200);
+});
+
+test('new recovery codes replace the old ones, and a sign-in with one is logged as such', async () => {
+  const { merchant, user, recoveryCodes: old, withCode } = await enrolled();
+  const { recoveryCodes } = await user.post('/me/two-step/recovery-codes');
+  expect((await mailTo(user.email))[0].subject).toContain('New recovery codes');
+  expect((await withCode(old[0])).code).toBe('wrong_code');
+  expect((await withCode(recoveryCodes[0])).body.user.recoveryCodesLeft).toBe(9);
+  expect((await user.list('/me/sign-ins'))[0].action).toBe('signed_in_with_recovery_code');
+  expect((await merchant.admin.send('POST', '/me/two-step/recovery-codes')).code).toBe('two_step_off');
+});
+
+test('where a unit requires it, a user without it can only set it up, in a session that was open too', async () => {
+  const { merchant, user } = await enrolled();
+  const { admin } = merchant;
+  const stranger = (await createMerchant(sandbox)).admin;
+  const socket = await connect(admin);
+  await admin.call('PUT', '/unit/two-step', { required: true });
+  for (const path of ['/transactions', '/unit', '/chat/messages'])
+    expect(await admin.send('GET', path)).toMatchObject({ status: 403, code: 'two_step_needed' });
+  expect((await admin.send('PUT', '/unit/two-step', { required: false })).code).toBe('two_step_needed');
+  await socket.hear('disconnect');
+  const [refusal] = await new TestSocket(sandbox.url, await admin.token()).hear('connect_error');
+  expect(refusal.data.code).toBe('two_step_needed');
+  for (const person of [user, stranger]) await person.get('/transactions');
+
+  const { secret } = await admin.post('/me/two-step/setup', { password: PASSWORD });
+  await admin.post('/me/two-step/enable', {
+    code: new TOTP({ secret }).generate({ timestamp: sandbox.now }),
+  });
+  await admin.call('DELETE', `/users/${user.id}/two-step`);
+  expect((await newSession(user)).user).toMatchObject({ twoStepRequired: true, twoStepNeeded: true });
+  await admin.call('PUT', '/unit/two-step', { required: false });
+  expect((await newSession(user)).user.twoStepNeeded).toBe(false);
 });

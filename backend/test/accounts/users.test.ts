@@ -149,13 +149,23 @@ test('the activity log has sign-ins, refunds, changes and file requests, by grou
   expect(entries[5].details).toEqual({
     userId: cashier.id,
     name: 'Thu ngân',
+    email: cashier.email,
     before: { canRefund: false },
     after: { canRefund: true },
   });
   expect(await admin.list('/activity', { group: 'refunds' })).toMatchObject([
     { userName: 'Thu ngân', details: { orderId: 'DH-1', amount: 200_000 } },
   ]);
-  expect(await admin.list('/activity', { userId: cashier.id })).toHaveLength(4);
+  const ofCashier = await admin.list('/activity', { userId: cashier.id });
+  expect(actions(ofCashier)).toEqual([
+    'refund_requested',
+    'signed_in',
+    'sign_in_failed',
+    'user_changed',
+    'invitation_accepted',
+    'user_invited',
+  ]);
+  expect(ofCashier.at(-1).details).toMatchObject({ branchId: merchant.branches[0].id, canRefund: false });
   expect(actions(await cashier.list('/me/sign-ins'))).toEqual(['signed_in', 'sign_in_failed']);
 });
 

@@ -14,6 +14,8 @@ export async function useMailbox() {
     /** While true, every mail is turned away with a temporary error. */
     isRefusing: false,
     refusals: 0,
+    /** The words of a 550 for each address that is to get one. */
+    rejections: new Map<string, string>(),
     to: (address: string) => mailbox.received.filter((mail) => mail.to.text === address),
     /** Waits for the mail with that index to that address. */
     waitFor: (address: string, index = 0) =>
@@ -23,7 +25,9 @@ export async function useMailbox() {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
-    onRcptTo(_address, _session, done) {
+    onRcptTo({ address }, _session, done) {
+      const rejection = mailbox.rejections.get(address);
+      if (rejection) return done(Object.assign(new Error(rejection), { responseCode: 550 }));
       if (!mailbox.isRefusing) return done();
       mailbox.refusals++;
       done(Object.assign(new Error('Try again later'), { responseCode: 451 }));

@@ -12,6 +12,10 @@ export type Access =
 export interface Call {
   summary: string;
   access: Access;
+  /** Refused with `password_needed` unless the password was entered in this session in the last 5 minutes. */
+  needsPassword?: true;
+  /** Open to a user who has yet to set up the two-step sign-in that their unit requires. */
+  beforeTwoStep?: true;
   params?: z.ZodType;
   query?: z.ZodType;
   headers?: z.ZodType;

@@ -52,6 +52,7 @@ export const unitsCalls = defineCalls({
   'PUT /unit/payout-mode': {
     summary: 'Change the payout mode from tomorrow, or withdraw a change by choosing the current mode',
     access: ['hq_admin'],
+    needsPassword: true,
     body: z.object({
       mode: payoutMode,
       /** The mode in force as the person saw it. If midnight has brought in another, nothing changes. */

@@ -30,7 +30,12 @@ export const ADMIN: Account = {
   failedLogins: 0,
   lockedUntil: null,
   invitationPending: false,
+  invitation: null,
+  invitationExpiresAt: null,
   twoStepEnabled: false,
+  twoStepRequired: false,
+  twoStepNeeded: false,
+  recoveryCodesLeft: 0,
   createdAt: NOW,
 };
 

@@ -13,7 +13,7 @@ export const authenticate: Authenticate = async ({ preparedDb, clock }, token, {
     .selectFrom('accessTokens')
     .innerJoin('sessions', 'sessions.id', 'accessTokens.sessionId')
     .innerJoin('users', 'users.id', 'sessions.userId')
-    .select([...USER_COLUMNS, 'sessionId', 'lastActiveAt'])
+    .select([...USER_COLUMNS, 'sessionId', 'passwordEnteredAt', 'lastActiveAt'])
     .where('hash', '=', digest(token))
     .where('expiresAt', '>', clock.now().toISOString())
     .where(isLive(clock))

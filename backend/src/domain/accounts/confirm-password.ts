@@ -4,8 +4,13 @@ import type { Viewer } from '@/lib/visibility';
 import { refuseIfLocked, settleAttempt } from './lockout';
 import { passwordMatches } from './password-hash';
 
-/** Checks a re-entered password, which counts toward the lockout. Call it outside any transaction. */
-export async function confirmPassword(context: Context, viewer: Viewer, password: string): Promise<void> {
+/** Checks a re-entered password. A wrong one counts toward the lockout, and a right one as recent. Call it outside any transaction. */
+export async function confirmPassword(
+  context: Context,
+  viewer: Viewer,
+  password: string,
+  ifWrong: 'wrong_password' | 'password_already_changed' = 'wrong_password',
+): Promise<void> {
   const { preparedDb } = context;
   const [{ passwordHash }] = await Promise.all([
     preparedDb
@@ -20,6 +25,11 @@ export async function confirmPassword(context: Context, viewer: Viewer, password
     context,
     { username: viewer.email, user: viewer, failure: { action: 'confirmation_failed' } },
     (_trx, attemptsLeft) =>
-      isRight ? { passed: undefined } : { failed: errorBody('wrong_password', { attemptsLeft }) },
+      isRight ? { passed: undefined } : { failed: errorBody(ifWrong, { attemptsLeft }) },
   );
+  await preparedDb
+    .updateTable('sessions')
+    .set({ passwordEnteredAt: context.clock.now() })
+    .where('id', '=', viewer.sessionId)
+    .execute();
 }

@@ -1,8 +1,10 @@
-import { ACTIVITY_GROUPS } from '@merchant-payments/core';
+import { ACTIVITY_GROUPS, activityGroupsOf } from '@merchant-payments/core';
 import { DONE } from '@merchant-payments/core/api';
 import type { Context } from '@/lib/context';
+import { refuse } from '@/lib/errors';
 import type { Feature } from '@/lib/feature';
 import type { Route } from '@/lib/http/router';
+import { wholeUnit } from '@/lib/visibility';
 import { readAccount } from './accounts';
 import { listActivity } from './activity';
 import { cleanUpAccounts } from './clean-up';
@@ -13,7 +15,7 @@ import { ownerOfLink } from './links';
 import { changePassword, forgotPassword, resetPassword } from './passwords';
 import { endSessionOf, listDevices, renewSession, signOut } from './sessions';
 import { signIn } from './sign-in';
-import { disableTwoStep, enableTwoStep, setUpTwoStep } from './two-step';
+import { disableTwoStep, enableTwoStep, replaceRecoveryCodes, setUpTwoStep } from './two-step';
 
 export const accounts: Feature = {
   routes: (route, context) => {
@@ -53,6 +55,9 @@ function sessionRoutes(route: Route, context: Context): void {
 }
 
 function passwordRoutes(route: Route, context: Context): void {
+  route('POST /auth/confirm', ({ viewer, body }) =>
+    confirmPassword(context, viewer, body.password).then(() => DONE),
+  );
   route('POST /auth/forgot', ({ body }) => forgotPassword(context, body.username).then(() => DONE));
   route('POST /auth/link', ({ body }) => ownerOfLink(context, context.db, body.token));
   route('POST /auth/reset', ({ body }) => resetPassword(context, body).then(() => DONE));
@@ -63,20 +68,26 @@ function profileRoutes(route: Route, context: Context): void {
   const { db } = context;
   route('GET /me', ({ viewer }) => readAccount(context, db, viewer));
   route('GET /me/sign-ins', ({ viewer, query }) =>
-    listActivity(db, viewer.unitId, {
+    listActivity(db, wholeUnit(viewer.unitId), {
       ...query,
       userId: viewer.id,
-      actions: ['signed_in', 'sign_in_failed'],
+      actions: ['signed_in', 'signed_in_with_recovery_code', 'sign_in_failed'],
     }),
   );
   route('POST /me/two-step/setup', ({ viewer, body }) => setUpTwoStep(context, viewer, body.password));
   route('POST /me/two-step/enable', async ({ viewer, body }) => ({
     recoveryCodes: await enableTwoStep(context, viewer, body.code),
   }));
+  route('POST /me/two-step/recovery-codes', async ({ viewer }) => ({
+    recoveryCodes: await replaceRecoveryCodes(context, viewer),
+  }));
   route('POST /me/two-step/disable', ({ viewer, body }) =>
     disableTwoStep(context, viewer, body.password).then(() => DONE),
   );
-  route('GET /activity', ({ viewer, query }) =>
-    listActivity(db, viewer.unitId, { ...query, actions: query.group && ACTIVITY_GROUPS[query.group] }),
-  );
+  route('GET /activity', ({ viewer, visible, query: { group, ...filter } }) => {
+    const allowed = activityGroupsOf(viewer.role);
+    if (group && !allowed.includes(group)) refuse('forbidden');
+    const actions = (group ? [group] : allowed).flatMap((each) => ACTIVITY_GROUPS[each]);
+    return listActivity(db, visible, { ...filter, actions });
+  });
 }

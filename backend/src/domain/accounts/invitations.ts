@@ -36,7 +36,8 @@ export async function inviteUser(
   checkBranchFitsRole(fields);
   const row = { ...fields, id: uuid(), canRefund: mayRefund(fields), createdAt: context.clock.now() };
   await trx.insertInto('users').values(row).execute().catch(refuseBrokenUser);
-  return { user: await readAccount(context, trx, row), inviteUrl: await sendInvitation(context, trx, row) };
+  const inviteUrl = await sendInvitation(context, trx, row);
+  return { user: await readAccount(context, trx, row), inviteUrl };
 }
 
 /** Gives the address of the link. */

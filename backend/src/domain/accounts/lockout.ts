@@ -12,7 +12,11 @@ export interface Standing {
   lockedUntil: string | null;
 }
 
-export async function standingsOf({ clock }: Context, db: Db, usernames: string[]): Promise<Standing[]> {
+export async function standingsOf(
+  { clock }: Context,
+  db: Db,
+  usernames: string[],
+): Promise<(username: string) => Standing> {
   const hashes = usernames.map(digest);
   const failures = await db
     .selectFrom('failedAttempts')
@@ -20,19 +24,21 @@ export async function standingsOf({ clock }: Context, db: Db, usernames: string[
     .where(sql<boolean>`name_hash = any(${hashes}::text[])`)
     .where('createdAt', '>', clock.after(-LOCKOUT_MS).toISOString())
     .execute();
-  return hashes.map((hash) => {
+  return (username) => {
+    const hash = digest(username);
     const own = failures.filter((failure) => failure.nameHash === hash);
     const lockedAt = own.find((failure) => failure.locks)?.createdAt;
     return {
       failedLogins: own.length,
       lockedUntil: lockedAt ? new Date(Date.parse(lockedAt) + LOCKOUT_MS).toISOString() : null,
     };
-  });
+  };
 }
 
 /** Gives the number of recent failures. */
 export async function refuseIfLocked(context: Context, db: Db, username: string): Promise<number> {
-  const [{ failedLogins, lockedUntil }] = (await standingsOf(context, db, [username])) as [Standing];
+  const standingOf = await standingsOf(context, db, [username]);
+  const { failedLogins, lockedUntil } = standingOf(username);
   if (!lockedUntil) return failedLogins;
   const secondsLeft = Math.ceil((Date.parse(lockedUntil) - context.clock.now().getTime()) / 1000);
   throw new Refusal(errorBody('locked', { lockedUntil, secondsLeft }));
@@ -53,7 +59,7 @@ export interface Attempt {
 export type AttemptOutcome<Result> = { passed: Result } | { failed: ErrorBody };
 
 /**
- * Passwords are hashed side by side, but their verdicts are given here one at a time for a name, on all servers.
+ * Passwords are hashed side by side, but their outcomes are given here one at a time for a name, on all servers.
  * Right and wrong guesses wait in the same line, and whatever comes after the fifth failure learns only of the lock.
  * A refusal that `judge` throws neither counts as a failure nor clears the count.
  */
@@ -62,7 +68,7 @@ export async function settleAttempt<Result>(
   attempt: Attempt,
   judge: (trx: Db, attemptsLeftIfFailed: number) => Promise<AttemptOutcome<Result>> | AttemptOutcome<Result>,
 ): Promise<Result> {
-  const verdict = await context.preparedDb.transaction().execute(async (trx) => {
+  const outcome = await context.preparedDb.transaction().execute(async (trx) => {
     await sql`select pg_advisory_xact_lock(hashtext('attempts'), hashtext(${attempt.username}))`.execute(trx);
     const failedBefore = await refuseIfLocked(context, trx, attempt.username);
     const judged = await judge(trx, Math.max(0, MAX_FAILED_ATTEMPTS - failedBefore - 1));
@@ -70,8 +76,8 @@ export async function settleAttempt<Result>(
     else if (failedBefore > 0) await clearFailures(trx, attempt.username);
     return judged;
   });
-  if ('failed' in verdict) throw new Refusal(verdict.failed);
-  return verdict.passed;
+  if ('failed' in outcome) throw new Refusal(outcome.failed);
+  return outcome.passed;
 }
 
 async function countFailure(

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { HOUR_MS } from '@merchant-payments/core';
+import { canonicalPassword, HOUR_MS, MAX_RESET_MAILS_AN_HOUR } from '@merchant-payments/core';
 import type { ParsedInput } from '@merchant-payments/core/api';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
@@ -13,12 +13,11 @@ import { confirmPassword } from './confirm-password';
 import { createLink, ownerOfLink, voidLinks } from './links';
 import { clearFailures } from './lockout';
 import { noticeMail, resetMail } from './mails';
-import { hashPassword } from './password-hash';
+import { hashPassword, passwordMatches } from './password-hash';
 import { endSessions } from './sessions';
 
 /** Longer than queueing a mail takes, so that the time of the reply does not tell whether one was queued. */
 const FORGOT_REPLY_MS = 250;
-const MAX_RESET_MAILS_AN_HOUR = 5;
 
 export async function forgotPassword(context: Context, username: string): Promise<void> {
   await Promise.all([
@@ -75,16 +74,21 @@ export async function changePassword(
   viewer: Viewer,
   { currentPassword, newPassword }: ParsedInput<'POST /auth/password'>['body'],
 ): Promise<void> {
+  const before = await passwordsOf(context.db, viewer);
+  if (before.replacedPasswordHash && (await passwordMatches(before.replacedPasswordHash, currentPassword)))
+    return confirmRepeat(context, viewer, newPassword);
   await confirmPassword(context, viewer, currentPassword);
+  if (canonicalPassword(newPassword) === canonicalPassword(currentPassword)) refuse('same_password');
   await refuseCommonPassword(newPassword, viewer.email);
   const passwordHash = await hashPassword(newPassword);
   const closeSockets = await context.db.transaction().execute(async (trx) => {
     await lockUser(trx, viewer.id);
     // A reset that landed meanwhile has ended this session, and must not be undone by it.
     const session = await trx
-      .selectFrom('sessions')
-      .select('id')
+      .updateTable('sessions')
+      .set({ replacedPasswordHash: before.passwordHash })
       .where('id', '=', viewer.sessionId)
+      .returning('id')
       .executeTakeFirst();
     if (!session) refuse('unauthorized');
     await storePassword(trx, viewer.id, passwordHash);
@@ -93,6 +97,24 @@ export async function changePassword(
     return endSessions(context, trx, viewer.id, viewer.sessionId);
   });
   closeSockets();
+}
+
+async function passwordsOf(
+  db: Db,
+  viewer: Viewer,
+): Promise<{ passwordHash: string | null; replacedPasswordHash: string | null }> {
+  const hashes = await db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['passwordHash', 'replacedPasswordHash'])
+    .where('sessions.id', '=', viewer.sessionId)
+    .executeTakeFirst();
+  return hashes ?? refuse('unauthorized');
+}
+
+/** The session has made this change, and its reply was lost. The new password is a guess like any other. */
+function confirmRepeat(context: Context, viewer: Viewer, newPassword: string): Promise<void> {
+  return confirmPassword(context, viewer, newPassword, 'password_already_changed');
 }
 
 async function storePassword(trx: Db, userId: string, passwordHash: string): Promise<void> {

@@ -26,7 +26,15 @@ export async function startSession(context: Context, trx: Db, user: Owner, clien
   const [id, now] = [uuid(), context.clock.now()];
   await trx
     .insertInto('sessions')
-    .values({ id, userId: user.id, rotationKey: randomToken(), ...client, createdAt: now, lastActiveAt: now })
+    .values({
+      id,
+      userId: user.id,
+      rotationKey: randomToken(),
+      ...client,
+      createdAt: now,
+      lastActiveAt: now,
+      passwordEnteredAt: now,
+    })
     .execute();
   return issueTokens(context, trx, user, id, randomToken());
 }
@@ -122,7 +130,8 @@ export async function signOut(context: Context, viewer: Viewer, sessionId: strin
       .where('userId', '=', viewer.id)
       .returning(['device', 'address'])
       .executeTakeFirst();
-    await recordActivity(trx, context, viewer, { action: 'signed_out', details: found(ended) });
+    const action = sessionId === viewer.sessionId ? 'signed_out' : 'device_signed_out';
+    await recordActivity(trx, context, viewer, { action, details: found(ended) });
   });
   context.events.emit('accessEnded', { userId: viewer.id, sessionId });
 }
@@ -147,12 +156,8 @@ export async function endSessions(
   userId: string,
   keptId?: string,
 ): Promise<() => void> {
-  const ended = await trx
-    .deleteFrom('sessions')
-    .where('userId', '=', userId)
-    .$if(keptId !== undefined, (all) => all.where('id', '<>', keptId!))
-    .returning('id')
-    .execute();
+  const all = trx.deleteFrom('sessions').where('userId', '=', userId).returning('id');
+  const ended = await (keptId ? all.where('id', '<>', keptId) : all).execute();
   return () => ended.forEach(({ id }) => context.events.emit('accessEnded', { userId, sessionId: id }));
 }
 

@@ -23,8 +23,11 @@ function tidy(code: string): string {
   return code.replace(/[\s-]/g, '').toUpperCase();
 }
 
-function newRecoveryCode(): string {
-  return new Secret({ size: RECOVERY_CODE_BYTES }).base32.replace(/.{4}(?=.)/g, '$&-');
+function newRecoveryCodes(): { recoveryCodes: string[]; recoveryHashes: string[] } {
+  const recoveryCodes = Array.from({ length: RECOVERY_CODE_COUNT }, () =>
+    new Secret({ size: RECOVERY_CODE_BYTES }).base32.replace(/.{4}(?=.)/g, '$&-'),
+  );
+  return { recoveryCodes, recoveryHashes: recoveryCodes.map(tidy).map(digest) };
 }
 
 /** The 30-second step that the code belongs to, allowing one step of drift either way. */
@@ -40,25 +43,25 @@ function authenticatorOf(trx: Db, userId: string) {
   return trx.selectFrom('authenticators').selectAll().where('userId', '=', userId).executeTakeFirst();
 }
 
-/** Uses the code up. True as well for a user without two-step sign-in. The caller holds the user's lock. */
-export async function passesSecondStep(
+/** Uses the code up. A user without two-step sign-in passes. The caller holds the user's lock. */
+export async function takeSecondStep(
   context: Context,
   trx: Db,
   userId: string,
   typedCode: string | null | undefined,
-): Promise<boolean> {
+): Promise<'passed' | 'recovered' | 'failed'> {
   const authenticator = await authenticatorOf(trx, userId);
-  if (!authenticator?.enabled) return true;
+  if (!authenticator?.enabled) return 'passed';
   const code = tidy(typedCode ?? '') || refuse('code_required');
   const update = trx.updateTable('authenticators').where('userId', '=', userId);
   if (authenticator.recoveryHashes.includes(digest(code))) {
     await update.set({ recoveryHashes: sql`array_remove(recovery_hashes, ${digest(code)})` }).execute();
-    return true;
+    return 'recovered';
   }
   const step = stepOf(context, authenticator.sealedSecret, code);
-  if (step === undefined || step <= authenticator.lastStep) return false;
+  if (step === undefined || step <= authenticator.lastStep) return 'failed';
   await update.set({ lastStep: step }).execute();
-  return true;
+  return 'passed';
 }
 
 export async function setUpTwoStep(
@@ -83,7 +86,7 @@ export async function setUpTwoStep(
 
 /** Gives the recovery codes, which are shown this once. */
 export async function enableTwoStep(context: Context, viewer: Viewer, code: string): Promise<string[]> {
-  const recoveryCodes = Array.from({ length: RECOVERY_CODE_COUNT }, newRecoveryCode);
+  const { recoveryCodes, recoveryHashes } = newRecoveryCodes();
   const closeSockets = await context.db.transaction().execute(async (trx) => {
     await lockUser(trx, viewer.id);
     const { enabled, sealedSecret } = found(await authenticatorOf(trx, viewer.id));
@@ -91,7 +94,7 @@ export async function enableTwoStep(context: Context, viewer: Viewer, code: stri
     const lastStep = stepOf(context, sealedSecret, tidy(code)) ?? refuse('wrong_setup_code');
     await trx
       .updateTable('authenticators')
-      .set({ enabled: true, lastStep, recoveryHashes: recoveryCodes.map(tidy).map(digest) })
+      .set({ enabled: true, lastStep, recoveryHashes })
       .where('userId', '=', viewer.id)
       .execute();
     await recordActivity(trx, context, viewer, { action: 'two_step_enabled' });
@@ -99,6 +102,18 @@ export async function enableTwoStep(context: Context, viewer: Viewer, code: stri
     return endSessions(context, trx, viewer.id, viewer.sessionId);
   });
   closeSockets();
+  return recoveryCodes;
+}
+
+export async function replaceRecoveryCodes(context: Context, viewer: Viewer): Promise<string[]> {
+  const { recoveryCodes, recoveryHashes } = newRecoveryCodes();
+  await context.db.transaction().execute(async (trx) => {
+    await lockUser(trx, viewer.id);
+    if (!(await authenticatorOf(trx, viewer.id))?.enabled) refuse('two_step_off');
+    await trx.updateTable('authenticators').set({ recoveryHashes }).where('userId', '=', viewer.id).execute();
+    await recordActivity(trx, context, viewer, { action: 'recovery_codes_replaced' });
+    await queueMail(context, trx, viewer.email, noticeMail('recovery_codes_replaced'));
+  });
   return recoveryCodes;
 }
 

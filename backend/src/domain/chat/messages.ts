@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { ChatMessage, MessageDraft, Page } from '@merchant-payments/core/api';
 import type { Expression, ExpressionBuilder, Insertable, SqlBool } from 'kysely';
 import { z } from 'zod';
+import { nameAt } from '@/domain/accounts/former-names';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
 import { brokenConstraint } from '@/lib/database/failures';
@@ -32,11 +33,16 @@ async function readMessages(
 ): Promise<ChatMessage[]> {
   const rows = await db
     .selectFrom('chatMessages')
-    .leftJoin('users', 'users.id', 'senderUserId')
     .leftJoin('chatAttachments', 'chatAttachments.id', 'attachmentId')
     .leftJoin('payments', 'payments.id', 'paymentId')
     .select(['chatMessages.id', 'clientId', 'position', 'senderKind', 'senderUserId', 'automatic', 'body'])
-    .select(['attachmentId', 'paymentId as transactionId', 'sentAt', 'readAt', 'users.name as senderName'])
+    .select([
+      'attachmentId',
+      'paymentId as transactionId',
+      'sentAt',
+      'readAt',
+      nameAt('chatMessages.senderUserId', 'chatMessages.sentAt').as('senderName'),
+    ])
     .select(['chatAttachments.name', 'contentType', 'sizeBytes', 'gatewayRef', 'orderId', 'amount'])
     .where('chatMessages.threadId', '=', threadId(thread))
     .where(condition)

@@ -9,6 +9,7 @@ import type {
   ProviderDiscrepancy,
 } from '@merchant-payments/core/api';
 import { type InferResult, type RawBuilder, sql } from 'kysely';
+import { nameAt } from '@/domain/accounts/former-names';
 import type { Context } from '@/lib/context';
 import { inBatches } from '@/lib/database/batches';
 import type { Db } from '@/lib/database/connect';
@@ -50,11 +51,10 @@ function selectDiscrepancies(db: Db, visible: ProviderVisibility) {
     .selectFrom('discrepancies')
     .leftJoin('payments', 'payments.id', 'discrepancies.paymentId')
     .leftJoin('bankFiles', 'bankFiles.number', 'discrepancies.fileNumber')
-    .leftJoin('users', 'users.id', 'discrepancies.resolvedBy')
     .selectAll('discrepancies')
     .select(['payments.orderId', 'payments.method', 'payments.status as unitStatus'])
     .select(['bankFiles.id as fileId', 'bankFiles.name as fileName', 'fromDay', 'toDay', 'loadedAt'])
-    .select('users.name as resolverName')
+    .select(nameAt('discrepancies.resolvedBy', 'discrepancies.resolvedAt').as('resolverName'))
     .select([TURN.as('turn'), COMMENT_COUNT.as('commentCount'), REMEDY.as('remedy')])
     .where(within(visible, 'discrepancies'));
 }
@@ -209,14 +209,13 @@ export function getCase(db: Db, visible: ProviderVisibility, id: string): Promis
 async function commentsOf(db: Db, discrepancyId: string): Promise<DiscrepancyComment[]> {
   const rows = await db
     .selectFrom('discrepancyComments')
-    .leftJoin('users', 'users.id', 'authorId')
     .select([
       'discrepancyComments.id',
       'kind',
       'body',
       'discrepancyComments.createdAt',
       'authorId',
-      'users.name',
+      nameAt('discrepancyComments.authorId', 'discrepancyComments.createdAt').as('name'),
     ])
     .where('discrepancyId', '=', discrepancyId)
     .orderBy('number')

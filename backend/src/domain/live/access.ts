@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
+import { TWO_STEP_NEEDED } from '@/domain/accounts/accounts';
 import { authenticate } from '@/domain/accounts/authenticate';
 import { isLive } from '@/domain/accounts/sessions';
 import type { Context } from '@/lib/context';
 import { refuse } from '@/lib/errors';
-import { keyAllows } from '@/lib/http/access';
+import { keyAllows } from '@/lib/http/keys';
 import { type ClientSocket, hubOf } from '@/lib/sockets/hub';
 import { userRoom } from '@/lib/sockets/rooms';
 import type { Viewer } from '@/lib/visibility';
@@ -14,8 +15,9 @@ const MAX_SOCKETS_A_USER = 20;
 export async function identify(context: Context, socket: ClientSocket): Promise<Viewer | undefined> {
   const token: unknown = socket.handshake.auth.token;
   if (typeof token !== 'string') refuse('unauthorized');
-  if (keyAllows(context.config, 'support', token)) return undefined;
-  return authenticate(context, token, { isActivity: false });
+  if (keyAllows(context, 'support', token)) return undefined;
+  const viewer = await authenticate(context, token, { isActivity: false });
+  return viewer.twoStepNeeded ? refuse('two_step_needed') : viewer;
 }
 
 /** Closes the user's oldest sockets on this server, so that forgotten tabs never lock out the one in use. */
@@ -36,6 +38,7 @@ export async function closeLapsed(context: Context, sockets: ClientSocket[]): Pr
     .where(sql<boolean>`sessions.id = any(${sessionIds}::uuid[])`)
     .where(isLive(context.clock))
     .where('users.active', '=', true)
+    .where(TWO_STEP_NEEDED, '=', false)
     .execute();
   const accessOf = new Map(sessions.map((session) => [session.id, session]));
   const hasLapsed = (viewer: Viewer): boolean => {

@@ -7,6 +7,7 @@ import {
 } from '@merchant-payments/core/api';
 import { sumMoney } from '@merchant-payments/core';
 import { type InferResult, type RawBuilder, sql } from 'kysely';
+import { nameAt } from '@/domain/accounts/former-names';
 import { inBatches } from '@/lib/database/batches';
 import type { Db } from '@/lib/database/connect';
 import { inPeriod, matching } from '@/lib/database/filters';
@@ -88,15 +89,21 @@ export async function totalRefunds(
     .selectFrom('refunds')
     .select(['requestedBy', sql<number>`count(*)`.as('count')])
     .select([sumOf(sql`status = 'succeeded'`).as('refunded'), sumOf(IS_OPEN_REFUND).as('inProgress')])
+    .select(({ fn }) => [fn.min('createdAt').as('firstAt'), fn.max('createdAt').as('lastAt')])
     .where(within(visible, 'refunds'))
     .where(passes(filters))
     .groupBy('requestedBy');
+  // One who was renamed among these refunds goes by both names.
+  const [first, last] = [
+    nameAt('sums.requestedBy', 'sums.firstAt'),
+    nameAt('sums.requestedBy', 'sums.lastAt'),
+  ];
+  const name = sql<string>`concat_ws(' → ', nullif(${first}, ${last}), ${last})`;
   const requesters = await db
     .selectFrom(sums.as('sums'))
-    .innerJoin('users', 'users.id', 'requestedBy')
-    .select(['users.id', 'users.name', 'count', 'refunded', 'inProgress'])
+    .select(['requestedBy as id', name.as('name'), 'count', 'refunded', 'inProgress'])
     .orderBy('refunded', 'desc')
-    .orderBy('users.name')
+    .orderBy('name')
     .execute();
   const total = (field: 'count' | 'refunded' | 'inProgress'): number =>
     sumMoney(requesters.map((requester) => requester[field]));

@@ -1,6 +1,7 @@
 import { type Day, type PayoutMode, STUCK_REFUND_MS } from '@merchant-payments/core';
 import type { Page, ParsedInput, ProviderRefund, Refund } from '@merchant-payments/core/api';
 import { sql } from 'kysely';
+import { nameAt } from '@/domain/accounts/former-names';
 import { REFUND_CHECK_STATUS } from '@/domain/checks/check-status';
 import { modeOnDay, type PayoutPlace, payoutPlaceOf, withSettlementId } from '@/domain/ledger/payout-of';
 import type { Context } from '@/lib/context';
@@ -38,12 +39,14 @@ export function selectRefunds(db: Db, visible: ProviderVisibility) {
   return db
     .selectFrom('refunds')
     .innerJoin('payments', 'payments.id', 'refunds.paymentId')
-    .innerJoin('users', 'users.id', 'refunds.requestedBy')
     .select(REFUND_COLUMNS)
     .select(['payments.orderId', 'payments.gatewayRef', 'payments.method', 'payments.cardMasked'])
-    .select(['users.name as requestedByName', REFUND_CHECK_STATUS.as('checkStatus')])
+    .select([
+      nameAt('refunds.requestedBy', 'refunds.createdAt').as('requestedByName'),
+      REFUND_CHECK_STATUS.as('checkStatus'),
+    ])
     .select(modeOnDay(sql.ref('refunds.unitId'), sql.ref('returnPayoutDay')).as('returnPayoutMode'))
-    .select(sql<string | null>`(select name from users where id = refunds.approved_by)`.as('approvedByName'))
+    .select(nameAt('refunds.approvedBy', 'refunds.createdAt').as('approvedByName'))
     .where(within(visible, 'refunds'));
 }
 

@@ -3,19 +3,23 @@ import type { Account, UserChange } from '@merchant-payments/core/api';
 import { sql } from 'kysely';
 import { lockUser, readAccount } from '@/domain/accounts/accounts';
 import { recordActivity } from '@/domain/accounts/activity';
+import { keepFormerName } from '@/domain/accounts/former-names';
 import { checkBranchFitsRole, refuseBrokenUser, sendInvitation } from '@/domain/accounts/invitations';
 import { voidLinks } from '@/domain/accounts/links';
-import { noticeMail } from '@/domain/accounts/mails';
+import { newAddressMail, noticeMail } from '@/domain/accounts/mails';
 import { endSessions } from '@/domain/accounts/sessions';
 import { removeAuthenticator } from '@/domain/accounts/two-step';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
 import { refuse } from '@/lib/errors';
+import { requireRecentPassword } from '@/lib/http/access';
 import { queueMail } from '@/lib/mail/queue';
-import { type Viewer, wholeUnit, within } from '@/lib/visibility';
+import type { Viewer } from '@/lib/visibility';
+import { adminsOf, announceAdmin } from './admins';
 
-const ACCESS_FIELDS = ['role', 'branchId', 'canRefund', 'active'] as const;
-const FIELDS = ['name', 'email', 'refundLimit', ...ACCESS_FIELDS] as const;
+const ACCESS_FIELDS = ['email', 'role', 'branchId', 'canRefund', 'active'] as const;
+const FIELDS = ['name', 'refundLimit', ...ACCESS_FIELDS] as const;
+type Field = (typeof FIELDS)[number];
 
 function withChange(user: Account, change: UserChange): Account {
   const { role = user.role } = change;
@@ -34,7 +38,7 @@ export async function changeUser(
   change: UserChange,
 ): Promise<Account> {
   const { unitId } = admin;
-  const { after, changed } = await context.db.transaction().execute(async (trx) => {
+  const { user, changed } = await context.db.transaction().execute(async (trx) => {
     // One change at a time in a unit, or two admins could each remove the other.
     await sql`select pg_advisory_xact_lock(hashtext('users'), hashtext(${unitId}))`.execute(trx);
     await lockUser(trx, id);
@@ -42,7 +46,8 @@ export async function changeUser(
     const after = withChange(before, change);
     checkBranchFitsRole(after);
     const changed = FIELDS.filter((field) => after[field] !== before[field]);
-    if (changed.length === 0) return { after, changed };
+    if (changed.length === 0) return { user: before, changed };
+    if (isSensitive(changed, after)) requireRecentPassword(context, admin);
     const valuesOf = (user: Account): UserChange =>
       Object.fromEntries(changed.map((field) => [field, user[field]]));
     await trx
@@ -51,38 +56,50 @@ export async function changeUser(
       .where('id', '=', id)
       .execute()
       .catch(refuseBrokenUser);
-    await requireAnAdmin(trx, unitId);
-    await updateCredentials(context, trx, before, after);
-    const details = { userId: id, name: after.name, before: valuesOf(before), after: valuesOf(after) };
+    if ((await adminsOf(trx, unitId)).length === 0) refuse('last_admin');
+    await updateCredentials(context, trx, admin, before, after);
+    if (gainsAdmin(before, after)) await announceAdmin(context, trx, admin, after);
+    const { name, email } = after;
+    const details = { userId: id, name, email, before: valuesOf(before), after: valuesOf(after) };
     await recordActivity(trx, context, admin, { action: 'user_changed', details });
-    return { after, changed };
+    await keepFormerName(context, trx, id, details.before);
+    return { user: await readAccount(context, trx, after), changed };
   });
   if (ACCESS_FIELDS.some((field) => changed.includes(field)))
     context.events.emit('accessEnded', { userId: id });
-  return after;
+  return user;
 }
 
-async function requireAnAdmin(trx: Db, unitId: string): Promise<void> {
-  const admin = await trx
-    .selectFrom('users')
-    .select('id')
-    .where(within(wholeUnit(unitId), 'users'))
-    .where((where) => where.and({ role: 'hq_admin' as const, active: true }))
-    .where('passwordHash', 'is not', null)
-    .limit(1)
-    .executeTakeFirst();
-  if (!admin) refuse('last_admin');
+/** Shutting someone out must never wait for a password, and a name gives nobody access. */
+function isSensitive(changed: Field[], after: Account): boolean {
+  return changed.some((field) => (field === 'active' ? after.active : field !== 'name'));
 }
 
-/** Sessions and links do not come back with a reactivation, and a link sent to an earlier address is void. */
-async function updateCredentials(context: Context, trx: Db, before: Account, after: Account): Promise<void> {
+/** An admin's account under another address may be another person's. */
+function gainsAdmin(before: Account, after: Account): boolean {
+  const isAdmin = ({ role, active }: Account): boolean => active && role === 'hq_admin';
+  return isAdmin(after) && (!isAdmin(before) || after.email !== before.email);
+}
+
+/** Sessions and links do not come back with a reactivation, and none of an earlier address goes on. */
+async function updateCredentials(
+  context: Context,
+  trx: Db,
+  admin: Viewer,
+  before: Account,
+  after: Account,
+): Promise<void> {
   const hasMoved = after.email !== before.email;
-  if (!after.active) await endSessions(context, trx, after.id);
-  if (!after.active || hasMoved) await voidLinks(trx, after.id);
-  if (!after.invitationPending) {
-    if (hasMoved) await queueMail(context, trx, before.email, noticeMail('email_changed'));
-  } else if (after.active && (hasMoved || !before.active)) {
-    await sendInvitation(context, trx, after);
+  if (!after.active || hasMoved) {
+    // An admin who changes their own email has just entered their password here.
+    await endSessions(context, trx, after.id, after.active ? admin.sessionId : undefined);
+    await voidLinks(trx, after.id);
+  }
+  if (after.invitationPending) {
+    if (after.active && (hasMoved || !before.active)) await sendInvitation(context, trx, after);
+  } else if (hasMoved) {
+    await queueMail(context, trx, before.email, noticeMail('email_changed'));
+    if (after.active) await queueMail(context, trx, after.email, newAddressMail(context.config.PUBLIC_URL));
   }
 }
 
@@ -94,11 +111,11 @@ export async function resetTwoStep(context: Context, admin: Viewer, id: string):
     if (!(await removeAuthenticator(context, trx, user))) return undefined;
     await recordActivity(trx, context, admin, {
       action: 'two_step_reset',
-      details: { userId: id, name: user.name },
+      details: { userId: id, name: user.name, email: user.email },
     });
     // The lost phone may be signed in.
     return endSessions(context, trx, id);
   });
   closeSockets?.();
-  return { ...user, twoStepEnabled: false };
+  return readAccount(context, context.db, user);
 }

@@ -5,6 +5,8 @@ import { inviteUser, type NewUser, sendInvitation } from '@/domain/accounts/invi
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
 import { refuse } from '@/lib/errors';
+import { EVERY_UNIT, within } from '@/lib/visibility';
+import { announceAdmin, type Manager } from './admins';
 
 type Invited = Account & { inviteUrl: string };
 
@@ -12,18 +14,19 @@ function recordInvitation(
   context: Context,
   trx: Db,
   actor: Actor,
-  { id, name, email, role, refundLimit }: Account,
+  { id, name, email, role, branchId, canRefund, refundLimit }: Account,
 ): Promise<void> {
   return recordActivity(trx, context, actor, {
     action: 'user_invited',
-    details: { userId: id, name, email, role, refundLimit: refundLimit ?? undefined },
+    details: { userId: id, name, email, role, branchId, canRefund, refundLimit: refundLimit ?? undefined },
   });
 }
 
-export function invite(context: Context, actor: Actor, fields: Omit<NewUser, 'unitId'>): Promise<Invited> {
+export function invite(context: Context, actor: Manager, fields: Omit<NewUser, 'unitId'>): Promise<Invited> {
   return context.db.transaction().execute(async (trx) => {
     const { user, inviteUrl } = await inviteUser(context, trx, { ...fields, unitId: actor.unitId });
     await recordInvitation(context, trx, actor, user);
+    if (user.role === 'hq_admin') await announceAdmin(context, trx, actor, user);
     return { ...user, inviteUrl };
   });
 }
@@ -34,7 +37,8 @@ export function inviteAgain(context: Context, actor: Actor, id: string): Promise
     const user = await readAccount(context, trx, { id, unitId: actor.unitId });
     if (!user.active || !user.invitationPending) refuse('not_invitable');
     await recordInvitation(context, trx, actor, user);
-    return { ...user, inviteUrl: await sendInvitation(context, trx, user) };
+    const inviteUrl = await sendInvitation(context, trx, user);
+    return { ...(await readAccount(context, trx, user)), inviteUrl };
   });
 }
 
@@ -54,4 +58,16 @@ export async function inviteAdmin(
   return pending
     ? inviteAgain(context, provider, pending.id)
     : invite(context, provider, { ...admin, role: 'hq_admin', branchId: null, canRefund: true });
+}
+
+/** So that an open Users screen shows at once that an invitation did not arrive. */
+export async function announceBounce({ db, events }: Context, email: string): Promise<void> {
+  const invited = await db
+    .selectFrom('users')
+    .select(['unitId', 'branchId'])
+    .where(within(EVERY_UNIT, 'users'))
+    .where('email', '=', email)
+    .where('passwordHash', 'is', null)
+    .executeTakeFirst();
+  if (invited) events.emit('changed', { topic: 'unit', ...invited });
 }

@@ -1,10 +1,10 @@
-import { timingSafeEqual } from 'node:crypto';
-import type { Access } from '@merchant-payments/core/api';
+import { RECENT_PASSWORD_MS } from '@merchant-payments/core';
+import type { Call } from '@merchant-payments/core/api';
 import type { FastifyRequest } from 'fastify';
-import type { Config } from '../config';
 import type { Context } from '../context';
 import { refuse } from '../errors';
 import type { Viewer } from '../visibility';
+import { keyAllows } from './keys';
 
 /** Finds the user of an access token, or refuses. `isActivity` is false for polling and sockets. */
 export type Authenticate = (
@@ -13,44 +13,31 @@ export type Authenticate = (
   options: { isActivity: boolean },
 ) => Promise<Viewer>;
 
-export type KeyAccess = 'provider' | 'gateway' | 'support' | 'sandbox';
-
 function bearerToken(request: FastifyRequest): string {
   return /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? refuse('unauthorized');
 }
 
-export function keyAllows(config: Config, access: KeyAccess, token: string): boolean {
-  const narrower =
-    access === 'gateway' ? config.GATEWAY_KEY : access === 'support' ? config.SUPPORT_KEY : undefined;
-  return isKey(token, config.PROVIDER_KEY) || isKey(token, narrower);
-}
-
-function isKey(token: string, key: string | undefined): boolean {
-  if (key === undefined) return false;
-  const [given, wanted] = [Buffer.from(token), Buffer.from(key)];
-  return given.length === wanted.length && timingSafeEqual(given, wanted);
+export function requireRecentPassword({ clock }: Context, viewer: Viewer): void {
+  if (viewer.passwordEnteredAt < clock.after(-RECENT_PASSWORD_MS).toISOString()) refuse('password_needed');
 }
 
 /** Applies a call's access rule, and gives the user where the rule needs one. */
 export async function admit(
   context: Context,
   authenticate: Authenticate,
-  access: Access,
+  { access, needsPassword, beforeTwoStep }: Call,
   request: FastifyRequest,
 ): Promise<Viewer | undefined> {
   if (access === 'public') return undefined;
   const token = bearerToken(request);
   if (access === 'user-or-support') {
-    return admit(
-      context,
-      authenticate,
-      keyAllows(context.config, 'support', token) ? 'support' : 'user',
-      request,
-    );
-  }
-  if (typeof access === 'string' && access !== 'user') {
-    return keyAllows(context.config, access, token) ? undefined : refuse('unauthorized');
+    if (keyAllows(context, 'support', token)) return undefined;
+  } else if (typeof access === 'string' && access !== 'user') {
+    return keyAllows(context, access, token) ? undefined : refuse('unauthorized');
   }
   const viewer = await authenticate(context, token, { isActivity: request.headers['x-background'] !== '1' });
-  return access === 'user' || access.includes(viewer.role) ? viewer : refuse('forbidden');
+  if (typeof access !== 'string' && !access.includes(viewer.role)) refuse('forbidden');
+  if (viewer.twoStepNeeded && !beforeTwoStep) refuse('two_step_needed');
+  if (needsPassword) requireRecentPassword(context, viewer);
+  return viewer;
 }

@@ -18,7 +18,8 @@ import {
   visibleTo,
   wholeUnit,
 } from '../visibility';
-import { admit, type Authenticate, type KeyAccess } from './access';
+import { admit, type Authenticate } from './access';
+import type { KeyAccess } from './keys';
 import { inShareOfUnit } from './shares';
 
 declare module 'fastify' {
@@ -80,7 +81,7 @@ export function createRouter(app: FastifyInstance, context: Context, authenticat
         onRequest: async (request) => {
           if (!hasBody(request)) delete request.raw.headers['content-type'];
           if (name !== 'GET /health/live' && !isClockConfirmed(context)) await confirmedNow(context);
-          request.viewer = await admit(context, authenticate, call.access, request);
+          request.viewer = await admit(context, authenticate, call, request);
         },
         handler: (request, reply) => {
           const { params, query, headers, body, viewer } = request;
@@ -114,11 +115,20 @@ async function visibilityOf(
   return unitId ? wholeUnit(unitId) : EVERY_UNIT;
 }
 
-function schemaOf({ summary, access, params, query, headers, body, reply }: Call): FastifySchema {
+function schemaOf({
+  summary,
+  access,
+  needsPassword,
+  params,
+  query,
+  headers,
+  body,
+  reply,
+}: Call): FastifySchema {
   const parts = { params, querystring: query, headers, body, response: reply && { 200: reply } };
   return {
     summary,
-    description: `Access: ${String(access)}`,
+    description: `Access: ${String(access)}${needsPassword ? ', with a recent password' : ''}`,
     security: access === 'public' ? [] : [{ bearer: [] }],
     ...Object.fromEntries(Object.entries(parts).filter(([, schema]) => schema)),
   } as FastifySchema;

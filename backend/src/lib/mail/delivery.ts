@@ -1,16 +1,16 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE_MS } from '@merchant-payments/core';
 import type { Selectable } from 'kysely';
-import { createTransport, type Transporter } from 'nodemailer';
+import type { Transporter } from 'nodemailer';
 import type { Context } from '../context';
 import type { Tables } from '../database/tables';
 import type { Feature } from '../feature';
 import { unseal } from '../secrets';
+import { isBounce, securedUrl, smtpTransport } from './smtp';
 
 type QueuedMail = Selectable<Tables['mail']>;
 
 const POLL_MS = 1000;
-const SMTP_TIMEOUT_MS = 10_000;
 /** If the server that claimed a mail dies, another takes it up after this long. */
 const CLAIM_MS = 2 * MINUTE_MS;
 const FIRST_RETRY_MS = 2000;
@@ -21,15 +21,7 @@ export const mailDelivery: Feature = {
   setUp: (app, context) => {
     const { SMTP_URL: url, MAIL_FROM, PUBLIC_URL } = context.config;
     if (!url) return;
-    const transport = createTransport(
-      {
-        url,
-        connectionTimeout: SMTP_TIMEOUT_MS,
-        greetingTimeout: SMTP_TIMEOUT_MS,
-        socketTimeout: SMTP_TIMEOUT_MS,
-      },
-      { from: MAIL_FROM ?? `no-reply@${new URL(PUBLIC_URL).hostname}` },
-    );
+    const transport = smtpTransport(securedUrl(url), MAIL_FROM ?? `no-reply@${new URL(PUBLIC_URL).hostname}`);
     const stopping = new AbortController();
     let running: Promise<void> | undefined;
     app.addHook('onListen', async () => void (running = deliverUntil(stopping.signal, context, transport)));
@@ -75,6 +67,7 @@ function claimNext({ db, clock }: Context): Promise<QueuedMail | undefined> {
 
 async function deliver(context: Context, transport: Transporter, mail: QueuedMail): Promise<void> {
   let dueAt: Date | null = null;
+  let bounced = false;
   try {
     await transport.sendMail({
       to: mail.recipient,
@@ -82,8 +75,11 @@ async function deliver(context: Context, transport: Transporter, mail: QueuedMai
       text: unseal(context, mail.sealedText),
     });
   } catch (error) {
-    dueAt = context.clock.after(Math.min(FIRST_RETRY_MS * 2 ** (mail.attempts - 1), LONGEST_RETRY_MS));
-    context.log.warn({ err: error, mailId: mail.id, attempts: mail.attempts }, 'mail was not sent');
+    bounced = isBounce(error);
+    if (!bounced)
+      dueAt = context.clock.after(Math.min(FIRST_RETRY_MS * 2 ** (mail.attempts - 1), LONGEST_RETRY_MS));
+    context.log.warn({ err: error, mailId: mail.id, attempts: mail.attempts, bounced }, 'mail was not sent');
   }
-  await context.db.updateTable('mail').set({ dueAt }).where('id', '=', mail.id).execute();
+  await context.db.updateTable('mail').set({ dueAt, bounced }).where('id', '=', mail.id).execute();
+  if (bounced) context.events.emit('mailBounced', mail.recipient);
 }

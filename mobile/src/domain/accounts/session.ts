@@ -35,8 +35,19 @@ async function requestRenewal(): Promise<Session> {
   return call('POST /auth/refresh', { body: { refreshToken: await tokens.refresh() } }, { background: true });
 }
 
-function userOf({ id, authId, unitId, branchId, role, email, name, canRefund, active }: User): User {
-  return { id, authId, unitId, branchId, role, email, name, canRefund, active };
+function userOf({
+  id,
+  authId,
+  unitId,
+  branchId,
+  role,
+  email,
+  name,
+  canRefund,
+  active,
+  twoStepNeeded,
+}: User): User {
+  return { id, authId, unitId, branchId, role, email, name, canRefund, active, twoStepNeeded };
 }
 
 function sameAccess(one: User, other: User): boolean {

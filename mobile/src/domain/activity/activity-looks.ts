@@ -5,10 +5,12 @@ import type { Tone } from '@/themes';
 /** Routine events are grey, so that money and trouble stand out. */
 export const LOOKS: Record<ActivityAction, { icon: IconName; tone: Tone }> = {
   signed_in: { icon: 'log-in-outline', tone: 'neutral' },
+  signed_in_with_recovery_code: { icon: 'key-outline', tone: 'warning' },
   sign_in_failed: { icon: 'close', tone: 'negative' },
   confirmation_failed: { icon: 'close', tone: 'negative' },
   locked: { icon: 'lock-closed-outline', tone: 'negative' },
   signed_out: { icon: 'log-out-outline', tone: 'neutral' },
+  device_signed_out: { icon: 'log-out-outline', tone: 'warning' },
   session_revoked: { icon: 'warning-outline', tone: 'negative' },
   refund_requested: { icon: 'arrow-undo-outline', tone: 'warning' },
   approval_requested: { icon: 'people-outline', tone: 'warning' },
@@ -33,6 +35,9 @@ export const LOOKS: Record<ActivityAction, { icon: IconName; tone: Tone }> = {
   two_step_enabled: { icon: 'shield-checkmark-outline', tone: 'positive' },
   two_step_disabled: { icon: 'shield-outline', tone: 'warning' },
   two_step_reset: { icon: 'shield-outline', tone: 'warning' },
+  recovery_codes_replaced: { icon: 'key-outline', tone: 'positive' },
+  two_step_required: { icon: 'shield-checkmark-outline', tone: 'positive' },
+  two_step_made_optional: { icon: 'shield-outline', tone: 'warning' },
   payout_mode_changed: { icon: 'wallet-outline', tone: 'warning' },
   branch_changed: { icon: 'storefront-outline', tone: 'positive' },
   bank_account_changed: { icon: 'business-outline', tone: 'warning' },

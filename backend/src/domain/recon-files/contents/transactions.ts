@@ -1,5 +1,6 @@
 import { dayEnd, dayStart } from '@merchant-payments/core';
 import { type RawBuilder, sql } from 'kysely';
+import { emailAt } from '@/domain/accounts/former-names';
 import { checkStatusOf, REFUND_CHECK_STATUS, seenOf } from '@/domain/checks/check-status';
 import { PAYMENT_FEE_VAT } from '@/domain/ledger/vat';
 import { PAYMENT_NET } from '@/domain/payments/captured';
@@ -24,7 +25,6 @@ const both = (cell: Sql): Record<RowType, Sql> => ({ payment: cell, refund: cell
 const clockTime = (instant: Sql): Sql =>
   sql`date_trunc('second', ${instant} at time zone interval '7 hours')::time`;
 const ifInPayout = (cell: Sql): Sql => sql`case when payments.payout_day is not null then ${cell} end`;
-const emailOf = (userId: Sql): Sql => sql`(select email from users where id = ${userId})`;
 const CHECK_STATUS = checkStatusOf('payments', sql`shared.seen_revision`);
 
 // prettier-ignore
@@ -44,10 +44,10 @@ export const TRANSACTION_COLUMNS: RowColumn[] = [
   { name: 'check_status', kind: { words: 'checkStatuses' }, width: 16, payment: CHECK_STATUS, refund: REFUND_CHECK_STATUS },
   { name: 'payout_date', kind: 'day', width: 13, shared: true, payment: sql`payments.payout_day`, refund: sql`refunds.payout_day` },
   { name: 'payout_bank_ref', kind: 'text', width: 22, shared: true, ...both(sql`payouts.bank_ref`) },
-  { name: 'requested_by', kind: 'text', width: 28, payment: '', refund: emailOf(sql`refunds.requested_by`) },
+  { name: 'requested_by', kind: 'text', width: 28, payment: '', refund: emailAt('refunds.requestedBy', 'refunds.createdAt') },
   { name: 'refund_bank_ref', kind: 'text', width: 22, payment: '', refund: sql`refunds.bank_ref` },
   { name: 'refund_reason', kind: 'text', width: 36, payment: '', refund: sql`refunds.reason` },
-  { name: 'approved_by', kind: 'text', width: 28, payment: '', refund: emailOf(sql`refunds.approved_by`) },
+  { name: 'approved_by', kind: 'text', width: 28, payment: '', refund: emailAt('refunds.approvedBy', 'refunds.createdAt') },
   { name: 'fee_vat', kind: 'number', width: 14, payment: PAYMENT_FEE_VAT, refund: '' },
   { name: 'booked_amount', kind: 'number', width: 22, payment: ifInPayout(sql`payments.booked_amount`), refund: '' },
   { name: 'booked_fee', kind: 'number', width: 20, payment: ifInPayout(sql`payments.booked_fee`), refund: '' },

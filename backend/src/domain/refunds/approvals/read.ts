@@ -1,6 +1,7 @@
 import { type ApprovalStatus, approverObstacle, mayRefundAt, type Refunder } from '@merchant-payments/core';
 import type { Page, ParsedInput, RefundApproval } from '@merchant-payments/core/api';
 import { type InferResult, type RawBuilder, sql } from 'kysely';
+import { nameAt } from '@/domain/accounts/former-names';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
 import { matching } from '@/lib/database/filters';
@@ -28,7 +29,6 @@ function selectApprovals(db: Db, visible: Visibility, now: Date) {
     .selectFrom('refundApprovals as approvals')
     .innerJoin('payments', 'payments.id', 'approvals.paymentId')
     .innerJoin('users as requester', 'requester.id', 'approvals.requestedBy')
-    .leftJoin('users as decider', 'decider.id', 'approvals.decidedBy')
     .leftJoin('refunds', 'refunds.approvalId', 'approvals.id')
     .select([
       'approvals.id',
@@ -39,11 +39,16 @@ function selectApprovals(db: Db, visible: Visibility, now: Date) {
     .select(['approvals.amount', 'approvals.reason', 'approvals.refundedAmountSeen', 'approvals.createdAt'])
     .select([
       'approvals.requestedBy',
-      'requester.name as requestedByName',
+      nameAt('approvals.requestedBy', 'approvals.createdAt').as('requestedByName'),
       'lapsesAt',
       statusAt(now).as('status'),
     ])
-    .select(['decidedBy', 'decider.name as decidedByName', 'approvals.decidedAt', 'declineReason'])
+    .select([
+      'decidedBy',
+      nameAt('approvals.decidedBy', 'approvals.decidedAt').as('decidedByName'),
+      'approvals.decidedAt',
+      'declineReason',
+    ])
     .select(['refunds.id as refundId', 'requester.role', 'requester.canRefund', 'requester.active'])
     .select('requester.branchId as requesterBranchId')
     .where(within(visible, 'approvals'));

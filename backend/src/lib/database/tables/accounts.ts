@@ -17,6 +17,8 @@ export interface AccountTables {
     passwordHash: string | null;
     createdAt: Instant;
   };
+  formerNames: { userId: string; heldUntil: Instant; name: string | null; email: string | null };
+  knownDevices: { userId: string; hash: string };
   failedAttempts: { nameHash: string; createdAt: Instant; locks: boolean };
   sessions: {
     id: string;
@@ -26,6 +28,8 @@ export interface AccountTables {
     address: string;
     createdAt: Instant;
     lastActiveAt: Instant;
+    passwordEnteredAt: Instant;
+    replacedPasswordHash: string | null;
   };
   accessTokens: { hash: string; sessionId: string; expiresAt: Instant };
   refreshTokens: { hash: string; sessionId: string; spentAt: Instant | null };
@@ -58,6 +62,7 @@ export interface AccountTables {
     subject: string;
     sealedText: string;
     attempts: Generated<number>;
+    bounced: Generated<boolean>;
     dueAt: Instant | null;
     createdAt: Instant;
     expiresAt: Instant;

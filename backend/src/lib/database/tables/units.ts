@@ -8,6 +8,7 @@ export interface UnitTables {
     name: string;
     taxCode: string;
     payoutDelayDays: Generated<number>;
+    twoStepRequired: Generated<boolean>;
     createdAt: Instant;
   };
   ledgers: { unitId: string; payoutsFrom: Day; closedThrough: Day | null; version: Generated<number> };
