@@ -83,10 +83,11 @@ test('each screen starts with the period and branch that its user last chose', a
   await isAt(page, { path: '/dashboard' });
 });
 
-test('the next user never gets the last one’s search, by a reload or by Back', async () => {
+test('the next user never gets the last one’s search or branch, by a reload or by Back', async () => {
   const merchant = await createMerchant(sandbox);
   const accountant = await merchant.invite({ role: 'accountant' });
-  const page = await open('/transactions?q=4111', { as: merchant.admin });
+  const scope = merchant.branches[1].id;
+  const page = await open(`/transactions?q=4111&scope=${scope}`, { as: merchant.admin });
   await visit(page, 'Payouts');
   await visit(page, 'Profile');
   await page.getByRole('main').getByRole('button', { name: 'Sign out' }).click();
@@ -95,7 +96,7 @@ test('the next user never gets the last one’s search, by a reload or by Back',
   for (let steps = 0; steps < 2; steps++) await page.goBack();
   await isAt(page, { path: '/dashboard' });
 
-  await page.goto('/transactions?q=9704');
+  await page.goto(`/transactions?q=9704&scope=${scope}`);
   await page.getByRole('searchbox').waitFor();
   await page.clock.fastForward(31 * MINUTE_MS);
   await page.locator('input[autocomplete="username"]').waitFor();

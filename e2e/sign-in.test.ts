@@ -45,14 +45,15 @@ test('check 8: a branch user has no scope picker, and only the payments of their
   expect(await text(page, 'All branches').count()).toBe(0);
 });
 
-test('check 12: after five wrong passwords the sixth attempt is refused, with a countdown, until 15 minutes pass', async () => {
+test('check 12: the fifth wrong password starts a countdown, and sign-in is refused until 15 minutes pass', async () => {
   const { admin } = await createMerchant(sandbox);
   const page = await open('/', { size: 'phone' });
-  for (let attempt = 1; attempt <= 5; attempt++) {
+  for (let attempt = 1; attempt <= 4; attempt++) {
     await Promise.all([page.waitForResponse('**/auth/login'), signIn(page, admin, 'not-the-password')]);
     await see(page, 'The email or password is wrong.');
   }
-  await signIn(page, admin);
+  await see(page, '1 more wrong try locks your account');
+  await signIn(page, admin, 'not-the-password');
   await see(page, /Try again in 1[45]:\d\d/);
   await screenshot(page, 'locked-phone');
   await expectAccessible(page);
@@ -132,6 +133,10 @@ test('an expired reset link says so and offers a new one, which arrives by SMTP 
   await see(page, 'Liên kết đã hết hạn');
   await screenshot(page, 'expired-phone-vi');
   await page.getByRole('link', { name: 'Nhận liên kết mới' }).click();
+  await page.getByLabel('Email').fill(`x${admin.email}`);
+  await page.keyboard.press('Enter');
+  await see(page, 'tối đa 5 liên kết mỗi giờ');
+  await button(page, 'Sửa địa chỉ').click();
   await page.getByLabel('Email').fill(admin.email);
   await page.keyboard.press('Enter');
   await see(page, `Nếu ${admin.email} có tài khoản`);

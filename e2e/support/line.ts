@@ -20,3 +20,8 @@ export function stored(page: Page, words: string) {
     words,
   );
 }
+
+/** The next matching request reaches the server, and its reply never comes back. */
+export function loseReply(page: Page, url: string | RegExp) {
+  return page.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+}

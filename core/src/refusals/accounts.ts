@@ -75,7 +75,7 @@ export const accountsRefusals = {
     'Mật khẩu này quá phổ biến. Hãy thử vài từ không liên quan đến nhau.',
   ),
   two_step_already_on: refusal(409, 'Two-step sign-in is already on.', 'Xác thực hai bước đã được bật.'),
-  two_step_off: refusal(409, 'Two-step sign-in is off.', 'Xác thực hai bước đang tắt.'),
+  two_step_off: refusal(422, 'Two-step sign-in is off.', 'Xác thực hai bước đang tắt.'),
   two_step_needed: refusal(
     403,
     'Set up two-step sign-in first. Your unit requires it.',

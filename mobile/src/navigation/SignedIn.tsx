@@ -9,6 +9,7 @@ import { useLayout } from '@/lib/layout';
 import { useUser } from '@/lib/session';
 import { useTexts } from '@/lib/texts';
 import { colors } from '@/themes';
+import { TwoStepGate } from './account-steps';
 import { AppBar } from './AppBar';
 import { Background } from './Background';
 import { Container } from './Container';
@@ -22,8 +23,16 @@ import { usePlaces } from './use-places';
 
 const Tabs = createBottomTabNavigator();
 
+export function SignedIn(): ReactElement {
+  return (
+    <TwoStepGate>
+      <Screens />
+    </TwoStepGate>
+  );
+}
+
 /** One navigator at every width: only its bar changes, so that no screen is mounted anew. */
-export function SignedIn(): ReactElement | null {
+function Screens(): ReactElement | null {
   const t = useTexts(navigationTexts);
   const { role } = useUser();
   const { phone } = useLayout();

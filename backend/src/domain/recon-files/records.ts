@@ -1,7 +1,8 @@
+import { nameAt } from '@/domain/accounts/former-names';
 import type { Db } from '@/lib/database/connect';
 import { type ProviderVisibility, within } from '@/lib/visibility';
 
-/** Each file with its branch's MID and its requester as they are now. */
+/** Each file with its branch's MID and its requester's access as it is now. */
 export function fileRecords(db: Db, visible: ProviderVisibility) {
   return db
     .selectFrom('reconFiles')
@@ -10,7 +11,7 @@ export function fileRecords(db: Db, visible: ProviderVisibility) {
     .selectAll('reconFiles')
     .select([
       'branches.mid',
-      'users.name as requestedByName',
+      nameAt('reconFiles.requestedBy', 'reconFiles.createdAt').as('requestedByName'),
       'users.active as requesterActive',
       'users.branchId as requesterBranchId',
     ])

@@ -30,7 +30,9 @@ export const accountTexts = defineTexts({
     forgotHint: 'Enter your email, and we will send a link to choose a new one.',
     sendLink: 'Send link',
     checkMail: 'Check your mail',
-    checkMailHint: 'If nothing arrives in a few minutes, look in the spam folder.',
+    checkMailHint: (most: number) =>
+      `If nothing arrives in a few minutes, look in the spam folder. An address gets at most ${most} links an hour, and only the latest works.`,
+    correctEmail: 'Correct the address',
     linkSent: (email: string) => `If ${email} has an account, a link is on its way. It works for 1 hour.`,
     sendAgain: 'Send again',
     sendAgainIn: (time: string) => `Send again in ${time}`,
@@ -85,7 +87,9 @@ export const accountTexts = defineTexts({
     forgotHint: 'Nhập email của bạn để nhận liên kết đặt mật khẩu mới.',
     sendLink: 'Gửi liên kết',
     checkMail: 'Kiểm tra hộp thư',
-    checkMailHint: 'Nếu sau vài phút chưa thấy thư, hãy xem trong mục thư rác.',
+    checkMailHint: (most) =>
+      `Nếu sau vài phút chưa thấy thư, hãy xem trong mục thư rác. Mỗi địa chỉ nhận tối đa ${most} liên kết mỗi giờ, và chỉ liên kết mới nhất dùng được.`,
+    correctEmail: 'Sửa địa chỉ',
     linkSent: (email) => `Nếu ${email} có tài khoản, liên kết đang được gửi tới và dùng được trong 1 giờ.`,
     sendAgain: 'Gửi lại',
     sendAgainIn: (time) => `Gửi lại sau ${time}`,

@@ -4,6 +4,8 @@ import { defineTexts } from '@/lib/texts';
 export const activityTexts = defineTexts({
   en: {
     subtitle: 'Who did what. Entries cannot be changed',
+    moneySubtitle: 'Who did what with money. Entries cannot be changed',
+    signedInAs: 'Signed in as',
     event: 'Event',
     details: 'Details',
     allEvents: 'All events',
@@ -99,6 +101,8 @@ export const activityTexts = defineTexts({
   },
   vi: {
     subtitle: 'Ai đã làm gì. Không thể sửa hay xóa',
+    moneySubtitle: 'Các thao tác liên quan đến tiền. Không thể sửa hay xóa',
+    signedInAs: 'Email đăng nhập',
     event: 'Sự kiện',
     details: 'Chi tiết',
     allEvents: 'Mọi sự kiện',

@@ -27,11 +27,24 @@ export const userTexts = defineTexts({
     noLimit: 'No limit',
     aDay: (amount: string) => `${amount} a day`,
     limitUnreadable: 'Enter a whole number of dong, or leave it empty.',
-    states: { active: 'Active', invited: 'Invited', locked: 'Locked', deactivated: 'Deactivated' },
+    states: {
+      active: 'Active',
+      invited: 'Invited',
+      bounced: 'Not delivered',
+      expired: 'Link expired',
+      locked: 'Locked',
+      deactivated: 'Deactivated',
+    },
     edit: 'Edit details and role',
     saved: 'User saved',
     notFound: 'This user was not found',
-    invitedNote: 'They have not chosen a password yet. An invitation works for 7 days.',
+    invitedNote: (until: string) =>
+      `They have not chosen a password yet. The invitation works until ${until}.`,
+    bouncedNote:
+      'The mail server refused this address, so the invitation did not arrive. Correct the email, and a new one is sent.',
+    expiredNote: 'The invitation expired before they chose a password. Invite them again.',
+    emailChangeHint:
+      'Both addresses are told, and the password stays. For another person, invite a new user instead.',
     inviteAgain: 'Invite again',
     lockedNote: (time: string) =>
       `Locked until ${time} after five wrong passwords. Resetting the password unlocks it sooner.`,
@@ -43,9 +56,25 @@ export const userTexts = defineTexts({
       `${name} is signed out everywhere at once. You can reactivate them later.`,
     resetTwoStep: 'Reset two-step sign-in',
     resetTwoStepTitle: 'Reset two-step sign-in?',
-    resetTwoStepNote: (name: string) =>
-      `${name} is signed out everywhere and can then sign in with the password alone. Be sure that it is really they who asked.`,
+    resetTwoStepNote: (name: string, isRequired: boolean) =>
+      `${name} is signed out everywhere and can then ${isRequired ? 'set it up again' : 'sign in'} with the password alone. Be sure that it is really they who asked.`,
     twoStepWasReset: 'Two-step sign-in was reset',
+    twoStepRule: {
+      require: {
+        intro:
+          'It is now up to each user. If you require it, those without it must set it up before they see anything else, even if they are signed in now.',
+        confirm: 'Require it of everyone',
+        done: 'Two-step sign-in is now required',
+      },
+      relax: {
+        intro:
+          'It is now required of everyone. If you make it optional, those who have it keep it until they turn it off.',
+        confirm: 'Make it optional',
+        done: 'Two-step sign-in is now optional',
+      },
+      inUse: (count: number, of: number) => `Users who have it on: ${count} of ${of}`,
+      youToo: 'You do not have it yet, so you will set it up next. Have your phone ready.',
+    },
   },
   vi: {
     subtitle: 'Vai trò và quyền hạn',
@@ -73,11 +102,23 @@ export const userTexts = defineTexts({
     noLimit: 'Không có hạn mức',
     aDay: (amount) => `${amount} mỗi ngày`,
     limitUnreadable: 'Hãy nhập số tiền không có phần thập phân, hoặc để trống.',
-    states: { active: 'Hoạt động', invited: 'Đã mời', locked: 'Tạm khóa', deactivated: 'Vô hiệu' },
+    states: {
+      active: 'Hoạt động',
+      invited: 'Đã mời',
+      bounced: 'Không gửi được',
+      expired: 'Lời mời hết hạn',
+      locked: 'Tạm khóa',
+      deactivated: 'Vô hiệu',
+    },
     edit: 'Sửa thông tin và vai trò',
     saved: 'Đã lưu người dùng',
     notFound: 'Không tìm thấy người dùng này',
-    invitedNote: 'Người này chưa đặt mật khẩu. Lời mời có hiệu lực trong 7 ngày.',
+    invitedNote: (until) => `Người này chưa đặt mật khẩu. Lời mời có hiệu lực đến ${until}.`,
+    bouncedNote:
+      'Máy chủ thư từ chối địa chỉ này nên lời mời không đến nơi. Hãy sửa email, lời mời mới sẽ được gửi ngay.',
+    expiredNote: 'Lời mời đã hết hạn trước khi người này đặt mật khẩu. Hãy mời lại.',
+    emailChangeHint:
+      'Cả hai địa chỉ đều được thông báo, và mật khẩu không đổi. Nếu là người khác, hãy mời người dùng mới.',
     inviteAgain: 'Mời lại',
     lockedNote: (time) =>
       `Tạm khóa đến ${time} do sai mật khẩu năm lần. Đặt lại mật khẩu sẽ mở khóa sớm hơn.`,
@@ -88,8 +129,24 @@ export const userTexts = defineTexts({
     deactivateNote: (name) => `${name} sẽ bị đăng xuất ngay trên mọi thiết bị. Bạn có thể kích hoạt lại sau.`,
     resetTwoStep: 'Đặt lại xác thực hai bước',
     resetTwoStepTitle: 'Đặt lại xác thực hai bước?',
-    resetTwoStepNote: (name) =>
-      `${name} sẽ bị đăng xuất trên mọi thiết bị, sau đó chỉ cần mật khẩu để đăng nhập. Hãy chắc chắn chính người này đã yêu cầu.`,
+    resetTwoStepNote: (name, isRequired) =>
+      `${name} sẽ bị đăng xuất trên mọi thiết bị, sau đó chỉ cần mật khẩu để ${isRequired ? 'thiết lập lại' : 'đăng nhập'}. Hãy chắc chắn chính người này đã yêu cầu.`,
     twoStepWasReset: 'Đã đặt lại xác thực hai bước',
+    twoStepRule: {
+      require: {
+        intro:
+          'Hiện mỗi người tự chọn. Nếu bắt buộc, ai chưa có sẽ phải thiết lập trước khi xem bất cứ nội dung nào, kể cả khi đang đăng nhập.',
+        confirm: 'Bắt buộc với mọi người',
+        done: 'Đã bắt buộc xác thực hai bước',
+      },
+      relax: {
+        intro:
+          'Hiện đang bắt buộc với mọi người. Nếu bỏ bắt buộc, ai đã bật vẫn giữ nguyên cho đến khi tự tắt.',
+        confirm: 'Bỏ bắt buộc',
+        done: 'Đã bỏ bắt buộc xác thực hai bước',
+      },
+      inUse: (count, of) => `Số người đã bật: ${count}/${of}`,
+      youToo: 'Bạn chưa bật, nên sẽ thiết lập ngay sau đây. Hãy chuẩn bị điện thoại.',
+    },
   },
 });

@@ -1,5 +1,6 @@
-import { looksLikeEmail } from '@merchant-payments/core';
+import { looksLikeEmail, MAX_RESET_MAILS_AN_HOUR } from '@merchant-payments/core';
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 import { Button, CentredCard, Notice } from '@/components';
 import { accountTexts } from '@/constants/texts/accounts';
 import { call } from '@/lib/api/client';
@@ -36,7 +37,7 @@ export default function ForgotPasswordScreen(): ReactElement {
   return (
     <CentredCard
       title={isSent ? t.checkMail : t.forgotPassword}
-      subtitle={isSent ? t.checkMailHint : t.forgotHint}
+      subtitle={isSent ? t.checkMailHint(MAX_RESET_MAILS_AN_HOUR) : t.forgotHint}
     >
       {isSent ? (
         <Notice tone="positive" icon="mail-unread" text={t.linkSent(email.trim())} />
@@ -61,7 +62,10 @@ export default function ForgotPasswordScreen(): ReactElement {
       ) : (
         <Button label={t.sendLink} busy={busy} onPress={submit} />
       )}
-      <Button kind="plain" label={t.backToSignIn} onPress={showSignIn} />
+      <View>
+        {isSent && <Button kind="plain" label={t.correctEmail} onPress={() => setSentTo(undefined)} />}
+        <Button kind="plain" label={t.backToSignIn} onPress={showSignIn} />
+      </View>
     </CentredCard>
   );
 }

@@ -39,7 +39,7 @@ export function NewPasswordField({ checked, failure, ...input }: Props): ReactEl
           ? `${Array.from(input.value).length}/${MIN_PASSWORD_LENGTH}`
           : undefined
       }
-      error={isRefusal(failure, 'weak_password') ? format.error(failure) : lengthError}
+      error={isRefusal(failure, 'weak_password', 'same_password') ? format.error(failure) : lengthError}
       {...input}
     />
   );

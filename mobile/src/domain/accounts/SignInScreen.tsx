@@ -1,4 +1,4 @@
-import { looksLikeEmail } from '@merchant-payments/core';
+import { LOCKOUT_MS, looksLikeEmail } from '@merchant-payments/core';
 import { type ReactElement, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { Button, CentredCard, Notice, PasswordField, Text } from '@/components';
@@ -10,9 +10,17 @@ import { useTexts } from '@/lib/texts';
 import { setArrival, useArrival } from './arrival';
 import { CodeStep } from './CodeStep';
 import { minutesAndSeconds, useCountdown } from './countdown';
+import { deviceKey } from './device-key';
 import { EmailField } from './EmailField';
 import { signIn } from './session';
 import { useSubmission } from './use-submission';
+
+/** The last attempt that is allowed begins the lock, and any after it is told how much is left. */
+function lockMsAfter(error: unknown): number {
+  const refusal = refusalOf(error);
+  if (refusal?.code === 'locked') return Number(refusal.secondsLeft) * 1000;
+  return refusal?.attemptsLeft === 0 ? LOCKOUT_MS : 0;
+}
 
 export default function SignInScreen(): ReactElement {
   const t = useTexts(accountTexts);
@@ -25,13 +33,17 @@ export default function SignInScreen(): ReactElement {
   const passwordInput = useRef<TextInput>(null);
 
   const attempt = (code?: string): void =>
-    submission.run(() =>
-      signIn({ username: email, password, code }).catch((error: unknown) => {
-        setNeedsCode(isRefusal(error, 'code_required', 'wrong_code') || (!!code && !refusalOf(error)));
-        startLock(isRefusal(error, 'locked') ? Number(refusalOf(error)?.secondsLeft) * 1000 : 0);
-        if (!isRefusal(error, 'code_required', 'locked')) throw error;
-      }),
-    );
+    submission.run(async () => {
+      try {
+        await signIn({ username: email, password, code, deviceKey: await deviceKey() });
+      } catch (error) {
+        const lockMs = lockMsAfter(error);
+        const isAboutCode = isRefusal(error, 'code_required', 'wrong_code') || (!!code && !refusalOf(error));
+        setNeedsCode(isAboutCode && lockMs === 0);
+        startLock(lockMs);
+        if (lockMs === 0 && !isRefusal(error, 'code_required')) throw error;
+      }
+    });
   const submit = (): void => {
     setChecked(true);
     if (looksLikeEmail(email) && password) attempt();

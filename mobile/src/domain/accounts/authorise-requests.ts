@@ -1,14 +1,15 @@
 import type { User } from '@merchant-payments/core/api';
 import { type AxiosError, type AxiosResponse, CanceledError, type InternalAxiosRequestConfig } from 'axios';
 import { http } from '@/lib/api/client';
-import { isUnauthorized } from '@/lib/api/errors';
+import { isRefusal, isUnauthorized } from '@/lib/api/errors';
 import { tokens } from '@/lib/api/tokens';
 import { useSession } from '@/lib/session';
+import { askForPassword } from './password-request';
 import { currentEpoch, endSession, renewSession, updateUser } from './session';
 
-type Request = InternalAxiosRequestConfig & { epoch?: number; isRepeat?: boolean };
+type Request = InternalAxiosRequestConfig & { epoch?: number; isRepeat?: boolean; hasAsked?: boolean };
 
-const OUTSIDE_A_SESSION = /^\/auth\/(?!password)/;
+const OUTSIDE_A_SESSION = /^\/auth\/(?!password|confirm)/;
 
 /** A request is sent as the user for whom it was made, or not at all. */
 async function authorise(request: Request): Promise<Request> {
@@ -40,7 +41,18 @@ async function renewOrEnd(error: AxiosError): Promise<unknown> {
   return http.request({ ...request, isRepeat: true } as Request);
 }
 
+/** The form that made the request just goes on waiting, so it keeps what was typed. */
+async function repeatWithPassword(error: AxiosError): Promise<unknown> {
+  const request: Request | undefined = error.config;
+  if (!isRefusal(error, 'password_needed') || request?.epoch !== currentEpoch() || request.hasAsked)
+    throw error;
+  request.hasAsked = true;
+  if (!(await askForPassword())) throw error;
+  return http.request(request);
+}
+
 export function authoriseRequests(): void {
   http.interceptors.request.use(authorise);
   http.interceptors.response.use(noticeOwnUser, renewOrEnd);
+  http.interceptors.response.use(undefined, repeatWithPassword);
 }

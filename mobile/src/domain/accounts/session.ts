@@ -12,6 +12,7 @@ import { toast } from '@/lib/toast';
 import { wipeUserStorage } from '@/lib/user-storage';
 import { setArrival } from './arrival';
 import { host } from './host';
+import { answerPasswordRequests } from './password-request';
 import { remembered } from './remembered';
 
 type Ending = 'signed_out' | 'idle' | 'ended';
@@ -82,6 +83,7 @@ function leave(ending: Ending): void {
   if (ending === 'signed_out') host.forgetAddress();
   setArrival({ reason: ending === 'signed_out' ? undefined : ending });
   useSession.setState({ restored: true, user: null });
+  answerPasswordRequests(false);
   queryClient.clear();
   clearBadges();
   toast.hide();
@@ -123,6 +125,7 @@ export async function signIn(credentials: {
   username: string;
   password: string;
   code?: string;
+  deviceKey?: string;
 }): Promise<void> {
   // First, because signing in replaces the cookie that the earlier session is ended with.
   await deliverPendingEnd();

@@ -1,4 +1,4 @@
-import { ACTIVITY_GROUPS, type ActivityGroup } from '@merchant-payments/core';
+import { activityGroupsOf } from '@merchant-payments/core';
 import type { Activity } from '@merchant-payments/core/api';
 import { type ReactElement, useState } from 'react';
 import {
@@ -6,6 +6,7 @@ import {
   DataList,
   dayCreated,
   EmptyState,
+  type Filter,
   FilterBar,
   Note,
   Screen,
@@ -17,15 +18,15 @@ import { navigationTexts } from '@/constants/texts/navigation';
 import { termTexts } from '@/constants/texts/terms';
 import { useAddress } from '@/lib/address';
 import { usePagedCall, useWholeList } from '@/lib/api/hooks';
-import { choiceIn, optionsOf } from '@/lib/filters';
+import { choiceIn, periodIn } from '@/lib/filters';
 import { useFormat } from '@/lib/format';
+import { useUser } from '@/lib/session';
 import { useTexts } from '@/lib/texts';
 import { colors } from '@/themes';
 import { EntrySheet } from './EntrySheet';
 import { LOOKS } from './activity-looks';
 import { useFacts } from './use-facts';
 
-const GROUPS = Object.keys(ACTIVITY_GROUPS) as ActivityGroup[];
 const ID = /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/;
 
 export default function ActivityScreen(): ReactElement {
@@ -35,9 +36,13 @@ export default function ActivityScreen(): ReactElement {
   const format = useFormat();
   const factsOf = useFacts();
   const [params] = useAddress();
-  const query = { group: choiceIn(params.type, GROUPS), userId: params.user?.match(ID)?.[0] };
+  const { role } = useUser();
+  const isAdmin = role === 'hq_admin';
+  const groups = activityGroupsOf(role);
+  const userId = isAdmin ? params.user?.match(ID)?.[0] : undefined;
+  const query = { group: choiceIn(params.type, groups), userId, ...periodIn(params) };
   const log = usePagedCall('GET /activity', { query });
-  const users = useWholeList('GET /users').items;
+  const users = useWholeList('GET /users', {}, { enabled: isAdmin }).items;
   const [opened, setOpened] = useState<Activity>();
 
   const whoDid = (entry: Activity): string => entry.userName ?? t.provider;
@@ -63,26 +68,27 @@ export default function ActivityScreen(): ReactElement {
     },
   ];
 
+  const filters: Filter[] = [
+    { kind: 'period' },
+    {
+      kind: 'choice',
+      param: 'type',
+      label: t.event,
+      allLabel: t.allEvents,
+      options: groups.map((group) => ({ value: group, label: t.groups[group] })),
+    },
+  ];
+  const userFilter: Filter = {
+    kind: 'choice',
+    param: 'user',
+    label: terms.user,
+    allLabel: t.allUsers,
+    options: users.map(({ id, name }) => ({ value: id, label: name })),
+  };
+
   return (
-    <Screen fixed title={screens.activity} subtitle={t.subtitle} query={log}>
-      <FilterBar
-        filters={[
-          {
-            kind: 'choice',
-            param: 'type',
-            label: t.event,
-            allLabel: t.allEvents,
-            options: optionsOf(t.groups),
-          },
-          {
-            kind: 'choice',
-            param: 'user',
-            label: terms.user,
-            allLabel: t.allUsers,
-            options: users.map(({ id, name }) => ({ value: id, label: name })),
-          },
-        ]}
-      />
+    <Screen fixed title={screens.activity} subtitle={isAdmin ? t.subtitle : t.moneySubtitle} query={log}>
+      <FilterBar filters={isAdmin ? [...filters, userFilter] : filters} />
       <DataList
         query={log}
         items={log.items}

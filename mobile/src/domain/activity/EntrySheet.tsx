@@ -15,7 +15,7 @@ interface Props {
 
 /** An entry with nothing cut short. */
 export function EntrySheet({
-  entry: { action, userName, details, createdAt },
+  entry: { action, userName, userEmail, details, createdAt },
   onClose,
 }: Props): ReactElement {
   const t = useTexts(activityTexts);
@@ -41,6 +41,7 @@ export function EntrySheet({
     >
       <View>
         <KeyValue label={terms.user}>{userName ?? t.provider}</KeyValue>
+        {!!userEmail && <KeyValue label={t.signedInAs}>{userEmail}</KeyValue>}
         <KeyValue label={terms.time}>{format.exactTime(createdAt)}</KeyValue>
         {facts.map(({ label, words }) => (
           <KeyValue key={label} label={label}>

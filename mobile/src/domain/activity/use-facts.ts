@@ -48,7 +48,8 @@ export function useFacts(): (details: ActivityDetails) => { label: string; words
     const { amountBefore, difference, repriced, method } = details;
     const money = amount !== undefined && format.money(amount);
     return stated({
-      ...ofUser({ ...details, branchId: undefined }),
+      // Only in an invitation, which also has a role, is the branch a user's.
+      ...ofUser({ ...details, branchId: details.role && details.branchId }),
       ...ofChange(details),
       amount: money && amountBefore !== undefined ? t.changed(format.money(amountBefore), money) : money,
       payments:

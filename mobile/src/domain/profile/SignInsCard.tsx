@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Loaded, Note, Row, SkeletonRows, Text } from '@/components';
 import { profileTexts } from '@/constants/texts/profile';
+import { securityTexts } from '@/constants/texts/security';
 import { useCall } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
@@ -11,6 +12,7 @@ const SHOWN = 6;
 
 export function SignInsCard(): ReactElement {
   const t = useTexts(profileTexts);
+  const security = useTexts(securityTexts);
   const format = useFormat();
   const signIns = useCall('GET /me/sign-ins', { query: { limit: SHOWN } });
   return (
@@ -25,7 +27,11 @@ export function SignInsCard(): ReactElement {
                 icon={failed ? 'close' : 'checkmark'}
                 tone={failed ? 'negative' : 'positive'}
                 title={details.device ?? t.unknownDevice}
-                subtitle={details.address}
+                subtitle={
+                  action === 'signed_in_with_recovery_code'
+                    ? `${details.address} · ${security.withRecoveryCode}`
+                    : details.address
+                }
                 value={
                   failed && (
                     <Text weight="medium" color={colors.red}>

@@ -1,13 +1,21 @@
 import type { ReactElement } from 'react';
 import { profileTexts } from '@/constants/texts/profile';
+import { securityTexts } from '@/constants/texts/security';
 import { termTexts } from '@/constants/texts/terms';
 import { useAction } from '@/lib/api/hooks';
 import { useTexts } from '@/lib/texts';
 import { toast } from '@/lib/toast';
 import { PasswordSheet } from './PasswordSheet';
 
-export function TwoStepOffSheet({ onClose }: { onClose(): void }): ReactElement {
+export function TwoStepOffSheet({
+  isRequired,
+  onClose,
+}: {
+  isRequired: boolean;
+  onClose(): void;
+}): ReactElement {
   const t = useTexts(profileTexts);
+  const security = useTexts(securityTexts);
   const terms = useTexts(termTexts);
   const disable = useAction('POST /me/two-step/disable', ['GET /me', 'GET /me/sessions']);
   const onSuccess = (): void => {
@@ -18,7 +26,7 @@ export function TwoStepOffSheet({ onClose }: { onClose(): void }): ReactElement 
     <PasswordSheet
       danger
       title={terms.twoStep}
-      intro={t.turnOffIntro}
+      intro={isRequired ? security.turnOffRequiredIntro : t.turnOffIntro}
       confirmLabel={t.turnOff}
       action={disable}
       onConfirm={(password) => disable.mutate({ body: { password } }, { onSuccess })}

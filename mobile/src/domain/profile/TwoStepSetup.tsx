@@ -5,6 +5,7 @@ import { ConfirmSheet, CopyableValue, Note, Text } from '@/components';
 import { profileTexts } from '@/constants/texts/profile';
 import { termTexts } from '@/constants/texts/terms';
 import { AppCodeField } from '@/domain/accounts/AppCodeField';
+import { isRefusal, isTransient } from '@/lib/api/errors';
 import { useAction } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
@@ -21,13 +22,22 @@ export function TwoStepSetup({ onClose }: { onClose(): void }): ReactElement {
   const format = useFormat();
   const setup = useAction('POST /me/two-step/setup');
   const enable = useAction('POST /me/two-step/enable', ['GET /me', 'GET /me/sessions']);
+  const replace = useAction('POST /me/two-step/recovery-codes', ['GET /me']);
   const [code, setCode] = useState('');
 
+  const busy = enable.isPending || replace.isPending;
+  const made = enable.data ?? replace.data;
+  const failure = isRefusal(enable.error, 'two_step_already_on') ? replace.error : enable.error;
+
+  // If a reply was lost, two-step sign-in may be on with codes that nobody saw. The server makes new ones only if it is.
+  const onError = (error: Error): void => {
+    if (isTransient(error) || isRefusal(error, 'two_step_already_on')) replace.mutate({});
+  };
   const finish = (typed: string): void => {
-    if (!enable.isPending) enable.mutate({ body: { code: typed } });
+    if (!busy) enable.mutate({ body: { code: typed } }, { onError });
   };
 
-  if (enable.data) return <RecoveryCodesSheet codes={enable.data.recoveryCodes} onClose={onClose} />;
+  if (made) return <RecoveryCodesSheet codes={made.recoveryCodes} onClose={onClose} />;
   if (!setup.data) {
     return (
       <PasswordSheet
@@ -46,7 +56,7 @@ export function TwoStepSetup({ onClose }: { onClose(): void }): ReactElement {
       title={terms.twoStep}
       onClose={onClose}
       confirmLabel={t.turnOn}
-      busy={enable.isPending}
+      busy={busy}
       onConfirm={() => finish(code)}
     >
       <Text>{t.scan}</Text>
@@ -59,7 +69,7 @@ export function TwoStepSetup({ onClose }: { onClose(): void }): ReactElement {
       </View>
       <AppCodeField
         value={code}
-        error={enable.error ? format.error(enable.error) : undefined}
+        error={failure && !busy ? format.error(failure) : undefined}
         onChange={setCode}
         onSubmit={finish}
       />

@@ -25,6 +25,7 @@ export function useCurrentPassword(action: { error: Error | null; reset(): void 
   const [value, setValue] = useState('');
   const [checked, setChecked] = useState(false);
   const { error } = action;
+  const isAboutField = isRefusal(error, 'wrong_password', 'password_already_changed');
   const missing = checked && !value ? passwordNeeded : undefined;
   return {
     value,
@@ -32,7 +33,7 @@ export function useCurrentPassword(action: { error: Error | null; reset(): void 
     field: {
       label: t.currentPassword,
       value,
-      error: isRefusal(error, 'wrong_password') ? format.error(error) : missing,
+      error: isAboutField ? format.error(error) : missing,
       onChangeText(typed) {
         setValue(typed);
         if (error) action.reset();
@@ -43,6 +44,8 @@ export function useCurrentPassword(action: { error: Error | null; reset(): void 
       return value !== '';
     },
     otherError:
-      error && !isRefusal(error, 'wrong_password', 'weak_password') ? format.error(error) : undefined,
+      error && !isAboutField && !isRefusal(error, 'weak_password', 'same_password')
+        ? format.error(error)
+        : undefined,
   };
 }

@@ -80,7 +80,7 @@ export function UserActions({ user }: Props): ReactElement {
         busy={reset.isPending}
         onConfirm={() => reset.mutate({ params }, finish(t.twoStepWasReset))}
       >
-        {t.resetTwoStepNote(user.name)}
+        {t.resetTwoStepNote(user.name, user.twoStepRequired)}
       </ConfirmSheet>
     </>
   );

@@ -34,6 +34,7 @@ function EditUser({ user, onDone }: Props & { onDone(): void }): ReactElement {
       title={t.edit}
       submitLabel={useTexts(commonTexts).save}
       current={{ name, email, role, branchId, canRefund, refundLimit }}
+      emailChangeHint={user.invitationPending ? undefined : t.emailChangeHint}
       saving={change}
       onSubmit={(body) => change.mutate({ params: { id }, body }, { onSuccess })}
       onBack={onDone}
@@ -52,7 +53,9 @@ export function UserDetail({ user, query }: Props & { query: Loadable }): ReactE
 
   const note = {
     active: undefined,
-    invited: t.invitedNote,
+    invited: user.invitationExpiresAt && t.invitedNote(format.exactTime(user.invitationExpiresAt)),
+    bounced: t.bouncedNote,
+    expired: t.expiredNote,
     locked: user.lockedUntil && t.lockedNote(format.time(user.lockedUntil)),
     deactivated: t.deactivatedNote,
   }[stateOf(user)];

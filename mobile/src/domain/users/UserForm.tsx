@@ -28,12 +28,22 @@ interface Props {
   submitLabel: string;
   /** The user as they are now. The fields that have not been touched follow it. */
   current: UserFields;
+  /** Shown once the email has been changed. */
+  emailChangeHint?: string;
   saving: { isPending: boolean; error: Error | null };
   onSubmit(changes: Partial<UserFields>): void;
   onBack?(): void;
 }
 
-export function UserForm({ title, submitLabel, current, saving, onSubmit, onBack }: Props): ReactElement {
+export function UserForm({
+  title,
+  submitLabel,
+  current,
+  emailChangeHint,
+  saving,
+  onSubmit,
+  onBack,
+}: Props): ReactElement {
   const t = useTexts(userTexts);
   const terms = useTexts(termTexts);
   const format = useFormat();
@@ -96,6 +106,7 @@ export function UserForm({ title, submitLabel, current, saving, onSubmit, onBack
         <EmailField
           autoComplete="off"
           value={fields.email}
+          hint={fields.email === current.email ? undefined : emailChangeHint}
           error={shown.email ?? (isAboutEmail ? refusal : undefined)}
           onChangeText={(email) => set({ email })}
           onSubmitEditing={submit}

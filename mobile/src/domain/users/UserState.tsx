@@ -4,11 +4,19 @@ import { StatusBadge } from '@/components';
 import { userTexts } from '@/constants/texts/users';
 import { useTexts } from '@/lib/texts';
 
-const TONES = { active: 'positive', invited: 'warning', locked: 'negative', deactivated: 'neutral' } as const;
+const TONES = {
+  active: 'positive',
+  invited: 'warning',
+  bounced: 'negative',
+  expired: 'negative',
+  locked: 'negative',
+  deactivated: 'neutral',
+} as const;
 
 export function stateOf(user: Account): keyof typeof TONES {
   if (!user.active) return 'deactivated';
-  if (user.invitationPending) return 'invited';
+  if (user.invitationPending)
+    return user.invitation === 'bounced' || user.invitation === 'expired' ? user.invitation : 'invited';
   return user.lockedUntil ? 'locked' : 'active';
 }
 

@@ -27,6 +27,7 @@ import { useSelection } from '@/lib/selection';
 import { useUser } from '@/lib/session';
 import { useTexts } from '@/lib/texts';
 import { InviteUser } from './InviteUser';
+import { TwoStepRule } from './TwoStepRule';
 import { UserDetail } from './UserDetail';
 import { stateOf, UserState } from './UserState';
 
@@ -73,7 +74,7 @@ export default function UsersScreen(): ReactElement {
       optional: 1,
       cell: refundRightOf,
     },
-    { title: terms.status, width: 110, cell: (user) => <UserState user={user} /> },
+    { title: terms.status, width: 150, cell: (user) => <UserState user={user} /> },
   ];
 
   const detail = (id: string): ReactElement => {
@@ -89,17 +90,20 @@ export default function UsersScreen(): ReactElement {
     );
   };
 
-  const invite = (
-    <HeaderAction
-      kind="primary"
-      icon="person-add-outline"
-      label={t.invite}
-      onPress={() => selection.select(NEW)}
-    />
+  const actions = (
+    <>
+      <TwoStepRule users={users.items} />
+      <HeaderAction
+        kind="primary"
+        icon="person-add-outline"
+        label={t.invite}
+        onPress={() => selection.select(NEW)}
+      />
+    </>
   );
   return (
     <ListDetail selection={selection} detail={detail}>
-      <Screen fixed title={screens.users} subtitle={t.subtitle} query={users} actions={invite}>
+      <Screen fixed title={screens.users} subtitle={t.subtitle} query={users} actions={actions}>
         <FilterBar search={t.search} filters={[]} />
         <DataList
           resetKey={q}

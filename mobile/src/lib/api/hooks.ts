@@ -112,8 +112,9 @@ const LARGEST_PAGE = 200;
 export function useWholeList<Name extends 'GET /branches' | 'GET /fee-rules' | 'GET /users'>(
   name: Name,
   query: { scope?: string } = {},
+  options: { enabled?: boolean } = {},
 ): PagedResult<ItemOf<CallReply<Name>>, CallReply<Name>> {
-  const input = [{ query: { ...query, limit: LARGEST_PAGE } }] as unknown as InputAnd<Name, never>;
+  const input = [{ query: { ...query, limit: LARGEST_PAGE } }, options] as unknown as InputAnd<Name, never>;
   const list = usePagedCall(name, ...input);
   const { hasNextPage, isFetching, isError, fetchNextPage } = list;
   useEffect(() => {
