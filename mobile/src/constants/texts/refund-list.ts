@@ -16,7 +16,7 @@ export const refundListTexts = defineTexts({
     empty: 'No refunds',
     emptyHint: 'To refund a customer, open their payment in Transactions.',
     emptyFiltered: 'No refunds match these filters',
-    emptyFilteredHint: 'Try a longer period, another status or less of the search.',
+    emptyFilteredHint: 'Try a longer period, another status or a shorter search.',
     findPayment: 'Find a payment',
   },
   vi: {
