@@ -13,7 +13,7 @@ import {
 } from '@merchant-payments/core/api';
 import { type RawBuilder, sql } from 'kysely';
 import { z } from 'zod';
-import { modeOnDay, payoutPlaceOf, withSettlementId } from '@/domain/ledger/payout-of';
+import { modeOnDay, payoutPlaceOf, settlementIdOn } from '@/domain/ledger/payout-of';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
 import { inPeriod, type OpenPeriod } from '@/lib/database/filters';
@@ -48,14 +48,13 @@ export function selectChargebacks(db: Db, visible: ProviderVisibility) {
 type Row = Awaited<ReturnType<ReturnType<typeof selectChargebacks>['executeTakeFirstOrThrow']>>;
 
 function present(row: Row, today: Day): Omit<ProviderChargeback, 'attachments'> {
-  const won = withSettlementId({ ...row, payoutDate: row.wonPayoutDay, payoutMode: row.wonPayoutMode });
   return {
     ...row,
     status: chargebackStatus(row, today),
     payoutDate: row.payoutDay,
-    settlementId: expected(withSettlementId(row).settlementId, 'the payout of a chargeback'),
+    settlementId: expected(settlementIdOn(row, row.payoutDay, row.payoutMode), 'the payout of a chargeback'),
     wonPayoutDate: row.wonPayoutDay,
-    wonSettlementId: won.settlementId,
+    wonSettlementId: settlementIdOn(row, row.wonPayoutDay, row.wonPayoutMode),
   };
 }
 

@@ -29,9 +29,16 @@ export function payoutPlaceOf(
   ];
 }
 
+export function settlementIdOn(
+  row: Pick<PayoutPlace, 'unitId' | 'branchId'>,
+  day: Day | null,
+  mode: PayoutMode | null,
+): string | null {
+  return day && mode && payoutIdOf(row, day, mode);
+}
+
 export function withSettlementId<Row extends PayoutPlace>(row: Row): Row & { settlementId: string | null } {
-  const { payoutDate, payoutMode } = row;
-  return { ...row, settlementId: payoutDate && payoutMode && payoutIdOf(row, payoutDate, payoutMode) };
+  return { ...row, settlementId: settlementIdOn(row, row.payoutDate, row.payoutMode) };
 }
 
 /** A column of a row's payout, once that is final. For many rows, join payout_lines on (branch_id, day) instead. */
