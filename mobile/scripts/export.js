@@ -1,7 +1,7 @@
 // Runs `expo export` with no network calls, on any operating system.
 const { spawnSync } = require('node:child_process');
-const { writeIconFont } = require('./icon-font');
 const { writeServiceWorker } = require('./service-worker');
+const { preloadFonts, writeWebFonts } = require('./web-fonts');
 
 const TARGETS = {
   web: ['--platform', 'web', '--output-dir', 'dist'],
@@ -11,10 +11,16 @@ const TARGETS = {
 
 async function exportApp(target, ...options) {
   const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-  if (target === 'web') env.ICON_FONT = await writeIconFont();
+  if (target === 'web') {
+    await writeWebFonts();
+    env.WEB_FONTS = '1';
+  }
   const command = [require.resolve('expo/bin/cli'), 'export', ...TARGETS[target], ...options];
   process.exitCode = spawnSync(process.execPath, command, { stdio: 'inherit', env }).status ?? 1;
-  if (target === 'web' && process.exitCode === 0) writeServiceWorker('dist');
+  if (target === 'web' && process.exitCode === 0) {
+    preloadFonts('dist');
+    writeServiceWorker('dist');
+  }
 }
 
 exportApp(...process.argv.slice(2));

@@ -7,7 +7,7 @@ const { buildSync } = require('esbuild');
 function writeServiceWorker(dist) {
   const files = readdirSync(dist, { recursive: true })
     .map((path) => `/${path.replaceAll('\\', '/')}`)
-    .filter((path) => /^\/(?:_expo|assets)\/.*\.(?:js|ttf|png)$/.test(path));
+    .filter((path) => /^\/(?:_expo|assets)\/.*\.(?:js|woff2|png)$/.test(path));
   const pageRevision = createHash('sha256')
     .update(readFileSync(join(dist, 'index.html')))
     .digest('hex');

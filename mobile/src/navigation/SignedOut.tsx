@@ -1,11 +1,13 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { Container } from './Container';
+import { preloadDashboard } from './preload';
 import { SIGNED_OUT_SCREENS } from './screens';
 
 const Stack = createNativeStackNavigator();
 
 export function SignedOut(): ReactElement {
+  useEffect(preloadDashboard, []);
   return (
     <Container screens={SIGNED_OUT_SCREENS}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -14,17 +14,26 @@ export interface ScreenEntry {
   preload(): Promise<unknown>;
 }
 
+type Load = () => Promise<{ default: ComponentType }>;
+
 /** A screen whose code loads apart from the frame's, and whose crash leaves the rest of the app working. */
-export function lazyScreen(path: string, load: () => Promise<{ default: ComponentType }>): ScreenEntry {
+export function lazyScreen(path: string, load: Load, loaded?: ComponentType): ScreenEntry {
+  const preload: Load = async () => {
+    loaded = (await load()).default;
+    return { default: loaded };
+  };
+  // A lazy component suspends even if its code is here, and React then holds the screen back for 300 ms.
+  const content = (): ComponentType => loaded ?? lazy(preload);
+
   function LazyScreen(): ReactElement {
     const focused = useIsFocused();
     const { params } = useRoute();
     // React remembers a failed load, so trying again needs a new lazy component.
-    const [Content, setContent] = useState(() => lazy(load));
+    const [Content, setContent] = useState(content);
     return (
       <ScreenActiveContext value={focused}>
         <View {...concealed(!focused, styles.screen)}>
-          <CrashBoundary resetKey={params} onRetry={() => setContent(lazy(load))}>
+          <CrashBoundary resetKey={params} onRetry={() => setContent(content)}>
             <Suspense fallback={<SkeletonRows count={0} />}>
               <Content />
             </Suspense>
@@ -33,7 +42,12 @@ export function lazyScreen(path: string, load: () => Promise<{ default: Componen
       </ScreenActiveContext>
     );
   }
-  return { path, component: LazyScreen, preload: load };
+  return { path, component: LazyScreen, preload };
+}
+
+/** The same for a screen whose code comes with the frame's. */
+export function readyScreen(path: string, Content: ComponentType): ScreenEntry {
+  return lazyScreen(path, async () => ({ default: Content }), Content);
 }
 
 const styles = StyleSheet.create({ screen: { flex: 1, backgroundColor: colors.ground } });

@@ -11,11 +11,14 @@ function fetchAll(): void {
   void Promise.allSettled([loadGestures(), ...screens.map((screen) => screen.preload())]).then(keepAppFiles);
 }
 
+/** While a person types their password, so that the dashboard is there once they are in. */
+export function preloadDashboard(): void {
+  if (Platform.OS === 'web') void Promise.allSettled([SIGNED_IN_SCREENS.dashboard.preload()]);
+}
+
 /** Fetches the code of every screen ahead of need, so that each opens at once, and offline. A phone has it already. */
 export function preloadScreens(): (() => void) | undefined {
   if (Platform.OS !== 'web') return undefined;
-  // This one cannot wait: signing out must work the moment that the connection drops.
-  void Promise.allSettled([SIGNED_OUT_SCREENS['sign-in'].preload()]);
   // Safari has no idle callbacks.
   const timer = setTimeout(
     () => ('requestIdleCallback' in globalThis ? requestIdleCallback(fetchAll) : fetchAll()),

@@ -1,0 +1,54 @@
+// The web build carries its fonts as WOFF2, and of Ionicons' 1,300 icons only those that the source names.
+const { mkdirSync, readdirSync, readFileSync, writeFileSync } = require('node:fs');
+const { basename, join } = require('node:path');
+
+const VENDOR = '@expo/vector-icons/build/vendor/react-native-vector-icons';
+const SOURCE = join(__dirname, '../src');
+const TYPEFACE = join(__dirname, '../assets/fonts');
+const OUTPUT = join(__dirname, '../assets/generated');
+
+/** The web's copy of a font or of the icons' names, and undefined for any other import. */
+function webCopyOf(path) {
+  if (!/\/(?:Ionicons\.(?:ttf|json)|LeagueSpartan_\w+\.ttf)$/.test(path)) return undefined;
+  return join(OUTPUT, basename(path).replace('.ttf', '.woff2'));
+}
+
+function namedIcons() {
+  const quotedWords = new Set(
+    readdirSync(SOURCE, { recursive: true })
+      .filter((file) => /\.tsx?$/.test(file))
+      .flatMap((file) => readFileSync(join(SOURCE, file), 'utf8').match(/(?<=['"])[a-z-]+(?=['"])/g) ?? []),
+  );
+  const icons = Object.entries(require(`${VENDOR}/glyphmaps/Ionicons.json`));
+  return Object.fromEntries(icons.filter(([name]) => quotedWords.has(name)));
+}
+
+/** Without `characters`, it keeps them all. */
+async function writeFont(path, characters) {
+  const options = { targetFormat: 'woff2', keepAllGlyphs: !characters };
+  const font = await require('subset-font')(readFileSync(path), characters, options);
+  writeFileSync(webCopyOf(`/${basename(path)}`), font);
+}
+
+async function writeWebFonts() {
+  mkdirSync(OUTPUT, { recursive: true });
+  const icons = namedIcons();
+  writeFileSync(webCopyOf('/Ionicons.json'), JSON.stringify(icons));
+  await writeFont(
+    require.resolve(`${VENDOR}/Fonts/Ionicons.ttf`),
+    String.fromCodePoint(...Object.values(icons)),
+  );
+  for (const file of readdirSync(TYPEFACE).filter((name) => name.endsWith('.ttf')))
+    await writeFont(join(TYPEFACE, file));
+}
+
+/** The app shows nothing without its fonts, so the page asks for them beside its script rather than after it. */
+function preloadFonts(dist) {
+  const links = readdirSync(dist, { recursive: true })
+    .filter((path) => path.endsWith('.woff2'))
+    .map((path) => `<link rel="preload" href="/${path.replaceAll('\\', '/')}" as="font" crossorigin>`);
+  const page = join(dist, 'index.html');
+  writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${links.join('')}</head>`));
+}
+
+module.exports = { preloadFonts, webCopyOf, writeWebFonts };
