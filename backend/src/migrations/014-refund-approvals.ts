@@ -29,11 +29,11 @@ create table refund_approvals (
   requested_by uuid not null references users,
   idempotency_key text not null,
   -- One that is still waiting at lapses_at has lapsed. No job has to run for that.
-  status text not null check (status in ('waiting', 'approved', 'declined', 'withdrawn')),
+  status text not null check (status in ('waiting', 'approved', 'declined', 'withdrawn', 'lapsed')),
   created_at timestamptz not null,
   lapses_at timestamptz not null,
-  decided_by uuid references users check ((decided_by is null) = (status = 'waiting')),
-  decided_at timestamptz check ((decided_at is null) = (status = 'waiting')),
+  decided_by uuid references users check ((decided_by is null) = (status in ('waiting', 'lapsed'))),
+  decided_at timestamptz check ((decided_at is null) = (decided_by is null)),
   decline_reason text check ((decline_reason is not null) = (status = 'declined')),
   unique (requested_by, idempotency_key),
   constraint second_person check ((decided_by = requested_by) = (status = 'withdrawn'))

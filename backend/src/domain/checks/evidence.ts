@@ -1,6 +1,7 @@
 import type { DiscrepancyCause, Method } from '@merchant-payments/core';
 import type { BankRow, Debit, OurRecord, Remedy } from '@merchant-payments/core/check-rule';
 import { type RawBuilder, sql } from 'kysely';
+import { vietnamDayOf } from '@/domain/ledger/paid-out';
 import type { Db } from '@/lib/database/connect';
 
 /** Bounds memory when a file's reference column holds something else, such as one MID in every row. */
@@ -61,7 +62,7 @@ export async function gatherEvidence(trx: Db, references: string[]): Promise<Evi
   const debits = await byReference<Debit>(
     trx,
     sql`select p.gateway_ref, e.cause_id as id, e.kind, -e.amount as amount, coalesce(r.day, e.day) as day,
-        (r.created_at at time zone interval '+07:00')::date as requested_on,
+        ${vietnamDayOf(sql`r.created_at`)} as requested_on,
         case e.kind when 'refund' then covering_file(r.day, b.mid, p.method, true) end as covering_file,
         exists (
           select from entries back where back.cause_id = e.cause_id and back.kind in ('refund_returned', 'chargeback_won')
@@ -88,15 +89,17 @@ export async function gatherEvidence(trx: Db, references: string[]): Promise<Evi
       left join branches b using (mid)
       order by file_number, row_number`,
   );
+  // Each correction since the last check has a row in the queue, and any of them may be the one that ended a finding.
   const remedies = await byReference<Remedy>(
     trx,
     sql`select gateway_ref, event as kind, coalesce(c.id, cause_id) as id, c.status_before, c.amount_before
-      from queued q
+      from (select distinct gateway_ref, event, payment_id, cause_id from queued where ${isWanted}) q
       left join lateral (
-        select * from corrections where payment_id = q.payment_id and q.event = 'correction' order by number desc limit 1
+        select * from corrections where payment_id = q.payment_id and q.event = 'correction' order by number desc
+        limit (select count(*) from queued where (gateway_ref, event) = (q.gateway_ref, 'correction'))
       ) c on true
-      where ${isWanted} and event <> 'refund' and coalesce(c.id, cause_id) is not null
-      order by event = 'chargeback'`,
+      where event <> 'refund' and coalesce(c.id, cause_id) is not null
+      order by event = 'chargeback', c.number desc`,
   );
   const discrepancies = await byReference<KnownDiscrepancy>(
     trx,

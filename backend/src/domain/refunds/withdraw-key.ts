@@ -24,6 +24,13 @@ export async function withdrawKey(context: Context, viewer: Viewer, key: string)
     await withdraw(context, { viewer, visible }, use.approvalId).catch((error: unknown) => {
       if (!(error instanceof Refusal && ALREADY_ENDED.includes(error.body.code))) throw error;
     });
+    // One that still waits has lapsed by this clock. Stored so, no server with a slower one can approve it.
+    await db
+      .updateTable('refundApprovals')
+      .set({ status: 'lapsed' })
+      .where('id', '=', use.approvalId)
+      .where('status', '=', 'waiting')
+      .execute();
     use = await useOfKey(db, viewer.id, key);
   }
   return use?.refundId ? readRefund(db, visible, use.refundId) : null;

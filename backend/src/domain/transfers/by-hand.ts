@@ -12,7 +12,14 @@ import type { Db } from '@/lib/database/connect';
 import { found, Refusal } from '@/lib/errors';
 import { wholeUnit } from '@/lib/visibility';
 import { type Change, changeTransfers } from './change';
-import { amountProblem, paidOnProblem, type Payment, recordPaid } from './outcomes';
+import {
+  amountProblem,
+  paidOnProblem,
+  type Payment,
+  readStandings,
+  recordPaid,
+  type Standing,
+} from './outcomes';
 
 /** Records a transfer that was made outside any run, for one payout. The same reference again is harmless. */
 export function markPayoutPaid(
@@ -24,8 +31,11 @@ export function markPayoutPaid(
     const { trx } = change;
     const today = dayOf(change.now);
     const { payout } = await findPayout(trx, wholeUnit(await unitOfPayout(trx, id)), id, today);
-    const isRepeat = payout.bankRef === bankRef;
-    const cause = !isRepeat && (obstacleOf(payout) ?? (await returnedUnder(trx, id, bankRef)));
+    const earlier = await transfersUnder(trx, id, bankRef);
+    const isRepeat = earlier.some(({ returnedAt }) => !returnedAt);
+    // A request that is repeated after its transfer came back must not make the payout paid again.
+    const returned = earlier.length > 0 && `${bankRef} was returned. A new transfer has a new reference.`;
+    const cause = !isRepeat && (obstacleOf(payout) ?? returned);
     if (cause) throw notPayable(cause);
     const payment = { bankRef, paidOn: paidOn ?? today };
     const problem =
@@ -48,15 +58,10 @@ function obstacleOf({ closedAt, amountDue, bankRef, transferId }: AnyPayout): st
   return transferId ? `This one is in transfer ${transferId}. Record that as paid or returned.` : undefined;
 }
 
-/** A request that is repeated after its transfer came back must not make the payout paid again. */
-async function returnedUnder(db: Db, payoutId: string, bankRef: string): Promise<string | undefined> {
-  const returned = await db
-    .selectFrom('transferPayouts')
-    .innerJoin('transfers', 'transfers.id', 'transferId')
-    .select('id')
-    .where((where) => where.and({ payoutId, bankRef }))
-    .executeTakeFirst();
-  return returned && `${bankRef} was returned. A new transfer has a new reference.`;
+/** The payout's transfers that have this reference, or had it before it was corrected. */
+async function transfersUnder(db: Db, payoutId: string, bankRef: string): Promise<Standing[]> {
+  const ofPayout = sql<boolean>`transfers.id in (select transfer_id from transfer_payouts where payout_id = ${payoutId})`;
+  return (await readStandings(db, ofPayout)).filter(({ bankRefs }) => bankRefs.includes(bankRef));
 }
 
 async function recordOwnTransfer(change: Change, payout: AnyPayout, payment: Payment): Promise<void> {

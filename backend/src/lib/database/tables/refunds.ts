@@ -17,7 +17,7 @@ export interface RefundTables {
   refundKeys: { userId: string; key: string };
   refundApprovals: Request & {
     refundedAmountSeen: number;
-    status: Exclude<ApprovalStatus, 'lapsed'>;
+    status: ApprovalStatus;
     createdAt: Instant;
     lapsesAt: Instant;
     decidedBy: string | null;
