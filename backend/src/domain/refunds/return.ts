@@ -11,25 +11,16 @@ import { refuse } from '@/lib/errors';
 import { queueMail } from '@/lib/mail/queue';
 import { readProviderRefund } from './read';
 import { returnedMail } from './returned-mail';
+import { announceOutcome } from './settle';
 
 /** The customer's bank sent a succeeded refund back. Recording that again changes nothing. */
 export async function returnRefund(context: Context, id: string, reason: string): Promise<ProviderRefund> {
-  const { db, events } = context;
+  const { db } = context;
   const refund = await readProviderRefund(db, id);
   const postings = await db.transaction().execute((trx) => giveBack(context, trx, refund, reason));
   if (postings) {
     announceRestatement(context, postings);
-    events.emit('changed', { topic: 'refunds', unitId: refund.unitId, branchId: refund.branchId });
-    const { unitId, branchId, transactionId, requestedBy, amount } = refund;
-    events.emit('refundSettled', {
-      id,
-      unitId,
-      branchId,
-      transactionId,
-      requestedBy,
-      amount,
-      status: 'failed',
-    });
+    announceOutcome(context, { ...refund, paymentId: refund.transactionId }, 'failed');
   }
   return readProviderRefund(db, id);
 }

@@ -160,7 +160,11 @@ async function takeMoneyOff(trx: Db, succeeded: OpenRefund[], ledger: Ledger, no
   await book(trx, ledger, now, entries, totals);
 }
 
-function announceOutcome({ events }: Context, refund: OpenRefund, status: FinalRefundStatus): void {
+export function announceOutcome(
+  { events }: Context,
+  refund: Pick<OpenRefund, 'id' | 'unitId' | 'branchId' | 'paymentId' | 'requestedBy' | 'amount'>,
+  status: FinalRefundStatus,
+): void {
   const { id, unitId, branchId, paymentId, requestedBy, amount } = refund;
   const topics =
     status === 'succeeded' ? (['refunds', 'payments', 'payouts'] as const) : (['refunds'] as const);
