@@ -34,7 +34,8 @@ const page = new NetworkOnly({
   networkTimeoutSeconds: PAGE_WAIT_SECONDS,
   plugins: [onlySuccess, { handlerDidError: () => matchPrecache(PAGE) }],
 });
-registerRoute(new NavigationRoute(page, { denylist: [/^\/api\//] }));
+// The guide is a page of its own, for which the app's must not stand in.
+registerRoute(new NavigationRoute(page, { denylist: [/^\/api\//, /^\/huong-dan\.html/] }));
 
 self.skipWaiting();
 clientsClaim();

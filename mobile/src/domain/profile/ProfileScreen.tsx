@@ -10,6 +10,7 @@ import { useLayout } from '@/lib/layout';
 import { useTexts } from '@/lib/texts';
 import { space } from '@/themes';
 import { DevicesCard } from './DevicesCard';
+import { GuideCard } from './GuideCard';
 import { IdentityCard } from './IdentityCard';
 import { SecurityCard } from './SecurityCard';
 import { SignInsCard } from './SignInsCard';
@@ -26,6 +27,7 @@ export default function ProfileScreen(): ReactElement {
       <View style={[styles.stack, wide && styles.sideBySide]}>
         <View style={column}>
           <IdentityCard />
+          <GuideCard />
           <SecurityCard account={account} />
           <NotificationSettings />
           <Card title={common.language}>

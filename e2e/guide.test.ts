@@ -1,0 +1,31 @@
+import { expect, test } from 'vitest';
+import { createMerchant, expectAccessible, screenshot, useBrowser, useSandbox } from './support/browser';
+
+const sandbox = useSandbox();
+const { open } = useBrowser(sandbox);
+
+// Whatever the content security policy refuses is a console error, which fails any test.
+test('Profile opens the guide, which fits a phone and has all of its pictures and headings', async () => {
+  const merchant = await createMerchant(sandbox);
+  const page = await open('/profile', { as: merchant.admin, size: 'phone', language: 'vi' });
+  const [guide] = await Promise.all([
+    page.context().waitForEvent('page'),
+    page.getByRole('button', { name: 'Hướng dẫn sử dụng' }).click(),
+  ]);
+  await guide.getByRole('heading', { name: 'Chốt sổ cuối tháng' }).waitFor();
+  await guide.waitForLoadState();
+
+  const { pictureWidths, deadLinks, overflow } = await guide.evaluate(() => ({
+    pictureWidths: [...document.images].map((image) => image.naturalWidth),
+    deadLinks: [...document.links]
+      .map((link) => decodeURIComponent(link.getAttribute('href')))
+      .filter((href) => !document.getElementById(href.slice(1))),
+    overflow: document.documentElement.scrollWidth - innerWidth,
+  }));
+  expect(pictureWidths.length).toBeGreaterThan(0);
+  expect(pictureWidths).not.toContain(0);
+  expect(deadLinks).toEqual([]);
+  expect(overflow).toBeLessThanOrEqual(0);
+  await expectAccessible(guide);
+  await screenshot(guide, 'guide');
+});
