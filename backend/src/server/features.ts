@@ -27,6 +27,7 @@ import type { Feature } from '@/lib/feature';
 import { bankSimulator } from '@/sandbox/bank-simulator';
 import { sandboxClock } from '@/sandbox/clock';
 import { embeddedUpkeep } from '@/sandbox/upkeep';
+import { clockGuard } from './clock-guard';
 import { metrics } from './metrics';
 import { operations } from './operations';
 import { rateLimits } from './rate-limits';
@@ -36,6 +37,7 @@ import { webApp } from './web-app';
 export const FEATURES: Feature[] = [
   securityHeaders,
   rateLimits,
+  clockGuard,
   operations,
   metrics,
   accounts,

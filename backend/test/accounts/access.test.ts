@@ -129,6 +129,7 @@ function ask(person, { name, method, path, upload }, extra = {}) {
   const body = {
     ...fields,
     format: 'csv',
+    listing: { list: 'transactions', filters: {} },
     reason: 'Not this one',
     note: 'Checked with the bank',
     defence: 'Delivered',
@@ -209,6 +210,8 @@ test.each(GUARDED)('$name lets in only whom it names', async ({ name, method, pa
 });
 
 describe('for another branch and another unit', () => {
+  // A statement has a part for every branch, so it is no one branch's record. Its own tests try each outsider.
+  const ofOneBranch = FOR_MERCHANTS.filter(({ path }) => !path.startsWith('/statements/:id'));
   const reads = FOR_MERCHANTS.filter(({ method, path }) => method === 'GET' && !path.includes(':'));
   test.each(reads)('$name holds nothing of this branch', async (route) => {
     for (const { person } of outsiders.filter(({ role }) => admittedBy(route.access).includes(role))) {
@@ -218,7 +221,7 @@ describe('for another branch and another unit', () => {
     }
   });
 
-  test.each(FOR_MERCHANTS.filter(({ scopeField }) => scopeField))(
+  test.each(ofOneBranch.filter(({ scopeField }) => scopeField))(
     '$name does not take this branch as its scope',
     async (route) => {
       const scope = { [route.scopeField]: ids['/branches'] };
@@ -227,7 +230,7 @@ describe('for another branch and another unit', () => {
     },
   );
 
-  test.each(FOR_MERCHANTS.filter(({ path }) => path.includes(':id')))(
+  test.each(ofOneBranch.filter(({ path }) => path.includes(':id')))(
     '$name does not find this branch’s record',
     async (route) => {
       // A chargeback is answered once.

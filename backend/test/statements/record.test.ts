@@ -34,6 +34,23 @@ test('only the unit’s admins and accountants answer, and another unit sees not
   expect(await other.admin.list('/statements')).toEqual([]);
 });
 
+test('another branch sees its own part alone, and answers nothing', async () => {
+  const [own, foreign] = [merchant.branches[1], merchant.branches[0]];
+  const outsider = await merchant.invite({ role: 'accountant', branchId: own.id });
+  for (const path of ['', '/contents', '/file'])
+    expect((await outsider.send('GET', `/statements/${first.id}${path}?scope=${foreign.id}`)).status).toBe(
+      404,
+    );
+  for (const path of ['', '/contents']) {
+    const seen = JSON.stringify(await outsider.get(`/statements/${first.id}${path}`));
+    for (const trace of [foreign.id, foreign.mid, '488900']) expect(seen).not.toContain(trace);
+  }
+  for (const verb of ['confirm', 'dispute']) {
+    expect((await answer(outsider, verb, { note: 'Không đúng' })).status).toBe(403);
+    expect((await answer(other.admin, verb, { note: 'Không đúng' })).status).toBe(404);
+  }
+});
+
 test('a dispute, the reply and the confirmation stay on record, each once', async () => {
   expect((await reply('Không có gì')).code).toBe('statement_not_disputed');
   expect((await answer(accountant, 'dispute', { note: ' ' })).status).toBe(400);

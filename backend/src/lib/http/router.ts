@@ -8,7 +8,6 @@ import {
   type ParsedInput,
 } from '@merchant-payments/core/api';
 import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema, HTTPMethods } from 'fastify';
-import { confirmedNow, isClockConfirmed } from '../confirmed-clock';
 import type { Context } from '../context';
 import {
   EVERY_UNIT,
@@ -80,7 +79,6 @@ export function createRouter(app: FastifyInstance, context: Context, authenticat
         // Before the body is read, so that a stranger cannot make the server parse anything.
         onRequest: async (request) => {
           if (!hasBody(request)) delete request.raw.headers['content-type'];
-          if (name !== 'GET /health/live' && !isClockConfirmed(context)) await confirmedNow(context);
           request.viewer = await admit(context, authenticate, call, request);
         },
         handler: (request, reply) => {
