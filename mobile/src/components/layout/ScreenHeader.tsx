@@ -35,13 +35,13 @@ function RefreshButton(): ReactElement {
 }
 
 /** From here the subtitle follows the title on its line, where rows are dense. */
-const ONE_LINE_ROOM = 700;
+const ONE_LINE_ROOM = { alone: 700, besideActions: 1000 };
 
 export function ScreenHeader({ title, subtitle, actions, query }: Props): ReactElement {
   const { phone, short, dense } = useLayout();
   const room = useRoom();
   const narrow = room < size.phone + 2 * space.x5;
-  const inLine = dense && room >= ONE_LINE_ROOM;
+  const inLine = dense && room >= (actions ? ONE_LINE_ROOM.besideActions : ONE_LINE_ROOM.alone);
   const under = subtitle !== undefined && !short && (
     <Text variant={narrow ? 'label' : 'body'} color={colors.grey} style={styles.shrinking}>
       {subtitle || ' '}
