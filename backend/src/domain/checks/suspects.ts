@@ -12,6 +12,10 @@ interface Suspect {
 
 const IS_CAPTURED = sql`(p.status = any (${CAPTURED_STATUSES}::text[]))`;
 
+/** Bits add up without a carry only if they differ. `count(distinct …)` would make the whole query sort. */
+const FILE_BIT = sql`1::bigint << file_number % 62`;
+const IS_EACH_FROM_ANOTHER_FILE = sql`sum(${FILE_BIT}) = bit_or(${FILE_BIT})`;
+
 /**
  * The plainly clean case, which is all that never reaches the rule: a payment with no story, on a covered day, whose
  * one row says what we say. The row may be repeated in files of overlapping days. A payment of which the bank
@@ -37,7 +41,7 @@ export async function* findSuspects(trx: Db): AsyncGenerator<string[]> {
     left join (
       select gateway_ref, count(*) as row_count, max(amount) as amount, bool_and(succeeded) as succeeded,
         bool_and(kind = 'payment') and min(amount) = max(amount) and bool_and(succeeded) = bool_or(succeeded)
-          and count(distinct file_number) = count(*) and max(f.from_day) <= min(f.to_day) as is_one_payment_row
+          and ${IS_EACH_FROM_ANOTHER_FILE} and max(f.from_day) <= min(f.to_day) as is_one_payment_row
       from changed_references
       join bank_rows r using (gateway_ref)
       join bank_files f on f.number = r.file_number and f.in_force
