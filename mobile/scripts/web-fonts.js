@@ -1,4 +1,4 @@
-// The web build carries its fonts as WOFF2, and of Ionicons' 1,300 icons only those that the source names.
+// The web build carries its fonts as WOFF2, with only the letters of its languages and the icons that the source names.
 const { mkdirSync, readdirSync, readFileSync, writeFileSync } = require('node:fs');
 const { basename, join } = require('node:path');
 
@@ -6,6 +6,11 @@ const VENDOR = '@expo/vector-icons/build/vendor/react-native-vector-icons';
 const SOURCE = join(__dirname, '../src');
 const TYPEFACE = join(__dirname, '../assets/fonts');
 const OUTPUT = join(__dirname, '../assets/generated');
+
+const span = (first, last) =>
+  String.fromCodePoint(...Array.from({ length: last - first + 1 }, (_, index) => first + index));
+/** Western European, Vietnamese whether composed or not, then punctuation, currencies and signs. */
+const LETTERS = `${span(0x20, 0xff)}ĂăĐđĨĩŨũƠơƯư${span(0x1ea0, 0x1ef9)}${span(0x300, 0x36f)}${span(0x2000, 0x22ff)}`;
 
 /** The web's copy of a font or of the icons' names, and undefined for any other import. */
 function webCopyOf(path) {
@@ -23,10 +28,8 @@ function namedIcons() {
   return Object.fromEntries(icons.filter(([name]) => quotedWords.has(name)));
 }
 
-/** Without `characters`, it keeps them all. */
 async function writeFont(path, characters) {
-  const options = { targetFormat: 'woff2', keepAllGlyphs: !characters };
-  const font = await require('subset-font')(readFileSync(path), characters, options);
+  const font = await require('subset-font')(readFileSync(path), characters, { targetFormat: 'woff2' });
   writeFileSync(webCopyOf(`/${basename(path)}`), font);
 }
 
@@ -39,7 +42,7 @@ async function writeWebFonts() {
     String.fromCodePoint(...Object.values(icons)),
   );
   for (const file of readdirSync(TYPEFACE).filter((name) => name.endsWith('.ttf')))
-    await writeFont(join(TYPEFACE, file));
+    await writeFont(join(TYPEFACE, file), LETTERS);
 }
 
 /** The app shows nothing without its fonts, so the page asks for them beside its script rather than after it. */
