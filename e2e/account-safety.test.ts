@@ -7,6 +7,7 @@ import {
   expectAccessible,
   PASSWORD,
   resize,
+  rotated,
   rows,
   screenshot,
   see,
@@ -55,7 +56,9 @@ test('at an open tablet, an invitation needs the password, and the form keeps it
   await press(page, 'Send invitation');
   await enter(page, 'Current password', 'a-guess');
   await see(page, 'The password is wrong.');
-  await lookAtEverySize(page, 'password-again');
+  await screenshot(page, 'password-again-tablet');
+  await expectAccessible(page);
+  await page.setViewportSize(rotated(SIZES.tablet));
   await press(page, 'Cancel');
   await see(page, 'Enter your password to make this change.');
   expect(await admin.list('/users')).toHaveLength(1);

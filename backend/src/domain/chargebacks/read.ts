@@ -13,6 +13,7 @@ import {
 } from '@merchant-payments/core/api';
 import { type RawBuilder, sql } from 'kysely';
 import { z } from 'zod';
+import { nameAt } from '@/domain/accounts/former-names';
 import { modeOnDay, payoutPlaceOf, settlementIdOn } from '@/domain/ledger/payout-of';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
@@ -36,10 +37,13 @@ export function selectChargebacks(db: Db, visible: ProviderVisibility) {
     .selectFrom('chargebacks')
     .innerJoin('payments', 'payments.id', 'paymentId')
     .innerJoin('branches', 'branches.id', 'chargebacks.branchId')
-    .leftJoin('users', 'users.id', 'respondedBy')
     .selectAll('chargebacks')
     .select(['paymentId as transactionId', 'orderId', 'gatewayRef', 'method', 'cardMasked', 'refundedAmount'])
-    .select(['payments.amount as paymentAmount', 'branches.mid', 'users.name as respondedByName'])
+    .select([
+      'payments.amount as paymentAmount',
+      'branches.mid',
+      nameAt('chargebacks.respondedBy', 'chargebacks.respondedAt').as('respondedByName'),
+    ])
     .select(payoutPlaceOf('chargebacks'))
     .select(modeOnDay(sql.ref('chargebacks.unitId'), sql.ref('wonPayoutDay')).as('wonPayoutMode'))
     .where(within(visible, 'chargebacks'));

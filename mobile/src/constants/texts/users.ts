@@ -62,13 +62,13 @@ export const userTexts = defineTexts({
     twoStepRule: {
       require: {
         intro:
-          'It is now up to each user. If you require it, those without it must set it up before they see anything else, even if they are signed in now.',
+          'At present each user chooses. If you require it, those without it must set it up before they see anything else, even if they are signed in now.',
         confirm: 'Require it of everyone',
         done: 'Two-step sign-in is now required',
       },
       relax: {
         intro:
-          'It is now required of everyone. If you make it optional, those who have it keep it until they turn it off.',
+          'At present it is required of everyone. If you make it optional, those who have it keep it until they turn it off.',
         confirm: 'Make it optional',
         done: 'Two-step sign-in is now optional',
       },
