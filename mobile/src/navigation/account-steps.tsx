@@ -5,9 +5,10 @@ import { usePasswordRequests } from '@/domain/accounts/password-request';
 import { SessionKeeper } from '@/domain/accounts/SessionKeeper';
 import { useUser } from '@/lib/session';
 
-const loadParts = (): Promise<typeof import('@/domain/profile/parts')> => import('@/domain/profile/parts');
-const PasswordAgainSheet = lazy(async () => ({ default: (await loadParts()).PasswordAgainSheet }));
-const RequiredTwoStep = lazy(async () => ({ default: (await loadParts()).RequiredTwoStep }));
+const PasswordAgainSheet = lazy(async () => ({
+  default: (await import('./later-screens')).PasswordAgainSheet,
+}));
+const RequiredTwoStep = lazy(async () => ({ default: (await import('./later-screens')).RequiredTwoStep }));
 
 export function PasswordPrompt(): ReactNode {
   const isAsked = usePasswordRequests((waiting) => waiting.length > 0);

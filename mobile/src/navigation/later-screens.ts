@@ -7,7 +7,9 @@ export { default as DailySummaryScreen } from '@/domain/daily-summary/DailySumma
 export { default as FeesScreen } from '@/domain/fees/FeesScreen';
 export { default as MenuScreen } from '@/domain/menu/MenuScreen';
 export { default as PayoutsScreen } from '@/domain/payouts/PayoutsScreen';
+export { PasswordAgainSheet } from '@/domain/profile/PasswordAgainSheet';
 export { default as ProfileScreen } from '@/domain/profile/ProfileScreen';
+export { RequiredTwoStep } from '@/domain/profile/RequiredTwoStep';
 export { default as ReconciliationScreen } from '@/domain/reconciliation/ReconciliationScreen';
 export { default as RefundsScreen } from '@/domain/refunds/RefundsScreen';
 export { default as TransactionsScreen } from '@/domain/transactions/TransactionsScreen';

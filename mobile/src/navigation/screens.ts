@@ -3,7 +3,10 @@ import SignInScreen from '@/domain/accounts/SignInScreen';
 import type { InnerScreen, SignedOutScreen } from '@/lib/address';
 import { lazyScreen, readyScreen, type ScreenEntry } from './lazy-screen';
 
-function laterScreen(path: string, name: keyof typeof import('./later-screens')): ScreenEntry {
+function laterScreen(
+  path: string,
+  name: keyof typeof import('./later-screens') & `${string}Screen`,
+): ScreenEntry {
   return lazyScreen(path, async () => ({ default: (await import('./later-screens'))[name] }));
 }
 
