@@ -3,7 +3,7 @@ import type { Page, ParsedInput, ProviderRefund, Refund } from '@merchant-paymen
 import { sql } from 'kysely';
 import { nameAt } from '@/domain/accounts/former-names';
 import { REFUND_CHECK_STATUS } from '@/domain/checks/check-status';
-import { modeOnDay, type PayoutPlace, payoutPlaceOf, withSettlementId } from '@/domain/ledger/payout-of';
+import { modeOnDay, type PayoutPlace, payoutPlaceOf, settlementIdOn } from '@/domain/ledger/payout-of';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
 import { inPeriod, matching } from '@/lib/database/filters';
@@ -35,6 +35,12 @@ export const REFUND_COLUMNS = [
   ...payoutPlaceOf('refunds'),
 ] as const;
 
+// Few refunds are returned or approved, and a list should not pay for looking these up on every row.
+const RETURN_PAYOUT_MODE = sql<PayoutMode | null>`case when return_payout_day is not null
+  then ${modeOnDay(sql.ref('refunds.unitId'), sql.ref('returnPayoutDay'))} end`;
+const APPROVER_NAME = sql<string | null>`case when refunds.approved_by is not null
+  then ${nameAt('refunds.approvedBy', 'refunds.createdAt')} end`;
+
 export function selectRefunds(db: Db, visible: ProviderVisibility) {
   return db
     .selectFrom('refunds')
@@ -45,8 +51,7 @@ export function selectRefunds(db: Db, visible: ProviderVisibility) {
       nameAt('refunds.requestedBy', 'refunds.createdAt').as('requestedByName'),
       REFUND_CHECK_STATUS.as('checkStatus'),
     ])
-    .select(modeOnDay(sql.ref('refunds.unitId'), sql.ref('returnPayoutDay')).as('returnPayoutMode'))
-    .select(nameAt('refunds.approvedBy', 'refunds.createdAt').as('approvedByName'))
+    .select([RETURN_PAYOUT_MODE.as('returnPayoutMode'), APPROVER_NAME.as('approvedByName')])
     .where(within(visible, 'refunds'));
 }
 
@@ -63,12 +68,10 @@ interface RefundPlaces extends PayoutPlace {
 type PayoutIds = Pick<Refund, 'settlementId' | 'returnSettlementId'>;
 
 function withPayoutIds<Row extends RefundPlaces>(row: Row): Row & PayoutIds {
-  const returned = withSettlementId({
-    ...row,
-    payoutDate: row.returnPayoutDate,
-    payoutMode: row.returnPayoutMode,
+  return Object.assign(row, {
+    settlementId: settlementIdOn(row, row.payoutDate, row.payoutMode),
+    returnSettlementId: settlementIdOn(row, row.returnPayoutDate, row.returnPayoutMode),
   });
-  return { ...withSettlementId(row), returnSettlementId: returned.settlementId };
 }
 
 export function withSettlementIds<Row extends RefundPlaces>(page: Page<Row>): Page<Row & PayoutIds> {
