@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join, parse } from 'node:path';
 import { isStale, root } from './checkout.js';
 
@@ -24,6 +24,7 @@ export async function buildGuideIfStale() {
   if (!isStale(PAGE, [GUIDE, TEMPLATE, 'docs/images'])) return;
   const { Marked } = await import('marked');
   const { gfmHeadingId } = await import('marked-gfm-heading-id');
+  rmSync(join(root, 'mobile/dist', FILES), { recursive: true, force: true });
   mkdirSync(join(root, 'mobile/dist', FILES), { recursive: true });
   const markdown = new Marked(gfmHeadingId(), {
     walkTokens(token) {

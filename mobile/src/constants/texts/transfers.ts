@@ -39,7 +39,7 @@ export const transferTexts = defineTexts({
   vi: {
     title: 'Lệnh chuyển khoản',
     subtitle: 'Đúng như trên sao kê ngân hàng của bạn',
-    count: (count) => `${formatNumber(count, 'vi')} lần chuyển khoản`,
+    count: (count) => `${formatNumber(count, 'vi')} lệnh`,
     search: 'Mã tham chiếu, nội dung, số tiền',
     transfer: 'Lệnh chuyển khoản',
     statuses: { in_transit: 'Đang chuyển', paid: 'Đã nhận', returned: 'Bị trả lại' },
