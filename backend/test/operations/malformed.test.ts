@@ -88,6 +88,7 @@ test.each(Object.keys(CALLS).sort((a, b) => turnOf(a) - turnOf(b)))('%s never gi
     ...(route === '/provider/payments' && { gatewayRef: UNIQUE }),
   });
   if (name === 'GET /provider/payments') good.query.unitId = known.unitId;
+  if (name === 'POST /provider/bank-files') Object.assign(good.query, { from: known.from, to: known.to });
 
   const failures = [];
   const send = async (request) => {
