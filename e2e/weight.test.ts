@@ -5,7 +5,7 @@ import { createMerchant, rows, see, signIn, useBrowser, useSandbox } from './sup
 const sandbox = useSandbox();
 const { open } = useBrowser(sandbox);
 
-test('scripts, fonts and pictures weigh under 640 KB gzipped by the time the dashboard shows', async ({
+test('scripts, fonts and pictures weigh under 625 KB gzipped by the time the dashboard shows', async ({
   annotate,
 }) => {
   const merchant = await createMerchant(sandbox);
@@ -22,7 +22,7 @@ test('scripts, fonts and pictures weigh under 640 KB gzipped by the time the das
   const files = await Promise.all([...new Set(urls)].map(async (url) => (await fetch(url)).arrayBuffer()));
   const weightBytes = files.reduce((sum, file) => sum + gzipSync(file).length, 0);
   await annotate(`${Math.round(weightBytes / 1000)} KB in ${files.length} files`);
-  expect(weightBytes).toBeLessThan(640_000);
+  expect(weightBytes).toBeLessThan(625_000);
 });
 
 test(
