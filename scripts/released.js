@@ -8,9 +8,9 @@ import { root } from './checkout.js';
 export const RELEASED_COMMIT = 'f40670a';
 
 /** Gives the release's folder, installed from its own lock file. It is kept in the user's cache. */
-export function installReleased() {
+function installReleased(withApp) {
   const cache = join(homedir(), '.cache/merchant-payments');
-  const folder = join(cache, `released-${RELEASED_COMMIT}`);
+  const folder = join(cache, `released-${RELEASED_COMMIT}${withApp ? '-with-app' : ''}`);
   if (existsSync(folder)) return folder;
   mkdirSync(cache, { recursive: true });
   const draft = mkdtempSync(`${folder}-draft-`);
@@ -19,11 +19,22 @@ export function installReleased() {
   run('git', '-C', root, 'archive', '--output', join(draft, 'source.tar'), RELEASED_COMMIT);
   run('tar', '-xf', 'source.tar');
   const serverOnly = ['--include-workspace-root', '--workspace=core', '--workspace=backend'];
-  run('npm', 'ci', ...serverOnly, '--include=dev', '--no-audit', '--no-fund', '--loglevel=error');
+  run(
+    'npm',
+    'ci',
+    ...(withApp ? [] : serverOnly),
+    '--include=dev',
+    '--no-audit',
+    '--no-fund',
+    '--loglevel=error',
+  );
+  if (withApp) run('npm', 'run', 'build');
   // The command builds its server when it is first run.
   run(process.execPath, 'bin/merchant-payments.js', '--help');
   renameSync(draft, folder);
   return folder;
 }
 
-export const releasedCommand = () => join(installReleased(), 'bin/merchant-payments.js');
+/** Its web app takes minutes more to install and build, so it comes only when asked for. */
+export const releasedCommand = ({ withApp = false } = {}) =>
+  join(installReleased(withApp), 'bin/merchant-payments.js');
