@@ -40,6 +40,7 @@ const ACROSS_UNITS = [
   'statements/issue.ts',
   'transactions/search/pack.ts',
   'transfers/{by-hand,change,differences,outcomes,restore,results,runs}.ts',
+  'units/payee-changes.ts',
   'users/invite.ts',
 ];
 

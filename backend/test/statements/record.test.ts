@@ -54,7 +54,7 @@ test('another branch sees its own part alone, and answers nothing', async () => 
 test('a dispute, the reply and the confirmation stay on record, each once', async () => {
   expect((await reply('Không có gì')).code).toBe('statement_not_disputed');
   expect((await answer(accountant, 'dispute', { note: ' ' })).status).toBe(400);
-  for (const _ of [1, 2])
+  for (let time = 0; time < 2; time++)
     expect(
       (await answer(accountant, 'dispute', { note: 'Thiếu một khoản', remarksSeen: 0 })).body.status,
     ).toBe('disputed');
@@ -67,7 +67,7 @@ test('a dispute, the reply and the confirmation stay on record, each once', asyn
   expect((await sandbox.provider.get('/sandbox/mail', { to: accountant.email })).items[0].text).toContain(
     first.id,
   );
-  for (const _ of [1, 2])
+  for (let time = 0; time < 2; time++)
     expect((await answer(merchant.admin, 'confirm', { remarksSeen: 2 })).status).toBe(200);
   expect((await answer(accountant, 'dispute', { note: 'Muộn' })).code).toBe('statement_confirmed');
 

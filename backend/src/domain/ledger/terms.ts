@@ -6,7 +6,7 @@ import { columnName } from '@/lib/database/rows';
 
 export function termList(
   terms: readonly PayoutTerm[],
-  item = (column: string, _term: PayoutTerm): string => column,
+  item: (column: string, term: PayoutTerm) => string = (column) => column,
 ): RawBuilder<unknown> {
   return sql.raw(terms.map((term) => item(columnName(term), term)).join(', '));
 }
