@@ -52,10 +52,14 @@ export function useStep(name: (typeof STEPS)[number]): Selection {
   return useParameter(name);
 }
 
+export function useOpenStep(): (typeof STEPS)[number] | undefined {
+  const [params] = useAddress();
+  return STEPS.find((each) => params[each]);
+}
+
 /** The chosen row of a list. A step inside its detail closes first, and is not carried over to another row. */
 export function useSelection(name: 'id' | 'date' = 'id'): Selection {
-  const [params] = useAddress();
-  const step = STEPS.find((each) => params[each]);
+  const step = useOpenStep();
   const coversList = !useLayout().split;
   const { close } = useParameter(step ?? name, coversList && !step);
   return { ...useParameter(name), close };

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Logo } from '@/components';
 import type { AddressParams } from '@/lib/address';
-import { space } from '@/themes';
+import { size, space } from '@/themes';
 import { AccountButton } from './AccountButton';
 import type { BarProps } from './MenuLink';
 
@@ -13,7 +13,7 @@ export function AppBar({ state }: BarProps): ReactElement {
   // A detail has a bar of its own, and needs the room.
   if (params?.id || params?.date) return <View style={{ height: top }} />;
   return (
-    <View role="banner" style={[styles.bar, { paddingTop: top + space.xs }]}>
+    <View role="banner" style={[styles.bar, { paddingTop: top, minHeight: top + size.appBar }]}>
       <Logo size={28} withName />
       <AccountButton state={state} />
     </View>
@@ -27,6 +27,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingLeft: space.lg,
     paddingRight: space.md,
-    paddingBottom: space.xs,
   },
 });

@@ -22,6 +22,7 @@ export const size = {
   row: 64,
   tableRow: 52,
   dayHeading: 28,
+  appBar: 52,
   tabBar: 60,
   rail: 72,
   railItem: 52,

@@ -1,10 +1,10 @@
 import { createContext, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { concealed, useLayout } from '@/lib/layout';
+import { useWindowDimensions } from 'react-native';
+import { useLayout } from '@/lib/layout';
 import { RoomContext, useRoom } from '@/lib/room';
 import type { Selection } from '@/lib/selection';
-import { colors } from '@/themes';
 import { CrashBoundary } from '../feedback/CrashBoundary';
+import { Panes } from './Panes';
 
 interface Props {
   /** From `useSelection`. */
@@ -32,26 +32,19 @@ export function ListDetail({ selection, detail, children }: Props): ReactElement
   const room = useRoom();
   const beside = split && !!selected;
   return (
-    <View style={styles.panes}>
-      <View testID="list-pane" {...concealed(!split && !!selected, styles.list)}>
-        <RoomContext value={beside ? room - paneWidth : room}>{children}</RoomContext>
-      </View>
-      {!!selected && (
-        <View testID="detail-pane" style={split ? [styles.beside, { width: paneWidth }] : styles.over}>
+    <Panes
+      besideWidth={beside ? paneWidth : undefined}
+      onBack={close}
+      list={<RoomContext value={beside ? room - paneWidth : room}>{children}</RoomContext>}
+      detail={
+        !!selected && (
           <CloseDetailContext value={close}>
             <RoomContext value={beside ? paneWidth : room}>
               <CrashBoundary key={selected}>{detail(selected)}</CrashBoundary>
             </RoomContext>
           </CloseDetailContext>
-        </View>
-      )}
-    </View>
+        )
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  panes: { flex: 1, flexDirection: 'row' },
-  list: { flex: 1 },
-  beside: { borderLeftWidth: 1, borderColor: colors.line },
-  over: { position: 'absolute', inset: 0, backgroundColor: colors.ground },
-});
