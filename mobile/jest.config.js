@@ -11,6 +11,8 @@ const UNCOMPILED = [
 module.exports = {
   preset: 'jest-expo',
   roots: ['<rootDir>/test'],
+  // Those have a configuration of their own.
+  testPathIgnorePatterns: ['/test/flows/'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/support/native-modules.js'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],

@@ -10,6 +10,7 @@ import { startSessions } from '@/domain/accounts/start';
 import { activity } from '@/lib/activity';
 import { OfflineCache } from '@/lib/api/OfflineCache';
 import { reloadIfFilesAreGone } from '@/lib/app-files';
+import { useHiddenInAppSwitcher } from '@/lib/app-switcher';
 import { watchConnection } from '@/lib/connection';
 import { UserContext, useSession } from '@/lib/session';
 import { SignedIn } from '@/navigation/SignedIn';
@@ -31,6 +32,7 @@ export function App(): ReactElement | null {
   useEffect(() => {
     if (ready) hide();
   }, [ready]);
+  useHiddenInAppSwitcher();
   if (!ready) return null;
   return (
     <SafeAreaProvider onTouchStart={activity.note}>

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { FilesPane } from '@/domain/reconciliation/files/FilesPane';
+import { FilesPane } from '@/domain/files/FilesPane';
 import { http } from '@/lib/api/client';
 import { renderScreen } from './support/render';
 

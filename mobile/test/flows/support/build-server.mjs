@@ -1,0 +1,1 @@
+export { buildServerIfStale as default } from '../../../../scripts/build-server.js';
