@@ -79,7 +79,8 @@ export async function countByDay(db: Db, visible: Visibility, period: Period): P
     ),
     accepted_refunds as (
       select r.day, r.amount from discrepancies d join refunds r on r.id = d.refund_id
-      where ${isAccepted} and r.status = 'succeeded'
+      join checked_refunds seen on seen.refund_id = r.id
+      where ${isAccepted} and r.status = 'succeeded' and seen.status = 'mismatched'
     )
     select day, 'payments' as subject, 'all' as measure, count::bigint, gross::bigint as amount from totals
     union all
