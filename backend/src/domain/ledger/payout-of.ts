@@ -38,7 +38,7 @@ export function settlementIdOn(
 }
 
 export function withSettlementId<Row extends PayoutPlace>(row: Row): Row & { settlementId: string | null } {
-  return { ...row, settlementId: settlementIdOn(row, row.payoutDate, row.payoutMode) };
+  return Object.assign(row, { settlementId: settlementIdOn(row, row.payoutDate, row.payoutMode) });
 }
 
 /** A column of a row's payout, once that is final. For many rows, join payout_lines on (branch_id, day) instead. */

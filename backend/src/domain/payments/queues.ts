@@ -37,20 +37,33 @@ export class ReportQueues {
   }
 
   /** The results are in the order of the reports. */
-  async add(reports: readonly PaymentReport[]): Promise<ReportResult[]> {
+  add(reports: readonly PaymentReport[]): Promise<ReportResult[]> {
+    return reports.length === 0 ? Promise.resolve([]) : this.#queue(reports, MAX_ROUNDS);
+  }
+
+  async #queue(reports: readonly PaymentReport[], roundsLeft: number): Promise<ReportResult[]> {
+    if (roundsLeft === 0) refuse('unavailable');
+    const isUsual = this.#own.size === 0 && reports.length < MANY;
+    const results = await (isUsual ? this.#shared.add(reports) : this.#queueEach(reports));
+    if (results.every((result) => result !== undefined)) return results;
+    const again = (
+      await this.#queue(
+        reports.filter((_, index) => !results[index]),
+        roundsLeft - 1,
+      )
+    ).values();
+    return results.map((result) => result ?? expected(again.next().value, 'a result for each report'));
+  }
+
+  async #queueEach(reports: readonly PaymentReport[]): Promise<(ReportResult | undefined)[]> {
     const results = new Map<PaymentReport, ReportResult | undefined>();
-    let left = reports;
-    for (let round = 0; left.length > 0; round++) {
-      if (round === MAX_ROUNDS) refuse('unavailable');
-      await Promise.all(
-        [...this.#byQueue(left)].map(async ([queue, queued]) => {
-          const taken = await queue.add(queued);
-          queued.forEach((report, index) => results.set(report, taken[index]));
-        }),
-      );
-      left = left.filter((report) => !results.get(report));
-    }
-    return reports.map((report) => expected(results.get(report), 'a result for each report'));
+    await Promise.all(
+      [...this.#byQueue(reports)].map(async ([queue, queued]) => {
+        const taken = await queue.add(queued);
+        queued.forEach((report, index) => results.set(report, taken[index]));
+      }),
+    );
+    return reports.map((report) => results.get(report));
   }
 
   #unitOf = ({ mid }: PaymentReport): string => rememberedUnitOf(this.context, mid) ?? '';
@@ -72,7 +85,7 @@ export class ReportQueues {
       const unitIds = [...new Set(reports.map(this.#unitOf))];
       const busy = isLockTimeout(error) ? await busyLedgers(this.context.db, unitIds.filter(Boolean)) : [];
       for (const unitId of busy.length > 0 ? busy : unitIds) this.#setApart(unitId);
-      return [];
+      return queued.map(() => undefined);
     }
   }
 

@@ -22,7 +22,8 @@ export async function listTransactions(
   const page = await findPage(db, visible, filters, { cursor, limit });
   const ids = page.items.map((payment) => payment.id);
   const rows = await readTransactions(preparedDb, visible, ids);
-  return { ...page, items: rows.sort((one, other) => ids.indexOf(one.id) - ids.indexOf(other.id)) };
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  return { ...page, items: ids.flatMap((id) => byId.get(id) ?? []) };
 }
 
 async function findPage(
