@@ -139,8 +139,9 @@ describe.skipIf(POSTGRES_URL)('a demo whose first start was killed twice', () =>
       '02/03/2026 00:00:07,SAIGON0001,0001,A-1,qr,250.000,success',
       '02/03/2026 23:59:41,HANOI00002,0002,A-2,card_intl,100.025,success',
     );
-    expect(await outputOf(env, 'import', 'payments', file)).toContain('2 created');
-    expect(await outputOf(env, 'import', 'payments', file)).toContain('0 created, 0 updated, 2 duplicate');
+    const load = ['import', 'payments', file, '--dates', 'day-first'];
+    expect(await outputOf(env, ...load)).toContain('2 created');
+    expect(await outputOf(env, ...load)).toContain('0 created, 0 updated, 2 duplicate');
     const { totals } = await admin.get('/dashboard', { from: '2026-03-02', to: '2026-03-02' });
     expect(totals).toMatchObject({ gross: 350_025, fees: 6100 + 3101 });
     expect(
