@@ -90,7 +90,7 @@ test('the next user never gets the last one’s search or branch, by a reload or
   const page = await open(`/transactions?q=4111&scope=${scope}`, { as: merchant.admin });
   await visit(page, 'Payouts');
   await visit(page, 'Profile');
-  await page.getByRole('main').getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('main').getByRole('button', { name: 'Sign out', exact: true }).click();
   await signIn(page, accountant);
   await page.getByRole('navigation').waitFor();
   for (let steps = 0; steps < 2; steps++) await page.goBack();
