@@ -3,6 +3,7 @@ import { mkdir, readdir, rename, rm, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { FileFailure } from '@merchant-payments/core';
 import type { Config } from '@/lib/config';
+import { isDiskFull } from '@/lib/disk';
 
 const folderOf = (config: Config): string => join(config.DATA_DIR, 'recon-files');
 
@@ -41,6 +42,6 @@ export function removeStored(config: Config, name: string): Promise<void> {
 /** Undefined for an error that is not the disk's. */
 export function storageFailure(error: unknown): FileFailure | undefined {
   const { code, path } = error as NodeJS.ErrnoException;
-  if (code === 'ENOSPC' || code === 'EDQUOT') return 'storage_full';
+  if (isDiskFull(error)) return 'storage_full';
   return path || code === 'EIO' || code === 'EFBIG' ? 'storage_failed' : undefined;
 }
