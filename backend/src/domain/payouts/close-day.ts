@@ -9,7 +9,7 @@ import {
   SumTooLarge,
 } from '@merchant-payments/core';
 import { sql } from 'kysely';
-import { lockLedgers, withLedgers } from '@/domain/ledger/lock';
+import { withLedgers } from '@/domain/ledger/lock';
 import { issueStatements } from '@/domain/statements/issue';
 import { confirmedNow } from '@/lib/confirmed-clock';
 import type { Context } from '@/lib/context';
@@ -45,8 +45,8 @@ export const closeDay: Job = {
   },
 };
 
+/** In a transaction that holds the units' ledgers. */
 export async function closeBooks(context: Context, trx: Db, unitIds: string[], through: Day): Promise<void> {
-  await lockLedgers(trx, unitIds);
   const books = await readOpenBooks(trx, unitIds, through);
   const payouts = books.flatMap((book) => payoutsToClose(context, book, through));
   const isClosing = sql`unit_id = any(${[...new Set(payouts.map(({ unitId }) => unitId))]}::uuid[])`;
