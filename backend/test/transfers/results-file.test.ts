@@ -29,7 +29,24 @@ test('results are read as a bank writes them, around its title and total', async
 });
 
 test.each([
-  [`${MEMO},0071000111,1000,FT1,2027-03-02,Timeout`, 'does not say whether the money left'],
+  ['GD thành công', 'paid'],
+  ['Thành công / Success', 'paid'],
+  ['Đã hoàn tất', 'paid'],
+  ['Transaction declined', 'returned'],
+  ['Thất bại (Failed)', 'returned'],
+  ['Đang chờ xử lý', 'in_transit'],
+])('headings and the status "%s" are read as in other files', async (word, status) => {
+  const header = 'Nội dung giao dịch,STK,Số tiền GD,Mã GD,Transaction date,Kết quả giao dịch';
+  expect(await read([header, `${MEMO},0071000111,1000,FT1,2027-03-02,${word}`])).toMatchObject([
+    { amount: 1000, result: { status } },
+  ]);
+});
+
+test.each([
+  ...['Timeout', 'Error', 'Approved', 'Failed - timeout', 'Success / Returned'].map((word) => [
+    `${MEMO},0071000111,1000,FT1,2027-03-02,${word}`,
+    'does not say whether the money left',
+  ]),
   [`${MEMO},0071000111,1000,FT1,2027-03-02,`, 'does not say whether the money left'],
   [`${MEMO},0071000111,1000,,2027-03-02,Paid`, 'needs the bank’s reference'],
   [`${MEMO},0071000111,1000,2.7E+15,2027-03-02,Paid`, 'lost digits'],

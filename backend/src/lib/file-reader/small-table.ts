@@ -3,10 +3,10 @@ import { tmpdir } from 'node:os';
 import { type Day, dayOf, formatNumber, VIETNAM_OFFSET_MS } from '@merchant-payments/core';
 import type { DateOrder } from '@merchant-payments/core/file-words';
 import { OperatorError } from '../config';
-import { type Cell, isVietnamese, type SheetRow, textOf, wordKey } from './cells';
+import { type Cell, isVietnamese, type SheetRow, textOf } from './cells';
 import { eachSheet, sheetsOf } from './formats/sheets';
 import { DateOrderFinder } from './language/date-order';
-import { splitsOf } from './language/spelling';
+import { meaningAmong } from './language/spelling';
 import { parseTime } from './language/times';
 import { quoted, refusalOf, tooLarge, unreadable } from './problems';
 import { type Positions, Row } from './row';
@@ -36,7 +36,7 @@ export class SmallRow<Column extends string> extends Row<Column> {
 
 /**
  * The rows under the header of a CSV or XLSX file, but for blank ones. `names` has the headings that each column may
- * go by besides its own name, in any case and with or without accents.
+ * go by besides its own name, however they are spelled.
  */
 export async function readSmallTable<Column extends string>(
   path: string,
@@ -47,6 +47,7 @@ export async function readSmallTable<Column extends string>(
   const file = await open(path).catch(() => {
     throw new OperatorError(`${path} cannot be read.`);
   });
+  const columnOf = meaningAmong(names);
   const rows: SmallRow<Column>[] = [];
   const header: Cell[] = [];
   const finders = new Map<Column, DateOrderFinder>();
@@ -57,7 +58,7 @@ export async function readSmallTable<Column extends string>(
   };
   await withScratchFile(tmpdir(), async (scratch) => {
     const source = { fd: file.fd, scratchFd: scratch.fd, maxBytes: MAX_BYTES };
-    await eachSheet(await sheetsOf(source, (cells) => matches(names, cells).length), (sheet) => {
+    await eachSheet(await sheetsOf(source, (cells) => matches(columnOf, cells).length), (sheet) => {
       let table: { positions: Positions<Column>; width: number } | undefined;
       return sheet.read((sheetRow) => {
         if (!sheetRow.cells.some(textOf)) return;
@@ -67,7 +68,7 @@ export async function readSmallTable<Column extends string>(
           if (rows.push(row) <= MAX_ROWS) return;
           throw tooLarge(`The file has more than ${formatNumber(MAX_ROWS, 'en')} rows. Split it.`);
         }
-        const found = matches(names, sheetRow.cells);
+        const found = matches(columnOf, sheetRow.cells);
         if (!required.every((needed) => found.some(({ column }) => column === needed))) return;
         table = { positions: positionsOf(found, sheetRow.number), width: sheetRow.cells.length };
         header.push(...sheetRow.cells);
@@ -85,23 +86,10 @@ interface Match<Column> {
   heading: string;
 }
 
-function matches<Column extends string>(
-  names: Record<Column, readonly string[]>,
-  cells: Cell[],
-): Match<Column>[] {
-  const columns = Object.keys(names) as Column[];
-  const columnOf = (text: string): Column | undefined => {
-    const key = wordKey(text);
-    return columns.find((name) => [name, ...names[name]].some((other) => wordKey(other) === key));
-  };
-  // A heading in two languages counts only if both name the column: "Amount (USD)" does not.
-  const sharedColumnOf = (parts: string[]): Column | undefined => {
-    const [column, ...others] = new Set(parts.map(columnOf));
-    return others.length === 0 ? column : undefined;
-  };
+function matches<Column>(columnOf: (heading: string) => Column | undefined, cells: Cell[]): Match<Column>[] {
   return cells.flatMap((cell, index) => {
     const heading = textOf(cell);
-    const column = columnOf(heading) ?? splitsOf(heading).map(sharedColumnOf).find(Boolean);
+    const column = columnOf(heading);
     return column ? [{ column, index, heading }] : [];
   });
 }

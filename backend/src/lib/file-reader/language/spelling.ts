@@ -46,6 +46,20 @@ export function dictionaryOf(texts: readonly string[]): Dictionary<string> {
   return texts.reduce((dictionary, text) => dictionary.add(text, text), new Dictionary<string>());
 }
 
+/** Gives what a text means among some lists. One in two languages counts only if both agree: "Amount (USD)" does not. */
+export function meaningAmong<Meaning extends string>(
+  lists: Record<Meaning, readonly string[]>,
+): (text: string) => Meaning | undefined {
+  const dictionary = new Dictionary<Meaning>();
+  for (const [meaning, texts] of Object.entries(lists) as [Meaning, string[]][])
+    for (const text of [meaning, ...texts]) dictionary.add(text, meaning);
+  const agreed = (parts: string[]): Meaning | undefined => {
+    const [meaning, ...others] = new Set(parts.map((part) => dictionary.find(part)?.meanings[0]));
+    return others.length === 0 ? meaning : undefined;
+  };
+  return (text) => agreed([text]) ?? splitsOf(text).map(agreed).find(Boolean);
+}
+
 /** The ways in which a text may be two languages side by side, likeliest first. */
 export function splitsOf(text: string): string[][] {
   return [/[\n|()[\]]|\s[-–/]\s/, /[\n|()[\]/]|\s[-–]\s/]

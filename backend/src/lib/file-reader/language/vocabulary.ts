@@ -1,5 +1,6 @@
 // Every heading and word that the reader knows. Letter case, accents, spacing and punctuation do not matter, nor does
 // "GD", "giao dịch" or "Transaction" added to one. What is not here can be mapped by whoever sends the file.
+import type { TransferStatus } from '@merchant-payments/core';
 import type { FileColumn, FileValue } from '@merchant-payments/core/file-words';
 
 export const list = (text: string): string[] => text.split(',').map((name) => name.trim());
@@ -71,19 +72,24 @@ const DIRECTIONS = {
   debit: list('debit, Dr, D, Db, DBIT, N, Nợ, Ghi nợ, Báo nợ, Chi, Ra, Tiền ra, Out, -'),
 };
 
+/** Words that leave no doubt, of a payment or of a transfer. */
+const SUCCEEDED = list(`success, Thành công, Successful, Succeeded, Completed, Complete, Paid, Đã thanh toán,
+  Thanh toán thành công, Hoàn thành, Đã hoàn thành, Hoàn tất, Đã hoàn tất`);
+const FAILED =
+  list(`failed, Thất bại, Fail, Failure, Unsuccessful, Declined, Rejected, Denied, Cancelled, Canceled,
+  Không thành công, Thanh toán thất bại, Thanh toán không thành công, Từ chối, Bị từ chối, Đã hủy, Bị hủy`);
+const PENDING =
+  list(`pending, Đang xử lý, Processing, In progress, Chờ xử lý, Đang chờ, Đang chờ xử lý, Chờ thanh toán,
+  Đang thanh toán, Chưa hoàn tất, Khởi tạo`);
+
 export const WORDS: { [Column in keyof FileValue]: Partial<Record<FileValue[Column], string[]>> } = {
   status: {
-    success:
-      list(`success, Thành công, Successful, Succeeded, Approved, Settled, Completed, Complete, Captured, Paid,
-      Posted, Cleared, 00, Đã thanh toán, Thanh toán thành công, Hoàn thành, Đã hoàn thành, Hoàn tất, Đã hoàn tất,
-      Đã quyết toán, Đã hạch toán, Chấp nhận`),
-    failed:
-      list(`failed, Thất bại, Fail, Failure, Unsuccessful, Declined, Rejected, Denied, Error, Cancelled, Canceled,
-      Expired, Không thành công, Thanh toán thất bại, Thanh toán không thành công, Lỗi, Bị lỗi, Từ chối, Bị từ chối,
-      Hủy, Đã hủy, Bị hủy, Hết hạn`),
-    pending:
-      list(`pending, Đang xử lý, Processing, In progress, Chờ xử lý, Đang chờ, Đang chờ xử lý, Chờ thanh toán,
-      Đang thanh toán, Chưa hoàn tất, Khởi tạo`),
+    success: [
+      ...SUCCEEDED,
+      ...list('Approved, Settled, Captured, Posted, Cleared, 00, Đã quyết toán, Đã hạch toán, Chấp nhận'),
+    ],
+    failed: [...FAILED, ...list('Error, Expired, Lỗi, Bị lỗi, Hủy, Hết hạn')],
+    pending: PENDING,
   },
   type: {
     payment: list(
@@ -120,6 +126,30 @@ export const WORDS: { [Column in keyof FileValue]: Partial<Record<FileValue[Colu
       'ewallet, Ví điện tử, Ví, Wallet, MoMo, Ví MoMo, ZaloPay, Ví ZaloPay, ShopeePay, Viettel Money',
     ),
   },
+};
+
+/** The columns of the bank's results for a payout run. A file with two headings of one column is refused. */
+export const TRANSFER_HEADINGS = {
+  memo: list(`Description, Narrative, Payment details,
+    Nội dung, Nội dung chuyển khoản, Nội dung chuyển tiền, Nội dung thanh toán, Diễn giải`),
+  account: list(`Bank account, Account number, Account no, Beneficiary account, Beneficiary account number,
+    Tài khoản, Số tài khoản, STK, Số TK, Tài khoản nhận, Số tài khoản nhận, Tài khoản đối ứng,
+    Tài khoản thụ hưởng, Số tài khoản thụ hưởng, TK thụ hưởng`),
+  amount: list(
+    `Amount (VND), Transfer amount, Debit, Số tiền, Số tiền (VND), Số tiền chuyển, Ghi nợ, Số tiền ghi nợ`,
+  ),
+  bank_ref: list(`Bank reference, Reference, Reference number, Ref no, Transaction ID,
+    Số tham chiếu, Mã tham chiếu, Mã giao dịch, Số giao dịch, Số bút toán`),
+  paid_on: list('Date, Paid date, Value date, Ngày, Ngày chuyển, Ngày hiệu lực, Ngày hạch toán'),
+  status: list('Result, Trạng thái, Kết quả, Tình trạng'),
+  reason: list('Error, Failure reason, Lý do, Lý do lỗi, Mô tả lỗi, Nguyên nhân'),
+};
+
+/** A failure makes payouts due again, so an error or a time-out is not taken for one. Nor has an approved one left yet. */
+export const TRANSFER_WORDS: Record<TransferStatus, string[]> = {
+  paid: [...SUCCEEDED, 'Đã chuyển'],
+  returned: [...FAILED, 'Returned', 'Bị trả lại'],
+  in_transit: [...PENDING, 'In transit', 'Chờ duyệt'],
 };
 
 /** Of a refund's row these mean success. Of any other row they could mean the payment or its refund. */
