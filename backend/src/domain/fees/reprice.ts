@@ -23,8 +23,12 @@ import type { Db } from '@/lib/database/connect';
 import type { Tables } from '@/lib/database/tables';
 import type { Job } from '@/lib/jobs/job';
 
-/** The unit's ledger is locked for one step at a time, so its intake never waits for longer than this many take. */
-const PAYMENTS_A_STEP = 500;
+/**
+ * The unit's ledger is locked for one step at a time, so its intake waits for one at most. A step ends once it has
+ * changed or looked at this many payments, which take about as long.
+ */
+const CHANGED_A_STEP = 500;
+const SEEN_A_STEP = 5000;
 
 type Repricing = Selectable<Tables['repricings']>;
 type Rule = Omit<FeeRule, 'id'> & { unitId: string };
@@ -156,11 +160,15 @@ async function repriceNext(trx: Db, ledger: Ledger, repricing: Repricing & Price
     sql`coalesce(${feeVatSql(sql.id(rows, 'fee'), sql.id(rows, 'vat_percent'))}, 0)`;
   const { rows } = await sql<Step>`
     with passed as materialized (
-      select id, created_at, fee, rate_permille, fixed_fee, vat_percent, ${hasOtherPrice(repricing)} as changes
-      from payments
-      where branch_id = ${branchId} and (created_at, id) > (${reachedAt}::timestamptz, ${reachedId}::uuid)
-        and created_at < ${endsAt ?? 'infinity'}
-      order by created_at, id limit ${sql.lit(PAYMENTS_A_STEP)}
+      select * from (
+        select id, created_at, fee, rate_permille, fixed_fee, vat_percent, ${hasOtherPrice(repricing)} as changes,
+          row_number() over (order by created_at, id) = ${sql.lit(SEEN_A_STEP)} as is_last_seen
+        from payments
+        where branch_id = ${branchId} and (created_at, id) > (${reachedAt}::timestamptz, ${reachedId}::uuid)
+          and created_at < ${endsAt ?? 'infinity'}
+        order by created_at, id limit ${sql.lit(SEEN_A_STEP)}
+      ) as seen where changes or is_last_seen
+      order by created_at, id limit ${sql.lit(CHANGED_A_STEP)}
     ), changed as (
       update payments set fee = ${feeAt(repricing)}, rate_permille = ${ratePermille}, fixed_fee = ${fixedFee},
         vat_percent = ${vatPercent}, booked_amount = ${BOOKED_AMOUNT}, booked_fee = ${BOOKED_FEE}
@@ -175,7 +183,8 @@ async function repriceNext(trx: Db, ledger: Ledger, repricing: Repricing & Price
     )
     select
       (select json_build_object('reachedAt', created_at, 'reachedId', id) from passed
-        order by created_at, id offset ${sql.lit(PAYMENTS_A_STEP - 1)}) as last,
+        where is_last_seen or (select count(*) from passed) = ${sql.lit(CHANGED_A_STEP)}
+        order by created_at desc, id desc limit 1) as last,
       (select coalesce(json_agg(by_day), '[]') from (
         select day, count(*), sum(passed.fee - changed.fee) as gain, sum(${vatOf('changed')} - ${vatOf('passed')}) as "vatChange"
         from changed join passed using (id) group by day
