@@ -5,7 +5,10 @@ import { isStale, root, sourcesIn } from './checkout.js';
 const outdir = join(root, 'backend/dist');
 const main = join(outdir, 'main.js');
 
-/** Bundles the server with core. Each `*.worker.ts` becomes a file of its own beside main.js. */
+/**
+ * Bundles the server with core. Each `*.worker.ts` becomes a file of its own beside main.js.
+ * Kysely and Zod are development dependencies so that they are bundled too: their hundreds of files slow every start.
+ */
 async function buildServer() {
   const { build } = await import('esbuild');
   const { dependencies } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8'));
@@ -23,6 +26,10 @@ async function buildServer() {
     platform: 'node',
     target: 'node20',
     external: Object.keys(dependencies),
+    // Bundled CommonJS still calls `require` for the modules of Node.js.
+    banner: {
+      js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+    },
     write: false,
   });
   mkdirSync(outdir, { recursive: true });

@@ -1,6 +1,4 @@
-import { pino } from 'pino';
-import { type VerifyReport, verifyBooks } from '@/domain/verify/verify';
-import { type Config, OperatorError, readConfig } from '@/lib/config';
+import { type Config, readConfig } from '@/lib/config';
 import { action } from '../options';
 import { figure, printResult } from '../output';
 import { connect } from '../provider';
@@ -13,7 +11,7 @@ export const verify = action('verify', 'recompute fees, daily totals and payouts
   .action(async (format) => {
     const config = readConfig(process.env);
     const report = (await canOpenDatabase(config))
-      ? await verifyDatabase(config)
+      ? await (await import('../verify-database')).verifyDatabase(config)
       : await connect().call('POST /provider/verify', {});
     const { units, payments, payouts, differences } = report;
     printResult(
@@ -30,24 +28,4 @@ async function canOpenDatabase({ DATABASE_URL, PROVIDER_KEY, DATA_DIR }: Config)
   // Whoever names a server and no folder does not mean an old demo that lies in this one.
   if (PROVIDER_KEY && !process.env.DATA_DIR) return false;
   return (await import('@/lib/database/embedded')).isEmbeddedAtRest(DATA_DIR);
-}
-
-async function verifyDatabase(config: Config): Promise<VerifyReport> {
-  const { openDatabase } = await import('@/lib/database/connect');
-  const { hasSchema } = await import('@/server/installation');
-  const { isSchemaCurrent } = await import('@/lib/database/migrate');
-  const { db, close } = await openDatabase(config, pino({ level: 'silent' }));
-  try {
-    if (!(await hasSchema(db)))
-      throw new OperatorError(
-        'This database has no books: no server has used it, and nothing was restored into it.',
-      );
-    if (!(await isSchemaCurrent(db)))
-      throw new OperatorError(
-        'This database has the schema of another release. Verify it with that release, or start the newer server once to upgrade it.',
-      );
-    return await verifyBooks(db);
-  } finally {
-    await close();
-  }
 }
