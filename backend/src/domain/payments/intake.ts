@@ -1,5 +1,6 @@
 import { errorBody, expected, FUTURE_TOLERANCE_MS } from '@merchant-payments/core';
 import { type PaymentReport, paymentReport, type ReportResult } from '@merchant-payments/core/api';
+import { z } from 'zod';
 import { type Context, perServer } from '@/lib/context';
 import { invalidInput } from '@/lib/errors';
 import { mapInSlices } from '@/lib/slices';
@@ -7,6 +8,7 @@ import { planReports } from './apply';
 import { rejection } from './plan';
 import { ReportQueues } from './queues';
 
+const reportSchema = z.compile(paymentReport);
 const queuesOf = perServer((context) => new ReportQueues(context));
 
 /** The one way in for a single report, a batch and a file. Results are in order, and come once they are stored. */
@@ -38,7 +40,7 @@ async function withValidReports(
 }
 
 function checkReport(report: unknown, latestMs: number): PaymentReport | ReportResult {
-  const { data, error } = paymentReport.safeParse(report);
+  const { data, error } = reportSchema.safeParse(report);
   if (error) {
     const gatewayRef = (report as { gatewayRef?: unknown } | null)?.gatewayRef;
     return rejection(typeof gatewayRef === 'string' ? gatewayRef : null, invalidInput(error, 'report'));
