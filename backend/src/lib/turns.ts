@@ -1,5 +1,7 @@
 import { refuse } from './errors';
 
+type Refusal = 'rate_limited' | 'unavailable';
+
 interface Limits {
   atOnce: number;
   /** For each caller. Past either, the caller is told to come back. */
@@ -15,8 +17,12 @@ export class Turns {
 
   constructor(
     private readonly limits: Limits,
-    private readonly refusal: 'rate_limited' | 'unavailable',
+    private readonly refusal: Refusal,
   ) {}
+
+  get isIdle(): boolean {
+    return this.#running === 0;
+  }
 
   async take<Result>(caller: string, task: () => Promise<Result> | Result): Promise<Result> {
     if (this.#running < this.limits.atOnce) this.#running++;
@@ -52,5 +58,25 @@ export class Turns {
     this.#waiting.set(caller, line);
     const [leave] = line;
     leave?.(true);
+  }
+}
+
+/** The same limits for each of any number of groups, which are remembered only while they have tasks. */
+export class TurnsByGroup {
+  readonly #groups = new Map<string, Turns>();
+
+  constructor(
+    private readonly limits: Limits,
+    private readonly refusal: Refusal,
+  ) {}
+
+  async take<Result>(group: string, caller: string, task: () => Promise<Result>): Promise<Result> {
+    const turns = this.#groups.get(group) ?? new Turns(this.limits, this.refusal);
+    this.#groups.set(group, turns);
+    try {
+      return await turns.take(caller, task);
+    } finally {
+      if (turns.isIdle && this.#groups.get(group) === turns) this.#groups.delete(group);
+    }
   }
 }

@@ -5,6 +5,7 @@ import type { Context } from '../context';
 import { refuse } from '../errors';
 import type { Viewer } from '../visibility';
 import { keyAllows } from './keys';
+import { inShareOfToken } from './shares';
 
 /** Finds the user of an access token, or refuses. `isActivity` is false for polling and sockets. */
 export type Authenticate = (
@@ -35,7 +36,8 @@ export async function admit(
   } else if (typeof access === 'string' && access !== 'user') {
     return keyAllows(context, access, token) ? undefined : refuse('unauthorized');
   }
-  const viewer = await authenticate(context, token, { isActivity: request.headers['x-background'] !== '1' });
+  const isActivity = request.headers['x-background'] !== '1';
+  const viewer = await inShareOfToken(context, token, () => authenticate(context, token, { isActivity }));
   if (typeof access !== 'string' && !access.includes(viewer.role)) refuse('forbidden');
   if (viewer.twoStepNeeded && !beforeTwoStep) refuse('two_step_needed');
   if (needsPassword) requireRecentPassword(context, viewer);
