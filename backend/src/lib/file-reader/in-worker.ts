@@ -1,4 +1,5 @@
-import { parentPort, workerData } from 'node:worker_threads';
+import { on } from 'node:events';
+import { parentPort } from 'node:worker_threads';
 import type { ErrorBody } from '@merchant-payments/core';
 import type { FileReading } from '@merchant-payments/core/api';
 import { Refusal } from '../errors';
@@ -19,13 +20,19 @@ export interface WorkerTask extends TableSource {
 
 export type WorkerReply = { refusal: ErrorBody } | { reading: FileReading; blocks: Block[] };
 
-/** The whole of a worker that `withUploadedTable` starts. */
+/** The whole of a worker that `withUploadedTable` starts. It reads the files that it is sent, one after another. */
 export async function readTableInWorker<Item, Batch>(format: TableFormat<Item, Batch>): Promise<void> {
-  const task = workerData as WorkerTask;
+  if (!parentPort) throw new Error('A table is read in a worker.');
+  for await (const [task] of on(parentPort, 'message')) parentPort.postMessage(await replyTo(task, format));
+}
+
+async function replyTo<Item, Batch>(
+  task: WorkerTask,
+  format: TableFormat<Item, Batch>,
+): Promise<WorkerReply> {
   const batches = new BlockWriter(task.batchesFd);
   const items: Item[] = [];
   const flush = (): void => batches.append(format.batchOf(items.splice(0)));
-  const reply = (message: WorkerReply): void => parentPort?.postMessage(message);
   try {
     const reading = await readTable(task, format, {
       take: (entry) => {
@@ -36,9 +43,9 @@ export async function readTableInWorker<Item, Batch>(format: TableFormat<Item, B
       },
     });
     if (items.length > 0) flush();
-    reply({ reading, blocks: batches.blocks });
+    return { reading, blocks: batches.blocks };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    reply({ refusal: error.body });
+    return { refusal: error.body };
   }
 }

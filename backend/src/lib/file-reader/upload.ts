@@ -1,20 +1,12 @@
-import { once } from 'node:events';
 import type { FileHandle } from 'node:fs/promises';
 import { IncomingMessage } from 'node:http';
 import type { Readable } from 'node:stream';
-import { Worker } from 'node:worker_threads';
 import { type FileReading, MAX_FILE_BYTES, MAX_FILE_ROWS } from '@merchant-payments/core/api';
-import pLimit from 'p-limit';
 import { refuse, Refusal } from '../errors';
-import type { WorkerReply, WorkerTask } from './in-worker';
 import { tooLarge } from './problems';
+import { readInWorker } from './readers';
 import { type Block, withScratchFile } from './scratch';
 import type { TableSource } from './table';
-
-const PARALLEL_READERS = 2;
-const READER_HEAP_MB = 256;
-
-const inTurn = pLimit(PARALLEL_READERS);
 
 export interface Upload extends Pick<TableSource, 'mapping' | 'covers'> {
   body: Readable;
@@ -36,7 +28,7 @@ export function withUploadedTable<Batch, Result>(
 ): Promise<Result> {
   return withScratchFile(dataDir, async (batchesFile) => {
     const reply = await withScratchFile(dataDir, async (file) => {
-      await save(body, file);
+      const bytes = await save(body, file);
       const task = {
         fd: file.fd,
         batchesFd: batchesFile.fd,
@@ -45,16 +37,15 @@ export function withUploadedTable<Batch, Result>(
         maxBytes: MAX_FILE_BYTES,
         maxRows: MAX_FILE_ROWS,
       };
-      return withScratchFile(dataDir, ({ fd }) =>
-        inTurn(() => runReader(reader, { ...task, scratchFd: fd })),
-      );
+      return withScratchFile(dataDir, ({ fd }) => readInWorker(reader, { ...task, scratchFd: fd }, bytes));
     });
     if ('refusal' in reply) throw new Refusal(reply.refusal);
     return use({ reading: reply.reading, batches: readBatches(batchesFile, reply.blocks) });
   });
 }
 
-async function save(body: Readable, file: FileHandle): Promise<void> {
+/** Gives the file's size. */
+async function save(body: Readable, file: FileHandle): Promise<number> {
   const limit = (bytes: number): void => {
     if (bytes > MAX_FILE_BYTES)
       throw tooLarge(`The file is larger than ${MAX_FILE_BYTES / 2 ** 20} MB. Send it in parts.`);
@@ -67,29 +58,11 @@ async function save(body: Readable, file: FileHandle): Promise<void> {
       limit((savedBytes += Buffer.byteLength(chunk)));
       await file.appendFile(chunk);
     }
+    return savedBytes;
   } catch (error) {
     if (body.errored) refuse('invalid_request', { field: 'body', problem: 'the upload was cut off' });
     body.resume();
     throw error;
-  }
-}
-
-async function runReader(reader: URL, task: WorkerTask): Promise<WorkerReply> {
-  const worker = new Worker(reader, {
-    workerData: task,
-    resourceLimits: { maxOldGenerationSizeMb: READER_HEAP_MB },
-  });
-  try {
-    const [reply] = await once(worker, 'message');
-    return reply;
-  } catch (error) {
-    const isOutOfMemory = (error as NodeJS.ErrnoException).code === 'ERR_WORKER_OUT_OF_MEMORY';
-    throw isOutOfMemory
-      ? tooLarge('The file needs more memory than any table should. Send it as CSV.')
-      : error;
-  } finally {
-    // Its files are about to be closed, and their numbers given to others.
-    await worker.terminate();
   }
 }
 
