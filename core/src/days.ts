@@ -52,7 +52,8 @@ export function periodLength({ from, to }: Period): number {
 }
 
 export function daysOf(period: Period): Day[] {
-  return Array.from({ length: periodLength(period) }, (_, index) => addDays(period.from, index));
+  const startMs = dayStart(period.from).getTime();
+  return Array.from({ length: periodLength(period) }, (_, index) => dayOf(startMs + index * DAY_MS));
 }
 
 export function lastDays(count: number, today: Day): Period {

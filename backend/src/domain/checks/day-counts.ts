@@ -1,8 +1,15 @@
-import type { CheckStatus, Day, DiscrepancyCause, Period } from '@merchant-payments/core';
+import {
+  type CheckStatus,
+  type Day,
+  type DiscrepancyCause,
+  expected,
+  type Period,
+} from '@merchant-payments/core';
 import type { Counted } from '@merchant-payments/core/api';
 import { type RawBuilder, sql } from 'kysely';
-import { methodTotals } from '@/domain/reports/daily-totals';
+import { methodTotals, PAYMENT_COUNT } from '@/domain/reports/daily-totals';
 import type { Db } from '@/lib/database/connect';
+import { inPeriod } from '@/lib/database/filters';
 import { type Visibility, within } from '@/lib/visibility';
 
 // The figures of a period's check, a few rows a day. They come from roll-ups and from what is open or queued.
@@ -54,63 +61,76 @@ function refundsSince(visible: Visibility): RawBuilder<unknown> {
       select cause_id from check_queue where unit_id = ${visible.unitId} and event in ('refund', 'refund_returned')))`;
 }
 
-/**
- * A subject and measure may have several rows on a day, some of them negative. They add up.
- * What is missing is counted with the discrepancies, and here only put right for what has changed since.
- */
-export async function countByDay(db: Db, visible: Visibility, period: Period): Promise<DayCount[]> {
-  const inPeriod = sql`day between ${period.from} and ${period.to}`;
-  const isAccepted = sql`${within(visible, 'd')} and d.resolved_at is not null and d.ended_at is null and d.${inPeriod}`;
-  const { rows } = await sql<DayCount>`
-    with corrected as materialized (${correctedSince(visible)}),
-    new_refunds as materialized (${refundsSince(visible)}),
-    totals as (
-      select day, sum(success_count + failed_count + cancelled_count + pending_count) as count,
-        sum(gross) as gross, sum(pending_count) as pending
+function rolledUp(visible: Visibility, period: Period): RawBuilder<unknown> {
+  return sql`
+    with totals as (
+      select day, sum(${PAYMENT_COUNT}) as count, sum(gross)::bigint as gross, sum(pending_count) as pending
       from ${methodTotals(visible, period)} group by day
-    ),
-    accepted_payments as (
-      select distinct e.payment_id, e.day, coalesce(corrected.captured_now, e.captured_amount) as amount
-      from discrepancies d
-      join check_exceptions e on (e.day, e.payment_id) = (d.day, d.payment_id)
-      left join corrected on corrected.id = e.payment_id
-      where ${isAccepted} and d.refund_id is null and e.status = 'mismatched'
-        and not ${hasOpen('e.payment_id', sql`other.refund_id is null and other.day = e.day`)}
-    ),
-    accepted_refunds as (
-      select r.day, r.amount from discrepancies d join refunds r on r.id = d.refund_id
-      join checked_refunds seen on seen.refund_id = r.id
-      where ${isAccepted} and r.status = 'succeeded' and seen.status = 'mismatched'
     )
-    select day, 'payments' as subject, 'all' as measure, count::bigint, gross::bigint as amount from totals
+    select day, 'payments' as subject, 'all' as measure, count, gross as amount from totals
     union all
     select day, 'payments', 'pending', pending, 0 from totals where pending > 0
     union all
-    select day, subject, status, count, amount from ${checkedDays(visible)} and ${inPeriod}
+    select day, subject, status, count, amount from ${checkedDays(visible)} and ${inPeriod('day', period)}`;
+}
+
+function isAccepted(visible: Visibility, period: Period): RawBuilder<boolean> {
+  return sql`${within(visible, 'd')} and d.resolved_at is not null and d.ended_at is null and ${inPeriod('d.day', period)}`;
+}
+
+/** Each with the amount that the last check saw. */
+function acceptedPayments(visible: Visibility, period: Period): RawBuilder<unknown> {
+  return sql`
+    select distinct e.payment_id as id, e.day, e.captured_amount as amount
+    from discrepancies d join check_exceptions e on (e.day, e.payment_id) = (d.day, d.payment_id)
+    where ${isAccepted(visible, period)} and d.refund_id is null and e.status = 'mismatched'
+      and not ${hasOpen('e.payment_id', sql`other.refund_id is null and other.day = e.day`)}`;
+}
+
+function accepted(visible: Visibility, period: Period): RawBuilder<unknown> {
+  return sql`
+    select day, 'payments', 'accepted', 1, amount from (${acceptedPayments(visible, period)}) as payments
     union all
-    select day, subject, measure, sum(count)::bigint, sum(amount)::bigint
-    from (
-      select day, 'payments' as subject, status as measure, -1 as count, -captured_before as amount
-      from corrected where status in ('matched', 'mismatched')
-      union all
-      select day, 'payments', status, 1, captured_now from corrected where status = 'mismatched'
-      union all
-      select day, 'refunds', status, -1, -amount from new_refunds where status is not null
-      union all
-      select day, 'refunds', coalesce(status, 'unchecked'), 1, amount from new_refunds where counts_now
-      union all
-      select day, 'payments', 'missing', 0, captured_now - captured_before from corrected where is_missing
-      union all
-      select day, 'refunds', 'missing', -1, -amount from new_refunds where is_missing and not counts_now
-      union all
-      select day, 'payments', 'accepted', 1, amount from accepted_payments
-      union all
-      select day, 'refunds', 'accepted', 1, amount from accepted_refunds
-    ) singly
-    where ${inPeriod}
-    group by 1, 2, 3
-  `.execute(db);
-  return rows;
+    select r.day, 'refunds', 'accepted', 1, r.amount from discrepancies d join refunds r on r.id = d.refund_id
+    join checked_refunds seen on seen.refund_id = r.id
+    where ${isAccepted(visible, period)} and r.status = 'succeeded' and seen.status = 'mismatched'`;
+}
+
+/** What is missing is counted with the discrepancies, and here only put right. */
+function changesSinceCheck(visible: Visibility, period: Period): RawBuilder<unknown> {
+  return sql`
+    with corrected as materialized (${correctedSince(visible)}),
+    new_refunds as materialized (${refundsSince(visible)})
+    select day, 'payments', status, -1, -captured_before from corrected where status in ('matched', 'mismatched')
+    union all
+    select day, 'payments', status, 1, captured_now from corrected where status = 'mismatched'
+    union all
+    select day, 'refunds', status, -1, -amount from new_refunds where status is not null
+    union all
+    select day, 'refunds', coalesce(status, 'unchecked'), 1, amount from new_refunds where counts_now
+    union all
+    select day, 'payments', 'missing', 0, captured_now - captured_before from corrected where is_missing
+    union all
+    select day, 'refunds', 'missing', -1, -amount from new_refunds where is_missing and not counts_now
+    union all
+    select corrected.day, 'payments', 'accepted', 0, captured_now - amount
+    from corrected join (${acceptedPayments(visible, period)}) as accepted using (id)`;
+}
+
+/** A subject and measure may have several rows on a day, some of them negative. They add up. */
+export async function countByDay(snapshot: Db, visible: Visibility, period: Period): Promise<DayCount[]> {
+  // These parts are mostly empty, and planning them takes longer than all the rest.
+  const { rows: needs } = await sql<{ hasAccepted: boolean; hasChanges: boolean }>`
+    select exists (select from discrepancies d where ${isAccepted(visible, period)}) as has_accepted,
+      exists (select from check_queue where unit_id = ${visible.unitId}) as has_changes`.execute(snapshot);
+  const { hasAccepted, hasChanges } = expected(needs[0], 'one row of answers');
+  const summed = (singly: RawBuilder<unknown>): RawBuilder<unknown> => sql`
+    select day, subject, measure, sum(count), sum(amount)::bigint
+    from (${singly}) as singly (day, subject, measure, count, amount) where ${inPeriod('day', period)} group by 1, 2, 3`;
+  const parts = [rolledUp(visible, period)];
+  if (hasAccepted) parts.push(summed(accepted(visible, period)));
+  if (hasChanges) parts.push(summed(changesSinceCheck(visible, period)));
+  return (await sql<DayCount>`${sql.join(parts, sql` union all `)}`.execute(snapshot)).rows;
 }
 
 export interface DiscrepancyCount {

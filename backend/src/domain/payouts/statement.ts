@@ -9,7 +9,7 @@ import {
   sumMoney,
 } from '@merchant-payments/core';
 import type { PayoutStatement } from '@merchant-payments/core/api';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import { paidOutTo } from '@/domain/ledger/paid-out';
 import { LINE_AMOUNT_DUE, signedSum, termList } from '@/domain/ledger/terms';
 import type { Db } from '@/lib/database/connect';
@@ -56,18 +56,21 @@ export function payoutStatement(
 }
 
 async function storedSums(db: Db, visible: Visibility, { from, to }: Period): Promise<Sums> {
-  const inPeriod = (column: string): string =>
-    `coalesce(sum(${column}) filter (where is_within), 0) as ${column}`;
-  const linesOf = (table: string) => sql`
-    select day >= ${from} as is_within, ${termList(ACTIVITY_TERMS)}, fee_vat from ${sql.table(table)}
-    where ${within(visible, table)} and day <= ${to}`;
+  const linesOn = (days: RawBuilder<boolean>): RawBuilder<unknown> => {
+    const parts = ['payout_lines', 'open_lines'].map(
+      (table) => sql`
+        select ${termList(ACTIVITY_TERMS)}, fee_vat from ${sql.table(table)} where ${within(visible, table)} and ${days}`,
+    );
+    return sql`(${sql.join(parts, sql` union all `)}) as lines`;
+  };
+  const sumOf = (column: string): string => `coalesce(sum(${column}), 0) as ${column}`;
   const ofPeriod = sql`payouts.unit_id = ${visible.unitId} and payouts.day between ${from} and ${to}`;
   const { rows } = await sql<Sums>`
     select * from (
-      select ${termList(ACTIVITY_TERMS, inPeriod)}, ${sql.raw(inPeriod('fee_vat'))},
-        coalesce(sum(${signedSum(ACTIVITY_TERMS)}) filter (where not is_within), 0) as earned_before
-      from (${linesOf('payout_lines')} union all ${linesOf('open_lines')}) as lines
+      select ${termList(ACTIVITY_TERMS, sumOf)}, ${sql.raw(sumOf('fee_vat'))} from ${linesOn(sql`day between ${from} and ${to}`)}
     ) as earned, (
+      select coalesce(sum(${signedSum(ACTIVITY_TERMS)}), 0) as earned_before from ${linesOn(sql`day < ${from}`)}
+    ) as earlier, (
       select coalesce(sum(amount) filter (where day < ${from}), 0) as paid_before,
         coalesce(sum(amount) filter (where day >= ${from}), 0) as paid
       from ${paidOutTo(visible)} as moved where ${within(visible, 'moved')} and day <= ${to}

@@ -13,6 +13,9 @@ import { type Visibility, within } from '@/lib/visibility';
 
 export const SUMS = sql.raw(TOTAL_COLUMNS.map((column) => `coalesce(sum(${column}), 0) as ${column}`).join());
 
+/** All payments in a row of totals. */
+export const PAYMENT_COUNT = sql<number>`(success_count + failed_count + cancelled_count + pending_count)`;
+
 function inPeriod(table: string, visible: Visibility, { from, to }: Period): RawBuilder<unknown> {
   return sql`${sql.table(table)} where ${within(visible, table)} and day between ${from} and ${to}`;
 }

@@ -1,6 +1,7 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely';
+import { Kysely, PostgresDialect, type PostgresPool } from 'kysely';
 import type pg from 'pg';
 import type { Logger } from 'pino';
+import { CamelCaseColumns } from './camel-case';
 import { preparing } from './preparing';
 import type { Config } from '../config';
 import { openPostgres } from './postgres';
@@ -26,6 +27,6 @@ export async function openDatabase(config: Config, log: Logger): Promise<Databas
 function queryBuilder(pool: PostgresPool): Db {
   return new Kysely<Tables>({
     dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: [new CamelCaseColumns()],
   });
 }

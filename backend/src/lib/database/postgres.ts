@@ -14,6 +14,8 @@ const SESSION_SETTINGS = {
   application_name: CONNECTION_NAME,
   // Compiling a query costs more than it saves here.
   jit: 'off',
+  // Starting workers takes 10 ms or more, which at the default of 1,000 doubles the time of a year's dashboard.
+  parallel_setup_cost: 10_000,
   timezone: 'UTC',
   datestyle: 'ISO',
   // An acknowledged write must be on disk.
