@@ -14,7 +14,7 @@ import {
 // The days are fixed, and only move forward. 6 June 2042 is a Friday.
 const sandbox = useSandbox();
 const { open } = useBrowser(sandbox);
-const { goTo, closeUpTo, merchantOn, transfersOf, pay, giveBack, adjust } = payingIn(sandbox);
+const { goTo, closeUpTo, merchantOn, transfersOf, pay, giveBack, correctPaidOn, adjust } = payingIn(sandbox);
 
 test('a payment says when it arrives, and the dashboard says when that day has passed', async () => {
   const merchant = await merchantOn('2042-06-06');
@@ -56,7 +56,8 @@ describe('a weekend’s transfer that was returned, then paid again with Monday'
     await merchant.pay();
     await closeUpTo();
     [paid] = await transfersOf(merchant);
-    await pay(paid, { bankRef: 'FT4220300071' });
+    await pay(paid, { bankRef: 'FT4220300071', paidOn: '2042-07-21' });
+    await correctPaidOn(paid, '2042-07-22');
     const correction = { bankRef: 'FT4220300017', reason: 'Gõ nhầm hai số cuối' };
     await sandbox.provider.post(`/provider/transfers/${paid.id}/reference`, correction);
     await merchant.pay();
@@ -75,6 +76,8 @@ describe('a weekend’s transfer that was returned, then paid again with Monday'
       .toEqual([expect.stringContaining('FT4220300017')]);
     await rows(page).click();
     await see(detailPane(page), 'From FT4220300071 to FT4220300017');
+    await see(detailPane(page), /From 21.Jul.* to 22.Jul.*: Gõ nhầm ngày/);
+    await screenshot(page, 'transfer-corrected');
     const payouts = page.getByTestId('transfer-payouts').getByRole('link');
     expect(await payouts.count()).toBe(4);
     await payouts.first().click();

@@ -37,6 +37,8 @@ export function payingIn(sandbox: Sandbox) {
       }),
     giveBack: ({ id }, reason = 'The account is closed') =>
       sandbox.provider.send('POST', `/provider/transfers/${id}/returned`, { reason }),
+    correctPaidOn: ({ id }, paidOn: string) =>
+      sandbox.provider.send('POST', `/provider/transfers/${id}/paid-on`, { paidOn, reason: 'Gõ nhầm ngày' }),
     adjust: (branch, amount: number) =>
       sandbox.provider.post(
         '/provider/adjustments',

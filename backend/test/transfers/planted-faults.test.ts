@@ -1,3 +1,4 @@
+import { addDays } from '@merchant-payments/core';
 import { beforeAll, expect, test } from 'vitest';
 import { createMerchant } from '../support/merchant';
 import { useSandbox } from '../support/sandbox';
@@ -5,9 +6,9 @@ import { tamper } from '../support/tamper';
 import { paidRow, payingIn } from '../support/transfers';
 
 const sandbox = useSandbox();
-const { closeAndWork, transfersOf, pay, giveBack, differences } = payingIn(sandbox);
+const { closeAndWork, transfersOf, pay, giveBack, correctPaidOn, differences } = payingIn(sandbox);
 
-// A transfer that was returned, the one that replaced it with its reference corrected, and one that was restored.
+// A transfer that was returned, the one that replaced it with its reference and day corrected, and one that was restored.
 beforeAll(async () => {
   const merchant = await createMerchant(sandbox, { mids: ['DANANG0001', 'DANANG0002'] });
   await merchant.pay();
@@ -30,6 +31,7 @@ beforeAll(async () => {
     bankRef: 'FT2',
     reason: 'Gõ nhầm',
   });
+  await correctPaidOn(transfer, addDays(sandbox.today, -1));
 });
 
 const branch = (number) => `(select id from branches where mid = 'DANANG000${number}')`;
@@ -66,6 +68,12 @@ test.each([
     /has the reference FT2, but it was last corrected to FT9/,
   ],
   [
+    'update paid_on_corrections set new_day = new_day + $1',
+    1,
+    -1,
+    /has the day paid .* but it was last corrected to/,
+  ],
+  [
     'update transfers set sent_amount = $1 where sent_amount is not null',
     80_000,
     90_000,
@@ -82,6 +90,7 @@ test.each([
 test.each([
   [`update transfers set bank_account = '123456'`, 'the rest of it is frozen'],
   ['update transfers set returned_at = null, return_reason = null', 'returned once'],
+  ['update transfers set paid_on = paid_on - 1', 'paid once'],
   ['delete from transfer_payouts', 'never changes'],
   [
     'update payouts set (transfer_id, paid_at, paid_on, bank_ref) = (null, null, null, null)',

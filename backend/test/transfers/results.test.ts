@@ -94,6 +94,10 @@ test('an operator pays a day by commands, from the run to the bank’s results',
   );
   await output(`transfers paid ${id} --bank-ref 0440 --amount 488.900 --paid-on ${sandbox.today}`);
   await output(`transfers correct-reference ${id} --bank-ref 0044 --reason`, 'Gõ nhầm');
+  const dayBefore = addDays(sandbox.today, -1);
+  expect(
+    await output(`transfers correct-paid-on ${id} --paid-on ${dayBefore} --reason`, 'Gõ nhầm'),
+  ).toContain(`paid on ${dayBefore}`);
   await output(`transfers returned ${id} --reason`, 'Tài khoản đã đóng');
   expect(await output('payout-runs list --limit 1')).toMatch(/1,466,700 +0 +1 +2$/m);
   expect(await output(`payout-runs start --unit ${merchant.id}`)).toContain('2 transfers, 977,800');

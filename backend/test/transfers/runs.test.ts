@@ -6,7 +6,8 @@ import { useSandbox } from '../support/sandbox';
 import { payingIn } from '../support/transfers';
 
 const sandbox = useSandbox();
-const { closeAndWork, startRun, transfersOf, pay, giveBack, adjust, differences } = payingIn(sandbox);
+const { closeAndWork, startRun, transfersOf, pay, giveBack, correctPaidOn, adjust, differences } =
+  payingIn(sandbox);
 const changeBranch = (branch, changes) =>
   sandbox.provider.call('PATCH', `/provider/branches/${branch.id}`, changes);
 const payByHand = (id, bankRef) =>
@@ -95,6 +96,28 @@ test('a mistyped reference is corrected everywhere, on record', async () => {
   });
   const [{ id }] = await merchant.admin.list('/transactions');
   expect((await merchant.admin.get(`/transactions/${id}`)).payoutBankRef).toBe('FT77');
+});
+
+test('a wrong day paid is corrected everywhere, on record, and only to a day that can be true', async () => {
+  const merchant = await owed();
+  const [transfer] = await transfersOf(merchant);
+  const [wrong, right] = [sandbox.today, addDays(sandbox.today, -1)];
+  expect((await correctPaidOn(transfer, right)).code).toBe('transfer_not_paid');
+  await pay(transfer);
+  for (const days of [1, -2]) expect((await correctPaidOn(transfer, addDays(wrong, days))).status).toBe(400);
+  for (let times = 0; times < 2; times++) await correctPaidOn(transfer, right);
+  expect((await pay(transfer, { paidOn: wrong })).body.paidOn).toBe(right);
+  expect(await merchant.admin.get(`/transfers/${transfer.id}`)).toMatchObject({
+    ...{ day: right, paidOn: right, settlements: [{ paidOn: right }] },
+    correctedPaidOn: [{ oldDay: wrong, newDay: right, reason: 'Gõ nhầm ngày' }],
+  });
+  expect((await merchant.admin.get('/settlements/statement', { from: right, to: right })).paid).toBe(
+    transfer.amount,
+  );
+
+  await giveBack(transfer);
+  await sandbox.nextDay();
+  expect((await correctPaidOn(transfer, sandbox.today)).text).toContain('when the transfer was returned');
 });
 
 test.each(['before', 'after'])('a transfer returned %s it was paid is due again, once', async (when) => {

@@ -44,9 +44,12 @@ const facts = {
   returnReason: z.string().nullable(),
 };
 
-const correctedReferences = z.array(
-  z.object({ oldRef: z.string(), newRef: z.string(), reason: z.string(), createdAt: time }),
-);
+const corrections = {
+  correctedReferences: z.array(
+    z.object({ oldRef: z.string(), newRef: z.string(), reason: z.string(), createdAt: time }),
+  ),
+  correctedPaidOn: z.array(z.object({ oldDay: day, newDay: day, reason: z.string(), createdAt: time })),
+};
 
 const transfer = z.object({
   ...facts,
@@ -56,7 +59,7 @@ const transfer = z.object({
 });
 export type Transfer = z.infer<typeof transfer>;
 
-const transferDetail = transfer.extend({ settlements: z.array(settlement), correctedReferences });
+const transferDetail = transfer.extend({ settlements: z.array(settlement), ...corrections });
 export type TransferDetail = z.infer<typeof transferDetail>;
 
 const providerTransfer = z.object({
@@ -67,7 +70,7 @@ const providerTransfer = z.object({
   mid: z.string().nullable(),
   bankAccount: z.string().nullable(),
   settlementIds: z.array(id),
-  correctedReferences,
+  ...corrections,
 });
 export type ProviderTransfer = z.infer<typeof providerTransfer>;
 
@@ -198,6 +201,13 @@ export const transfersCalls = defineCalls({
     access: 'provider',
     params: idParams,
     body: z.object({ bankRef, reason }),
+    reply: providerTransfer,
+  },
+  'POST /provider/transfers/:id/paid-on': {
+    summary: 'Correct the day on which the bank made a transfer. The old one stays on record',
+    access: 'provider',
+    params: idParams,
+    body: z.object({ paidOn: day, reason }),
     reply: providerTransfer,
   },
   'POST /provider/transfer-results': {

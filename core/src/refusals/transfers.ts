@@ -14,9 +14,9 @@ export const transfersRefusals = {
   transfer_already_paid: refusal<{ bankRef: string; paidOn: string }>(
     409,
     ({ bankRef, paidOn }) =>
-      `The transfer was paid on ${paidOn} by ${bankRef}. If that was mistyped, correct the reference. Otherwise ask the bank whether it has paid twice.`,
+      `The transfer was paid on ${paidOn} by ${bankRef}. If that was mistyped, correct the reference or the day. Otherwise ask the bank whether it has paid twice.`,
     ({ bankRef, paidOn }) =>
-      `Lệnh này đã được chi ngày ${paidOn} với mã tham chiếu ${bankRef}. Nếu nhập nhầm, hãy sửa mã tham chiếu. Nếu không, hãy hỏi ngân hàng xem có chi hai lần không.`,
+      `Lệnh này đã được chi ngày ${paidOn} với mã tham chiếu ${bankRef}. Nếu nhập nhầm, hãy sửa mã tham chiếu hoặc ngày chi. Nếu không, hãy hỏi ngân hàng xem có chi hai lần không.`,
   ),
   transfer_returned: refusal(
     409,
@@ -25,8 +25,8 @@ export const transfersRefusals = {
   ),
   transfer_not_paid: refusal(
     409,
-    'The transfer has not been paid, so it has no reference to correct.',
-    'Lệnh này chưa được chi nên chưa có mã tham chiếu để sửa.',
+    'The transfer has not been paid, so it has no reference or day to correct.',
+    'Lệnh này chưa được chi nên chưa có mã tham chiếu hay ngày chi để sửa.',
   ),
   file_already_taken: refusal<{ takenAt: string }>(
     409,

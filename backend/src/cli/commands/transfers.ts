@@ -76,6 +76,21 @@ const correctReference = action('correct-reference', 'put a mistyped bank refere
     );
   });
 
+const correctPaidOn = action('correct-paid-on', 'put the day on which a transfer was paid right, on record')
+  .argument('<id>', 'the transfer’s id')
+  .requiredOption('--paid-on <day>', 'the right day', asDay)
+  .requiredOption('--reason <text>', 'why, as the merchant will read it')
+  .action(async (id, { paidOn, reason, ...format }) => {
+    const transfer = await connect()
+      .call('POST /provider/transfers/:id/paid-on', { params: { id }, body: { paidOn, reason } })
+      .catch(noSuchTransfer(id));
+    printResult(
+      format,
+      transfer,
+      `The transfer of ${figure(transfer.amount)} is now on record as paid on ${paidOn}.`,
+    );
+  });
+
 export const transfers = group(
   'transfers',
   'list bank transfers, and record what became of one',
@@ -83,4 +98,5 @@ export const transfers = group(
   paid,
   returned,
   correctReference,
+  correctPaidOn,
 );

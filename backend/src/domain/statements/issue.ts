@@ -60,12 +60,12 @@ async function nextMonths(db: Db, lastDay: Day): Promise<Due[]> {
 /** Each unit's month, and where its statement before left off. */
 function months(due: Due[]): RawBuilder<unknown> {
   return sql`
-    select gen_random_uuid() as statement_id, given.*, last_day, previous.id as previous_id,
+    select gen_random_uuid() as statement_id, given.*, last_day, previous.id as previous_id, previous.series,
       coalesce(previous.number, 0) + 1 as number, payouts_after,
       greatest(payouts_after, (select max(day) from payouts where unit_id = given.unit_id and day <= last_day)) as payouts_through
     from ${dueRows.table(due)}
     left join lateral (
-      select id, number, payouts_through from statements where unit_id = given.unit_id order by number desc limit 1
+      select id, series, number, payouts_through from statements where unit_id = given.unit_id order by number desc limit 1
     ) as previous on true,
     lateral (select ${lastDayOf(sql`given.month`)} as last_day, coalesce(previous.payouts_through, given.month - 1) as payouts_after) as bounds`;
 }
@@ -75,7 +75,10 @@ function transferRows(ofUnits: RawBuilder<unknown>): RawBuilder<unknown> {
   const inTransit = sql`(
     select id, unit_id, branch_id, 'in_transit' as movement, ordered_on as day, amount
     from transfers join months using (unit_id), lateral (select ${vietnamDayOf(sql`created_at`)} as ordered_on) as ordered
-    where ordered_on <= last_day and coalesce(paid_on, ${vietnamDayOf(sql`returned_at`)}, 'infinity') > last_day)`;
+    where ordered_on <= last_day and coalesce(paid_on, ${vietnamDayOf(sql`returned_at`)}, 'infinity') > last_day
+      and not exists (
+        select from statement_transfers as stated
+        where (stated.unit_id, stated.transfer_id, stated.movement) = (transfers.unit_id, transfers.id, 'paid')))`;
   return sql`
     select statement_id, moved.* from ${PAID_OUT_BY_BRANCH} as moved join months using (unit_id)
     where moved.unit_id = any(${ofUnits}) and day <= last_day and not exists (
@@ -122,6 +125,11 @@ const BRANCH_FIGURES = sql`
     select branch_id, count(*) as discrepancy_count, sum(amount_at_stake) as discrepancy_amount from differing group by 1
   ) as open using (branch_id)`;
 
+/** Units may share a tax code, so each takes the next series under it with its first statement. */
+const NEW_SERIES = sql`
+  (select coalesce(max(series), 0) from statements where tax_code = units.tax_code)
+    + row_number() over (partition by tax_code, series order by units.created_at, unit_id)`;
+
 /** One SQL statement, so that all of it is read at one moment and no lock is needed. It gives the units that got one. */
 function issuing({ config, clock }: Context, due: Due[]): RawBuilder<{ unitId: string }> {
   const provider = providerOf(config);
@@ -136,9 +144,9 @@ function issuing({ config, clock }: Context, due: Due[]): RawBuilder<{ unitId: s
     differing as materialized (${OPEN_DISCREPANCIES}),
     figures as materialized (${BRANCH_FIGURES}),
     issued as (
-      insert into statements (id, unit_id, number, month, payouts_after, payouts_through,
+      insert into statements (id, unit_id, series, number, month, payouts_after, payouts_through,
         unit_name, tax_code, provider_name, provider_tax_code, issued_at)
-      select statement_id, unit_id, number, month, payouts_after, payouts_through,
+      select statement_id, unit_id, coalesce(series, ${NEW_SERIES}), number, month, payouts_after, payouts_through,
         name, tax_code, ${provider?.name ?? null}, ${provider?.taxCode ?? null}, ${clock.now()}::timestamptz
       from months join units on units.id = unit_id where statement_id in (select statement_id from figures where has_money)
       returning id, unit_id

@@ -2,7 +2,7 @@ import { matching } from '@/lib/database/filters';
 import type { Feature } from '@/lib/feature';
 import { markPayoutPaid } from './by-hand';
 import { listTransfers, readTransfer, totalTransfers } from './merchant-view';
-import { correctReference, markTransferPaid, markTransferReturned } from './outcomes';
+import { correctPaidOn, correctReference, markTransferPaid, markTransferReturned } from './outcomes';
 import { recordResults } from './results';
 import { listRuns, startRun, takeBankFile } from './runs';
 import { BANK_AMOUNT, pageOfTransfers, selectForProvider, withStatus } from './select';
@@ -35,6 +35,9 @@ export const transfers: Feature = {
     );
     route('POST /provider/transfers/:id/reference', ({ params, body }) =>
       correctReference(context, params.id, body),
+    );
+    route('POST /provider/transfers/:id/paid-on', ({ params, body }) =>
+      correctPaidOn(context, params.id, body),
     );
     route('POST /provider/transfer-results', ({ body }) => recordResults(context, body));
     route('POST /provider/settlements/:id/paid', ({ params, body }) =>

@@ -12,7 +12,7 @@ import { found } from '@/lib/errors';
 import { type Visibility, wholeUnit, within } from '@/lib/visibility';
 import {
   BANK_AMOUNT,
-  CORRECTED_REFERENCES,
+  CORRECTIONS,
   HAS_TRANSFER_STATUS,
   isChosen,
   pageOfTransfers,
@@ -81,11 +81,8 @@ export function totalTransfers(
 
 export function readTransfer(db: Db, visible: Visibility, id: string, today: Day): Promise<TransferDetail> {
   return inSnapshot(db, async (snapshot) => {
-    const { correctedReferences, ...row } = found(
-      await visibleTransfers(snapshot, visible)
-        .select(CORRECTED_REFERENCES)
-        .where('id', '=', id)
-        .executeTakeFirst(),
+    const { correctedReferences, correctedPaidOn, ...row } = found(
+      await visibleTransfers(snapshot, visible).select(CORRECTIONS).where('id', '=', id).executeTakeFirst(),
     );
     const payouts = await finalPayouts(snapshot, visible)
       .where(
@@ -99,6 +96,7 @@ export function readTransfer(db: Db, visible: Visibility, id: string, today: Day
     return {
       ...presentTransfer(row, visible),
       correctedReferences,
+      correctedPaidOn,
       settlements: payouts.map((payout) => present(payout, arrivals, visible)),
     };
   });

@@ -21,6 +21,8 @@ export interface Standing {
   /** The day of its latest payout. */
   lastDay: Day | null;
   paidOn: Day | null;
+  /** The days that it had before they were corrected. */
+  formerDays: Day[];
   /** Its reference, then any that were corrected. */
   bankRefs: string[];
   returnedAt: string | null;
@@ -47,6 +49,11 @@ export function readStandings(db: Db, condition: Expression<SqlBool>): Promise<S
         'bankRefs',
       ),
     )
+    .select(
+      sql<Day[]>`to_json(array(select old_day from paid_on_corrections where transfer_id = transfers.id))`.as(
+        'formerDays',
+      ),
+    )
     .where(condition)
     .execute();
 }
@@ -55,17 +62,26 @@ export function amountProblem(expected: number, amount: number): ErrorBody | und
   return amount === expected ? undefined : errorBody('amount_differs', { amount, expected });
 }
 
-export function paidOnProblem(paidOn: Day, lastDay: Day | null, today: Day): ErrorBody | undefined {
+export function paidOnProblem(
+  paidOn: Day,
+  lastDay: Day | null,
+  today: Day,
+  returnedOn?: Day,
+): ErrorBody | undefined {
   const problem =
     (paidOn > today && `${paidOn} has not come yet`) ||
+    (returnedOn &&
+      paidOn > returnedOn &&
+      `${paidOn} is after ${returnedOn}, when the transfer was returned`) ||
     (lastDay && paidOn < lastDay && `${paidOn} is before ${lastDay}, a day that the transfer pays for`);
   return problem ? errorBody('invalid_request', { field: 'paidOn', problem }) : undefined;
 }
 
 /** Why the bank cannot have paid a transfer so. A repeat of what is on record is no problem, even after a return. */
 export function paymentProblem(transfer: Standing, payment: Payment, today: Day): ErrorBody | undefined {
-  const { paidOn, bankRefs, returnedAt, lastDay } = transfer;
-  if (paidOn === payment.paidOn && bankRefs.includes(payment.bankRef)) return undefined;
+  const { paidOn, formerDays, bankRefs, returnedAt, lastDay } = transfer;
+  if ([paidOn, ...formerDays].includes(payment.paidOn) && bankRefs.includes(payment.bankRef))
+    return undefined;
   if (returnedAt) return errorBody('transfer_returned');
   const [bankRef] = bankRefs;
   if (paidOn && bankRef) return errorBody('transfer_already_paid', { bankRef, paidOn });
@@ -150,6 +166,27 @@ export function correctReference(
       .values({ id: uuid(), transferId: id, oldRef, newRef: bankRef, reason, createdAt: change.now })
       .execute();
     await change.trx.updateTable('transfers').set({ bankRef }).where('id', '=', id).execute();
+    await followTransfers(change, [id]);
+  });
+}
+
+/** A statement that lists the transfer stays as it was issued, and no later one lists it again. */
+export function correctPaidOn(
+  context: Context,
+  id: string,
+  { paidOn, reason }: { paidOn: Day; reason: string },
+): Promise<ProviderTransfer> {
+  return changeOne(context, id, async (change, { paidOn: oldDay, lastDay, returnedAt }) => {
+    if (!oldDay) refuse('transfer_not_paid');
+    if (oldDay === paidOn) return;
+    const returnedOn = returnedAt ? dayOf(returnedAt) : undefined;
+    const problem = paidOnProblem(paidOn, lastDay, dayOf(change.now), returnedOn);
+    if (problem) throw new Refusal(problem);
+    await change.trx
+      .insertInto('paidOnCorrections')
+      .values({ id: uuid(), transferId: id, oldDay, newDay: paidOn, reason, createdAt: change.now })
+      .execute();
+    await change.trx.updateTable('transfers').set({ paidOn }).where('id', '=', id).execute();
     await followTransfers(change, [id]);
   });
 }

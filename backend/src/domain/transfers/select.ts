@@ -1,6 +1,13 @@
 import { type Day, parseAmount, transferStatus, type TransferStatus } from '@merchant-payments/core';
 import { day, id, type Page, type ProviderTransfer } from '@merchant-payments/core/api';
-import { type Expression, type RawBuilder, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import {
+  type AliasedRawBuilder,
+  type Expression,
+  type RawBuilder,
+  type SelectQueryBuilder,
+  sql,
+  type SqlBool,
+} from 'kysely';
 import { z } from 'zod';
 import type { Db } from '@/lib/database/connect';
 import { inPeriod, type OpenPeriod } from '@/lib/database/filters';
@@ -19,10 +26,20 @@ export const HAS_TRANSFER_STATUS: Record<TransferStatus, RawBuilder<boolean>> = 
   returned: sql`transfers.returned_at is not null`,
 };
 
-export const CORRECTED_REFERENCES = sql<ProviderTransfer['correctedReferences']>`coalesce((
-  select json_agg(json_build_object('oldRef', old_ref, 'newRef', new_ref, 'reason', reason, 'createdAt', created_at)
-    order by created_at, id)
-  from reference_corrections where transfer_id = transfers.id), '[]')`.as('correctedReferences');
+function correctionsAs<Field extends keyof ProviderTransfer>(
+  field: Field,
+  table: string,
+  values: RawBuilder<unknown>,
+): AliasedRawBuilder<ProviderTransfer[Field], Field> {
+  return sql<ProviderTransfer[Field]>`coalesce((
+    select json_agg(json_build_object(${values}, 'reason', reason, 'createdAt', created_at) order by created_at, id)
+    from ${sql.table(table)} where transfer_id = transfers.id), '[]')`.as(field);
+}
+
+export const CORRECTIONS = [
+  correctionsAs('correctedReferences', 'reference_corrections', sql`'oldRef', old_ref, 'newRef', new_ref`),
+  correctionsAs('correctedPaidOn', 'paid_on_corrections', sql`'oldDay', old_day, 'newDay', new_day`),
+];
 
 /** The columns that both sides see. */
 export function selectTransfers(db: Db, visible: ProviderVisibility) {
@@ -38,7 +55,7 @@ export function selectForProvider(db: Db, visible: ProviderVisibility) {
     'runId',
     'unitId',
     BANK_AMOUNT.as('amount'),
-    CORRECTED_REFERENCES,
+    ...CORRECTIONS,
     sql<string>`(select name from units where id = transfers.unit_id)`.as('unitName'),
     sql<string | null>`(select mid from branches where id = transfers.branch_id)`.as('mid'),
     sql<string[]>`(

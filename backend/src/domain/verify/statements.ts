@@ -62,13 +62,16 @@ const listedTransfers = sql`
   ) as shares on (shares.transfer_id, shares.branch_id) = (listed.transfer_id, listed.branch_id)
   where listed.day >= month + interval '1 month'
     or listed.day is distinct from case movement when 'paid' then paid_on when 'returned' then ${RETURNED_ON} else listed.day end
+      and not (movement = 'paid' and listed.day in (select old_day from paid_on_corrections where transfer_id = transfers.id))
     or case movement when 'returned' then -listed.amount else listed.amount end is distinct from share`;
 
 /** The margin allows for a transfer that was being recorded at the moment of issue, or by a server with a slow clock. */
 const unlistedTransfers = sql`
   select format('Transfer %s was %s on %s, but is on no statement of %s', moved.id, movement, day, unit_name)
   from (
-    select id, unit_id, 'paid' as movement, paid_on as day, paid_recorded_at as known_at from transfers where amount <> 0
+    select id, unit_id, 'paid' as movement, paid_on as day,
+      greatest(paid_recorded_at, (select max(created_at) from paid_on_corrections where transfer_id = transfers.id)) as known_at
+    from transfers where amount <> 0
     union all select id, unit_id, 'returned', ${RETURNED_ON}, returned_at from transfers where amount <> 0 and paid_on is not null
   ) as moved
   join (select distinct on (unit_id) * from statements order by unit_id, number desc) as latest using (unit_id)

@@ -28,12 +28,18 @@ const payoutsFollowTransfers = sql`
   where (payouts.transfer_id, payouts.paid_at, payouts.paid_on, payouts.bank_ref)
     is distinct from (live.id, live.paid_recorded_at, live.paid_on, live.bank_ref)`;
 
-const correctedReferences = sql`
-  select format('Transfer %s has the reference %s, but it was last corrected to %s', transfers.id, bank_ref, new_ref)
+const lastCorrected = (
+  name: string,
+  column: string,
+  table: string,
+  corrected: string,
+): RawBuilder<unknown> => sql`
+  select format(${sql.lit(`Transfer %s has the ${name} %s, but it was last corrected to %s`)}, transfers.id, ${sql.ref(column)}, corrected)
   from transfers join (
-    select distinct on (transfer_id) transfer_id, new_ref from reference_corrections order by transfer_id, created_at desc, id desc
+    select distinct on (transfer_id) transfer_id, ${sql.ref(corrected)} as corrected from ${sql.table(table)}
+    order by transfer_id, created_at desc, id desc
   ) as latest on transfer_id = transfers.id
-  where bank_ref is distinct from new_ref`;
+  where ${sql.ref(column)} is distinct from corrected`;
 
 const restoredDifferences = sql`
   select format('Transfer %s sent %s for payouts of %s, but the difference is booked as %s',
@@ -49,6 +55,7 @@ export const TRANSFER_CHECKS: RawBuilder<unknown>[] = [
   transferPayees,
   oneLiveTransfer,
   payoutsFollowTransfers,
-  correctedReferences,
+  lastCorrected('reference', 'bank_ref', 'reference_corrections', 'new_ref'),
+  lastCorrected('day paid', 'paid_on', 'paid_on_corrections', 'new_day'),
   restoredDifferences,
 ];

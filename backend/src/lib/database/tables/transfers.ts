@@ -32,6 +32,14 @@ export interface TransferTables {
     day: GeneratedAlways<Day>;
   };
   transferPayouts: { transferId: string; payoutId: string };
+  paidOnCorrections: {
+    id: string;
+    transferId: string;
+    oldDay: Day;
+    newDay: Day;
+    reason: string;
+    createdAt: Instant;
+  };
   referenceCorrections: {
     id: string;
     transferId: string;

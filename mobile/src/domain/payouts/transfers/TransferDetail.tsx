@@ -50,6 +50,13 @@ export function TransferDetail({ id, scope }: Props): ReactElement {
                 text={t.correction(oldRef, newRef, reason)}
               />
             ))}
+            {transfer.correctedPaidOn.map(({ oldDay, newDay, reason, createdAt }) => (
+              <Notice
+                key={createdAt}
+                title={t.correctedPaidOn(format.day(dayOf(createdAt)))}
+                text={t.correction(format.day(oldDay), format.day(newDay), reason)}
+              />
+            ))}
             <Payouts transfer={transfer} scope={scope} />
           </>
         )}
