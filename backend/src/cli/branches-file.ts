@@ -1,15 +1,11 @@
 import { type Day, type Method, METHODS } from '@merchant-payments/core';
-import { type PricedBranch, pricedBranch } from '@merchant-payments/core/api';
+import { type DateOrder, type PricedBranch, pricedBranch } from '@merchant-payments/core/api';
+import { Refusal } from '@/lib/errors';
 import { textOf, wordKey } from '@/lib/file-reader/cells';
 import { quoted, unreadable } from '@/lib/file-reader/problems';
 import { readSmallTable, type SmallRow } from '@/lib/file-reader/small-table';
-import {
-  ALL_METHODS,
-  BRANCH_HEADINGS,
-  type BranchColumn,
-  HEAD_OFFICE_WORDS,
-  METHOD_OF_WORD,
-} from './branches-words';
+import { ALL_METHODS, BRANCH_HEADINGS, type BranchColumn, flagOf, methodOf } from './branches-words';
+import { firstLines } from './output';
 
 type Row = SmallRow<BranchColumn>;
 type Price = PricedBranch['prices'][number];
@@ -26,8 +22,8 @@ const COLUMN_OF_FIELD: Record<string, BranchColumn> = {
   ...{ ratePermille: 'rate', fixedFee: 'fixed_fee', vatPercent: 'vat', validFrom: 'valid_from' },
 };
 
-export interface BranchesReading {
-  dates?: 'day-first' | 'month-first' | undefined;
+interface BranchesReading {
+  dates?: DateOrder | undefined;
   /** For prices that give no day. */
   from?: Day | undefined;
 }
@@ -36,6 +32,7 @@ export interface ListedBranch {
   /** Its first row. */
   row: number;
   branch: PricedBranch;
+  statesVat: boolean;
 }
 
 /** A row for each branch and price. Any doubt about a row refuses the whole file. */
@@ -47,17 +44,42 @@ export async function readBranches(path: string, { dates, from }: BranchesReadin
     dates,
   );
   const byMid = new Map<string, [Row, ...Row[]]>();
+  const refusals: Refusal[] = [];
+  // So that a file of 2,000 branches is put right in one go.
+  const noting = <Result>(read: () => Result): Result[] => {
+    try {
+      return [read()];
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      refusals.push(error);
+      return [];
+    }
+  };
   for (const row of table.filter(isEntry)) {
     requireNothingPassedOver(row, from);
-    const mid =
-      row.code('mid') ||
-      row.refuse('mid', 'The merchant ID is empty. Write it on every row, with no merged cells.');
-    const earlier = byMid.get(mid);
-    if (earlier) earlier.push(row);
-    else byMid.set(mid, [row]);
+    for (const mid of noting(() => midIn(row))) {
+      const earlier = byMid.get(mid);
+      if (earlier) earlier.push(row);
+      else byMid.set(mid, [row]);
+    }
   }
-  if (byMid.size === 0) throw unreadable('The file has no branches under its header.');
-  return [...byMid.values()].map((rows) => ({ row: rows[0].number, branch: branchOf(rows, from) }));
+  const listed = [...byMid.values()].flatMap((rows) =>
+    noting(() => ({ row: rows[0].number, branch: branchOf(rows, from), statesVat: rows[0].has('vat') })),
+  );
+  const [first] = refusals;
+  if (first) {
+    const problems = new Set(refusals.map(({ message }) => message));
+    throw new Refusal({ ...first.body, message: firstLines([...problems]).join('\n') });
+  }
+  if (listed.length === 0) throw unreadable('The file has no branches under its header.');
+  return listed;
+}
+
+function midIn(row: Row): string {
+  return (
+    row.code('mid') ||
+    row.refuse('mid', 'The merchant ID is empty. Write it on every row, with no merged cells.')
+  );
 }
 
 const TOTAL = /^(?:(?:grand|sub)?total|tong|cong)/;
@@ -73,7 +95,7 @@ function isEntry(row: Row): boolean {
 
 /** What a value of each column looks like that would change a price, were its heading understood. */
 const LOOKS_LIKE = {
-  method: (text: string) => METHOD_OF_WORD.has(wordKey(text)),
+  method: (text: string) => methodOf(text) !== undefined,
   vat: (text: string) => /^[\d.,]+\s*%$/.test(text),
   valid_from: (text: string) => /^\d{1,4}([/.-])\d\d?\1\d{1,4}$/.test(text),
 } satisfies Partial<Record<BranchColumn, unknown>>;
@@ -139,9 +161,7 @@ function checked(row: Row, branch: PricedBranch): PricedBranch {
 const oneLine = (text: string): string => text.normalize().replace(/\s+/g, ' ');
 
 function headOfficeIn(row: Row): string {
-  return (
-    HEAD_OFFICE_WORDS.get(wordKey(row.text('head_office'))) ?? row.refuseValue('head_office', 'yes or no')
-  );
+  return flagOf(row.text('head_office')) ?? row.refuseValue('head_office', 'yes or no');
 }
 
 /** Money goes to it, so a number that may have lost its leading zeros is not taken on trust. */
@@ -160,10 +180,10 @@ function accountIn(row: Row): string {
 
 function methodIn(row: Row): Method | typeof ALL_METHODS {
   if (!row.has('method')) return ALL_METHODS;
-  return (
-    METHOD_OF_WORD.get(wordKey(row.text('method'))) ??
-    row.refuseValue('method', `one of ${METHODS.join(', ')} or all`)
-  );
+  // An empty cell may lie under a merged one.
+  if (!row.text('method'))
+    row.refuse('method', 'The method is empty. Write "all" if the price is for every method.');
+  return methodOf(row.text('method')) ?? row.refuseValue('method', `one of ${METHODS.join(', ')} or all`);
 }
 
 function priceIn(row: Row, method: Method, from: Day | undefined): Price {

@@ -1,5 +1,6 @@
-import { LANGUAGES, type Method, METHODS, WORDS } from '@merchant-payments/core';
-import { wordKey } from '@/lib/file-reader/cells';
+import { LANGUAGES, type Method, WORDS } from '@merchant-payments/core';
+import { meaningAmong } from '@/lib/file-reader/language/spelling';
+import { FLAGS } from '@/lib/file-reader/language/vocabulary';
 
 /** What each column may go by besides its own name. Case, accents and signs such as % do not matter. */
 export const BRANCH_HEADINGS = {
@@ -17,23 +18,17 @@ export const BRANCH_HEADINGS = {
 };
 export type BranchColumn = keyof typeof BRANCH_HEADINGS;
 
-function meanings<Meaning extends string>(words: [Meaning, string[]][]): Map<string, Meaning> {
-  return new Map(words.flatMap(([meaning, list]) => list.map((word) => [wordKey(word), meaning])));
-}
-
 export const ALL_METHODS = 'all';
 
-/** Not the brands that a payments file may name, since a price for Visa alone is no price for every card. */
-export const METHOD_OF_WORD = meanings<Method | typeof ALL_METHODS>([
-  ...METHODS.map((method): [Method, string[]] => [
-    method,
-    [method, ...LANGUAGES.map((language) => WORDS[language].methods[method])],
-  ]),
-  ['atm_domestic', ['ATM', 'ATM nội địa', 'Thẻ nội địa']],
-  [ALL_METHODS, ['All', 'All methods', 'Tất cả']],
-]);
+const namesOf = (method: Method): string[] => LANGUAGES.map((language) => WORDS[language].methods[method]);
 
-export const HEAD_OFFICE_WORDS = meanings([
-  ['yes', ['Yes', 'Y', 'True', '1', 'X', 'Có']],
-  ['no', ['No', 'N', 'False', '0', 'Không']],
-]);
+/** Not the brands that a payments file may name, since a price for Visa alone is no price for every card. */
+export const methodOf = meaningAmong<Method | typeof ALL_METHODS>({
+  card_intl: namesOf('card_intl'),
+  atm_domestic: [...namesOf('atm_domestic'), 'ATM', 'ATM nội địa', 'Thẻ nội địa'],
+  qr: namesOf('qr'),
+  ewallet: namesOf('ewallet'),
+  [ALL_METHODS]: ['All methods', 'Tất cả'],
+});
+
+export const flagOf = meaningAmong(FLAGS);

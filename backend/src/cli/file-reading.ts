@@ -1,6 +1,6 @@
 import type { FileMapping, UploadReply } from '@merchant-payments/core/api';
-import { Refusal } from '@/lib/errors';
-import { figure, table } from './output';
+import { counted, figure, shellWord, table } from './output';
+import { reworded } from './provider';
 
 /** One column of a file whose header was not understood. */
 interface FileColumnSeen {
@@ -11,9 +11,8 @@ interface FileColumnSeen {
 }
 
 const quote = (text: string): string => `"${text}"`;
-const rowsOf = (count: number): string => `${figure(count)} ${count === 1 ? 'row' : 'rows'}`;
 
-/** How a file was read, for an operator to hold against what they expect. */
+/** How a file was read, for an operator to compare with what they expect. */
 export function readingLines(reply: UploadReply): string[] {
   const {
     columns,
@@ -30,10 +29,14 @@ export function readingLines(reply: UploadReply): string[] {
   const lines = {
     Columns: Object.entries(columns).map(([name, heading]) => `${name} = ${quote(heading)}`),
     'Columns left out': columnsLeftOut.map(quote),
+    Status:
+      'status' in columns || sums.some(({ status }) => status !== 'success')
+        ? []
+        : ['no column gives it, so every row counts as successful'],
     'Sheets left out': sheetsLeftOut.map(quote),
     Days: days ? [dates ? `${days} (dates are ${dates})` : days] : [],
     'Rows left out': rowsLeftOut.map(
-      ({ type, count, amount }) => `${type} (${rowsOf(count)}, ${figure(amount)})`,
+      ({ type, count, amount }) => `${type} (${counted(count, 'row')}, ${figure(amount)})`,
     ),
     'Stated totals and counts that agree': totalsChecked > 0 ? [figure(totalsChecked)] : [],
   };
@@ -58,17 +61,14 @@ export function optionsOf({
   refunds,
 }: FileMapping): string {
   const options = { column, value, ignore, dates, totals, mid, method };
-  const quoted = (text: string): string =>
-    /^[\w:=.-]+$/.test(text) ? text : `'${text.replaceAll("'", "'\\''")}'`;
   return Object.entries(options)
-    .flatMap(([name, given = []]) => [given].flat().map((text) => `--${name} ${quoted(text)}`))
+    .flatMap(([name, given = []]) => [given].flat().map((text) => `--${name} ${shellWord(text)}`))
     .concat(refunds ? ['--refunds'] : [])
     .join(' ');
 }
 
 /** For `.catch`: gives a refusal's advice as this command's options, and shows the columns that it was about. */
-export function inCommandTerms(error: unknown): never {
-  if (!(error instanceof Refusal) || error.body.code !== 'unreadable_file') throw error;
+export const inCommandTerms = reworded('unreadable_file', (error) => {
   const advice = error.message
     .replace(/(?<=\s)(column|value|ignore|dates|totals)=/g, '--$1 ')
     .replace(/:(#\d+)/g, ':"$1"');
@@ -76,5 +76,5 @@ export function inCommandTerms(error: unknown): never {
     ({ number, heading, readAs, samples }) => [number, heading, readAs, samples.join(' | ')],
   );
   const seen = rows.length > 0 ? ['', table(['#', 'heading', 'read as', 'first values'], rows)] : [];
-  throw new Refusal({ ...error.body, message: [advice, ...seen].join('\n') });
-}
+  return [advice, ...seen].join('\n');
+});

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { OperatorError } from '@/lib/config';
+import { shellWord } from './output';
+import { reworded } from './provider';
 
 export const KEY_OPTION = [
   '--key <key>',
@@ -11,10 +13,15 @@ export async function underKey<Reply>(
   key: string = randomUUID(),
   call: (headers: { 'idempotency-key': string }) => Promise<Reply>,
 ): Promise<Reply> {
-  return call({ 'idempotency-key': encodeURIComponent(key) }).catch((error: Error) => {
-    const mayHaveWorked = !('status' in error) || Number(error.status) >= 500;
-    throw mayHaveWorked
-      ? new OperatorError(`${error.message}\nIt may have been stored. To try again safely, add --key ${key}`)
-      : error;
-  });
+  const reused = `The key ${key} has already been used for something else. Give this another --key.`;
+  return call({ 'idempotency-key': encodeURIComponent(key) })
+    .catch(reworded('idempotency_key_reused', () => reused))
+    .catch((error: Error) => {
+      const mayHaveWorked = !('status' in error) || Number(error.status) >= 500;
+      throw mayHaveWorked
+        ? new OperatorError(
+            `${error.message}\nIt may have been stored. To try again safely, add --key ${shellWord(key)}`,
+          )
+        : error;
+    });
 }

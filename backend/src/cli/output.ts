@@ -1,6 +1,8 @@
 import { formatNumber, type Price } from '@merchant-payments/core';
 import { CSV_BOM, csvLine } from '@/lib/spreadsheets/csv';
 
+const SHOWN_LINES = 20;
+
 type Cell = string | number | null;
 export type Columns<Item> = Record<string, (item: Item) => Cell>;
 
@@ -10,12 +12,25 @@ export interface Format {
 }
 
 export const figure = (value: number): string => formatNumber(value, 'en').replace('−', '-');
+export const counted = (count: number, one: string, many = `${one}s`): string =>
+  `${figure(count)} ${count === 1 ? one : many}`;
 export const yesOrNo = (value: boolean): string => (value ? 'yes' : 'no');
 
 /** In percent too, since a rate is easily typed in the wrong unit. */
 export function priceInWords({ ratePermille, fixedFee, vatPercent }: Price): string {
   const vat = vatPercent === null ? '' : ` (${vatPercent}% VAT included)`;
   return `${ratePermille}‰ (${Number((ratePermille / 10).toFixed(3))}%) + ${figure(fixedFee)}${vat}`;
+}
+
+/** For a command that the operator may paste. A file's text must stay one word in their shell. */
+export function shellWord(text: string): string {
+  return /^[\w.:/@=+-]+$/.test(text) ? text : `'${text.replaceAll("'", `'\\''`)}'`;
+}
+
+/** As many lines as a person will read, of `total`. */
+export function firstLines(lines: string[], total = lines.length): string[] {
+  const shown = lines.slice(0, SHOWN_LINES);
+  return total > shown.length ? [...shown, `…and ${figure(total - shown.length)} more.`] : shown;
 }
 
 /** Merchants write some of this text, and a terminal obeys control characters. */

@@ -3,6 +3,7 @@ import http, { type IncomingMessage } from 'node:http';
 import https from 'node:https';
 import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
+import type { ErrorCode } from '@merchant-payments/core';
 import { OperatorError, readConfig } from '@/lib/config';
 import { Refusal } from '@/lib/errors';
 import { Caller, type Transport } from '@/lib/http/calls';
@@ -55,11 +56,37 @@ export async function branchOf(provider: Provider, mid: string): Promise<{ id: s
   return branch;
 }
 
+/** The merchant IDs of a unit's branches, or of all, by the branch's id. */
+export async function midsOf(
+  provider: Provider,
+  query: { unitId?: string | undefined; mid?: string | undefined },
+): Promise<Map<string, string>> {
+  const branches = await provider.list('GET /provider/branches', { query });
+  return new Map(branches.map(({ id, mid }) => [id, mid]));
+}
+
+/** For `.catch`: gives one refusal other words, where the command can say more than the server. */
+export function reworded(code: ErrorCode, words: (refusal: Refusal) => string): (error: unknown) => never {
+  return (error) => {
+    if (!(error instanceof Refusal) || error.body.code !== code) throw error;
+    throw new Refusal({ ...error.body, message: words(error) });
+  };
+}
+
 /** For `.catch`: says what was not found, which the server's reply does not. */
 export function notFoundMeans(message: string): (error: unknown) => never {
-  return (error) => {
-    throw error instanceof Refusal && error.status === 404 ? new Refusal({ ...error.body, message }) : error;
-  };
+  return reworded('not_found', () => message);
+}
+
+const unknownUnit = (id: string): string => `No unit has the id ${id}. "units list" shows them.`;
+
+export function noSuchUnit(id: string): (error: unknown) => never {
+  return notFoundMeans(unknownUnit(id));
+}
+
+export async function requireUnit(provider: Provider, id: string): Promise<void> {
+  const units = await provider.list('GET /provider/units', { query: {} });
+  if (!units.some((unit) => unit.id === id.toLowerCase())) throw new OperatorError(unknownUnit(id));
 }
 
 export function noSuchPayment(gatewayRef: string): (error: unknown) => never {

@@ -305,7 +305,7 @@ test('the commands list, show, answer and close, and the suggested command ends 
   await books.check();
   expect(await run('show', id)).toMatch(/Ended by: correction .* -441,000 in the payout of/);
   expect(await run('close', id, stranger.id, '--note', 'Xong')).toContain(
-    `Closed: 1.\n${id} had already ended`,
+    `Closed 1 discrepancy.\n${id} had already ended`,
   );
   expect((await runCommand(env, 'discrepancies', 'close', wrong.id, '--note', 'Nhầm')).stderr).toContain(
     'Nothing was changed',

@@ -26,7 +26,7 @@ test('an operator finds a payment, corrects it, reprices it and records its retu
     expect(await output(correct)).toContain(`${sandbox.today} changes by -24,255,000`);
   const reprice = `fee-rules add --mid ${mid} --method qr --rate 10 --fixed 0 --from ${sandbox.today} --reprice Contract`;
   expect(await output(`${reprice} --dry-run`)).toContain(
-    'would be repriced: 1. Today’s payout would change by 3,600',
+    '1 payment would be repriced. Today’s payout would change by 3,600',
   );
   await output(reprice);
   await output(`refunds return ${refund.id} --reason Closed`);

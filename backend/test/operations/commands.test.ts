@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { addDays, DAY_MS, MINUTE_MS } from '@merchant-payments/core';
 import { describe, expect, test } from 'vitest';
 import { useSandboxWithBank } from '../support/bank';
@@ -31,6 +32,7 @@ test('a unit is onboarded and takes a payment', async () => {
     ),
   ).toContain('16.5‰ (1.65%) + 1,100');
   await output('branches set-account BANH000001 0071000999888');
+  expect(await output('branches set-account BANH000001 --bank ACB')).toContain('****9888, ACB.');
   await output(`units invite-admin ${unit.id} --email pho@example.com --name Phó`);
 
   expect(await output('units list')).toMatch(new RegExp(`${unit.id} +Tiệm bánh +0312345678 +per_branch`));
@@ -43,6 +45,23 @@ test('a unit is onboarded and takes a payment', async () => {
   const report = { gatewayRef: 'B1', orderId: 'B1', mid: 'BANH000001', method: 'qr', status: 'success' };
   await sandbox.report({ ...report, amount: 200_000, createdAt: sandbox.ago(0) });
   expect(await json(`payouts list --unit ${unit.id}`)).toMatchObject([{ amountDue: 200_000 - 3300 - 1100 }]);
+});
+
+test('a new price keeps or ends VAT only when it says so, and one for all methods is added whole or not at all', async () => {
+  const merchant = await createMerchant(sandbox);
+  const { mid } = merchant.branches[0];
+  const add = `fee-rules add --mid ${mid} --fixed 0 --from ${sandbox.today} --method`;
+  await output(`${add} qr --rate 22 --vat 10%`);
+  await merchant.pay({ amount: 1_000_000 });
+  const rules = await json(`fee-rules list --mid ${mid}`);
+  expect(await run(`${add} all --rate 11 --vat 10`)).toMatchObject(refusal('add --reprice'));
+  expect(await run(`${add} qr --rate 11 --reprice Nhầm`)).toMatchObject(refusal('Add --vat 10'));
+  expect(await json(`fee-rules list --mid ${mid}`)).toEqual(rules);
+
+  expect(await output(`${add} qr --rate 11 --reprice Nhầm --vat 10`)).toContain('1 payment was repriced');
+  expect(await merchant.admin.totals()).toMatchObject({ fees: 11_000, feeVat: 1000 });
+  await output(`${add} qr --rate 11 --reprice Nhầm --vat none`);
+  expect(await merchant.admin.totals()).toMatchObject({ fees: 11_000, feeVat: 0 });
 });
 
 describe('import', () => {
@@ -100,6 +119,14 @@ describe('import', () => {
     expect(await output('bank-files list')).toMatch(new RegExp(`${loaded.id}.*withdrawn`));
   });
 
+  test('a bank file says that it has no status, and that none of its rows is on the days given', async () => {
+    const { gatewayRef, mid } = await (await createMerchant(sandbox)).pay();
+    const file = folder.write('day.csv', 'gateway_ref,amount,date', `${gatewayRef},500000,${sandbox.today}`);
+    const loadFor = (day) => output(`import bank --mid ${mid} --from ${day}`, file);
+    expect(await loadFor(addDays(sandbox.today, -1))).toMatch(/counts as successful[^]*None of its rows/);
+    expect(await loadFor(sandbox.today)).not.toContain('None of its rows');
+  });
+
   test('a refusal is reported although the server answers before a large file has been sent', async () => {
     const file = folder.write('large.csv', 'x'.repeat(30_000_000));
     expect(await run('import bank --from 2027-03-02 --to 2027-03-01', file)).toMatchObject(
@@ -115,6 +142,9 @@ test('a payout is adjusted once for a key, and marked paid', async () => {
     output(`adjustments add --mid ${mid} --amount -8,900 --key phiếu-7 --reason`, 'Thu thiếu phí');
   await adjust();
   await adjust();
+  expect(await run(`adjustments add --mid ${mid} --amount 1 --key phiếu-7 --reason Khác`)).toMatchObject(
+    refusal('another --key'),
+  );
   const [{ id }] = await json(`payouts list --unit ${merchant.id}`);
   expect(await run(`payouts mark-paid ${id} --bank-ref FT1`)).toMatchObject(refusal('day has not closed'));
 
@@ -203,6 +233,9 @@ test('each mistake is named, with no stack', async () => {
     ['is not a file', run('import payments', folder.path)],
     ['no job "sweep"', run('jobs run sweep')],
     ['No branch has the merchant ID', run('fee-rules list --mid NOBODY0001')],
+    ['No unit has the id', run(`payouts list --overdue --unit ${randomUUID()}`)],
+    ['must be a whole id', run('statements show 0312345678-0001')],
+    ['REASON is only a placeholder', run('payments correct 1 --amount 5 --reason REASON')],
     ['must be a day', run('payouts list --from 02/03/2026')],
     ['must be whole dong', run('adjustments add --mid NOBODY0001 --amount 10.5 --reason x')],
   ];

@@ -12,18 +12,13 @@ const sandbox = useSandbox();
 const folder = useFolder();
 const HEADER = 'mid,name,head_office,bank_account,method,rate,fixed_fee,vat,valid_from';
 
-const load = (merchant, lines: string[], ...options) =>
+const loadFile = (merchant, path: string, ...options) =>
   runCommand(
     { PUBLIC_URL: sandbox.url, PROVIDER_KEY: sandbox.providerKey },
-    ...[
-      'import',
-      'branches',
-      folder.write('branches.csv', HEADER, ...lines),
-      '--unit',
-      merchant.id,
-      ...options,
-    ],
+    ...['import', 'branches', path, '--unit', merchant.id, ...options],
   );
+const load = (merchant, lines: string[], ...options) =>
+  loadFile(merchant, folder.write('branches.csv', HEADER, ...lines), ...options);
 const read = async (...lines) =>
   (await readBranches(folder.write('read.csv', ...lines), {})).map(({ branch }) => branch);
 const branchesOf = (merchant) => merchant.admin.list('/branches');
@@ -35,14 +30,12 @@ test('forty branches and their prices come from one file, once, and take payment
     (_, index) => `CHUOI000${index},Cửa hàng ${index},${index ? '' : 'x'},00710001${index},all,2%,1100,10,`,
   );
   lines.push('CHUOI0000,,,,qr,8.8‰,0,10,');
-  expect((await load(merchant, lines, '--dry-run')).stdout).toContain(
-    '40 branches and 160 prices would be added',
-  );
+  expect((await load(merchant, lines, '--dry-run')).stdout).toContain('would add 40 branches and 160 prices');
   expect(await branchesOf(merchant)).toEqual([]);
   expect((await load(merchant, lines)).stdout).toContain(
     'qr: 8.8‰ (0.88%) + 0 (10% VAT included) from 2020-01-01',
   );
-  expect((await load(merchant, lines)).stdout).toContain('0 branches and 0 prices were added');
+  expect((await load(merchant, lines)).stdout).toContain('added 0 branches and 0 prices');
 
   const branches = (await branchesOf(merchant)).reverse();
   expect(branches.map(({ name }) => name)).toEqual(
@@ -81,11 +74,38 @@ test('every problem is named with its row, and nothing is added', async () => {
   expect(await branchesOf(merchant)).toHaveLength(2);
 
   expect((await load(merchant, [repriced(addDays(sandbox.today, 1))])).stdout).toContain(
-    '0 branches and 1 prices were added',
+    'added 0 branches and 1 price.',
   );
   await sandbox.nextDay();
   await merchant.pay();
   expect(await merchant.admin.totals()).toMatchObject({ fees: 5000 });
+});
+
+test('every row that cannot be read is named at once', async () => {
+  const lines = [
+    'HANOI00001,A,,0011004191,,1%,0,,',
+    'HANOI00002,B,,0011004192,qr,1%,0,,',
+    'HANOI00003,C,,0011004193,qr,1.65,0,,',
+  ];
+  await expect(read(HEADER, ...lines)).rejects.toThrow(/^Row 2, .* Write "all".*\nRow 4, .* % or ‰[^\n]*$/);
+});
+
+test('a file with no VAT column cannot end the VAT of a branch’s price', async () => {
+  const merchant = await createMerchant(sandbox, { branchNames: [] });
+  const tomorrow = addDays(sandbox.today, 1);
+  await load(merchant, ['THUE000001,A,,0011004191,all,2%,0,10,']);
+  const silent = folder.write(
+    'silent.csv',
+    'mid,name,bank_account,rate,fixed_fee',
+    'THUE000001,A,0011004191,1%,0',
+  );
+  for (const options of [[], ['--from', tomorrow]])
+    expect((await loadFile(merchant, silent, ...options)).stderr).toContain(
+      'Row 2, THUE000001: Its present price includes VAT',
+    );
+  expect((await load(merchant, [`THUE000001,A,,0011004191,qr,1%,0,,${tomorrow}`])).stdout).toContain(
+    'and 1 price.',
+  );
 });
 
 test('a file as an office in Vietnam saves it', async () => {

@@ -6,7 +6,7 @@ import { MAX_SEARCH_LENGTH } from '../payments';
 export const PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 200;
 
-export const id = z.guid().toLowerCase();
+export const id = z.guid('must be a whole id, which has 36 characters').toLowerCase();
 export const idParams = z.object({ id });
 export const money = z.int();
 export const count = z.int().min(0);

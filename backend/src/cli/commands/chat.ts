@@ -4,11 +4,10 @@ import type { ChatMessage, ThreadAddress } from '@merchant-payments/core/api';
 import { OperatorError } from '@/lib/config';
 import { action, group, listing, readList, showList, tabulating } from '../options';
 import { figure, printResult } from '../output';
-import { branchOf, connect, notFoundMeans } from '../provider';
+import { branchOf, connect, midsOf, noSuchUnit } from '../provider';
 
 const byUnit = () => new Option('--unit <id>', 'the head office’s thread of this unit').conflicts('mid');
 const byMid = () => new Option('--mid <mid>', 'the thread of this branch');
-const noSuchUnit = notFoundMeans('No unit has this id. "chat threads" shows them.');
 
 async function threadOf({ unit, mid }: { unit?: string; mid?: string }): Promise<ThreadAddress> {
   if (unit) return { unitId: unit, branchId: null };
@@ -28,8 +27,7 @@ function messageText({ sentAt, senderName, body, transaction, attachmentUrl }: C
 
 const threads = tabulating('list threads, the most recently written in first', 'threads').action(
   async (options) => {
-    const branches = await connect().list('GET /provider/branches', { query: {} });
-    const mids = new Map(branches.map(({ id, mid }) => [id, mid]));
+    const mids = await midsOf(connect(), {});
     await showList(
       options,
       'GET /provider/chat/threads',
@@ -51,7 +49,7 @@ const read = listing('print a thread, and mark it read', 'read')
   .action(async (options) => {
     const thread = await threadOf(options);
     const messages = await readList(options, 'GET /provider/chat/messages', { query: thread }).catch(
-      noSuchUnit,
+      noSuchUnit(thread.unitId),
     );
     printResult(
       options,
@@ -71,7 +69,7 @@ const answer = action('answer', 'write in a thread')
     const body = { ...(await threadOf(options)), body: text };
     printResult(
       options,
-      await connect().call('POST /provider/chat/messages', { body }).catch(noSuchUnit),
+      await connect().call('POST /provider/chat/messages', { body }).catch(noSuchUnit(body.unitId)),
       'Sent.',
     );
   });

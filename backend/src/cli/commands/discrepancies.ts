@@ -3,13 +3,8 @@ import { DISCREPANCY_KINDS, SIDES, vietnamTime } from '@merchant-payments/core';
 import type { ProviderCase, ProviderDiscrepancy } from '@merchant-payments/core/api';
 import { KEY_OPTION, underKey } from '../once';
 import { action, datedListing, group, showList } from '../options';
-import { figure, printResult } from '../output';
+import { type Columns, counted, figure, printResult, shellWord } from '../output';
 import { connect, notFoundMeans } from '../provider';
-
-/** A reference comes from a bank's file, and must stay one word in the operator's shell. */
-function shellWord(text: string): string {
-  return /^[\w.:/@=+-]+$/.test(text) ? text : `'${text.replaceAll("'", `'\\''`)}'`;
-}
 
 /** The command that the suggestion comes to. The words in capitals are for the operator to fill in. */
 function commandFor(found: ProviderDiscrepancy): string | null {
@@ -49,8 +44,39 @@ function stateOf({ ending, closedAt, state }: ProviderDiscrepancy): string {
   return ending ?? (closedAt ? 'closed' : state);
 }
 
-const list = datedListing('list the discrepancies that are open for the provider, those of no unit included')
-  .option('--resolved', 'those that have ended or were closed instead')
+const FACTS: Columns<ProviderDiscrepancy> = {
+  day: (found) => found.day,
+  mid: (found) => found.mid,
+  gateway_ref: (found) => found.gatewayRef,
+  kind: (found) => found.kind,
+  our_amount: (found) => found.unitAmount,
+  bank_amount: (found) => found.bankAmount,
+};
+const PROGRESS: Columns<ProviderDiscrepancy> = {
+  state: stateOf,
+  turn: (found) => found.turn,
+  age_days: (found) => found.ageDays,
+};
+/** A command is left to `show`, which gives it with the advice on when to run it. */
+const TABLE: Columns<ProviderDiscrepancy> = {
+  id: (found) => found.id,
+  ...FACTS,
+  ...PROGRESS,
+  suggestion: ({ suggestion }) => suggestion?.action ?? null,
+};
+const CSV: Columns<ProviderDiscrepancy> = {
+  ...FACTS,
+  detail: (found) => found.detail,
+  id: (found) => found.id,
+  ...PROGRESS,
+  comments: (found) => found.commentCount,
+  suggestion: (found) => commandFor(found) ?? found.suggestion?.advice ?? null,
+};
+
+const list = datedListing(
+  'list the discrepancies that are open for the provider, including those with an unknown merchant ID',
+)
+  .option('--resolved', 'list those that have ended or were closed instead')
   .addOption(new Option('--turn <side>', 'only those that wait for this side').choices(SIDES))
   .addOption(new Option('--kind <kind>', 'of this kind alone').choices(DISCREPANCY_KINDS))
   .action(({ unit, from, to, turn, kind, resolved = false, ...options }) =>
@@ -58,21 +84,7 @@ const list = datedListing('list the discrepancies that are open for the provider
       options,
       'GET /provider/discrepancies',
       { query: { unitId: unit, from, to, turn, kind, resolved: String(resolved) } },
-      {
-        day: (found) => found.day,
-        mid: (found) => found.mid,
-        gateway_ref: (found) => found.gatewayRef,
-        kind: (found) => found.kind,
-        our_amount: (found) => found.unitAmount,
-        bank_amount: (found) => found.bankAmount,
-        detail: (found) => found.detail,
-        id: (found) => found.id,
-        state: stateOf,
-        turn: (found) => found.turn,
-        age_days: (found) => found.ageDays,
-        comments: (found) => found.commentCount,
-        suggestion: (found) => commandFor(found) ?? found.suggestion?.advice ?? null,
-      },
+      options.csv ? CSV : TABLE,
     ),
   );
 
@@ -109,7 +121,8 @@ const show = action('show', 'show a discrepancy, its comments and the correction
   });
 
 const IDS = ['<ids...>', 'one discrepancy’s id, or several'] as const;
-const oneIsUnknown = notFoundMeans('One of these ids is no discrepancy’s. Nothing was changed.');
+const oneIsUnknown = notFoundMeans('One of these ids does not belong to a discrepancy. Nothing was changed.');
+const discrepanciesOf = ({ length }: unknown[]): string => counted(length, 'discrepancy', 'discrepancies');
 
 const comment = action('comment', 'write to the merchant, whose turn it then is')
   .argument(...IDS)
@@ -124,7 +137,7 @@ const comment = action('comment', 'write to the merchant, whose turn it then is'
         body: { ids, body: text, keepTurn },
       }),
     ).catch(oneIsUnknown);
-    printResult(format, reply, `Commented on: ${reply.commented.length}.`);
+    printResult(format, reply, `Commented on ${discrepanciesOf(reply.commented)}.`);
   });
 
 const close = action('close', 'close for both sides, though the records still differ. It moves no money')
@@ -135,7 +148,7 @@ const close = action('close', 'close for both sides, though the records still di
       .call('POST /provider/discrepancies/close', { body: { ids, note } })
       .catch(oneIsUnknown);
     const skipped = reply.skipped.map((id) => `${id} had already ended or been closed.`);
-    printResult(format, reply, `Closed: ${reply.closed.length}.`, ...skipped);
+    printResult(format, reply, `Closed ${discrepanciesOf(reply.closed)}.`, ...skipped);
   });
 
 export const discrepancies = group(

@@ -1,14 +1,11 @@
 import { basename } from 'node:path';
-import { InvalidArgumentError, Option } from '@commander-js/extra-typings';
+import { InvalidArgumentError } from '@commander-js/extra-typings';
 import type { RowProblem } from '@merchant-payments/core';
 import type { RecordedResults } from '@merchant-payments/core/api';
-import { Refusal } from '@/lib/errors';
-import { action, asDay } from '../options';
-import { figure, printResult } from '../output';
-import { connect } from '../provider';
+import { action, asDay, datesOption } from '../options';
+import { figure, firstLines, printResult } from '../output';
+import { connect, reworded } from '../provider';
 import { readResults, RESULT_COLUMNS, type ResultsReading } from '../transfers-file';
-
-const SHOWN_PROBLEMS = 20;
 
 function withHeading(text: string, earlier: ResultsReading['headings'] = {}): ResultsReading['headings'] {
   const [, name, heading] = /^(\w+):(.+)$/.exec(text) ?? [];
@@ -21,13 +18,11 @@ function withHeading(text: string, earlier: ResultsReading['headings'] = {}): Re
 }
 
 /** For `.catch`: puts the wrong rows under the refusal. */
-function withRows(error: unknown): never {
-  if (!(error instanceof Refusal) || error.body.code !== 'results_refused') throw error;
-  const { problems, wrongRows } = error.body as unknown as { problems: RowProblem[]; wrongRows: number };
-  const lines = problems.slice(0, SHOWN_PROBLEMS).map(({ row, message }) => `Row ${row}: ${message}`);
-  if (wrongRows > lines.length) lines.push(`…and ${figure(wrongRows - lines.length)} more.`);
-  throw new Refusal({ ...error.body, message: [error.message, ...lines].join('\n') });
-}
+const withRows = reworded('results_refused', ({ message, body }) => {
+  const { problems, wrongRows } = body as unknown as { problems: RowProblem[]; wrongRows: number };
+  const lines = problems.map((problem) => `Row ${problem.row}: ${problem.message}`);
+  return [message, ...firstLines(lines, wrongRows)].join('\n');
+});
 
 function restoredLine({ row, mid, amount, difference }: RecordedResults['restored'][number]): string {
   const adjusted = difference
@@ -38,7 +33,7 @@ function restoredLine({ row, mid, amount, difference }: RecordedResults['restore
 
 export const importTransfers = action(
   'transfers',
-  'record the bank’s results of a payout run: every row, or none. Loading a file again changes nothing',
+  'record the bank’s results of a payout run. If any row is wrong, nothing is recorded. Loading a file again changes nothing',
 )
   .argument(
     '<file>',
@@ -49,9 +44,7 @@ export const importTransfers = action(
     `a column that goes by another heading (repeatable). Names: ${RESULT_COLUMNS.join(', ')}`,
     withHeading,
   )
-  .addOption(
-    new Option('--dates <order>', 'how to read 03/04/2027').choices(['day-first', 'month-first'] as const),
-  )
+  .addOption(datesOption)
   .option('--paid-on <day>', 'the day paid, for a file that gives none', asDay)
   .option('--all-paid', 'for a file with no status: every row with a reference was paid')
   .option('--restore', 'after a restore: make again the transfers that the database has lost')

@@ -8,13 +8,11 @@ import { OperatorError } from '@/lib/config';
 import { Refusal } from '@/lib/errors';
 import { inCommandTerms, optionsOf, readingLines } from '../file-reading';
 import { asDay, group } from '../options';
-import { figure, printResult, Progress } from '../output';
+import { counted, figure, firstLines, printResult, Progress } from '../output';
 import { connect } from '../provider';
 import { importBranches } from './import-branches';
 import { importTransfers } from './import-transfers';
 import { bankMappingAction, mappingAction } from './mappings';
-
-const SHOWN_ERRORS = 20;
 
 const fileArgument = new Argument('<file>', 'a CSV or XLSX file');
 const useMapping = new Option(
@@ -75,27 +73,23 @@ const payments = mappingAction(
     const result = await upload(path, (file) =>
       connect().call('POST /provider/payment-files', { query }, file),
     );
-    const errors = result.errors
-      .slice(0, SHOWN_ERRORS)
-      .map(({ row, code, message }) => `Row ${row}: ${message} (${code})`);
-    const unshown = result.rejected - errors.length;
+    const errors = result.errors.map(({ row, code, message }) => `Row ${row}: ${message} (${code})`);
+    const shownErrors = firstLines(errors, result.rejected);
     const outcomes = OUTCOMES.map((outcome) => `${figure(result[outcome])} ${outcome}`).join(', ');
     printResult(
       { json },
       result,
       `${basename(path)}: ${dryRun ? `nothing was loaded. A load would give ${outcomes}` : outcomes}`,
       ...readingLines(result),
-      ...errors,
-      ...(unshown > 0
-        ? [`…and ${figure(unshown)} more. --json lists the first ${figure(result.errors.length)}.`]
-        : []),
+      ...shownErrors,
+      ...(shownErrors.length < result.rejected ? [`--json lists the first ${figure(errors.length)}.`] : []),
       ...(await keepMapping(result, saveAs)),
     );
     if (result.rejected > 0) process.exitCode = 1;
   });
 
-function bankLines(result: BankFileResult): [first: string, last: string] {
-  const rows = `${figure(result.rows)} ${result.rows === 1 ? 'row' : 'rows'}`;
+function bankLines(result: BankFileResult): [first: string, ...last: string[]] {
+  const rows = counted(result.rows, 'row');
   if (result.dryRun) {
     const { tried, known } = result.references;
     const advice =
@@ -107,17 +101,24 @@ function bankLines(result: BankFileResult): [first: string, last: string] {
       `Of the first ${figure(tried)} references, ${figure(known)} belong to a known payment.${advice}`,
     ];
   }
-  const { from, to, mid, methods, listsRefunds, id } = result;
+  const { from, to, mid, methods, listsRefunds, id, firstDay, lastDay } = result;
+  // No refusal, since a bank may date its rows by the day on which it settled them.
+  const isElsewhere = firstDay && lastDay && (lastDay < from || firstDay > to);
   const covers = `${mid ?? 'every MID'}, ${methods?.join(' and ') ?? 'every method'}, ${listsRefunds ? 'with' : 'without'} refunds`;
   return [
     `${rows} loaded for ${from} to ${to} (${covers}), as bank file ${id}`,
     'The check follows shortly. "merchant-payments discrepancies list" shows what it finds.',
+    ...(isElsewhere
+      ? [
+          `None of its rows is dated on the days that it covers. If those days are wrong, their payments will be reported as missing: run "bank-files withdraw ${id}", and load it again.`,
+        ]
+      : []),
   ];
 }
 
 const bank = bankMappingAction('bank', 'load the bank’s settlement file, and state what it covers')
   .addArgument(fileArgument)
-  .option('--from <day>', 'the first day that it covers. Only a dry run can do without', asDay)
+  .option('--from <day>', 'the first day that it covers. It is needed, except in a dry run', asDay)
   .option('--to <day>', 'the last day that it covers, if it has more than one', asDay)
   .addOption(useMapping)
   .addOption(saveAs)
@@ -133,13 +134,13 @@ const bank = bankMappingAction('bank', 'load the bank’s settlement file, and s
       name: basename(path),
     };
     const result = await upload(path, (file) => connect().call('POST /provider/bank-files', { query }, file));
-    const [first, last] = bankLines(result);
+    const [first, ...last] = bankLines(result);
     printResult(
       { json },
       result,
       `${basename(path)}: ${first}`,
       ...readingLines(result),
-      last,
+      ...last,
       ...(await keepMapping(result, saveAs)),
     );
   });

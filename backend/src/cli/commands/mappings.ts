@@ -1,8 +1,8 @@
 import { Option } from '@commander-js/extra-typings';
 import { type Method, METHODS, vietnamTime } from '@merchant-payments/core';
-import { DATE_ORDERS, FILE_COLUMNS } from '@merchant-payments/core/api';
+import { FILE_COLUMNS } from '@merchant-payments/core/api';
 import { optionsOf } from '../file-reading';
-import { action, collect, group } from '../options';
+import { action, collect, datesOption, group } from '../options';
 import { printList, printResult } from '../output';
 import { connect, notFoundMeans } from '../provider';
 
@@ -20,7 +20,7 @@ export function mappingAction(name: string, description: string) {
       collect,
     )
     .option('--ignore <heading>', 'a column to leave out (repeatable)', collect)
-    .addOption(new Option('--dates <order>', 'how to read a date such as 3/2/2027').choices(DATE_ORDERS))
+    .addOption(datesOption)
     .addOption(
       new Option('--totals <choice>', 'whether the totals that it states must agree with its rows').choices([
         'check',

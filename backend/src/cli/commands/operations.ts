@@ -21,8 +21,6 @@ export const serve = new Command('serve')
     await server.listen();
   });
 
-const JOB_NAMES = 'auto-cancel, bank-calls, close-day, auto-check, pack-search or recon-files';
-
 export const jobs = group(
   'jobs',
   'list the jobs, and run one ahead of its schedule',
@@ -34,11 +32,11 @@ export const jobs = group(
     });
   }),
   action('run', 'do all of a job’s due work now, and wait for it')
-    .argument('<name>', JOB_NAMES)
+    .argument('<name>', 'one that "jobs list" shows, such as close-day or auto-check')
     .action(async (name, options) => {
       const reply = await connect()
         .call('POST /provider/jobs/:name/run', { params: { name } })
-        .catch(notFoundMeans(`There is no job "${name}". Try ${JOB_NAMES}.`));
+        .catch(notFoundMeans(`There is no job "${name}". "jobs list" shows them.`));
       printResult(options, reply, `${name} is done.`);
     }),
 );

@@ -11,7 +11,7 @@ import { OperatorError } from '@/lib/config';
 import { KEY_OPTION, underKey } from '../once';
 import { action, asAmount, datedListing, group, showList } from '../options';
 import { figure, printResult } from '../output';
-import { connect, noSuchPayment, notFoundMeans } from '../provider';
+import { connect, noSuchPayment, noSuchUnit, notFoundMeans } from '../provider';
 
 const REFERENCE = ['<reference>', 'the payment’s gateway reference'] as const;
 
@@ -19,7 +19,7 @@ const list = datedListing('list the payments of a unit or a branch')
   .option('--mid <mid>', 'of this branch alone')
   .addOption(new Option('--status <status>', 'with this status alone').choices(STATUS_FILTERS))
   .addOption(new Option('--method <method>', 'of this method alone').choices(METHODS))
-  .option('--search <text>', 'as the app’s search finds it')
+  .option('--search <text>', 'by any part of an order ID or reference, or by an amount')
   .action(({ unit, mid, from, to, status, method, search, ...options }) => {
     if (!unit && !mid)
       throw new OperatorError('Give --unit or --mid. "payments show" finds a reference in any unit.');
@@ -39,7 +39,11 @@ const list = datedListing('list the payments of a unit or a branch')
         refunded: (payment) => payment.refundedAmount,
         check: (payment) => payment.checkStatus,
       },
-    ).catch(notFoundMeans(`No such branch has the merchant ID ${mid}.`));
+    ).catch(
+      mid
+        ? notFoundMeans(`No branch${unit ? ' of this unit' : ''} has the merchant ID ${mid}.`)
+        : noSuchUnit(unit ?? ''),
+    );
   });
 
 function stepWords({ at, status, event, conflict, amount, difference, reason }: TimelineEntry): string {
@@ -116,7 +120,7 @@ const correct = action(
       `${gatewayRef} was ${figuresOf(before)}. It is now ${figuresOf(after)}.`,
       payoutDate
         ? `The payout of ${payoutDate} changes by ${figure(difference)}.`
-        : 'It is history, so only the reports change.',
+        : 'It is from before the unit’s first payout day, so only the reports change.',
     );
   });
 

@@ -4,20 +4,19 @@ import type { PayoutRun } from '@merchant-payments/core/api';
 import { OperatorError } from '@/lib/config';
 import { KEY_OPTION, underKey } from '../once';
 import { action, group, showList, tabulating } from '../options';
-import { figure, printResult } from '../output';
-import { connect, notFoundMeans, type Provider } from '../provider';
-import { noSuchUnit } from './units';
+import { counted, figure, printResult } from '../output';
+import { connect, noSuchUnit, notFoundMeans, type Provider, reworded } from '../provider';
 
 function runLines({ id, transfers, withoutAccount }: PayoutRun): string[] {
   const total = sumMoney(transfers.map(({ amount }) => amount));
   const incomplete = transfers.filter(({ bankName, accountHolder }) => !bankName || !accountHolder).length;
   return [
     transfers.length === 0
-      ? 'No transfer was made: nothing that can be paid is due and in no transfer yet.'
-      : `Run ${id}: ${figure(transfers.length)} transfers, ${figure(total)} ₫.\n` +
+      ? 'No transfer was made: no payout that can be paid is waiting for one.'
+      : `Run ${id}: ${counted(transfers.length, 'transfer')}, ${figure(total)} ₫.\n` +
         `Take its file for the bank with: payout-runs file ${id} --out FILE`,
     incomplete > 0 &&
-      `${figure(incomplete)} have no bank or holder. Fill those in the file, and for later runs with "branches set-account".`,
+      `The bank or holder is missing for ${counted(incomplete, 'transfer')}. Add it to the file in a text editor, since a spreadsheet drops leading zeros. "branches set-account" records it for later runs.`,
     ...withoutAccount.map(
       ({ unitName, periodDate, amountDue }) =>
         `Not paid: ${figure(amountDue)} to ${unitName} for ${periodDate}. It has no head office: see "branches make-head-office".`,
@@ -27,15 +26,16 @@ function runLines({ id, transfers, withoutAccount }: PayoutRun): string[] {
 
 const start = action(
   'start',
-  'make one transfer for each payee, of the payouts that are due and in no transfer',
+  'make one transfer for each payee, from the payouts that are due and not yet in a transfer',
 )
   .option('--unit <id>', 'of this unit alone')
   .option(...KEY_OPTION)
   .action(async ({ unit, key, ...format }) => {
     const provider = connect();
-    const run = await underKey(key, (headers) =>
+    const starting = underKey(key, (headers) =>
       provider.call('POST /provider/payout-runs', { headers, body: { unitId: unit } }),
-    ).catch(noSuchUnit(unit ?? ''));
+    );
+    const run = await (unit ? starting.catch(noSuchUnit(unit)) : starting);
     printResult(format, run, ...runLines(run));
     if (run.withoutAccount.length > 0) process.exitCode = 1;
   });
@@ -66,7 +66,9 @@ const file = action('file', 'save a run’s transfers that are in transit, as CS
   .requiredOption('--out <file>', 'where to save it')
   .option('--again', 'it was handed out before, and the bank does not have it')
   .action(async (id, { out, again = false, ...format }) => {
-    await saveBankFile(connect(), id, out, again).catch(notFoundMeans(`No payout run has the id ${id}.`));
+    await saveBankFile(connect(), id, out, again)
+      .catch(notFoundMeans(`No payout run has the id ${id}.`))
+      .catch(reworded('file_already_taken', ({ message }) => `${message} To do so, add --again.`));
     printResult(
       format,
       { file: out },

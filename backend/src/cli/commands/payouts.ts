@@ -47,7 +47,7 @@ const markPaid = action('mark-paid', 'record a transfer that was made outside an
 
 export const payouts = group('payouts', 'list payouts, and mark one paid by hand', list, markPaid);
 
-const add = action('add', 'put a signed amount in a branch’s payout for today')
+const add = action('add', 'add an amount to a branch’s payout for today, or deduct one from it')
   .requiredOption('--mid <mid>', 'the branch’s merchant ID')
   .requiredOption('--amount <dong>', 'above zero pays the merchant more, below zero less', asAmount)
   .requiredOption('--reason <text>', 'why, as the merchant will read it')
@@ -67,6 +67,6 @@ const add = action('add', 'put a signed amount in a branch’s payout for today'
 
 export const adjustments = group(
   'adjustments',
-  'pay a merchant more or less, for a reason that is no single payment’s',
+  'pay a merchant more or less, for a reason that concerns no single payment',
   add,
 );

@@ -1,4 +1,4 @@
-import { writeFile } from 'node:fs/promises';
+import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Option } from '@commander-js/extra-typings';
 import {
@@ -93,9 +93,11 @@ const save = action('save', 'save statements as files')
         params,
         query: { format, language },
       });
-      await writeFile(path, bytes, { mode: 0o600 }).catch(() => {
-        throw new OperatorError(`${path} cannot be written.`);
-      });
+      await mkdir(to, { recursive: true })
+        .then(() => writeFile(path, bytes, { mode: 0o600 }))
+        .catch(() => {
+          throw new OperatorError(`${path} cannot be written.`);
+        });
       files.push(path);
     }
     printResult({ json }, { files }, ...files.map((path) => `Saved ${path}`));
