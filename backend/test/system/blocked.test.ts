@@ -100,6 +100,24 @@ test('a user who floods the server gets 429, and takes no more than the unit’s
   expect(statuses).toContain(200);
 });
 
+test('a flood takes one connection while its token is being looked up', async () => {
+  const [noisy, other] = [await createMerchant(real), await createMerchant(real)];
+  await Promise.all([noisy.admin.session(), other.admin.session()]);
+  // A look-up then has the time of activity to write, and waits for the row.
+  const ofNoisy = 'user_id in (select id from users where unit_id = $1)';
+  await real.sql(
+    `update sessions set last_active_at = last_active_at - interval '1 minute' where ${ofNoisy}`,
+    [noisy.id],
+  );
+  const release = await hold(`select from sessions where ${ofNoisy} for no key update`, [noisy.id]);
+  const flood = Array.from({ length: 260 }, () => noisy.admin.send('GET', '/menu-prefs'));
+  expect((await Promise.race(flood)).status).toBe(429);
+  await expect.poll(waitingForLocks).toBe(1);
+  expect(await other.admin.list('/transactions')).toEqual([]);
+  await release();
+  await Promise.all(flood);
+});
+
 test('frozen connections are cut, health says so meanwhile, and live updates come back', async () => {
   const proxy = new FreezingProxy();
   onTestFinished(() => proxy.stop());
