@@ -4,8 +4,8 @@ import { digest } from '@/lib/secrets';
 import { USER_COLUMNS } from './accounts';
 import { isLive } from './sessions';
 
-/** A burst of requests writes the time of activity once. */
-const ACTIVITY_PRECISION_MS = 2000;
+/** A burst of requests writes a session's times once. */
+export const SESSION_PRECISION_MS = 2000;
 
 /** Reads the user afresh on every request, so that a change of access holds from the very next one. */
 export const authenticate: Authenticate = async ({ preparedDb, clock }, token, { isActivity }) => {
@@ -20,7 +20,7 @@ export const authenticate: Authenticate = async ({ preparedDb, clock }, token, {
     .where('users.active', '=', true)
     .executeTakeFirst();
   const { lastActiveAt, ...viewer } = row ?? refuse('unauthorized');
-  const staleBefore = clock.after(-ACTIVITY_PRECISION_MS).toISOString();
+  const staleBefore = clock.after(-SESSION_PRECISION_MS).toISOString();
   if (isActivity && lastActiveAt < staleBefore) {
     await preparedDb
       .updateTable('sessions')

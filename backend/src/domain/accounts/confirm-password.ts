@@ -1,6 +1,7 @@
 import { errorBody } from '@merchant-payments/core';
 import type { Context } from '@/lib/context';
 import type { Viewer } from '@/lib/visibility';
+import { SESSION_PRECISION_MS } from './authenticate';
 import { refuseIfLocked, settleAttempt } from './lockout';
 import { passwordMatches } from './password-hash';
 
@@ -27,6 +28,7 @@ export async function confirmPassword(
     (_trx, attemptsLeft) =>
       isRight ? { passed: undefined } : { failed: errorBody(ifWrong, { attemptsLeft }) },
   );
+  if (viewer.passwordEnteredAt > context.clock.after(-SESSION_PRECISION_MS).toISOString()) return;
   await preparedDb
     .updateTable('sessions')
     .set({ passwordEnteredAt: context.clock.now() })

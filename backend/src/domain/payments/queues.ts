@@ -6,6 +6,7 @@ import type { Context } from '@/lib/context';
 import { isLockTimeout, isOutage } from '@/lib/database/failures';
 import { LOCK_TIMEOUT_MS } from '@/lib/database/postgres';
 import { refuse } from '@/lib/errors';
+import { groupBy } from '@/lib/groups';
 import { Turns } from '@/lib/turns';
 import { applyReports } from './apply';
 import { rememberedUnitOf } from './known-branches';
@@ -98,14 +99,4 @@ export class ReportQueues {
     );
     this.#own.set(unitId, queue);
   }
-}
-
-function groupBy<Item, Key>(items: readonly Item[], keyOf: (item: Item) => Key): Map<Key, Item[]> {
-  const groups = new Map<Key, Item[]>();
-  for (const item of items) {
-    const group = groups.get(keyOf(item));
-    if (group) group.push(item);
-    else groups.set(keyOf(item), [item]);
-  }
-  return groups;
 }

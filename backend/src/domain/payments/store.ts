@@ -42,7 +42,8 @@ const newPayments = rowSource<NewPayment>({
 export async function storePlan(context: Context, plan: IntakePlan, lockWaitMs: number): Promise<void> {
   if (plan.ledgers.size === 0) return;
   if (plan.conflicts.size === 0) {
-    await statementOf(plan, lockWaitMs).execute(context.preparedDb);
+    // It has no names to turn into snake case, and the plugin would copy the whole statement to find that out.
+    await statementOf(plan, lockWaitMs).execute(context.preparedDb.withoutPlugins());
   } else {
     await context.db.transaction().execute(async (trx) => {
       await statementOf(plan, lockWaitMs).execute(trx);
