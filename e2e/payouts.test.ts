@@ -179,7 +179,7 @@ describe('a paid day, a held day, and the day that takes up its balance', () => 
 
   test('the period’s balances tie to what was paid, whose reference shows', async () => {
     const page = await open(`/payouts?from=${paid.periodDate}&to=${held.periodDate}`, { as: merchant.admin });
-    await page.getByRole('button', { name: 'Overview' }).click();
+    await page.getByRole('button', { name: 'Balance', exact: true }).click();
     await expectLines(page, 'balance', [
       'Opening balance 0 ₫',
       'Gross +500,000 ₫',

@@ -48,6 +48,7 @@ test('an accountant reads the statement, saves it, disputes it, and confirms it 
   await detailPane(page).getByTestId('list-row').click();
   for (const words of ['Includes 1,564 ₫ of VAT', '−488,900 ₫', '243,900 ₫'])
     await see(page.getByTestId('statement'), words);
+  await see(page.getByTestId('statement-check'), '2 payments are not checked yet.');
 
   await page.getByRole('radio', { name: 'Tiếng Việt' }).click();
   const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'PDF').click()]);
@@ -71,11 +72,21 @@ test('an accountant reads the statement, saves it, disputes it, and confirms it 
   await button(page, 'Cancel').click();
   await see(page.getByTestId('statement-record'), 'Ưu đãi ghi vào tháng này');
   await button(page, 'Confirm').click();
+  await page.getByLabel('Remark (optional)').fill('Chờ hóa đơn phí');
   await button(page, 'Confirm the statement').click();
-  await see(page.getByTestId('statement-record'), 'Confirmed by Kế toán');
+  for (const words of ['Confirmed by Kế toán', 'Chờ hóa đơn phí'])
+    await see(page.getByTestId('statement-record'), words);
   await button(page, 'Statements').waitFor();
   expect(await button(page, 'Dispute').count()).toBe(0);
   await screenshot(page, 'statement-confirmed');
+
+  // The month stays chosen from its payouts to its transfers.
+  await page.getByRole('link', { name: 'The month’s payouts' }).click();
+  await see(page, '2 payouts · Amount due 732,800 ₫');
+  await page.getByRole('link', { name: 'Bank transfers', exact: true }).click();
+  await see(page, '1 transfer · Paid 488,900 ₫');
+  const [{ month }] = await shop.admin.list('/statements');
+  expect(page.url()).toContain(`from=${month}-01`);
 });
 
 test('a branch user has that branch’s part, and cannot answer', async () => {

@@ -42,10 +42,31 @@ export function balancesOf(parts: readonly Movements[]): Balances {
   };
 }
 
+export type ClosingPart = 'inTransit' | 'notTransferred' | 'held';
+
+/** What adds up to a closing balance. None where all of it is payouts that wait for their transfer, as is usual. */
+export function partsOfClosing({
+  closingBalance,
+  inTransit,
+  held,
+}: Record<'closingBalance' | 'inTransit' | 'held', number>): { part: ClosingPart; amount: number }[] {
+  if (inTransit === 0 && held === 0) return [];
+  const parts = [
+    { part: 'inTransit', amount: inTransit },
+    { part: 'notTransferred', amount: sumMoney([closingBalance, 0 - inTransit, 0 - held]) },
+    { part: 'held', amount: held },
+  ] as const;
+  return parts.filter(({ amount }) => amount !== 0);
+}
+
+type FeeFigures = Record<'feeTotal' | 'feeVat' | 'restatedFees' | 'restatedVat', number>;
+
+export function statesVat({ feeVat, restatedVat }: FeeFigures): boolean {
+  return feeVat !== 0 || restatedVat !== 0;
+}
+
 /** The month's fees as they are invoiced: those of its payouts, and what its corrections and repricings changed. */
-export function feesToInvoice(
-  figures: Record<'feeTotal' | 'feeVat' | 'restatedFees' | 'restatedVat', number>,
-): {
+export function feesToInvoice(figures: FeeFigures): {
   fees: number;
   vat: number;
   beforeVat: number;

@@ -1,5 +1,6 @@
 import { addDays } from '@merchant-payments/core';
 import { expect, test } from 'vitest';
+import { composeDocument } from '@/domain/statements/document/compose';
 import { useSandbox, vietnamInstant } from '../support/sandbox';
 import { comingMonths, statementsOf } from '../support/statements';
 import { payingIn } from '../support/transfers';
@@ -43,7 +44,13 @@ test('a month closes on what is still owed, and a transfer counts when the bank 
         reference: '0312345678-0001',
         status: 'issued',
         inTransit: 243_900,
+        held: -30_000,
       },
+      days: [
+        { day: addDays(first.to, -2), grossSuccess: 500_000, feeTotal: 11_100, feeVat: 1009 },
+        { day: addDays(first.to, -1), grossSuccess: 250_000, feeTotal: 6100, feeVat: 555 },
+        { day: first.to, grossSuccess: 0, adjustments: -30_000 },
+      ],
       parts: [
         { name: 'Quận 1', closingBalance: -30_000 },
         { name: 'Cầu Giấy', closingBalance: 243_900 },
@@ -59,7 +66,27 @@ test('a month closes on what is still owed, and a transfer counts when the bank 
   await closeUpTo(third.from);
   const next = { openingBalance: 213_900, netPayable: 0, paid: 243_900, closingBalance: -30_000 };
   expect(await between(merchant, second)).toMatchObject(next);
-  expect((await statementsOf(merchant.admin))[1]).toMatchObject({ ...next, number: 2, inTransit: 0 });
+  expect((await statementsOf(merchant.admin))[1]).toMatchObject({
+    ...next,
+    number: 2,
+    inTransit: 0,
+    held: -30_000,
+    days: [],
+  });
+
+  // A later payout carries the balance in, and the statements go on saying that it was held.
+  await merchant.pay();
+  await closeAndWork();
+  const [issued] = await statementsOf(merchant.admin);
+  expect(composeDocument(issued, 'en', 100).sums[0].lines.slice(-3)).toMatchObject([
+    { label: 'Closing balance', amount: 213_900 },
+    { label: 'of which transfers in transit', amount: 243_900 },
+    { label: 'of which held, and carried into later payouts', amount: -30_000 },
+  ]);
+  expect((await statementsOf(await merchant.cashier(1)))[0]).toMatchObject({
+    held: 0,
+    days: [{ grossSuccess: 250_000 }],
+  });
   expect(await differences()).toEqual([]);
 });
 

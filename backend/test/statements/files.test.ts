@@ -70,6 +70,7 @@ test('the Vietnamese PDF has both parties, the sum, its VAT, the words and the p
     'Bên A còn phải trả Bên B 245.005 ₫. Bằng chữ: Hai trăm bốn mươi lăm nghìn không trăm lẻ năm đồng.',
     ...[
       'Còn 101 sai lệch',
+      'không khẳng định mọi giao dịch đã được đối soát',
       '100 sai lệch lớn nhất',
       'Tổng cộng 101.000',
       REASON.normalize(),
@@ -108,7 +109,20 @@ test('the workbook has the same in real numbers, with text kept as text', async 
       ['FOR PARTY A', 'FOR PARTY B'],
     ]),
   );
-  expect(rowsOf('Branches').at(-1)).toEqual(['Total', 0, 750_000, 17_200, 1564, 0, 1105, 488_900, 245_005]);
+  expect(rowsOf('Branches').at(-1)).toEqual([
+    'Total',
+    undefined,
+    0,
+    750_000,
+    17_200,
+    1564,
+    0,
+    1105,
+    488_900,
+    245_005,
+  ]);
+  expect(rowsOf('Branches')[1].slice(0, 2)).toEqual(['Quận 1', merchant.branches[0].mid]);
+  expect(rowsOf('Payouts by day').at(-1)).toEqual(['Total', 750_000, 17_200, 1564, 0, 1105, 733_905]);
   expect(rowsOf('Adjustments')[1]).toContain(REASON);
   expect(rowsOf('Transfers')[1]).toEqual(expect.arrayContaining(['00123456789012345678', 488_900]));
 });

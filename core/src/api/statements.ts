@@ -70,6 +70,8 @@ export type StatementRemark = z.infer<typeof remark>;
 const statementDetail = statement.extend({
   /** Null until the operator has set the provider's name and tax code. */
   provider: z.object({ name: z.string(), taxCode: z.string() }).nullable(),
+  /** The balances of held payouts at the month's end, which the closing balance includes. */
+  held: money,
   parts: z.array(figures.extend({ branchId: id, mid: z.string(), name: z.string() })),
   /** Oldest first. They are about the whole statement, so a branch's part has none. */
   remarks: z.array(remark),
@@ -79,6 +81,8 @@ export type StatementDetail = z.infer<typeof statementDetail>;
 const statementContents = statementDetail.extend({
   /** Set where it holds payouts of an earlier month, which became final after that month's statement. */
   earlierPayoutsFrom: day.nullable(),
+  /** The sums of its payouts, for each day that has any. */
+  days: z.array(z.object({ day, ...byTerm(ACTIVITY_TERMS, () => money), feeVat: money })),
   adjustmentItems: z.array(
     z.object({
       id,

@@ -10,15 +10,13 @@ import {
   projectDays,
 } from '@merchant-payments/core';
 import { sql } from 'kysely';
-import { LINE_AMOUNT_DUE, termFields } from '@/domain/ledger/terms';
+import { heldBalanceOf } from '@/domain/ledger/held';
+import { termFields } from '@/domain/ledger/terms';
 import type { Db } from '@/lib/database/connect';
 import { arrayOf } from '@/lib/database/rows';
 import { EVERY_UNIT } from '@/lib/visibility';
 
-/**
- * The open books of some units, or of all, read in a snapshot or under their ledgers' locks.
- * A branch's balance is its latest line if that payout is held: any later line would have taken it up.
- */
+/** The open books of some units, or of all, read in a snapshot or under their ledgers' locks. */
 export async function readOpenBooks(
   trx: Db,
   unitIds: readonly string[] | typeof EVERY_UNIT,
@@ -29,13 +27,9 @@ export async function readOpenBooks(
     select unit_id, closed_through, (select payout_delay_days from units where id = ledgers.unit_id) as delay_days,
       (select json_agg(json_build_object('fromDay', from_day, 'mode', mode) order by from_day)
         from payout_modes where unit_id = ledgers.unit_id) as modes,
-      (select coalesce(json_agg(json_build_object('branchId', branches.id, 'day', latest.day, 'amount', latest.amount)), '[]')
-        from branches, lateral (
-          select payout_id, day, ${LINE_AMOUNT_DUE} as amount from payout_lines
-          where branch_id = branches.id order by day desc limit 1
-        ) as latest
-        where branches.unit_id = ledgers.unit_id and latest.amount <> 0
-          and (select amount_due from payouts where id = latest.payout_id) < 0) as balances
+      (select coalesce(json_agg(json_build_object('branchId', branches.id, 'day', held.day, 'amount', held.amount)), '[]')
+        from branches, lateral ${heldBalanceOf(sql`branches.id`, sql`'infinity'`)} as held
+        where branches.unit_id = ledgers.unit_id) as balances
     from ledgers where ${isWanted}`.execute(trx);
   // A row for each day, so that a long backlog is parsed piece by piece as it arrives.
   const { rows: days } = await sql<{ unitId: string; lines: DayActivity[] }>`

@@ -1,7 +1,7 @@
-import { entryKindsOfItem } from '@merchant-payments/core';
+import { ACTIVITY_TERMS, entryKindsOfItem, monthOf } from '@merchant-payments/core';
 import type { StatementContents } from '@merchant-payments/core/api';
 import { sql } from 'kysely';
-import { isOfKind } from '@/domain/ledger/terms';
+import { isOfKind, termSums } from '@/domain/ledger/terms';
 import { maskAccount } from '@/domain/units/branches';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
@@ -51,12 +51,12 @@ const discrepanciesOf: ListOf<'discrepancies'> = async (db, visible, id) => {
   return rows;
 };
 
-const earlierPayoutsOf: ListOf<'earlierPayoutsFrom'> = async (db, visible, id) => {
-  const { rows } = await sql<Pick<StatementContents, 'earlierPayoutsFrom'>>`
-    select min(day) as earlier_payouts_from from statements join payout_lines using (unit_id)
-    where id = ${id} and day > payouts_after and day <= payouts_through and day < month
-      and ${within(visible, 'payout_lines')}`.execute(db);
-  return rows[0]?.earlierPayoutsFrom ?? null;
+const daysOf: ListOf<'days'> = async (db, visible, id) => {
+  const { rows } = await sql<StatementContents['days'][number]>`
+    select day, ${termSums(ACTIVITY_TERMS)}, sum(fee_vat) as fee_vat from statements join payout_lines using (unit_id)
+    where id = ${id} and day > payouts_after and day <= payouts_through and ${within(visible, 'payout_lines')}
+    group by day order by day`.execute(db);
+  return rows;
 };
 
 export async function readContents(
@@ -65,9 +65,12 @@ export async function readContents(
   id: string,
 ): Promise<StatementContents> {
   const { db } = context;
+  const statement = await readStatement(context, visible, id);
+  const days = await daysOf(db, visible, id);
   return {
-    ...(await readStatement(context, visible, id)),
-    earlierPayoutsFrom: await earlierPayoutsOf(db, visible, id),
+    ...statement,
+    earlierPayoutsFrom: days.find(({ day }) => monthOf(day) < statement.month)?.day ?? null,
+    days,
     adjustmentItems: await adjustmentsOf(db, visible, id),
     transfers: await transfersOf(db, visible, id),
     discrepancies: await discrepanciesOf(db, visible, id),

@@ -8,6 +8,7 @@ import {
   periodOfMonth,
   STATUS_AFTER_REMARK,
   type StatementStatus,
+  sumMoney,
 } from '@merchant-payments/core';
 import {
   day,
@@ -19,6 +20,7 @@ import {
 } from '@merchant-payments/core/api';
 import { type RawBuilder, sql } from 'kysely';
 import { z } from 'zod';
+import { heldBalanceOf } from '@/domain/ledger/held';
 import { termSums } from '@/domain/ledger/terms';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
@@ -32,9 +34,12 @@ import { providerOf } from './provider';
 type StoredFigures = Movements & Omit<StatementFigures, 'netPayable' | 'closingBalance'>;
 type Row = StoredFigures &
   Omit<Statement, keyof StatementFigures | 'reference'> & {
+    payoutsThrough: Day;
     providerName: string | null;
     providerTaxCode: string | null;
   };
+
+type PartRow = StoredFigures & { branchId: string; mid: string; name: string; held: number };
 
 interface Filter extends Paging {
   month?: Month | undefined;
@@ -95,8 +100,10 @@ export function readStatement(
 ): Promise<StatementDetail> {
   return inSnapshot(db, async (snapshot) => {
     const row = found((await selectStatements(snapshot, visible, sql`id = ${statementId}`, 1))[0]);
-    const { rows: parts } = await sql<StoredFigures & { branchId: string; mid: string; name: string }>`
-      select statement_parts.* from statement_parts join branches on branches.id = branch_id
+    const { rows: parts } = await sql<PartRow>`
+      select statement_parts.*, coalesce(held.amount, 0) as held
+      from statement_parts join branches on branches.id = branch_id
+      left join lateral ${heldBalanceOf(sql`branches.id`, sql`${row.payoutsThrough}`)} as held on true
       where statement_id = ${statementId} and ${within(visible, 'statement_parts')}
       order by branches.created_at, statement_parts.mid`.execute(snapshot);
     const remarks = snapshot
@@ -107,6 +114,7 @@ export function readStatement(
     return {
       ...present(row),
       provider: name && taxCode ? { name, taxCode } : providerOf(config),
+      held: sumMoney(parts.map(({ held }) => held)),
       parts: parts.map((part) => ({ ...part, ...balancesOf([part]) })),
       remarks: isPart(visible) ? [] : await remarks.orderBy('number').execute(),
     };

@@ -15,9 +15,11 @@ export const payoutTexts = defineTexts({
     empty: 'No payouts in this period',
     emptyHint: 'A payout appears with the day’s first successful payment. Try other dates or filters.',
 
-    overview: 'Overview',
+    overview: 'Balance',
+    ofPayouts: (period: string) => `Payouts of ${period}`,
+    ofTransfers: (period: string) => `Transfers of ${period}`,
     heldBalance: (amount: string) => `A balance of ${amount} is held`,
-    balance: 'Balance',
+    balance: 'In the period',
 
     sum: 'How it adds up',
     netPayable: 'Net for the day',
@@ -69,9 +71,11 @@ export const payoutTexts = defineTexts({
     emptyHint:
       'Kỳ quyết toán xuất hiện khi có giao dịch thành công đầu tiên trong ngày. Hãy thử ngày hoặc bộ lọc khác.',
 
-    overview: 'Tổng hợp',
+    overview: 'Số dư',
+    ofPayouts: (period) => `Các kỳ ${period}`,
+    ofTransfers: (period) => `Tiền về ${period}`,
     heldBalance: (amount) => `Số dư ${amount} đang tạm giữ`,
-    balance: 'Số dư',
+    balance: 'Trong kỳ',
 
     sum: 'Cách tính',
     netPayable: 'Thực nhận trong ngày',
@@ -101,7 +105,7 @@ export const payoutTexts = defineTexts({
     total: 'Tổng cộng',
     count: (count) => `${formatNumber(count, 'vi')} kỳ quyết toán`,
     itemCount: (count) => `${formatNumber(count, 'vi')} khoản`,
-    apartFromHeld: (count) => `không gồm ${count} khoản tạm giữ`,
+    apartFromHeld: (count) => `không gồm ${count} kỳ tạm giữ`,
     allHeld: 'Đang tạm giữ nên không có tiền được nhận',
     noItems: 'Kỳ này không có khoản nào thuộc loại này',
     refundOf: (orderId) => `Hoàn đơn ${orderId}`,

@@ -1,4 +1,10 @@
-import { formatNumber, type Month, type RemarkKind, type StatementStatus } from '@merchant-payments/core';
+import {
+  type ClosingPart,
+  formatNumber,
+  type Month,
+  type RemarkKind,
+  type StatementStatus,
+} from '@merchant-payments/core';
 import { counted, defineTexts } from '@/lib/texts';
 
 const MONTHS = 'January February March April May June July August September October November December'.split(
@@ -28,20 +34,36 @@ export const statementTexts = defineTexts({
     paid: 'Paid to you',
     closing: 'Closing balance',
     vatWithin: (amount: string) => `Includes ${amount} of VAT`,
-    inTransit: (amount: string) => `${amount} of the closing balance was in transit.`,
+    closingParts: {
+      inTransit: 'Of which in transit',
+      notTransferred: 'Of which not yet transferred',
+      held: 'Of which held',
+    } satisfies Record<ClosingPart, string>,
     balanceHint:
       'A balance is what the provider owes you. A transfer counts on the day that the bank made it.',
     vatTitle: 'Fees and their VAT',
-    restated: (amount: string) => `With ${amount} from corrections and repricing`,
+    restated: (amount: string) => `Includes ${amount} from corrections and repricing`,
     allFees: 'Fees, including VAT',
     beforeVat: 'Before VAT',
     vat: 'VAT',
+    vatScope:
+      'VAT is worked out only for fees whose price states it. Chargeback fees are among the adjustments.',
     branches: 'Closing balance by branch',
     discrepancies: (count: number, amount: string) =>
-      `${counted(count, 'discrepancy was', 'discrepancies were')} open when it was issued, with ${amount} at stake.`,
+      `${counted(count, 'discrepancy was', 'discrepancies were')} open when the statement was issued, with ${amount} at stake.`,
+
+    checkIt: 'Check it',
+    checkOfMonth: 'The month’s reconciliation, as it is now',
+    openNow: (count: number) => `${counted(count, 'discrepancy is', 'discrepancies are')} open.`,
+    uncheckedPayments: (count: number) => `${counted(count, 'payment is', 'payments are')} not checked yet.`,
+    uncheckedRefunds: (count: number) => `${counted(count, 'refund is', 'refunds are')} not checked yet.`,
+    allChecked: 'No discrepancy is open, and nothing waits to be checked.',
+    payoutsOfMonth: 'The month’s payouts',
+    transfersOfMonth: 'The month’s bank transfers',
 
     files: 'To file or sign',
-    filesHint: 'The file also lists every adjustment, transfer and open discrepancy.',
+    filesHint:
+      'The file also has each day’s sums, and lists every adjustment, transfer and open discrepancy.',
     fileLanguage: 'Language of the file',
 
     record: 'Record',
@@ -55,6 +77,8 @@ export const statementTexts = defineTexts({
     confirmTitle: (month: string) => `Confirm ${month}?`,
     confirmText: (amount: string) =>
       `You agree with this statement, and with its closing balance of ${amount}. That is kept with your name and the time, and cannot be taken back.`,
+    remark: 'Remark (optional)',
+    remarkHint: 'It is printed with your confirmation. To get a reply, dispute the statement instead.',
     confirmIt: 'Confirm the statement',
     confirmed: 'Statement confirmed',
     dispute: 'Dispute',
@@ -78,7 +102,8 @@ export const statementTexts = defineTexts({
       disputed: 'Đang khiếu nại',
       answered: 'Đã có trả lời',
     },
-    issued: (time) => `Lập ${time}. Biên bản không thay đổi: mọi phát sinh biết sau được ghi vào tháng sau.`,
+    issued: (time) =>
+      `Biên bản được lập lúc ${time} và không thay đổi. Sai sót phát hiện về sau được ghi vào tháng đang mở.`,
     partOf: (branch) => `Đây là phần của ${branch}.`,
     seeWhole: 'Xem toàn bộ biên bản',
 
@@ -86,20 +111,36 @@ export const statementTexts = defineTexts({
     paid: 'Đã chuyển cho bạn',
     closing: 'Số dư cuối kỳ',
     vatWithin: (amount) => `Đã gồm ${amount} thuế GTGT`,
-    inTransit: (amount) => `Trong số dư cuối kỳ có ${amount} đang chuyển.`,
+    closingParts: {
+      inTransit: 'Trong đó đang chuyển',
+      notTransferred: 'Trong đó chưa chuyển',
+      held: 'Trong đó tạm giữ',
+    },
     balanceHint:
       'Số dư là khoản nhà cung cấp còn phải trả bạn. Chuyển khoản được tính vào ngày ngân hàng thực hiện.',
     vatTitle: 'Phí và thuế GTGT',
-    restated: (amount) => `Đã tính ${amount} do đính chính và tính lại phí`,
+    restated: (amount) => `Đã gồm ${amount} do đính chính và tính lại phí`,
     allFees: 'Tổng phí, đã gồm thuế',
     beforeVat: 'Phí chưa thuế',
     vat: 'Thuế GTGT',
+    vatScope:
+      'Thuế GTGT chỉ được tách từ những khoản phí mà biểu phí có ghi thuế. Phí đòi bồi hoàn nằm trong phần điều chỉnh.',
     branches: 'Số dư cuối kỳ theo chi nhánh',
     discrepancies: (count, amount) =>
-      `Khi lập biên bản còn ${formatNumber(count, 'vi')} sai lệch chưa xử lý, liên quan ${amount}.`,
+      `Khi lập biên bản còn ${formatNumber(count, 'vi')} sai lệch chưa xử lý, với số tiền liên quan là ${amount}.`,
+
+    checkIt: 'Kiểm tra biên bản',
+    checkOfMonth: 'Kết quả đối soát hiện tại của tháng',
+    openNow: (count) => `Còn ${formatNumber(count, 'vi')} sai lệch chưa xử lý.`,
+    uncheckedPayments: (count) => `Còn ${formatNumber(count, 'vi')} giao dịch chưa đối soát.`,
+    uncheckedRefunds: (count) => `Còn ${formatNumber(count, 'vi')} khoản hoàn chưa đối soát.`,
+    allChecked: 'Không còn sai lệch nào cần xử lý, và không còn khoản nào chưa đối soát.',
+    payoutsOfMonth: 'Các kỳ quyết toán trong tháng',
+    transfersOfMonth: 'Các lệnh chuyển khoản trong tháng',
 
     files: 'Tệp để lưu hoặc ký',
-    filesHint: 'Tệp liệt kê cả từng khoản điều chỉnh, chuyển khoản và sai lệch chưa xử lý.',
+    filesHint:
+      'Tệp có thêm số liệu từng ngày, và liệt kê từng khoản điều chỉnh, lệnh chuyển khoản và sai lệch chưa xử lý.',
     fileLanguage: 'Ngôn ngữ của tệp',
 
     record: 'Ý kiến của hai bên',
@@ -108,11 +149,13 @@ export const statementTexts = defineTexts({
       dispute: (who) => `${who} đã khiếu nại`,
       reply: () => 'Nhà cung cấp đã trả lời',
     },
-    whoAnswers: 'Quản trị viên hoặc kế toán xác nhận hay khiếu nại toàn bộ biên bản.',
+    whoAnswers: 'Quản trị trụ sở hoặc kế toán xác nhận hay khiếu nại toàn bộ biên bản.',
     confirm: 'Xác nhận',
     confirmTitle: (month) => `Xác nhận ${month.toLowerCase()}?`,
     confirmText: (amount) =>
       `Bạn đồng ý với biên bản này và số dư cuối kỳ ${amount}. Xác nhận được lưu cùng tên bạn và thời điểm, và không thể rút lại.`,
+    remark: 'Ý kiến (không bắt buộc)',
+    remarkHint: 'Ý kiến được in cùng xác nhận của bạn. Nếu cần nhà cung cấp trả lời, hãy chọn Khiếu nại.',
     confirmIt: 'Xác nhận biên bản',
     confirmed: 'Đã xác nhận biên bản',
     dispute: 'Khiếu nại',

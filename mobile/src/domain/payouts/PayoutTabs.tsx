@@ -9,13 +9,14 @@ import { transfersAddress } from './transfers/address';
 export function PayoutTabs({ current }: { current: 'payouts' | 'transfers' }): ReactElement {
   const { screens } = useTexts(navigationTexts);
   const { title } = useTexts(transferTexts);
-  const [{ scope }] = useAddress();
+  const [{ scope, period, from, to }] = useAddress();
+  const params = { scope, period, from, to };
   return (
     <ViewTabs
       current={current}
       tabs={[
-        { key: 'payouts', label: screens.payouts, to: { screen: 'payouts', params: { scope } } },
-        { key: 'transfers', label: title, to: transfersAddress({ scope }) },
+        { key: 'payouts', label: screens.payouts, to: { screen: 'payouts', params } },
+        { key: 'transfers', label: title, to: transfersAddress(params) },
       ]}
     />
   );

@@ -16,7 +16,7 @@ import { usePayoutLink } from './use-payout-link';
 interface Props {
   period: Period;
   scope: string | undefined;
-  /** Opens the statement. */
+  /** Opens the period's balance. */
   onPress(): void;
 }
 
@@ -40,8 +40,9 @@ function NextPayout({ scope, peers }: Pick<Props, 'scope'> & { peers?: string[] 
   );
 }
 
-/** What is coming and what was paid in the period. */
+/** What is still to come of the period's payouts, and what the bank transferred in it, for whichever days. */
 export function PayoutTiles({ period, scope, onPress }: Props): ReactElement {
+  const t = useTexts(payoutTexts);
   const statuses = useTexts(termTexts).payoutStatuses;
   const format = useFormat();
   const { data, isFetching } = useCall('GET /settlements/statement', { query: { ...period, scope } });
@@ -58,7 +59,7 @@ export function PayoutTiles({ period, scope, onPress }: Props): ReactElement {
         tone="warning"
         label={statuses.expected}
         value={figure(data?.expected)}
-        note={roomy && format.period(period)}
+        note={roomy && t.ofPayouts(format.period(period))}
         peers={peers}
         onPress={onPress}
       />
@@ -67,7 +68,7 @@ export function PayoutTiles({ period, scope, onPress }: Props): ReactElement {
         icon="checkmark-outline"
         label={statuses.paid}
         value={figure(data?.paid)}
-        note={roomy && format.period(period)}
+        note={roomy && t.ofTransfers(format.period(period))}
         peers={peers}
         to={transfersAddress({ ...period, scope })}
       />

@@ -1,12 +1,14 @@
 import {
   ACTIVITY_TERMS,
+  type ActivityTerms,
   formatMoney,
   formatNumber,
   type Language,
   periodOfMonth,
   sumMoney,
+  sumOfTerms,
 } from '@merchant-payments/core';
-import type { StatementContents, StatementFigures } from '@merchant-payments/core/api';
+import type { StatementContents } from '@merchant-payments/core/api';
 import { type Appendix, type TableColumn, type Value, writtenTime } from './document';
 import { DOCUMENT_TEXTS, type DocumentTexts } from './texts';
 
@@ -53,19 +55,39 @@ function table<Item>(
   };
 }
 
-function branches({ statement: { parts, restatedVat }, language, t }: Setting): Table {
-  const figure = (heading: string, name: keyof StatementFigures): Column<StatementFigures> =>
-    money(heading, 16, (part) => part[name]);
-  const vat = parts.some(({ feeVat }) => feeVat !== 0) ? [figure(t.headings.feeVat, 'feeVat')] : [];
+type Activity = ActivityTerms & { feeVat: number };
+
+/** A sum cannot tell fees at 0% from fees that state no VAT, so it claims neither. */
+function activityColumns({ statement, t }: Setting): Column<Activity>[] {
+  const vat = money<Activity>(t.headings.feeVat, 16, ({ feeVat }) => feeVat || null);
+  return ACTIVITY_TERMS.flatMap((term) => [
+    money<Activity>(t.terms[term], 16, (figures) => figures[term]),
+    ...(term === 'feeTotal' && statement.feeVat !== 0 ? [vat] : []),
+  ]);
+}
+
+function branches(setting: Setting): Table {
+  const { statement, language, t } = setting;
+  const { parts, restatedVat } = statement;
   const note = restatedVat === 0 ? undefined : t.restatedVat(formatMoney(restatedVat, language));
   const whole = table(t, 'branches', parts, [
-    text(t.headings.branch, 22, ({ name, mid }) => `${name}\n${mid}`),
-    figure(t.opening, 'openingBalance'),
-    ...ACTIVITY_TERMS.flatMap((term) => [figure(t.terms[term], term), ...(term === 'feeTotal' ? vat : [])]),
-    figure(t.headings.paid, 'paid'),
-    figure(t.closing, 'closingBalance'),
+    text(t.headings.branch, 24, (part) => part.name),
+    text(t.headings.mid, 18, (part) => part.mid),
+    money(t.opening, 16, (part) => part.openingBalance),
+    ...activityColumns(setting),
+    money(t.headings.paid, 16, (part) => part.paid),
+    money(t.closing, 16, (part) => part.closingBalance),
   ]);
   return { ...whole, note };
+}
+
+function days(setting: Setting): Table {
+  const { statement, t } = setting;
+  return table(t, 'days', statement.days, [
+    day(t.headings.payoutDay, 13, (sums) => sums.day),
+    ...activityColumns(setting),
+    money(t.headings.earned, 16, (sums) => sumOfTerms(sums, ACTIVITY_TERMS)),
+  ]);
 }
 
 function adjustments({ statement, t, branchName }: Setting): Table {
@@ -165,6 +187,7 @@ export function appendicesOf(statement: StatementContents, language: Language, m
     names.get(id) ?? (statement.partOf ? t.shareOfHeadOffice : t.headOffice);
   return [
     branches,
+    days,
     adjustments,
     transfers,
     inTransit,

@@ -4,7 +4,9 @@ import {
   formatMoney,
   formatNumber,
   type Language,
+  partsOfClosing,
   periodOfMonth,
+  statesVat,
   withSignOf,
   writtenDay,
 } from '@merchant-payments/core';
@@ -25,14 +27,13 @@ function balanceLines(statement: StatementContents, t: DocumentTexts): Line[] {
     ...ACTIVITY_TERMS.map((term) => line('term', t.terms[term], withSignOf(term, statement[term]))),
     line('term', t.paid, 0 - statement.paid),
     line('result', t.closing, statement.closingBalance),
-    ...(statement.inTransit === 0 ? [] : [line('memo', t.inTransit, statement.inTransit)]),
+    ...partsOfClosing(statement).map(({ part, amount }) => line('memo', t.closingParts[part], amount)),
   ];
 }
 
-/** None where no price states VAT. */
 function vatLines(statement: StatementContents, t: DocumentTexts): Line[] {
-  const { feeTotal, feeVat, restatedFees, restatedVat } = statement;
-  if (feeVat === 0 && restatedVat === 0) return [];
+  if (!statesVat(statement)) return [];
+  const { feeTotal, restatedFees } = statement;
   const { fees, beforeVat, vat } = feesToInvoice(statement);
   const restated = [line('term', t.feesOfPayments, feeTotal), line('term', t.restatedFees, restatedFees)];
   return [
@@ -58,8 +59,10 @@ function notesOf(statement: StatementContents, language: Language): string[] {
   const { discrepancyCount, discrepancyAmount, earlierPayoutsFrom, issuedAt, remarks } = statement;
   const last = remarks.at(-1);
   return [
+    statesVat(statement) && t.vatScope,
     discrepancyCount > 0 &&
       t.openDiscrepancies(formatNumber(discrepancyCount, language), formatMoney(discrepancyAmount, language)),
+    t.notAllChecked,
     earlierPayoutsFrom && t.earlierPayouts(writtenDay(earlierPayoutsFrom)),
     t.issued(writtenTime(issuedAt)),
     last && t.standing[last.kind](`${last.authorName} (${last.authorEmail})`, writtenTime(last.createdAt)),

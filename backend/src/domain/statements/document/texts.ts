@@ -1,4 +1,10 @@
-import { type Language, type RemarkKind, type TransferMovement, WORDS } from '@merchant-payments/core';
+import {
+  type ClosingPart,
+  type Language,
+  type RemarkKind,
+  type TransferMovement,
+  WORDS,
+} from '@merchant-payments/core';
 
 const EN = {
   words: WORDS.en,
@@ -17,13 +23,19 @@ const EN = {
   terms: { grossSuccess: 'Gross', feeTotal: 'Fees', refundTotal: 'Refunds', adjustments: 'Adjustments' },
   paid: 'Transferred to Party B, less returns',
   closing: 'Closing balance',
-  inTransit: 'of which in transit',
+  closingParts: {
+    inTransit: 'of which transfers in transit',
+    notTransferred: 'of which payouts not yet transferred',
+    held: 'of which held, and carried into later payouts',
+  } satisfies Record<ClosingPart, string>,
   vatTitle: 'Fees and their VAT',
   feesOfPayments: 'Fees of this month’s payouts',
   restatedFees: 'Fees changed by corrections and repricing',
   allFees: 'Fees, including VAT',
   beforeVat: 'of which before VAT',
   vat: 'of which VAT',
+  vatScope:
+    'VAT is worked out only for fees whose price states it. Chargeback fees are among the adjustments, and not in these fees.',
   owed: (day: string, amount: string) => `At the end of ${day}, Party A owed Party B ${amount}.`,
   owing: (day: string, amount: string) =>
     `At the end of ${day}, Party B owed Party A ${amount}, which is taken from later payouts.`,
@@ -31,6 +43,8 @@ const EN = {
   inWords: (words: string) => `In words: ${words}.`,
   openDiscrepancies: (count: string, amount: string) =>
     `Discrepancies with the bank’s records that were still open: ${count}, with ${amount} at stake.`,
+  notAllChecked:
+    'This statement does not say that every payment has been checked against the bank. A bank file that comes after its issue can show further discrepancies.',
   earlierPayouts: (day: string) =>
     `It includes payouts from ${day} on, which became final after their own month had closed.`,
   issued: (time: string) =>
@@ -45,6 +59,7 @@ const EN = {
   appendix: (number: number, name: string) => `Appendix ${number}. ${name}`,
   appendices: {
     branches: 'Branches',
+    days: 'Payouts by day',
     adjustments: 'Adjustments',
     transfers: 'Transfers',
     inTransit: 'Transfers in transit',
@@ -57,6 +72,8 @@ const EN = {
   shareOfHeadOffice: 'Share of the head office’s',
   headings: {
     branch: 'Branch',
+    mid: 'Merchant ID',
+    earned: 'Owed for the day',
     feeVat: 'VAT within fees',
     paid: 'Transferred',
     payoutDay: 'Payout of',
@@ -81,7 +98,7 @@ const EN = {
     offset: 'Set off against other branches, with no transfer.',
   } satisfies Record<TransferMovement, string>,
   restatedVat: (amount: string) =>
-    `The VAT here is that of the payouts’ fees. Corrections and repricing changed it by ${amount}, which the first page includes.`,
+    `The VAT here is that of the payouts’ fees. The first page adds ${amount} of VAT from corrections and repricing.`,
   inWorkbook: (count: string) => `Its ${count} rows are in this statement’s XLSX file.`,
   learnedLate: 'Recorded after its own month had closed.',
   sentOther: (amount: string) => `The bank sent ${amount}. An adjustment has the difference.`,
@@ -112,24 +129,32 @@ const VI: DocumentTexts = {
   terms: { grossSuccess: 'Doanh thu', feeTotal: 'Phí', refundTotal: 'Hoàn tiền', adjustments: 'Điều chỉnh' },
   paid: 'Đã chuyển cho Bên B, trừ khoản bị trả lại',
   closing: 'Số dư cuối kỳ',
-  inTransit: 'trong đó đang chuyển',
+  closingParts: {
+    inTransit: 'trong đó các lệnh đang chuyển',
+    notTransferred: 'trong đó các kỳ quyết toán chưa chuyển',
+    held: 'trong đó tạm giữ, chuyển sang các kỳ sau',
+  },
   vatTitle: 'Phí và thuế GTGT',
   feesOfPayments: 'Phí của các kỳ quyết toán trong tháng',
   restatedFees: 'Phí thay đổi do đính chính và tính lại phí',
   allFees: 'Tổng phí, đã gồm thuế GTGT',
   beforeVat: 'trong đó phí chưa thuế',
   vat: 'trong đó thuế GTGT',
+  vatScope:
+    'Thuế GTGT chỉ được tách từ những khoản phí mà biểu phí có ghi thuế. Phí đòi bồi hoàn nằm trong phần điều chỉnh, không nằm trong tổng phí.',
   owed: (day, amount) => `Đến hết ngày ${day}, Bên A còn phải trả Bên B ${amount}.`,
   owing: (day, amount) =>
     `Đến hết ngày ${day}, Bên B còn phải trả Bên A ${amount}, sẽ trừ vào các kỳ quyết toán sau.`,
   settled: (day) => `Đến hết ngày ${day}, hai bên không còn công nợ.`,
   inWords: (words) => `Bằng chữ: ${words}.`,
   openDiscrepancies: (count, amount) =>
-    `Còn ${count} sai lệch với số liệu ngân hàng chưa xử lý, liên quan ${amount}.`,
+    `Còn ${count} sai lệch so với ngân hàng chưa được xử lý, với số tiền liên quan là ${amount}.`,
+  notAllChecked:
+    'Biên bản này không khẳng định mọi giao dịch đã được đối soát với ngân hàng. Tệp ngân hàng đến sau thời điểm lập có thể cho thấy thêm sai lệch.',
   earlierPayouts: (day) =>
     `Biên bản gồm cả các kỳ quyết toán từ ngày ${day}, được chốt sau khi tháng đó đã khóa sổ.`,
   issued: (time) =>
-    `Lập lúc ${time}, giờ Việt Nam. Số liệu này không thay đổi: mọi phát sinh biết sau được ghi vào tháng sau.`,
+    `Lập lúc ${time}, giờ Việt Nam. Số liệu này không thay đổi. Sai sót phát hiện về sau được ghi vào tháng đang mở.`,
   standing: {
     confirmation: (who, time) => `${who} đã xác nhận trên ứng dụng lúc ${time}.`,
     dispute: (who, time) => `${who} đã khiếu nại trên ứng dụng lúc ${time}.`,
@@ -140,9 +165,10 @@ const VI: DocumentTexts = {
   appendix: (number, name) => `Phụ lục ${number}. ${name}`,
   appendices: {
     branches: 'Chi nhánh',
+    days: 'Quyết toán theo ngày',
     adjustments: 'Điều chỉnh',
-    transfers: 'Chuyển khoản',
-    inTransit: 'Khoản đang chuyển',
+    transfers: 'Lệnh chuyển khoản',
+    inTransit: 'Lệnh đang chuyển',
     discrepancies: 'Sai lệch chưa xử lý',
     remarks: 'Ý kiến của hai bên',
   },
@@ -152,6 +178,8 @@ const VI: DocumentTexts = {
   shareOfHeadOffice: 'Thuộc khoản của trụ sở',
   headings: {
     branch: 'Chi nhánh',
+    mid: 'Mã MID',
+    earned: 'Phải trả trong ngày',
     feeVat: 'Thuế GTGT trong phí',
     paid: 'Đã chuyển',
     payoutDay: 'Kỳ quyết toán',
@@ -176,7 +204,7 @@ const VI: DocumentTexts = {
     offset: 'Bù trừ với các chi nhánh khác, không chuyển khoản.',
   },
   restatedVat: (amount) =>
-    `Thuế GTGT ở đây tính trên phí của các kỳ quyết toán. Đính chính và tính lại phí làm thay đổi ${amount}, đã tính ở trang đầu.`,
+    `Thuế GTGT ở đây tính trên phí của các kỳ quyết toán. Trang đầu còn cộng thêm ${amount} thuế do đính chính và tính lại phí.`,
   inWorkbook: (count) => `Chi tiết ${count} dòng nằm trong tệp XLSX của biên bản này.`,
   learnedLate: 'Ghi nhận sau khi tháng đó đã khóa sổ.',
   sentOther: (amount) => `Ngân hàng đã chuyển ${amount}. Phần chênh lệch nằm trong một khoản điều chỉnh.`,

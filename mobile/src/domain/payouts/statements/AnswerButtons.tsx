@@ -1,7 +1,7 @@
 import { MAX_REMARK_LENGTH, SIGNING_ROLES } from '@merchant-payments/core';
 import type { StatementDetail } from '@merchant-payments/core/api';
 import { type ReactElement, useState } from 'react';
-import { Button, ButtonRow, ConfirmSheet, TextField } from '@/components';
+import { Button, ButtonRow, ConfirmSheet, Text, TextField } from '@/components';
 import { statementTexts } from '@/constants/texts/statements';
 import { useAction } from '@/lib/api/hooks';
 import { useOnline } from '@/lib/connection';
@@ -16,7 +16,7 @@ export function useMayAnswer(): boolean {
   return SIGNING_ROLES.includes(useUser().role);
 }
 
-/** The note lives here and not in its sheet, so that closing the sheet loses nothing. */
+/** The notes live here and not in their sheets, so that closing a sheet loses nothing. */
 export function AnswerButtons({ statement }: { statement: StatementDetail }): ReactElement {
   const t = useTexts(statementTexts);
   const format = useFormat();
@@ -24,6 +24,7 @@ export function AnswerButtons({ statement }: { statement: StatementDetail }): Re
   // The record as it was when the sheet covered it. If a colleague adds to it meanwhile, the server refuses.
   const [asked, setAsked] = useState<{ sheet: 'confirm' | 'dispute'; remarksSeen: number }>();
   const [note, setNote] = useState('');
+  const [remark, setRemark] = useState('');
   const [tried, setTried] = useState(false);
   const confirm = useAction('POST /statements/:id/confirm', ['GET /statements/:id']);
   const dispute = useAction('POST /statements/:id/dispute', ['GET /statements/:id']);
@@ -47,6 +48,11 @@ export function AnswerButtons({ statement }: { statement: StatementDetail }): Re
       },
       () => undefined,
     );
+  const sendConfirmation = (): void =>
+    whenDone(
+      confirm.mutateAsync({ params, body: { note: remark.trim() || undefined, remarksSeen } }),
+      t.confirmed,
+    );
   const sendDispute = (): void => {
     setTried(true);
     if (!isBlank) whenDone(dispute.mutateAsync({ params, body: { note, remarksSeen } }), t.disputed);
@@ -64,10 +70,19 @@ export function AnswerButtons({ statement }: { statement: StatementDetail }): Re
         confirmLabel={t.confirmIt}
         busy={confirm.isPending}
         error={confirm.error ? format.error(confirm.error) : undefined}
-        onConfirm={() => whenDone(confirm.mutateAsync({ params, body: { remarksSeen } }), t.confirmed)}
+        onConfirm={sendConfirmation}
         onClose={close}
       >
-        {t.confirmText(format.money(statement.closingBalance))}
+        <Text>{t.confirmText(format.money(statement.closingBalance))}</Text>
+        <TextField
+          multiline
+          height={NOTE_HEIGHT}
+          label={t.remark}
+          hint={t.remarkHint}
+          maxLength={MAX_REMARK_LENGTH}
+          value={remark}
+          onChangeText={setRemark}
+        />
       </ConfirmSheet>
       <ConfirmSheet
         open={asked?.sheet === 'dispute'}

@@ -1,4 +1,4 @@
-import type { Balances } from '@merchant-payments/core';
+import { type Balances, partsOfClosing } from '@merchant-payments/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Note } from '@/components';
@@ -12,7 +12,7 @@ import { SumLine } from '../SumLine';
 import { signedTerms } from '../terms';
 
 interface Props {
-  figures: Balances & { feeVat: number; inTransit?: number };
+  figures: Balances & { feeVat: number; inTransit?: number; held?: number };
   /** The transfers behind what was paid. */
   transfers?: Address;
 }
@@ -23,7 +23,7 @@ export function BalanceLines({ figures, transfers }: Props): ReactElement {
   const terms = useTexts(termTexts);
   const format = useFormat();
   const { gross, fees, refunds, adjustments } = signedTerms(figures);
-  const { openingBalance, feeVat, paid, closingBalance, inTransit } = figures;
+  const { openingBalance, feeVat, paid, closingBalance, inTransit = 0, held = 0 } = figures;
   return (
     <>
       <SumLine label={t.opening} amount={openingBalance} />
@@ -37,8 +37,10 @@ export function BalanceLines({ figures, transfers }: Props): ReactElement {
       {adjustments !== 0 && <SumLine label={terms.adjustments} amount={adjustments} signed />}
       <SumLine label={t.paid} amount={0 - paid} to={transfers} />
       <SumLine label={t.closing} amount={closingBalance} result="total" />
+      {partsOfClosing({ closingBalance, inTransit, held }).map(({ part, amount }) => (
+        <SumLine key={part} label={t.closingParts[part]} amount={amount} />
+      ))}
       <View style={styles.hint}>
-        {!!inTransit && <Note>{t.inTransit(format.money(inTransit))}</Note>}
         <Note>{t.balanceHint}</Note>
       </View>
     </>
@@ -46,5 +48,5 @@ export function BalanceLines({ figures, transfers }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hint: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.md },
+  hint: { paddingHorizontal: space.lg, paddingVertical: space.md },
 });

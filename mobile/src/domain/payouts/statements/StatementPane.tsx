@@ -1,17 +1,19 @@
-import { feesToInvoice } from '@merchant-payments/core';
+import { feesToInvoice, statesVat } from '@merchant-payments/core';
 import type { StatementDetail } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, Card, DetailPane, Loaded, Note, Notice, Text, useShownData } from '@/components';
 import { statementTexts } from '@/constants/texts/statements';
 import { useAddress } from '@/lib/address';
 import { useCall } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
+import { space } from '@/themes';
 import { SumLine } from '../SumLine';
 import { STATEMENTS } from './address';
 import { AnswerButtons, useMayAnswer } from './AnswerButtons';
 import { BalanceLines } from './BalanceLines';
+import { CheckItCard } from './CheckItCard';
 import { StatementBadge } from './StatementBadge';
 import { StatementFiles } from './StatementFiles';
 
@@ -33,15 +35,18 @@ function PartNotice({ statement: { parts } }: Props): ReactElement {
 function VatCard({ statement }: Props): ReactElement | null {
   const t = useTexts(statementTexts);
   const format = useFormat();
-  const { feeVat, restatedFees, restatedVat } = statement;
-  if (feeVat === 0 && restatedVat === 0) return null;
+  if (!statesVat(statement)) return null;
   const { fees, beforeVat, vat } = feesToInvoice(statement);
-  const note = restatedFees === 0 ? undefined : t.restated(format.money(restatedFees));
+  const restated = (amount: number): string | undefined =>
+    amount === 0 ? undefined : t.restated(format.money(amount));
   return (
     <Card flush testID="statement-vat" title={t.vatTitle}>
       <SumLine label={t.beforeVat} amount={beforeVat} />
-      <SumLine label={t.vat} amount={vat} />
-      <SumLine label={t.allFees} note={note} amount={fees} result="total" />
+      <SumLine label={t.vat} note={restated(statement.restatedVat)} amount={vat} />
+      <SumLine label={t.allFees} note={restated(statement.restatedFees)} amount={fees} result="total" />
+      <View style={styles.hint}>
+        <Note>{t.vatScope}</Note>
+      </View>
     </Card>
   );
 }
@@ -91,12 +96,13 @@ function Contents({ statement, scope }: Props & { scope: string | undefined }): 
       <Card flush testID="statement" title={t.number(reference)} action={<StatementBadge status={status} />}>
         <BalanceLines figures={statement} />
       </Card>
-      {discrepancyCount > 0 && (
-        <Notice tone="warning" text={t.discrepancies(discrepancyCount, format.money(discrepancyAmount))} />
-      )}
+      <CheckItCard statement={statement} scope={scope} />
       <StatementFiles statement={statement} scope={scope} />
       <VatCard statement={statement} />
       {parts.length > 1 && <BranchesCard statement={statement} />}
+      {discrepancyCount > 0 && (
+        <Note>{t.discrepancies(discrepancyCount, format.money(discrepancyAmount))}</Note>
+      )}
       <Note>{t.issued(format.dateTime(issuedAt))}</Note>
     </>
   );
@@ -119,3 +125,5 @@ export function StatementPane({ id, scope }: { id: string; scope: string | undef
     </DetailPane>
   );
 }
+
+const styles = StyleSheet.create({ hint: { paddingHorizontal: space.lg, paddingVertical: space.md } });
