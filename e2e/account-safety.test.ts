@@ -17,6 +17,7 @@ import {
   useBrowser,
   useSandbox,
   visit,
+  visitFromAvatar,
 } from './support/browser';
 import { loseReply } from './support/line';
 
@@ -92,7 +93,7 @@ test('a new name and email sign the old holder out, and leave their refund and i
 
   await till.goto('/');
   await signIn(till, accountant);
-  await visit(till, 'Activity log');
+  await visitFromAvatar(till, 'Activity log');
   await text(till, 'Requested a refund').click();
   for (const words of ['Thu ngân', cashier.email]) await see(till.getByRole('dialog'), words);
   await screenshot(till, 'activity-of-accountant');

@@ -9,6 +9,7 @@ import {
   see,
   useBrowser,
   useSandbox,
+  visit,
 } from './support/browser';
 
 const sandbox = useSandbox();
@@ -25,6 +26,7 @@ test('check 1: a new unit has no transactions, and every tile shows 0', async ()
   for (const name of ['gross', 'fees', 'refunds', 'net']) await shows(page, name, '0 ₫');
   for (const name of ['success', 'failed', 'cancelled']) await shows(page, name, '0');
   await shows(page, 'rate', '–');
+  await see(page.getByTestId('attention'), 'Nothing right now');
   await see(page, 'No day has been checked in full yet');
   await expectAccessible(page);
 });
@@ -124,6 +126,14 @@ test('a figure opens the rows that add up to it', async () => {
   }
 });
 
+test('Needs attention does not say "nothing" while a part of it is unknown', async () => {
+  const page = await open('/fees', { as: (await createMerchant(sandbox)).admin });
+  await page.route('**/api/chargebacks/summary*', (route) => route.abort());
+  await visit(page, 'Dashboard');
+  await see(page.getByTestId('attention'), 'This list could not be loaded in full');
+  expect(await page.getByText('Nothing right now').count()).toBe(0);
+});
+
 test('the next payout, a discrepancy and a held payout each lead to their screen', async () => {
   const merchant = await createMerchant(sandbox);
   const failed = await merchant.pay({ status: 'failed', amount: 80_000 });
@@ -144,4 +154,5 @@ test('the next payout, a discrepancy and a held payout each lead to their screen
     await expect.poll(() => address(page).path).toMatch(path);
     await page.goBack();
   }
+  await expect.poll(() => page.getByTestId('attention').getByRole('link').count()).toBe(2);
 });

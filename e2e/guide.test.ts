@@ -5,9 +5,10 @@ const sandbox = useSandbox();
 const { open } = useBrowser(sandbox);
 
 // Whatever the content security policy refuses is a console error, which fails any test.
-test('Profile opens the guide, which fits a phone and has all of its pictures and headings', async () => {
+test('the avatar leads to the guide, which fits a phone and has all of its pictures and headings', async () => {
   const merchant = await createMerchant(sandbox);
-  const page = await open('/profile', { as: merchant.admin, size: 'phone', language: 'vi' });
+  const page = await open('/dashboard', { as: merchant.admin, size: 'phone', language: 'vi' });
+  await page.getByRole('button', { name: /^Tài khoản và mục khác/ }).click();
   const [guide] = await Promise.all([
     page.context().waitForEvent('page'),
     page.getByRole('button', { name: 'Hướng dẫn sử dụng' }).click(),
@@ -28,4 +29,13 @@ test('Profile opens the guide, which fits a phone and has all of its pictures an
   expect(overflow).toBeLessThanOrEqual(0);
   await expectAccessible(guide);
   await screenshot(guide, 'guide');
+});
+
+test('someone who cannot sign in can read the guide too', async () => {
+  const page = await open('/');
+  const [guide] = await Promise.all([
+    page.context().waitForEvent('page'),
+    page.getByRole('button', { name: 'User guide' }).click(),
+  ]);
+  await guide.getByRole('heading', { name: 'Đăng nhập', exact: true }).waitFor();
 });

@@ -152,8 +152,24 @@ test('a rail too short for its items ends in More, which has the rest', async ()
   const page = await open('/dashboard', { as: (await createMerchant(sandbox)).admin });
   await resize(page, rotated(SIZES.smallTablet));
   await page.getByRole('navigation').getByRole('button', { name: 'More', exact: true }).click();
-  await page.getByRole('dialog').getByRole('link', { name: 'Activity log' }).click();
-  await page.getByRole('heading', { name: 'Activity log', level: 1 }).waitFor();
+  await page.getByRole('dialog').getByRole('link', { name: 'Users' }).click();
+  await page.getByRole('heading', { name: 'Users', level: 1 }).waitFor();
+});
+
+test('the log, the settings and the profile are behind the avatar, until one is put among the first five', async () => {
+  const { admin } = await createMerchant(sandbox);
+  const page = await open('/dashboard', { as: admin });
+  const occasional = { name: /Activity log|Menu settings|Profile/ };
+  const inSidebar = page.getByRole('navigation').getByRole('link', occasional);
+  await see(page.getByRole('navigation'), 'Users');
+  expect(await inSidebar.count()).toBe(0);
+  await page.getByRole('button', { name: 'Account and more' }).click();
+  await expect.poll(() => page.getByRole('dialog').getByRole('link', occasional).count()).toBe(3);
+  await page.keyboard.press('Escape');
+
+  await admin.call('PATCH', '/menu-prefs', { key: 'activity', after: 'dashboard' });
+  await see(inSidebar, 'Activity log');
+  expect(await inSidebar.count()).toBe(1);
 });
 
 test('a chain’s accountant compares all its branches, and finds one without typing accents', async () => {

@@ -14,6 +14,7 @@ import {
   useBrowser,
   useSandbox,
   visit,
+  visitFromAvatar,
 } from './support/browser';
 import { choosePeriod } from './support/filters';
 
@@ -89,7 +90,7 @@ test('the next user never gets the last one’s search or branch, by a reload or
   const scope = merchant.branches[1].id;
   const page = await open(`/transactions?q=4111&scope=${scope}`, { as: merchant.admin });
   await visit(page, 'Payouts');
-  await visit(page, 'Profile');
+  await visitFromAvatar(page, 'Profile');
   await page.getByRole('main').getByRole('button', { name: 'Sign out', exact: true }).click();
   await signIn(page, accountant);
   await page.getByRole('navigation').waitFor();

@@ -11,7 +11,7 @@ import {
   see,
   text,
   useBrowser,
-  visit,
+  visitFromAvatar,
 } from './support/browser';
 import { fillRefund, refundButton } from './support/refund-form';
 
@@ -187,6 +187,6 @@ test('an admin sets and removes a limit, and a slip never removes it', async () 
   await save('');
   await see(detailPane(page), 'No limit');
   expect((await lan.get('/me')).refundLimit).toBeNull();
-  await visit(page, 'Activity');
+  await visitFromAvatar(page, 'Activity log');
   await see(page, 'No limit (was: Limit of 2,000,000 ₫ a day)');
 });

@@ -11,6 +11,7 @@ import {
   text,
   useBrowser,
   useSandbox,
+  visitFromAvatar,
 } from './support/browser';
 
 const NEW_PASSWORD = 'lotus-kettle-93-harbour';
@@ -115,7 +116,7 @@ test('an invitation arrives by SMTP, and its link sets a password once, even whe
   expect(page.url()).not.toContain('token');
   expect(await page.getByLabel('Email').inputValue()).toBe(invited.email);
   await signIn(page, invited, NEW_PASSWORD);
-  await page.getByRole('navigation').getByRole('link', { name: 'Profile' }).click();
+  await visitFromAvatar(page, 'Profile');
   await see(page, invited.email);
 
   await page.goto(link);

@@ -124,6 +124,11 @@ export function visit(page: Page, name: string) {
   return page.getByRole('navigation').getByRole('link', { name }).click();
 }
 
+export async function visitFromAvatar(page: Page, name: string) {
+  await page.getByRole('button', { name: /^Account and more/ }).click();
+  await page.getByRole('dialog').getByRole('link', { name }).click();
+}
+
 export function detailPane(page: Page): Locator {
   return page.getByTestId('detail-pane').filter({ visible: true });
 }

@@ -30,8 +30,8 @@ interface ButtonProps extends Pick<ComponentProps<typeof Touchable>, 'to' | 'onP
   /** Under the icon, where the name may be too long. */
   shortName?: string;
   icons: { filled: IconName; outline: IconName };
-  current: boolean;
-  count: number | undefined;
+  current?: boolean;
+  count?: number;
 }
 
 export function MenuButton({

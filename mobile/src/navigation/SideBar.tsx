@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { Fragment, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Logo } from '@/components';
@@ -7,7 +7,7 @@ import { useLayout } from '@/lib/layout';
 import { useTexts } from '@/lib/texts';
 import { colors, size, space } from '@/themes';
 import { AccountButton } from './AccountButton';
-import { BAR_ENDS, useMenuPlaces, useWaiting } from './menu-places';
+import { BAR_PARTS, MAIN_ITEMS, useMenuPlaces, useWaiting } from './menu-places';
 import { type BarProps, MenuButton, MenuLink } from './MenuLink';
 import { SidePanel } from './SidePanel';
 
@@ -18,8 +18,8 @@ export function SideBar({ state }: BarProps): ReactElement {
   const t = useTexts(navigationTexts);
   const { sidebar } = useLayout();
   const { top, bottom, left } = useSafeAreaInsets();
-  const { inBar, inPanel, overflows } = useMenuPlaces();
-  const waiting = useWaiting(inPanel);
+  const { inBar, inPanel, overflow } = useMenuPlaces();
+  const waiting = useWaiting(overflow);
   const [showingMore, setShowingMore] = useState(false);
   const shape = sidebar ? 'line' : 'rail';
   const width = (sidebar ? size.sidebar : size.rail) + left;
@@ -33,15 +33,18 @@ export function SideBar({ state }: BarProps): ReactElement {
         <Logo withName={sidebar} size={sidebar ? 28 : 36} />
       </View>
       <View style={[styles.items, sidebar && styles.lines]}>
-        {inBar.map((key) => (
-          <MenuLink key={key} state={state} item={key} shape={shape} />
+        {inBar.map((key, index) => (
+          <Fragment key={key}>
+            {index === MAIN_ITEMS && <View style={styles.divider} />}
+            <MenuLink state={state} item={key} shape={shape} />
+          </Fragment>
         ))}
-        {overflows && (
+        {overflow.length > 0 && (
           <MenuButton
             shape={shape}
             name={t.more}
             icons={MORE_ICONS}
-            current={inPanel.some((key) => key === state.routes[state.index]?.name)}
+            current={overflow.some((key) => key === state.routes[state.index]?.name)}
             count={waiting}
             onPress={() => setShowingMore(true)}
           />
@@ -57,12 +60,18 @@ export function SideBar({ state }: BarProps): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { borderRightWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
-  logo: { height: BAR_ENDS.logo, alignItems: 'center', justifyContent: 'center' },
+  logo: { height: BAR_PARTS.logo, alignItems: 'center', justifyContent: 'center' },
   namedLogo: { alignItems: 'flex-start', paddingLeft: space.lg + space.xxs },
   items: { flex: 1 },
+  divider: {
+    height: 1,
+    marginVertical: (BAR_PARTS.divider - 1) / 2,
+    marginHorizontal: space.md,
+    backgroundColor: colors.line,
+  },
   lines: { gap: space.xxs, paddingHorizontal: space.md },
   account: {
-    minHeight: BAR_ENDS.account,
+    minHeight: BAR_PARTS.account,
     justifyContent: 'center',
     borderTopWidth: 1,
     borderColor: colors.line,

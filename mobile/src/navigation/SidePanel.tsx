@@ -7,11 +7,12 @@ import { commonTexts } from '@/constants/texts/common';
 import { navigationTexts } from '@/constants/texts/navigation';
 import { termTexts } from '@/constants/texts/terms';
 import { SignOutButton } from '@/domain/accounts/SignOutButton';
+import { openGuide } from '@/lib/guide';
 import { useLayout } from '@/lib/layout';
 import { useUser } from '@/lib/session';
 import { useTexts } from '@/lib/texts';
 import { colors, shadows, space } from '@/themes';
-import { type BarProps, MenuLink } from './MenuLink';
+import { type BarProps, MenuButton, MenuLink } from './MenuLink';
 
 interface Props extends BarProps {
   items: MenuKey[];
@@ -19,6 +20,7 @@ interface Props extends BarProps {
 }
 
 const WIDTH = 310;
+const GUIDE_ICONS = { filled: 'book-outline', outline: 'book-outline' } as const;
 
 export function SidePanel({ state, items, onClose }: Props): ReactElement {
   const t = useTexts(navigationTexts);
@@ -50,6 +52,7 @@ export function SidePanel({ state, items, onClose }: Props): ReactElement {
               {items.map((key) => (
                 <MenuLink key={key} state={state} item={key} shape="line" onPress={onClose} />
               ))}
+              <MenuButton shape="line" name={common.guide} icons={GUIDE_ICONS} onPress={openGuide} />
             </View>
             <LanguagePicker />
             <SignOutButton />

@@ -11,29 +11,32 @@ interface Places {
   inBar: MenuKey[];
   /** In the side panel, which the avatar opens. */
   inPanel: MenuKey[];
-  /** The rail or sidebar is too short for its items, and ends in "More". */
-  overflows: boolean;
+  /** What a rail or sidebar is too short for, so that it ends in "More". These are in the panel too. */
+  overflow: MenuKey[];
 }
 
-const TAB_COUNT = 5;
+/** The first items are a phone's tabs, and stand over a line in the rail and the sidebar. */
+export const MAIN_ITEMS = 5;
 
-/** The heights of what stands over and under the items of the rail or sidebar. */
-export const BAR_ENDS = { logo: 76, account: 62 };
+/** Not daily work, so they wait in the side panel unless the user has made them main items. */
+const OCCASIONAL: MenuKey[] = ['activity', 'menu', 'profile'];
+
+/** The heights of what the rail or sidebar has besides its items. */
+export const BAR_PARTS = { logo: 76, divider: 13, account: 62 };
 
 /** Where each item of the user's menu goes. No bar scrolls: what has no room in it is in the side panel. */
 export function useMenuPlaces(): Places {
   const { phone, sidebar, control } = useLayout();
   const { top, bottom } = useSafeAreaInsets();
-  const height = useWindowDimensions().height - top - bottom - BAR_ENDS.logo - BAR_ENDS.account;
+  const { logo, divider, account } = BAR_PARTS;
+  const height = useWindowDimensions().height - top - bottom - logo - divider - account;
   const menu = useMenu().map(({ key }) => key);
-  if (phone) return { inBar: menu.slice(0, TAB_COUNT), inPanel: menu.slice(TAB_COUNT), overflows: false };
+  if (phone) return { inBar: menu.slice(0, MAIN_ITEMS), inPanel: menu.slice(MAIN_ITEMS), overflow: [] };
 
   const places = Math.floor(height / (sidebar ? control + space.xxs : size.railItem));
-  // The avatar leads to the profile anyway, so that is the first to give way.
-  const wanted = menu.length > places ? menu.filter((key) => key !== 'profile') : menu;
-  const overflows = wanted.length > places;
-  const inBar = overflows ? wanted.slice(0, Math.max(places - 1, 0)) : wanted;
-  return { inBar, inPanel: menu.filter((key) => key === 'profile' || !inBar.includes(key)), overflows };
+  const wanted = menu.filter((key, index) => index < MAIN_ITEMS || !OCCASIONAL.includes(key));
+  const inBar = wanted.length > places ? wanted.slice(0, Math.max(places - 1, 0)) : wanted;
+  return { inBar, inPanel: menu.filter((key) => !inBar.includes(key)), overflow: wanted.slice(inBar.length) };
 }
 
 /** The badges of these items, added up. */

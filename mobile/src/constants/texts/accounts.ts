@@ -3,7 +3,7 @@ import { defineTexts } from '@/lib/texts';
 export const accountTexts = defineTexts({
   en: {
     signIn: 'Sign in',
-    signInHint: 'Use the account that your payment provider gave you.',
+    signInHint: 'No account yet? Ask your admin to invite you.',
     email: 'Email',
     emailNeeded: 'Enter your email address.',
     password: 'Password',
@@ -60,7 +60,7 @@ export const accountTexts = defineTexts({
   },
   vi: {
     signIn: 'Đăng nhập',
-    signInHint: 'Dùng tài khoản mà nhà cung cấp đã tạo cho bạn.',
+    signInHint: 'Chưa có tài khoản? Hãy nhờ quản trị trụ sở mời bạn.',
     email: 'Email',
     emailNeeded: 'Nhập địa chỉ email của bạn.',
     password: 'Mật khẩu',
@@ -79,7 +79,7 @@ export const accountTexts = defineTexts({
     codeNeeded: 'Hãy nhập mã.',
     recoveryCode: 'Mã khôi phục',
     recoveryHint:
-      'Nhập một trong các mã bạn đã lưu. Nếu không còn mã nào, hãy nhờ quản trị viên đặt lại xác thực hai bước.',
+      'Nhập một trong các mã bạn đã lưu. Nếu không còn mã nào, hãy nhờ quản trị trụ sở đặt lại xác thực hai bước.',
     useRecoveryCode: 'Dùng mã khôi phục',
     useAppCode: 'Dùng ứng dụng xác thực',
 

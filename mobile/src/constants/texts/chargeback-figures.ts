@@ -6,7 +6,7 @@ export const chargebackFigureTexts = defineTexts({
   en: {
     toAnswer: (count: number) => `${counted(count, 'chargeback', 'chargebacks')} to answer`,
     toAnswerHint: (amount: string, day: string, count: number) =>
-      `${amount} · ${count > 1 ? 'the first by' : 'by'} ${day}`,
+      `${amount} · ${count > 1 ? 'answer the first by' : 'answer by'} ${day}`,
     inPeriod: (count: number) => `${counted(count, 'chargeback', 'chargebacks')} in this period`,
     apart: 'Taken from payouts, and not counted in the figures above.',
     parts: (amount: string, fees: string, won: string) =>

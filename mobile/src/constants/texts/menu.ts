@@ -3,7 +3,7 @@ import { defineTexts } from '@/lib/texts';
 export const menuTexts = defineTexts({
   en: {
     subtitle: (pinned: number, most: number) => `${pinned} of ${most} pinned to the dashboard`,
-    hint: 'Drag or use the arrows to reorder, and the star to pin. The first five are a phone’s tabs.',
+    hint: 'Drag an item, or use its arrows, to move it. The first five are always in sight, on a phone too. The star pins an item to the dashboard.',
     offline: 'The menu can be changed when the connection is back.',
     pin: (name: string) => `Pin ${name}`,
     moveUp: (name: string) => `Move ${name} up`,
@@ -12,7 +12,7 @@ export const menuTexts = defineTexts({
   },
   vi: {
     subtitle: (pinned, most) => `Đã ghim ${pinned}/${most} mục vào Tổng quan`,
-    hint: 'Kéo hoặc dùng mũi tên để sắp xếp, bấm ngôi sao để ghim. Năm mục đầu nằm ở thanh dưới của điện thoại.',
+    hint: 'Kéo hoặc dùng mũi tên để sắp xếp. Năm mục đầu luôn hiện sẵn, kể cả trên điện thoại. Nhấn ngôi sao để ghim một mục vào Tổng quan.',
     offline: 'Bạn có thể thay đổi menu khi có mạng trở lại.',
     pin: (name) => `Ghim ${name}`,
     moveUp: (name) => `Chuyển ${name} lên`,

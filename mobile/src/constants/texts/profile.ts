@@ -4,18 +4,15 @@ export const profileTexts = defineTexts({
   en: {
     subtitle: 'Your account, and how it is protected',
     unit: 'Unit',
-    guide: 'User guide',
-    guideHint: 'In Vietnamese, with pictures',
-
     security: 'Security',
     changePassword: 'Change password',
-    changePasswordHint: 'Signs out your other devices',
+    changePasswordHint: 'Your other devices are then signed out',
     currentPassword: 'Current password',
     passwordChanged: 'Password changed. Your other devices are signed out.',
 
-    twoStepHint: 'A code from your phone',
+    twoStepHint: 'Signing in also takes a code from your phone',
     twoStepIntro:
-      'Signing in will take a code from an authenticator app as well as your password. Enter your password to begin.',
+      'Signing in will take a code as well as your password. The code comes from an authenticator app on your phone, such as Google Authenticator or Microsoft Authenticator. Enter your password to begin.',
     next: 'Continue',
     scan: 'Scan this with an authenticator app, then enter the code that it shows.',
     qrCode: 'QR code for the authenticator app',
@@ -35,7 +32,7 @@ export const profileTexts = defineTexts({
     devices: 'Signed-in devices',
     unknownDevice: 'Unknown device',
     thisDevice: 'This device',
-    lastActive: (time: string) => `Active ${time}`,
+    lastActive: (time: string) => `Last used ${time}`,
     signOutDevice: (device: string) => `Sign out ${device}`,
     signOutDeviceIntro: 'Enter your password to end the session on that device.',
     deviceSignedOut: 'That device is signed out.',
@@ -48,18 +45,15 @@ export const profileTexts = defineTexts({
   vi: {
     subtitle: 'Thông tin và bảo mật tài khoản của bạn',
     unit: 'Đơn vị',
-    guide: 'Hướng dẫn sử dụng',
-    guideHint: 'Cách làm từng việc, có hình minh họa',
-
     security: 'Bảo mật',
     changePassword: 'Đổi mật khẩu',
-    changePasswordHint: 'Đăng xuất các thiết bị khác',
+    changePasswordHint: 'Các thiết bị khác sẽ bị đăng xuất',
     currentPassword: 'Mật khẩu hiện tại',
     passwordChanged: 'Đã đổi mật khẩu. Các thiết bị khác đã được đăng xuất.',
 
-    twoStepHint: 'Mã từ điện thoại',
+    twoStepHint: 'Nhập thêm mã từ điện thoại khi đăng nhập',
     twoStepIntro:
-      'Khi đăng nhập, ngoài mật khẩu bạn sẽ cần thêm mã từ ứng dụng xác thực. Nhập mật khẩu để bắt đầu.',
+      'Khi đăng nhập, ngoài mật khẩu bạn sẽ cần thêm mã từ một ứng dụng xác thực trên điện thoại, như Google Authenticator hoặc Microsoft Authenticator. Hãy nhập mật khẩu để bắt đầu.',
     next: 'Tiếp tục',
     scan: 'Quét mã này bằng ứng dụng xác thực, rồi nhập mã mà ứng dụng hiển thị.',
     qrCode: 'Mã QR cho ứng dụng xác thực',
@@ -77,9 +71,9 @@ export const profileTexts = defineTexts({
     turnedOff: 'Đã tắt xác thực hai bước.',
 
     devices: 'Thiết bị đang đăng nhập',
-    unknownDevice: 'Thiết bị không rõ',
+    unknownDevice: 'Không rõ thiết bị',
     thisDevice: 'Máy này',
-    lastActive: (time) => `Hoạt động ${time}`,
+    lastActive: (time) => `Dùng lần cuối ${time}`,
     signOutDevice: (device) => `Đăng xuất ${device}`,
     signOutDeviceIntro: 'Nhập mật khẩu để kết thúc phiên làm việc trên thiết bị đó.',
     deviceSignedOut: 'Đã đăng xuất thiết bị đó.',

@@ -3,9 +3,11 @@ import { type ReactElement, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { Button, CentredCard, Notice, PasswordField, Text } from '@/components';
 import { accountTexts } from '@/constants/texts/accounts';
+import { commonTexts } from '@/constants/texts/common';
 import { isRefusal, refusalOf } from '@/lib/api/errors';
 import { useOnline } from '@/lib/connection';
 import { useFormat } from '@/lib/format';
+import { openGuide } from '@/lib/guide';
 import { useTexts } from '@/lib/texts';
 import { setArrival, useArrival } from './arrival';
 import { CodeStep } from './CodeStep';
@@ -24,6 +26,7 @@ function lockMsAfter(error: unknown): number {
 
 export default function SignInScreen(): ReactElement {
   const t = useTexts(accountTexts);
+  const { guide } = useTexts(commonTexts);
   const { email = '' } = useArrival();
   const [password, setPassword] = useState('');
   const [checked, setChecked] = useState(false);
@@ -57,7 +60,11 @@ export default function SignInScreen(): ReactElement {
 
   if (needsCode) return <CodeStep {...submission} onSubmit={attempt} onBack={backToPassword} />;
   return (
-    <CentredCard title={t.signIn} subtitle={t.signInHint}>
+    <CentredCard
+      title={t.signIn}
+      subtitle={t.signInHint}
+      footer={<Button kind="plain" icon="book-outline" label={guide} onPress={openGuide} />}
+    >
       <EmailField
         value={email}
         error={checked && !looksLikeEmail(email) ? t.emailNeeded : undefined}

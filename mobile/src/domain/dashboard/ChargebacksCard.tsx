@@ -3,17 +3,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Money, Note, Text, Touchable } from '@/components';
 import { chargebackFigureTexts } from '@/constants/texts/chargeback-figures';
+import { useCall } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { space } from '@/themes';
-import { useChargebackSummary } from './use-chargebacks';
-import type { DashboardView } from './view';
+import { type DashboardView, POLL_MS } from './view';
 
 /** Apart from the revenue figures, which a chargeback does not change. Nothing in a period that had none. */
 export function ChargebacksCard({ view }: { view: DashboardView }): ReactElement | null {
   const t = useTexts(chargebackFigureTexts);
   const format = useFormat();
-  const summary = useChargebackSummary(view).data;
+  const summary = useCall('GET /chargebacks/summary', { query: view }, { pollMs: POLL_MS }).data;
   if (!summary?.count) return null;
   const { count, amount, fees, won } = summary;
   return (

@@ -1,24 +1,18 @@
-import { mayRefund } from '@merchant-payments/core';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Card, KeyValue, Text } from '@/components';
-import { commonTexts } from '@/constants/texts/common';
 import { profileTexts } from '@/constants/texts/profile';
-import { termTexts } from '@/constants/texts/terms';
 import { SignOutButton } from '@/domain/accounts/SignOutButton';
+import { Rights } from '@/domain/users/Rights';
 import { useCall } from '@/lib/api/hooks';
-import { useBranches } from '@/lib/branches';
 import { useUser } from '@/lib/session';
 import { useTexts } from '@/lib/texts';
 import { colors, space } from '@/themes';
 
-export function IdentityCard(): ReactElement {
+export function IdentityCard({ refundLimit }: { refundLimit: number | null | undefined }): ReactElement {
   const t = useTexts(profileTexts);
-  const common = useTexts(commonTexts);
-  const terms = useTexts(termTexts);
   const user = useUser();
   const unit = useCall('GET /unit').data;
-  const { scopeName } = useBranches();
   return (
     <Card>
       <View style={styles.head}>
@@ -33,10 +27,8 @@ export function IdentityCard(): ReactElement {
         </View>
       </View>
       <View>
-        <KeyValue label={terms.role}>{terms.roles[user.role]}</KeyValue>
         <KeyValue label={t.unit}>{unit?.name ?? '–'}</KeyValue>
-        <KeyValue label={terms.branch}>{scopeName(user.branchId)}</KeyValue>
-        <KeyValue label={terms.mayRefund}>{mayRefund(user) ? common.yes : common.no}</KeyValue>
+        <Rights user={user} refundLimit={refundLimit} />
       </View>
       <SignOutButton />
     </Card>

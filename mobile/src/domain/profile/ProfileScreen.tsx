@@ -10,7 +10,6 @@ import { useLayout } from '@/lib/layout';
 import { useTexts } from '@/lib/texts';
 import { space } from '@/themes';
 import { DevicesCard } from './DevicesCard';
-import { GuideCard } from './GuideCard';
 import { IdentityCard } from './IdentityCard';
 import { SecurityCard } from './SecurityCard';
 import { SignInsCard } from './SignInsCard';
@@ -26,8 +25,7 @@ export default function ProfileScreen(): ReactElement {
     <Screen title={screens.profile} subtitle={t.subtitle} query={account} narrow={!wide}>
       <View style={[styles.stack, wide && styles.sideBySide]}>
         <View style={column}>
-          <IdentityCard />
-          <GuideCard />
+          <IdentityCard refundLimit={account.data?.refundLimit} />
           <SecurityCard account={account} />
           <NotificationSettings />
           <Card title={common.language}>

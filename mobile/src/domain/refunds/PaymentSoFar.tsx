@@ -7,7 +7,7 @@ import { termTexts } from '@/constants/texts/terms';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { space } from '@/themes';
-import { useApprovalsOf } from './approvals/approval-looks';
+import { useApprovalsOf } from './approvals/queries';
 import { refundsSince, useDeeds } from './deeds';
 
 interface Props {

@@ -26,7 +26,7 @@ import { choiceIn, optionsOf, periodIn, searchIn } from '@/lib/filters';
 import { useSelection } from '@/lib/selection';
 import { useTexts } from '@/lib/texts';
 import { APPROVAL_LOOKS } from './approvals/approval-looks';
-import { addressOfApprovals, useApprovalsToDecide } from './approvals/news';
+import { addressOfApprovals, useApprovalsToDecide } from './approvals/queries';
 import { useRefundColumns, useRefundRow } from './refund-rows';
 import { RefundDetail } from './RefundDetail';
 import { RefundTabs } from './RefundTabs';

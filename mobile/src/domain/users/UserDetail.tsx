@@ -1,4 +1,3 @@
-import { mayRefund } from '@merchant-payments/core';
 import type { Account } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,12 +6,12 @@ import { commonTexts } from '@/constants/texts/common';
 import { termTexts } from '@/constants/texts/terms';
 import { userTexts } from '@/constants/texts/users';
 import { useAction } from '@/lib/api/hooks';
-import { useBranches } from '@/lib/branches';
 import { useFormat } from '@/lib/format';
 import { useStep } from '@/lib/selection';
 import { useTexts } from '@/lib/texts';
 import { toast } from '@/lib/toast';
 import { space } from '@/themes';
+import { Rights } from './Rights';
 import { UserActions } from './UserActions';
 import { UserForm } from './UserForm';
 import { stateOf, UserState } from './UserState';
@@ -47,7 +46,6 @@ export function UserDetail({ user, query }: Props & { query: Loadable }): ReactE
   const common = useTexts(commonTexts);
   const terms = useTexts(termTexts);
   const format = useFormat();
-  const { scopeName } = useBranches();
   const editing = useStep('edit');
   if (editing.selected) return <EditUser user={user} onDone={editing.close} />;
 
@@ -70,14 +68,7 @@ export function UserDetail({ user, query }: Props & { query: Loadable }): ReactE
             <UserState user={user} />
           </View>
         </View>
-        <KeyValue label={terms.role}>{terms.roles[user.role]}</KeyValue>
-        <KeyValue label={terms.branch}>{scopeName(user.branchId)}</KeyValue>
-        <KeyValue label={terms.mayRefund}>{mayRefund(user) ? common.yes : common.no}</KeyValue>
-        {mayRefund(user) && (
-          <KeyValue label={t.refundLimit}>
-            {user.refundLimit === null ? t.noLimit : format.money(user.refundLimit)}
-          </KeyValue>
-        )}
+        <Rights user={user} refundLimit={user.refundLimit} />
         <KeyValue label={terms.twoStep}>{user.twoStepEnabled ? common.on : common.off}</KeyValue>
       </Card>
       {!!note && <Notice text={note} />}

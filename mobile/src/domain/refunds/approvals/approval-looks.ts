@@ -2,7 +2,6 @@ import type { ApprovalStatus } from '@merchant-payments/core';
 import type { RefundApproval } from '@merchant-payments/core/api';
 import type { IconName } from '@/constants/icons';
 import { approvalTexts } from '@/constants/texts/approvals';
-import { useCall } from '@/lib/api/hooks';
 import { useTexts } from '@/lib/texts';
 import type { Tone } from '@/themes';
 
@@ -22,9 +21,4 @@ export function useStanding(): (approval: RefundApproval) => string {
       return t.decidedBy[status](decidedByName);
     return mayDecide ? t.waitingForYou : t.statuses[status];
   };
-}
-
-/** Newest first. */
-export function useApprovalsOf(transactionId: string, enabled = true): RefundApproval[] {
-  return useCall('GET /refund-approvals', { query: { transactionId } }, { enabled }).data?.items ?? [];
 }

@@ -1,12 +1,10 @@
-import { mayRefund, MINUTE_MS } from '@merchant-payments/core';
+import { mayRefund } from '@merchant-payments/core';
 import type { RefundApproval } from '@merchant-payments/core/api';
-import { focusManager, type UseQueryResult } from '@tanstack/react-query';
+import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { refundNewsTexts } from '@/constants/texts/refund-news';
-import type { Address } from '@/lib/address';
 import { call } from '@/lib/api/client';
 import { isRefusal } from '@/lib/api/errors';
-import { useCall } from '@/lib/api/hooks';
 import { formatNow } from '@/lib/format';
 import { useLiveEvent } from '@/lib/live/events';
 import { notify } from '@/lib/notifications/notify';
@@ -15,29 +13,9 @@ import { textsNow } from '@/lib/texts';
 import { toast } from '@/lib/toast';
 import { changeStoredList, userStorage } from '@/lib/user-storage';
 import { followApproved } from '../requests/store';
+import { addressOfApprovals, useWaitingApprovals } from './queries';
 
 const STORAGE_KEY = 'followed-approvals';
-const WAITING = { query: { status: 'waiting', limit: 200 } } as const;
-
-/** One request has its own page. With none, it is the list of all. */
-export function addressOfApprovals(approvals: Pick<RefundApproval, 'id'>[] = []): Address {
-  const [first, ...more] = approvals;
-  return {
-    screen: 'refunds',
-    params: { view: 'approvals', ...(more.length > 0 ? { status: 'waiting' } : { id: first?.id }) },
-  };
-}
-
-/** The requests that wait, for a user who may make or decide them. Polled, because nothing announces a lapse. */
-function useWaitingApprovals(): UseQueryResult<{ items: RefundApproval[] }> {
-  const enabled = mayRefund(useUser());
-  return useCall('GET /refund-approvals', WAITING, { enabled, background: true, pollMs: MINUTE_MS });
-}
-
-/** Newest first. */
-export function useApprovalsToDecide(): RefundApproval[] {
-  return useWaitingApprovals().data?.items.filter(({ mayDecide }) => mayDecide) ?? [];
-}
 
 /**
  * Changes the ids of the requests that this device has told of and still follows, and gives them as they were.

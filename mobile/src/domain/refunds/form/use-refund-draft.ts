@@ -1,7 +1,7 @@
 import type { RefundApproval, TransactionDetail } from '@merchant-payments/core/api';
 import { useState } from 'react';
 import { useFormat } from '@/lib/format';
-import { useApprovalsOf } from '../approvals/approval-looks';
+import { useApprovalsOf } from '../approvals/queries';
 import { type Draft, saveDraft, useDrafts } from '../requests/drafts';
 import type { RefundRequest } from '../requests/life';
 
