@@ -55,7 +55,10 @@ test('each recovery code works once, however it is typed', async () => {
   expect(new Set(recoveryCodes).size).toBe(10);
   expect((await withCode(recoveryCodes[0].toLowerCase().replaceAll('-', ' '))).status).toBe(200);
   expect((await withCode(recoveryCodes[0])).code).toBe('wrong_code');
-  expect((await withCode(recoveryCodes[1])).status).toBe(200);
+  for (const code of recoveryCodes.slice(1)) {
+    const misread = code.replaceAll('O', '0').replaceAll('I', '1').replaceAll('B', '8');
+    expect((await withCode(misread)).status).toBe(200);
+  }
 });
 
 test('wrong codes count toward the lockout, and the password alone does not clear them', async () => {

@@ -23,11 +23,16 @@ function tidy(code: string): string {
   return code.replace(/[\s-]/g, '').toUpperCase();
 }
 
+/** A recovery code has no 0, 1 or 8, so one that was copied from paper with them means the letters that they look like. */
+function recoveryHash(code: string): string {
+  return digest(tidy(code).replaceAll('0', 'O').replaceAll('1', 'I').replaceAll('8', 'B'));
+}
+
 function newRecoveryCodes(): { recoveryCodes: string[]; recoveryHashes: string[] } {
   const recoveryCodes = Array.from({ length: RECOVERY_CODE_COUNT }, () =>
     new Secret({ size: RECOVERY_CODE_BYTES }).base32.replace(/.{4}(?=.)/g, '$&-'),
   );
-  return { recoveryCodes, recoveryHashes: recoveryCodes.map(tidy).map(digest) };
+  return { recoveryCodes, recoveryHashes: recoveryCodes.map(recoveryHash) };
 }
 
 /** The 30-second step that the code belongs to, allowing one step of drift either way. */
@@ -54,8 +59,8 @@ export async function takeSecondStep(
   if (!authenticator?.enabled) return 'passed';
   const code = tidy(typedCode ?? '') || refuse('code_required');
   const update = trx.updateTable('authenticators').where('userId', '=', userId);
-  if (authenticator.recoveryHashes.includes(digest(code))) {
-    await update.set({ recoveryHashes: sql`array_remove(recovery_hashes, ${digest(code)})` }).execute();
+  if (authenticator.recoveryHashes.includes(recoveryHash(code))) {
+    await update.set({ recoveryHashes: sql`array_remove(recovery_hashes, ${recoveryHash(code)})` }).execute();
     return 'recovered';
   }
   const step = stepOf(context, authenticator.sealedSecret, code);
