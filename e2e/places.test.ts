@@ -129,7 +129,7 @@ test('an amount range that makes no sense filters nothing', async () => {
   const page = await open('/transactions?max=200000', { as: merchant.admin, size: 'phone' });
   await button(page, 'Filters').click();
   await page.getByRole('textbox', { name: 'From amount' }).pressSequentially('500000');
-  await see(page, 'From is above To');
+  await see(page, 'The first amount is above the second');
   await screenshot(page, 'amount-reversed');
   await isAt(page, { path: '/transactions' });
 });

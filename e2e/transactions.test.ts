@@ -137,8 +137,10 @@ describe('at the counter', () => {
     const failed = await merchant.pay({ orderId: 'DH-9', status: 'failed', failureCode: 'TIMEOUT' });
     const page = await open(`/transactions/${failed.id}`, { as: merchant.admin });
     await see(page, /Please pay again/);
-    await merchant.pay({ orderId: 'DH-9' });
-    await see(page, /another one did\. Please do not pay again/);
+    const second = await merchant.pay({ orderId: 'DH-9', status: 'pending' });
+    await see(page, /Please wait for it, unless you are splitting the bill/);
+    await sandbox.report({ ...second, status: 'success' });
+    await see(page, /Please pay again only if you are splitting the bill/);
     await see(page, 'This order was paid once.');
     const extra = await merchant.pay({ orderId: 'DH-9' });
     await see(page, 'This order was paid 2 times');
@@ -156,7 +158,7 @@ describe('at the counter', () => {
     const page = await open(`/transactions/${failed.id}`, { as: merchant.admin });
     await see(page, /Please top up, or pay another way/);
     await see(page, 'Other payments with this order ID');
-    expect(await page.getByText(/do not pay again|This order was paid/).count()).toBe(0);
+    expect(await page.getByText(/splitting the bill|This order was paid/).count()).toBe(0);
     await screenshot(page, 'same-order-id');
   });
 

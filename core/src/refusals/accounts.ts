@@ -38,8 +38,8 @@ export const accountsRefusals = {
   ),
   wrong_setup_code: refusal(
     422,
-    'The code is wrong. Enter the one that the app shows now.',
-    'Mã không đúng. Hãy nhập mã đang hiện trong ứng dụng.',
+    'The code is wrong. Enter the one that the authenticator app shows now.',
+    'Mã không đúng. Hãy nhập mã đang hiện trong ứng dụng xác thực.',
   ),
   wrong_password: wrongGuess(403, Infinity, 'The password is wrong.', 'Mật khẩu không đúng.'),
   password_needed: refusal(
@@ -84,7 +84,7 @@ export const accountsRefusals = {
   last_admin: refusal(
     409,
     'The unit must keep one active admin who has set a password.',
-    'Đơn vị phải còn ít nhất một quản trị viên đang hoạt động và đã đặt mật khẩu.',
+    'Đơn vị phải còn ít nhất một quản trị trụ sở đang hoạt động và đã đặt mật khẩu.',
   ),
   not_invitable: refusal(
     409,

@@ -33,6 +33,6 @@ export const refundsRefusals = {
   exceeds_refundable: refusal<{ refundable: number }>(
     422,
     ({ refundable }) => `The amount exceeds ${formatNumber(refundable, 'en')} refundable.`,
-    ({ refundable }) => `Số tiền vượt quá ${formatNumber(refundable, 'vi')} có thể hoàn.`,
+    ({ refundable }) => `Giao dịch này chỉ còn ${formatMoney(refundable, 'vi')} có thể hoàn.`,
   ),
 };

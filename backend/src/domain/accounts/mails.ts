@@ -44,7 +44,7 @@ export function noticeMail(event: keyof typeof NOTICES): Mail {
   return {
     subject: `${vi} / ${en}`,
     text: paragraphs(
-      `${vi} trên Merchant Payments. Nếu bạn không biết về thay đổi này, hãy báo ngay cho quản trị viên của đơn vị.`,
+      `${vi} trên Merchant Payments. Nếu bạn không biết về thay đổi này, hãy báo ngay cho quản trị trụ sở của đơn vị.`,
       `${en} in Merchant Payments. If you did not expect this, tell your unit’s admin at once.`,
     ),
     usefulForMs: DAY_MS,
@@ -55,7 +55,7 @@ export function newAddressMail(publicUrl: string): Mail {
   return {
     subject: 'Địa chỉ này giờ là email đăng nhập của bạn / This address is now your sign-in email',
     text: paragraphs(
-      'Quản trị viên của đơn vị đã đổi email đăng nhập Merchant Payments của bạn sang địa chỉ này. Mật khẩu không đổi. Nếu chưa biết mật khẩu, hãy chọn “Quên mật khẩu” ở trang đăng nhập.',
+      'Quản trị trụ sở của đơn vị đã đổi email đăng nhập Merchant Payments của bạn sang địa chỉ này. Mật khẩu không đổi. Nếu chưa biết mật khẩu, hãy chọn “Quên mật khẩu” ở trang đăng nhập.',
       'Your unit’s admin made this address your sign-in email for Merchant Payments. The password has not changed. If you do not know it, choose “Forgot password” on the sign-in page.',
       publicUrl,
     ),
@@ -66,9 +66,9 @@ export function newAddressMail(publicUrl: string): Mail {
 /** `byEmail` is undefined where the provider did it. */
 export function newAdminMail(email: string, byEmail: string | undefined): Mail {
   return {
-    subject: 'Đơn vị của bạn có quản trị viên mới / Your unit has a new admin',
+    subject: 'Đơn vị của bạn có quản trị trụ sở mới / Your unit has a new admin',
     text: paragraphs(
-      `${byEmail ?? 'Nhà cung cấp'} đã cấp quyền quản trị viên trên Merchant Payments cho ${email}. Quản trị viên có thể hoàn tiền và quản lý người dùng. Nếu bạn không biết về việc này, hãy vô hiệu hóa tài khoản đó ngay trong mục Người dùng.`,
+      `${byEmail ?? 'Nhà cung cấp'} đã cấp quyền quản trị trụ sở trên Merchant Payments cho ${email}. Quản trị trụ sở có thể hoàn tiền và quản lý người dùng. Nếu bạn không biết về việc này, hãy vô hiệu hóa tài khoản đó ngay trong mục Người dùng.`,
       `${byEmail ?? 'The payment provider'} made ${email} an admin in Merchant Payments. An admin can refund and manage users. If you did not expect this, deactivate that account in Users at once.`,
     ),
     usefulForMs: DAY_MS,

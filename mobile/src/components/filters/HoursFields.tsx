@@ -8,6 +8,7 @@ import { TextField } from '../inputs/TextField';
 import { Note } from '../text/Note';
 
 const ENDS = ['fromTime', 'toTime'] as const;
+const EXAMPLES = { fromTime: '06:00', toTime: '14:30' };
 
 export function hoursSummary({ fromTime, toTime }: Hours): string | undefined {
   return fromTime || toTime ? `${fromTime ?? '00:00'} – ${toTime ?? '24:00'}` : undefined;
@@ -29,6 +30,7 @@ export function HoursFields(): ReactElement {
             key={end}
             label={t[end]}
             icon="time-outline"
+            placeholder={t.timeExample(EXAMPLES[end])}
             inputMode="numeric"
             autoComplete="off"
             maxLength={5}

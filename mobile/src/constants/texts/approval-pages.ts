@@ -7,7 +7,7 @@ export const approvalPageTexts = defineTexts({
     request: 'Request for approval',
     waitingMeaning: (when: string) => `No money has moved. Without a decision, the request lapses (${when}).`,
     meanings: {
-      approved: 'The approval made a refund.',
+      approved: 'This request was approved, and became a refund.',
       declined: 'This request moved no money.',
       withdrawn: 'The person who asked took it back. It moved no money.',
       lapsed: 'Nobody decided in time. It moved no money.',
@@ -40,12 +40,13 @@ export const approvalPageTexts = defineTexts({
   vi: {
     subtitle: 'Khoản hoàn vượt hạn mức ngày',
     request: 'Yêu cầu duyệt',
-    waitingMeaning: (when) => `Tiền chưa được chuyển. Nếu không ai quyết định, yêu cầu sẽ hết hạn (${when}).`,
+    waitingMeaning: (when) =>
+      `Tiền chưa được chuyển. Nếu không ai quyết định, yêu cầu sẽ hết hạn lúc ${when}.`,
     meanings: {
       approved: 'Khoản hoàn đã được tạo sau khi duyệt.',
-      declined: 'Yêu cầu này không chuyển khoản tiền nào.',
-      withdrawn: 'Người yêu cầu đã rút lại. Yêu cầu này không chuyển khoản tiền nào.',
-      lapsed: 'Không ai quyết định kịp. Yêu cầu này không chuyển khoản tiền nào.',
+      declined: 'Không có khoản tiền nào được hoàn theo yêu cầu này.',
+      withdrawn: 'Người yêu cầu đã rút lại. Không có khoản tiền nào được hoàn theo yêu cầu này.',
+      lapsed: 'Không ai quyết định kịp. Không có khoản tiền nào được hoàn theo yêu cầu này.',
     },
     paidOn: (amount, when) => `Đã trả ${amount} · ${when}`,
     cannotApprove: 'Hiện không thể duyệt yêu cầu này',
@@ -55,7 +56,7 @@ export const approvalPageTexts = defineTexts({
     emptyHint: 'Khoản hoàn vượt hạn mức ngày sẽ chờ người thứ hai duyệt tại đây.',
 
     approve: 'Duyệt',
-    askedBy: (name, when) => `${name} yêu cầu (${when})`,
+    askedBy: (name, when) => `${name} yêu cầu lúc ${when}`,
     approveTitle: 'Duyệt khoản hoàn',
     confirmApproval: (amount) => `Duyệt ${amount}`,
     youApproved: (amount) => `Bạn đã duyệt khoản hoàn ${amount}`,
@@ -70,6 +71,6 @@ export const approvalPageTexts = defineTexts({
     confirmWithdrawal: 'Xác nhận rút',
     withdrawn: 'Đã rút yêu cầu',
     noReply:
-      'Chưa nhận được phản hồi, nên thao tác có thể đã được thực hiện. Gửi lại sẽ không làm nó lặp hai lần.',
+      'Chưa nhận được phản hồi, nên thao tác có thể đã được thực hiện. Nếu bạn gửi lại, thao tác vẫn chỉ được thực hiện một lần.',
   },
 });

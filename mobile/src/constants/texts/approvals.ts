@@ -41,6 +41,6 @@ export const approvalTexts = defineTexts({
     whoCanApprove: (names) =>
       names.length > 0
         ? `Người có thể duyệt: ${some(names)}`
-        : 'Không ai khác được duyệt số tiền này. Quản trị viên có thể đổi hạn mức trong mục Người dùng.',
+        : 'Không ai khác được duyệt số tiền này. Quản trị trụ sở có thể đổi hạn mức trong mục Người dùng.',
   },
 });

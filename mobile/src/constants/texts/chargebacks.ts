@@ -108,7 +108,7 @@ export const chargebackTexts = defineTexts({
     order: (id) => `Đơn ${id}`,
     takenHint: (amount) => `${amount} đã được trừ vào kỳ quyết toán này.`,
     wonHint: (amount) => `${amount} đã được cộng lại trong kỳ quyết toán này.`,
-    othersAnswer: 'Quản trị viên hoặc kế toán có thể phản hồi.',
+    othersAnswer: 'Quản trị trụ sở hoặc kế toán có thể phản hồi.',
 
     refunded: (amount) => `Đơn vị đã hoàn ${amount} cho giao dịch này`,
     refundedHint: 'Đây là bằng chứng tốt nhất, vì nếu không khách sẽ nhận số tiền này hai lần.',

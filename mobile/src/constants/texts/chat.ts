@@ -2,15 +2,15 @@ import { counted, defineTexts } from '@/lib/texts';
 
 export const chatTexts = defineTexts({
   en: {
-    branchThread: (branch: string) => `${branch} with the provider’s support`,
-    unitThread: 'Head office with the provider’s support',
+    branchThread: (branch: string) => `Between ${branch} and the provider’s support`,
+    unitThread: 'Between the head office and the provider’s support',
     thread: 'Messages',
     emptyTitle: 'No messages yet',
     emptyHint: 'Ask about a payment, a payout or your fees. Support answers here.',
     support: 'Support',
     automatic: 'Automatic reply',
     typing: { provider: 'Support is typing…', unit: 'A colleague is typing…' },
-    reconnecting: 'Connecting… Messages will be sent as soon as it is done.',
+    reconnecting: 'Connecting… Your messages are sent once the connection is back.',
     sent: 'Sent',
     read: 'Read',
     pending: 'Pending',
@@ -56,7 +56,7 @@ export const chatTexts = defineTexts({
     sent: 'Đã gửi',
     read: 'Đã xem',
     pending: 'Chờ gửi',
-    failed: 'Gửi lỗi',
+    failed: 'Không gửi được',
     retry: 'Gửi lại',
     discard: 'Xóa',
     message: 'Tin nhắn',

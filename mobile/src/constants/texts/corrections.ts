@@ -32,7 +32,7 @@ export const correctionTexts = defineTexts({
     added: 'The difference is added to this payout.',
     taken: 'The difference is taken from this payout.',
     unmoved: 'What you are paid does not change.',
-    reportsOnly: 'It is from before payouts began here, so only the reports change.',
+    reportsOnly: 'This payment is from before your payouts began in this system, so only the reports change.',
     notBookedYet: 'Payments are still being repriced. The difference joins a payout at the end.',
     restatedSince: 'This payout keeps the figures that were first reported.',
 
@@ -44,7 +44,7 @@ export const correctionTexts = defineTexts({
     from: 'For payments from',
     repriced: (count: number) => `${counted(count, 'payment', 'payments')} repriced`,
     historyDifference: (amount: string) =>
-      `Payments from before payouts began here differ by another ${amount}, in the reports only.`,
+      `Payments from before your payouts began in this system differ by another ${amount}, in the reports only.`,
     feeWasIs: (amount: string, before: string, after: string) =>
       `${amount} · fee was ${before}, now ${after}`,
     nothingRepriced: 'No payment has been repriced yet',
@@ -53,7 +53,7 @@ export const correctionTexts = defineTexts({
     returnedBecause: (reason: string) => `Returned: ${reason}`,
     returnedMeaning:
       'The customer’s bank sent this refund back, so the customer does not have the money. It has been added to your payout again, and can be refunded again.',
-    returnedHint: 'This refund was given back to you in it',
+    returnedHint: 'The refund was given back to you in this payout.',
   },
   vi: {
     kinds: {

@@ -6,7 +6,7 @@ export const dailySummaryTexts = defineTexts({
     paidCount: (count: string) => `${count} paid`,
     emptyHint: 'Choose another period. Only days with activity are listed.',
     emptyDay: 'Nothing happened on this day',
-    onlyRefunds: 'This day has refunds alone',
+    onlyRefunds: 'This day has refunds, but no payments',
     weekday: 'Weekday',
     periodTotal: 'Period total',
     byMethod: 'By method',
@@ -19,7 +19,7 @@ export const dailySummaryTexts = defineTexts({
   },
   vi: {
     subtitle: 'Doanh thu từng ngày, theo giờ Việt Nam',
-    paidCount: (count) => `${count} đã thu`,
+    paidCount: (count) => `${count} giao dịch đã thu`,
     emptyHint: 'Hãy chọn khoảng thời gian khác. Chỉ những ngày có phát sinh mới được liệt kê.',
     emptyDay: 'Ngày này không có phát sinh',
     onlyRefunds: 'Ngày này chỉ có khoản hoàn',

@@ -24,12 +24,13 @@ export const filterTexts = defineTexts({
     hours: 'Hours',
     fromTime: 'From time',
     toTime: 'Until time',
+    timeExample: (time: string) => `Such as ${time}`,
     notATime: 'Enter a time such as 06:30.',
     hoursNote:
-      'These hours of each day, in Vietnam time. A payment made exactly at the end is in the next shift.',
+      'The hours apply to each day, in Vietnam time. A payment made exactly at the end time is in the next shift.',
     overnightNote: 'This shift ends on the next day. It counts as part of the day on which it starts.',
     notAnAmount: 'Enter a whole amount, such as 200,000.',
-    rangeReversed: 'From is above To, so no amount filter applies.',
+    rangeReversed: 'The first amount is above the second, so no amount filter applies.',
   },
   vi: {
     filters: 'Bộ lọc',
@@ -53,6 +54,7 @@ export const filterTexts = defineTexts({
     hours: 'Khung giờ',
     fromTime: 'Từ giờ',
     toTime: 'Đến giờ',
+    timeExample: (time) => `Ví dụ ${time}`,
     notATime: 'Nhập giờ, ví dụ 06:30.',
     hoursNote: 'Áp dụng cho từng ngày, theo giờ Việt Nam. Giao dịch đúng vào giờ kết thúc thuộc ca sau.',
     overnightNote: 'Ca này kết thúc vào hôm sau và được tính cho ngày bắt đầu ca.',

@@ -25,10 +25,13 @@ export const outcomeTexts = defineTexts({
       other: 'The payment did not go through',
     },
     advice: {
-      paidOtherwise: 'This attempt did not go through, but another one did. Please do not pay again.',
+      paidOtherwise:
+        'This attempt did not go through, but another payment of the same amount did. Please pay again only if you are splitting the bill and that was someone else’s share.',
+      pendingOtherwise:
+        'This attempt did not go through, and another payment of the same amount is waiting for the bank. Please wait for it, unless you are splitting the bill and that is someone else’s share.',
       waiting: 'We are waiting for your bank. Please do not pay again yet.',
       noAnswer: 'This payment did not go through. Please pay again.',
-      line_failure: 'The line dropped and this payment did not go through. Please pay again.',
+      line_failure: 'The connection failed, so this payment did not go through. Please pay again.',
       declined: 'Your bank declined this payment. Please ask your bank, or pay another way.',
       insufficient_funds: 'The balance does not cover this payment. Please top up, or pay another way.',
       over_limit: 'This is over your limit. Please raise it in your bank’s app, or pay another way.',
@@ -55,8 +58,8 @@ export const outcomeTexts = defineTexts({
       reversed: 'If this attempt took money, the bank has agreed to give it back.',
       inDoubt: 'If this attempt took money, we will ask for it to be given back.',
     },
-    unlessSplit: 'If the bill is being split into equal shares, this share is still to be paid.',
-    askForReversal: 'The customer may have been charged. If so, ask support to reverse this payment.',
+    askForReversal:
+      'The customer may have been charged. If so, ask support to reverse this payment, so that the bank gives the money back.',
   },
   vi: {
     tellCustomer: 'Nói với khách',
@@ -82,7 +85,9 @@ export const outcomeTexts = defineTexts({
     },
     advice: {
       paidOtherwise:
-        'Lần này chưa thành công, nhưng một lần khác đã thành công. Anh/chị không cần thanh toán lại.',
+        'Lần này chưa thành công, nhưng đơn đã có một lần thanh toán cùng số tiền. Anh/chị chỉ cần thanh toán lại nếu đang chia hóa đơn và lần đó là phần của người khác.',
+      pendingOtherwise:
+        'Lần này chưa thành công, và đơn còn một lần thanh toán cùng số tiền đang chờ ngân hàng. Anh/chị vui lòng chờ kết quả, trừ khi đang chia hóa đơn và lần đó là phần của người khác.',
       waiting: 'Bên em đang chờ ngân hàng xác nhận. Anh/chị vui lòng chưa thanh toán lại.',
       noAnswer: 'Giao dịch chưa thành công. Anh/chị vui lòng thanh toán lại.',
       line_failure:
@@ -116,7 +121,7 @@ export const outcomeTexts = defineTexts({
       reversed: 'Nếu lần này đã bị trừ tiền, ngân hàng đã chấp nhận trả lại tiền.',
       inDoubt: 'Nếu lần này đã bị trừ tiền, bên em sẽ yêu cầu trả lại tiền.',
     },
-    unlessSplit: 'Nếu hóa đơn đang được chia đều, phần này vẫn chưa được thanh toán.',
-    askForReversal: 'Khách có thể đã bị trừ tiền. Nếu đúng vậy, hãy nhờ bộ phận hỗ trợ đảo giao dịch này.',
+    askForReversal:
+      'Khách có thể đã bị trừ tiền. Nếu đúng vậy, hãy nhờ bộ phận hỗ trợ gửi lệnh đảo để ngân hàng trả lại tiền.',
   },
 });

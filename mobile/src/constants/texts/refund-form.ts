@@ -62,7 +62,7 @@ export const refundFormTexts = defineTexts({
     refundMore: 'Hoàn thêm một khoản',
     inProgressTitle: 'Đang có một khoản hoàn chờ xử lý',
     inProgressHint: 'Hãy chờ ngân hàng trả lời.',
-    forbidden: 'Bạn không có quyền hoàn tiền. Quản trị viên có thể cấp quyền cho bạn.',
+    forbidden: 'Bạn không có quyền hoàn tiền. Quản trị trụ sở có thể cấp quyền cho bạn.',
     nothingLeft: 'Giao dịch không còn số tiền nào để hoàn.',
     backToPayment: 'Trở về giao dịch',
   },

@@ -4,7 +4,7 @@ import { defineTexts } from '@/lib/texts';
 /** What whoever confirms a refund is shown, and what is known of a request that they have sent. */
 export const refundRequestTexts = defineTexts({
   en: {
-    to: 'Back to',
+    to: 'Refund to',
     reason: 'Reason',
     reasonLength: (min: number, max: number) => `Give a reason of ${min} to ${max} characters.`,
     password: 'Your password',
@@ -12,7 +12,7 @@ export const refundRequestTexts = defineTexts({
     cannotUndo: 'This cannot be undone.',
     effect: (day: string, fee: string) =>
       `The refund comes off today’s payout (${day}), or a later one if the bank answers after midnight. The fee of ${fee} is not returned.`,
-    earlierRefunds: 'Already on this payment',
+    earlierRefunds: 'Other refunds of this payment',
     hasRefunded: (name: string, amount: string, when: string) => `${name} refunded ${amount} (${when}).`,
     isRefunding: (name: string, amount: string, when: string) => `${name} is refunding ${amount} (${when}).`,
     hasAsked: (name: string, amount: string, when: string) =>
@@ -48,13 +48,13 @@ export const refundRequestTexts = defineTexts({
     reasonLength: (min, max) => `Hãy nhập lý do từ ${min} đến ${max} ký tự.`,
     password: 'Mật khẩu của bạn',
     passwordMissing: 'Hãy nhập mật khẩu để xác nhận.',
-    cannotUndo: 'Không thể hủy sau khi đã hoàn tiền.',
+    cannotUndo: 'Đã xác nhận thì không hủy được.',
     effect: (day, fee) =>
-      `Khoản hoàn trừ vào kỳ quyết toán hôm nay (${day}), hoặc kỳ sau nếu ngân hàng trả lời sau nửa đêm. Phí ${fee} không được hoàn lại.`,
+      `Khoản hoàn được trừ vào kỳ quyết toán hôm nay (${day}), hoặc kỳ sau nếu ngân hàng trả lời sau nửa đêm. Phí ${fee} không được trả lại.`,
     earlierRefunds: 'Giao dịch này đã có khoản hoàn',
-    hasRefunded: (name, amount, when) => `${name} đã hoàn ${amount} (${when}).`,
-    isRefunding: (name, amount, when) => `${name} đang hoàn ${amount} (${when}).`,
-    hasAsked: (name, amount, when) => `${name} đang chờ duyệt để hoàn ${amount} (${when}).`,
+    hasRefunded: (name, amount, when) => `${name} đã hoàn ${amount} lúc ${when}.`,
+    isRefunding: (name, amount, when) => `${name} đang hoàn ${amount}, từ ${when}.`,
+    hasAsked: (name, amount, when) => `${name} đang chờ duyệt để hoàn ${amount}, từ ${when}.`,
     denial: {
       failed: 'Tệp của ngân hàng ghi giao dịch này thất bại',
       notListed: 'Tệp của ngân hàng không có giao dịch này',

@@ -18,7 +18,7 @@ export const refundTexts = defineTexts({
       failed: 'No money moved, and the payment is unchanged.',
     } satisfies Record<RefundStatus, string>,
     order: (orderId: string) => `Order ${orderId}`,
-    takenFromPayoutHint: 'This refund was taken off it',
+    takenFromPayoutHint: 'The refund was taken from this payout.',
     askSupport: 'Ask support',
 
     obstacleTitle: 'This payment cannot be refunded now',
@@ -45,7 +45,7 @@ export const refundTexts = defineTexts({
       failed: 'Tiền chưa được chuyển và giao dịch không thay đổi.',
     },
     order: (orderId) => `Đơn ${orderId}`,
-    takenFromPayoutHint: 'Khoản hoàn được trừ vào kỳ này',
+    takenFromPayoutHint: 'Khoản hoàn được trừ vào kỳ quyết toán này.',
     askSupport: 'Hỏi bộ phận hỗ trợ',
 
     obstacleTitle: 'Hiện không thể hoàn giao dịch này',

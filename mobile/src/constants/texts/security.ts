@@ -4,7 +4,7 @@ export const securityTexts = defineTexts({
   en: {
     confirmIdentity: 'Confirm that it is you',
     confirmIdentityIntro: (email: string, minutes: number) =>
-      `This change needs the password of ${email}. It then allows such changes for ${minutes} minutes.`,
+      `This change needs the password of ${email}. After that, you can make such changes for ${minutes} minutes without entering it again.`,
     requiredHint: 'Required by your unit',
     setUpTwoStep: 'Set up two-step sign-in',
     requiredIntro:
@@ -22,7 +22,7 @@ export const securityTexts = defineTexts({
     confirmIdentity: 'Xác nhận đúng là bạn',
     confirmIdentityIntro: (email, minutes) =>
       `Thay đổi này cần mật khẩu của ${email}. Sau khi nhập, bạn có thể thực hiện các thay đổi tương tự trong ${minutes} phút.`,
-    requiredHint: 'Đơn vị của bạn bắt buộc',
+    requiredHint: 'Đơn vị của bạn bắt buộc dùng',
     setUpTwoStep: 'Thiết lập xác thực hai bước',
     requiredIntro:
       'Ngoài mật khẩu, đơn vị của bạn yêu cầu thêm mã từ điện thoại khi đăng nhập. Bạn cần một ứng dụng xác thực, như Google Authenticator hoặc Microsoft Authenticator.',

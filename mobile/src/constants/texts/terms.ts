@@ -60,7 +60,7 @@ export const termTexts = defineTexts({
     day: 'Ngày',
     orderId: 'Mã đơn hàng',
     gatewayRef: 'Mã giao dịch',
-    bankRef: 'Mã tham chiếu NH',
+    bankRef: 'Mã tham chiếu',
     mid: 'Mã MID',
     allBranches: 'Tất cả chi nhánh',
     active: 'Hoạt động',

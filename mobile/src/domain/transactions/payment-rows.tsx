@@ -58,7 +58,7 @@ export function usePaymentColumns(isByDay: boolean): Column<Transaction>[] {
     width: 150,
     optional: 2,
     // A finger's rows have the height for a second line anyway.
-    under: dense ? undefined : t.order,
+    under: dense ? undefined : terms.orderId,
     cell: (payment) => branchName(payment.branchId),
   };
   const ifTaken = (field: 'fee' | 'net', width: number, optional: number): Column<Transaction> => ({
@@ -71,7 +71,7 @@ export function usePaymentColumns(isByDay: boolean): Column<Transaction>[] {
   });
   return [
     useTimeColumn(isByDay),
-    { title: t.order, width: 135, cell: (payment) => <Identifier>{payment.orderId}</Identifier> },
+    { title: terms.orderId, width: 135, cell: (payment) => <Identifier>{payment.orderId}</Identifier> },
     {
       title: terms.gatewayRef,
       width: 150,

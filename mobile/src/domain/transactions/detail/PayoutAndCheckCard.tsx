@@ -50,7 +50,7 @@ function PayoutRow({ payment }: Props): ReactElement {
           : settledAt
             ? terms.payoutStatuses.paid
             : t.payoutUnpaid,
-        payoutBankRef && t.bankRef(payoutBankRef),
+        payoutBankRef && `${terms.bankRef}: ${payoutBankRef}`,
         late && t.payoutLate,
         isRestated && restatedSince,
       )}

@@ -50,8 +50,10 @@ function useSteps(payment: TransactionDetail): Step[] {
   const { causes } = useTexts(outcomeTexts);
   const { events } = useTexts(correctionTexts);
   const format = useFormat();
+  const cause = causeOf(payment);
   const notes: Partial<Record<TimelineEntry['status'], string>> = {
-    failed: payment.corrections.length === 0 ? causes[causeOf(payment)] : undefined,
+    // A cause of "other" would only repeat the step's title.
+    failed: payment.corrections.length === 0 && cause !== 'other' ? causes[cause] : undefined,
     reversed: t.reversalNote,
   };
   const steps = payment.timeline.map(({ status, at, amount, conflict, event, reason, difference }): Step => {

@@ -19,7 +19,6 @@ interface Props {
 
 function WhyNotPaid({ payment }: Props): ReactElement {
   const t = useTexts(outcomeTexts);
-  const advice = adviceOf(payment);
   const money = moneyStateOf(payment);
   const { text, tint } = tones[payment.status === 'pending' ? 'warning' : 'negative'];
   return (
@@ -29,9 +28,8 @@ function WhyNotPaid({ payment }: Props): ReactElement {
       </Text>
       <View style={[styles.quote, { borderColor: text }]}>
         <Note weight="medium">{t.tellCustomer}</Note>
-        <Text>{`“${t.advice[advice]} ${t.money[money]}”`}</Text>
+        <Text>{`“${t.advice[adviceOf(payment)]} ${t.money[money]}”`}</Text>
       </View>
-      {advice === 'paidOtherwise' && <Text weight="medium">{t.unlessSplit}</Text>}
       {money === 'inDoubt' && <Text weight="medium">{t.askForReversal}</Text>}
     </View>
   );

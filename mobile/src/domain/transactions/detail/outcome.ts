@@ -24,11 +24,14 @@ export function otherTriesOf({ otherAttempts, amount, createdAt }: TransactionDe
   );
 }
 
-/** A customer is never told to pay again while another try at the purchase is paid, or may yet be. */
+/**
+ * While another try at the purchase is paid, or may yet be, only someone who is splitting the bill is asked to pay. Equal
+ * shares look just like tries, so the advice leaves that to the customer.
+ */
 export function adviceOf(payment: TransactionDetail): Advice {
-  const attempts = [payment, ...otherTriesOf(payment)];
-  if (payment.status !== 'pending' && chargesOf(payment).kept > 0) return 'paidOtherwise';
-  if (attempts.some(({ status }) => status === 'pending')) return 'waiting';
+  if (payment.status === 'pending') return 'waiting';
+  if (chargesOf(payment).kept > 0) return 'paidOtherwise';
+  if (otherTriesOf(payment).some(({ status }) => status === 'pending')) return 'pendingOtherwise';
   // Nothing is on its way back yet, so paying again could leave the customer charged twice.
   return payment.status === 'failed' && moneyStateOf(payment) === 'inDoubt' ? 'checkFirst' : causeOf(payment);
 }
