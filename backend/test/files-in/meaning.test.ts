@@ -162,6 +162,34 @@ describe('a column that is not read', () => {
     });
   });
 
+  describe('with an unknown heading and unknown words', () => {
+    const fileOf = (heading, usual, rare, rareRows = 2) =>
+      lines(
+        `Reference,Amount,${heading}`,
+        ...Array.from({ length: 12 }, (_, index) => `A${index},5000,${index < 12 - rareRows ? usual : rare}`),
+      );
+
+    test.each([
+      ['Xử lý', 'Ghi sổ', 'Treo'],
+      ['STS', 'Z9', 'E1'],
+      ['RSP', '000', '051'],
+    ])('refuses the file if %s is mostly %s and sometimes %s', async (heading, usual, rare) => {
+      const file = fileOf(heading, usual, rare);
+      await expect(read(file)).rejects.toThrow(`such as "${rare}", look like a status`);
+      expect(await read(file, { ignore: [heading] })).toHaveLength(12);
+    });
+
+    test.each([
+      ['Kênh thanh toán', 'POS', 'WEB', 2],
+      ['Cột 3', 'Visa', 'MoMo', 2],
+      ['Cột 3', '0', '1100', 2],
+      ['Cột 3', 'HN', 'HCM', 5],
+      ['Cột 3', 'HN', 'HN', 2],
+    ])('is passed over if %s has %s and %s, as no status would', async (heading, usual, rare, rareRows) => {
+      expect(await read(fileOf(heading, usual, rare, rareRows))).toHaveLength(12);
+    });
+  });
+
   test('may repeat the status, but not contradict it', async () => {
     const file = (second) => `Reference,Amount,Status,Bank side\nA1,5,Success,${second}`;
     expect(await read(file('Settled'))).toEqual(['A1 5 success']);
@@ -300,7 +328,7 @@ test('a layout that is not known is refused with its headings and their first va
     ({ body }) => body,
   );
   expect(refusal.message).toMatch(
-    /^Row 2: The reference column is missing.*The amount column is missing.*"Số trace", "Giá trị"/,
+    /^Row 2: The reference column is missing.*\nThe amount column is missing.*"Số trace", "Giá trị"/,
   );
   expect(refusal.columns).toMatchObject([
     { number: 1, heading: 'Số trace', samples: ['0001'] },

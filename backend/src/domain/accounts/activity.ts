@@ -1,4 +1,4 @@
-import { type ActivityAction, addDays, dayStart } from '@merchant-payments/core';
+import { type ActivityAction, dayEnd, dayStart } from '@merchant-payments/core';
 import type { Activity, ActivityDetails, Page } from '@merchant-payments/core/api';
 import { type RawBuilder, sql } from 'kysely';
 import { v7 as uuid } from 'uuid';
@@ -68,6 +68,6 @@ export function listActivity(
   if (visible.branchId) query = query.where(isOfVisibleBranch(visible));
   if (userId) query = query.where((where) => where('userId', '=', userId).or(ABOUT_USER, '=', userId));
   if (from) query = query.where('createdAt', '>=', dayStart(from).toISOString());
-  if (to) query = query.where('createdAt', '<', dayStart(addDays(to, 1)).toISOString());
+  if (to) query = query.where('createdAt', '<', dayEnd(to).toISOString());
   return newestFirst(query, paging, 'activity');
 }

@@ -2,11 +2,12 @@ import { DAY_MS } from '@merchant-payments/core';
 import type { Branch, ParsedInput } from '@merchant-payments/core/api';
 import type { Selectable } from 'kysely';
 import { recordActivity } from '@/domain/accounts/activity';
+import { adminsOf } from '@/domain/accounts/recipients';
 import { lockLedger } from '@/domain/ledger/lock';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
 import type { Tables } from '@/lib/database/tables';
-import { type Mail, queueMail } from '@/lib/mail/queue';
+import { type Mail, paragraphs, queueMail } from '@/lib/mail/queue';
 import { announced, maskAccount, unitOfBranch } from './branches';
 
 type BranchRow = Selectable<Tables['branches']>;
@@ -70,13 +71,8 @@ async function tellUnit(
   const [account, accountBefore] = [accountInWords(after), before && accountInWords(before)];
   const details = { branchId, name, account, accountBefore };
   await recordActivity(trx, context, { id: null, unitId }, { action, details });
-  const admins = await trx
-    .selectFrom('users')
-    .select('email')
-    .where((where) => where.and({ unitId, role: 'hq_admin', active: true }))
-    .execute();
   const mail = changeMail(action, mid, account, accountBefore);
-  for (const { email } of admins) await queueMail(context, trx, email, mail);
+  for (const { email } of await adminsOf(trx, unitId)) await queueMail(context, trx, email, mail);
 }
 
 const HEADLINES: Record<PayeeChange, (mid: string) => [vi: string, en: string]> = {
@@ -86,7 +82,7 @@ const HEADLINES: Record<PayeeChange, (mid: string) => [vi: string, en: string]> 
   ],
   head_office_changed: (mid) => [
     `${mid} nay là trụ sở chính, nơi nhận các kỳ quyết toán gộp`,
-    `${mid} is now the head office, which aggregate payouts go to`,
+    `${mid} is now the head office, which aggregated payouts go to`,
   ],
 };
 
@@ -95,12 +91,12 @@ function changeMail(change: PayeeChange, mid: string, account: string, accountBe
   const [vi, en] = HEADLINES[change](mid);
   return {
     subject: `${vi} / ${en}`,
-    text: [
+    text: paragraphs(
       `${vi}.\nTài khoản mới: ${account}\nTài khoản trước đây: ${accountBefore}`,
       'Các lệnh chuyển khoản lập từ bây giờ sẽ dùng tài khoản mới. Nếu đơn vị không yêu cầu thay đổi này, hãy báo ngay cho nhà cung cấp.',
       `${en}.\nNew account: ${account}\nEarlier account: ${accountBefore}`,
-      'Transfers that are ordered from now on go to the new account. If your unit did not ask for this, tell the provider at once.\n',
-    ].join('\n\n'),
+      'Transfers that are ordered from now on go to the new account. If your unit did not ask for this, tell the provider at once.',
+    ),
     usefulForMs: 7 * DAY_MS,
   };
 }

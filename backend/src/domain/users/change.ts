@@ -7,6 +7,7 @@ import { keepFormerName } from '@/domain/accounts/former-names';
 import { checkBranchFitsRole, refuseBrokenUser, sendInvitation } from '@/domain/accounts/invitations';
 import { voidLinks } from '@/domain/accounts/links';
 import { newAddressMail, noticeMail } from '@/domain/accounts/mails';
+import { adminsOf } from '@/domain/accounts/recipients';
 import { endSessions } from '@/domain/accounts/sessions';
 import { removeAuthenticator } from '@/domain/accounts/two-step';
 import type { Context } from '@/lib/context';
@@ -15,7 +16,7 @@ import { refuse } from '@/lib/errors';
 import { requireRecentPassword } from '@/lib/http/access';
 import { queueMail } from '@/lib/mail/queue';
 import type { Viewer } from '@/lib/visibility';
-import { adminsOf, announceAdmin } from './admins';
+import { announceAdmin } from './admins';
 
 const ACCESS_FIELDS = ['email', 'role', 'branchId', 'canRefund', 'active'] as const;
 const FIELDS = ['name', 'refundLimit', ...ACCESS_FIELDS] as const;

@@ -29,7 +29,7 @@ export async function migrate(db: Db, { isShared }: { isShared: boolean }): Prom
   });
   if (error instanceof Error && error.message.startsWith('corrupted migrations')) {
     throw new OperatorError(
-      `The database has a newer schema than this server knows (${error.message}). Upgrade this server.`,
+      `The database has a newer schema than this server knows (${error.message.replace('corrupted migrations: ', '')}). Upgrade this server.`,
     );
   }
   if (error) throw error;

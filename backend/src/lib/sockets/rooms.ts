@@ -6,7 +6,7 @@ export const userRoom = (userId: string): string => `user:${userId}`;
 export const sessionRoom = (sessionId: string): string => `session:${sessionId}`;
 
 /** Every user of the unit. */
-export const unitRoom = (unitId: string): string => `unit:${unitId}`;
+const unitRoom = (unitId: string): string => `unit:${unitId}`;
 
 /** The users who are limited to that branch, or with a null branch those who are limited to none. */
 export function scopeRoom({ unitId, branchId }: Pick<Viewer, 'unitId' | 'branchId'>): string {

@@ -15,6 +15,7 @@ import { inPeriod } from '@/lib/database/filters';
 import type { PackedRows } from '@/lib/spreadsheets/packed-rows';
 import type { Sheet } from '@/lib/spreadsheets/sheet';
 import { within } from '@/lib/visibility';
+import { branchFinder, type NamedBranch } from './branches';
 import { type FileColumn, type RecordColumn, sheetOfRecords } from './columns';
 import type { Source } from './source';
 import type { FileTexts } from './texts';
@@ -23,7 +24,7 @@ import type { FileTexts } from './texts';
 interface Line extends Partial<Omit<Settlement, 'periodDate'>> {
   type: keyof FileTexts['words']['lineTypes'];
   periodDate: Day;
-  branch?: { mid: string; name: string };
+  branch?: NamedBranch;
   transfer?: number;
   balance: number;
 }
@@ -105,12 +106,7 @@ async function transfersOf({ snapshot, visible, period }: Source): Promise<Movem
 async function* statementLines(source: Source): AsyncGenerator<Line[]> {
   const { snapshot, visible, period, now } = source;
   const { openingBalance, closingBalance } = await payoutStatement(snapshot, visible, period, dayOf(now));
-  const branches = await snapshot
-    .selectFrom('branches')
-    .select(['id', 'mid', 'name'])
-    .where(within(visible, 'branches', 'id'))
-    .execute();
-  const branchById = new Map<string | null, Line['branch']>(branches.map((branch) => [branch.id, branch]));
+  const branchOf = await branchFinder(source);
   const payouts = (await payoutsOldestFirst(source)).map((payout) => ({
     line: { ...payout, type: 'payout' as const },
     change: sumOfTerms(payout, ACTIVITY_TERMS),
@@ -122,7 +118,7 @@ async function* statementLines(source: Source): AsyncGenerator<Line[]> {
     .sort((one, other) => one.line.periodDate.localeCompare(other.line.periodDate))
     .map(({ line, change }) => {
       balance = sumMoney([balance, change]);
-      return { ...line, branch: branchById.get(line.branchId ?? visible.branchId), balance };
+      return { ...line, branch: branchOf(line), balance };
     });
   yield [{ type: 'closing_balance', periodDate: period.to, balance: closingBalance }];
 }

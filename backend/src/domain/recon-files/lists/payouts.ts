@@ -3,10 +3,11 @@ import type { FiltersOf, Settlement, SettlementItem } from '@merchant-payments/c
 import { listPayoutItems, totalPayoutItems } from '@/domain/payouts/items';
 import { everyPayout, totalPayouts } from '@/domain/payouts/list';
 import { pagesOf } from '@/lib/database/paging';
+import { branchColumns } from '../contents/branches';
 import { type RecordColumn, sheetOfRecords } from '../contents/columns';
 import { PAYOUT_COLUMNS } from '../contents/payouts';
 import type { Source } from '../contents/source';
-import { branchColumns, type Listed } from './listed';
+import type { Listed } from './listed';
 
 /** A held balance is carried into a later payout, so in one column with the amounts due it would count twice. */
 const DUE: RecordColumn<Settlement>[] = [

@@ -1,9 +1,10 @@
 import { dayOf, isRefundOpen, vietnamTime } from '@merchant-payments/core';
 import type { FiltersOf } from '@merchant-payments/core/api';
 import { type ListedRefund, streamRefunds, totalRefunds } from '@/domain/refunds/list';
+import { branchColumns } from '../contents/branches';
 import { type RecordColumn, sheetOfRecords } from '../contents/columns';
 import type { Source } from '../contents/source';
-import { branchColumns, type Listed } from './listed';
+import type { Listed } from './listed';
 
 const WHEN: RecordColumn<ListedRefund>[] = [
   { name: 'date', kind: 'day', width: 12, cell: (row) => row.date },

@@ -98,7 +98,7 @@ export class LayoutFinder {
         column === 'amount' ? ', or its two sides with column=credit:HEADING and column=debit:HEADING' : '';
       return `The ${column} column is missing: none has a heading such as ${names}. Name it with column=${column}:HEADING${sides}.`;
     });
-    return advice.join(' ') || undefined;
+    return advice.join('\n') || undefined;
   }
 
   layoutOf(headings: string[], row: number): Layout {

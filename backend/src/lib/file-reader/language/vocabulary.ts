@@ -60,6 +60,13 @@ export const STATUS_HINTS = list(
   'status, trạng thái, tình trạng, kết quả, KQ, result, response code, resp code, mã phản hồi, mã lỗi, error code, failure code',
 );
 
+/** A heading that holds one of these says what its column is, so words that are not known there are no status. */
+export const DESCRIPTIVE_HINTS =
+  list(`kênh, channel, ngân hàng, bank name, bank code, issuer, acquirer, chi nhánh, branch, cửa hàng, store, shop,
+  merchant, đơn vị, thẻ, card, brand, scheme, network, quốc gia, country, city, thành phố, phí, fee, VAT, thuế, tax, MCC,
+  nhân viên, thu ngân, cashier, user, ca, shift, terminal, POS, thiết bị, device, tên, name, khách hàng, customer,
+  sản phẩm, product, dịch vụ, service, ghi chú, note, notes, kỳ hạn, trả góp, installment, số lượng, quantity`);
+
 /** Columns that use the words of a status or a direction for something else. */
 export const HARMLESS_HEADINGS =
   list(`Card type, Loại thẻ, Funding, Funding type, Card funding, Nguồn tiền, 3DS status,

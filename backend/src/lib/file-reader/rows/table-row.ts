@@ -11,7 +11,7 @@ const WITH_FRACTION = /^([-−]?)(\d+|\d{1,3}(?:\.\d{3})+(?=,)|\d{1,3}(?:,\d{3})
 const GROUPED_OR_FRACTION = /^\D*\d{1,3}[.,]\d{3}\D*$/;
 
 /** Whole dong with its sign, where a figure of 1 stands for `scale` dong. */
-export function figureIn(cell: Cell, scale: number): number | undefined {
+function figureIn(cell: Cell, scale: number): number | undefined {
   const figure = scale === 1 ? amountIn(cell) : scaledFigure(cell, scale);
   if (figure !== undefined) return figure;
   const [, unmarked, debit] = DIRECTION_MARK.exec(textOf(cell)) ?? [];

@@ -4,7 +4,13 @@ import { matchesOf, MAX_TABLE_WIDTH } from '../header/headings';
 import type { Layout } from '../header/layout';
 import { anyOf, dictionaryOf, plainWords, splitsOf } from '../language/spelling';
 import { foreignCurrencyIn, isDong, withoutUnits } from '../language/units';
-import { DOUBTFUL_WORD, FLAGS, HARMLESS_HEADINGS, STATUS_HINTS } from '../language/vocabulary';
+import {
+  DESCRIPTIVE_HINTS,
+  DOUBTFUL_WORD,
+  FLAGS,
+  HARMLESS_HEADINGS,
+  STATUS_HINTS,
+} from '../language/vocabulary';
 import { Words } from '../language/words';
 import { type Problem, quoted } from '../problems';
 import { type Entry, isKind } from './entries';
@@ -16,15 +22,21 @@ type Role = (typeof ROLES)[number];
 const [YES, NO] = [dictionaryOf(FLAGS.yes), dictionaryOf(FLAGS.no)];
 const HARMLESS = dictionaryOf(HARMLESS_HEADINGS);
 const ABOUT_STATUS = anyOf(STATUS_HINTS);
+const DESCRIPTIVE = anyOf(DESCRIPTIVE_HINTS);
+const METHODS = new Words('method');
 const [STATUSES, TYPES, DIRECTIONS] = [new Words('status'), new Words('type'), new Words('direction')];
 /** A column with more different values than this is no column of words. */
 const MAX_DISTINCT_VALUES = 50;
 const RESPONSE_CODE = /^\d\d$/;
+/** A status has few values, and most rows have one of them. Fewer rows than these show no such pattern. */
+const LIKE_A_STATUS = { values: 4, rows: 10, usualShare: 0.75 };
+const AMOUNT_OR_TIME = /\d{4}|\d[.,:/-]\d/;
 
 /** One value of a column: what it would mean in each role, and in which it disagrees with how its row was read. */
 interface Value {
   text: string;
   row: number;
+  count: number;
   meanings: Partial<Record<Role, string>>;
   disagrees: Partial<Record<Role, number>>;
   isFlag: boolean;
@@ -58,6 +70,7 @@ export class UnusedColumns {
       let value: Value | undefined = values.get(text);
       if (!value) values.set(text, (value = valueOf(text, this.layout.labels[index] ?? '', row.number)));
       if (values.size > MAX_DISTINCT_VALUES) this.#values[index] = null;
+      value.count++;
       const { meanings, disagrees } = value;
       if (meanings.status && meanings.status !== status) disagrees.status ??= row.number;
       if (meanings.type && meanings.type !== type) disagrees.type ??= row.number;
@@ -100,13 +113,29 @@ export class UnusedColumns {
       const isNoSuccess = ({ text, meanings }: Value): boolean =>
         meanings.status !== 'success' && !/^0+$/.test(text);
       const other = hasCodes || ABOUT_STATUS.test(plainWords(label)) ? values.find(isNoSuccess) : undefined;
-      if (other) return other;
+      const doubt = other ?? this.#exceptionIn(index, values);
+      if (doubt) return doubt;
     }
     // Letters such as C and D count only where they are all that the column has, and both are there.
     const isPair = share === 1 && new Set(words.map(({ meanings }) => meanings[role])).size > 1;
     const differing = share >= 0.25 ? disagreeing.find((value) => isPair || isCertain(value)) : undefined;
     const isWhole = share === 1 && this.#filledRows[index] === this.#rows && words.every(isCertain);
     return differing ?? (isWhole && !hasRole && role !== 'currency' ? words[0] : undefined);
+  }
+
+  /** Where neither the heading nor the words say what a column is, the rare value of one that is shaped like a status. */
+  #exceptionIn(index: number, values: Value[]): Value | undefined {
+    const label = this.layout.labels[index] ?? '';
+    const isKnown = ({ text, meanings }: Value): boolean =>
+      Object.values(meanings).some(Boolean) || !!METHODS.valueOf(text) || AMOUNT_OR_TIME.test(text);
+    if (matchesOf(label).length > 0 || DESCRIPTIVE.test(plainWords(label)) || values.some(isKnown))
+      return undefined;
+    const [usual, exception] = values.toSorted((one, other) => other.count - one.count);
+    const fits =
+      values.length <= LIKE_A_STATUS.values &&
+      this.#rows >= LIKE_A_STATUS.rows &&
+      (usual?.count ?? 0) >= LIKE_A_STATUS.usualShare * this.#rows;
+    return fits ? exception : undefined;
   }
 
   #isRead(role: Role): boolean {
@@ -119,11 +148,12 @@ export class UnusedColumns {
 /** A yes under "Is refund" means what its heading does, and a no under "Success" a failure. */
 function valueOf(text: string, label: string, row: number): Value {
   const { status, type } = YES.find(text) || NO.find(text) ? meaningsOf(label.replace(/^is[ _]?/i, '')) : {};
-  if (!status && !type) return { text, row, meanings: meaningsOf(text), disagrees: {}, isFlag: false };
+  if (!status && !type)
+    return { text, row, count: 0, meanings: meaningsOf(text), disagrees: {}, isFlag: false };
   const meanings = YES.find(text)
     ? { status, type }
     : { status: status === 'success' ? 'failed' : undefined };
-  return { text, row, meanings, disagrees: {}, isFlag: true };
+  return { text, row, count: 0, meanings, disagrees: {}, isFlag: true };
 }
 
 function meaningsOf(text: string): Value['meanings'] {
