@@ -59,6 +59,7 @@ export const ACTIVITY_GROUPS = {
     'payment_captured',
     'repriced',
     'refund_returned',
+    'payout_adjusted',
   ],
   chargebacks: [
     'chargeback_received',

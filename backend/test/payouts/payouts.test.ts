@@ -153,11 +153,14 @@ test('a payout can be paid from 00:30, once, and remembers the account', async (
   await sandbox.nextDay();
 });
 
-test('an adjustment’s key posts it once, and is refused with other values', async () => {
+test('an adjustment’s key posts and logs it once, and is refused with other values', async () => {
   const { branches, admin } = await createMerchant(sandbox);
   const key = randomUUID();
   const replies = await Promise.all([1, 2, 3].map(() => adjust(branches[0], 9000, key)));
   expect(new Set(replies.map((reply) => reply.body.id)).size).toBe(1);
   expect((await adjust(branches[0], 8000, key)).code).toBe('idempotency_key_reused');
   expect(await admin.list('/settlements')).toMatchObject([{ netPayable: 0, amountDue: 9000 }]);
+  expect(await admin.list('/activity', { group: 'corrections' })).toMatchObject([
+    { action: 'payout_adjusted', userId: null, details: { branchId: branches[0].id, amount: 9000 } },
+  ]);
 });

@@ -1,5 +1,6 @@
 import type { Entry } from '@merchant-payments/core';
 import type { CallReply, ParsedInput } from '@merchant-payments/core/api';
+import { recordActivity } from '@/domain/accounts/activity';
 import { announce } from '@/domain/ledger/announce';
 import { book } from '@/domain/ledger/book';
 import { lockLedger } from '@/domain/ledger/lock';
@@ -19,6 +20,12 @@ export async function addAdjustment(
   try {
     const { postings } = await db.transaction().execute(async (trx) => {
       const ledger = await lockLedger(trx, unitId);
+      await recordActivity(
+        trx,
+        context,
+        { id: null, unitId },
+        { action: 'payout_adjusted', details: fields },
+      );
       return book(trx, ledger, clock.now(), [entry]);
     });
     announce(context, postings);

@@ -22,6 +22,7 @@ export const LOOKS: Record<ActivityAction, { icon: IconName; tone: Tone }> = {
   payment_captured: { icon: 'create-outline', tone: 'warning' },
   repriced: { icon: 'pricetag-outline', tone: 'warning' },
   refund_returned: { icon: 'arrow-redo-outline', tone: 'warning' },
+  payout_adjusted: { icon: 'wallet-outline', tone: 'warning' },
   chargeback_received: { icon: 'flag-outline', tone: 'negative' },
   chargeback_accepted: { icon: 'flag-outline', tone: 'warning' },
   chargeback_contested: { icon: 'flag-outline', tone: 'warning' },
