@@ -112,11 +112,15 @@ export async function pageOfTransfers<Row extends { id: string; day: Day }>(
   return toPage(rows as Row[], limit, (row) => [row.day, row.id]);
 }
 
-/** A whole line pasted from the bank's statement finds its transfer too, by the memo's code. */
+/** A shorter reference could be in a pasted line by chance. */
+const MIN_REFERENCE_IN_LINE = 8;
+
+/** A whole line pasted from the bank's statement finds its transfer too, by the memo's code or the reference. */
 function isFoundBy(text: string, amount: Expression<number>): RawBuilder<boolean> {
   const holdsText = (column: string): RawBuilder<boolean> =>
     sql`strpos(lower(${sql.ref(column)}), lower(${text})) > 0`;
   return sql`(${holdsText('bank_ref')} or ${holdsText('memo')}
     or ${CODE_OF_TRANSFER} = ${codeIn(text) ?? null} or ${amount} = ${parseAmount(text) ?? null}
+    or (length(bank_ref) >= ${MIN_REFERENCE_IN_LINE} and strpos(lower(${text}), lower(bank_ref)) > 0)
     or exists (select from reference_corrections where transfer_id = transfers.id and ${holdsText('old_ref')}))`;
 }
