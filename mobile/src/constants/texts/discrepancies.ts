@@ -116,6 +116,6 @@ export const discrepancyTexts = defineTexts({
     openPayment: 'Mở giao dịch',
     openRefund: 'Mở khoản hoàn',
     askInChat: 'Hỏi nhà cung cấp qua trò chuyện',
-    whoResolves: 'Quản trị viên hoặc kế toán có thể xử lý sai lệch này.',
+    whoResolves: 'Quản trị trụ sở hoặc kế toán có thể xử lý sai lệch này.',
   },
 });

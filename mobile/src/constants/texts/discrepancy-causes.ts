@@ -21,7 +21,8 @@ const EN_CAUSES: Record<DiscrepancyCause, Explanation> = {
     next: 'Look at the payment’s refunds. If one is still processing, wait for it. Otherwise ask the provider whether this is a chargeback.',
   },
   failed_at_bank: {
-    meaning: 'We recorded a success, but the bank says that it failed, so the money may never arrive.',
+    meaning:
+      'We recorded a success, but the bank says that it failed. If the bank is right, the provider will void the payment and take it off a later payout.',
     next: 'Hold the goods if you still can, and ask the provider which side is right.',
   },
   charged_at_bank: {
@@ -66,17 +67,17 @@ const EN_CAUSES: Record<DiscrepancyCause, Explanation> = {
   },
   unknown_payment: {
     meaning: 'The bank settled a payment to your merchant ID that we have no record of. It is in no payout.',
-    next: 'Send the reference to the provider. Once the payment is reported, it joins a payout and this resolves itself.',
+    next: 'Send this to the provider. Once the payment is reported, it joins a payout and this resolves itself.',
   },
   unknown_refund: {
     meaning: 'The bank refunded a payment to your merchant ID that we have no record of.',
-    next: 'Send the reference to the provider, and ask which payment it belongs to.',
+    next: 'Send this to the provider, and ask which payment it belongs to.',
   },
 };
 
 const VI_CAUSES: Record<DiscrepancyCause, Explanation> = {
   amount_differs: {
-    meaning: 'Số tiền ngân hàng quyết toán khác với số tiền hệ thống ghi nhận.',
+    meaning: 'Số tiền trong tệp ngân hàng khác với số tiền hệ thống ghi nhận.',
     next: 'So cả hai với hóa đơn của đơn hàng, rồi báo cho nhà cung cấp số nào đúng. Sai lệch sẽ đóng khi họ đính chính.',
   },
   settled_repeatedly: {
@@ -89,8 +90,9 @@ const VI_CAUSES: Record<DiscrepancyCause, Explanation> = {
     next: 'Xem các khoản hoàn của giao dịch. Nếu có khoản đang xử lý, hãy chờ. Nếu không, hỏi nhà cung cấp đây có phải là khoản đòi bồi hoàn do khiếu nại hay không.',
   },
   failed_at_bank: {
-    meaning: 'Hệ thống ghi nhận thành công nhưng ngân hàng báo thất bại, nên tiền có thể không về.',
-    next: 'Tạm giữ hàng nếu còn kịp, và hỏi nhà cung cấp bên nào đúng.',
+    meaning:
+      'Hệ thống ghi nhận thành công nhưng ngân hàng báo thất bại. Nếu ngân hàng đúng, nhà cung cấp sẽ hủy giao dịch và trừ lại số tiền vào một kỳ quyết toán sau.',
+    next: 'Chưa giao hàng nếu còn kịp, và hỏi nhà cung cấp bên nào đúng.',
   },
   charged_at_bank: {
     meaning: 'Giao dịch không thành công trên hệ thống, nhưng ngân hàng đã trừ tiền của khách.',
@@ -101,11 +103,12 @@ const VI_CAUSES: Record<DiscrepancyCause, Explanation> = {
     next: 'Tệp ngân hàng của ngày đó thường sẽ làm rõ. Nếu khách đang chờ, hãy hỏi nhà cung cấp ngay.',
   },
   payment_not_listed: {
-    meaning: 'Hệ thống ghi nhận giao dịch thành công, nhưng tệp ngân hàng của ngày đó không có.',
+    meaning:
+      'Hệ thống ghi nhận giao dịch thành công, nhưng tệp ngân hàng của ngày đó không có giao dịch này.',
     next: 'Giao dịch sát nửa đêm thường nằm trong tệp ngày hôm sau, khi đó sai lệch sẽ tự đóng. Nếu không, hãy hỏi nhà cung cấp.',
   },
   refund_not_listed: {
-    meaning: 'Khoản hoàn đã thành công trên hệ thống, nhưng tệp ngân hàng của ngày đó không có.',
+    meaning: 'Khoản hoàn đã thành công trên hệ thống, nhưng tệp ngân hàng của ngày đó không có khoản này.',
     next: 'Chờ tệp của ngày hôm sau. Nếu vẫn không có, hỏi nhà cung cấp xem khách đã nhận được tiền chưa.',
   },
   refund_uncharged: {
@@ -136,12 +139,12 @@ const VI_CAUSES: Record<DiscrepancyCause, Explanation> = {
   },
   unknown_payment: {
     meaning:
-      'Ngân hàng quyết toán một giao dịch cho mã MID của bạn mà hệ thống không có. Khoản này chưa nằm trong kỳ quyết toán nào.',
-    next: 'Gửi mã giao dịch cho nhà cung cấp. Khi được bổ sung, giao dịch sẽ vào kỳ quyết toán và sai lệch tự đóng.',
+      'Tệp ngân hàng có một giao dịch thuộc mã MID của bạn mà hệ thống chưa ghi nhận. Khoản này chưa nằm trong kỳ quyết toán nào.',
+    next: 'Gửi cho nhà cung cấp. Khi được bổ sung, giao dịch sẽ vào kỳ quyết toán và sai lệch tự đóng.',
   },
   unknown_refund: {
     meaning: 'Ngân hàng hoàn tiền cho một giao dịch thuộc mã MID của bạn mà hệ thống không có.',
-    next: 'Gửi mã giao dịch cho nhà cung cấp và hỏi khoản hoàn này thuộc giao dịch nào.',
+    next: 'Gửi cho nhà cung cấp và hỏi khoản hoàn này thuộc giao dịch nào.',
   },
 };
 
