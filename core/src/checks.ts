@@ -75,7 +75,6 @@ export type Resolution = (typeof RESOLUTIONS)[number];
 
 /** `accepted`: a person closed it with a note, and the two sides still differ. */
 export const DISCREPANCY_STATES = ['open', 'accepted', 'ended'] as const;
-export type DiscrepancyState = (typeof DISCREPANCY_STATES)[number];
 
 export const SIDES = ['merchant', 'provider'] as const;
 export type Side = (typeof SIDES)[number];

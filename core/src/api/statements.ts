@@ -65,7 +65,6 @@ const remark = z.object({
   note: z.string().nullable(),
   createdAt: time,
 });
-export type StatementRemark = z.infer<typeof remark>;
 
 const statementDetail = statement.extend({
   /** Null until the operator has set the provider's name and tax code. */

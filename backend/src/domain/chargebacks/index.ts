@@ -3,9 +3,9 @@ import type { Feature } from '@/lib/feature';
 import { answerChargeback } from './answer';
 import { chargebackDeadlines } from './deadlines';
 import { addEvidence, removeEvidence, sendEvidence } from './evidence';
-import { listChargebacks, readChargeback, readProviderChargeback, summariseChargebacks } from './read';
+import { listChargebacks, readChargeback, readProviderChargeback } from './read';
 import { decideChargeback, recordChargeback } from './record';
-import { totalChargebacks } from './totals';
+import { summariseChargebacks, totalChargebacks } from './totals';
 
 export const chargebacks: Feature = {
   jobs: [chargebackDeadlines],

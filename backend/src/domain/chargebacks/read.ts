@@ -1,16 +1,5 @@
-import {
-  type ChargebackStatus,
-  chargebackStatus,
-  type Day,
-  expected,
-  type Period,
-} from '@merchant-payments/core';
-import {
-  type CallReply,
-  type ChargebackSummary,
-  id as idField,
-  type ProviderChargeback,
-} from '@merchant-payments/core/api';
+import { type ChargebackStatus, chargebackStatus, type Day, expected } from '@merchant-payments/core';
+import { type CallReply, id as idField, type ProviderChargeback } from '@merchant-payments/core/api';
 import { type RawBuilder, sql } from 'kysely';
 import { z } from 'zod';
 import { nameAt } from '@/domain/accounts/former-names';
@@ -32,7 +21,13 @@ export function hasStatus(status: ChargebackStatus, today: Day): RawBuilder<bool
   return sql`(outcome is null and response is null and ${deadline})`;
 }
 
-export function selectChargebacks(db: Db, visible: ProviderVisibility) {
+export type ChargebackChoice = OpenPeriod & { status?: ChargebackStatus | undefined };
+
+export function isChosen({ status, ...period }: ChargebackChoice, today: Day): RawBuilder<boolean> {
+  return sql`${inPeriod('chargebacks.day', period)} and ${status ? hasStatus(status, today) : sql`true`}`;
+}
+
+function selectChargebacks(db: Db, visible: ProviderVisibility) {
   return db
     .selectFrom('chargebacks')
     .innerJoin('payments', 'payments.id', 'paymentId')
@@ -82,17 +77,14 @@ const placeAndId = z.tuple([z.string().regex(/^-?\d{1,16}$/), idField]);
 export async function listChargebacks(
   { db, clock }: Context,
   visible: ProviderVisibility,
-  { status, cursor, limit, ...period }: OpenPeriod & Paging & { status?: ChargebackStatus | undefined },
+  { cursor, limit, ...choice }: ChargebackChoice & Paging,
 ): Promise<Listed> {
   const today = clock.today();
   const after = readCursor(cursor, placeAndId);
   // One rising number for both orders: below 0 for a deadline, and above it for a time counted back from the year 3000.
   const place = sql<number>`case when ${hasStatus('open', today)} then respond_by - date '3000-01-01'
     else (extract(epoch from timestamptz '3000-01-02Z' - chargebacks.created_at) * 1000)::bigint end`;
-  let query = selectChargebacks(db, visible)
-    .select(place.as('place'))
-    .where(inPeriod('chargebacks.day', period));
-  if (status) query = query.where(hasStatus(status, today));
+  let query = selectChargebacks(db, visible).select(place.as('place')).where(isChosen(choice, today));
   if (after)
     query = query.where(sql<boolean>`(${place}, chargebacks.id) > (${after[0]}::bigint, ${after[1]}::uuid)`);
   const rows = await query
@@ -122,20 +114,4 @@ export async function readChargeback(
 
 export function readProviderChargeback(context: Context, id: string): Promise<ProviderChargeback> {
   return readChargeback(context, EVERY_UNIT, id);
-}
-
-export async function summariseChargebacks(
-  { db, clock }: Context,
-  visible: Visibility,
-  period: Period,
-): Promise<ChargebackSummary> {
-  const { rows } = await sql<ChargebackSummary>`
-    select count(*), coalesce(sum(amount), 0) as amount, coalesce(sum(fee), 0) as fees,
-      coalesce(sum(amount) filter (where outcome = 'won'), 0) as won,
-      (select json_build_object('count', count(*), 'amount', sum(amount), 'respondBy', min(respond_by),
-          'firstId', (array_agg(id order by respond_by, id))[1])
-        from chargebacks where ${within(visible, 'chargebacks')} and ${hasStatus('open', clock.today())}
-        having count(*) > 0) as open
-    from chargebacks where ${within(visible, 'chargebacks')} and ${inPeriod('day', period)}`.execute(db);
-  return expected(rows[0], 'one row of sums');
 }

@@ -1,16 +1,13 @@
-import { dayOf, type DiscrepancyKind, expected, periodLength, type Side } from '@merchant-payments/core';
+import { type DiscrepancyKind, expected, type Side } from '@merchant-payments/core';
 import type {
   CallReply,
   Discrepancy,
   DiscrepancyCase,
   DiscrepancyComment,
   Page,
-  ProviderCase,
-  ProviderDiscrepancy,
 } from '@merchant-payments/core/api';
 import { type InferResult, type RawBuilder, sql } from 'kysely';
 import { nameAt } from '@/domain/accounts/former-names';
-import type { Context } from '@/lib/context';
 import { inBatches } from '@/lib/database/batches';
 import type { Db } from '@/lib/database/connect';
 import { inPeriod, type OpenPeriod } from '@/lib/database/filters';
@@ -20,7 +17,6 @@ import { found } from '@/lib/errors';
 import { type ProviderVisibility, type Visibility, within } from '@/lib/visibility';
 import { detailOf } from './details';
 import { REMEDY, toCorrection } from './remedies';
-import { suggestionFor } from './suggestions';
 
 export interface DiscrepancyFilters extends Paging, OpenPeriod {
   kind?: DiscrepancyKind[] | undefined;
@@ -95,7 +91,7 @@ function isChosen(side: Side, { from, to, kind, turn, resolved }: DiscrepancyCho
   return sql`${sql.join(conditions, sql` and `)}`;
 }
 
-async function listFor(
+export async function listFor(
   side: Side,
   db: Db,
   visible: ProviderVisibility,
@@ -128,45 +124,6 @@ export function totalDiscrepancies(
     .where(within(visible, 'discrepancies'))
     .where(isChosen('merchant', choice))
     .executeTakeFirstOrThrow();
-}
-
-export async function listForProvider(
-  context: Context,
-  visible: ProviderVisibility,
-  filters: DiscrepancyFilters,
-): Promise<Page<ProviderDiscrepancy>> {
-  const page = await listFor('provider', context.db, visible, filters);
-  return { ...page, items: page.items.map(await advisor(context, page.items)) };
-}
-
-export async function getCaseForProvider(
-  context: Context,
-  visible: ProviderVisibility,
-  id: string,
-): Promise<ProviderCase> {
-  const theCase = await getCase(context.db, visible, id);
-  return { ...theCase, ...(await advisor(context, [theCase]))(theCase) };
-}
-
-/** Gives the function that adds to any of these what the provider sees besides. */
-async function advisor(
-  { db, clock }: Context,
-  discrepancies: Discrepancy[],
-): Promise<(discrepancy: Discrepancy) => ProviderDiscrepancy> {
-  const reversals = await db
-    .selectFrom('reversals')
-    .select('paymentId')
-    .where('paymentId', '=', sql<string>`any(${discrepancies.map((one) => one.transactionId)}::uuid[])`)
-    .execute();
-  const reversed = new Set<string | null>(reversals.map(({ paymentId }) => paymentId));
-  return (discrepancy) => {
-    const lifetime = { from: dayOf(discrepancy.detectedAt), to: dayOf(discrepancy.endedAt ?? clock.now()) };
-    return {
-      ...discrepancy,
-      ageDays: Math.max(0, periodLength(lifetime) - 1),
-      suggestion: suggestionFor(discrepancy, reversed.has(discrepancy.transactionId)),
-    };
-  };
 }
 
 /** Oldest day first, and a batch at a time. */

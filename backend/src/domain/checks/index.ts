@@ -2,14 +2,8 @@ import type { Feature } from '@/lib/feature';
 import { autoCheck } from './auto-check';
 import { listBankFiles, loadBankFile, withdrawBankFile } from './bank-files';
 import { close, comment, resolveOne } from './cases';
-import {
-  getCase,
-  getCaseForProvider,
-  listDiscrepancies,
-  listForProvider,
-  summarizeOpen,
-  totalDiscrepancies,
-} from './discrepancies';
+import { getCase, listDiscrepancies, summarizeOpen, totalDiscrepancies } from './discrepancies';
+import { getCaseForProvider, listForProvider } from './provider-view';
 import { getRecon } from './recon';
 
 export const checks: Feature = {

@@ -12,6 +12,7 @@ import {
 import type { CheckDay, Counted, Recon, Tally } from '@merchant-payments/core/api';
 import type { Context } from '@/lib/context';
 import { inSnapshot } from '@/lib/database/snapshot';
+import { groupBy } from '@/lib/groups';
 import type { Visibility } from '@/lib/visibility';
 import {
   countByDay,
@@ -115,8 +116,7 @@ function discrepancyFigures(
 }
 
 function byDay<Row extends { day: Day }>(rows: Row[]): (day: Day) => Row[] {
-  const groups = new Map<Day, Row[]>();
-  for (const row of rows) groups.set(row.day, [...(groups.get(row.day) ?? []), row]);
+  const groups = groupBy(rows, ({ day }) => day);
   return (day) => groups.get(day) ?? [];
 }
 

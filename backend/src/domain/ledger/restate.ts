@@ -34,7 +34,7 @@ export async function lockPayment(
   return { ledger, payment: await query.selectAll().forNoKeyUpdate().executeTakeFirstOrThrow() };
 }
 
-/** After the commit: tells open screens, and has the payment held against the bank's files again. */
+/** After the commit: tells open screens, and has the payment compared with the bank's files again. */
 export function announceRestatement(context: Context, postings: Postings): void {
   announce(context, postings);
   context.jobs.wake('auto-check');

@@ -8,6 +8,7 @@ import { closeBooks } from '@/domain/payouts/close-day';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
 import { arrayOf } from '@/lib/database/rows';
+import { groupBy } from '@/lib/groups';
 import { type Change, followTransfers } from './change';
 import { bookDifference } from './differences';
 import { type Memo, memoIn, MID_IN_MEMO } from './memo';
@@ -75,9 +76,7 @@ async function identify({ trx, now }: Change, rows: ResultRow[], problems: RowPr
       )})`,
     )
     .execute();
-  const byMid = new Map<string, Payee[]>();
-  for (const branch of branches)
-    byMid.set(branch.midInMemo, [...(byMid.get(branch.midInMemo) ?? []), branch]);
+  const byMid = groupBy(branches, ({ midInMemo }) => midInMemo);
 
   return read.flatMap(({ row, memo }) => {
     const named = byMid.get(memo?.mid ?? '') ?? [];
