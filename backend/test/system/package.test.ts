@@ -29,6 +29,11 @@ test('the install has neither the toolchain nor the source', () => {
   expect(existsSync(join(modules, 'merchant-payments/backend/src'))).toBe(false);
 });
 
+test('it has what an operator installs and upgrades from', () => {
+  for (const path of ['CHANGELOG.md', 'docs/running.md', 'infra/nginx.conf'])
+    expect(existsSync(join(modules, 'merchant-payments', path)), path).toBe(true);
+});
+
 test('its demo signs in, has history, and is reached by the commands', async () => {
   const admin = await demo.signIn();
   expect((await admin.get('/transactions')).items).toHaveLength(50);
