@@ -230,7 +230,7 @@ test('a merchant finds transfers by reference, memo or amount, and a branch sees
     return listed.length === 1;
   };
   const pasted = `MBVCB.123.${transfer.memo.toLowerCase().replace(' ', '')}.CT tu 001`;
-  for (const q of [' 6_ab% ', transfer.memo.slice(4, 20), '288.900', '288,900 ₫', pasted])
+  for (const q of [' 6_ab% ', transfer.memo.slice(4, 20), '288.900', '288,900 ₫', pasted, 'REM ft26_ab%9 CT'])
     expect(await finds(merchant.admin, q), q).toBe(true);
   for (const q of ['F%9', '288.901']) expect(await finds(merchant.admin, q), q).toBe(false);
 

@@ -191,7 +191,7 @@ const VI: DocumentTexts = {
     reason: 'Lý do',
     amount: 'Số tiền',
     account: 'Tài khoản',
-    bankRef: 'Mã tham chiếu NH',
+    bankRef: 'Mã tham chiếu',
     memo: 'Nội dung chuyển khoản',
     note: 'Ghi chú',
     atStake: 'Tiền liên quan',
