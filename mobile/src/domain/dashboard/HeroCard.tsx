@@ -1,7 +1,7 @@
 import { periodLength } from '@merchant-payments/core';
 import type { Dashboard } from '@merchant-payments/core/api';
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { cardSurface, Figure, Icon, Skeleton, Text, Touchable } from '@/components';
 import { dashboardTexts } from '@/constants/texts/dashboard';
@@ -53,7 +53,7 @@ function NextPayout({ scope }: Pick<DashboardView, 'scope'>): ReactElement {
   );
 }
 
-export function HeroCard({ view, report }: Props): ReactElement {
+export const HeroCard = memo(function HeroCard({ view, report }: Props): ReactElement {
   const t = useTexts(dashboardTexts);
   const terms = useTexts(termTexts);
   const format = useFormat();
@@ -93,7 +93,7 @@ export function HeroCard({ view, report }: Props): ReactElement {
       <NextPayout scope={view.scope} />
     </LinearGradient>
   );
-}
+});
 
 const styles = StyleSheet.create({
   hero: { ...cardSurface, flexGrow: 1, gap: space.xs, padding: space.sm, backgroundColor: colors.deepGreen },

@@ -1,6 +1,6 @@
 import { successRate } from '@merchant-payments/core';
 import type { Dashboard } from '@merchant-payments/core/api';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Grid, Tile } from '@/components';
 import { dashboardTexts } from '@/constants/texts/dashboard';
 import { termTexts } from '@/constants/texts/terms';
@@ -18,7 +18,7 @@ interface Props {
 /** Keeps a tile's height while its note has nothing to say. */
 const NO_NOTE = ' ';
 
-export function TotalTiles({ view, report, columns }: Props): ReactElement {
+export const TotalTiles = memo(function TotalTiles({ view, report, columns }: Props): ReactElement {
   const t = useTexts(dashboardTexts);
   const terms = useTexts(termTexts);
   const format = useFormat();
@@ -70,4 +70,4 @@ export function TotalTiles({ view, report, columns }: Props): ReactElement {
       />
     </Grid>
   );
-}
+});
