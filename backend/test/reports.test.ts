@@ -1,4 +1,4 @@
-import { addDays, DAY_MS, lastDays, METHODS, NO_TOTALS } from '@merchant-payments/core';
+import { addDays, DAY_MS, daysOf, lastDays, METHODS, NO_TOTALS } from '@merchant-payments/core';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { createMerchant } from './support/merchant';
 import { useSandbox } from './support/sandbox';
@@ -15,6 +15,7 @@ test('a new unit has every day, method and branch, all zero', async () => {
   expect(rest).toEqual({
     totals: NO_TOTALS,
     previous: NO_TOTALS,
+    previousLastDay: NO_TOTALS,
     byMethod: METHODS.map((method) => ({ method, ...NO_TOTALS })),
     byBranch: branches.map(({ id }) => ({ branchId: id, ...NO_TOTALS })),
   });
@@ -90,6 +91,10 @@ describe('with activity in two branches', () => {
   test('the previous period is as long, and ends the day before', async () => {
     const { previous } = await merchant.admin.get('/dashboard', week);
     expect(previous).toEqual(await merchant.admin.totals(addDays(week.from, -7), addDays(week.from, -1)));
+    for (const day of daysOf(week).slice(0, -1)) {
+      const { previousLastDay } = await merchant.admin.get('/dashboard', { ...week, from: addDays(day, 1) });
+      expect(previousLastDay).toEqual(await merchant.admin.totals(day, day));
+    }
   });
 
   test("a branch user's reports are those of their branch", async () => {

@@ -21,6 +21,8 @@ const dashboard = z.object({
   totals,
   /** The same number of days, ending the day before `from`. */
   previous: totals,
+  /** The last of those days, to leave out of a comparison while the period's own last day is not over. */
+  previousLastDay: totals,
   byDay: z.array(totals.extend({ date: day })),
   byMethod,
   byBranch: z.array(totals.extend({ branchId: id })),

@@ -64,6 +64,7 @@ export function memoryCalls(messages: ChatMessage[]): Handlers {
     'GET /dashboard': ({ query }) => ({
       totals: TOTALS,
       previous: NO_TOTALS,
+      previousLastDay: NO_TOTALS,
       byDay: daysOf(query).map((date) => ({ ...(date === query.to ? TOTALS : NO_TOTALS), date })),
       byMethod,
       byBranch: [{ ...TOTALS, branchId: BRANCH.id }],

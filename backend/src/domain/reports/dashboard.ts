@@ -1,5 +1,6 @@
 import {
   daysOf,
+  lastDays,
   METHODS,
   NO_TOTALS,
   type Period,
@@ -30,6 +31,7 @@ export async function dashboard(db: Db, visible: Visibility, period: Period): Pr
   return {
     totals: sumTotals(byMethod),
     previous: totalsFor('previous'),
+    previousLastDay: totalsFor('previous-last-day'),
     byDay: daysOf(period).map((date) => ({ date, ...totalsFor(date) })),
     byMethod,
     byBranch: branches.map(({ id }) => ({ branchId: id, ...totalsFor(id) })),
@@ -38,10 +40,14 @@ export async function dashboard(db: Db, visible: Visibility, period: Period): Pr
 
 /** The totals of any day, method or branch, or of the period before. One statement reads all, so they agree. */
 async function breakdowns(db: Db, visible: Visibility, period: Period): Promise<(key: string) => Totals> {
+  const previous = previousPeriod(period);
   const { rows } = await sql<Sums & { key: string }>`
     select coalesce(day::text, method) as key, ${SUMS} from ${methodTotals(visible, period)} group by grouping sets (day, method)
     union all select branch_id::text, ${SUMS} from ${branchTotals(visible, period)} group by branch_id
-    union all select 'previous', ${SUMS} from ${methodTotals(visible, previousPeriod(period))}`.execute(db);
+    union all select 'previous', ${SUMS} from ${methodTotals(visible, previous)}
+    union all select 'previous-last-day', ${SUMS} from ${methodTotals(visible, lastDays(1, previous.to))}`.execute(
+    db,
+  );
   const totals = new Map(rows.map((row) => [row.key, totalsOf(row)]));
   return (key) => totals.get(key) ?? NO_TOTALS;
 }
