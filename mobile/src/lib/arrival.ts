@@ -1,8 +1,9 @@
-import { addDays, type Day, MAX_PERIOD_DAYS } from '@merchant-payments/core';
+import type { Day } from '@merchant-payments/core';
 import type { PayoutOutlook } from '@merchant-payments/core/api';
 import { arrivalTexts } from '@/constants/texts/arrival';
 import type { Address } from './address';
 import { today, useFormat } from './format';
+import { cutToLongest } from './periods';
 import { useTexts } from './texts';
 
 interface Dates {
@@ -45,9 +46,8 @@ export function nextPayoutAddress(
 
 /** Overdue payouts from the oldest, which can be further back than the list's usual period. */
 export function overdueAddress({ periodDate: from }: Next, scope: string | undefined): Address {
-  const furthest = addDays(from, MAX_PERIOD_DAYS - 1);
   return {
     screen: 'payouts',
-    params: { scope, from, to: furthest < today() ? furthest : today(), status: 'overdue' },
+    params: { scope, ...cutToLongest({ from, to: today() }), status: 'overdue' },
   };
 }

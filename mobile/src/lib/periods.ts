@@ -1,4 +1,4 @@
-import { addDays, type Day, lastDays, type Period } from '@merchant-payments/core';
+import { addDays, type Day, lastDays, MAX_PERIOD_DAYS, type Period } from '@merchant-payments/core';
 
 const monthUpTo = (to: Day): Period => ({ from: `${to.slice(0, 8)}01`, to });
 
@@ -14,6 +14,12 @@ export const NAMED_PERIODS = {
 
 export type PeriodName = keyof typeof NAMED_PERIODS;
 export const PERIOD_NAMES = Object.keys(NAMED_PERIODS) as PeriodName[];
+
+/** As much of it, from its start, as a list can show at once. */
+export function cutToLongest({ from, to }: Period): Period {
+  const furthest = addDays(from, MAX_PERIOD_DAYS - 1);
+  return { from, to: to < furthest ? to : furthest };
+}
 
 /** The name that these days have today, if any. Where several fit, as on the 1st, `preferred` is taken first. */
 export function nameOfPeriod(days: Partial<Period>, today: Day, preferred?: string): PeriodName | undefined {

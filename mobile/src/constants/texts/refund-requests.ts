@@ -1,4 +1,4 @@
-import type { ErrorCode } from '@merchant-payments/core';
+import { type ErrorCode, MAX_REASON_LENGTH, MIN_REASON_LENGTH } from '@merchant-payments/core';
 import { defineTexts } from '@/lib/texts';
 
 /** What whoever confirms a refund is shown, and what is known of a request that they have sent. */
@@ -6,7 +6,7 @@ export const refundRequestTexts = defineTexts({
   en: {
     to: 'Refund to',
     reason: 'Reason',
-    reasonLength: (min: number, max: number) => `Give a reason of ${min} to ${max} characters.`,
+    reasonLength: `Give a reason of ${MIN_REASON_LENGTH} to ${MAX_REASON_LENGTH} characters.`,
     password: 'Your password',
     passwordMissing: 'Enter your password to confirm that it is you.',
     cannotUndo: 'This cannot be undone.',
@@ -24,7 +24,6 @@ export const refundRequestTexts = defineTexts({
       hint: 'You may be giving back money that the customer never paid. Ask your accountant first.',
     },
 
-    order: (orderId: string) => `Order ${orderId}.`,
     sending: (amount: string) => `Sending your refund of ${amount}`,
     sendingHint: 'You will be told how it ends, on any screen.',
     unknown: (amount: string) => `Checking your refund of ${amount}`,
@@ -45,7 +44,7 @@ export const refundRequestTexts = defineTexts({
   vi: {
     to: 'Hoàn về',
     reason: 'Lý do',
-    reasonLength: (min, max) => `Hãy nhập lý do từ ${min} đến ${max} ký tự.`,
+    reasonLength: `Hãy nhập lý do từ ${MIN_REASON_LENGTH} đến ${MAX_REASON_LENGTH} ký tự.`,
     password: 'Mật khẩu của bạn',
     passwordMissing: 'Hãy nhập mật khẩu để xác nhận.',
     cannotUndo: 'Đã xác nhận thì không hủy được.',
@@ -62,7 +61,6 @@ export const refundRequestTexts = defineTexts({
       hint: 'Bạn có thể đang hoàn số tiền mà khách chưa từng trả. Hãy hỏi kế toán trước.',
     },
 
-    order: (orderId) => `Đơn ${orderId}.`,
     sending: (amount) => `Đang gửi yêu cầu hoàn ${amount}`,
     sendingHint: 'Bạn sẽ được báo kết quả dù đang ở màn hình nào.',
     unknown: (amount) => `Đang kiểm tra khoản hoàn ${amount}`,

@@ -17,7 +17,6 @@ export const refundTexts = defineTexts({
       succeeded: 'The bank has accepted the refund. The customer’s own bank may take some days to show it.',
       failed: 'No money moved, and the payment is unchanged.',
     } satisfies Record<RefundStatus, string>,
-    order: (orderId: string) => `Order ${orderId}`,
     takenFromPayoutHint: 'The refund was taken from this payout.',
     askSupport: 'Ask support',
 
@@ -44,7 +43,6 @@ export const refundTexts = defineTexts({
       succeeded: 'Ngân hàng đã chấp nhận. Ngân hàng của khách có thể cần vài ngày để ghi có.',
       failed: 'Tiền chưa được chuyển và giao dịch không thay đổi.',
     },
-    order: (orderId) => `Đơn ${orderId}`,
     takenFromPayoutHint: 'Khoản hoàn được trừ vào kỳ quyết toán này.',
     askSupport: 'Hỏi bộ phận hỗ trợ',
 

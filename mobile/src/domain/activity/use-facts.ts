@@ -12,7 +12,6 @@ type Wording = Partial<Record<FactName, string | false>>;
 /** An entry's details in words, the most telling first. */
 export function useFacts(): (details: ActivityDetails) => { label: string; words: string }[] {
   const t = useTexts(activityTexts);
-  const { roles } = useTexts(termTexts);
   const { modes } = useTexts(branchTexts);
   const terms = useTexts(termTexts);
   const format = useFormat();
@@ -29,7 +28,7 @@ export function useFacts(): (details: ActivityDetails) => { label: string; words
   }: Partial<Account>): Wording => ({
     name,
     email,
-    role: role && roles[role],
+    role: role && terms.roles[role],
     branch: branchId === null ? terms.allBranches : branchName(branchId),
     permission: canRefund !== undefined && (canRefund ? terms.mayRefund : t.mayNotRefund),
     refundLimit:

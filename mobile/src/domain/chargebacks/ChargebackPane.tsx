@@ -151,7 +151,7 @@ function Links({ chargeback }: Part): ReactElement {
     <Card flush>
       <Row
         icon={METHOD_ICONS[method]}
-        title={t.order(chargeback.orderId)}
+        title={terms.order(chargeback.orderId)}
         subtitle={`${format.money(chargeback.paymentAmount)} · ${chargeback.cardMasked ?? terms.methods[method]}`}
         to={{ screen: 'transactions', params: { id: chargeback.transactionId } }}
       />

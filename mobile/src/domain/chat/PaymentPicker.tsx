@@ -1,11 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Identifier, Loaded, Money, Row, SearchField, SkeletonRows, Text } from '@/components';
-import { METHOD_ICONS, PAYMENT_STATUS_TONES } from '@/constants/icons';
+import { Loaded, Row, SearchField, SkeletonRows, Text } from '@/components';
 import { chatTexts } from '@/constants/texts/chat';
-import { termTexts } from '@/constants/texts/terms';
+import { usePaymentRow } from '@/domain/transactions/payment-rows';
 import { useCall } from '@/lib/api/hooks';
-import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { colors, size, space } from '@/themes';
 
@@ -18,8 +16,7 @@ const SHOWN = 5;
 /** The latest payments, or those that match a search. */
 export function PaymentPicker({ onPick }: Props): ReactElement {
   const t = useTexts(chatTexts);
-  const terms = useTexts(termTexts);
-  const format = useFormat();
+  const rowOf = usePaymentRow(false);
   const [search, setSearch] = useState('');
   const query = { q: search.trim() || undefined, limit: SHOWN };
   const payments = useCall('GET /transactions', { query });
@@ -35,16 +32,7 @@ export function PaymentPicker({ onPick }: Props): ReactElement {
               </Text>
             ) : (
               items.map((payment) => (
-                <Row
-                  key={payment.id}
-                  icon={METHOD_ICONS[payment.method]}
-                  tone={PAYMENT_STATUS_TONES[payment.status]}
-                  title={<Identifier>{payment.orderId}</Identifier>}
-                  subtitle={terms.paymentStatuses[payment.status]}
-                  value={<Money amount={payment.amount} />}
-                  note={format.when(payment.createdAt)}
-                  onPress={() => onPick(payment.id)}
-                />
+                <Row key={payment.id} {...rowOf(payment)} onPress={() => onPick(payment.id)} />
               ))
             )
           }

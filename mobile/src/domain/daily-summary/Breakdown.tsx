@@ -9,9 +9,9 @@ import type { AddressParams } from '@/lib/address';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { colors, space } from '@/themes';
+import { CountsCard } from './CountsCard';
 import { FourFigures } from './FourFigures';
-import { NetCard } from '@/domain/transactions/totals/NetCard';
-import { OutcomesCard } from '@/domain/transactions/totals/OutcomesCard';
+import { NetCard } from './NetCard';
 
 interface Props {
   label: string;
@@ -47,7 +47,7 @@ export function Breakdown({ label, totals, byMethod, rows }: Props): ReactElemen
           ))}
         </Card>
       )}
-      <OutcomesCard totals={totals} rows={rows} />
+      <CountsCard totals={totals} rows={rows} />
       <Note>{t.howCounted}</Note>
     </>
   );

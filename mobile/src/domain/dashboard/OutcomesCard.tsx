@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Skeleton, Text, Touchable } from '@/components';
 import { termTexts } from '@/constants/texts/terms';
+import { OUTCOME_COUNTS } from '@/domain/transactions/outcome-counts';
 import { useFormat } from '@/lib/format';
 import { useLayout } from '@/lib/layout';
 import { useTexts } from '@/lib/texts';
@@ -14,13 +15,12 @@ interface Props {
   totals: Totals | undefined;
 }
 
-const OUTCOMES = [
-  // Refunded payments succeeded too, so the count opens every captured one.
-  { name: 'success', filter: 'captured', count: 'successCount', color: colors.leaf },
-  { name: 'failed', filter: 'failed', count: 'failedCount', color: colors.red },
-  { name: 'cancelled', filter: 'cancelled', count: 'cancelledCount', color: colors.grey },
-  { name: 'pending', filter: 'pending', count: 'pendingCount', color: colors.amberFill },
-] as const;
+const COLORS = {
+  success: colors.leaf,
+  failed: colors.red,
+  cancelled: colors.grey,
+  pending: colors.amberFill,
+};
 
 /** How the period's payments ended: a count of each, over a bar of their shares. */
 export function OutcomesCard({ view, totals }: Props): ReactElement {
@@ -30,14 +30,14 @@ export function OutcomesCard({ view, totals }: Props): ReactElement {
   return (
     <Card flush style={styles.card}>
       <View style={styles.counts}>
-        {OUTCOMES.map(({ name, filter, count, color }) => (
+        {OUTCOME_COUNTS.map(({ name, filter, count }) => (
           <Touchable
             key={name}
             testID={`tile-${name}`}
             to={paymentsOf(view, { status: filter })}
             style={[styles.count, { width: split ? '25%' : '50%' }]}
           >
-            <View style={[styles.dot, { backgroundColor: color }]} />
+            <View style={[styles.dot, { backgroundColor: COLORS[name] }]} />
             <View style={split ? styles.inline : styles.stacked}>
               <Text variant="label" weight="medium" color={colors.grey}>
                 {terms.paymentStatuses[name]}
@@ -52,10 +52,13 @@ export function OutcomesCard({ view, totals }: Props): ReactElement {
         ))}
       </View>
       <View style={styles.bar}>
-        {OUTCOMES.map(
-          ({ name, count, color }) =>
+        {OUTCOME_COUNTS.map(
+          ({ name, count }) =>
             !!totals?.[count] && (
-              <View key={name} style={[styles.share, { flexGrow: totals[count], backgroundColor: color }]} />
+              <View
+                key={name}
+                style={[styles.share, { flexGrow: totals[count], backgroundColor: COLORS[name] }]}
+              />
             ),
         )}
       </View>

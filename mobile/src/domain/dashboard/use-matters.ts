@@ -20,7 +20,7 @@ import {
   useWaitingApprovals,
 } from '@/domain/refunds/approvals/queries';
 import type { Address } from '@/lib/address';
-import { useCall } from '@/lib/api/hooks';
+import { LARGEST_PAGE, useCall } from '@/lib/api/hooks';
 import { overdueAddress, useArrivalWords } from '@/lib/arrival';
 import { useFormat } from '@/lib/format';
 import { useUser } from '@/lib/session';
@@ -53,7 +53,7 @@ export function useMatters(view: DashboardView): Matters {
   const { scope } = view;
   const approvals = useWaitingApprovals();
   const chargebacks = useCall('GET /chargebacks/summary', { query: view }, POLLED);
-  const atBank = useCall('GET /refunds', { query: { scope, status: 'open', limit: 200 } }, POLLED);
+  const atBank = useCall('GET /refunds', { query: { scope, status: 'open', limit: LARGEST_PAGE } }, POLLED);
   const outlook = useCall('GET /settlements/outlook', { query: { scope } }, POLLED);
   const discrepancies = useCall('GET /discrepancies/open', { query: { scope } }, POLLED);
   const matters = [

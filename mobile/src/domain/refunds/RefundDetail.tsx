@@ -20,10 +20,10 @@ import { refundTexts } from '@/constants/texts/refunds';
 import { termTexts } from '@/constants/texts/terms';
 import { RefundCheck } from '@/domain/checks/RefundCheck';
 import { useCall } from '@/lib/api/hooks';
-import { useBranches } from '@/lib/branches';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { colors } from '@/themes';
+import { AskedFacts } from './AskedFacts';
 import { pollIntervalMs } from './progress';
 import { REFUND_LOOKS, useWhereabouts } from './refund-looks';
 
@@ -80,16 +80,12 @@ function Facts({ refund }: { refund: Refund }): ReactElement {
   const terms = useTexts(termTexts);
   const format = useFormat();
   const { approvedBy } = useTexts(approvalTexts);
-  const branch = useBranches().branchName(refund.branchId);
-  const { createdAt, sentAt, settledAt, returnedAt, bankRef } = refund;
+  const { sentAt, settledAt, returnedAt, bankRef } = refund;
   const { returned } = useTexts(correctionTexts);
   return (
     <Card>
-      <KeyValue label={t.reason}>{refund.reason}</KeyValue>
-      <KeyValue label={t.requestedBy}>{refund.requestedByName}</KeyValue>
+      <AskedFacts asked={refund} />
       {!!refund.approvedByName && <KeyValue label={approvedBy}>{refund.approvedByName}</KeyValue>}
-      {!!branch && <KeyValue label={terms.branch}>{branch}</KeyValue>}
-      <KeyValue label={t.steps.requested}>{format.dateTime(createdAt)}</KeyValue>
       {!!sentAt && <KeyValue label={t.steps.sent}>{format.dateTime(sentAt)}</KeyValue>}
       {!!settledAt && (
         <KeyValue label={t.statuses[returnedAt ? 'succeeded' : refund.status]}>
@@ -114,7 +110,7 @@ function Links({ refund }: { refund: Refund }): ReactElement {
     <Card flush>
       <Row
         icon={METHOD_ICONS[refund.method]}
-        title={t.order(refund.orderId)}
+        title={terms.order(refund.orderId)}
         subtitle={refund.cardMasked ?? terms.methods[refund.method]}
         to={{ screen: 'transactions', params: { id: refund.transactionId } }}
       />

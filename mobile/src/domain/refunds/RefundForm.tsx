@@ -1,4 +1,4 @@
-import { MAX_REASON_LENGTH, MIN_REFUND_AMOUNT, reasonLength } from '@merchant-payments/core';
+import { MIN_REFUND_AMOUNT } from '@merchant-payments/core';
 import type { TransactionDetail } from '@merchant-payments/core/api';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
@@ -12,24 +12,26 @@ import {
   PasswordField,
   SkeletonRows,
   Text,
-  TextField,
 } from '@/components';
 import { approvalTexts } from '@/constants/texts/approvals';
 import { refundFormTexts } from '@/constants/texts/refund-form';
 import { refundRequestTexts } from '@/constants/texts/refund-requests';
 import { refundTexts } from '@/constants/texts/refunds';
+import { termTexts } from '@/constants/texts/terms';
 import { useOnline } from '@/lib/connection';
-import { today, useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { colors } from '@/themes';
 import { ConfirmRefund } from './form/ConfirmRefund';
 import { FormFooter } from './form/FormFooter';
 import { type RefundFormState, useRefundForm } from './form/use-refund-form';
 import { BankDenial, EarlierRefunds } from './PaymentSoFar';
+import { ReasonField } from './ReasonField';
 import { RefundsOfPayment } from './RefundsOfPayment';
 import { useDrafts } from './requests/drafts';
 import { isPasswordWrong } from './requests/life';
 import { useRequests } from './requests/store';
+import { useRefundEffect } from './use-refund-effect';
 
 interface Props {
   payment: TransactionDetail;
@@ -53,7 +55,8 @@ export function RefundForm(props: Props): ReactElement {
 
 function Form({ payment, onDone, onCancel }: Props): ReactElement {
   const t = useTexts(refundFormTexts);
-  const { effect, reason, password } = useTexts(refundRequestTexts);
+  const { reason, password } = useTexts(refundRequestTexts);
+  const effect = useRefundEffect(payment);
   const format = useFormat();
   const online = useOnline();
   const form = useRefundForm(payment, onDone);
@@ -103,17 +106,14 @@ function Form({ payment, onDone, onCancel }: Props): ReactElement {
           selectTextOnFocus
         />
         {form.needsApproval && <ApprovalNeeded form={form} />}
-        <TextField
+        <ReasonField
           ref={reasonInput}
           label={reason}
-          icon="create-outline"
-          aside={`${reasonLength(values.reason)}/${MAX_REASON_LENGTH}`}
           error={errors.reason}
           value={values.reason}
           onChangeText={(text) => form.change('reason', text)}
           onSubmitEditing={() => passwordInput.current?.focus()}
           returnKeyType="next"
-          autoComplete="off"
         />
         <ChoiceChips
           label={t.commonChoices}
@@ -131,14 +131,14 @@ function Form({ payment, onDone, onCancel }: Props): ReactElement {
           returnKeyType="done"
         />
       </Card>
-      {!form.needsApproval && <Notice text={effect(format.shortDay(today()), format.money(payment.fee))} />}
+      {!form.needsApproval && <Notice text={effect} />}
       <ConfirmRefund payment={payment} form={form} />
     </DetailPane>
   );
 }
 
 function PaymentSummary({ payment: { orderId, amount } }: Pick<Props, 'payment'>): ReactElement {
-  const { order } = useTexts(refundTexts);
+  const { order } = useTexts(termTexts);
   const { paid } = useTexts(refundFormTexts);
   return <Text color={colors.grey}>{`${order(orderId)} · ${paid(useFormat().money(amount))}`}</Text>;
 }

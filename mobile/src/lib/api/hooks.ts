@@ -106,7 +106,7 @@ export function usePagedCall<Name extends CallName>(
   return usePagesIn<Name, ItemOf<CallReply<Name>>>(name, wholeReply, ...rest);
 }
 
-const LARGEST_PAGE = 200;
+export const LARGEST_PAGE = 200;
 
 /** Every page of a short list, one after another. `hasNextPage` is true until the last has come. */
 export function useWholeList<Name extends 'GET /branches' | 'GET /fee-rules' | 'GET /users'>(

@@ -1,7 +1,6 @@
 import type { TransferStatus } from '@merchant-payments/core';
 import type { Transfer } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { type Column, Identifier, Money, type RowContent, StatusBadge, Text } from '@/components';
 import type { IconName } from '@/constants/icons';
 import { payoutTexts } from '@/constants/texts/payouts';
@@ -37,11 +36,8 @@ export function useTransferWords(): (transfer: Transfer) => TransferWords {
   });
 }
 
-/** Money that came back is struck through, so that nobody adds it up. */
 function Amount({ transfer: { amount, status } }: { transfer: Transfer }): ReactElement {
-  return (
-    <Money amount={amount} {...(status === 'returned' && { color: colors.grey, style: styles.struck })} />
-  );
+  return <Money amount={amount} struck={status === 'returned'} />;
 }
 
 const quiet = (text: string | null): ReactElement => (
@@ -90,5 +86,3 @@ export function useTransferCells(): { row(transfer: Transfer): RowContent; colum
     ],
   };
 }
-
-const styles = StyleSheet.create({ struck: { textDecorationLine: 'line-through' } });

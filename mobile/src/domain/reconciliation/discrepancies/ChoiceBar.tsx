@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, cardSurface, IconButton, Note, Notice, Text } from '@/components';
 import { caseTexts } from '@/constants/texts/discrepancy-cases';
 import { call, type Input } from '@/lib/api/client';
+import { LARGEST_PAGE } from '@/lib/api/hooks';
 import { useFormat } from '@/lib/format';
 import { useShortcuts } from '@/lib/shortcuts';
 import { useTexts } from '@/lib/texts';
@@ -21,8 +22,6 @@ interface Props {
   /** The list's filters, for choosing rows that it has not loaded yet. */
   query: ListQuery;
 }
-
-const LARGEST_PAGE = 200;
 
 async function readAll(query: ListQuery): Promise<Discrepancy[]> {
   const all: Discrepancy[] = [];

@@ -1,10 +1,10 @@
-import { addDays, MAX_PERIOD_DAYS } from '@merchant-payments/core';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, Text, Touchable } from '@/components';
 import { reconTexts } from '@/constants/texts/reconciliation';
 import { useAddress } from '@/lib/address';
 import { useCall } from '@/lib/api/hooks';
+import { cutToLongest } from '@/lib/periods';
 import { useTexts } from '@/lib/texts';
 import { colors, size, space } from '@/themes';
 
@@ -20,13 +20,11 @@ export function OpenElsewhere({ scope, openHere }: Props): ReactElement | null {
   const [, change] = useAddress();
   const { count = 0, from, to } = useCall('GET /discrepancies/open', { query: { scope } }).data ?? {};
   if (count <= openHere || !from || !to) return null;
-  const furthest = addDays(from, MAX_PERIOD_DAYS - 1);
   return (
     <Touchable
       onPress={() =>
         change({
-          from,
-          to: to < furthest ? to : furthest,
+          ...cutToLongest({ from, to }),
           kind: undefined,
           turn: undefined,
           status: undefined,

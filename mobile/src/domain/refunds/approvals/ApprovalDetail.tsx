@@ -19,12 +19,12 @@ import { approvalTexts } from '@/constants/texts/approvals';
 import { refundTexts } from '@/constants/texts/refunds';
 import { termTexts } from '@/constants/texts/terms';
 import { useCall } from '@/lib/api/hooks';
-import { useBranches } from '@/lib/branches';
 import { useFormat } from '@/lib/format';
 import { useLanguage } from '@/lib/language';
 import { useUser } from '@/lib/session';
 import { useTexts } from '@/lib/texts';
 import { colors } from '@/themes';
+import { AskedFacts } from '../AskedFacts';
 import { BankDenial, EarlierRefunds } from '../PaymentSoFar';
 import { REFUND_LOOKS, useWhereabouts } from '../refund-looks';
 import { APPROVAL_LOOKS, useStanding } from './approval-looks';
@@ -121,18 +121,12 @@ function WhoDecides({ approval }: Pick<Props, 'approval'>): ReactNode {
 }
 
 function Facts({ approval }: Pick<Props, 'approval'>): ReactElement {
-  const t = useTexts(refundTexts);
   const { statuses } = useTexts(approvalTexts);
-  const terms = useTexts(termTexts);
   const format = useFormat();
-  const branch = useBranches().branchName(approval.branchId);
-  const { status, createdAt, decidedAt, lapsesAt } = approval;
+  const { status, decidedAt, lapsesAt } = approval;
   return (
     <Card>
-      <KeyValue label={t.reason}>{approval.reason}</KeyValue>
-      <KeyValue label={t.requestedBy}>{approval.requestedByName}</KeyValue>
-      {!!branch && <KeyValue label={terms.branch}>{branch}</KeyValue>}
-      <KeyValue label={t.steps.requested}>{format.dateTime(createdAt)}</KeyValue>
+      <AskedFacts asked={approval} />
       {status !== 'waiting' && (
         <KeyValue label={statuses[status]}>{format.dateTime(decidedAt ?? lapsesAt)}</KeyValue>
       )}
@@ -142,6 +136,7 @@ function Facts({ approval }: Pick<Props, 'approval'>): ReactElement {
 
 function Links({ approval, payment }: Props & { payment: TransactionDetail }): ReactElement {
   const t = useTexts(refundTexts);
+  const { order } = useTexts(termTexts);
   const { paidOn } = useTexts(approvalPageTexts);
   const format = useFormat();
   const whereabouts = useWhereabouts();
@@ -158,7 +153,7 @@ function Links({ approval, payment }: Props & { payment: TransactionDetail }): R
       )}
       <Row
         icon={METHOD_ICONS[payment.method]}
-        title={t.order(payment.orderId)}
+        title={order(payment.orderId)}
         subtitle={paidOn(format.money(payment.amount), format.when(payment.createdAt))}
         to={{ screen: 'transactions', params: { id: payment.id } }}
       />

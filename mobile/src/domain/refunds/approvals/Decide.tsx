@@ -1,17 +1,19 @@
-import { MAX_REASON_LENGTH, MIN_REASON_LENGTH, reasonFits, reasonLength } from '@merchant-payments/core';
+import { reasonFits } from '@merchant-payments/core';
 import type { RefundApproval, TransactionDetail } from '@merchant-payments/core/api';
 import { type ReactElement, useState } from 'react';
-import { Button, ButtonRow, Figure, PasswordField, Text, TextField } from '@/components';
+import { Button, ButtonRow, Figure, PasswordField, Text } from '@/components';
 import { approvalPageTexts } from '@/constants/texts/approval-pages';
 import { approvalTexts } from '@/constants/texts/approvals';
 import { refundRequestTexts } from '@/constants/texts/refund-requests';
 import { call } from '@/lib/api/client';
 import { useOnline } from '@/lib/connection';
-import { today, useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/format';
 import { useUser } from '@/lib/session';
 import { useTexts } from '@/lib/texts';
 import { colors } from '@/themes';
 import { BankDenial, EarlierRefunds, RefundFacts } from '../PaymentSoFar';
+import { ReasonField } from '../ReasonField';
+import { useRefundEffect } from '../use-refund-effect';
 import { DecisionSheet } from './DecisionSheet';
 import { useDecision } from './use-decision';
 
@@ -61,6 +63,7 @@ function ApproveSheet({
   const { decidedBy } = useTexts(approvalTexts);
   const words = useTexts(refundRequestTexts);
   const format = useFormat();
+  const effect = useRefundEffect(payment);
   const userId = useUser().id;
   const decision = useDecision(onClose);
   const [password, setPassword] = useState('');
@@ -99,7 +102,7 @@ function ApproveSheet({
       <EarlierRefunds payment={payment} except={approval.id} />
       <RefundFacts payment={payment} reason={approval.reason} />
       <Text color={colors.grey}>
-        {words.cannotUndo} {words.effect(format.shortDay(today()), format.money(payment.fee))}
+        {words.cannotUndo} {effect}
       </Text>
     </DecisionSheet>
   );
@@ -122,19 +125,12 @@ function DeclineSheet({ approval, onClose }: SheetProps): ReactElement {
     });
   };
   const field = (
-    <TextField
+    <ReasonField
       label={t.declineReason}
-      icon="create-outline"
-      aside={`${reasonLength(reason)}/${MAX_REASON_LENGTH}`}
-      error={
-        isChecked && !reasonFits(reason)
-          ? words.reasonLength(MIN_REASON_LENGTH, MAX_REASON_LENGTH)
-          : undefined
-      }
+      error={isChecked && !reasonFits(reason) ? words.reasonLength : undefined}
       value={reason}
       onChangeText={setReason}
       onSubmitEditing={decline}
-      autoComplete="off"
     />
   );
   return (

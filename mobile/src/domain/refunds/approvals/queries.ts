@@ -2,10 +2,10 @@ import { mayRefund, MINUTE_MS } from '@merchant-payments/core';
 import type { RefundApproval } from '@merchant-payments/core/api';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { Address } from '@/lib/address';
-import { useCall } from '@/lib/api/hooks';
+import { LARGEST_PAGE, useCall } from '@/lib/api/hooks';
 import { useUser } from '@/lib/session';
 
-const WAITING = { query: { status: 'waiting', limit: 200 } } as const;
+const WAITING = { query: { status: 'waiting', limit: LARGEST_PAGE } } as const;
 
 /** One request has its own page. With none, it is the list of all. */
 export function addressOfApprovals(approvals: Pick<RefundApproval, 'id'>[] = []): Address {

@@ -5,10 +5,11 @@ import { commonTexts } from '@/constants/texts/common';
 import { refundFormTexts } from '@/constants/texts/refund-form';
 import { refundRequestTexts } from '@/constants/texts/refund-requests';
 import { useOnline } from '@/lib/connection';
-import { today, useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { colors } from '@/themes';
 import { BankDenial, EarlierRefunds, RefundFacts } from '../PaymentSoFar';
+import { useRefundEffect } from '../use-refund-effect';
 import type { RefundFormState } from './use-refund-form';
 
 interface Props {
@@ -18,7 +19,8 @@ interface Props {
 
 export function ConfirmRefund({ payment, form }: Props): ReactNode {
   const t = useTexts(refundFormTexts);
-  const { cannotUndo, effect } = useTexts(refundRequestTexts);
+  const { cannotUndo } = useTexts(refundRequestTexts);
+  const effect = useRefundEffect(payment);
   const common = useTexts(commonTexts);
   const format = useFormat();
   const online = useOnline();
@@ -50,11 +52,7 @@ export function ConfirmRefund({ payment, form }: Props): ReactNode {
       <BankDenial payment={payment} />
       <EarlierRefunds payment={payment} />
       <RefundFacts payment={payment} reason={reason} />
-      <Text color={colors.grey}>
-        {forApproval
-          ? t.requestEffect
-          : `${cannotUndo} ${effect(format.shortDay(today()), format.money(payment.fee))}`}
-      </Text>
+      <Text color={colors.grey}>{forApproval ? t.requestEffect : `${cannotUndo} ${effect}`}</Text>
     </Sheet>
   );
 }

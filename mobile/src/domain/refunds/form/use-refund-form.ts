@@ -1,8 +1,6 @@
 import {
   errorMessage,
   limitCovers,
-  MAX_REASON_LENGTH,
-  MIN_REASON_LENGTH,
   MIN_REFUND_AMOUNT,
   parseAmount,
   reasonFits,
@@ -68,7 +66,7 @@ function useProblems(values: Values, refundable: number): Partial<Values> {
   };
   return {
     amount: amountProblem(parseAmount(values.amount)),
-    reason: reasonFits(values.reason) ? undefined : words.reasonLength(MIN_REASON_LENGTH, MAX_REASON_LENGTH),
+    reason: reasonFits(values.reason) ? undefined : words.reasonLength,
     password: values.password ? undefined : words.passwordMissing,
   };
 }

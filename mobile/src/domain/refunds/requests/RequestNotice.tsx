@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Notice } from '@/components';
 import { refundNewsTexts } from '@/constants/texts/refund-news';
 import { refundRequestTexts } from '@/constants/texts/refund-requests';
+import { termTexts } from '@/constants/texts/terms';
 import { useCall } from '@/lib/api/hooks';
 import { useOnline } from '@/lib/connection';
 import { useFormat } from '@/lib/format';
@@ -27,6 +28,7 @@ interface Props {
 /** What is known of a request that has not become a refund, and no more. */
 export function RequestNotice({ request, payment, place }: Props): ReactNode {
   const t = useTexts(refundRequestTexts);
+  const { order } = useTexts(termTexts);
   const news = useTexts(refundNewsTexts);
   const format = useFormat();
   const language = useLanguage();
@@ -35,7 +37,7 @@ export function RequestNotice({ request, payment, place }: Props): ReactNode {
   const { key, stage, transactionId, orderId } = request;
   const amount = format.money(request.amount);
   const sentences = (...parts: string[]): string =>
-    [...(place === 'list' ? [t.order(orderId)] : []), ...parts].join(' ');
+    [...(place === 'list' ? [`${order(orderId)}.`] : []), ...parts].join(' ');
 
   if (stage.state === 'sending')
     return <Notice icon="paper-plane-outline" title={t.sending(amount)} text={sentences(t.sendingHint)} />;

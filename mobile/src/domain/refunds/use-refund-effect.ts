@@ -1,0 +1,10 @@
+import type { TransactionDetail } from '@merchant-payments/core/api';
+import { refundRequestTexts } from '@/constants/texts/refund-requests';
+import { today, useFormat } from '@/lib/format';
+import { useTexts } from '@/lib/texts';
+
+/** What a refund of this payment, made now, does to the payouts. */
+export function useRefundEffect({ fee }: TransactionDetail): string {
+  const format = useFormat();
+  return useTexts(refundRequestTexts).effect(format.shortDay(today()), format.money(fee));
+}
