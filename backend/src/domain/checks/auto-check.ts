@@ -53,10 +53,11 @@ async function checkUntilCommitted({ db, clock }: Context): Promise<Set<string>>
 }
 
 async function check(trx: Db, now: Date): Promise<Set<string>> {
-  // Room to hash a million references, and a plan made for reading the cursor to its end.
-  await sql`select set_config('work_mem', '128MB', true), set_config('cursor_tuple_fraction', '1', true)`.execute(
-    trx,
-  );
+  // Room to hash a million references, a plan made for reading the cursor to its end, and small samples to plan by.
+  await sql`
+    select set_config('work_mem', '128MB', true), set_config('cursor_tuple_fraction', '1', true),
+      set_config('default_statistics_target', '10', true)
+  `.execute(trx);
   await noteChanges(trx);
   await beginRevisions(trx);
   const changedUnits = new Set<string>();

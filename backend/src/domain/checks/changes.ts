@@ -1,9 +1,22 @@
+import { CAPTURED_STATUSES } from '@merchant-payments/core';
 import { sql } from 'kysely';
 import type { Db } from '@/lib/database/connect';
+import { coveringFile } from './coverage';
+
+const OUR_SIDE = sql`
+  id as payment_id, amount, status in (${sql.join(CAPTURED_STATUSES.map(sql.lit))}) as is_captured, covered, gateway_ref`;
+
+/** A query for each changed reference once, with the little of its payment that sets the clean ones aside. */
+export const CHANGED_REFERENCES = sql`
+  table changed_payments
+  union all
+  select ${OUR_SIDE} from other_references
+  left join payments using (gateway_ref)
+  left join checked_totals using (unit_id, day, branch_id, method)`;
 
 /**
  * The first step of a check: what has changed since the last. It leaves temporary tables for the rest of the
- * transaction: changed_references, changed_days to be counted again, and queued, the events that it took.
+ * transaction: those of `CHANGED_REFERENCES`, changed_days to be counted again, and queued, the events that it took.
  */
 export async function noteChanges(trx: Db): Promise<void> {
   const changedFiles = await noteChangedFiles(trx);
@@ -12,13 +25,15 @@ export async function noteChanges(trx: Db): Promise<void> {
     create temporary table queued on commit drop as with taken as (delete from check_queue returning *) table taken
   `.execute(trx);
   await sql`create index on queued (gateway_ref)`.execute(trx);
-  await noteChangedReferences(trx, changedFiles);
+  await noteChangedPayments(trx);
+  await noteOtherReferences(trx, changedFiles);
 }
 
 async function noteChangedFiles(trx: Db): Promise<number[]> {
   await sql`
     create temporary table changed_files on commit drop as select * from bank_files where counted <> in_force
   `.execute(trx);
+  await sql`analyze changed_files`.execute(trx);
   const { rows } = await sql<{ number: number }>`
     update bank_files set counted = in_force where counted <> in_force returning number
   `.execute(trx);
@@ -30,12 +45,12 @@ async function noteChangedTotals(trx: Db): Promise<void> {
   await sql`
     create temporary table changed_totals on commit drop as
     with candidates as materialized (
-      select t.unit_id, t.day, t.branch_id, t.method, t.revision,
-        covering_file(t.day, b.mid, t.method, false) is not null as covered
+      select t.*, ${coveringFile('payment', sql`t.day`, sql`b.mid`, sql`t.method`)} is not null as covered
       from (
-        select * from daily_totals where needs_check
+        select unit_id, day, branch_id, method, revision from daily_totals where needs_check
         union
-        select t.* from changed_files f join daily_totals t on t.day between f.from_day and f.to_day
+        select unit_id, day, branch_id, method, revision
+        from changed_files f join daily_totals on day between f.from_day and f.to_day
       ) t
       join branches b on b.id = t.branch_id
     )
@@ -52,32 +67,48 @@ async function noteChangedTotals(trx: Db): Promise<void> {
   await sql`
     create temporary table changed_days on commit drop as select distinct unit_id, day from changed_totals
   `.execute(trx);
-  await sql`analyze changed_files, changed_totals`.execute(trx);
 }
 
-async function noteChangedReferences(trx: Db, changedFiles: number[]): Promise<void> {
+/** By a branch's day, which only one index serves. Given a total's four columns, the planner picks any of several. */
+async function noteChangedPayments(trx: Db): Promise<void> {
   await sql`
-    create temporary table changed_references on commit drop as
-    select gateway_ref from bank_rows where file_number = any (${changedFiles}::integer[])
-    union
-    select p.gateway_ref from changed_totals t, lateral (
-      select gateway_ref from payments
-      where (day, unit_id, branch_id, method) = (t.day, t.unit_id, t.branch_id, t.method) and revision > t.since
+    create temporary table changed_payments on commit drop as
+    select ${OUR_SIDE}
+    from (
+      select branch_id, day::timestamp at time zone interval '7 hours' as midnight, min(since) as since,
+        array_agg(method) as methods, coalesce(array_agg(method) filter (where covered), '{}') as covered_methods
+      from changed_totals group by branch_id, day
+    ) days, lateral (
+      select id, amount, status, gateway_ref, method = any (covered_methods) as covered from payments
+      where branch_id = days.branch_id and created_at >= midnight and created_at < midnight + interval '24 hours'
+        and revision > since and method = any (methods)
       offset 0
-    ) p
-    union
-    select gateway_ref from payments where id in (
-      select r.payment_id from changed_files f
-      join refunds r on f.lists_refunds and r.payout_day is not null and r.day between f.from_day and f.to_day
-    )
-    union
-    select gateway_ref from queued
-    union
-    select gateway_ref from discrepancies d
-    where ended_at is null and (
-      file_number = any (${changedFiles}::integer[])
-      or (unit_id is null and exists (select from branches b where b.mid = d.mid))
-    )
+    ) payments
   `.execute(trx);
-  await sql`analyze changed_references, queued`.execute(trx);
+  await sql`analyze changed_payments (gateway_ref)`.execute(trx);
+}
+
+/** Those that changed by a file or an event alone. A new file usually has few, since it changes its payments' totals. */
+async function noteOtherReferences(trx: Db, changedFiles: number[]): Promise<void> {
+  await sql`
+    create temporary table other_references on commit drop as
+    select distinct gateway_ref from (
+      select gateway_ref from bank_rows where file_number = any (${changedFiles}::integer[])
+      union all
+      select gateway_ref from payments where id in (
+        select r.payment_id from changed_files f
+        join refunds r on f.lists_refunds and r.payout_day is not null and r.day between f.from_day and f.to_day
+      )
+      union all
+      select gateway_ref from queued
+      union all
+      select gateway_ref from discrepancies d
+      where ended_at is null and (
+        file_number = any (${changedFiles}::integer[])
+        or (unit_id is null and exists (select from branches b where b.mid = d.mid))
+      )
+    ) other
+    where not exists (select from changed_payments where gateway_ref = other.gateway_ref)
+  `.execute(trx);
+  await sql`analyze other_references, queued`.execute(trx);
 }

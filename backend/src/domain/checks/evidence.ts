@@ -3,6 +3,7 @@ import type { BankRow, Debit, OurRecord, Remedy } from '@merchant-payments/core/
 import { type RawBuilder, sql } from 'kysely';
 import { vietnamDayOf } from '@/domain/ledger/paid-out';
 import type { Db } from '@/lib/database/connect';
+import { coveringFile } from './coverage';
 
 /** Bounds memory when a file's reference column holds something else, such as one MID in every row. */
 const MAX_ROWS_OF_REFERENCE = 1000;
@@ -50,10 +51,13 @@ export interface Evidence {
 
 export async function gatherEvidence(trx: Db, references: string[]): Promise<Evidence[]> {
   const isWanted = sql`gateway_ref = any (${references}::text[])`;
+  // For the tables that a load or this check fills, whose size the planner does not know.
+  const wanted = sql`unnest(${references}::text[]) as wanted (reference)`;
   const payments = await byReference<Omit<CheckedPayment, 'debits'>>(
     trx,
     sql`select p.gateway_ref, p.id, p.unit_id, p.branch_id, b.mid, p.day, p.method, p.status, p.amount, p.revision,
-        covering_file(p.day, b.mid, p.method, false) as covering_file, c.reported_status as conflicting_status
+        ${coveringFile('payment', sql`p.day`, sql`b.mid`, sql`p.method`)} as covering_file,
+        c.reported_status as conflicting_status
       from payments p
       join branches b on b.id = p.branch_id
       left join payment_conflicts c on c.payment_id = p.id
@@ -63,7 +67,7 @@ export async function gatherEvidence(trx: Db, references: string[]): Promise<Evi
     trx,
     sql`select p.gateway_ref, e.cause_id as id, e.kind, -e.amount as amount, coalesce(r.day, e.day) as day,
         ${vietnamDayOf(sql`r.created_at`)} as requested_on,
-        case e.kind when 'refund' then covering_file(r.day, b.mid, p.method, true) end as covering_file,
+        case e.kind when 'refund' then ${coveringFile('refund', sql`r.day`, sql`b.mid`, sql`p.method`)} end as covering_file,
         exists (
           select from entries back where back.cause_id = e.cause_id and back.kind in ('refund_returned', 'chargeback_won')
         ) as came_back
@@ -77,7 +81,7 @@ export async function gatherEvidence(trx: Db, references: string[]): Promise<Evi
   const rows = await byReference<OwnedRow>(
     trx,
     sql`select r.*, b.unit_id, b.id as branch_id
-      from unnest(${references}::text[]) as wanted (reference), lateral (
+      from ${wanted}, lateral (
         select gateway_ref, file_number, row_number, from_day as file_from, to_day as file_to, amount, kind,
           succeeded, coalesce(day, from_day) as day, coalesce(bank_rows.mid, f.mid) as mid
         from bank_rows
@@ -105,9 +109,9 @@ export async function gatherEvidence(trx: Db, references: string[]): Promise<Evi
     trx,
     sql`select gateway_ref, d.id, unit_id, cause, subject, refund_id, facts, note is not null as is_accepted,
         ended_at is not null as has_ended, f.withdrawn_at is not null as is_file_withdrawn
-      from discrepancies d
+      from ${wanted}, lateral (select * from discrepancies where gateway_ref = wanted.reference offset 0) d
       left join bank_files f on f.number = d.file_number
-      where ${isWanted} and (ended_at is null or note is not null)
+      where ended_at is null or note is not null
       order by has_ended, detected_at, d.id`,
   );
   return references.map((gatewayRef) => {

@@ -1,6 +1,6 @@
 import { type CheckStatus, type Day, isCaptured } from '@merchant-payments/core';
 import { checkReference, type CheckResult, presumedStatus } from '@merchant-payments/core/check-rule';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '@/lib/database/connect';
 import { rowSource } from '@/lib/database/rows';
 import type { CheckedPayment, Evidence } from './evidence';
@@ -103,8 +103,17 @@ async function storeStatuses(trx: Db, payments: PaymentOutcome[], refunds: Refun
   `.execute(trx);
 }
 
-/** From the days' totals and their exceptions: no payment is read. Gives the units that were counted. */
+/** Whether a file covers the row's branch and method on the day that is being counted. */
+const isCovered = (alias: string): RawBuilder<boolean> => sql`(
+  select covered from checked_totals where (unit_id, day, branch_id, method)
+    = (days.unit_id, days.day, ${sql.id(alias, 'branch_id')}, ${sql.id(alias, 'method')}))`;
+
+/**
+ * From the days' totals and their exceptions: no payment is read. Gives the units that were counted.
+ * It goes day by day, because the planner's figures know nothing of what this check has written.
+ */
 export async function countDaysAgain(trx: Db): Promise<string[]> {
+  const isOfDay = sql`(unit_id, day) = (days.unit_id, days.day)`;
   await sql`analyze changed_days`.execute(trx);
   const { rows } = await sql<{ unitId: string }>`
     with days as materialized (select distinct unit_id, day from changed_days),
@@ -114,26 +123,26 @@ export async function countDaysAgain(trx: Db): Promise<string[]> {
     removed_of_branches as (
       delete from checked_days where branch_id is not null and (unit_id, day) in (table days)
     ),
-    exceptions as (
-      select unit_id, day, branch_id, status, covered, count(*), sum(captured_amount) as amount
-      from days join check_exceptions using (unit_id, day) join checked_totals using (unit_id, day, branch_id, method)
-      group by 1, 2, 3, 4, 5
+    exceptions as materialized (
+      select days.*, e.*, ${isCovered('e')} from days, lateral (
+        select branch_id, method, status, count(*), sum(captured_amount)::bigint as amount
+        from check_exceptions where ${isOfDay} group by 1, 2, 3
+      ) e
     ),
     added as (
       insert into checked_days
       select unit_id, day, branch_id, subject, status, sum(count), sum(amount)
       from (
-        select unit_id, day, branch_id, 'payments' as subject, 'matched' as status,
+        select days.*, branch_id, 'payments' as subject, 'matched' as status,
           success_count + failed_count + cancelled_count as count, gross as amount
-        from days join daily_totals using (unit_id, day) join checked_totals using (unit_id, day, branch_id, method)
-        where covered
+        from days, lateral (select * from daily_totals t where ${isOfDay} and ${isCovered('t')} offset 0) t
         union all
         select unit_id, day, branch_id, 'payments', 'matched', -count, -amount from exceptions where covered
         union all
         select unit_id, day, branch_id, 'payments', status, count, amount from exceptions where status <> 'unchecked'
         union all
-        select unit_id, day, branch_id, 'refunds', status, 1, amount
-        from days join checked_refunds using (unit_id, day) where not is_returned
+        select days.*, branch_id, 'refunds', status, 1, amount
+        from days, lateral (select * from checked_refunds where ${isOfDay} and not is_returned offset 0) r
       ) counted
       group by unit_id, day, subject, status, rollup (branch_id)
       having sum(count) > 0
