@@ -58,7 +58,6 @@ test('the period and branch change the figures, and survive a reload', async () 
   await expectAccessible(page);
   await page.getByRole('menuitem', { name: '7 days' }).click();
   await shows(page, 'gross', '150,000 ₫');
-  await see(tile(page, 'gross'), 'Up 50%');
 
   await page.getByRole('button', { name: /^Branch/ }).click();
   await page.getByRole('menuitem', { name: 'Cầu Giấy' }).click();
@@ -70,6 +69,24 @@ test('the period and branch change the figures, and survive a reload', async () 
     period: '7-days',
     scope: merchant.branches[1].id,
   });
+});
+
+test('a day that is not over is never compared with a whole one', async () => {
+  const merchant = await createMerchant(sandbox);
+  for (const [day, amount] of [
+    [8, 100_000],
+    [7, 900_000],
+    [1, 150_000],
+  ])
+    await merchant.pay({ amount, createdAt: daysAgo(day) });
+  await merchant.pay({ amount: 30_000 });
+  const page = await open('/dashboard?period=7-days', { as: merchant.admin });
+  await shows(page, 'gross', 'Up 50%');
+  await see(tile(page, 'net'), 'not counting today');
+  await page.goto('/dashboard?period=today');
+  await shows(page, 'gross', 'Yesterday 150,000 ₫');
+  await page.goto(`/dashboard?from=${addDays(sandbox.today, -6)}&to=${addDays(sandbox.today, -1)}`);
+  await shows(page, 'gross', 'Down 85%');
 });
 
 test('the calendar picks the days that were pressed, whatever the zone of the device', async () => {

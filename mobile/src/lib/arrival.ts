@@ -31,6 +31,7 @@ export function useNextPayoutWords(): (next: Next) => string | undefined {
   const arrivalOf = useArrivalWords();
   return (next) => {
     const arrival = arrivalOf(next);
+    if (next.expectedOn < today()) return `${t.overdue} · ${arrival}`;
     return arrival && !next.final ? t.running(arrival) : arrival;
   };
 }

@@ -18,7 +18,7 @@ export const arrivalTexts = defineTexts({
     today: 'hôm nay',
     arrives: (day) => `Tiền về ${day}`,
     arrived: (day) => `Đã về ${day}`,
-    wasDue: (day) => `Hạn là ${day}`,
+    wasDue: (day) => `Lẽ ra về ${day}`,
     running: (arrival) => `${arrival} · Tạm\u00a0tính`,
     overdue: 'Quá hạn',
     overduePayouts: (count) => `${count} kỳ quyết toán quá hạn`,

@@ -4,6 +4,8 @@ export const dashboardTexts = defineTexts({
   en: {
     netExplained: 'after fees and refunds',
     versus: (days: number) => (days === 1 ? 'vs the day before' : `vs previous ${days} days`),
+    versusSoFar: 'vs previous period, not counting today',
+    yesterday: (amount: string) => `Yesterday ${amount}`,
     up: (change: string) => `Up ${change}`,
     down: (change: string) => `Down ${change}`,
     unchanged: 'No change',
@@ -43,6 +45,8 @@ export const dashboardTexts = defineTexts({
   vi: {
     netExplained: 'sau phí và hoàn tiền',
     versus: (days) => (days === 1 ? 'so với ngày trước đó' : `so với ${days} ngày trước đó`),
+    versusSoFar: 'so với kỳ trước, chưa tính hôm nay',
+    yesterday: (amount) => `Hôm qua ${amount}`,
     up: (change) => `Tăng ${change}`,
     down: (change) => `Giảm ${change}`,
     unchanged: 'Không đổi',

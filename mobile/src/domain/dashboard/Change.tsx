@@ -1,34 +1,54 @@
+import { periodLength, sumMoney } from '@merchant-payments/core';
+import type { Dashboard } from '@merchant-payments/core/api';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from '@/components';
 import { dashboardTexts } from '@/constants/texts/dashboard';
-import { useFormat } from '@/lib/format';
+import { useAddress } from '@/lib/address';
+import { today, useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
 import { colors, space } from '@/themes';
+import type { DashboardView } from './view';
 
 interface Props {
-  now: number;
-  before: number;
-  /** Words after the figure. */
-  versus?: string;
+  figure: 'gross' | 'net';
+  view: DashboardView;
+  report: Dashboard;
+  /** Also says what was compared. */
+  explained?: boolean;
   /** Instead of green for a rise and red for a fall. */
   color?: string;
 }
 
-/** A share of the previous period's figure, which means nothing unless that was above zero. */
-export function Change({ now, before, versus = '', color }: Props): ReactElement {
+/** Today is not over, so beside a whole day it would always look like a fall. Only finished days are compared. */
+function useComparison({ figure, view, report, explained }: Props): { words: string; trend?: 'up' | 'down' } {
   const t = useTexts(dashboardTexts);
   const format = useFormat();
-  const moved = before > 0 && now !== before;
-  const rose = now > before;
-  const ink = color ?? (moved ? (rose ? colors.green : colors.red) : colors.grey);
-  const share = format.percent(Math.abs(now - before) / before);
-  const words = moved ? (rose ? t.up : t.down)(share) : t.unchanged;
+  const [{ countedFrom: unfinished = today() }] = useAddress();
+  const days = periodLength(view);
+  let [now, before] = [report.totals[figure], report.previous[figure]];
+  if (view.to > unfinished) return { words: t.nothingBefore };
+  if (view.from === unfinished) return { words: t.yesterday(format.money(before)) };
+  const endsToday = view.to === unfinished;
+  if (endsToday) {
+    now = sumMoney(report.byDay.slice(0, -1).map((day) => day[figure]));
+    before = sumMoney([before, -report.previousLastDay[figure]]);
+  }
+  // A share of the earlier figure means nothing unless that was above zero.
+  if (before <= 0) return { words: t.nothingBefore };
+  const trend = now === before ? undefined : now > before ? 'up' : 'down';
+  const change = trend ? t[trend](format.percent(Math.abs(now - before) / before)) : t.unchanged;
+  return { trend, words: explained ? `${change} ${endsToday ? t.versusSoFar : t.versus(days)}` : change };
+}
+
+export function Change(props: Props): ReactElement {
+  const { words, trend } = useComparison(props);
+  const ink = props.color ?? (trend ? { up: colors.green, down: colors.red }[trend] : colors.grey);
   return (
     <View style={styles.change}>
-      {moved && <Icon name={rose ? 'trending-up' : 'trending-down'} size={16} color={ink} />}
-      <Text variant="label" weight={moved ? 'medium' : 'regular'} color={ink} style={styles.words}>
-        {before > 0 ? `${words} ${versus}` : t.nothingBefore}
+      {trend && <Icon name={trend === 'up' ? 'trending-up' : 'trending-down'} size={16} color={ink} />}
+      <Text variant="label" weight={trend ? 'medium' : 'regular'} color={ink} style={styles.words}>
+        {words}
       </Text>
     </View>
   );

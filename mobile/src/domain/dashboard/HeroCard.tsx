@@ -1,4 +1,3 @@
-import { periodLength } from '@merchant-payments/core';
 import type { Dashboard } from '@merchant-payments/core/api';
 import { LinearGradient } from 'expo-linear-gradient';
 import { memo, type ReactElement } from 'react';
@@ -76,12 +75,7 @@ export const HeroCard = memo(function HeroCard({ view, report }: Props): ReactEl
             <Figure variant="hero" color={colors.white}>
               {format.money(report.totals.net)}
             </Figure>
-            <Change
-              now={report.totals.net}
-              before={report.previous.net}
-              versus={t.versus(periodLength(view))}
-              color={colors.white}
-            />
+            <Change explained figure="net" view={view} report={report} color={colors.white} />
           </>
         ) : (
           <>

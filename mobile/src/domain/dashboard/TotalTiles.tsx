@@ -35,7 +35,7 @@ export const TotalTiles = memo(function TotalTiles({ view, report, columns }: Pr
         peers={peers}
         label={terms.gross}
         value={totals && format.money(totals.gross)}
-        note={report ? <Change now={report.totals.gross} before={report.previous.gross} /> : NO_NOTE}
+        note={report ? <Change figure="gross" view={view} report={report} /> : NO_NOTE}
         to={captured}
       />
       <Tile
