@@ -19,6 +19,7 @@ import transfers from './018-transfers';
 import statements from './019-statements';
 import finding from './021-finding';
 import accountSafety from './022-account-safety';
+import reading from './024-reading';
 import seriesAndPaidOn from './026-series-and-paid-on';
 
 /** Applied in the order of their names. A released migration is never edited: add another. */
@@ -44,5 +45,6 @@ export const MIGRATIONS = {
   '019-statements': statements,
   '021-finding': finding,
   '022-account-safety': accountSafety,
+  '024-reading': reading,
   '026-series-and-paid-on': seriesAndPaidOn,
 };
