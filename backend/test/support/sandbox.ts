@@ -2,24 +2,19 @@ import { randomBytes } from 'node:crypto';
 import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { PGlite } from '@electric-sql/pglite';
 import { addDays, dayOf } from '@merchant-payments/core';
-import pg from 'pg';
 import { afterAll, beforeAll } from 'vitest';
 import { Client } from './client';
+import { queryOnce } from './query';
 import { BIN, ServerProcess } from './server-process';
+
+export { queryOnce };
 
 /** With this set, each sandbox gets a database of its own on that PostgreSQL. Otherwise it uses the embedded one. */
 export const POSTGRES_URL = process.env.POSTGRES_URL;
 
 export const randomName = () => randomBytes(6).toString('hex');
 export const vietnamInstant = (day: string, time: string) => new Date(`${day}T${time}+07:00`).toISOString();
-
-export async function queryOnce(connectionString: string, text: string, values?: unknown[]) {
-  const client = new pg.Client({ connectionString });
-  await client.connect();
-  return client.query(text, values).finally(() => client.end());
-}
 
 /** A real server with manual jobs and a movable clock, in a time zone that is not Vietnam's. */
 export class Sandbox {
@@ -56,13 +51,15 @@ export class Sandbox {
 
   async start() {
     this.env.DATA_DIR = mkdtempSync(join(tmpdir(), 'merchant-payments-'));
+    // Another release makes its own schema.
+    const { TEMPLATE_DATABASE, TEMPLATE_FOLDER } = this.bin === BIN ? process.env : {};
     if (POSTGRES_URL) {
-      await queryOnce(POSTGRES_URL, `create database ${this.#databaseName}`);
+      const template = TEMPLATE_DATABASE ?? 'default';
+      await queryOnce(POSTGRES_URL, `create database ${this.#databaseName} template ${template}`);
       this.env.DATABASE_URL = new URL(`/${this.#databaseName}`, POSTGRES_URL).href;
     }
-    if (!this.env.DATABASE_URL && process.env.EMPTY_DATABASE) {
-      cpSync(process.env.EMPTY_DATABASE, join(this.env.DATA_DIR, 'database'), { recursive: true });
-    }
+    if (!this.env.DATABASE_URL && TEMPLATE_FOLDER)
+      cpSync(TEMPLATE_FOLDER, this.env.DATA_DIR, { recursive: true });
     await this.addServer();
   }
 
@@ -93,17 +90,12 @@ export class Sandbox {
     rmSync(this.env.DATA_DIR, { recursive: true, force: true });
   }
 
-  /** Runs SQL behind the server's back. The embedded database allows that only while the server is stopped. */
+  /** Runs SQL behind the server's back. */
   async sql(text: string, values?: unknown[]) {
-    if (this.env.DATABASE_URL) return (await queryOnce(this.env.DATABASE_URL, text, values)).rows;
-    await this.server.stop('SIGTERM');
-    const database = await PGlite.create(join(this.env.DATA_DIR, 'database'));
-    try {
-      return (await database.query(text, values)).rows;
-    } finally {
-      await database.close();
-      await this.launch();
-    }
+    const { DATABASE_URL } = this.env;
+    return DATABASE_URL
+      ? (await queryOnce(DATABASE_URL, text, values)).rows
+      : this.server.queryEmbedded(text, values);
   }
 
   run(job: string) {

@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
-import { once } from 'node:events';
+import { randomUUID } from 'node:crypto';
+import { on, once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { freePort } from '../../../scripts/free-port.js';
@@ -7,6 +8,9 @@ import { freePort } from '../../../scripts/free-port.js';
 export { freePort };
 
 export const BIN = fileURLToPath(new URL('../../../bin/merchant-payments.js', import.meta.url));
+
+/** Optimising the embedded database's code takes more CPU than a test's short life gives back. */
+const EMBEDDED_OPTIONS = ['--liftoff-only', '--import', new URL('sql-door.js', import.meta.url).href];
 
 /** `merchant-payments serve` as a process of its own, which keeps its port when it is started again. */
 export class ServerProcess {
@@ -33,10 +37,13 @@ export class ServerProcess {
 
   async start() {
     this.port ??= await freePort();
-    const [program, ...args] = [...this.launcher, process.execPath, this.bin, 'serve'];
+    const isEmbedded = !this.env.DATABASE_URL;
+    const node = [process.execPath, ...(isEmbedded ? EMBEDDED_OPTIONS : [])];
+    const [program, ...args] = [...this.launcher, ...node, this.bin, 'serve'];
     const child = spawn(program, args, {
       env: { ...this.env, PORT: String(this.port) },
-      stdio: ['ignore', this.logTo, 'pipe'],
+      stdio: ['ignore', this.logTo, 'pipe', ...(isEmbedded ? ['ipc'] : [])],
+      serialization: 'advanced',
     });
     this.#child = child;
     child.stdout?.on('data', (text) => (this.output += text));
@@ -48,6 +55,17 @@ export class ServerProcess {
       );
     while (child.exitCode === null && child.signalCode === null && !(await isUp())) await sleep(50);
     if (child.exitCode !== null) throw new Error(`The server did not start: ${this.output.slice(-2000)}`);
+  }
+
+  /** The rows of a statement on its embedded database. */
+  async queryEmbedded(text: string, values?: unknown[]) {
+    const id = randomUUID();
+    this.#child.send({ id, text, values });
+    for await (const [reply] of on(this.#child, 'message')) {
+      if (reply.id !== id) continue;
+      if (reply.failure) throw Object.assign(new Error(), reply.failure);
+      return reply.rows;
+    }
   }
 
   async stop(signal = 'SIGKILL') {
