@@ -6,10 +6,10 @@ const outdir = join(root, 'backend/dist');
 const main = join(outdir, 'main.js');
 
 /**
- * Bundles the server with core. Each `*.worker.ts` becomes a file of its own beside main.js.
+ * Bundles the server with core. Each `*.worker.ts` becomes a file of its own beside main.js. Gives their paths.
  * Kysely and Zod are development dependencies so that they are bundled too: their hundreds of files slow every start.
  */
-async function buildServer() {
+export async function buildServer() {
   const { build } = await import('esbuild');
   const { dependencies } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8'));
   const workers = sourcesIn(join(root, 'backend/src')).filter((file) => file.endsWith('.worker.ts'));
@@ -38,6 +38,7 @@ async function buildServer() {
     writeFileSync(`${path}.${process.pid}`, contents);
     renameSync(`${path}.${process.pid}`, path);
   }
+  return outputFiles.map(({ path }) => path);
 }
 
 export async function buildServerIfStale() {
