@@ -6,7 +6,7 @@ import { Readable } from 'node:stream';
 import { describe, expect, test } from 'vitest';
 import { sendFile } from '../support/bank-files';
 import { createMerchant } from '../support/merchant';
-import { useSandbox } from '../support/sandbox';
+import { POSTGRES_URL, useSandbox } from '../support/sandbox';
 import { workbook, workbookOfXml } from './read';
 
 // A server that kept a file in memory would die of the large ones below.
@@ -137,6 +137,22 @@ describe('a bank file', () => {
       expect((await sendFile(sandbox, 'bank', file, { ...query, ...change })).status).toBe(400),
   );
 
+  test('is read by its own header and dates, whatever was read before it or beside it', async () => {
+    const files = [
+      ['reference,amount,time\nA,5,13/03/2026', '2026-03-13', { dates: 'day-first', rows: 1 }],
+      [
+        'time;amount;reference\n03/14/2026;6;B\n03/14/2026;7;C',
+        '2026-03-14',
+        { dates: 'month-first', rows: 2 },
+      ],
+      ['reference,amount\nD,none', '2026-03-15', { error: { code: 'unreadable_file' } }],
+    ];
+    const send = async ([text, day, reply]) =>
+      expect((await sendFile(sandbox, 'bank', text, { from: day, to: day })).body).toMatchObject(reply);
+    for (const one of files) await send(one);
+    await Promise.all([...files, ...files].map(send));
+  });
+
   test('that cannot be read leaves no trace', async () => {
     const before = await sandbox.provider.list('/provider/bank-files');
     expect((await sendFile(sandbox, 'bank', `${file}\n${'9'.repeat(101)},1`, query)).code).toBe(
@@ -146,7 +162,8 @@ describe('a bank file', () => {
   });
 });
 
-describe('limits', () => {
+// These files are refused before any row reaches the database, so a run on PostgreSQL would only repeat this.
+describe.skipIf(POSTGRES_URL)('limits', () => {
   const megabytes = (count) => Readable.from(Array(count).fill(Buffer.alloc(2 ** 20, ' ')));
 
   async function statusOfUpload(body, headers = {}) {

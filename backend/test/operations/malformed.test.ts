@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 import { beforeAll, expect, test } from 'vitest';
 import { bodyOf, providerOf } from '../corrections/helpers';
 import { createMerchant, PASSWORD } from '../support/merchant';
-import { useSandbox } from '../support/sandbox';
+import { POSTGRES_URL, useSandbox } from '../support/sandbox';
 import { encode, malformed, UNIQUE, wellFormed } from './malformed';
 
 const sandbox = useSandbox();
@@ -13,6 +13,9 @@ const CLOCK = 'POST /sandbox/clock';
 const turnOf = (name) => (name === CLOCK ? 2 : Number(name.startsWith('GET')));
 /** A file is not in the description, a link's token or signature is its own secret, and Tết has its days. */
 const NO_SAMPLE = /attachments$|\/auth\/(?:reset|link)$|\/download$|\/tet$/;
+
+/** Every request is sent on PostgreSQL. The embedded database is the same engine and slower, so it gets a sample. */
+const ONE_IN = POSTGRES_URL ? 1 : 7;
 
 let description;
 let world;
@@ -96,7 +99,11 @@ test.each(Object.keys(CALLS).sort((a, b) => turnOf(a) - turnOf(b)))('%s never gi
     if (status >= 500) failures.push(`${status} ${JSON.stringify(request).slice(0, 400)}`);
     return status;
   };
-  await pLimit(4).map(malformed(operation, good, method !== 'GET'), send);
+  const requests = [...malformed(operation, good, method !== 'GET')];
+  await pLimit(4).map(
+    requests.filter((_, index) => index % ONE_IN === 0),
+    send,
+  );
   const statusOfGood = await send(good);
 
   expect(failures, sandbox.server.output.match(/.*"level":50.*/g)?.at(-1)).toEqual([]);
