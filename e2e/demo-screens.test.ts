@@ -53,30 +53,33 @@ const SWEEPS = {
   en: [...bothWaysUp(TABLETS.slice(3)), SPLIT_SCREEN.half, SIZES.phone],
 };
 
-test.each(['vi', 'en'])(
-  'in %s, no screen cuts an identifier, a date or a name, with or without a row chosen',
-  { timeout: 900_000 },
-  async (language) => {
-    const page = await openAsAdmin(language);
-    const review = async (name: string) => {
-      for (const viewport of SWEEPS[language]) {
-        const where = `${name}-${viewport.width}x${viewport.height}-${language}`;
-        await resize(page, viewport);
-        await screenshot(page, `demo-${where}`);
-        expect.soft(await layoutFaults(page, { whole: true }), where).toEqual([]);
-      }
-    };
-    for (const path of [...MENU_KEYS, ...OTHER_LISTS]) {
-      const screen = path.replace(/\W/g, '-');
-      await page.goto(`/${path}`);
-      await review(screen);
-      const listed =
-        (await detailPane(page).count()) > 0 ? detailPane(page).getByTestId('list-row') : rows(page);
-      if ((await listed.count()) === 0) continue;
-      await listed.first().click();
-      await review(`${screen}-chosen`);
+async function sweep(language: string) {
+  const page = await openAsAdmin(language);
+  const review = async (name: string) => {
+    for (const viewport of SWEEPS[language]) {
+      const where = `${name}-${viewport.width}x${viewport.height}-${language}`;
+      await resize(page, viewport);
+      await screenshot(page, `demo-${where}`);
+      expect.soft(await layoutFaults(page, { whole: true }), where).toEqual([]);
     }
-  },
+  };
+  for (const path of [...MENU_KEYS, ...OTHER_LISTS]) {
+    const screen = path.replace(/\W/g, '-');
+    await page.goto(`/${path}`);
+    await review(screen);
+    const listed =
+      (await detailPane(page).count()) > 0 ? detailPane(page).getByTestId('list-row') : rows(page);
+    if ((await listed.count()) === 0) continue;
+    await listed.first().click();
+    await review(`${screen}-chosen`);
+  }
+}
+
+// Side by side, because this is the longest of the browser's tests.
+test(
+  'in either language, no screen cuts an identifier, a date or a name, with or without a row chosen',
+  { timeout: 1_200_000 },
+  () => Promise.all(Object.keys(SWEEPS).map(sweep)),
 );
 
 const press = (within, name: string | RegExp) => within.getByRole('button', { name }).first().click();

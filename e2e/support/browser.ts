@@ -28,7 +28,7 @@ export function useBrowser(sandbox: Pick<Sandbox, 'url' | 'now'>) {
   let browser;
   const errors: string[] = [];
   beforeAll(async () => {
-    browser = await launchChromium();
+    browser = await launchChromium({ preferShell: true });
   });
   afterEach(async ({ task }) => {
     for (const context of browser.contexts()) {

@@ -26,20 +26,28 @@ export const TABLETS = [
 
 export const rotated = ({ width, height }) => ({ width: height, height: width });
 
-export function launchChromium() {
-  const executablePath = NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
-  if (!executablePath) throw new Error(`No browser was found on PATH. Install one of: ${NAMES.join(', ')}.`);
-  return chromium.launch({ args: [`--host-resolver-rules=MAP ${LAN_HOST} 127.0.0.1`], executablePath });
+/** With `preferShell`, takes Chromium's build without windows if that is installed. It opens a page in half the time. */
+export function launchChromium({ preferShell = false } = {}) {
+  const names = preferShell ? ['chromium-headless-shell', ...NAMES] : NAMES;
+  const executablePath = names.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath) throw new Error(`No browser was found on PATH. Install one of: ${names.join(', ')}.`);
+  // With hinting, the shell's text would be a little wider or narrower than a browser's.
+  const args = [`--host-resolver-rules=MAP ${LAN_HOST} 127.0.0.1`, '--font-render-hinting=none'];
+  return chromium.launch({ args, executablePath });
 }
 
 /** Waits until a screen has loaded, and has stopped changing and moving. */
 export async function settled(page) {
   await page.getByRole('heading').first().waitFor();
   await page.evaluate(async () => {
+    // Writing out the page costs more than a frame, so it is done only after a change.
+    let html;
+    const changes = new MutationObserver(() => (html = undefined));
+    changes.observe(document.body, { subtree: true, childList: true, attributes: true, characterData: true });
     const look = () => {
       const loading = [...document.querySelectorAll('[aria-busy="true"], [role="progressbar"]')];
       const isLoading = loading.some((element) => element.checkVisibility({ visibilityProperty: true }));
-      return isLoading ? undefined : document.body.innerHTML;
+      return isLoading ? undefined : (html ??= document.body.innerHTML);
     };
     for (let before, stillFrames = 0, frames = 0; stillFrames < 12; frames++) {
       if (frames > 2000) throw new Error('The screen never settled');
@@ -48,6 +56,7 @@ export async function settled(page) {
       stillFrames = now !== undefined && now === before ? stillFrames + 1 : 0;
       before = now;
     }
+    changes.disconnect();
     await document.fonts.ready;
   });
 }
