@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
+import { SlowFirst } from './backend/test/support/slow-first.js';
 
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('backend/src', import.meta.url)) } },
@@ -12,6 +13,7 @@ export default defineConfig({
     globalSetup: 'backend/test/support/set-up.ts',
     // By default one core is left free, which on two cores is half of them.
     maxWorkers: '100%',
+    sequence: { sequencer: SlowFirst },
     // Tests start real servers, often on a busy machine. None of them asserts a duration.
     testTimeout: 120_000,
     hookTimeout: 180_000,
