@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { dayOf } from '@merchant-payments/core';
+import { CALLS } from '@merchant-payments/core/api';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { outputOf } from '../support/command';
 import { useFolder } from '../support/folder';
@@ -90,6 +91,16 @@ test('nginx lets a large bank file through, and refuses any other large body in 
     status: 413,
     code: 'too_large',
   });
+});
+
+test('nginx leaves the limit to the server for each call that takes a large body', async () => {
+  const large = Object.entries(CALLS).filter(([, call]) => 'maxBodyBytes' in call);
+  expect(large).not.toEqual([]);
+  for (const [name] of large) {
+    const [method, path] = name.split(' ');
+    const reply = await viaProxy(real.provider).send(method, path, { padding: 'x'.repeat(8_000_000) });
+    expect([name, reply.code]).toEqual([name, 'invalid_request']);
+  }
 });
 
 test('either server can be lost, and with both gone nginx answers 503 until one is back', async () => {

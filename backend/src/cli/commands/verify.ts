@@ -1,6 +1,6 @@
 import { type Config, readConfig } from '@/lib/config';
 import { action } from '../options';
-import { figure, printResult } from '../output';
+import { counted, figure, printResult } from '../output';
 import { connect } from '../provider';
 
 export const verify = action('verify', 'recompute fees, daily totals and payouts, and name every difference')
@@ -18,7 +18,7 @@ export const verify = action('verify', 'recompute fees, daily totals and payouts
       format,
       report,
       ...differences,
-      `Checked ${figure(units)} units, ${figure(payments)} payments and ${figure(payouts)} payouts. Differences: ${figure(differences.length)}.`,
+      `Checked ${counted(units, 'unit')}, ${counted(payments, 'payment')} and ${counted(payouts, 'payout')}. Differences: ${figure(differences.length)}.`,
     );
     if (differences.length > 0) process.exitCode = 1;
   });
