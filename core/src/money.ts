@@ -52,15 +52,23 @@ const MAX_AMOUNT_LENGTH = 60;
  * Undefined for anything else, a fraction of a dong included.
  */
 export function parseAmount(text: string): number | undefined {
+  // A file has millions of amounts, and most are a figure and nothing else.
+  const alone = text.length <= MAX_AMOUNT_LENGTH ? parseFigure(text) : undefined;
+  if (alone !== undefined) return alone;
   const spaced = text.trim().replace(/\s+/g, ' ');
   if (spaced.length > MAX_AMOUNT_LENGTH) return undefined;
   const bare = spaced.replace(CURRENCY_MARK, '');
   const negative = /^[-−–](.+)$|^\((.+)\)$|^(.+)[-−]$/.exec(bare);
   const unsigned = negative ? negative.slice(1).join('').trim() : bare.replace(/^\+ ?|\+$/, '');
-  const [, plain, grouped, groupMark, decimalMark] =
-    WHOLE_AMOUNT.exec(unsigned.replace(CURRENCY_MARK, '')) ?? [];
-  if (decimalMark !== undefined && decimalMark === groupMark) return undefined;
-  const amount = Number(plain ?? grouped?.replace(/\D/g, ''));
-  if (!Number.isSafeInteger(amount)) return undefined;
-  return negative ? 0 - amount : amount;
+  const amount = parseFigure(unsigned.replace(CURRENCY_MARK, ''));
+  return negative && amount !== undefined ? 0 - amount : amount;
+}
+
+function parseFigure(text: string): number | undefined {
+  const match = WHOLE_AMOUNT.exec(text);
+  if (!match) return undefined;
+  const { 1: plain, 2: grouped, 3: groupMark = '', 4: decimalMark } = match;
+  if (decimalMark === groupMark) return undefined;
+  const amount = Number(plain ?? grouped?.replaceAll(groupMark, ''));
+  return Number.isSafeInteger(amount) ? amount : undefined;
 }

@@ -25,11 +25,13 @@ export function amountIn(cell: Cell): number | undefined {
   const text = typeof cell === 'object' ? textOf({ ...cell, paddedDigits: 0 }) : textOf(cell);
   if (PLAIN_AMOUNT.test(text)) return Number(text);
   if (typeof cell === 'object' && text.includes('.')) return undefined;
+  const amount = parseAmount(text);
+  if (amount !== undefined) return amount;
   const [, fraction, exponent] = WITH_EXPONENT.exec(text) ?? [];
   // A spreadsheet shows 251234 as 2.51E+05, so only a figure with all its digits is certain.
   const figure = fraction && fraction.length >= Number(exponent) ? Number(text.replace(',', '.')) : NaN;
   if (Number.isSafeInteger(figure)) return figure;
-  return parseAmount(text.replace(KEPT_AS_TEXT, '$1$2'));
+  return KEPT_AS_TEXT.test(text) ? parseAmount(text.replace(KEPT_AS_TEXT, '$1$2')) : undefined;
 }
 
 /** A row's values by column. A value that cannot be read for certain refuses the file. */
@@ -63,6 +65,7 @@ export class Row<Column extends string> {
   code(column: Column): string {
     const cell = this.cell(column);
     const text = textOf(cell);
+    if (cell === undefined) return text;
     const lostDigits =
       typeof cell === 'object'
         ? !Number.isInteger(cell.value) || Math.abs(cell.value) >= 10 ** SPREADSHEET_DIGITS

@@ -60,7 +60,7 @@ function* wholeLines(fd: number): Generator<string> {
   for (const chunk of decoded(fd)) {
     const text = rest + chunk;
     // A final \r may be the first half of \r\n.
-    const end = Math.max(text.lastIndexOf('\n'), text.lastIndexOf('\r', text.length - 2)) + 1;
+    const end = text.lastIndexOf('\n') + 1 || text.lastIndexOf('\r', text.length - 2) + 1;
     rest = text.slice(end);
     if (rest.length > MAX_ROW_LENGTH) throw unreadable('A line is longer than 1 MB, which no table has.');
     if (end > 0) yield text.slice(0, end).replace(/\r\n?/g, '\n');

@@ -5,6 +5,8 @@ import { PHRASES } from './vocabulary';
 const MAX_LENGTH = 200;
 /** Without its accent, a word this short is too often another: "Phi" is a name. */
 const SHORT_WORD_LENGTH = 3;
+/** Most text has none, and asking is quicker than composing it. */
+const LOOSE_ACCENT = /[\u0300-\u036f]/;
 
 /** Banks drop the accents of descriptions, so each accented letter also stands for its bare one. */
 function sourceOf(phrase: string): string {
@@ -28,7 +30,8 @@ const OF_CREDITS = PATTERNS.filter(({ isCredit }) => isCredit);
  * that it says: a customer may well pay a "fee".
  */
 export function phraseIn(text: string, direction?: FileValue['direction']): FileValue['type'] | undefined {
-  const lower = text.slice(0, MAX_LENGTH).normalize().toLowerCase();
+  const start = text.slice(0, MAX_LENGTH);
+  const lower = (LOOSE_ACCENT.test(start) ? start.normalize() : start).toLowerCase();
   const found = (direction === 'credit' ? OF_CREDITS : PATTERNS).find(({ pattern }) => pattern.test(lower));
   return direction === 'debit' && found?.isCredit ? undefined : found?.type;
 }

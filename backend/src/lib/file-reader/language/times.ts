@@ -63,14 +63,15 @@ export function parseTime(cell: Cell): WrittenTime | undefined {
   const dayText = clock ? text.slice(0, clock.index) + text.slice(clock.index + clock[0].length) : text;
   const day = parseDay(dayText);
   if (!clock) return day && { day };
-  const [, hour, minute, second = '0', fraction = '0', half, zone] = clock;
+  const [hour, minute, second] = [Number(clock[1]), Number(clock[2]), Number(clock[3] ?? 0)];
+  const { 4: fraction, 5: half, 6: zone } = clock;
   const zoneOffsetMs = zone === undefined ? undefined : parseZone(zone);
-  if (Number(hour) > (half ? 12 : 23) || Number(minute) > 59 || Number(second) > 59) return undefined;
+  if (hour > (half ? 12 : 23) || minute > 59 || second > 59) return undefined;
   if ((dayText && !day) || (zone && zoneOffsetMs === undefined)) return undefined;
   // SA and CH are the Vietnamese AM and PM.
-  const hours = half ? (Number(hour) % 12) + (/^[pc]/i.test(half) ? 12 : 0) : Number(hour);
-  const milliseconds = Number(second) * 1000 + Number(fraction.slice(0, 3).padEnd(3, '0'));
-  const clockMs = hours * HOUR_MS + Number(minute) * MINUTE_MS + milliseconds;
+  const hours = half ? (hour % 12) + (/^[pc]/i.test(half) ? 12 : 0) : hour;
+  const milliseconds = second * 1000 + (fraction ? Number(fraction.slice(0, 3).padEnd(3, '0')) : 0);
+  const clockMs = hours * HOUR_MS + minute * MINUTE_MS + milliseconds;
   return { day, clockMs, zoneOffsetMs, isTwelveHour: half !== undefined && /m/i.test(half) };
 }
 
