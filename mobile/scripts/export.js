@@ -1,7 +1,8 @@
 // Runs `expo export` with no network calls, on any operating system.
 const { spawnSync } = require('node:child_process');
+const { compileInParts } = require('./script-parts');
 const { writeServiceWorker } = require('./service-worker');
-const { preloadFonts, writeWebFonts } = require('./web-fonts');
+const { declareFonts, writeWebFonts } = require('./web-fonts');
 
 const TARGETS = {
   web: ['--platform', 'web', '--output-dir', 'dist'],
@@ -18,7 +19,9 @@ async function exportApp(target, ...options) {
   const command = [require.resolve('expo/bin/cli'), 'export', ...TARGETS[target], ...options];
   process.exitCode = spawnSync(process.execPath, command, { stdio: 'inherit', env }).status ?? 1;
   if (target === 'web' && process.exitCode === 0) {
-    preloadFonts('dist');
+    declareFonts('dist');
+    // Source maps fit the scripts only as Metro wrote them.
+    if (!options.includes('--source-maps')) compileInParts('dist');
     writeServiceWorker('dist');
   }
 }

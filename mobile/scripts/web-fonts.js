@@ -45,13 +45,20 @@ async function writeWebFonts() {
     await writeFont(join(TYPEFACE, file), LETTERS);
 }
 
-/** The app shows nothing without its fonts, so the page asks for them beside its script rather than after it. */
-function preloadFonts(dist) {
-  const links = readdirSync(dist, { recursive: true })
+/**
+ * The page asks for the fonts beside its script rather than after it. It declares them too, under the id by which
+ * expo-font knows them as loaded, so that the first screen need not wait for that library's polling.
+ */
+function declareFonts(dist) {
+  const urls = readdirSync(dist, { recursive: true })
     .filter((path) => path.endsWith('.woff2'))
-    .map((path) => `<link rel="preload" href="/${path.replaceAll('\\', '/')}" as="font" crossorigin>`);
+    .map((path) => `/${path.replaceAll('\\', '/')}`);
+  const familyOf = (url) => basename(url).split('.')[0].replace('Ionicons', 'ionicons');
+  const links = urls.map((url) => `<link rel="preload" href="${url}" as="font" crossorigin>`);
+  const faces = urls.map((url) => `@font-face{font-family:${familyOf(url)};src:url(${url})}`);
+  const head = `${links.join('')}<style id="expo-generated-fonts">${faces.join('')}</style>`;
   const page = join(dist, 'index.html');
-  writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${links.join('')}</head>`));
+  writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${head}</head>`));
 }
 
-module.exports = { preloadFonts, webCopyOf, writeWebFonts };
+module.exports = { declareFonts, webCopyOf, writeWebFonts };

@@ -1,10 +1,10 @@
 import { LANGUAGES, type Language } from '@merchant-payments/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { deviceLanguageCode } from './device-language';
 
-const deviceLanguage = LANGUAGES.find((language) => language === getLocales()[0]?.languageCode) ?? 'en';
+const deviceLanguage = LANGUAGES.find((language) => language === deviceLanguageCode()) ?? 'en';
 
 const useChoice = create<{ chosen?: Language }>()(
   persist(() => ({}), { name: 'language', storage: createJSONStorage(() => AsyncStorage) }),
