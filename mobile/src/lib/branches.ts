@@ -28,8 +28,10 @@ function withDistinctNames(branches: Branch[]): Branch[] {
 export function useBranches(): Branches {
   const { allBranches } = useTexts(termTexts);
   const { items } = useWholeList('GET /branches');
-  const branches = useMemo(() => withDistinctNames(items), [items]);
-  const branchOf = (id: BranchId): Branch | undefined => branches.find((branch) => branch.id === id);
-  const branchName = (id: BranchId): string => branchOf(id)?.name ?? '';
-  return { branches, branchOf, branchName, scopeName: (id) => (id ? branchName(id) : allBranches) };
+  return useMemo(() => {
+    const branches = withDistinctNames(items);
+    const branchOf = (id: BranchId): Branch | undefined => branches.find((branch) => branch.id === id);
+    const branchName = (id: BranchId): string => branchOf(id)?.name ?? '';
+    return { branches, branchOf, branchName, scopeName: (id) => (id ? branchName(id) : allBranches) };
+  }, [items, allBranches]);
 }

@@ -1,6 +1,14 @@
 import type { Day } from '@merchant-payments/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { isShallow, refreshScreen } from '@/lib/api/query-client';
 import { useLayout } from '@/lib/layout';
@@ -13,11 +21,11 @@ import { colors, size } from '@/themes';
 import { Card } from '../cards/Card';
 import { type Loadable, Loaded, useShownData } from '../feedback/Loaded';
 import { SkeletonRows } from '../feedback/Skeleton';
-import { DayHeading } from './DayHeading';
-import { ListRow, TotalRow } from './ListRow';
+import { contentOf, type ItemLook, ItemRow } from './ItemRow';
+import { TotalRow } from './ListRow';
 import { PinnedHead, type PinnedHeadRef } from './PinnedHead';
-import { type RowContent, RowParts } from './Row';
-import { type Column, fitColumns, TableCells, TableHead } from './table';
+import type { RowContent } from './Row';
+import { type Column, fitColumns, TableHead } from './table';
 import { useKeptPlace } from './use-kept-place';
 
 interface Props<Item> {
@@ -50,14 +58,6 @@ interface Props<Item> {
 }
 
 const NO_ITEMS: readonly never[] = [];
-
-/** Under this width a row gives its icon's place to its words. */
-const ICON_ROOM = 320;
-
-function rowOf(content: RowContent | ReactElement, room: number): ReactElement {
-  if (!('title' in content)) return <View style={styles.fill}>{content}</View>;
-  return <RowParts {...content} {...(room < ICON_ROOM && { icon: undefined, leading: undefined })} />;
-}
 
 /** A long list on a card, with its loading, empty, error and offline states. It fills its parent and scrolls. */
 export function DataList<Item>({
@@ -112,29 +112,27 @@ export function DataList<Item>({
     pinned.current?.follow(passed, dayAt(list.current.getFirstVisibleIndex()));
   };
 
-  const form = columns ? (dense ? 'dense' : 'table') : 'row';
-  const contentOf = (item: Item): ReactElement =>
-    columns ? <TableCells columns={columns} item={item} /> : rowOf(row(item), room);
+  const look: ItemLook<Item> = { form: columns ? (dense ? 'dense' : 'table') : 'row', columns, row, room };
+  const latestPress = useRef<(item: Item, index: number) => void>(undefined);
+  useLayoutEffect(() => {
+    latestPress.current = (item, index) => {
+      notePlace(index);
+      onPress?.(item);
+    };
+  });
+  const press = useCallback((item: Item, index: number) => latestPress.current?.(item, index), []);
   const renderItem = ({ item, index }: { item: Item; index: number }): ReactElement => {
     const day = dayAt(index);
     return (
-      <>
-        {day && day !== dayAt(index - 1) && <DayHeading day={day} />}
-        <ListRow
-          form={form}
-          chosen={index === chosenIndex}
-          tabStop={!selection || index === Math.max(chosenIndex, 0)}
-          onPress={
-            onPress &&
-            (() => {
-              notePlace(index);
-              onPress(item);
-            })
-          }
-        >
-          {contentOf(item)}
-        </ListRow>
-      </>
+      <ItemRow
+        item={item}
+        index={index}
+        look={look}
+        day={day === dayAt(index - 1) ? undefined : day}
+        chosen={index === chosenIndex}
+        tabStop={!selection || index === Math.max(chosenIndex, 0)}
+        onPress={onPress && press}
+      />
     );
   };
 
@@ -163,7 +161,7 @@ export function DataList<Item>({
             <>
               {header}
               {!!header && head}
-              {total && <TotalRow form={form}>{contentOf(total)}</TotalRow>}
+              {total && <TotalRow form={look.form}>{contentOf(total, look)}</TotalRow>}
             </>
           }
           ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}

@@ -5,8 +5,10 @@ import { colors, size, space } from '@/themes';
 import { Touchable } from '../buttons/Touchable';
 import { rowLayout } from './Row';
 
+export type RowForm = 'row' | 'table' | 'dense';
+
 interface Props {
-  form: 'row' | 'table' | 'dense';
+  form: RowForm;
   chosen: boolean;
   /** A list with a selection is one stop for the Tab key, and arrows move inside it. */
   tabStop: boolean;

@@ -1,4 +1,5 @@
 import { type Day, dayOf } from '@merchant-payments/core';
+import { useMemo } from 'react';
 import { calendarTexts } from '@/constants/texts/calendar';
 import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
@@ -19,13 +20,16 @@ export function dayCreated({ createdAt }: Dated): Day {
 export function useTimeColumn(isByDay = true): Column<Dated> {
   const { time } = useTexts(calendarTexts);
   const format = useFormat();
-  return {
-    title: time,
-    width: isByDay ? 44 : 135,
-    cell: ({ createdAt }) => (
-      <Text tabular color={colors.grey}>
-        {(isByDay ? format.time : format.when)(createdAt)}
-      </Text>
-    ),
-  };
+  return useMemo(
+    () => ({
+      title: time,
+      width: isByDay ? 44 : 135,
+      cell: ({ createdAt }) => (
+        <Text tabular color={colors.grey}>
+          {(isByDay ? format.time : format.when)(createdAt)}
+        </Text>
+      ),
+    }),
+    [time, format, isByDay],
+  );
 }
