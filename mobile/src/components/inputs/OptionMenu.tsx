@@ -44,6 +44,8 @@ export function OptionMenu<Value extends string>({
   const isOpen = useRef(false);
   const [{ above, ...place }, setPlace] = useState({ left: 0, width: MIN_WIDTH, above: false });
   const [search, setSearch] = useState('');
+  // The library's part is costly to draw, so it is mounted by the first press.
+  const [isMounted, setIsMounted] = useState(false);
   const window = useWindowDimensions();
   const { dense, control } = useLayout();
   const searchable = options.length >= SEARCH_FROM;
@@ -67,70 +69,74 @@ export function OptionMenu<Value extends string>({
   // A rotation moves its button or takes it out of sight, so the menu closes, as the platform's own do.
   // So it does for a sheet, which a phone would draw under it.
   const overlays = useOpenOverlays();
-  useEffect(() => dropdown.current.close(), [window.width, overlays]);
+  useEffect(() => dropdown.current?.close(), [window.width, overlays]);
   // A browser's window gets shorter under the on-screen keyboard.
   const follow = useEffectEvent(() => isOpen.current && show());
   useEffect(() => void follow(), [window.height]);
+  const showFirst = useEffectEvent(show);
+  useEffect(() => void (isMounted && showFirst()), [isMounted]);
 
   return (
     <View ref={anchor} collapsable={false} style={style}>
-      <View {...concealed(true, StyleSheet.absoluteFill)}>
-        <Dropdown
-          ref={dropdown}
-          mode="auto"
-          dropdownPosition={above ? 'top' : 'bottom'}
-          data={found.map((option) => ({ ...option }))}
-          labelField="label"
-          valueField="value"
-          onChange={choose}
-          onFocus={() => (isOpen.current = true)}
-          onBlur={() => {
-            isOpen.current = false;
-            setSearch('');
-          }}
-          search={searchable}
-          renderInputSearch={() => (
-            <View style={styles.search}>
-              <SearchBox
-                label={t.search}
-                text={search}
-                onChangeText={setSearch}
-                onSubmitEditing={() => choose(found[0])}
-                autoFocus={dense}
-              />
-              {found.length === 0 && (
-                <Note role="status" align="center">
-                  {t.nothingFound}
-                </Note>
-              )}
-            </View>
-          )}
-          autoScroll={false}
-          inverted={false}
-          maxHeight={MAX_HEIGHT}
-          activeColor={colors.hover}
-          style={styles.anchor}
-          containerStyle={[styles.menu, place]}
-          flatListProps={{
-            role: 'menu',
-            accessibilityLabel: label,
-            initialNumToRender: options.length,
-            CellRendererComponent: MenuItem,
-          }}
-          renderItem={(option: Option<Value>) => (
-            <View
-              ref={namingDialog(label)}
-              style={[styles.option, { minHeight: control }, option.value === value && styles.chosen]}
-            >
-              <Text weight={option.value === value ? 'medium' : 'regular'} style={styles.label}>
-                {option.label}
-              </Text>
-              {option.value === value && <Icon name="checkmark" size={18} color={colors.green} />}
-            </View>
-          )}
-        />
-      </View>
-      <Trigger render={trigger} open={show} />
+      {isMounted && (
+        <View {...concealed(true, StyleSheet.absoluteFill)}>
+          <Dropdown
+            ref={dropdown}
+            mode="auto"
+            dropdownPosition={above ? 'top' : 'bottom'}
+            data={found.map((option) => ({ ...option }))}
+            labelField="label"
+            valueField="value"
+            onChange={choose}
+            onFocus={() => (isOpen.current = true)}
+            onBlur={() => {
+              isOpen.current = false;
+              setSearch('');
+            }}
+            search={searchable}
+            renderInputSearch={() => (
+              <View style={styles.search}>
+                <SearchBox
+                  label={t.search}
+                  text={search}
+                  onChangeText={setSearch}
+                  onSubmitEditing={() => choose(found[0])}
+                  autoFocus={dense}
+                />
+                {found.length === 0 && (
+                  <Note role="status" align="center">
+                    {t.nothingFound}
+                  </Note>
+                )}
+              </View>
+            )}
+            autoScroll={false}
+            inverted={false}
+            maxHeight={MAX_HEIGHT}
+            activeColor={colors.hover}
+            style={styles.anchor}
+            containerStyle={[styles.menu, place]}
+            flatListProps={{
+              role: 'menu',
+              accessibilityLabel: label,
+              initialNumToRender: options.length,
+              CellRendererComponent: MenuItem,
+            }}
+            renderItem={(option: Option<Value>) => (
+              <View
+                ref={namingDialog(label)}
+                style={[styles.option, { minHeight: control }, option.value === value && styles.chosen]}
+              >
+                <Text weight={option.value === value ? 'medium' : 'regular'} style={styles.label}>
+                  {option.label}
+                </Text>
+                {option.value === value && <Icon name="checkmark" size={18} color={colors.green} />}
+              </View>
+            )}
+          />
+        </View>
+      )}
+      <Trigger render={trigger} open={isMounted ? show : () => setIsMounted(true)} />
     </View>
   );
 }

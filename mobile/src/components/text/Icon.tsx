@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { colors } from '@/themes';
@@ -11,12 +11,12 @@ interface Props {
 }
 
 /** Decoration: the words beside it, or its button's label, carry the meaning. */
-export function Icon({ name, size = 20, color = colors.grey }: Props): ReactElement {
+export const Icon = memo(function Icon({ name, size = 20, color = colors.grey }: Props): ReactElement {
   return (
     <View aria-hidden style={[styles.box, { width: size, height: size }]}>
       <Ionicons name={name} size={size} color={color} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ box: { alignItems: 'center', justifyContent: 'center' } });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Grid, Row, Skeleton, Text } from '@/components';
 import { dashboardTexts } from '@/constants/texts/dashboard';
@@ -49,12 +49,30 @@ function NothingWaits({ scope }: Pick<DashboardView, 'scope'>): ReactElement {
   );
 }
 
+function Frame({ children }: { children: ReactNode }): ReactElement {
+  const t = useTexts(dashboardTexts);
+  return (
+    <Card flush title={t.attention} testID="attention" style={styles.card}>
+      {children}
+    </Card>
+  );
+}
+
+/** Holds the card's place, and asks the server for nothing. */
+export function AttentionPlace(): ReactElement {
+  return (
+    <Frame>
+      <Loading />
+    </Frame>
+  );
+}
+
 export function AttentionCard({ view }: { view: DashboardView }): ReactElement {
   const t = useTexts(dashboardTexts);
   const { matters, state } = useMatters(view);
   const columns = Math.min(MOST_COLUMNS, matters.length, Math.floor(useRoom() / MATTER_WIDTH));
   return (
-    <Card flush title={t.attention} testID="attention" style={styles.card}>
+    <Frame>
       <Grid columns={Math.max(1, columns)} gap={0}>
         {matters.map((matter) => (
           <Row key={matter.icon} {...matter} dense title={<Text weight="bold">{matter.title}</Text>} />
@@ -65,7 +83,7 @@ export function AttentionCard({ view }: { view: DashboardView }): ReactElement {
       {state === 'incomplete' && (
         <Row dense icon="help" tone="neutral" title={t.incomplete} subtitle={t.incompleteHint} />
       )}
-    </Card>
+    </Frame>
   );
 }
 

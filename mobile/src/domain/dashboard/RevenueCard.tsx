@@ -1,13 +1,12 @@
 import { type Day, lastDays } from '@merchant-payments/core';
 import type { Dashboard } from '@merchant-payments/core/api';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button, Card, Icon, Money, Skeleton, Text, Touchable } from '@/components';
 import { dashboardTexts } from '@/constants/texts/dashboard';
 import { type Address, go } from '@/lib/address';
 import { useCall } from '@/lib/api/hooks';
 import { today, useFormat } from '@/lib/format';
-import { useWidth } from '@/lib/layout';
 import { useTexts } from '@/lib/texts';
 import { colors, radius, size, space } from '@/themes';
 import { CHART_HEIGHT, RevenueChart } from './RevenueChart';
@@ -18,6 +17,8 @@ type Days = Dashboard['byDay'];
 interface Props {
   view: DashboardView;
   days: Days | undefined;
+  /** Given rather than measured, so that the chart is there in the first frame. */
+  width: number;
 }
 
 const BODY_HEIGHT = size.touch + space.xs + CHART_HEIGHT;
@@ -40,8 +41,7 @@ function DayLine({ view, day }: { view: DashboardView; day: Days[number] }): Rea
   );
 }
 
-function Chart({ view, days }: { view: DashboardView; days: Days }): ReactElement {
-  const [width, onLayout] = useWidth();
+function Chart({ view, days, width }: { view: DashboardView; days: Days; width: number }): ReactElement {
   const [pointedDay, setPointedDay] = useState<string>();
   const found = days.findIndex(({ date }) => date === pointedDay);
   const pointed = found < 0 ? days.length - 1 : found;
@@ -50,22 +50,20 @@ function Chart({ view, days }: { view: DashboardView; days: Days }): ReactElemen
     go(screen, params);
   };
   return (
-    <View onLayout={onLayout} style={styles.chart}>
+    <View style={styles.chart}>
       {days[pointed] && <DayLine view={view} day={days[pointed]} />}
-      {width > 0 && (
-        <RevenueChart
-          days={days}
-          width={width}
-          pointed={pointed}
-          onPoint={(index) => setPointedDay(days[index]?.date)}
-          onOpen={open}
-        />
-      )}
+      <RevenueChart
+        days={days}
+        width={width}
+        pointed={pointed}
+        onPoint={(index) => setPointedDay(days[index]?.date)}
+        onOpen={open}
+      />
     </View>
   );
 }
 
-export function RevenueCard({ view, ...props }: Props): ReactElement {
+export const RevenueCard = memo(function RevenueCard({ view, width, ...props }: Props): ReactElement {
   const t = useTexts(dashboardTexts);
   const format = useFormat();
   const [asText, setAsText] = useState(false);
@@ -100,11 +98,11 @@ export function RevenueCard({ view, ...props }: Props): ReactElement {
           ))}
         </ScrollView>
       ) : (
-        <Chart view={view} days={days} />
+        <Chart view={view} days={days} width={width - 2 * space.lg} />
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: space.sm },
