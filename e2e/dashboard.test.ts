@@ -55,6 +55,7 @@ test('the period and branch change the figures, and survive a reload', async () 
   await shows(page, 'gross', '250,000 ₫');
 
   await page.getByRole('button', { name: /^Period/ }).click();
+  await page.getByRole('dialog', { name: 'Period' }).waitFor();
   await expectAccessible(page);
   await page.getByRole('menuitem', { name: '7 days' }).click();
   await shows(page, 'gross', '150,000 ₫');
