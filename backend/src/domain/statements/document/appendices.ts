@@ -59,9 +59,9 @@ type Activity = ActivityTerms & { feeVat: number };
 
 /** A sum cannot tell fees at 0% from fees that state no VAT, so it claims neither. */
 function activityColumns({ statement, t }: Setting): Column<Activity>[] {
-  const vat = money<Activity>(t.headings.feeVat, 16, ({ feeVat }) => feeVat || null);
+  const vat = money<Activity>(t.headings.feeVat, 17, ({ feeVat }) => feeVat || null);
   return ACTIVITY_TERMS.flatMap((term) => [
-    money<Activity>(t.terms[term], 16, (figures) => figures[term]),
+    money<Activity>(t.terms[term], 17, (figures) => figures[term]),
     ...(term === 'feeTotal' && statement.feeVat !== 0 ? [vat] : []),
   ]);
 }
@@ -71,12 +71,12 @@ function branches(setting: Setting): Table {
   const { parts, restatedVat } = statement;
   const note = restatedVat === 0 ? undefined : t.restatedVat(formatMoney(restatedVat, language));
   const whole = table(t, 'branches', parts, [
-    text(t.headings.branch, 24, (part) => part.name),
-    text(t.headings.mid, 18, (part) => part.mid),
-    money(t.opening, 16, (part) => part.openingBalance),
+    text(t.headings.branch, 22, (part) => part.name),
+    text(t.headings.mid, 17, (part) => part.mid),
+    money(t.opening, 17, (part) => part.openingBalance),
     ...activityColumns(setting),
-    money(t.headings.paid, 16, (part) => part.paid),
-    money(t.closing, 16, (part) => part.closingBalance),
+    money(t.headings.paid, 17, (part) => part.paid),
+    money(t.closing, 17, (part) => part.closingBalance),
   ]);
   return { ...whole, note };
 }
@@ -86,7 +86,7 @@ function days(setting: Setting): Table {
   return table(t, 'days', statement.days, [
     day(t.headings.payoutDay, 13, (sums) => sums.day),
     ...activityColumns(setting),
-    money(t.headings.earned, 16, (sums) => sumOfTerms(sums, ACTIVITY_TERMS)),
+    money(t.headings.earned, 17, (sums) => sumOfTerms(sums, ACTIVITY_TERMS)),
   ]);
 }
 

@@ -16,7 +16,7 @@ const MARGIN = 42;
 const LANDSCAPE_WIDTH = 842 - 2 * MARGIN;
 const RULE_WIDTH = 0.4;
 const CELL_PADDING = 3;
-const ROOM_TO_SIGN = 70;
+const ROOM_TO_SIGN = 60;
 
 const RULED: CustomTableLayout = {
   hLineWidth: () => RULE_WIDTH,
@@ -86,7 +86,7 @@ function firstPage({
     {
       unbreakable: true,
       stack: [
-        ...notes.map((note) => ({ text: printable(note), fontSize: 9, marginBottom: 2 })),
+        ...notes.map((note) => ({ text: printable(note), fontSize: 8, marginBottom: 2 })),
         { columns: signing, alignment: 'center', marginTop: 16 },
       ],
     },
