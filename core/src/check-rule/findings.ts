@@ -5,6 +5,7 @@ import { sumMoney } from '../money';
 import type { BankRow, Debit, Finding, OurRecord } from './records';
 
 // How each finding is put into figures. Whether there is one is for rule.ts to say.
+// A spread stands last in each: Node.js 20 is very slow to add fields to a copy.
 
 export const totalOf = (rows: readonly BankRow[]): number => sumMoney(rows.map((row) => row.amount));
 
@@ -42,10 +43,14 @@ export function ofCapturedPayment<Row extends BankRow>(
 ): Finding<Row> {
   const charges = rows.filter((row) => row.succeeded);
   return {
-    ...{ cause, subject: CAUSE_RULES[cause].kind, day, refundId: null, unitAmount: amount },
-    ...bankSide(rows, coveringFile),
+    cause,
+    subject: CAUSE_RULES[cause].kind,
+    day,
+    refundId: null,
+    unitAmount: amount,
     facts: [...(charges.length > 0 ? factsOf(cause, charges) : [cause]), `ours:${amount}`],
     amountAtStake: Math.abs(totalOf(charges) - amount),
+    ...bankSide(rows, coveringFile),
   };
 }
 
@@ -57,10 +62,14 @@ export function ofUncapturedPayment<Row extends BankRow>(
   keptByBank: number,
 ): Finding<Row> {
   return {
-    ...{ cause, subject: CAUSE_RULES[cause].kind, day, refundId: null, unitAmount: amount },
-    ...bankSide(rows),
+    cause,
+    subject: CAUSE_RULES[cause].kind,
+    day,
+    refundId: null,
+    unitAmount: amount,
     facts: [...factsOf(cause, rows), `kept:${keptByBank}`],
     amountAtStake: Math.abs(keptByBank),
+    ...bankSide(rows),
   };
 }
 
@@ -71,9 +80,17 @@ export function ofConflict({
 }: Pick<OurRecord, 'amount' | 'day' | 'conflictingStatus'>): Finding<never> {
   const cause = 'gateway_conflict';
   return {
-    ...{ cause, subject: CAUSE_RULES[cause].kind, facts: [cause], day, refundId: null },
-    ...{ unitAmount: amount, bankAmount: amount, amountAtStake: amount },
-    ...{ bankStatus: conflictingStatus, fileNumber: null, row: null },
+    cause,
+    subject: CAUSE_RULES[cause].kind,
+    facts: [cause],
+    day,
+    refundId: null,
+    unitAmount: amount,
+    bankAmount: amount,
+    amountAtStake: amount,
+    bankStatus: conflictingStatus,
+    fileNumber: null,
+    row: null,
   };
 }
 
@@ -84,9 +101,14 @@ export function ofRefund<Row extends BankRow>(
 ): Finding<Row> {
   const subject = `${cause}:${id}`;
   return {
-    ...{ cause, subject, facts: [subject, ...factsOf(cause, rows)], day, refundId: id, unitAmount: amount },
-    ...bankSide(rows, coveringFile),
+    cause,
+    subject,
+    facts: [subject, ...factsOf(cause, rows)],
+    day,
+    refundId: id,
+    unitAmount: amount,
     amountAtStake: cause === 'refund_differs' ? Math.abs(totalOf(rows) - amount) : amount,
+    ...bankSide(rows, coveringFile),
   };
 }
 
@@ -97,9 +119,14 @@ export function ofUnknownRows<Row extends BankRow>(
 ): Finding<Row> {
   const { day } = expected(rows.at(-1), 'a row of the unknown payment');
   return {
-    ...{ cause, subject: cause, facts: factsOf(cause, rows), day, refundId: null, unitAmount: null },
-    ...bankSide(rows),
+    cause,
+    subject: cause,
+    facts: factsOf(cause, rows),
+    day,
+    refundId: null,
+    unitAmount: null,
     amountAtStake: totalOf(rows),
+    ...bankSide(rows),
   };
 }
 

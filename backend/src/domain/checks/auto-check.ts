@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
@@ -7,7 +8,7 @@ import { CHECK_JOB, discardAbandonedLoads, hasUncheckedFile } from './bank-files
 import { noteChanges } from './changes';
 import { gatherEvidence } from './evidence';
 import { applyRevisions, beginRevisions } from './findings';
-import { countDaysAgain, recordOutcomes } from './outcomes';
+import { countDaysAgain, type Outcomes, outcomesOf, recordOutcomes } from './outcomes';
 import { findSuspects } from './suspects';
 
 const MAX_ATTEMPTS = 5;
@@ -60,12 +61,27 @@ async function check(trx: Db, now: Date): Promise<Set<string>> {
   `.execute(trx);
   await noteChanges(trx);
   await beginRevisions(trx);
+  const changedUnits = await checkSuspects(trx, now);
+  return new Set([...changedUnits, ...(await countDaysAgain(trx)), ...(await applyRevisions(trx, now))]);
+}
+
+/** The rule works on one group of references while the database stores what came of the last. */
+async function checkSuspects(trx: Db, now: Date): Promise<Set<string>> {
   const changedUnits = new Set<string>();
+  const record = async (outcomes: Outcomes | undefined): Promise<void> => {
+    if (outcomes) for (const unitId of await recordOutcomes(trx, outcomes, now)) changedUnits.add(unitId);
+  };
+  let unrecorded: Outcomes | undefined;
   for await (const references of findSuspects(trx)) {
     const evidence = await gatherEvidence(trx, references);
-    for (const unitId of await recordOutcomes(trx, evidence, now)) changedUnits.add(unitId);
+    const recording = record(unrecorded);
+    // Should the rule throw, no statement may follow the rollback.
+    [unrecorded] = await Promise.all([setImmediate(evidence).then(outcomesOf), recording]).finally(
+      () => recording,
+    );
   }
-  return new Set([...changedUnits, ...(await countDaysAgain(trx)), ...(await applyRevisions(trx, now))]);
+  await record(unrecorded);
+  return changedUnits;
 }
 
 /** Apart from the check and past locked rows, so that no payment ever waits for it. What it misses is not read again. */

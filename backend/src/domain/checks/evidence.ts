@@ -3,6 +3,7 @@ import type { BankRow, Debit, OurRecord, Remedy } from '@merchant-payments/core/
 import { type RawBuilder, sql } from 'kysely';
 import { vietnamDayOf } from '@/domain/ledger/paid-out';
 import type { Db } from '@/lib/database/connect';
+import { groupBy } from '@/lib/groups';
 import { coveringFile } from './coverage';
 
 /** Bounds memory when a file's reference column holds something else, such as one MID in every row. */
@@ -118,7 +119,7 @@ export async function gatherEvidence(trx: Db, references: string[]): Promise<Evi
     const [payment] = payments(gatewayRef);
     return {
       gatewayRef,
-      ours: payment && { ...payment, debits: debits(gatewayRef) },
+      ours: payment && { debits: debits(gatewayRef), ...payment },
       rows: rows(gatewayRef),
       remedies: remedies(gatewayRef),
       discrepancies: discrepancies(gatewayRef),
@@ -130,11 +131,6 @@ async function byReference<Row>(
   trx: Db,
   query: RawBuilder<Row & { gatewayRef: string }>,
 ): Promise<(gatewayRef: string) => Row[]> {
-  const groups = new Map<string, Row[]>();
-  for (const row of (await query.execute(trx)).rows) {
-    const group = groups.get(row.gatewayRef);
-    if (group) group.push(row);
-    else groups.set(row.gatewayRef, [row]);
-  }
+  const groups = groupBy((await query.execute(trx)).rows, (row) => row.gatewayRef);
   return (gatewayRef) => groups.get(gatewayRef) ?? [];
 }

@@ -58,11 +58,15 @@ export function toStored(
 ): StoredFinding {
   const { unitId, branchId, mid } = expected(payment ?? finding.row, 'a payment or a row for the finding');
   return {
-    ...finding,
-    ...{ gatewayRef, unitId, branchId, mid, paymentId: payment?.id ?? null },
+    gatewayRef,
+    unitId,
+    branchId,
+    mid,
+    paymentId: payment?.id ?? null,
     kind: CAUSE_RULES[finding.cause].kind,
-    facts: finding.facts.join(' '),
     rowNumber: finding.row?.rowNumber ?? null,
+    ...finding,
+    facts: finding.facts.join(' '),
   };
 }
 
@@ -85,8 +89,8 @@ export function planDiscrepancies(evidence: Evidence, result: CheckResult<OwnedR
     else {
       unclaimed.delete(known);
       changes.continued.push({
-        ...stored,
         id: known.id,
+        ...stored,
         facts: known.isAccepted ? known.facts : stored.facts,
       });
     }

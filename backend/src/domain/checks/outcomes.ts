@@ -4,7 +4,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '@/lib/database/connect';
 import { rowSource } from '@/lib/database/rows';
 import type { CheckedPayment, Evidence } from './evidence';
-import { openDiscrepancies, planDiscrepancies, setRevisionsAside } from './findings';
+import { type DiscrepancyChanges, openDiscrepancies, planDiscrepancies, setRevisionsAside } from './findings';
 
 interface OnDay {
   unitId: string;
@@ -45,31 +45,46 @@ const refundRows = rowSource<RefundOutcome>({
   status: 'text',
 });
 
-/** Applies the rule to each reference and stores what follows. Gives the units that have new discrepancies. */
-export async function recordOutcomes(trx: Db, references: Evidence[], now: Date): Promise<string[]> {
-  const checked = references.map((evidence) => {
-    const result = checkReference(evidence.ours, evidence.rows);
-    return { ours: evidence.ours, result, ...planDiscrepancies(evidence, result) };
-  });
-  const opened = checked.flatMap((reference) => reference.opened);
+export interface Outcomes extends DiscrepancyChanges {
+  payments: PaymentOutcome[];
+  refunds: RefundOutcome[];
+}
+
+/** Applies the rule to each reference. */
+export function outcomesOf(references: Evidence[]): Outcomes {
+  const outcomes: Outcomes = { opened: [], continued: [], ended: [], payments: [], refunds: [] };
+  for (const evidence of references) {
+    const { ours, rows } = evidence;
+    const result = checkReference(ours, rows);
+    const { opened, continued, ended } = planDiscrepancies(evidence, result);
+    outcomes.opened.push(...opened);
+    outcomes.continued.push(...continued);
+    outcomes.ended.push(...ended);
+    if (!ours) continue;
+    outcomes.payments.push(outcomeOfPayment(ours, result));
+    outcomes.refunds.push(...outcomesOfRefunds(ours, result));
+  }
+  return outcomes;
+}
+
+/** Gives the units that have new discrepancies. */
+export async function recordOutcomes(trx: Db, outcomes: Outcomes, now: Date): Promise<string[]> {
+  const { opened, continued, ended, payments, refunds } = outcomes;
   await openDiscrepancies(trx, opened, now);
-  await setRevisionsAside(
-    trx,
-    checked.flatMap(({ continued }) => continued),
-    checked.flatMap(({ ended }) => ended),
-  );
-  await storeStatuses(
-    trx,
-    checked.flatMap(({ ours, result }) => (ours ? outcomeOfPayment(ours, result) : [])),
-    checked.flatMap(({ ours, result }) => (ours ? outcomesOfRefunds(ours, result) : [])),
-  );
+  await setRevisionsAside(trx, continued, ended);
+  await storeStatuses(trx, payments, refunds);
   return opened.flatMap(({ unitId }) => unitId ?? []);
 }
 
 function outcomeOfPayment(payment: CheckedPayment, { status }: CheckResult): PaymentOutcome {
+  const { id, unitId, day, branchId, method, revision } = payment;
   return {
-    ...payment,
-    paymentId: payment.id,
+    unitId,
+    day,
+    branchId,
+    method,
+    revision,
+    paymentId: id,
     capturedAmount: isCaptured(payment.status) ? payment.amount : 0,
     status: status === presumedStatus(payment) ? null : status,
   };
@@ -77,8 +92,13 @@ function outcomeOfPayment(payment: CheckedPayment, { status }: CheckResult): Pay
 
 function outcomesOfRefunds({ unitId, branchId }: CheckedPayment, { refunds }: CheckResult): RefundOutcome[] {
   return refunds.map(({ refund: { id, day, amount, cameBack }, status }) => ({
-    ...{ unitId, day, branchId, refundId: id },
-    ...{ amount, isReturned: cameBack, status },
+    unitId,
+    day,
+    branchId,
+    refundId: id,
+    amount,
+    isReturned: cameBack,
+    status,
   }));
 }
 

@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 import type { Db } from '@/lib/database/connect';
 import { CHANGED_REFERENCES } from './changes';
 
-const SUSPECTS_AT_A_TIME = 1000;
+/** The rule takes the server's one thread for about 5 ms over this many. */
+const SUSPECTS_AT_A_TIME = 500;
 const BANK_ROWS_AT_A_TIME = 10_000;
 
 interface Suspect {
