@@ -1,6 +1,8 @@
 import { existsSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { describe, expect, test, vi } from 'vitest';
+import { addDays, dayStart } from '@merchant-payments/core';
+import pg from 'pg';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { Client } from '../support/client';
 import { createMerchant } from '../support/merchant';
 import { csvRecords, download, makeFile, total, workbookRecords } from '../support/recon-files';
@@ -111,6 +113,38 @@ describe('a file that takes a while', () => {
     ]).toEqual([before, before, before]);
   });
 });
+
+test.runIf(POSTGRES_URL)(
+  'a CSV that two connections write is whole, in order and of one moment',
+  async () => {
+    const merchant = await createMerchant(sandbox);
+    const from = addDays(sandbox.today, -3);
+    const reports = Array.from({ length: 12_000 }, (_, index) =>
+      merchant.report({ createdAt: new Date(dayStart(from).getTime() + index * 21_600).toISOString() }),
+    );
+    for (let sent = 0; sent < reports.length; sent += 1000)
+      await sandbox.report(...reports.slice(sent, sent + 1000));
+
+    // The first connection stops at the totals, when it has its snapshot and the second has not begun.
+    const blocker = new pg.Client({ connectionString: sandbox.env.DATABASE_URL, application_name: 'test' });
+    await blocker.connect();
+    onTestFinished(() => blocker.end());
+    await blocker.query('begin; lock method_totals');
+    const making = makeFile(merchant.admin, { from });
+    const waiting = () =>
+      sandbox.sql("select from pg_locks where relation = 'method_totals'::regclass and not granted");
+    await vi.waitFor(async () => expect(await waiting()).toHaveLength(1), { timeout: 60_000 });
+    await blocker.query("update payments set order_id = 'later' where gateway_ref = $1", [
+      reports.at(-1).gatewayRef,
+    ]);
+    await blocker.query('commit');
+
+    const file = await making;
+    const records = csvRecords(await download(file));
+    expect(records.map((record) => record.order_id)).toEqual(reports.map(({ orderId }) => orderId));
+    expect(readdirSync(folder()).filter((name) => name.startsWith(file.id))).toEqual([file.id]);
+  },
+);
 
 test.runIf(POSTGRES_URL)('two servers make each file once, and honour each other’s links', async () => {
   const { admin } = await createMerchant(sandbox);

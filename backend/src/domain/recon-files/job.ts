@@ -14,6 +14,12 @@ import { removeStored, storageFailure, store, storedNames } from './storage';
 
 type QueuedFile = Selectable<Tables['reconFiles']>;
 
+interface Turn {
+  signal: AbortSignal;
+  /** This server is making no other file, so there is a core to spare. */
+  isAlone: boolean;
+}
+
 const NAME = 'recon-files';
 const MAX_ATTEMPTS = 5;
 /** On each server, and never two of one unit, so that a unit with large files holds up nobody's small one. */
@@ -55,9 +61,8 @@ async function workThroughQueue(
 ): Promise<void> {
   const makeOneOf = (unitId: string): Promise<boolean> => {
     busyUnits.add(unitId);
-    return unlessTaken(context, `${NAME} ${unitId}`, () => makeOldest(context, unitId, signal)).finally(() =>
-      busyUnits.delete(unitId),
-    );
+    const make = (): Promise<void> => makeOldest(context, unitId, { signal, isAlone: busyUnits.size === 1 });
+    return unlessTaken(context, `${NAME} ${unitId}`, make).finally(() => busyUnits.delete(unitId));
   };
   while (!signal.aborted) {
     const unitIds = await unitsInLine(context);
@@ -79,16 +84,16 @@ async function unitsInLine({ db }: Context): Promise<string[]> {
 }
 
 /** A file stays queued until it is finished, so a crash loses nothing. */
-async function makeOldest(context: Context, unitId: string, signal: AbortSignal): Promise<void> {
+async function makeOldest(context: Context, unitId: string, turn: Turn): Promise<void> {
   const file = await claimOldest(context, unitId);
   if (!file) return;
   if (file.attempts > MAX_ATTEMPTS)
     return finish(context, file, { status: 'failed', failure: 'interrupted' });
   try {
-    const sizeBytes = await store(context.config, file.id, (path) => write(context, file, path, signal));
+    const sizeBytes = await store(context.config, file.id, (path) => write(context, file, path, turn));
     await finish(context, file, { status: 'ready', sizeBytes, expiresAt: context.clock.after(FILE_LIFE_MS) });
   } catch (error) {
-    if (!signal.aborted)
+    if (!turn.signal.aborted)
       context.log.error({ err: error, fileId: file.id }, 'a reconciliation file was not made');
     const failure = storageFailure(error);
     if (failure) await finish(context, file, { status: 'failed', failure });
@@ -113,11 +118,18 @@ function claimOldest({ db }: Context, unitId: string): Promise<QueuedFile | unde
 }
 
 /** Every sheet is read from one snapshot, so that they agree with each other whatever arrives meanwhile. */
-function write({ db, clock }: Context, file: QueuedFile, path: string, signal: AbortSignal): Promise<void> {
+function write(
+  { db, clock, config }: Context,
+  file: QueuedFile,
+  path: string,
+  { signal, isAlone }: Turn,
+): Promise<void> {
+  // The embedded database has one connection.
+  const spareDb = isAlone && config.DATABASE_URL ? db : undefined;
   return inSnapshot(db, async (snapshot) => {
     const visible = await visibleTo(snapshot, file);
     const period = { from: file.fromDay, to: file.toDay };
-    const source = { snapshot, visible, period, now: clock.now(), texts: FILE_TEXTS[file.language] };
+    const source = { snapshot, spareDb, visible, period, now: clock.now(), texts: FILE_TEXTS[file.language] };
     if (file.listing) await writeListing(source, file.listing, file.format, path, signal);
     else await writeContents(source, file.format, path, signal);
   });

@@ -1,4 +1,5 @@
-import { createWriteStream } from 'node:fs';
+import { createReadStream, createWriteStream } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { sql } from 'kysely';
 import { type PackedRows, unpackRows } from './packed-rows';
@@ -8,6 +9,7 @@ import type { Cell, Sheet } from './sheet';
 /** Without it, Excel reads UTF-8 as the computer's old code page and garbles Vietnamese. */
 export const CSV_BOM = '\ufeff';
 const LINE_END = '\r\n';
+const COPY_BYTES = 1024 * 1024;
 
 // Spreadsheets also run the full-width signs, and some trim spaces first. The spaces are spelled out, because
 // the database reads this pattern too, and what it takes for \s depends on its locale.
@@ -37,35 +39,51 @@ export const CSV_ROWS: RowFormat = {
   betweenRows: LINE_END,
 };
 
-/** Each batch is rows in the format of `CSV_ROWS`. Settles once the file is on disk. */
+/** Each batch is rows in the format of `CSV_ROWS`. */
+type Batches = AsyncIterable<string>;
+
+async function* textOf(batches: Batches, header?: string[]): AsyncGenerator<string> {
+  if (header) yield CSV_BOM + csvLine(header);
+  for await (const rows of batches) yield rows + LINE_END;
+}
+
+/** Settles once the file is on disk. */
 export function writeCsv(
   path: string,
   header: string[],
-  batches: AsyncIterable<string>,
+  batches: Batches,
   signal: AbortSignal,
 ): Promise<void> {
-  async function* text(): AsyncGenerator<string> {
-    yield CSV_BOM + csvLine(header);
-    for await (const rows of batches) yield rows + LINE_END;
-  }
-  return pipeline(text, createWriteStream(path, { mode: 0o600, flush: true }), { signal });
+  return pipeline(textOf(batches, header), createWriteStream(path, { mode: 0o600, flush: true }), { signal });
 }
 
-export function writeSheetAsCsv(
+/** The same from two sources at once. The rows that `readRest` hands to `save` wait on disk for the first to end. */
+export async function writeCsvInHalves(
   path: string,
-  { columns, batches }: Sheet<PackedRows>,
+  header: string[],
+  first: Batches,
+  readRest: (save: (batches: Batches) => Promise<void>) => Promise<void>,
   signal: AbortSignal,
 ): Promise<void> {
-  async function* lines(): AsyncGenerator<string> {
-    for await (const packed of batches)
-      yield unpackRows(packed, columns)
-        .map((cells) => cells.map(csvCell).join(','))
-        .join(LINE_END);
+  const restPath = `${path}.rest`;
+  const writing = [
+    readRest((rest) => pipeline(textOf(rest), createWriteStream(restPath, { mode: 0o600 }), { signal })),
+    writeCsv(path, header, first, signal),
+  ];
+  try {
+    await Promise.allSettled(writing);
+    await Promise.all(writing);
+    const rest = createReadStream(restPath, { highWaterMark: COPY_BYTES });
+    await pipeline(rest, createWriteStream(path, { flags: 'a', flush: true }), { signal });
+  } finally {
+    await rm(restPath, { force: true });
   }
-  return writeCsv(
-    path,
-    columns.map(({ name, heading }) => name ?? heading),
-    lines(),
-    signal,
-  );
+}
+
+/** For rows that the database has not written as CSV itself. */
+export async function* csvRowsOf({ columns, batches }: Sheet<PackedRows>): AsyncGenerator<string> {
+  for await (const packed of batches)
+    yield unpackRows(packed, columns)
+      .map((cells) => cells.map(csvCell).join(','))
+      .join(LINE_END);
 }

@@ -1,13 +1,13 @@
 import type { FileFormat } from '@merchant-payments/core';
-import { CSV_ROWS, writeCsv } from '@/lib/spreadsheets/csv';
 import { writeWorkbook } from '@/lib/spreadsheets/workbook';
 import { aboutSheet } from './about';
 import { adjustmentsSheet } from './adjustments';
+import { writeTransactionsCsv } from './csv';
 import { discrepanciesSheet } from './discrepancies';
 import { payoutsSheet } from './payouts';
 import type { Source } from './source';
 import { branchesSheet, totalsSheet } from './totals';
-import { TRANSACTION_HEADER, transactionRows, transactionsSheet } from './transactions';
+import { transactionsSheet } from './transactions';
 
 /** A sheet reads nothing until its rows are asked for. */
 const SHEETS = [
@@ -26,7 +26,7 @@ export function writeContents(
   path: string,
   signal: AbortSignal,
 ): Promise<void> {
-  if (format === 'csv') return writeCsv(path, TRANSACTION_HEADER, transactionRows(source, CSV_ROWS), signal);
+  if (format === 'csv') return writeTransactionsCsv(source, path, signal);
   return writeWorkbook(
     path,
     SHEETS.map((sheet) => sheet(source)),

@@ -6,6 +6,8 @@ import type { FileTexts } from './texts';
 /** What a file's sheets are read from. */
 export interface Source {
   snapshot: Db;
+  /** Where a second connection may be taken from, if one can be spared. */
+  spareDb: Db | undefined;
   visible: Visibility;
   period: Period;
   now: Date;

@@ -1,7 +1,7 @@
 import type { FileFormat } from '@merchant-payments/core';
 import type { FiltersOf, Listing } from '@merchant-payments/core/api';
 import { totalDiscrepancies } from '@/domain/checks/discrepancies';
-import { writeSheetAsCsv } from '@/lib/spreadsheets/csv';
+import { csvRowsOf, writeCsv } from '@/lib/spreadsheets/csv';
 import { writeWorkbook } from '@/lib/spreadsheets/workbook';
 import { aboutSheet } from '../contents/about';
 import { type RecordColumn, sheetOfRecords } from '../contents/columns';
@@ -55,8 +55,11 @@ export async function writeListing(
   signal: AbortSignal,
 ): Promise<void> {
   const { texts } = source;
-  const { sheet, totals } = await listed(source, listing);
-  if (format === 'csv') return writeSheetAsCsv(path, sheet, signal);
+  const { sheet, csvRows, totals } = await listed(source, listing);
+  if (format === 'csv') {
+    const header = sheet.columns.map(({ name, heading }) => name ?? heading);
+    return writeCsv(path, header, csvRows ?? csvRowsOf(sheet), signal);
+  }
   const totalsSheet = sheetOfRecords(texts, 'totals', TOTAL_COLUMNS, async function* () {
     yield Object.entries(await totals()).flatMap(([name, figure]): Total[] =>
       figure === undefined ? [] : [[texts.headings[name as keyof FileTexts['headings']], figure]],

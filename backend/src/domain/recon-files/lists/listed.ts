@@ -5,6 +5,8 @@ import type { FileTexts } from '../contents/texts';
 /** An exported list. */
 export interface Listed {
   sheet: Sheet<PackedRows>;
+  /** The same rows as the database writes them for a CSV, which a list of millions needs. */
+  csvRows?: AsyncIterable<string>;
   /** As its screen states them. Each but the count is the sum of the column of that name. */
   totals: () => Promise<Partial<Record<keyof FileTexts['headings'], number>>>;
 }

@@ -6,7 +6,9 @@ import { amountOrder } from '@/domain/transactions/by-amount';
 import { everyMatch } from '@/domain/transactions/every-match';
 import { totalTransactions } from '@/domain/transactions/totals';
 import { inJoinedBatches } from '@/lib/database/batches';
+import { CSV_ROWS } from '@/lib/spreadsheets/csv';
 import { PACKED_ROWS } from '@/lib/spreadsheets/packed-rows';
+import type { RowFormat } from '@/lib/spreadsheets/row-format';
 import { sheetOf } from '../contents/columns';
 import type { Source } from '../contents/source';
 import { type RowColumn, rowOf, TRANSACTION_COLUMNS } from '../contents/transactions';
@@ -32,12 +34,17 @@ export async function listedTransactions(
 ): Promise<Listed> {
   const { snapshot, visible, texts } = source;
   const { sort = 'newest' } = filters;
-  const { cells, join } = rowOf('payment', PACKED_ROWS, COLUMNS);
   const order =
     sort === 'newest' ? sql`order by payments.created_at desc, payments.id desc` : amountOrder(sort);
-  const rows = sql`select ${cells} from (${await everyMatch(snapshot, visible, filters)}) as payments ${join} ${order}`;
+  const matches = await everyMatch(snapshot, visible, filters);
+  const rowsIn = (format: RowFormat): AsyncIterable<string> => {
+    const { cells, join } = rowOf('payment', format, COLUMNS);
+    const rows = sql`select ${cells} from (${matches}) as payments ${join} ${order}`;
+    return inJoinedBatches(snapshot, rows, format.betweenRows);
+  };
   return {
-    sheet: sheetOf(texts, 'transactions', COLUMNS, inJoinedBatches(snapshot, rows, PACKED_ROWS.betweenRows)),
+    sheet: sheetOf(texts, 'transactions', COLUMNS, rowsIn(PACKED_ROWS)),
+    csvRows: rowsIn(CSV_ROWS),
     totals: async () => {
       const { sums } = await totalTransactions(snapshot, visible, filters, { mayGiveUp: false });
       const { count, gross, fees, notTaken } = expected(sums, 'the sums of an export');
