@@ -15,7 +15,10 @@ const PAID_OUT = sql`(
   select id, unit_id, branch_id, 'returned', ${vietnamDayOf(sql`returned_at`)}, -amount from transfers
   where paid_on is not null and returned_at is not null)`;
 
-/** Such a table with each aggregate, whose branch is null, split into its branches' lines. */
+/**
+ * Such a table with each aggregate, whose branch is null, split into its branches' lines. `offset 0` has them looked up:
+ * before PostgreSQL has counted a run's rows, it would read every line that there is for each transfer.
+ */
 export function byBranch(movements: RawBuilder<unknown>): RawBuilder<unknown> {
   return sql`(
     select id, unit_id, branch_id, movement, day, amount from ${movements} as whole where branch_id is not null
@@ -24,7 +27,8 @@ export function byBranch(movements: RawBuilder<unknown>): RawBuilder<unknown> {
       case movement when 'returned' then -lines.amount else lines.amount end
     from ${movements} as whole, lateral (
       select branch_id, sum(${LINE_AMOUNT_DUE})::bigint as amount
-      from transfer_payouts join payout_lines using (payout_id) where transfer_id = whole.id group by 1
+      from transfer_payouts as link, lateral (select * from payout_lines where payout_id = link.payout_id offset 0) as line
+      where transfer_id = whole.id group by 1
     ) as lines
     where whole.branch_id is null)`;
 }

@@ -57,20 +57,20 @@ async function makeTransfers(
   runId: string,
   isDue: RawBuilder<boolean>,
 ): Promise<string[]> {
+  // No two steps are joined: PostgreSQL expects next to no payouts to be due, and would compare every pair.
   const { rows } = await sql<{ id: string }>`
     with payees as materialized (
       select gen_random_uuid() as id, unit_id, branch_id, sum(amount_due) as amount,
         min(day) as first_day, max(day) as last_day, array_agg(id) as payout_ids
-      from payouts where ${isDue} group by unit_id, branch_id),
+      from payouts where ${isDue} and ${payeeIdOf('payouts')} is not null group by unit_id, branch_id),
     made as (
       insert into transfers
         (id, run_id, unit_id, branch_id, amount, bank_name, bank_account, account_holder, memo, created_at)
       select payees.id, ${runId}, payees.unit_id, branch_id, amount, bank_name, bank_account, account_holder,
         ${NEW_MEMO}, ${now}
-      from payees join branches on branches.id = ${payeeIdOf('payees')}
-      returning id),
-    linked as (insert into transfer_payouts select id, unnest(payout_ids) from payees join made using (id))
-    select id from made`.execute(trx);
+      from payees join branches on branches.id = ${payeeIdOf('payees')}),
+    linked as (insert into transfer_payouts select id, unnest(payout_ids) from payees)
+    select id from payees`.execute(trx);
   return rows.map(({ id }) => id);
 }
 
