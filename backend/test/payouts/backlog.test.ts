@@ -2,6 +2,7 @@ import { addDays, daysOf, lastDays } from '@merchant-payments/core';
 import { expect, test } from 'vitest';
 import { useSandboxWithBank } from '../support/bank';
 import { createMerchant } from '../support/merchant';
+import { csvRecords, download, exportList, total } from '../support/recon-files';
 
 const { sandbox } = useSandboxWithBank();
 
@@ -34,12 +35,21 @@ test('a backlog of several steps closes with the figures that it showed while it
       carriedIn,
       status,
     }));
-    return { payouts, statement: await chain.admin.get('/settlements/statement', year) };
+    const totals = await chain.admin.get('/settlements/totals', year);
+    const file = csvRecords(await download(await exportList(chain.admin, 'payouts', year)));
+    const exported = file.map(({ date, mid, amount_due, status }) => ({ date, mid, amount_due, status }));
+    return { payouts, totals, exported, statement: await chain.admin.get('/settlements/statement', year) };
   };
 
   const open = await figures();
   expect(open.payouts).toHaveLength(200 + 366);
   expect(open.statement.heldCount).toBeGreaterThan(1000);
+  expect(open.totals).toEqual({
+    count: open.exported.length,
+    heldCount: open.statement.heldCount,
+    amountDue: total(open.exported, 'amount_due'),
+  });
+  expect(open.exported).toHaveLength(12 * 366);
   await sandbox.run('close-day');
   expect(await figures()).toEqual(open);
   expect(await sandbox.sql('select from open_lines')).toEqual([]);

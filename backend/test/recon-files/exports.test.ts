@@ -1,7 +1,7 @@
 import { addDays } from '@merchant-payments/core';
 import { beforeAll, expect, test } from 'vitest';
 import { createMerchant } from '../support/merchant';
-import { csvRecords, download, total, workbookRecords } from '../support/recon-files';
+import { csvRecords, download, exportList, total, workbookRecords } from '../support/recon-files';
 import { useSandbox } from '../support/sandbox';
 
 const sandbox = useSandbox();
@@ -9,11 +9,8 @@ let merchant;
 let period;
 let firstPayout;
 
-async function exported(list, filters, { person = merchant.admin, ...fields } = {}) {
-  const { id } = await person.post('/exports', { listing: { list, filters }, format: 'csv', ...fields });
-  await sandbox.run('recon-files');
-  return person.get(`/recon-files/${id}`);
-}
+const exported = (list, filters, { person = merchant.admin, ...fields } = {}) =>
+  exportList(person, list, filters, fields);
 
 const rowsOf = async (...request) => csvRecords(await download(await exported(...request)));
 

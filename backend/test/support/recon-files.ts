@@ -3,12 +3,21 @@ import Papa from 'papaparse';
 import { expect } from 'vitest';
 import type { Person } from './merchant';
 
-/** Requests a file, by default today's as CSV, and lets the job make it. */
-export async function makeFile(person: Person, fields = {}) {
-  const { today } = person.sandbox;
-  const { id } = await person.post('/recon-files', { from: today, to: today, format: 'csv', ...fields });
+/** Requests a file, by default as CSV, and lets the job make it. */
+async function made(person: Person, path: string, fields) {
+  const { id } = await person.post(path, { format: 'csv', ...fields });
   await person.sandbox.run('recon-files');
   return person.get(`/recon-files/${id}`);
+}
+
+/** A reconciliation file, by default today's. */
+export function makeFile(person: Person, fields = {}) {
+  const { today } = person.sandbox;
+  return made(person, '/recon-files', { from: today, to: today, ...fields });
+}
+
+export function exportList(person: Person, list: string, filters, fields = {}) {
+  return made(person, '/exports', { listing: { list, filters }, ...fields });
 }
 
 export async function download(file): Promise<Buffer> {

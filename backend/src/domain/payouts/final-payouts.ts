@@ -6,7 +6,7 @@ import {
   type PayoutStatus,
 } from '@merchant-payments/core';
 import { type RawBuilder, sql } from 'kysely';
-import { termFields } from '@/domain/ledger/terms';
+import { LINE_AMOUNT_DUE, termFields } from '@/domain/ledger/terms';
 import type { Db } from '@/lib/database/connect';
 import { EVERY_UNIT, type ProviderVisibility, type Visibility, within } from '@/lib/visibility';
 
@@ -38,6 +38,14 @@ export function finalPayouts(db: Db, visible: ProviderVisibility) {
     from payout_lines where payout_id = payouts.id)`;
   const payouts = db.selectFrom('payouts').selectAll().select(lines.as('lines'));
   return visible === EVERY_UNIT ? payouts : payouts.where(hasVisibleLine(visible));
+}
+
+/** What a payout's visible lines come to. Null if it has none. */
+export function visibleAmountDue(visible: Visibility): RawBuilder<number | null> {
+  return visible.branchId === null
+    ? sql`payouts.amount_due`
+    : sql`(select ${LINE_AMOUNT_DUE} from payout_lines
+        where payout_id = payouts.id and day = payouts.day and ${within(visible, 'payout_lines')})`;
 }
 
 /** A payout is visible when one of its lines is. */

@@ -1,4 +1,4 @@
-import { type Day, type PayoutStatus, sumMoney } from '@merchant-payments/core';
+import { type Day, payoutFigures, type PayoutStatus, sumMoney } from '@merchant-payments/core';
 import { type CallReply, day, id, type Page, type Settlement } from '@merchant-payments/core/api';
 import { sql } from 'kysely';
 import { z } from 'zod';
@@ -8,15 +8,16 @@ import { pagesOf, type Paging, readCursor, toPage } from '@/lib/database/paging'
 import { inSnapshot } from '@/lib/database/snapshot';
 import { EVERY_UNIT, type ProviderVisibility, type Visibility } from '@/lib/visibility';
 import { Arrivals } from './arrival';
-import { type AnyPayout, finalPayouts, HAS_STATUS, statusOf } from './final-payouts';
+import { type AnyPayout, finalPayouts, HAS_STATUS, statusOf, visibleAmountDue } from './final-payouts';
 import { fromRunningPayouts, readOpenBooks } from './open-books';
-import { isVisible, present } from './present';
+import { isVisible, present, visibleLines } from './present';
 
 export interface PayoutFilter extends Paging, OpenPeriod {
   status?: PayoutStatus | undefined;
   overdue?: boolean | undefined;
 }
 
+type PayoutChoice = Omit<PayoutFilter, keyof Paging>;
 type Place = Pick<AnyPayout, 'day' | 'id'>;
 
 function newestFirst(a: Place, b: Place): number {
@@ -24,20 +25,29 @@ function newestFirst(a: Place, b: Place): number {
   return Number(first < second) - Number(first > second);
 }
 
+const placeOf = (payout: Place): string[] => [payout.day, payout.id];
+const readPlace = (cursor: string | undefined): [Day, string] | undefined =>
+  readCursor(cursor, z.tuple([day, id]));
+
 /** Running and final payouts as one list, newest day first. */
 export async function listPayouts(
   db: Db,
   visible: ProviderVisibility,
-  filter: PayoutFilter,
+  { cursor, limit, ...choice }: PayoutFilter,
   today: Day,
 ): Promise<Page<Settlement>> {
-  const after = readCursor(filter.cursor, z.tuple([day, id]));
+  const after = readPlace(cursor);
+  const isLeft = (payout: Place): boolean =>
+    !after || newestFirst(payout, { day: after[0], id: after[1] }) > 0;
   const arrivals = await Arrivals.read(db, today);
-  const payouts = await inSnapshot(db, async (snapshot) => [
-    ...(await running(snapshot, visible, filter, arrivals, after)),
-    ...(await final(snapshot, visible, filter, arrivals, after)),
-  ]);
-  const page = toPage(payouts.sort(newestFirst), filter.limit, (payout) => [payout.day, payout.id]);
+  const payouts = await inSnapshot(db, async (snapshot) => {
+    let newest = await pageOfFinal(snapshot, visible, choice, arrivals, { cursor, limit });
+    await eachRunningDay(snapshot, visible, choice, arrivals, (ofDay) => {
+      newest = [...ofDay.filter(isLeft), ...newest].sort(newestFirst).slice(0, limit + 1);
+    });
+    return newest;
+  });
+  const page = toPage(payouts, limit, placeOf);
   return {
     ...page,
     items: page.items.map((payout) =>
@@ -46,70 +56,100 @@ export async function listPayouts(
   };
 }
 
-type PayoutChoice = Omit<PayoutFilter, keyof Paging>;
-
-export function everyPayout(
+/** The whole list in parts. A unit's running payouts are all later than its final ones, and are worked out once. */
+export async function* everyPayout(
   snapshot: Db,
   visible: Visibility,
-  filter: PayoutChoice,
+  choice: PayoutChoice,
   today: Day,
 ): AsyncGenerator<Settlement[]> {
-  return pagesOf((paging) => listPayouts(snapshot, visible, { ...filter, ...paging }, today));
+  const arrivals = await Arrivals.read(snapshot, today);
+  const presented = (payouts: AnyPayout[]): Settlement[] =>
+    payouts.map((payout) => present(payout, arrivals, visible));
+  const runningDays: AnyPayout[][] = [];
+  await eachRunningDay(snapshot, visible, choice, arrivals, (ofDay) => runningDays.unshift(ofDay));
+  for (const ofDay of runningDays) yield presented(ofDay.sort(newestFirst));
+  const finalPages = pagesOf(async (paging) =>
+    toPage(await pageOfFinal(snapshot, visible, choice, arrivals, paging), paging.limit, placeOf),
+  );
+  for await (const page of finalPages) yield presented(page);
 }
 
 export function totalPayouts(
   db: Db,
   visible: Visibility,
-  filter: PayoutChoice,
+  choice: PayoutChoice,
   today: Day,
 ): Promise<CallReply<'GET /settlements/totals'>> {
   return inSnapshot(db, async (snapshot) => {
-    const totals = { count: 0, heldCount: 0, amountDue: 0 };
-    for await (const payouts of everyPayout(snapshot, visible, filter, today)) {
-      const due = payouts.filter(({ status }) => status !== 'held');
-      totals.count += payouts.length;
-      totals.heldCount += payouts.length - due.length;
-      totals.amountDue = sumMoney([totals.amountDue, ...due.map(({ amountDue }) => amountDue)]);
-    }
+    const arrivals = await Arrivals.read(snapshot, today);
+    const totals = await chosenFinal(snapshot, visible, choice, arrivals)
+      .clearSelect()
+      .select([
+        sql<number>`count(*)`.as('count'),
+        sql<number>`count(*) filter (where ${HAS_STATUS.held})`.as('heldCount'),
+        sql<number>`coalesce(sum(${visibleAmountDue(visible)}) filter (where not ${HAS_STATUS.held}), 0)`.as(
+          'amountDue',
+        ),
+      ])
+      .executeTakeFirstOrThrow();
+    await eachRunningDay(snapshot, visible, choice, arrivals, (ofDay) => {
+      const due = ofDay.filter((payout) => statusOf(payout) !== 'held');
+      const { amountDue } = payoutFigures(due.flatMap((payout) => visibleLines(payout, visible)));
+      totals.count += ofDay.length;
+      totals.heldCount += ofDay.length - due.length;
+      totals.amountDue = sumMoney([totals.amountDue, amountDue]);
+    });
     return totals;
   });
 }
 
-async function running(
+/** Gives `take` the chosen payouts that are not final, a day of a unit at a time and oldest first. */
+async function eachRunningDay(
   db: Db,
   visible: ProviderVisibility,
-  { from, to, status, overdue, limit }: PayoutFilter,
+  { from, to, status, overdue }: PayoutChoice,
   arrivals: Arrivals,
-  after?: [Day, string],
-): Promise<AnyPayout[]> {
-  const isWanted = (payout: AnyPayout): boolean =>
+  take: (ofDay: AnyPayout[]) => void,
+): Promise<void> {
+  const isChosen = (payout: AnyPayout): boolean =>
     (visible === EVERY_UNIT || isVisible(payout, visible)) &&
     (!from || payout.day >= from) &&
     (!to || payout.day <= to) &&
     (!status || statusOf(payout) === status) &&
-    (overdue === undefined || arrivals.of(payout).overdue === overdue) &&
-    (!after || newestFirst(payout, { day: after[0], id: after[1] }) > 0);
-  const books = await readOpenBooks(db, visible === EVERY_UNIT ? visible : [visible.unitId]);
-  const pageOfDay = (payouts: AnyPayout[]): AnyPayout[] =>
-    payouts
-      .filter(isWanted)
-      .sort(newestFirst)
-      .slice(0, limit + 1);
-  const ofBooks = await Promise.all(books.map((book) => fromRunningPayouts(book, arrivals.today, pageOfDay)));
-  return ofBooks.flatMap(({ taken }) => taken);
+    (overdue === undefined || arrivals.of(payout).overdue === overdue);
+  for (const book of await readOpenBooks(db, visible === EVERY_UNIT ? visible : [visible.unitId], to)) {
+    await fromRunningPayouts(book, arrivals.today, (payouts) => {
+      const chosen = payouts.filter(isChosen);
+      if (chosen.length > 0) take(chosen);
+      return [];
+    });
+  }
 }
 
-function final(
+function chosenFinal(
   db: Db,
   visible: ProviderVisibility,
-  { status, overdue, limit, ...period }: PayoutFilter,
+  { status, overdue, ...period }: PayoutChoice,
   arrivals: Arrivals,
-  after?: [Day, string],
-): Promise<AnyPayout[]> {
+): ReturnType<typeof finalPayouts> {
   let query = finalPayouts(db, visible).where(inPeriod('day', period));
   if (status) query = query.where(HAS_STATUS[status]);
   if (overdue !== undefined)
     query = query.where(overdue ? arrivals.isOverdue : sql<boolean>`not ${arrivals.isOverdue}`);
+  return query;
+}
+
+/** With one more than the limit, if there is one. */
+function pageOfFinal(
+  db: Db,
+  visible: ProviderVisibility,
+  choice: PayoutChoice,
+  arrivals: Arrivals,
+  { cursor, limit }: Paging,
+): Promise<AnyPayout[]> {
+  const after = readPlace(cursor);
+  let query = chosenFinal(db, visible, choice, arrivals);
   if (after) query = query.where(sql<boolean>`(day, id) < (${after[0]}::date, ${after[1]}::uuid)`);
   return query
     .orderBy('day', 'desc')

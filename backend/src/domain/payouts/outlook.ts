@@ -1,12 +1,12 @@
 import { type Day, type Payout, payoutFigures, sumMoney } from '@merchant-payments/core';
 import type { PayoutOutlook } from '@merchant-payments/core/api';
 import { sql } from 'kysely';
-import { LINE_AMOUNT_DUE } from '@/domain/ledger/terms';
 import type { Db } from '@/lib/database/connect';
 import { inSnapshot } from '@/lib/database/snapshot';
-import { sees, type Visibility, within } from '@/lib/visibility';
+import { sees, type Visibility } from '@/lib/visibility';
 import { Arrivals, IS_OWED } from './arrival';
 import { carryOf } from './detail';
+import { visibleAmountDue } from './final-payouts';
 import { fromRunningPayouts, readOpenBook } from './open-books';
 import { isVisible, visibleLines } from './present';
 
@@ -66,14 +66,9 @@ function runningOwed(payoutsOfDay: Payout[], visible: Visibility): Owed[] {
 }
 
 async function finalOwed(db: Db, visible: Visibility): Promise<Owed[]> {
-  const amountDue =
-    visible.branchId === null
-      ? sql`amount_due`
-      : sql`(select ${LINE_AMOUNT_DUE} from payout_lines
-          where payout_id = payouts.id and day = payouts.day and ${within(visible, 'payout_lines')})`;
   const { rows } = await sql<Owed>`
     select json_agg(id) as ids, day, delay_days, sum(amount) as amount_due, true as final
-    from (select id, day, delay_days, ${amountDue} as amount from payouts where unit_id = ${visible.unitId} and ${IS_OWED}) as owed
+    from (select id, day, delay_days, ${visibleAmountDue(visible)} as amount from payouts where unit_id = ${visible.unitId} and ${IS_OWED}) as owed
     where amount is not null group by day, delay_days order by day`.execute(db);
   return rows;
 }
