@@ -94,7 +94,7 @@ test('a branch user has that branch’s part, and cannot answer', async () => {
   await see(page, 'This is the part for Cầu Giấy.');
   expect(await button(page, 'Confirm').count()).toBe(0);
   await button(page, 'Back').click();
-  await see(rows(page), 'No. 0312345678-0001');
+  await see(rows(page), 'No. 0312345678/2-0001');
 });
 
 test.each([

@@ -1,5 +1,6 @@
 import { addDays } from '@merchant-payments/core';
 import { expect, test } from 'vitest';
+import { createMerchant } from '../support/merchant';
 import { useSandbox } from '../support/sandbox';
 import { comingMonths, statementsOf } from '../support/statements';
 import { payingIn } from '../support/transfers';
@@ -7,6 +8,28 @@ import { payingIn } from '../support/transfers';
 const sandbox = useSandbox();
 const { closeUpTo, closeAndWork, goTo, merchantOn, transfersOf, pay, correctPaidOn, differences } =
   payingIn(sandbox);
+
+test('units with one tax code never share a statement’s number, whenever each begins', async () => {
+  const [first, second, third] = comingMonths(sandbox);
+  await goTo(first.to);
+  const merchants = [];
+  for (const taxCode of ['0300000001', '0300000001', '0300000001', '0300000002'])
+    merchants.push(await createMerchant(sandbox, { taxCode }));
+  const [latecomer, ...early] = merchants;
+  for (const merchant of early) await merchant.pay();
+  await closeUpTo(second.from);
+  await latecomer.pay();
+  await closeUpTo(third.from);
+
+  const referencesOf = async ({ admin }) =>
+    (await admin.list('/statements')).map(({ reference }) => reference);
+  expect(await Promise.all(merchants.map(referencesOf))).toEqual([
+    ['0300000001/3-0001'],
+    ['0300000001-0002', '0300000001-0001'],
+    ['0300000001/2-0002', '0300000001/2-0001'],
+    ['0300000002-0002', '0300000002-0001'],
+  ]);
+});
 
 test('a transfer whose day is corrected across the end of a month is paid on one statement', async () => {
   const [first, second, third] = comingMonths(sandbox);

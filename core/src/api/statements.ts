@@ -46,7 +46,7 @@ const statement = figures.extend({
   unitName: z.string(),
   taxCode: z.string(),
   month,
-  /** Counts up from 1 for each unit. The reference is the tax code and the number. */
+  /** Counts up from 1 for each unit. The reference has the tax code too, and no two units share one. */
   number: count,
   reference: z.string(),
   issuedAt: time,

@@ -35,6 +35,7 @@ type StoredFigures = Movements & Omit<StatementFigures, 'netPayable' | 'closingB
 type Row = StoredFigures &
   Omit<Statement, keyof StatementFigures | 'reference'> & {
     payoutsThrough: Day;
+    series: number;
     providerName: string | null;
     providerTaxCode: string | null;
   };
@@ -72,7 +73,8 @@ async function selectStatements(
 }
 
 function present(row: Row): Statement {
-  const reference = `${row.taxCode}-${String(row.number).padStart(4, '0')}`;
+  const series = row.series > 1 ? `/${row.series}` : '';
+  const reference = `${row.taxCode}${series}-${String(row.number).padStart(4, '0')}`;
   return { ...row, ...balancesOf([row]), month: monthOf(row.month), reference };
 }
 
