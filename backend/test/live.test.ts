@@ -1,5 +1,7 @@
 import { MINUTE_MS } from '@merchant-payments/core';
+import pg from 'pg';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { loadBankRows } from './support/bank-files';
 import { createMerchant } from './support/merchant';
 import { POSTGRES_URL, useSandbox } from './support/sandbox';
 import { connect, TestSocket } from './support/socket';
@@ -94,6 +96,39 @@ describe('changes', () => {
 });
 
 describe.runIf(POSTGRES_URL)('two servers', () => {
+  test('a check that changes hundreds of units tells each of them, in a few notifications', async () => {
+    const merchant = await createMerchant(sandbox);
+    const crowd = await sandbox.sql(`
+      with units as (
+        insert into units (id, name, tax_code, created_at)
+        select gen_random_uuid(), 'Cửa hàng', 'CROWD' || 1000 + number, now() from generate_series(1, 400) as number
+        returning id, tax_code),
+      ledgers as (insert into ledgers (unit_id, payouts_from) select id, '2020-01-01' from units)
+      insert into branches (id, unit_id, mid, name, is_head_office, bank_account, created_at)
+      select gen_random_uuid(), id, tax_code, 'Trụ sở', true, '0071000111', now() from units returning unit_id, mid`);
+    const units = [...crowd, { unit_id: merchant.id, mid: merchant.branches[0].mid }];
+    const socket = await connect(merchant.admin);
+    const otherServer = new pg.Client({ connectionString: sandbox.env.DATABASE_URL });
+    await otherServer.connect();
+    onTestFinished(() => otherServer.end());
+    const notifications = [];
+    otherServer.on('notification', ({ payload }) => {
+      if (payload.includes('"checks"')) notifications.push(JSON.parse(payload).data.opts.rooms);
+    });
+    await otherServer.query('listen "socket.io#/"');
+
+    await loadBankRows(
+      sandbox,
+      units.map(({ mid }) => ({ gatewayRef: `LA-${mid}`, amount: 1000, mid })),
+    );
+    await sandbox.run('auto-check');
+    const untold = () => units.filter(({ unit_id }) => !notifications.flat().includes(`unit:${unit_id}`));
+    await expect.poll(untold, { timeout: 60_000 }).toEqual([]);
+    // The first unit is told at once, and the others wait their turn in groups.
+    expect(notifications.map((rooms) => rooms.length)).toEqual([1, 150, 150, expect.any(Number)]);
+    await expect.poll(() => socket.heard('changed'), { timeout: 60_000 }).toContainEqual({ topic: 'checks' });
+  });
+
   test('act as one for messages of any size, changes and sign-out, and again after losing the database', async () => {
     const second = await sandbox.addServer();
     const merchant = await createMerchant(sandbox);
