@@ -7,7 +7,16 @@ const { declareFonts, writeWebFonts } = require('./web-fonts');
 const TARGETS = {
   web: ['--platform', 'web', '--output-dir', 'dist'],
   // Hermes's compiler has no build for Arm Linux. These bundles only prove that every import resolves on a phone.
-  phones: ['--platform', 'ios', '--platform', 'android', '--no-bytecode', '--output-dir', '.expo/phones'],
+  phones: [
+    '--platform',
+    'ios',
+    '--platform',
+    'android',
+    '--no-bytecode',
+    '--no-minify',
+    '--output-dir',
+    '.expo/phones',
+  ],
 };
 
 async function exportApp(target, ...options) {

@@ -9,8 +9,11 @@ export { freePort };
 
 export const BIN = fileURLToPath(new URL('../../../bin/merchant-payments.js', import.meta.url));
 
-/** Optimising the embedded database's code takes more CPU than a test's short life gives back. */
-const EMBEDDED_OPTIONS = ['--liftoff-only', '--import', new URL('sql-door.js', import.meta.url).href];
+const EMBEDDED_OPTIONS = [
+  `--import=${new URL('sql-door.js', import.meta.url)}`,
+  // Optimising the database's code takes more CPU than a test's short life gives back. The benchmark runs it as users do.
+  ...(process.env.VITEST ? ['--liftoff-only'] : []),
+];
 
 /** `merchant-payments serve` as a process of its own, which keeps its port when it is started again. */
 export class ServerProcess {
