@@ -81,6 +81,17 @@ describe('search', () => {
     }
   });
 
+  test('finds by a refund’s reference also where order IDs alone would fill the page', async () => {
+    const other = await createMerchant(sandbox);
+    const refunded = await other.pay({ createdAt: sandbox.ago(2 * DAY_MS) });
+    const q = (await other.refund(refunded, 1000)).bankRef.slice(1);
+    const holding = (days) => other.pay({ orderId: `x${q}`, createdAt: sandbox.ago(days * DAY_MS) });
+    const [newer, ...older] = [await holding(1), await holding(3), await holding(4), await holding(5)];
+    expect(idsOf(await other.admin.list('/transactions', { q, limit: 2 }))).toEqual(
+      idsOf([newer, refunded, ...older]),
+    );
+  });
+
   test('finds nothing of another unit', async () => {
     const stranger = await createMerchant(sandbox);
     await stranger.pay();
@@ -288,6 +299,7 @@ describe('over crowded days, quiet days and a gap of years', () => {
       { min: 0 },
       { method: 'qr' },
       { status: 'partially_refunded' },
+      { status: 'success' },
     ];
     const lastYear = lastDays(366, sandbox.today);
     const sorted = ['largest', 'smallest'].flatMap((sort) =>

@@ -1,6 +1,7 @@
 import { type Day, expected } from '@merchant-payments/core';
 import type { Recon } from '@merchant-payments/core/api';
 import { sql } from 'kysely';
+import { methodTotals } from '@/domain/reports/daily-totals';
 import type { Db } from '@/lib/database/connect';
 import { type Visibility, within } from '@/lib/visibility';
 import { CHECK_JOB } from './bank-files';
@@ -13,7 +14,7 @@ type Progress = Pick<Recon, 'checkedThrough' | 'lastRunAt'>;
  * day. It goes on over days without payments, as far as the bank's files for the unit do.
  */
 export async function progressOfCheck(db: Db, visible: Visibility, today: Day): Promise<Progress> {
-  const totals = sql`branch_totals where ${within(visible, 'branch_totals')}`;
+  const totals = methodTotals(visible, {});
   const finished = sql`success_count + failed_count + cancelled_count`;
   const { rows } = await sql<Progress>`
     with last_checked as (

@@ -1,14 +1,12 @@
-import { type Day, hasActivity, METHODS, NO_TOTALS, type Period, sumTotals } from '@merchant-payments/core';
+import { hasActivity, METHODS, NO_TOTALS, type Period, sumTotals } from '@merchant-payments/core';
 import type { DaySummary } from '@merchant-payments/core/api';
 import type { Db } from '@/lib/database/connect';
+import { groupBy } from '@/lib/groups';
 import type { Visibility } from '@/lib/visibility';
-import { type DayMethodTotals, totalsByDayAndMethod } from './daily-totals';
+import { totalsByDayAndMethod } from './daily-totals';
 
 export async function dailySummary(db: Db, visible: Visibility, period: Period): Promise<DaySummary[]> {
-  const days = new Map<Day, DayMethodTotals[]>();
-  for (const row of await totalsByDayAndMethod(db, visible, period)) {
-    days.set(row.date, [...(days.get(row.date) ?? []), row]);
-  }
+  const days = groupBy(await totalsByDayAndMethod(db, visible, period), ({ date }) => date);
   return Array.from(days, ([date, rows]) => ({
     date,
     ...sumTotals(rows),

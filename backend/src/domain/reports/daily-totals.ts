@@ -9,6 +9,7 @@ import {
 import { type RawBuilder, sql } from 'kysely';
 import { TOTAL_COLUMNS } from '@/domain/ledger/postings';
 import type { Db } from '@/lib/database/connect';
+import { inPeriod, type OpenPeriod } from '@/lib/database/filters';
 import { type Visibility, within } from '@/lib/visibility';
 
 export const SUMS = sql.raw(TOTAL_COLUMNS.map((column) => `coalesce(sum(${column}), 0) as ${column}`).join());
@@ -16,18 +17,18 @@ export const SUMS = sql.raw(TOTAL_COLUMNS.map((column) => `coalesce(sum(${column
 /** All payments in a row of totals. */
 export const PAYMENT_COUNT = sql<number>`(success_count + failed_count + cancelled_count + pending_count)`;
 
-function inPeriod(table: string, visible: Visibility, { from, to }: Period): RawBuilder<unknown> {
-  return sql`${sql.table(table)} where ${within(visible, table)} and day between ${from} and ${to}`;
+function visibleRows(table: string, visible: Visibility, period: OpenPeriod): RawBuilder<unknown> {
+  return sql`${sql.table(table)} where ${within(visible, table)} and ${inPeriod('day', period)}`;
 }
 
 /** For a `from`: the visible totals, one row for each day and method. */
-export function methodTotals(visible: Visibility, period: Period): RawBuilder<unknown> {
-  return inPeriod(visible.branchId ? 'dailyTotals' : 'methodTotals', visible, period);
+export function methodTotals(visible: Visibility, period: OpenPeriod): RawBuilder<unknown> {
+  return visibleRows(visible.branchId ? 'dailyTotals' : 'methodTotals', visible, period);
 }
 
 /** For a `from`: the visible totals, one row for each day and branch. */
 export function branchTotals(visible: Visibility, period: Period): RawBuilder<unknown> {
-  return inPeriod('branchTotals', visible, period);
+  return visibleRows('branchTotals', visible, period);
 }
 
 export interface DayMethodTotals extends Totals {

@@ -3,7 +3,7 @@ import type { Transaction } from '@merchant-payments/core/api';
 import { sql } from 'kysely';
 import type { Db } from '@/lib/database/connect';
 import type { Visibility } from '@/lib/visibility';
-import { equals, onDays, withoutIndex } from './conditions';
+import { equals, opaque, withoutIndex } from './conditions';
 import { readTransactions } from './select';
 
 /** Shops use order IDs again, so one that is further away in time is another order. */
@@ -22,7 +22,8 @@ export async function otherAttempts(
   const nearest = await db
     .selectFrom('payments')
     .select('id')
-    .where(onDays(visible, days))
+    .where(sql<boolean>`day = any(${opaque(days, 'date[]')}::date[])`)
+    .where('unitId', '=', visible.unitId)
     .where(equals('orderKey', searchKey(orderId)))
     .where(withoutIndex(sql`order_id = ${orderId} and branch_id = ${branchId} and id <> ${id}`))
     .orderBy(sql`abs(extract(epoch from created_at - ${createdAt}::timestamptz))`)

@@ -6,11 +6,10 @@ import { inSnapshot } from '@/lib/database/snapshot';
 import { type Visibility, within } from '@/lib/visibility';
 import { allOf, amountBetween, withoutIndex } from './conditions';
 import { activeDays } from './days';
-import { everyMatch } from './every-match';
-import { findNewest, type Found } from './find';
-import { byIndex } from './paths';
-import { narrowed, type Selection, selectionOf } from './selection';
-import { totalTransactions } from './totals';
+import { along, everyMatch } from './every-match';
+import { findNewest, type Found, type PageWanted } from './find';
+import { byIndex, tryPaths } from './paths';
+import { narrowed, pathsOf, type Selection, selectionOf } from './selection';
 
 export type AmountOrder = Exclude<PaymentSort, 'newest'>;
 
@@ -20,8 +19,8 @@ interface PageByAmount {
   count: number;
 }
 
-/** The index by amount knows no branch, so a branch with fewer payments than this in the period is quicker read whole. */
-const QUIET_BRANCH = 100_000;
+/** The index by amount knows no other filter, so fewer payments than this are quicker read whole. */
+const FEW = sql.lit(20_000);
 
 const directionOf = (sort: AmountOrder): RawBuilder<unknown> => sql.raw(sort === 'largest' ? 'desc' : 'asc');
 
@@ -36,19 +35,16 @@ export async function findByAmount(
   filters: TransactionFilters,
   page: PageByAmount,
 ): Promise<Found[]> {
-  if (filters.q || (await isQuietBranch(db, visible, filters)))
-    return sortWhole(db, await everyMatch(db, visible, filters), page);
-  return inSnapshot(db, (snapshot) => fromIndex(snapshot, selectionOf(visible, filters), page));
-}
-
-async function isQuietBranch(
-  db: Db,
-  visible: Visibility,
-  { from, to }: TransactionFilters,
-): Promise<boolean> {
-  if (!visible.branchId) return false;
-  const { sums } = await totalTransactions(db, visible, { from, to });
-  return sums !== null && sums.count < QUIET_BRANCH;
+  if (filters.q) return sortWhole(db, await everyMatch(db, visible, filters), page);
+  const selection = selectionOf(visible, filters);
+  const paths = pathsOf(selection);
+  const route = paths.length > 0 ? await tryPaths(db, { ...selection, paths }, FEW) : undefined;
+  if (route?.isFew) return sortWhole(db, along(selection, route), page);
+  // A day without a match would be read to its end.
+  const days = route
+    ? sql`select * from (${route.days}) as days where exists (select from (${route.path.rows}) as payments offset 0)`
+    : activeDays(visible.unitId, selection.period);
+  return inSnapshot(db, (snapshot) => fromIndex(snapshot, selection, days, filters, page));
 }
 
 async function sortWhole(
@@ -67,47 +63,56 @@ async function sortWhole(
 }
 
 /**
- * Thousands of payments can share an amount. So the page is put together from the rest of the amount that the last page
- * ended in, the amounts that fit it whole, and the newest of the amount that it ends in.
+ * Thousands of payments can share an amount, and the index does not order those by time. So the page is put together
+ * from the rest of the amount that the last page ended in, the amounts before a bound, and the newest at that bound.
  */
 async function fromIndex(
   db: Db,
   selection: Selection,
+  days: RawBuilder<unknown>,
+  { min = 0, max = MAX_PAYMENT_AMOUNT }: TransactionFilters,
   { sort, after, count }: PageByAmount,
 ): Promise<Found[]> {
+  const { visible, tests } = selection;
   const step = sort === 'largest' ? -1 : 1;
   const [start, end] = step > 0 ? [0, MAX_PAYMENT_AMOUNT + 1] : [MAX_PAYMENT_AMOUNT + 1, 0];
-  const between = (one: number, other: number): Selection => {
-    const test = amountBetween(Math.min(one, other), Math.max(one, other));
-    return narrowed(selection, test, byIndex(selection.visible, test));
+  const newestOf = (amount: number, page: PageWanted): Promise<Found[]> => {
+    const test = amountBetween(amount, amount);
+    return findNewest(db, narrowed(selection, test, byIndex(visible, test)), page);
   };
-  const found = after ? await findNewest(db, between(after.amount, after.amount), { after, count }) : [];
-  const wanted = { after: undefined, count: count - found.length };
-  if (wanted.count === 0) return found;
+  const onDayBetween = (one: number, other: number): RawBuilder<unknown> => sql`
+    select * from payments where day = days.day and unit_id = ${visible.unitId}
+      and ${amountBetween(Math.max(Math.min(one, other), min), Math.min(Math.max(one, other), max))}
+      and ${withoutIndex(allOf([within(visible, 'payments'), ...tests]))}`;
+
+  const found = after ? await newestOf(after.amount, { after, count }) : [];
+  const rest = { sort, after: undefined, count: count - found.length };
+  if (rest.count === 0) return found;
 
   const first = (after?.amount ?? start) + step;
-  const last = (await amountAt(db, between(first, end), sort, wanted.count)) ?? end;
-  const whole = last === first ? [] : await findNewest(db, between(first, last - step), wanted);
-  found.push(...whole.sort((one, other) => step * (one.amount - other.amount)));
+  const bound = (await boundOf(db, days, onDayBetween(first, end), rest)) ?? end;
+  if (bound !== first) {
+    const firstOfDays = sql`
+      select firsts.* from (${days}) as days,
+        lateral (${onDayBetween(first, bound - step)} ${amountOrder(sort)} limit ${rest.count}) as firsts`;
+    found.push(...(await sortWhole(db, firstOfDays, rest)));
+  }
   if (found.length < count)
-    found.push(
-      ...(await findNewest(db, between(last, last), { after: undefined, count: count - found.length })),
-    );
+    found.push(...(await newestOf(bound, { after: undefined, count: count - found.length })));
   return found;
 }
 
-/** The amount of the selected payment in that place, if there are as many. Each day offers its own first ones. */
-async function amountAt(
+/** An amount by which there are enough payments for the page. Each day offers its share of first ones. */
+async function boundOf(
   db: Db,
-  { visible, period, tests }: Selection,
-  sort: AmountOrder,
-  place: number,
+  days: RawBuilder<unknown>,
+  onDay: RawBuilder<unknown>,
+  { sort, count }: PageByAmount,
 ): Promise<number | undefined> {
   const inOrder = sql`order by amount ${directionOf(sort)}`;
   const { rows } = await sql<{ amount: number }>`
-    select amount from (${activeDays(visible.unitId, period)}) as days, lateral (
-      select amount from payments where payments.day = days.day and unit_id = ${visible.unitId}
-        and ${allOf([withoutIndex(within(visible, 'payments')), ...tests])} ${inOrder} limit ${place}
-    ) as firsts ${inOrder} offset ${place - 1} limit 1`.execute(db);
+    with days as materialized (select day from (${days}) as days)
+    select amount from days, lateral (${onDay} ${inOrder} limit (select 1 + ${2 * count} / count(*) from days)) as firsts
+    ${inOrder} offset ${count - 1} limit 1`.execute(db);
   return rows[0]?.amount;
 }

@@ -1,9 +1,7 @@
-import { type Day, dayEnd, dayStart, MAX_PAYMENT_AMOUNT } from '@merchant-payments/core';
-import type { TransactionFilters } from '@merchant-payments/core/api';
+import { dayEnd, dayStart, MAX_PAYMENT_AMOUNT } from '@merchant-payments/core';
 import { type RawBuilder, sql } from 'kysely';
-import { IS_CAPTURED } from '@/domain/payments/captured';
 import type { OpenPeriod } from '@/lib/database/filters';
-import { type Visibility, within } from '@/lib/visibility';
+import type { Visibility } from '@/lib/visibility';
 
 export type Condition = RawBuilder<boolean>;
 
@@ -25,17 +23,12 @@ export function withoutIndex(condition: Condition): Condition {
   return sql`coalesce(${condition}, false)`;
 }
 
-export function onDays(visible: Visibility, days: Day[]): Condition {
-  return sql`day = any(${opaque(`{${days.join()}}`, 'date[]')}::date[]) and unit_id = ${visible.unitId}`;
-}
-
 /**
- * What is visible, for the unit's or the branch's index by time. Offered both columns, the planner takes them for
- * independent, expects a handful of rows, and sorts the branch's whole history.
+ * The key of the unit's or the branch's index by time. Offered both columns, the planner takes them for independent,
+ * expects a handful of rows, and sorts the branch's whole history.
  */
-export function inTimeIndex(visible: Visibility): Condition {
-  const isVisible = within(visible, 'payments');
-  return visible.branchId ? sql`branch_id = ${visible.branchId} and ${withoutIndex(isVisible)}` : isVisible;
+export function inTimeIndex({ unitId, branchId }: Visibility): Condition {
+  return branchId ? sql`branch_id = ${branchId}` : sql`unit_id = ${unitId}`;
 }
 
 export function madeIn({ from, to }: OpenPeriod): Condition {
@@ -51,26 +44,4 @@ export function equals(column: string, value: string, type = 'text'): Condition 
 
 export function amountBetween(min = 0, max = MAX_PAYMENT_AMOUNT): Condition {
   return sql`amount between ${opaque(min, 'bigint')} and ${opaque(max, 'bigint')}`;
-}
-
-export interface Conditions {
-  /** Each is answered by an index that starts with the day. */
-  indexed: Condition[];
-  /** So many payments pass these that no index would help. */
-  common: Condition[];
-}
-
-export function conditionsOf({ branchId }: Visibility, filters: TransactionFilters): Conditions {
-  const { min, max, method, status } = filters;
-  const inBranch = branchId ? equals('branchId', branchId, 'uuid') : undefined;
-  const ofMethod = method && equals('method', method);
-  const indexed: Condition[] = [];
-  const common: Condition[] = [];
-  if (min !== undefined || max !== undefined) indexed.push(amountBetween(min, max));
-  if (status === 'captured') common.push(IS_CAPTURED);
-  else if (status === 'success') common.push(sql`status = 'success'`);
-  else if (status)
-    indexed.push(allOf([sql`status <> 'success'`, equals('status', status), ofMethod, inBranch]));
-  if (method) indexed.push(allOf([ofMethod, inBranch]));
-  return { indexed, common };
 }

@@ -1,16 +1,14 @@
-import { daysOf } from '@merchant-payments/core';
 import type { TransactionFilters } from '@merchant-payments/core/api';
 import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '@/lib/database/connect';
 import { anyOf } from '@/lib/search';
 import type { Visibility } from '@/lib/visibility';
-import { activePeriod, furthestLookBack } from './look-back';
-import type { Candidates } from './paths';
+import type { Route } from './paths';
 import { matchesOf } from './search/matches';
-import { among, narrowed, type Selection, selectionOf } from './selection';
+import { among, candidatesOf, narrowed, routeOf, type Selection, selectionOf } from './selection';
 
 /** Enough to tell a narrow path from a broad one. */
-const TRIAL_BUDGET = 5000;
+const TRIAL_BUDGET = sql.lit(5000);
 
 /** A query for the whole rows of all payments that a list shows, in no order. */
 export async function everyMatch(
@@ -21,7 +19,7 @@ export async function everyMatch(
   const selection = selectionOf(visible, filters);
   const selections = filters.q ? await withoutOverlap(db, selection, filters.q) : [selection];
   const queries: RawBuilder<unknown>[] = [];
-  for (const one of selections) queries.push(sql`select * from ${among(one, await shortestWay(db, one))}`);
+  for (const one of selections) queries.push(await allOfSelection(db, one));
   return sql`${sql.join(queries, sql` union all `)}`;
 }
 
@@ -33,9 +31,11 @@ async function withoutOverlap(db: Db, selection: Selection, q: string): Promise<
   );
 }
 
-async function shortestWay(db: Db, { visible, period, paths, scan }: Selection): Promise<Candidates> {
-  const active = paths.length > 0 && (await activePeriod(db, visible, period));
-  if (!active) return scan(period);
-  const { path, from, days } = await furthestLookBack(db, paths, active, TRIAL_BUDGET);
-  return path.candidates(from === active.from && days.length > 0 ? days : daysOf(active));
+async function allOfSelection(db: Db, selection: Selection): Promise<RawBuilder<unknown>> {
+  if (selection.paths.length === 0) return sql`select * from ${among(selection, candidatesOf(selection))}`;
+  return along(selection, await routeOf(db, selection, TRIAL_BUDGET));
+}
+
+export function along(selection: Selection, { path, days }: Route): RawBuilder<unknown> {
+  return sql`select matches.* from (${days}) as days, lateral (select * from ${among(selection, path.rows)} offset 0) as matches`;
 }

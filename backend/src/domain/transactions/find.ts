@@ -1,10 +1,9 @@
-import { addDays, dayOf, type Period } from '@merchant-payments/core';
-import { sql } from 'kysely';
+import { dayOf } from '@merchant-payments/core';
+import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '@/lib/database/connect';
 import { type Condition, opaque } from './conditions';
-import { activePeriod, furthestLookBack, lookBackByTime } from './look-back';
-import type { Candidates } from './paths';
-import { among, type Selection } from './selection';
+import { activeDays } from './days';
+import { among, candidatesOf, routeOf, type Selection } from './selection';
 
 export interface Found {
   id: string;
@@ -20,60 +19,44 @@ export interface PageWanted {
   isExact?: Condition;
 }
 
-/** Payments that may be read in the first round. It doubles with every round that falls short. */
-const FIRST_BUDGET = 300;
-const MAX_BUDGET = 16_000;
-const DAYS_PER_ROUND = 400;
+const NEWEST_FIRST = sql`order by created_at desc, id desc`;
 
-/**
- * The newest of the selected payments, at a cost that depends little on how many there are or how old.
- * Each round asks every path, and the index by time, how far back a budget takes it, and reads the one that goes furthest.
- */
-export async function findNewest(db: Db, selection: Selection, page: PageWanted): Promise<Found[]> {
-  const { visible, period, paths, scan } = selection;
-  // The earlier of the two: `sort` puts undefined last.
-  let to = [period.to, page.after && dayOf(page.after.createdAt)].sort()[0];
-  if (paths.length === 0) return newest(db, selection, scan({ from: period.from, to }), page);
-
-  const found: Found[] = [];
-  for (let budget = FIRST_BUDGET; found.length < page.count; budget = Math.min(budget * 2, MAX_BUDGET)) {
-    const active = await activePeriod(db, visible, { from: period.from, to });
-    if (!active) break;
-    const round = newestPart(active);
-    const [best, fromByTime] = await Promise.all([
-      furthestLookBack(db, paths, round, budget),
-      lookBackByTime(db, visible, round, budget),
-    ]);
-    const scans = fromByTime < best.from;
-    const from = scans ? fromByTime : best.from;
-    if (scans || best.cost > 0) {
-      const candidates = scans ? scan({ from, to: round.to }) : best.path.candidates(best.days);
-      found.push(...(await newest(db, selection, candidates, { ...page, count: page.count - found.length })));
-    }
-    if (from === active.from) break;
-    to = addDays(from, -1);
-  }
-  return found;
+/** How many payments to read on the chance that it spares reading a day. It grows with a crowded day. */
+function budgetOf({ visible, period }: Selection): RawBuilder<number> {
+  return sql`(select greatest(1000, max(size) / 50) from (${activeDays(visible.unitId, period)} limit 2) as days)`;
 }
 
-function newestPart({ from, to }: Period): Period {
-  const limit = addDays(to, 1 - DAYS_PER_ROUND);
-  return { from: limit > from ? limit : from, to };
-}
-
-async function newest(
+/** The newest of the selected payments, at a cost that depends little on how many there are or how old. */
+export async function findNewest(
   db: Db,
-  selection: Selection,
-  candidates: Candidates,
+  wanted: Selection,
   { after, count, isExact = sql`false` }: PageWanted,
 ): Promise<Found[]> {
+  // The earlier of the two: `sort` puts undefined last.
+  const to = [wanted.period.to, after && dayOf(after.createdAt)].sort()[0];
+  const selection = { ...wanted, period: { from: wanted.period.from, to } };
   const isOnPage = after
     ? sql`(created_at, id) < (${new Date(after.createdAt)}::timestamptz, ${after.id}::uuid)`
     : sql`true`;
+  const limit = sql`limit ${opaque(count, 'integer')}`;
   // Sorting what is in order already would first read all of it.
-  const order = candidates.isOrdered ? sql`` : sql`order by created_at desc, id desc`;
+  const pageOf = (rows: RawBuilder<unknown>, isOrdered: boolean): RawBuilder<Found> => sql`
+    select id, created_at, amount, ${isExact} as is_exact from ${among(selection, rows)} and ${isOnPage}
+    ${isOrdered ? sql`` : NEWEST_FIRST} ${limit}`;
+
+  if (selection.paths.length === 0) return (await pageOf(candidatesOf(selection), false).execute(db)).rows;
+
+  const budget = budgetOf(selection);
+  const { path, days, isFew } = await routeOf(db, selection, budget);
+  // An index gives a day's matches only all at once, so a filter that many pass is quicker without it.
+  if (!path.isOrdered && !isFew) {
+    const newest = sql`select * from (${candidatesOf(selection)}) as payments where ${isOnPage} ${NEWEST_FIRST} limit ${budget}`;
+    const { rows } = await pageOf(newest, true).execute(db);
+    if (rows.length === count) return rows;
+  }
   const { rows } = await sql<Found>`
-    select id, created_at, amount, ${isExact} as is_exact from ${among(selection, candidates)} and ${isOnPage}
-    ${order} limit ${opaque(count, 'integer')}`.execute(db);
+    select page.* from (${days}) as days, lateral (${pageOf(path.rows, path.isOrdered)}) as page ${limit}`.execute(
+    db,
+  );
   return rows;
 }

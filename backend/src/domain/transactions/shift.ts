@@ -1,13 +1,10 @@
 import { addDays, DAY_MS, dayStart, type Shift } from '@merchant-payments/core';
 import { sql } from 'kysely';
 import type { OpenPeriod } from '@/lib/database/filters';
-import type { Visibility } from '@/lib/visibility';
-import { allOf, type Condition, inTimeIndex } from './conditions';
-import { activeDays, MIDNIGHT } from './days';
-import type { Candidates } from './paths';
+import { allOf, type Condition } from './conditions';
 
 /** The parts of a calendar day that are in the shift, the latest first. */
-function partsOf({ startMs, endMs }: Shift): [startMs: number, endMs: number][] {
+export function partsOfShift({ startMs, endMs }: Shift): [startMs: number, endMs: number][] {
   if (endMs <= DAY_MS) return [[startMs, endMs]];
   return [
     [startMs, DAY_MS],
@@ -28,19 +25,4 @@ export function inShift({ from, to }: OpenPeriod, { startMs, endMs }: Shift): Co
     to ? sql`created_at < ${new Date(dayStart(to).getTime() + endMs)}` : undefined,
     sql`${sinceStart} < ${`${endMs - startMs} ms`}::interval`,
   ]);
-}
-
-/** Reads only the shift's hours of each day from the index by time. */
-export function byShift(visible: Visibility, period: OpenPeriod, shift: Shift): Candidates {
-  const parts = partsOf(shift).map(
-    ([startMs, endMs]) => sql`(
-      select * from payments where ${inTimeIndex(visible)}
-        and created_at >= ${MIDNIGHT} + ${`${startMs} ms`}::interval
-        and created_at < ${MIDNIGHT} + ${`${endMs} ms`}::interval
-      order by created_at desc, id desc)`,
-  );
-  const rows = sql`
-    select payments.* from (${activeDays(visible.unitId, period)}) as days,
-      lateral (${sql.join(parts, sql` union all `)} offset 0) as payments`;
-  return { rows, isOrdered: true };
 }

@@ -1,7 +1,7 @@
 import type { Period } from '@merchant-payments/core';
 import type { Listing } from '@merchant-payments/core/api';
 import { findPayout } from '@/domain/payouts/detail';
-import { activePeriod } from '@/domain/transactions/look-back';
+import { activePeriod } from '@/domain/transactions/days';
 import type { Context } from '@/lib/context';
 import { inSnapshot } from '@/lib/database/snapshot';
 import type { Visibility } from '@/lib/visibility';

@@ -1,8 +1,6 @@
-import type { Day } from '@merchant-payments/core';
 import { type RawBuilder, sql } from 'kysely';
-import type { OpenPeriod } from '@/lib/database/filters';
-import { activeDays, MIDNIGHT } from '../days';
-import type { Candidates, Path } from '../paths';
+import { MIDNIGHT } from '../days';
+import type { Path } from '../paths';
 import { bitsOf } from './signature';
 
 // A chunk is a run of a day's payments with their keys as one text, and a signature of that text. A search reads only
@@ -24,12 +22,11 @@ export function isPacked(unitId: string): RawBuilder<boolean> {
     select from packed_days where unit_id = ${unitId} and packed_days.day = days.day and packed_days.size = days.size)`;
 }
 
-/** For a `from`: `days`, and their `runs` of payments that may hold the text, newest first. */
-function runsWith(unitId: string, period: OpenPeriod, text: string): RawBuilder<unknown> {
+/** A query for the runs of that day's payments that may hold the text, newest first. */
+function runsWith(unitId: string, text: string): RawBuilder<unknown> {
   const hasBits = bitsOf(text).map((bit) => sql`get_bit(signature, ${sql.lit(bit)}) = 1`);
   return sql`
-    (select *, ${isPacked(unitId)} as is_packed from (${activeDays(unitId, period)}) as days offset 0) as days,
-    lateral (
+    select runs.* from (select ${isPacked(unitId)} as is_packed offset 0) as state, lateral (
       select ${MIDNIGHT} + interval '24 hours' as last_at, '00000000-0000-0000-0000-000000000000'::uuid as last_id, days.size
       where not is_packed
       union all (
@@ -41,28 +38,13 @@ function runsWith(unitId: string, period: OpenPeriod, text: string): RawBuilder<
     ) as runs`;
 }
 
-export function byChunks(unitId: string, period: OpenPeriod, text: string): Candidates {
+export function byChunks(unitId: string, text: string): Path {
+  const runs = runsWith(unitId, text);
   const rows = sql`
-    select payments.* from ${runsWith(unitId, period, text)}, lateral (
+    select payments.* from (${runs}) as runs, lateral (
       select * from payments
       where unit_id = ${unitId} and created_at >= ${MIDNIGHT} and (created_at, id) <= (runs.last_at, runs.last_id)
       order by created_at desc, id desc limit runs.size
     ) as payments`;
-  return { rows, isOrdered: true };
-}
-
-export function chunksPath(unitId: string, text: string): Path {
-  const spanOf = (days: Day[]): OpenPeriod => {
-    const sorted = days.toSorted();
-    return { from: sorted[0], to: sorted.at(-1) };
-  };
-  return {
-    // A run is counted as a full chunk at least, so this many of them are sure to spend the budget.
-    costs: (days, budget) => sql`
-      select day, sum(greatest(size, ${sql.lit(CHUNK_SIZE)})) as cost
-      from (
-        select days.day, runs.size from ${runsWith(unitId, spanOf(days), text)} limit ${Math.ceil(budget / CHUNK_SIZE)}
-      ) as runs group by day order by day desc`,
-    candidates: (days) => byChunks(unitId, spanOf(days), text),
-  };
+  return { rows, isOrdered: true, knowsBranch: false, runs: { sizes: runs, usualSize: CHUNK_SIZE } };
 }

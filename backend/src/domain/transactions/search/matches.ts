@@ -1,12 +1,13 @@
-import { expected } from '@merchant-payments/core';
-import { sql } from 'kysely';
+import { addDays, expected } from '@merchant-payments/core';
+import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '@/lib/database/connect';
+import { inPeriod, type OpenPeriod } from '@/lib/database/filters';
 import { anyOf, searchRule } from '@/lib/search';
 import { within } from '@/lib/visibility';
 import { amountBetween, type Condition, opaque } from '../conditions';
 import { byIndex } from '../paths';
 import { narrowed, type Selection } from '../selection';
-import { byChunks, chunksPath, KEY_END, PAYMENT_KEYS } from './chunks';
+import { byChunks, KEY_END, PAYMENT_KEYS } from './chunks';
 
 /** One of the things that a search finds payments by. */
 export interface Match {
@@ -42,33 +43,27 @@ export async function matchesOf(db: Db, selection: Selection, q: string): Promis
   if (rule.amount) figures.push(indexed(amountBetween(rule.amount, rule.amount)));
   const wholes = [
     byKeys(selection, KEY_END + key + KEY_END, rule.isWholeOf(...PAYMENT_KEYS)),
-    byRefund(selection, rule.isWholeOf(bankRef)),
+    byRefund(selection, sql`${bankRef} = ${rule.key}`),
   ];
   const parts = [
     byKeys(selection, key, rule.isPartOf(...PAYMENT_KEYS)),
-    byRefund(selection, rule.isPartOf(bankRef)),
+    byRefund(selection, sql`${bankRef} is not null and ${rule.isPartOf(bankRef)}`),
   ];
   return { parts, wholes, figures, isExact: anyOf([...wholes, ...figures].map(({ test }) => test)) };
 }
 
 function byKeys(selection: Selection, text: string, test: Condition): Match {
-  const { visible, paths } = selection;
-  // Chunks know nothing of branches or other filters, whose own indexes may rule out more.
-  if (visible.branchId || paths.length > 0)
-    return { test, selection: narrowed(selection, test, chunksPath(visible.unitId, text)) };
-  return {
-    test,
-    selection: { ...narrowed(selection, test), scan: (period) => byChunks(visible.unitId, period, text) },
-  };
+  return { test, selection: narrowed(selection, test, byChunks(selection.visible.unitId, text)) };
 }
 
-/** Refunds are few beside payments, so they are all read. */
+/** Refunds are few beside payments, so all are read that can be of the period: none is a day older than its payment. */
 function byRefund(selection: Selection, condition: Condition): Match {
-  const rows = sql`
+  const shortlist = ({ from }: OpenPeriod): RawBuilder<unknown> => sql`
     select * from payments where id = any(array(
-      select payment_id from refunds where ${within(selection.visible, 'refunds')} and ${condition})) offset 0`;
+      select payment_id from refunds where ${within(selection.visible, 'refunds')} and ${condition}
+        and ${inPeriod('day', { from: from && addDays(from, -1) })})) offset 0`;
   return {
     test: sql`exists (select from refunds where payment_id = payments.id and ${condition} offset 0)`,
-    selection: { ...selection, paths: [], scan: () => ({ rows, isOrdered: false }) },
+    selection: { ...selection, paths: [], shortlist },
   };
 }
