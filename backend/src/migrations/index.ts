@@ -21,6 +21,7 @@ import finding from './021-finding';
 import accountSafety from './022-account-safety';
 import reading from './024-reading';
 import seriesAndPaidOn from './026-series-and-paid-on';
+import shortestKey from './030-shortest-key';
 
 /** Applied in the order of their names. A released migration is never edited: add another. */
 export const MIGRATIONS = {
@@ -47,4 +48,5 @@ export const MIGRATIONS = {
   '022-account-safety': accountSafety,
   '024-reading': reading,
   '026-series-and-paid-on': seriesAndPaidOn,
+  '030-shortest-key': shortestKey,
 };

@@ -16,30 +16,35 @@ export const PAYMENT_KEYS = ['order_key', 'ref_key'].map((name) => {
   return sql`(case when octet_length(${key}) = length(${key}) then ${key} else plain_letters(${key}) end)`;
 });
 
-/** Whether the chunks of a day of `activeDays`, named `days`, hold all of its payments. */
-export function isPacked(unitId: string): RawBuilder<boolean> {
-  return sql`exists (
-    select from packed_days where unit_id = ${unitId} and packed_days.day = days.day and packed_days.size = days.size)`;
+/** In bytes, for a day of `activeDays` named `days`. Null unless the day's chunks hold all of its payments. */
+export function shortestPackedKey(unitId: string): RawBuilder<number | null> {
+  return sql`(
+    select shortest_key from packed_days where unit_id = ${unitId} and packed_days.day = days.day and packed_days.size = days.size)`;
 }
 
-/** A query for the runs of that day's payments that may hold the text, newest first. */
-function runsWith(unitId: string, text: string): RawBuilder<unknown> {
+export type Extent = 'part' | 'whole';
+
+/** A query for the runs of that day's payments that may hold the key, newest first. */
+function runsWith(unitId: string, key: string, extent: Extent): RawBuilder<unknown> {
+  const text = extent === 'whole' ? KEY_END + key + KEY_END : key;
+  const mayHold =
+    extent === 'whole' ? sql`shortest_key <= ${Buffer.byteLength(key)}` : sql`shortest_key is not null`;
   const hasBits = bitsOf(text).map((bit) => sql`get_bit(signature, ${sql.lit(bit)}) = 1`);
   return sql`
-    select runs.* from (select ${isPacked(unitId)} as is_packed offset 0) as state, lateral (
+    select runs.* from (select ${shortestPackedKey(unitId)} as shortest_key offset 0) as state, lateral (
       select ${MIDNIGHT} + interval '24 hours' as last_at, '00000000-0000-0000-0000-000000000000'::uuid as last_id, days.size
-      where not is_packed
+      where shortest_key is null
       union all (
         select last_at, last_id, size from search_chunks
-        where is_packed and unit_id = ${unitId} and day = days.day
+        where ${mayHold} and unit_id = ${unitId} and day = days.day
           and case when ${sql.join([...hasBits, sql`true`], sql` and `)} then strpos(keys, ${text}) > 0 end
         order by last_at desc, last_id desc)
       offset 0
     ) as runs`;
 }
 
-export function byChunks(unitId: string, text: string): Path {
-  const runs = runsWith(unitId, text);
+export function byChunks(unitId: string, key: string, extent: Extent): Path {
+  const runs = runsWith(unitId, key, extent);
   const rows = sql`
     select payments.* from (${runs}) as runs, lateral (
       select * from payments

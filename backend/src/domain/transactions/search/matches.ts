@@ -7,7 +7,7 @@ import { within } from '@/lib/visibility';
 import { amountBetween, type Condition, opaque } from '../conditions';
 import { byIndex } from '../paths';
 import { narrowed, type Selection } from '../selection';
-import { byChunks, KEY_END, PAYMENT_KEYS } from './chunks';
+import { byChunks, type Extent, PAYMENT_KEYS } from './chunks';
 
 /** One of the things that a search finds payments by. */
 export interface Match {
@@ -42,18 +42,18 @@ export async function matchesOf(db: Db, selection: Selection, q: string): Promis
     );
   if (rule.amount) figures.push(indexed(amountBetween(rule.amount, rule.amount)));
   const wholes = [
-    byKeys(selection, KEY_END + key + KEY_END, rule.isWholeOf(...PAYMENT_KEYS)),
+    byKeys(selection, key, 'whole', rule.isWholeOf(...PAYMENT_KEYS)),
     byRefund(selection, sql`${bankRef} = ${rule.key}`),
   ];
   const parts = [
-    byKeys(selection, key, rule.isPartOf(...PAYMENT_KEYS)),
+    byKeys(selection, key, 'part', rule.isPartOf(...PAYMENT_KEYS)),
     byRefund(selection, sql`${bankRef} is not null and ${rule.isPartOf(bankRef)}`),
   ];
   return { parts, wholes, figures, isExact: anyOf([...wholes, ...figures].map(({ test }) => test)) };
 }
 
-function byKeys(selection: Selection, text: string, test: Condition): Match {
-  return { test, selection: narrowed(selection, test, byChunks(selection.visible.unitId, text)) };
+function byKeys(selection: Selection, key: string, extent: Extent, test: Condition): Match {
+  return { test, selection: narrowed(selection, test, byChunks(selection.visible.unitId, key, extent)) };
 }
 
 /** Refunds are few beside payments, so all are read that can be of the period: none is a day older than its payment. */

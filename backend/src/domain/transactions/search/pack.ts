@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { addDays, type Day, expected } from '@merchant-payments/core';
+import { addDays, type Day, expected, MAX_SEARCH_LENGTH } from '@merchant-payments/core';
 import { sql } from 'kysely';
 import type { Context } from '@/lib/context';
 import { inBatches } from '@/lib/database/batches';
@@ -8,7 +8,7 @@ import type { Tables } from '@/lib/database/tables';
 import type { Job } from '@/lib/jobs/job';
 import { madeIn } from '../conditions';
 import { activeDays } from '../days';
-import { CHUNK_SIZE, isPacked, KEY_END, PAYMENT_KEYS } from './chunks';
+import { CHUNK_SIZE, KEY_END, PAYMENT_KEYS, shortestPackedKey } from './chunks';
 import { signatureOf } from './signature';
 
 /** A unit with past days that have changed since the job looked at them. */
@@ -23,6 +23,7 @@ interface Keyed {
   id: string;
   at: string;
   keys: string;
+  shortestKey: number;
 }
 
 const QUIET_MS = 1000;
@@ -71,7 +72,7 @@ async function quietUnits(context: Context): Promise<ChangedUnit[]> {
 async function daysToPack(db: Db, { unitId, from, to }: ChangedUnit): Promise<Day[]> {
   const { rows } = await sql<{ day: Day }>`
     select day from (${activeDays(unitId, { from, to })}) as days
-    where size > ${CHUNK_SIZE} and not ${isPacked(unitId)}`.execute(db);
+    where size > ${CHUNK_SIZE} and ${shortestPackedKey(unitId)} is null`.execute(db);
   return rows.map(({ day }) => day);
 }
 
@@ -83,23 +84,26 @@ async function packDay(trx: Db, unitId: string, day: Day): Promise<void> {
       'id',
       sql<string>`created_at::text`.as('at'),
       sql<string>`concat_ws(${KEY_END}::text, ${sql.join(PAYMENT_KEYS)})`.as('keys'),
+      sql<number>`least(${sql.join(PAYMENT_KEYS.map((key) => sql`octet_length(${key})`))})`.as('shortestKey'),
     ])
     .where('unitId', '=', unitId)
     .where(madeIn({ from: day, to: day }))
     .orderBy('createdAt')
     .orderBy('id');
   let size = 0;
+  let shortestKey = MAX_SEARCH_LENGTH;
   for await (const batch of inBatches(trx, payments)) {
     const chunks = Array.from({ length: Math.ceil(batch.length / CHUNK_SIZE) }, (_, index) =>
       chunkOf(unitId, day, batch.slice(index * CHUNK_SIZE, (index + 1) * CHUNK_SIZE)),
     );
     await trx.insertInto('searchChunks').values(chunks).execute();
     size += batch.length;
+    shortestKey = Math.min(shortestKey, ...batch.map((payment) => payment.shortestKey));
   }
   await trx
     .insertInto('packedDays')
-    .values({ unitId, day, size })
-    .onConflict((conflict) => conflict.columns(['unitId', 'day']).doUpdateSet({ size }))
+    .values({ unitId, day, size, shortestKey })
+    .onConflict((conflict) => conflict.columns(['unitId', 'day']).doUpdateSet({ size, shortestKey }))
     .execute();
 }
 

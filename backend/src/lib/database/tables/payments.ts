@@ -74,5 +74,5 @@ export interface PaymentTables {
     signature: Buffer;
     keys: string;
   };
-  packedDays: { unitId: string; day: Day; size: number };
+  packedDays: { unitId: string; day: Day; size: number; shortestKey: number };
 }
