@@ -8,10 +8,9 @@ import {
 } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useOnline } from './connection';
-import { today } from './format';
 import { noteView, useLastViews } from './last-views';
 import { nameOfPeriod } from './periods';
-import { useToday } from './today';
+import { today, useToday } from './today';
 
 /**
  * What a screen's address holds. Anyone can type one, so every value is checked before use.

@@ -2,9 +2,10 @@ import type { Day } from '@merchant-payments/core';
 import type { PayoutOutlook } from '@merchant-payments/core/api';
 import { arrivalTexts } from '@/constants/texts/arrival';
 import type { Address } from './address';
-import { today, useFormat } from './format';
+import { useFormat } from './format';
 import { cutToLongest } from './periods';
 import { useTexts } from './texts';
+import { today } from './today';
 
 interface Dates {
   expectedOn: Day | null;

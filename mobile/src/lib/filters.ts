@@ -10,8 +10,9 @@ import {
 } from '@merchant-payments/core';
 import { isValid } from 'date-fns/isValid';
 import type { AddressParams } from './address';
-import { toCalendarDate, today } from './format';
+import { toCalendarDate } from './format';
 import { NAMED_PERIODS, PERIOD_NAMES } from './periods';
+import { today } from './today';
 
 // These read an address. A value that makes no sense counts as absent.
 

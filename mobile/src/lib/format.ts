@@ -12,7 +12,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { calendarTexts } from '@/constants/texts/calendar';
 import { describeError } from './api/errors';
 import { currentLanguage, useLanguage } from './language';
-import { useToday } from './today';
+import { today, useToday } from './today';
 
 type Instant = string | number | Date;
 
@@ -44,10 +44,6 @@ export interface Format {
   when(instant: Instant): string;
   /** Any failure, in words for the user. */
   error(error: unknown): string;
-}
-
-export function today(): Day {
-  return dayOf(Date.now());
 }
 
 /** A calendar day as date-fns and the date picker take it: midnight on the device. */

@@ -1,10 +1,9 @@
 import { useEffect, useState } from 'react';
 import { navigationRef } from '@/lib/address';
 import { queryClient } from '@/lib/api/query-client';
-import { today } from '@/lib/format';
 import { keepLastViews, noteView, useLastViews } from '@/lib/last-views';
 import { useUser } from '@/lib/session';
-import { watchDay } from '@/lib/today';
+import { today, watchDay } from '@/lib/today';
 
 function noteLoadingDays(): () => void {
   return queryClient.getQueryCache().subscribe((event) => {

@@ -6,8 +6,9 @@ import { Button, Card, ChoiceChips, ConfirmSheet, Loaded, Notice, SkeletonRows, 
 import { branchTexts } from '@/constants/texts/branches';
 import { useAction, useCall } from '@/lib/api/hooks';
 import { optionsOf } from '@/lib/filters';
-import { today, useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
+import { today } from '@/lib/today';
 import { colors, space } from '@/themes';
 
 function ModeChoice({ unit }: { unit: Unit }): ReactElement {

@@ -5,8 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from '@/components';
 import { dashboardTexts } from '@/constants/texts/dashboard';
 import { useAddress } from '@/lib/address';
-import { today, useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
+import { today } from '@/lib/today';
 import { colors, space } from '@/themes';
 import type { DashboardView } from './view';
 

@@ -6,8 +6,9 @@ import { Button, Card, Icon, Money, Skeleton, Text, Touchable } from '@/componen
 import { dashboardTexts } from '@/constants/texts/dashboard';
 import { type Address, go } from '@/lib/address';
 import { useCall } from '@/lib/api/hooks';
-import { today, useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
+import { today } from '@/lib/today';
 import { colors, radius, size, space } from '@/themes';
 import { CHART_HEIGHT, RevenueChart } from './RevenueChart';
 import { type DashboardView, paymentsOf, POLL_MS } from './view';

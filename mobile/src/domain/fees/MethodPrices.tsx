@@ -6,8 +6,9 @@ import { Button, Card, CircledIcon, Figure, Note, StatusBadge, Text } from '@/co
 import { METHOD_ICONS } from '@/constants/icons';
 import { feeTexts } from '@/constants/texts/fees';
 import { termTexts } from '@/constants/texts/terms';
-import { today, useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
+import { today } from '@/lib/today';
 import { colors, radius, space } from '@/themes';
 import { type Standing, standingOf } from './price-lists';
 import { feeSum, priceWords } from './price-words';

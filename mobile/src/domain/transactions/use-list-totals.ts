@@ -4,8 +4,9 @@ import { commonTexts } from '@/constants/texts/common';
 import { termTexts } from '@/constants/texts/terms';
 import { transactionTexts } from '@/constants/texts/transactions';
 import { useCall } from '@/lib/api/hooks';
-import { today, useFormat } from '@/lib/format';
+import { useFormat } from '@/lib/format';
 import { useTexts } from '@/lib/texts';
+import { today } from '@/lib/today';
 import type { ListQuery } from './list-query';
 
 /** "12 payments · Gross 3,400,000 ₫ · Fees 81,200 ₫". Undefined while it is not known, and for an empty list. */
