@@ -48,9 +48,11 @@ export function visibleAmountDue(visible: Visibility): RawBuilder<number | null>
         where payout_id = payouts.id and day = payouts.day and ${within(visible, 'payout_lines')})`;
 }
 
-/** A payout is visible when one of its lines is. */
+/** A payout is visible when one of its lines is. Each has one, so a whole unit's need not be looked up. */
 export function hasVisibleLine(visible: Visibility): RawBuilder<boolean> {
-  return sql`(payouts.unit_id = ${visible.unitId} and exists (
+  const isOfUnit = sql<boolean>`payouts.unit_id = ${visible.unitId}`;
+  if (visible.branchId === null) return isOfUnit;
+  return sql`(${isOfUnit} and exists (
     select from payout_lines
     where payout_id = payouts.id and payout_lines.day = payouts.day and ${within(visible, 'payout_lines')}))`;
 }
