@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { vi } from 'vitest';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Client } from './client';
 import { freePort } from './server-process';
 
@@ -19,14 +19,11 @@ export class DemoProcess {
   }
 
   async until(condition: () => unknown) {
-    await vi.waitUntil(
-      () => {
-        if (this.child.exitCode !== null) throw new Error(`The demo ended: ${this.output}`);
-        return condition();
-      },
-      { timeout: 600_000, interval: 20 },
-    );
-    return this;
+    for (; ; await sleep(20)) {
+      if ((this.child.exitCode ?? this.child.signalCode) !== null)
+        throw new Error(`The demo ended: ${this.output}`);
+      if (condition()) return this;
+    }
   }
 
   ready() {
