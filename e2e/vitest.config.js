@@ -8,7 +8,6 @@ export default defineConfig({
   test: {
     ...base.test,
     include: ['e2e/**/*.test.ts'],
-    testTimeout: 240_000,
     maxWorkers: '75%',
     // A browser on a shared machine can miss a wait.
     retry: process.env.CI ? 1 : 0,
