@@ -4,7 +4,7 @@ import type { Db } from '@/lib/database/connect';
 
 /** Intake waits for a unit while it closes, and a step is held in memory, so each takes about this much at most. */
 const UNITS_A_STEP = 50;
-const LINES_A_STEP = 2000;
+const LINES_A_STEP = 500;
 
 interface ClosingStep {
   unitIds: string[];
