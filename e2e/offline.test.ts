@@ -84,7 +84,8 @@ test('a screen that crashes shows a way back', async () => {
   const page = await open('/dashboard', { as: merchant.admin });
   await see(gross(page), '250,000 ₫');
   await page.route('**/api/dashboard?*', (route) => route.fulfill({ json: { totals: null } }));
-  await refresh(page);
+  // A live reload may come at any moment, and would take the Refresh button away from under a click.
+  await merchant.pay({ status: 'failed', failureCode: '51' });
   await see(page, 'This screen stopped working');
   await page.unrouteAll();
   await page.getByRole('button', { name: 'Try again' }).click();
