@@ -26,6 +26,25 @@ test('check 3: a day’s fees are the sum of fees rounded one by one', async () 
   expect(await merchant.admin.totals()).toMatchObject({ gross: 200_200, fees: 3004 });
 });
 
+test.each([
+  ['success', { status: 'success' }, 'duplicate', 500_000],
+  ['pending', { status: 'success' }, 'updated', 500_000],
+  ['failed', { status: 'success' }, 'conflict', 0],
+  ['success', { amount: 1 }, 'conflicting_payment', 500_000],
+])(
+  'after a long run of new payments, a %s one is still known when %o comes',
+  async (status, again, outcome, gross) => {
+    const merchant = await createMerchant(sandbox);
+    const first = await merchant.pay({ status });
+    for (let count = 0; count < 60; count++) await merchant.pay({ amount: 1000 });
+    expect(await outcomes(merchant.report({ amount: 1000 }), { ...first, ...again })).toEqual([
+      'created',
+      outcome,
+    ]);
+    expect(await merchant.admin.totals()).toMatchObject({ gross: gross + 61_000 });
+  },
+);
+
 test('any order, repetition and batching of consistent reports gives the same totals', async () => {
   const merchant = await createMerchant(sandbox);
   const payment = fc.record({

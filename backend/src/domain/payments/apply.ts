@@ -46,6 +46,7 @@ export async function planReports(
     knownPayments(
       context,
       reports.map(({ gatewayRef }) => gatewayRef),
+      fresh,
     ),
   ]);
   const plan = new IntakePlan({ branches, payments }, context.clock.now());

@@ -1,6 +1,6 @@
 import type { Day, Method, PaymentStatus } from '@merchant-payments/core';
 import { sql } from 'kysely';
-import type { Context } from '@/lib/context';
+import { type Context, perServer } from '@/lib/context';
 import { arrayOf } from '@/lib/database/rows';
 
 export interface KnownPayment {
@@ -16,11 +16,21 @@ export interface KnownPayment {
   uncorrected?: { amount: number; status: PaymentStatus } | null;
 }
 
-/** The stored payments among these references, by reference. */
+/** Reached only by a gateway that reports each payment once, or by a file of new ones. */
+const TRUSTED_STREAK = 50;
+const lookUpsOf = perServer(() => ({ fruitlessInARow: 0 }));
+
+/**
+ * The stored payments among these references, by reference. Unless `fresh`, a long run of new references is expected to
+ * go on: references are unique, so a wrong guess costs a second attempt and never a second payment.
+ */
 export async function knownPayments(
-  { preparedDb }: Context,
+  context: Context,
   references: string[],
+  fresh: boolean,
 ): Promise<Map<string, KnownPayment>> {
+  const lookUps = lookUpsOf(context);
+  if (!fresh && lookUps.fruitlessInARow >= TRUSTED_STREAK) return new Map();
   const { rows } = await sql<KnownPayment>`
     select id, gateway_ref, branch_id, method, amount, day, status, card_masked,
       case when booked_amount is not null then (
@@ -28,6 +38,7 @@ export async function knownPayments(
         where payment_id = payments.id order by number limit 1
       ) end as uncorrected
     from payments
-    where gateway_ref = any(${arrayOf('text', references)})`.execute(preparedDb);
+    where gateway_ref = any(${arrayOf('text', references)})`.execute(context.preparedDb);
+  lookUps.fruitlessInARow = rows.length === 0 ? lookUps.fruitlessInARow + 1 : 0;
   return new Map(rows.map((payment) => [payment.gatewayRef, payment]));
 }
