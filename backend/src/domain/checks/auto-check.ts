@@ -1,8 +1,8 @@
-import { setImmediate } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
 import { isStaleWrite } from '@/lib/database/failures';
+import { inSameSnapshot } from '@/lib/database/snapshot';
 import type { Job } from '@/lib/jobs/job';
 import { CHECK_JOB, discardAbandonedLoads, hasUncheckedFile } from './bank-files';
 import { noteChanges } from './changes';
@@ -40,20 +40,21 @@ async function hasUrgentEvent(db: Db): Promise<boolean> {
  * A check sees both sides as of one instant, and its results appear all at once.
  * It starts again if someone resolved a discrepancy, or withdrew a file, that it was about to write.
  */
-async function checkUntilCommitted({ db, clock }: Context): Promise<Set<string>> {
+async function checkUntilCommitted(context: Context): Promise<Set<string>> {
   for (let attempt = 1; ; attempt++) {
     try {
-      return await db
+      return await context.db
         .transaction()
         .setIsolationLevel('repeatable read')
-        .execute((trx) => check(trx, clock.now()));
+        .execute((trx) => check(context, trx));
     } catch (error) {
       if (!isStaleWrite(error) || attempt === MAX_ATTEMPTS) throw error;
     }
   }
 }
 
-async function check(trx: Db, now: Date): Promise<Set<string>> {
+async function check({ db, clock, config }: Context, trx: Db): Promise<Set<string>> {
+  const now = clock.now();
   // Room to hash a million references, a plan made for reading the cursor to its end, and small samples to plan by.
   await sql`
     select set_config('work_mem', '128MB', true), set_config('cursor_tuple_fraction', '1', true),
@@ -61,24 +62,27 @@ async function check(trx: Db, now: Date): Promise<Set<string>> {
   `.execute(trx);
   await noteChanges(trx);
   await beginRevisions(trx);
-  const changedUnits = await checkSuspects(trx, now);
+  // The embedded database has one connection.
+  const changedUnits = config.DATABASE_URL
+    ? await inSameSnapshot(db, trx, (reader) => checkSuspects(trx, reader, now))
+    : await checkSuspects(trx, trx, now);
+  // An event that was queued after the snapshot is not seen, and stays.
+  await sql`delete from check_queue`.execute(trx);
   return new Set([...changedUnits, ...(await countDaysAgain(trx)), ...(await applyRevisions(trx, now))]);
 }
 
-/** The rule works on one group of references while the database stores what came of the last. */
-async function checkSuspects(trx: Db, now: Date): Promise<Set<string>> {
+/** While `trx` stores what came of one group of references, `reader` gathers the next and the rule works on it. */
+async function checkSuspects(trx: Db, reader: Db, now: Date): Promise<Set<string>> {
   const changedUnits = new Set<string>();
   const record = async (outcomes: Outcomes | undefined): Promise<void> => {
     if (outcomes) for (const unitId of await recordOutcomes(trx, outcomes, now)) changedUnits.add(unitId);
   };
   let unrecorded: Outcomes | undefined;
   for await (const references of findSuspects(trx)) {
-    const evidence = await gatherEvidence(trx, references);
-    const recording = record(unrecorded);
-    // Should the rule throw, no statement may follow the rollback.
-    [unrecorded] = await Promise.all([setImmediate(evidence).then(outcomesOf), recording]).finally(
-      () => recording,
-    );
+    const both = [gatherEvidence(reader, references).then(outcomesOf), record(unrecorded)] as const;
+    // If one fails, no statement of the other may follow the rollback.
+    await Promise.allSettled(both);
+    [unrecorded] = await Promise.all(both);
   }
   await record(unrecorded);
   return changedUnits;

@@ -16,15 +16,11 @@ export const CHANGED_REFERENCES = sql`
 
 /**
  * The first step of a check: what has changed since the last. It leaves temporary tables for the rest of the
- * transaction: those of `CHANGED_REFERENCES`, changed_days to be counted again, and queued, the events that it took.
+ * transaction: those of `CHANGED_REFERENCES`, and changed_days to be counted again.
  */
 export async function noteChanges(trx: Db): Promise<void> {
   const changedFiles = await noteChangedFiles(trx);
   await noteChangedTotals(trx);
-  await sql`
-    create temporary table queued on commit drop as with taken as (delete from check_queue returning *) table taken
-  `.execute(trx);
-  await sql`create index on queued (gateway_ref)`.execute(trx);
   await noteChangedPayments(trx);
   await noteOtherReferences(trx, changedFiles);
 }
@@ -100,7 +96,7 @@ async function noteOtherReferences(trx: Db, changedFiles: number[]): Promise<voi
         join refunds r on f.lists_refunds and r.payout_day is not null and r.day between f.from_day and f.to_day
       )
       union all
-      select gateway_ref from queued
+      select gateway_ref from check_queue
       union all
       select gateway_ref from discrepancies d
       where ended_at is null and (
@@ -110,5 +106,5 @@ async function noteOtherReferences(trx: Db, changedFiles: number[]): Promise<voi
     ) other
     where not exists (select from changed_payments where gateway_ref = other.gateway_ref)
   `.execute(trx);
-  await sql`analyze other_references, queued`.execute(trx);
+  await sql`analyze other_references`.execute(trx);
 }

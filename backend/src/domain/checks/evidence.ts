@@ -50,9 +50,10 @@ export interface Evidence {
   discrepancies: KnownDiscrepancy[];
 }
 
+/** It needs nothing that the running check has written, so another connection can read it. */
 export async function gatherEvidence(trx: Db, references: string[]): Promise<Evidence[]> {
   const isWanted = sql`gateway_ref = any (${references}::text[])`;
-  // For the tables that a load or this check fills, whose size the planner does not know.
+  // For the tables that fill up at once, whose size the planner does not know.
   const wanted = sql`unnest(${references}::text[]) as wanted (reference)`;
   const payments = await byReference<Omit<CheckedPayment, 'debits'>>(
     trx,
@@ -98,10 +99,13 @@ export async function gatherEvidence(trx: Db, references: string[]): Promise<Evi
   const remedies = await byReference<Remedy>(
     trx,
     sql`select gateway_ref, event as kind, coalesce(c.id, cause_id) as id, c.status_before, c.amount_before
-      from (select distinct gateway_ref, event, payment_id, cause_id from queued where ${isWanted}) q
+      from ${wanted}
+      cross join lateral (
+        select distinct gateway_ref, event, payment_id, cause_id from check_queue where gateway_ref = wanted.reference
+      ) q
       left join lateral (
         select * from corrections where payment_id = q.payment_id and q.event = 'correction' order by number desc
-        limit (select count(*) from queued where (gateway_ref, event) = (q.gateway_ref, 'correction'))
+        limit (select count(*) from check_queue where (gateway_ref, event) = (q.gateway_ref, 'correction'))
       ) c on true
       where event <> 'refund' and coalesce(c.id, cause_id) is not null
       order by event = 'chargeback', c.number desc`,

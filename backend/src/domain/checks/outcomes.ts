@@ -102,24 +102,27 @@ function outcomesOfRefunds({ unitId, branchId }: CheckedPayment, { refunds }: Ch
   }));
 }
 
-/** Also adds their days to changed_days, to be counted again. */
+/** Also adds the days that this changes to changed_days, to be counted again. */
 async function storeStatuses(trx: Db, payments: PaymentOutcome[], refunds: RefundOutcome[]): Promise<void> {
   await sql`
     with of_payments as (select * from ${paymentRows.table(payments)}),
     removed as (
       delete from check_exceptions where payment_id in (select payment_id from of_payments where status is null)
+      returning unit_id, day
     ),
     added as (
-      insert into check_exceptions (${paymentRows.columns}) select * from of_payments where status is not null
+      insert into check_exceptions as e (${paymentRows.columns}) select * from of_payments where status is not null
       on conflict (payment_id) do update
       set status = excluded.status, captured_amount = excluded.captured_amount, revision = excluded.revision
+      where (e.status, e.captured_amount, e.revision) <> (excluded.status, excluded.captured_amount, excluded.revision)
+      returning unit_id, day
     ),
     of_refunds as (
       insert into checked_refunds (${refundRows.columns}) select * from ${refundRows.table(refunds)}
       on conflict (refund_id) do update set status = excluded.status, is_returned = excluded.is_returned
       returning unit_id, day
     )
-    insert into changed_days select unit_id, day from of_payments union select unit_id, day from of_refunds
+    insert into changed_days table removed union table added union table of_refunds
   `.execute(trx);
 }
 

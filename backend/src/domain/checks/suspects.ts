@@ -17,15 +17,17 @@ interface Suspect {
  * nothing to compare.
  */
 const AGREES = sql`
-  case
+  not has_story and case
     when r.gateway_ref is null then payment_id is null or not (covered and is_captured)
     when r.succeeded then covered and r.kind = 'payment' and is_captured and r.amount = changed.amount
     else covered and r.kind = 'payment' and not is_captured
-  end is true
-  and not exists (select from entries where payment_id = changed.payment_id)
-  and not exists (select from payment_conflicts where payment_id = changed.payment_id)
-  and not exists (select from check_exceptions where payment_id = changed.payment_id)
-  and not exists (select from discrepancies where gateway_ref = changed.gateway_ref and ended_at is null)`;
+  end is true`;
+
+const HAS_STORY = sql`
+  exists (select from entries where payment_id = changed.payment_id)
+  or exists (select from payment_conflicts where payment_id = changed.payment_id)
+  or exists (select from check_exceptions where payment_id = changed.payment_id)
+  or exists (select from discrepancies where gateway_ref = changed.gateway_ref and ended_at is null)`;
 
 /** The row may be repeated in files of overlapping days. A bit for each file, since `count(distinct …)` would sort. */
 const IS_ONE_ROW = sql`
@@ -34,10 +36,11 @@ const IS_ONE_ROW = sql`
 
 /** The changed references that the rule must see, in groups small enough to hold in memory with their rows. */
 export async function* findSuspects(trx: Db): AsyncGenerator<string[]> {
+  // Without `offset 0` the planner expects to ask for few stories, and looks up each instead of hashing them.
   await sql`
     declare suspects no scroll cursor for
     select changed.gateway_ref, count(*) as row_count
-    from (${CHANGED_REFERENCES}) changed
+    from (select *, ${HAS_STORY} as has_story from (${CHANGED_REFERENCES}) changed offset 0) changed
     left join (bank_rows r join bank_files f on f.number = r.file_number and f.in_force)
       on r.gateway_ref = changed.gateway_ref
     group by changed.gateway_ref

@@ -2,7 +2,7 @@ import { addDays, type Day, type Period } from '@merchant-payments/core';
 import { sql } from 'kysely';
 import { methodTotals, PAYMENT_COUNT } from '@/domain/reports/daily-totals';
 import type { Db } from '@/lib/database/connect';
-import { inSameSnapshot } from '@/lib/database/snapshot';
+import { allowWaiting, inSameSnapshot } from '@/lib/database/snapshot';
 import { CSV_ROWS, writeCsv, writeCsvInHalves } from '@/lib/spreadsheets/csv';
 import type { Source } from './source';
 import { TRANSACTION_HEADER, transactionRows } from './transactions';
@@ -20,6 +20,7 @@ export async function writeTransactionsCsv(source: Source, path: string, signal:
     { from: period.from, to: middle },
     { from: addDays(middle, 1), to: period.to },
   ];
+  await allowWaiting(snapshot);
   return writeCsvInHalves(
     path,
     TRANSACTION_HEADER,
