@@ -110,7 +110,7 @@ function bankLines(result: BankFileResult): [first: string, ...last: string[]] {
     'The check follows shortly. "merchant-payments discrepancies list" shows what it finds.',
     ...(isElsewhere
       ? [
-          `None of its rows is dated on the days that it covers. If those days are wrong, their payments will be reported as missing: run "bank-files withdraw ${id}", and load it again.`,
+          `None of its rows is dated on the days that it covers. If those days are wrong, the check will find false discrepancies. In that case run "bank-files withdraw ${id}" and load the file again.`,
         ]
       : []),
   ];

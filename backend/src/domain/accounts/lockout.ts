@@ -2,6 +2,7 @@ import { type ErrorBody, errorBody, LOCKOUT_MS, MAX_FAILED_ATTEMPTS } from '@mer
 import { sql } from 'kysely';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
+import { takeTurn } from '@/lib/database/locks';
 import { Refusal } from '@/lib/errors';
 import { digest } from '@/lib/secrets';
 import { type Actor, recordActivity } from './activity';
@@ -69,7 +70,7 @@ export async function settleAttempt<Result>(
   judge: (trx: Db, attemptsLeftIfFailed: number) => Promise<AttemptOutcome<Result>> | AttemptOutcome<Result>,
 ): Promise<Result> {
   const outcome = await context.preparedDb.transaction().execute(async (trx) => {
-    await sql`select pg_advisory_xact_lock(hashtext('attempts'), hashtext(${attempt.username}))`.execute(trx);
+    await takeTurn(trx, 'attempts', attempt.username);
     const failedBefore = await refuseIfLocked(context, trx, attempt.username);
     const judged = await judge(trx, Math.max(0, MAX_FAILED_ATTEMPTS - failedBefore - 1));
     if ('failed' in judged) await countFailure(context, trx, attempt, failedBefore + 1);

@@ -1,5 +1,5 @@
-import { sql } from 'kysely';
 import type { Db } from '@/lib/database/connect';
+import { takeTurn } from '@/lib/database/locks';
 import { refuse } from '@/lib/errors';
 import { wholeUnit, within } from '@/lib/visibility';
 
@@ -7,7 +7,7 @@ import { wholeUnit, within } from '@/lib/visibility';
 export const nameAsRead = (name: string): string => name.normalize().toLowerCase().replace(/\s+/g, ' ');
 
 export async function lockBranchNames(trx: Db, unitId: string): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtext('branch names'), hashtext(${unitId}))`.execute(trx);
+  await takeTurn(trx, 'branch names', unitId);
 }
 
 /**

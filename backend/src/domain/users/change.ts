@@ -1,6 +1,5 @@
 import { mayRefund } from '@merchant-payments/core';
 import type { Account, UserChange } from '@merchant-payments/core/api';
-import { sql } from 'kysely';
 import { lockUser, readAccount } from '@/domain/accounts/accounts';
 import { recordActivity } from '@/domain/accounts/activity';
 import { keepFormerName } from '@/domain/accounts/former-names';
@@ -12,6 +11,7 @@ import { endSessions } from '@/domain/accounts/sessions';
 import { removeAuthenticator } from '@/domain/accounts/two-step';
 import type { Context } from '@/lib/context';
 import type { Db } from '@/lib/database/connect';
+import { takeTurn } from '@/lib/database/locks';
 import { refuse } from '@/lib/errors';
 import { requireRecentPassword } from '@/lib/http/access';
 import { queueMail } from '@/lib/mail/queue';
@@ -41,7 +41,7 @@ export async function changeUser(
   const { unitId } = admin;
   const { user, changed } = await context.db.transaction().execute(async (trx) => {
     // One change at a time in a unit, or two admins could each remove the other.
-    await sql`select pg_advisory_xact_lock(hashtext('users'), hashtext(${unitId}))`.execute(trx);
+    await takeTurn(trx, 'users', unitId);
     await lockUser(trx, id);
     const before = await readAccount(context, trx, { id, unitId });
     const after = withChange(before, change);
