@@ -21,28 +21,19 @@ let description;
 let world;
 let serial = 0;
 
-/** A unit with one of everything, so that a request gets past its lookups and reaches the work behind them. */
+/** A unit with records to name, so that a request gets past its lookups and reaches the work behind them. */
 async function createWorld() {
   const merchant = await createMerchant(sandbox, { price: { validFrom: '1970-01-01' } });
   const { admin, branches } = merchant;
   const { today } = sandbox;
   const payment = await merchant.pay({ amount: 90_000_000 });
   const refund = await merchant.refund(payment, 5000);
-  const file = await sandbox.provider.post(
-    `/provider/bank-files?from=${today}&to=${today}&mid=${payment.mid}`,
-    Buffer.from(`reference,amount\n${payment.gatewayRef},7`),
-  );
-  await sandbox.run('auto-check');
   const ids = {
     units: merchant.id,
     branches: branches[0].id,
     users: (await merchant.cashier()).id,
     transactions: payment.id,
     refunds: refund.id,
-    settlements: (await admin.list('/settlements'))[0].id,
-    discrepancies: (await admin.list('/discrepancies'))[0].id,
-    'bank-files': file.id,
-    chargebacks: (await bodyOf(providerOf(sandbox).chargeBack(await merchant.pay()))).id,
   };
   const known = {
     ...{
@@ -67,12 +58,29 @@ async function createWorld() {
       'idempotency-key': UNIQUE,
     },
   };
-  return { admin, ids, known };
+  return { merchant, payment, admin, ids, known };
+}
+
+/** The other kinds of record, which no call about accounts or refunds names. */
+async function addRecords({ merchant, payment, admin, ids }) {
+  const { today } = sandbox;
+  const file = await sandbox.provider.post(
+    `/provider/bank-files?from=${today}&to=${today}&mid=${payment.mid}`,
+    Buffer.from(`reference,amount\n${payment.gatewayRef},7`),
+  );
+  await sandbox.run('auto-check');
+  Object.assign(ids, {
+    settlements: (await admin.list('/settlements'))[0].id,
+    discrepancies: (await admin.list('/discrepancies'))[0].id,
+    'bank-files': file.id,
+    chargebacks: (await bodyOf(providerOf(sandbox).chargeBack(await merchant.pay()))).id,
+  });
 }
 
 beforeAll(async () => {
   description = await sandbox.anonymous.get('/openapi.json');
   world = await createWorld();
+  await addRecords(world);
 });
 
 test.each(Object.keys(CALLS).sort((a, b) => turnOf(a) - turnOf(b)))('%s never gives a 5xx', async (name) => {
