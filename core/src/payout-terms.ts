@@ -54,8 +54,8 @@ export function sumOfTerms<Term extends PayoutTerm>(
 export function payoutFigures(lines: readonly PayoutTerms[]): PayoutFigures {
   const terms = byTerm(ALL_TERMS, (term) => sumMoney(lines.map((line) => line[term])));
   return {
-    ...terms,
     netPayable: sumOfTerms(terms, NET_PAYABLE_TERMS),
     amountDue: sumOfTerms(terms, ALL_TERMS),
+    ...terms,
   };
 }

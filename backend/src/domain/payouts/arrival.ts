@@ -16,6 +16,9 @@ export const IS_OWED = sql<boolean>`(payouts.paid_at is null and payouts.amount_
 
 /** When payouts arrive, as of one day. */
 export class Arrivals {
+  /** All of a unit's payouts of one day share theirs. */
+  readonly #expectedDays = new Map<string, Day>();
+
   constructor(
     private readonly calendar: Calendar,
     readonly today: Day,
@@ -26,7 +29,10 @@ export class Arrivals {
   }
 
   expectedOn({ day, delayDays }: Pick<AnyPayout, 'day' | 'delayDays'>): Day {
-    return addWorkingDays(this.calendar.isWorking, day, delayDays);
+    const key = `${day}+${delayDays}`;
+    const arrival = this.#expectedDays.get(key) ?? addWorkingDays(this.calendar.isWorking, day, delayDays);
+    this.#expectedDays.set(key, arrival);
+    return arrival;
   }
 
   /** A payout of zero or less needs no transfer, so it has no day to arrive on or to miss. */
