@@ -22,7 +22,10 @@ export const day = z.iso
 // By the instant, since a zone can move it out of the year that is written.
 export const time = z.iso
   .datetime({ offset: true, error: 'must be an ISO 8601 time with a zone' })
-  .refine((text) => Date.parse(text) >= 0 && Date.parse(text) < END_MS, OUT_OF_RANGE);
+  .refine((text) => {
+    const instantMs = Date.parse(text);
+    return instantMs >= 0 && instantMs < END_MS;
+  }, OUT_OF_RANGE);
 
 /** Also as other systems write it: without seconds, or with a zone such as +0700. */
 export const foreignTime = z.union(

@@ -42,7 +42,10 @@ end`;
 export const COMMENT_COUNT = sql<number>`(
   select count(*) from discrepancy_comments where discrepancy_id = discrepancies.id)`;
 
-function selectDiscrepancies(db: Db, visible: ProviderVisibility) {
+/** An open one has no resolver and no remedy, and planning to look for them is a third of its list's query. */
+function selectDiscrepancies(db: Db, visible: ProviderVisibility, { areOpen = false } = {}) {
+  const unlessOpen = <Value>(value: RawBuilder<Value>): RawBuilder<Value | null> =>
+    areOpen ? sql`null` : value;
   return db
     .selectFrom('discrepancies')
     .leftJoin('payments', 'payments.id', 'discrepancies.paymentId')
@@ -50,8 +53,8 @@ function selectDiscrepancies(db: Db, visible: ProviderVisibility) {
     .selectAll('discrepancies')
     .select(['payments.orderId', 'payments.method', 'payments.status as unitStatus'])
     .select(['bankFiles.id as fileId', 'bankFiles.name as fileName', 'fromDay', 'toDay', 'loadedAt'])
-    .select(nameAt('discrepancies.resolvedBy', 'discrepancies.resolvedAt').as('resolverName'))
-    .select([TURN.as('turn'), COMMENT_COUNT.as('commentCount'), REMEDY.as('remedy')])
+    .select(unlessOpen(nameAt('discrepancies.resolvedBy', 'discrepancies.resolvedAt')).as('resolverName'))
+    .select([TURN.as('turn'), COMMENT_COUNT.as('commentCount'), unlessOpen(REMEDY).as('remedy')])
     .where(within(visible, 'discrepancies'));
 }
 
@@ -98,7 +101,8 @@ export async function listFor(
   visible: ProviderVisibility,
   filters: DiscrepancyFilters,
 ): Promise<Page<Discrepancy>> {
-  const query = selectDiscrepancies(db, visible).where(isChosen(side, filters));
+  const areOpen = side === 'merchant' && !filters.resolved;
+  const query = selectDiscrepancies(db, visible, { areOpen }).where(isChosen(side, filters));
   const page = await newestFirst(query, filters, 'discrepancies', 'detectedAt');
   return { ...page, items: page.items.map(toDiscrepancy) };
 }

@@ -11,8 +11,8 @@ import { payoutStatement } from './statement';
 export const payouts: Feature = {
   jobs: [closeDay],
   routes: (route, context) => {
-    const { db, clock } = context;
-    route('GET /settlements', ({ visible, query }) => listPayouts(db, visible, query, clock.today()));
+    const { db, preparedDb, clock } = context;
+    route('GET /settlements', ({ visible, query }) => listPayouts(preparedDb, visible, query, clock.today()));
     route('GET /settlements/totals', ({ visible, query }) => totalPayouts(db, visible, query, clock.today()));
     route('GET /settlements/statement', ({ visible, query }) =>
       payoutStatement(db, visible, query, clock.today()),

@@ -1,7 +1,7 @@
-import { Kysely, PostgresDialect, type PostgresPool } from 'kysely';
+import { Kysely, type PostgresPool } from 'kysely';
 import type pg from 'pg';
 import type { Logger } from 'pino';
-import { CamelCaseColumns } from './camel-case';
+import { camelCasePostgres } from './camel-case';
 import { preparing } from './preparing';
 import type { Config } from '../config';
 import { openPostgres } from './postgres';
@@ -25,8 +25,5 @@ export async function openDatabase(config: Config, log: Logger): Promise<Databas
 }
 
 function queryBuilder(pool: PostgresPool): Db {
-  return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCaseColumns()],
-  });
+  return new Kysely<Tables>(camelCasePostgres(pool));
 }
