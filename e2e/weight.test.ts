@@ -59,7 +59,9 @@ test(
     expect(Math.max(most, await mounted())).toBeLessThan(100);
 
     await merchant.pay({ orderId: 'DH-NEWEST' });
-    await page.getByTestId('list').evaluate((list) => list.scroll({ top: 0 }));
+    const paused = page.getByRole('status').filter({ hasText: 'This far down, the list does not update.' });
+    await paused.getByRole('button', { name: 'Go to top' }).click();
     await see(rows(page), 'DH-NEWEST');
+    expect(await paused.count()).toBe(0);
   },
 );

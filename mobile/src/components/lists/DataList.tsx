@@ -26,6 +26,7 @@ import { TotalRow } from './ListRow';
 import { PinnedHead, type PinnedHeadRef } from './PinnedHead';
 import type { RowContent } from './Row';
 import { type Column, fitColumns, TableHead } from './table';
+import { UpdatesPaused } from './UpdatesPaused';
 import { useKeptPlace } from './use-kept-place';
 
 interface Props<Item> {
@@ -92,10 +93,12 @@ export function DataList<Item>({
     if (item !== undefined) selection?.select(keyOf(item));
   };
   useShortcuts(selection ? { ArrowDown: () => step(1), ArrowUp: () => step(-1) } : {});
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [resetKey]);
+  const toTop = (): void => list.current?.scrollToOffset({ offset: 0, animated: false });
+  useEffect(toTop, [resetKey]);
 
   // A deep list does not reload by itself, so it catches up once the user is back at its top.
-  const behind = useScreenActive() && atTop && query.isStale && !isShallow({ state: query });
+  const isDeep = !isShallow({ state: query });
+  const behind = useScreenActive() && atTop && query.isStale && isDeep;
   useEffect(() => {
     if (behind) void refreshScreen();
   }, [behind]);
@@ -169,6 +172,7 @@ export function DataList<Item>({
         />
         {items.length > 0 && <PinnedHead ref={pinned}>{!!header && head}</PinnedHead>}
       </View>
+      {isDeep && !atTop && <UpdatesPaused onToTop={toTop} />}
     </Card>
   );
 }
