@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Db } from '@/lib/database/connect';
 import { CHANGED_REFERENCES } from './changes';
 
@@ -23,11 +23,16 @@ const AGREES = sql`
     else covered and r.kind = 'payment' and not is_captured
   end is true`;
 
+/** The planner takes an empty table to cost nothing, and would open it for each of a million references. */
+const hasRow = (table: string, condition: RawBuilder<unknown>): RawBuilder<boolean> =>
+  sql`(exists (select from ${sql.table(table)}) and exists (select from ${sql.table(table)} where ${condition}))`;
+
+const IS_OF_PAYMENT = sql`payment_id = changed.payment_id`;
 const HAS_STORY = sql`
-  exists (select from entries where payment_id = changed.payment_id)
-  or exists (select from payment_conflicts where payment_id = changed.payment_id)
-  or exists (select from check_exceptions where payment_id = changed.payment_id)
-  or exists (select from discrepancies where gateway_ref = changed.gateway_ref and ended_at is null)`;
+  ${hasRow('entries', IS_OF_PAYMENT)}
+  or ${hasRow('payment_conflicts', IS_OF_PAYMENT)}
+  or ${hasRow('check_exceptions', IS_OF_PAYMENT)}
+  or ${hasRow('discrepancies', sql`gateway_ref = changed.gateway_ref and ended_at is null`)}`;
 
 /** The row may be repeated in files of overlapping days. A bit for each file, since `count(distinct …)` would sort. */
 const IS_ONE_ROW = sql`
