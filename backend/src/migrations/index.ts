@@ -20,6 +20,7 @@ import statements from './019-statements';
 import finding from './021-finding';
 import accountSafety from './022-account-safety';
 import reading from './024-reading';
+import coverage from './025-coverage';
 import seriesAndPaidOn from './026-series-and-paid-on';
 import shortestKey from './030-shortest-key';
 
@@ -47,6 +48,7 @@ export const MIGRATIONS = {
   '021-finding': finding,
   '022-account-safety': accountSafety,
   '024-reading': reading,
+  '025-coverage': coverage,
   '026-series-and-paid-on': seriesAndPaidOn,
   '030-shortest-key': shortestKey,
 };
