@@ -18,5 +18,7 @@ module.exports = {
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
   // Timers of toasts and caches would otherwise outlive a test. Time passes only in `waitFor`, and so inside `act`.
   fakeTimers: { enableGlobally: true },
+  // With an empty cache, each worker would compile the same thousand modules.
+  maxWorkers: 1,
   testTimeout: 120_000,
 };
