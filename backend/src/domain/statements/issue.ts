@@ -126,9 +126,7 @@ const BRANCH_FIGURES = sql`
   ) as open using (branch_id)`;
 
 /** Units may share a tax code, so each takes the next series under it with its first statement. */
-const NEW_SERIES = sql`
-  (select coalesce(max(series), 0) from statements where tax_code = units.tax_code)
-    + row_number() over (partition by tax_code, series order by units.created_at, unit_id)`;
+const NEW_SERIES = sql`coalesce(last_series, 0) + row_number() over (partition by tax_code, series order by units.created_at, unit_id)`;
 
 /** One SQL statement, so that all of it is read at one moment and no lock is needed. It gives the units that got one. */
 function issuing({ config, clock }: Context, due: Due[]): RawBuilder<{ unitId: string }> {
@@ -148,7 +146,9 @@ function issuing({ config, clock }: Context, due: Due[]): RawBuilder<{ unitId: s
         unit_name, tax_code, provider_name, provider_tax_code, issued_at)
       select statement_id, unit_id, coalesce(series, ${NEW_SERIES}), number, month, payouts_after, payouts_through,
         name, tax_code, ${provider?.name ?? null}, ${provider?.taxCode ?? null}, ${clock.now()}::timestamptz
-      from months join units on units.id = unit_id where statement_id in (select statement_id from figures where has_money)
+      from months join units on units.id = unit_id
+      left join (select tax_code, max(series) as last_series from statements where number = 1 group by 1) as taken using (tax_code)
+      where statement_id in (select statement_id from figures where has_money)
       returning id, unit_id
     ),
     parts as (
