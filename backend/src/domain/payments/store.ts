@@ -42,8 +42,7 @@ const newPayments = rowSource<NewPayment>({
 export async function storePlan(context: Context, plan: IntakePlan, lockWaitMs: number): Promise<void> {
   if (plan.ledgers.size === 0) return;
   if (plan.conflicts.size === 0) {
-    // It has no names to turn into snake case, and the plugin would copy the whole statement to find that out.
-    await statementOf(plan, lockWaitMs).execute(context.preparedDb.withoutPlugins());
+    await statementOf(plan, lockWaitMs).execute(context.preparedDb);
   } else {
     await context.db.transaction().execute(async (trx) => {
       await statementOf(plan, lockWaitMs).execute(trx);
