@@ -19,10 +19,10 @@ import transfers from './018-transfers';
 import statements from './019-statements';
 import finding from './021-finding';
 import accountSafety from './022-account-safety';
-import reading from './024-reading';
-import coverage from './025-coverage';
-import seriesAndPaidOn from './026-series-and-paid-on';
-import shortestKey from './030-shortest-key';
+import reading from './023-reading';
+import coverage from './024-coverage';
+import seriesAndPaidOn from './025-series-and-paid-on';
+import shortestKey from './026-shortest-key';
 
 /** Applied in the order of their names. A released migration is never edited: add another. */
 export const MIGRATIONS = {
@@ -47,8 +47,8 @@ export const MIGRATIONS = {
   '019-statements': statements,
   '021-finding': finding,
   '022-account-safety': accountSafety,
-  '024-reading': reading,
-  '025-coverage': coverage,
-  '026-series-and-paid-on': seriesAndPaidOn,
-  '030-shortest-key': shortestKey,
+  '023-reading': reading,
+  '024-coverage': coverage,
+  '025-series-and-paid-on': seriesAndPaidOn,
+  '026-shortest-key': shortestKey,
 };
