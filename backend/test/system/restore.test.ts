@@ -91,7 +91,7 @@ test('a backup restored by the manual passes verify, and what was lost is record
     DATABASE_URL: await real.cluster.createDatabase('restored'),
     DATA_DIR: join(folder.path, 'restored'),
   };
-  expect(follow('Restore', restored)).toContain('1 payments and 1 payouts. Differences: 0');
+  expect(follow('Restore', restored)).toContain('1 payment and 1 payout. Differences: 0');
 
   Object.assign(real.server.env, restored, { JOBS: 'manual' });
   await real.launch();
