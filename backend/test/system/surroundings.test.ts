@@ -69,6 +69,7 @@ describe('a clock that is 30 days ahead for a moment', () => {
     expect(server.output).toContain('clock disagrees');
     expect((await provider.send('POST', '/provider/jobs/close-day/run')).status).toBe(503);
     expect((await provider.send('GET', '/health')).status).toBe(503);
+    expect(await provider.get('/provider/metrics')).toContain('database_up 1');
     setAhead(0);
     await provider.get('/health');
     expect(await merchant.admin.list('/settlements')).toMatchObject([{ final: false }]);
