@@ -71,15 +71,16 @@ test('a tab that is reloaded with no server shows what it last showed', async ()
 test('an open tab goes on working through an upgrade, and a reload brings the new build', async () => {
   const page = await openKeptApp();
   const before = await entryScript(page);
+  // Heard from before the upgrade, because the browser may look for a new worker by itself as soon as a page is opened.
+  await page.evaluate(() => {
+    globalThis.takenOver = new Promise((done) => (navigator.serviceWorker.oncontrollerchange = () => done()));
+  });
   upgrade();
   const newer = await page.context().newPage();
   await newer.goto('/dashboard');
   expect(await entryScript(newer)).not.toBe(before);
-  await newer.evaluate(async () => {
-    const takenOver = new Promise((done) => (navigator.serviceWorker.oncontrollerchange = done));
-    await (await navigator.serviceWorker.ready).update();
-    await takenOver;
-  });
+  await newer.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
+  await page.evaluate(() => globalThis.takenOver);
 
   await page.bringToFront();
   await openCalendar(page);
