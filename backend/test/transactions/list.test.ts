@@ -176,6 +176,7 @@ test('a branch user lists their own branch under every filter, and no other', as
 describe('over crowded days, quiet days and a gap of years', () => {
   let merchant;
   let everything;
+  let refund;
   const DAYS_AGO = [0, 1, 2, 3, 30, 399, 400, 401, 1500];
 
   beforeAll(async () => {
@@ -205,12 +206,17 @@ describe('over crowded days, quiet days and a gap of years', () => {
     }
     // One packed day gains payments that no job has seen.
     await report(4, 5, { createdAt: sandbox.ago(2 * DAY_MS) });
-    await merchant.refund(await merchant.pay({ method: 'ewallet' }), 1000);
+    refund = await merchant.refund(await merchant.pay({ method: 'ewallet' }), 1000);
     everything = await merchant.admin.list('/transactions', { limit: 200 });
   });
 
   const plain = (text) => text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase().replaceAll('đ', 'd');
-  const keysOf = (payment) => [payment.orderId, payment.gatewayRef].map(plain);
+  const keysOf = (payment) =>
+    [
+      payment.orderId,
+      payment.gatewayRef,
+      ...(payment.id === refund.transactionId ? [refund.bankRef] : []),
+    ].map(plain);
   const isExact = (payment, q) =>
     keysOf(payment).includes(plain(q)) ||
     payment.cardMasked?.slice(-4) === q ||
