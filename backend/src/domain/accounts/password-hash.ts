@@ -7,7 +7,8 @@ import pLimit from 'p-limit';
 const COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 
 /** Node.js has four threads for hashing and files. One of them, and one core, are left for other requests. */
-const inTurn = pLimit(Math.max(1, Math.min(4, availableParallelism()) - 1));
+export const HASHES_AT_ONCE = Math.max(1, Math.min(4, availableParallelism()) - 1);
+const inTurn = pLimit(HASHES_AT_ONCE);
 
 export function hashPassword(password: string): Promise<string> {
   return inTurn(() => hash(canonicalPassword(password), COST));
