@@ -1,6 +1,8 @@
-import { mkdir, mkdtemp, rmdir } from 'node:fs/promises';
+import { mkdir, mkdtemp, open, rmdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { OperatorError } from './config';
+
+const FLUSH_EVERY = 2 * 1024 * 1024;
 
 export function isDiskFull(error: unknown): boolean {
   const { code } = error as NodeJS.ErrnoException;
@@ -14,5 +16,29 @@ export async function requireWritable(dataDir: string): Promise<void> {
     await rmdir(await mkdtemp(join(dataDir, 'write-test-')));
   } catch (error) {
     if (!isDiskFull(error)) throw new OperatorError(`Cannot write to DATA_DIR: ${(error as Error).message}`);
+  }
+}
+
+/** Flushes as it goes. A large file that is flushed in one go holds up the commits of a database on the same disk. */
+export async function writeInSteps(
+  path: string,
+  flags: 'w' | 'a',
+  chunks: AsyncIterable<string | Buffer>,
+  signal: AbortSignal,
+): Promise<void> {
+  const file = await open(path, flags, 0o600);
+  try {
+    let unflushed = 0;
+    for await (const chunk of chunks) {
+      signal.throwIfAborted();
+      await file.appendFile(chunk);
+      unflushed += chunk.length;
+      if (unflushed < FLUSH_EVERY) continue;
+      await file.datasync();
+      unflushed = 0;
+    }
+    await file.sync();
+  } finally {
+    await file.close();
   }
 }

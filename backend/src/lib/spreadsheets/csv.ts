@@ -2,6 +2,7 @@ import { createReadStream, createWriteStream } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { sql } from 'kysely';
+import { writeInSteps } from '../disk';
 import { type PackedRows, unpackRows } from './packed-rows';
 import type { RowFormat } from './row-format';
 import type { Cell, Sheet } from './sheet';
@@ -54,7 +55,7 @@ export function writeCsv(
   batches: Batches,
   signal: AbortSignal,
 ): Promise<void> {
-  return pipeline(textOf(batches, header), createWriteStream(path, { mode: 0o600, flush: true }), { signal });
+  return writeInSteps(path, 'w', textOf(batches, header), signal);
 }
 
 /** The same from two sources at once. The rows that `readRest` hands to `save` wait on disk for the first to end. */
@@ -74,7 +75,7 @@ export async function writeCsvInHalves(
     await Promise.allSettled(writing);
     await Promise.all(writing);
     const rest = createReadStream(restPath, { highWaterMark: COPY_BYTES });
-    await pipeline(rest, createWriteStream(path, { flags: 'a', flush: true }), { signal });
+    await writeInSteps(path, 'a', rest, signal);
   } finally {
     await rm(restPath, { force: true });
   }
