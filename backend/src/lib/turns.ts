@@ -7,6 +7,8 @@ interface Limits {
   /** For each caller. Past either, the caller is told to come back. */
   waiting: number;
   waitMs: number;
+  /** For a wait that has run out, where that means something else than a full line. */
+  ifLate?: Refusal;
 }
 
 /** Runs a few tasks at once. Callers with tasks waiting take turns, so one with many holds up nobody for long. */
@@ -26,7 +28,7 @@ export class Turns {
 
   async take<Result>(caller: string, task: () => Promise<Result> | Result): Promise<Result> {
     if (this.#running < this.limits.atOnce) this.#running++;
-    else if (!(await this.#wait(caller))) refuse(this.refusal);
+    else if (!(await this.#wait(caller))) refuse(this.limits.ifLate ?? this.refusal);
     try {
       return await task();
     } finally {
@@ -34,9 +36,9 @@ export class Turns {
     }
   }
 
-  #wait(caller: string): Promise<boolean> | boolean {
+  #wait(caller: string): Promise<boolean> {
     const line = this.#waiting.get(caller) ?? new Set();
-    if (line.size >= this.limits.waiting) return false;
+    if (line.size >= this.limits.waiting) refuse(this.refusal);
     this.#waiting.set(caller, line);
     return new Promise((resolve) => {
       const leave = (isTurn: boolean): void => {

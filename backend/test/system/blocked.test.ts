@@ -110,12 +110,14 @@ test('a flood takes one connection while its token is being looked up', async ()
     [noisy.id],
   );
   const release = await hold(`select from sessions where ${ofNoisy} for no key update`, [noisy.id]);
-  const flood = Array.from({ length: 260 }, () => noisy.admin.send('GET', '/menu-prefs'));
+  const flood = Array.from({ length: 620 }, () => noisy.admin.send('GET', '/menu-prefs'));
   expect((await Promise.race(flood)).status).toBe(429);
   await expect.poll(waitingForLocks).toBe(1);
   expect(await other.admin.list('/transactions')).toEqual([]);
+  // Those that found room in the line wait for the database, and are told so.
+  const statuses = (await Promise.all(flood)).map(({ status }) => status);
+  expect(statuses.filter((status) => status === 503).length).toBeGreaterThan(600);
   await release();
-  await Promise.all(flood);
 });
 
 test('frozen connections are cut, health says so meanwhile, and live updates come back', async () => {
