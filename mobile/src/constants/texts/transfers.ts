@@ -26,7 +26,7 @@ export const transferTexts = defineTexts({
     cameBack: 'The money went back to the provider, so these payouts became due again.',
     neverArrived: 'The money did not arrive, so these payouts became due again.',
     corrected: (day: string) => `The reference was corrected on ${day}`,
-    correctedPaidOn: (day: string) => `The arrival day was corrected on ${day}`,
+    correctedPaidOn: (day: string) => `The day paid was corrected on ${day}`,
     correction: (before: string, after: string, reason: string) => `From ${before} to ${after}: ${reason}`,
     payouts: 'Payouts in it',
     difference: 'Difference',
