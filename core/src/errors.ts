@@ -1,6 +1,7 @@
 import type { Language } from './language';
 import { accountsRefusals } from './refusals/accounts';
 import { checksRefusals } from './refusals/checks';
+import { filesRefusals } from './refusals/files';
 import { correctionsRefusals } from './refusals/corrections';
 import { generalRefusals } from './refusals/general';
 import { menusRefusals } from './refusals/menus';
@@ -27,6 +28,7 @@ export const ERRORS = {
   ...statementsRefusals,
   ...onboardingRefusals,
   ...checksRefusals,
+  ...filesRefusals,
   ...correctionsRefusals,
   ...menusRefusals,
 };

@@ -29,8 +29,14 @@ export interface RefundablePayment {
 }
 
 /** Why no refund of any amount can be made now. */
-export type RefundObstacle =
-  'under_dispute' | 'not_refundable' | 'too_old' | 'refund_in_progress' | 'too_little_left';
+export const REFUND_OBSTACLES = [
+  'under_dispute',
+  'not_refundable',
+  'too_old',
+  'refund_in_progress',
+  'too_little_left',
+] as const;
+export type RefundObstacle = (typeof REFUND_OBSTACLES)[number];
 
 export function isRefundOpen(refund: { status: RefundStatus }): boolean {
   return OPEN_REFUND_STATUSES.some((status) => status === refund.status);

@@ -10,7 +10,6 @@ import {
 import { MAX_PAYMENT_AMOUNT } from '../money';
 import { METHODS } from '../payments';
 import { defineCalls } from './contract';
-import { providerReason } from './corrections';
 import {
   count,
   day,
@@ -23,6 +22,7 @@ import {
   pageOf,
   paging,
   period,
+  providerReason,
   scope,
   time,
   typedText,

@@ -11,16 +11,13 @@ import {
   money,
   pageOf,
   paging,
+  providerReason,
   scope,
   time,
-  typedText,
 } from './fields';
 import { paymentReport } from './intake';
 
-/** Why the provider moves money, as the merchant will read it. */
-export const providerReason = typedText(1, 500);
-
-const figures = z.object({ status: z.enum(PAYMENT_STATUSES), amount: money, fee: money });
+export const paymentFigures = z.object({ status: z.enum(PAYMENT_STATUSES), amount: money, fee: money });
 const price = { ratePermille: z.number(), fixedFee: money, vatPercent: z.number().nullable() };
 
 /** What a change does to the merchant's money, above zero for a gain. No payout holds a change to history. */
@@ -30,8 +27,8 @@ export const correction = z.object({
   id,
   transactionId: id,
   reason: z.string(),
-  before: figures.extend({ failureCode: z.string().nullable() }),
-  after: figures,
+  before: paymentFigures.extend({ failureCode: z.string().nullable() }),
+  after: paymentFigures,
   ...booked,
   createdAt: time,
 });

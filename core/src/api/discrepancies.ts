@@ -15,6 +15,7 @@ import {
 } from '../checks';
 import { METHODS, PAYMENT_STATUSES } from '../payments';
 import { defineCalls } from './contract';
+import { paymentFigures } from './corrections';
 import {
   count,
   day,
@@ -86,8 +87,8 @@ export const discrepancy = z.object({
       reason: z.string(),
       createdAt: time,
       /** For the kind `correction`: the payment as it was, and as it became. */
-      before: z.object({ status: z.enum(PAYMENT_STATUSES), amount: money, fee: money }).nullable(),
-      after: z.object({ status: z.enum(PAYMENT_STATUSES), amount: money, fee: money }).nullable(),
+      before: paymentFigures.nullable(),
+      after: paymentFigures.nullable(),
       /** What it booked, above zero if the merchant gains, and in which payout. History is in none. */
       difference: money,
       payoutDate: day.nullable(),
@@ -113,7 +114,7 @@ const comments = z.array(comment);
 const discrepancyCase = discrepancy.extend({ comments });
 export type DiscrepancyCase = z.infer<typeof discrepancyCase>;
 
-export const SUGGESTED_ACTIONS = [
+const SUGGESTED_ACTIONS = [
   'correct_amount',
   'capture',
   'void',

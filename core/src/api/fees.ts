@@ -3,8 +3,7 @@ import { isValidRate, isValidVatPercent } from '../fees';
 import { MAX_PAYMENT_AMOUNT } from '../money';
 import { METHODS } from '../payments';
 import { defineCalls } from './contract';
-import { providerReason } from './corrections';
-import { count, day, id, money, pageOf, paging, scope } from './fields';
+import { count, day, id, money, pageOf, paging, providerReason, scope } from './fields';
 
 const newFeeRule = z.object({
   branchId: id,

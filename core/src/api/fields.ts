@@ -63,6 +63,9 @@ function withinLimits(text: z.ZodString, min: number, max: number): z.ZodString 
 }
 
 export const name = z.string().trim().pipe(exactText(1, MAX_NAME_CHARACTERS));
+/** Why the provider moves money, as the merchant will read it. */
+export const providerReason = typedText(1, 500);
+export const bankReference = z.string().trim().pipe(exactText(1, 100));
 export const searchText = z.string().trim().pipe(exactText(0, MAX_SEARCH_LENGTH)).optional();
 export const email = z.string().trim().toLowerCase().pipe(z.email().max(254));
 export const idempotencyHeader = z.looseObject({ 'idempotency-key': exactText(1, 200) });

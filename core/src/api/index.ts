@@ -34,6 +34,7 @@ export * from './fields';
 export * from './files-in';
 export * from './intake';
 export * from './listings';
+export type * from './live';
 export * from './menus';
 export * from './onboarding';
 export * from './operations';

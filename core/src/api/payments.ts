@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { CHECK_STATUSES } from '../checks';
 import { METHODS, PAYMENT_SORTS, PAYMENT_STATUSES, STATUS_FILTERS } from '../payments';
+import { REFUND_OBSTACLES } from '../refunds';
 import { TIME_OF_DAY } from '../shifts';
 import { chargeback } from './chargebacks';
 import { discrepancy } from './checks';
@@ -20,8 +21,7 @@ import {
   time,
   validPeriod,
 } from './fields';
-import { paymentReport } from './intake';
-import { failureMeaning } from './intake';
+import { failureMeaning, paymentReport } from './intake';
 import { refund } from './refunds';
 
 export const transaction = z.object({
@@ -93,16 +93,7 @@ const transactionDetail = transaction.extend({
   refundable: money,
   canRefund: z.boolean(),
   /** Why `canRefund` is false. */
-  refundObstacle: z
-    .enum([
-      'forbidden',
-      'under_dispute',
-      'not_refundable',
-      'too_old',
-      'refund_in_progress',
-      'too_little_left',
-    ])
-    .nullable(),
+  refundObstacle: z.enum(['forbidden', ...REFUND_OBSTACLES]).nullable(),
   timeline: z.array(timelineEntry),
   refunds: z.array(refund),
   /** These three are oldest first. */

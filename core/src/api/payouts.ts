@@ -16,9 +16,9 @@ import {
   pageOf,
   paging,
   period,
+  providerReason,
   scope,
   time,
-  typedText,
   validPeriod,
 } from './fields';
 import { balances } from './statements';
@@ -128,7 +128,7 @@ const newAdjustment = z.object({
     .min(-MAX_PAYMENT_AMOUNT)
     .max(MAX_PAYMENT_AMOUNT)
     .refine((amount) => amount !== 0, 'must not be zero'),
-  reason: typedText(1, 500),
+  reason: providerReason,
 });
 
 export const payoutFilters = z.object({

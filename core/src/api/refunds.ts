@@ -12,11 +12,10 @@ import {
 } from '../refunds';
 import { typedPassword } from './accounts';
 import { defineCalls } from './contract';
-import { providerReason } from './corrections';
 import {
+  bankReference,
   count,
   day,
-  exactText,
   flag,
   id,
   idempotencyHeader,
@@ -25,6 +24,7 @@ import {
   optionalPeriod,
   pageOf,
   paging,
+  providerReason,
   scope,
   searchText,
   time,
@@ -160,8 +160,8 @@ export const refundsCalls = defineCalls({
     params: idParams,
     body: z.object({
       status: z.enum(FINAL_REFUND_STATUSES),
-      bankRef: z.string().trim().pipe(exactText(1, 100)).nullish(),
-      note: typedText(1, 500),
+      bankRef: bankReference.nullish(),
+      note: providerReason,
     }),
     reply: providerRefund,
   },

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { TRANSFER_STATUSES } from '../transfers';
 import { defineCalls } from './contract';
 import {
+  bankReference,
   count,
   day,
   exactText,
@@ -12,9 +13,9 @@ import {
   optionalPeriod,
   pageOf,
   paging,
+  providerReason,
   scope,
   time,
-  typedText,
   validPeriod,
 } from './fields';
 import { settlement } from './payouts';
@@ -22,8 +23,6 @@ import { settlement } from './payouts';
 export const MAX_RESULT_ROWS = 100_000;
 
 const status = z.enum(TRANSFER_STATUSES);
-const bankRef = z.string().trim().pipe(exactText(1, 100));
-const reason = typedText(1, 500);
 
 const facts = {
   id,
@@ -106,8 +105,8 @@ const resultRow = z.object({
   amount: money,
   bankAccount: exactText(0, 100),
   result: z.discriminatedUnion('status', [
-    z.object({ status: z.literal('paid'), bankRef, paidOn: day }),
-    z.object({ status: z.literal('returned'), reason }),
+    z.object({ status: z.literal('paid'), bankRef: bankReference, paidOn: day }),
+    z.object({ status: z.literal('returned'), reason: providerReason }),
     z.object({ status: z.literal('in_transit') }),
   ]),
 });
@@ -186,28 +185,28 @@ export const transfersCalls = defineCalls({
     summary: 'Record that the bank made a transfer, which makes its payouts paid',
     access: 'provider',
     params: idParams,
-    body: z.object({ bankRef, amount: money, paidOn: day }),
+    body: z.object({ bankRef: bankReference, amount: money, paidOn: day }),
     reply: providerTransfer,
   },
   'POST /provider/transfers/:id/returned': {
     summary: 'Record that a transfer failed or came back, which makes its payouts due again',
     access: 'provider',
     params: idParams,
-    body: z.object({ reason }),
+    body: z.object({ reason: providerReason }),
     reply: providerTransfer,
   },
   'POST /provider/transfers/:id/reference': {
     summary: 'Correct a mistyped bank reference. The old one stays on record',
     access: 'provider',
     params: idParams,
-    body: z.object({ bankRef, reason }),
+    body: z.object({ bankRef: bankReference, reason: providerReason }),
     reply: providerTransfer,
   },
   'POST /provider/transfers/:id/paid-on': {
     summary: 'Correct the day on which the bank made a transfer. The old one stays on record',
     access: 'provider',
     params: idParams,
-    body: z.object({ paidOn: day, reason }),
+    body: z.object({ paidOn: day, reason: providerReason }),
     reply: providerTransfer,
   },
   'POST /provider/transfer-results': {
@@ -226,7 +225,7 @@ export const transfersCalls = defineCalls({
     summary: 'Record a transfer that was made outside any run, for one payout',
     access: 'provider',
     params: idParams,
-    body: z.object({ bankRef, amount: money.optional(), paidOn: day.optional() }),
+    body: z.object({ bankRef: bankReference, amount: money.optional(), paidOn: day.optional() }),
     reply: settlement,
   },
 });

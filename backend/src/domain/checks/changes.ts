@@ -1,6 +1,7 @@
 import { CAPTURED_STATUSES } from '@merchant-payments/core';
 import { sql } from 'kysely';
 import type { Db } from '@/lib/database/connect';
+import { IN_VIETNAM } from '@/lib/database/zone';
 import { coveringFile } from './coverage';
 
 const OUR_SIDE = sql`
@@ -71,7 +72,7 @@ async function noteChangedPayments(trx: Db): Promise<void> {
     create temporary table changed_payments on commit drop as
     select ${OUR_SIDE}
     from (
-      select branch_id, day::timestamp at time zone interval '7 hours' as midnight, min(since) as since,
+      select branch_id, day::timestamp ${IN_VIETNAM} as midnight, min(since) as since,
         array_agg(method) as methods, coalesce(array_agg(method) filter (where covered), '{}') as covered_methods
       from changed_totals group by branch_id, day
     ) days, lateral (

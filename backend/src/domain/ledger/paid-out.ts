@@ -1,11 +1,12 @@
 import { type RawBuilder, sql } from 'kysely';
+import { IN_VIETNAM } from '@/lib/database/zone';
 import type { Visibility } from '@/lib/visibility';
 import { LINE_AMOUNT_DUE } from './terms';
 
 // What has been paid of a balance, as tables of (id, unit_id, branch_id, movement, day, amount).
 
 export function vietnamDayOf(instant: RawBuilder<unknown>): RawBuilder<unknown> {
-  return sql`(${instant} at time zone interval '7 hours')::date`;
+  return sql`(${instant} ${IN_VIETNAM})::date`;
 }
 
 /** Each transfer that the bank made, and below zero its return. One that came back unmade moved nothing. */

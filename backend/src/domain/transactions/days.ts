@@ -3,6 +3,7 @@ import { type RawBuilder, sql } from 'kysely';
 import { PAYMENT_COUNT } from '@/domain/reports/daily-totals';
 import type { Db } from '@/lib/database/connect';
 import { inPeriod, type OpenPeriod } from '@/lib/database/filters';
+import { IN_VIETNAM } from '@/lib/database/zone';
 import type { Visibility } from '@/lib/visibility';
 
 /** A query for the `day` and `size` of each day on which the unit has totals, newest first. */
@@ -13,7 +14,7 @@ export function activeDays(unitId: string, period: OpenPeriod): RawBuilder<unkno
 }
 
 /** The first instant of a `day` of that query, named `days`. */
-export const MIDNIGHT = sql`(days.day::timestamp at time zone interval '7 hours')`;
+export const MIDNIGHT = sql`(days.day::timestamp ${IN_VIETNAM})`;
 
 /** The unit's first and last day with activity, within the given bounds. */
 export async function activePeriod(

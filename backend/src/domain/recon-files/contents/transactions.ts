@@ -5,6 +5,7 @@ import { checkStatusOf, REFUND_CHECK_STATUS, seenOf } from '@/domain/checks/chec
 import { PAYMENT_FEE_VAT } from '@/domain/ledger/vat';
 import { PAYMENT_NET } from '@/domain/payments/captured';
 import { inJoinedBatches } from '@/lib/database/batches';
+import { IN_VIETNAM } from '@/lib/database/zone';
 import { PACKED_ROWS, type PackedRows } from '@/lib/spreadsheets/packed-rows';
 import { cellSql, type RowFormat, rowSql } from '@/lib/spreadsheets/row-format';
 import type { Sheet } from '@/lib/spreadsheets/sheet';
@@ -22,8 +23,7 @@ export interface RowColumn extends FileColumn, Record<RowType, Sql | string> {
 }
 
 const both = (cell: Sql): Record<RowType, Sql> => ({ payment: cell, refund: cell });
-const clockTime = (instant: Sql): Sql =>
-  sql`date_trunc('second', ${instant} at time zone interval '7 hours')::time`;
+const clockTime = (instant: Sql): Sql => sql`date_trunc('second', ${instant} ${IN_VIETNAM})::time`;
 const ifInPayout = (cell: Sql): Sql => sql`case when payments.payout_day is not null then ${cell} end`;
 const CHECK_STATUS = checkStatusOf('payments', sql`shared.seen_revision`);
 
