@@ -32,9 +32,12 @@ export async function useMailbox() {
       mailbox.refusals++;
       done(Object.assign(new Error('Try again later'), { responseCode: 451 }));
     },
-    async onData(stream, _session, done) {
-      mailbox.received.push(await simpleParser(stream));
-      done();
+    onData(stream, _session, done) {
+      // A mail whose sender is killed halfway has not been received.
+      simpleParser(stream).then((mail) => {
+        mailbox.received.push(mail);
+        done();
+      }, done);
     },
   });
   // A server under test may be killed in the middle of a connection.
